@@ -1,0 +1,39 @@
+import type { CatalogItem } from '../../utils/record/types';
+import { getNameKey, normalizeName } from '../../utils/text/names';
+import type { SqlExecutor } from './Database';
+import { createRecordRepository, type RecordMapping, type RecordRepository } from './recordRepository';
+
+export type CatalogRow = { id: string; name: string; name_key: string; is_custom: number; is_hidden: number };
+
+export interface CatalogRepository<Item, Row> extends RecordRepository<Item, Row> {
+  /** Returns every item, hidden ones included, in alphabetical order. */
+  listItems(executor: SqlExecutor): Promise<Item[]>;
+  /** Matches `name` by `getNameKey`. */
+  findByName(executor: SqlExecutor, name: string): Promise<Item | null>;
+}
+
+export function toCatalogRow({ id, name, isCustom, isHidden }: CatalogItem): CatalogRow {
+  return {
+    id,
+    name: normalizeName(name),
+    name_key: getNameKey(name),
+    is_custom: Number(isCustom),
+    is_hidden: Number(isHidden),
+  };
+}
+
+export function fromCatalogRow(row: CatalogRow): CatalogItem {
+  return { id: row.id, name: row.name, isCustom: row.is_custom === 1, isHidden: row.is_hidden === 1 };
+}
+
+export function createCatalogRepository<Item extends CatalogItem, Row extends CatalogRow>(
+  mapping: RecordMapping<Item, Row>,
+): CatalogRepository<Item, Row> {
+  const repository = createRecordRepository(mapping);
+  return {
+    ...repository,
+    listItems: executor => repository.selectRecords(executor, 'ORDER BY name_key'),
+    findByName: async (executor, name) =>
+      (await repository.selectRecords(executor, 'WHERE name_key = ?', [getNameKey(name)]))[0] ?? null,
+  };
+}

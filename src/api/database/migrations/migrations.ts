@@ -1,0 +1,29 @@
+import { CATALOG_SCHEMA } from './version1/catalogSchema';
+import { DOSE_SCHEMA } from './version1/doseSchema';
+import { ENTRY_SCHEMA } from './version1/entrySchema';
+import { FATIGUE_SCHEMA } from './version1/fatigueSchema';
+import { IMPORT_SCHEMA } from './version1/importSchema';
+import { MEDICATION_SCHEMA } from './version1/medicationSchema';
+import { METADATA_SCHEMA } from './version1/metadataSchema';
+import { TEST_RESULT_SCHEMA } from './version1/testResultSchema';
+import { VISIT_SCHEMA } from './version1/visitSchema';
+import { WATCH_SCHEMA } from './version1/watchSchema';
+
+/** SQL statements, one per string. */
+export type Migration = readonly string[];
+
+/** The step at index N upgrades `user_version` N to N + 1. A released step never changes; append a new one. */
+export const MIGRATIONS: readonly Migration[] = [
+  [
+    ...METADATA_SCHEMA,
+    ...CATALOG_SCHEMA,
+    ...ENTRY_SCHEMA,
+    ...FATIGUE_SCHEMA,
+    ...DOSE_SCHEMA,
+    ...MEDICATION_SCHEMA,
+    ...VISIT_SCHEMA,
+    ...TEST_RESULT_SCHEMA,
+    ...WATCH_SCHEMA,
+    ...IMPORT_SCHEMA,
+  ],
+];

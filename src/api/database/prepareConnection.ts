@@ -1,0 +1,26 @@
+import type { SqlConnection } from '../platform/SqlDatabase';
+import { createExecutor } from './Database';
+import { migrateDatabase } from './migrations/migrateDatabase';
+
+const CONNECTION_PRAGMAS = [
+  'secure_delete = ON',
+  // Android before 13 gives SQLite no temporary directory, and a temporary file would hold health data.
+  'temp_store = MEMORY',
+  // With WAL, a durable commit costs one fsync.
+  'journal_mode = WAL',
+  'synchronous = FULL',
+];
+
+/** Configures and migrates `connection`. On failure it closes the connection and keeps the stored data. */
+export async function prepareConnection(connection: SqlConnection): Promise<SqlConnection> {
+  const executor = createExecutor(connection);
+  try {
+    for (const pragma of CONNECTION_PRAGMAS) await executor.execute(`PRAGMA ${pragma}`);
+    await migrateDatabase(executor);
+    await executor.execute('PRAGMA foreign_keys = ON');
+    return connection;
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+}

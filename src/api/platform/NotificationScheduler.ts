@@ -1,0 +1,23 @@
+import type { Instant } from '../../utils/date/types';
+import type { Unsubscribe } from '../../utils/device/types';
+
+export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+
+/** No field may hold a health value: the system stores notifications outside the journal. */
+export interface ScheduledNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliverAt: Instant;
+  repeat: 'none' | 'daily' | 'weekly';
+}
+
+export interface NotificationScheduler {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  openNotificationSettings(): Promise<void>;
+  /** Cancels every pending notification, then schedules those of `notifications` that are still in the future. */
+  replaceSchedule(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Calls `listener` with the id of each tapped notification, including one that launched the app. */
+  subscribeToTaps(listener: (notificationId: string) => void): Unsubscribe;
+}

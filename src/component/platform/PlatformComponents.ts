@@ -1,0 +1,40 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { TemporaryImage } from '../../utils/photo/types';
+
+export interface CameraHandle {
+  /** The caller owns the returned file. */
+  capturePhoto(): Promise<TemporaryImage>;
+}
+
+/** A live preview that fills its parent. It has no controls of its own. */
+export interface CameraProps {
+  ref: Ref<CameraHandle>;
+  facing: 'back' | 'front';
+  /** Called if the device has no such camera or the session fails. */
+  onUnavailable(): void;
+}
+
+/** The inside of a date or time field: it fills the field's frame, shows `value` and opens the system picker. */
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** A LocalDate or a LocalTime, by `mode`. */
+  value: string;
+  /** `value` formatted for display. */
+  displayText: string;
+  /** Receives a LocalDate or a LocalTime. */
+  onChange(value: string): void;
+}
+
+/** A childless diagonal gradient, from top left to bottom right, positioned absolutely to fill its parent. */
+export interface GradientFillProps {
+  colors: readonly [string, string];
+}
+
+/** The views that exist only natively. The entry point passes an implementation to `App`. */
+export interface PlatformComponents {
+  Camera: ComponentType<CameraProps>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  GradientFill: ComponentType<GradientFillProps>;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const entryDraftSlice = createSlice({ name: 'entryDraft', initialState: {}, reducers: {} });

@@ -1,0 +1,36 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { JournalContext } from '../api/JournalContext';
+import { entryDraftSlice } from './entryDraftSlice';
+import { journalApi } from './journalApi';
+
+const rootReducer = combineSlices(journalApi, entryDraftSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, JournalContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, JournalContext, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(context: JournalContext): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    // The state holds health data, which no browser extension or debugger should receive.
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      // Both development checks traverse the whole cache on every action, ten years of chart data included.
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(journalApi.middleware),
+    // The default waits for an animation frame, which is longer than a local query takes.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}

@@ -1,0 +1,54 @@
+import moment from 'moment';
+
+import { fromDayNumber, MS_PER_DAY, MS_PER_MINUTE } from './localDate';
+import type { Clock, Instant, LocalDate, LocalTime, RecordTime } from './types';
+
+const FUTURE_LIMIT_MINUTES = 5;
+
+export function createRecordTime(instant: Instant, utcOffsetMinutes: number): RecordTime {
+  const dayNumber = Math.floor((instant + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY);
+  return { instant, utcOffsetMinutes, localDate: fromDayNumber(dayNumber) };
+}
+
+export function getCurrentRecordTime(clock: Clock): RecordTime {
+  const now = clock.getNow();
+  return createRecordTime(now, clock.getUtcOffsetMinutes(now));
+}
+
+export function getToday(clock: Clock): LocalDate {
+  return getCurrentRecordTime(clock).localDate;
+}
+
+/**
+ * Resolves a wall-clock `date` and `time` in the time zone of `clock`. A time that daylight saving repeats
+ * resolves to its first occurrence, and a time that it skips moves forward by the length of the gap.
+ */
+export function resolveRecordTime(date: LocalDate, time: LocalTime, clock: Clock): RecordTime {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const toInstant = (offset: number): Instant => wallClockMs - offset * MS_PER_MINUTE;
+  const earlierOffset = clock.getUtcOffsetMinutes(wallClockMs - MS_PER_DAY);
+  const actualOffset = clock.getUtcOffsetMinutes(toInstant(earlierOffset));
+  const isSkipped =
+    actualOffset !== earlierOffset && clock.getUtcOffsetMinutes(toInstant(actualOffset)) !== actualOffset;
+  return isSkipped
+    ? createRecordTime(toInstant(earlierOffset), actualOffset)
+    : { instant: toInstant(actualOffset), utcOffsetMinutes: actualOffset, localDate: date };
+}
+
+/** Returns the wall-clock time at which the record was logged, whatever the current time zone. */
+export function getLocalTime({ instant, utcOffsetMinutes }: RecordTime): LocalTime {
+  return new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(11, 16);
+}
+
+export function isLocalTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function isBeyondFutureLimit(instant: Instant, now: Instant): boolean {
+  return moment.utc(now).add(FUTURE_LIMIT_MINUTES, 'minutes').isBefore(instant);
+}
+
+/** Returns the user-facing error for the `time` of a past event, or undefined if it is valid. */
+export function validateRecordTime(time: RecordTime, now: Instant): string | undefined {
+  return isBeyondFutureLimit(time.instant, now) ? 'The date and time cannot be in the future.' : undefined;
+}

@@ -1,0 +1,7 @@
+import type { Clock } from './types';
+
+export const systemClock: Clock = {
+  getNow: () => Date.now(),
+  // Subtraction from 0 avoids -0 in UTC.
+  getUtcOffsetMinutes: instant => 0 - new Date(instant).getTimezoneOffset(),
+};

@@ -1,0 +1,32 @@
+import type { DateRange, Instant, LocalDate } from '../date/types';
+import type { SteroidDose } from '../dose/types';
+import type { OrganFilter } from '../entry/organs';
+import type { NamedSymptomEntry, SymptomFreeDay } from '../entry/types';
+import type { MedicationIntake } from '../medication/types';
+import type { FatigueRating, FssCheckIn } from '../scales/types';
+import type { TestResult } from '../testResult/types';
+
+export interface HistoryFilter {
+  organ?: OrganFilter;
+  symptomId?: string;
+  range?: DateRange;
+  searchText?: string;
+}
+
+export type HistoryItem =
+  | { kind: 'entry'; record: NamedSymptomEntry }
+  | { kind: 'symptom-free-day'; record: SymptomFreeDay; isOverridden: boolean }
+  | { kind: 'fss'; record: FssCheckIn }
+  | { kind: 'fatigue-rating'; record: FatigueRating }
+  | { kind: 'dose'; record: SteroidDose; isReplaced: boolean }
+  | { kind: 'intake'; record: MedicationIntake; medicationName: string; medicationDose: string }
+  | { kind: 'test-result'; record: TestResult; measureName: string };
+
+export type HistoryKind = HistoryItem['kind'];
+
+/** The sort key of a History item. Items are listed in descending key order. */
+export interface HistoryCursor {
+  localDate: LocalDate;
+  instant: Instant;
+  id: string;
+}

@@ -1,0 +1,30 @@
+import type { LocalDate, LocalTime } from '../date/types';
+import type { TimedRecord } from '../record/types';
+
+export type MedicationSchedule =
+  | { kind: 'daily'; times: LocalTime[] }
+  | { kind: 'weekdays'; isoWeekdays: number[]; times: LocalTime[] }
+  | { kind: 'every-n-weeks'; weekCount: number; time: LocalTime }
+  | { kind: 'as-needed' };
+
+/** One medication at one dose, from `startDate` to `stopDate` inclusive. */
+export interface Medication {
+  id: string;
+  /** Shared by the rows that "Change dose" creates from one another. */
+  seriesId: string;
+  name: string;
+  dose: string;
+  frequency: string;
+  schedule: MedicationSchedule | null;
+  startDate: LocalDate;
+  stopDate: LocalDate | null;
+}
+
+export type IntakeStatus = 'taken' | 'skipped';
+
+export interface MedicationIntake extends TimedRecord {
+  medicationId: string;
+  status: IntakeStatus;
+  /** The schedule's time of day that this intake answers, or null for an unscheduled intake. */
+  scheduledTime: LocalTime | null;
+}
