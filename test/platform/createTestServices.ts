@@ -1,0 +1,80 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { createFakeAnalytics, type FakeAnalytics } from '../../dev/fakes/fakeAnalytics';
+import { createFakeAuthenticator, type FakeAuthenticator } from '../../dev/fakes/fakeAuthenticator';
+import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fakeDevice';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from '../../dev/fakes/fakeNotificationScheduler';
+import { createFakeWatchTransport, type FakeWatchTransport } from '../../dev/fakes/fakeWatchTransport';
+import { injectWriteFailure, type FailableSqlDatabase } from '../../dev/fakes/injectWriteFailure';
+import { createZipArchiver } from '../../dev/fakes/zipArchiver';
+import type { PlatformServices } from '../../src/api/platform/PlatformServices';
+import type { Instant } from '../../src/utils/date/types';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import {
+  createFakeDocumentPicker,
+  createFakeShareSheet,
+  type FakeDocumentPicker,
+  type FakeShareSheet,
+} from './fakeFileDelivery';
+import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakePdfRenderer, type FakePdfRenderer } from './fakePdfRenderer';
+import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
+import { createNodeFileStore, nodeFileStreams } from './nodeFileStore';
+import { createNodeSqlDatabase } from './nodeSqlDatabase';
+
+export interface TestServicesOptions {
+  /** An Instant or an ISO 8601 string with an offset. */
+  now?: Instant | string;
+  /** An IANA name. */
+  timeZone?: string;
+  /** Defaults to a new temporary directory. The caller removes it. */
+  rootDirectory?: string;
+}
+
+export interface TestServices extends PlatformServices {
+  rootDirectory: string;
+  analytics: FakeAnalytics;
+  authenticator: FakeAuthenticator;
+  clock: FakeClock;
+  device: FakeDevice;
+  documentPicker: FakeDocumentPicker;
+  keyValueStore: FakeKeyValueStore;
+  notificationScheduler: FakeNotificationScheduler;
+  pdfRenderer: FakePdfRenderer;
+  photoPicker: FakePhotoPicker;
+  shareSheet: FakeShareSheet;
+  sqlDatabase: FailableSqlDatabase;
+  watchTransport: FakeWatchTransport;
+}
+
+/** Returns real SQLite, files and zip archives, and recording fakes for the rest. It runs in plain Node. */
+export function createTestServices({
+  now = '2027-01-07T14:32:00Z',
+  timeZone = 'Europe/London',
+  rootDirectory = fs.mkdtempSync(join(tmpdir(), 'firn-test-')),
+}: TestServicesOptions = {}): TestServices {
+  const clock = createFakeClock(now, timeZone);
+  const fileStore = createNodeFileStore(rootDirectory);
+  return {
+    rootDirectory,
+    analytics: createFakeAnalytics(),
+    archiver: createZipArchiver(fileStore, nodeFileStreams),
+    authenticator: createFakeAuthenticator(),
+    clock,
+    device: createFakeDevice({ locale: 'en-GB', uses24HourClock: true, fontScale: 1 }),
+    documentPicker: createFakeDocumentPicker(),
+    fileStore,
+    keyValueStore: createFakeKeyValueStore(),
+    notificationScheduler: createFakeNotificationScheduler(clock),
+    pdfRenderer: createFakePdfRenderer(),
+    photoPicker: createFakePhotoPicker(),
+    shareSheet: createFakeShareSheet(),
+    sqlDatabase: injectWriteFailure(createNodeSqlDatabase(fileStore)),
+    watchTransport: createFakeWatchTransport(),
+  };
+}
