@@ -2,14 +2,8 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createFakeAnalytics, type FakeAnalytics } from '../../dev/fakes/fakeAnalytics';
-import { createFakeAuthenticator, type FakeAuthenticator } from '../../dev/fakes/fakeAuthenticator';
+import { createInMemoryServices, type InMemoryServices } from '../../dev/fakes/createInMemoryServices';
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fakeDevice';
-import {
-  createFakeNotificationScheduler,
-  type FakeNotificationScheduler,
-} from '../../dev/fakes/fakeNotificationScheduler';
-import { createFakeWatchTransport, type FakeWatchTransport } from '../../dev/fakes/fakeWatchTransport';
 import { injectWriteFailure, type FailableSqlDatabase } from '../../dev/fakes/injectWriteFailure';
 import { createZipArchiver } from '../../dev/fakes/zipArchiver';
 import type { PlatformServices } from '../../src/api/platform/PlatformServices';
@@ -36,20 +30,16 @@ export interface TestServicesOptions {
   rootDirectory?: string;
 }
 
-export interface TestServices extends PlatformServices {
+export interface TestServices extends Omit<PlatformServices, keyof InMemoryServices>, InMemoryServices {
   rootDirectory: string;
-  analytics: FakeAnalytics;
-  authenticator: FakeAuthenticator;
   clock: FakeClock;
   device: FakeDevice;
   documentPicker: FakeDocumentPicker;
   keyValueStore: FakeKeyValueStore;
-  notificationScheduler: FakeNotificationScheduler;
   pdfRenderer: FakePdfRenderer;
   photoPicker: FakePhotoPicker;
   shareSheet: FakeShareSheet;
   sqlDatabase: FailableSqlDatabase;
-  watchTransport: FakeWatchTransport;
 }
 
 /** Returns real SQLite, files and zip archives, and recording fakes for the rest. It runs in plain Node. */
@@ -62,19 +52,16 @@ export function createTestServices({
   const fileStore = createNodeFileStore(rootDirectory);
   return {
     rootDirectory,
-    analytics: createFakeAnalytics(),
+    ...createInMemoryServices(clock),
     archiver: createZipArchiver(fileStore, nodeFileStreams),
-    authenticator: createFakeAuthenticator(),
     clock,
     device: createFakeDevice({ locale: 'en-GB', uses24HourClock: true, fontScale: 1 }),
     documentPicker: createFakeDocumentPicker(),
     fileStore,
     keyValueStore: createFakeKeyValueStore(),
-    notificationScheduler: createFakeNotificationScheduler(clock),
     pdfRenderer: createFakePdfRenderer(),
     photoPicker: createFakePhotoPicker(),
     shareSheet: createFakeShareSheet(),
     sqlDatabase: injectWriteFailure(createNodeSqlDatabase(fileStore)),
-    watchTransport: createFakeWatchTransport(),
   };
 }

@@ -1,0 +1,13 @@
+import './components.css';
+
+import type { PlatformComponents } from '../../src/component/platform/PlatformComponents';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { TestSceneCamera } from './TestSceneCamera';
+
+export const browserComponents: PlatformComponents = {
+  Camera: TestSceneCamera,
+  DateTimeInput: BrowserDateTimeInput,
+  GradientFill: ({ colors }) => (
+    <div className="absolute-fill" style={{ background: `linear-gradient(to bottom right, ${colors.join()})` }} />
+  ),
+};

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { FakeNotificationScheduler } from '../fakes/fakeNotificationScheduler';
+import { PanelSection } from './PanelSection';
+import { useObservable } from './useObservable';
+
+const deliveryFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
+
+export function ReminderSection({ scheduler }: { scheduler: FakeNotificationScheduler }): ReactNode {
+  const notifications = useObservable(scheduler.schedule).toSorted((left, right) => left.deliverAt - right.deliverAt);
+  return (
+    <PanelSection title="Scheduled reminders">
+      <p>{notifications.length === 0 ? 'None scheduled.' : 'Choose one to tap its notification.'}</p>
+      <ul>
+        {notifications.map(({ id, title, body, deliverAt, repeat }) => (
+          <li key={id}>
+            <button className="notification" onClick={() => scheduler.tapNotification(id)}>
+              <strong>{title}</strong>
+              <span>{body}</span>
+              <small>
+                {deliveryFormat.format(deliverAt)}
+                {repeat !== 'none' && `, then ${repeat}`}
+              </small>
+            </button>
+          </li>
+        ))}
+      </ul>
+    </PanelSection>
+  );
+}

@@ -1,0 +1,48 @@
+import { selectEntries } from '../../src/api/database/repositories/entryRepository';
+import { createTestContext } from '../../test/createTestContext';
+import type { TestServicesOptions } from '../../test/platform/createTestServices';
+import { loadSampleJournal, type SampleOptions } from './loadSampleJournal';
+
+async function loadSample(options: SampleOptions, servicesOptions?: TestServicesOptions) {
+  const context = createTestContext(servicesOptions);
+  await loadSampleJournal(context, options);
+  return { ...context, entries: await selectEntries(context.database, 'ORDER BY id') };
+}
+
+test('the seed determines the records', async () => {
+  const { entries } = await loadSample({ entryCount: 200, seed: 4 });
+  expect(entries).toHaveLength(200);
+  expect((await loadSample({ entryCount: 200, seed: 4 })).entries).toEqual(entries);
+  expect((await loadSample({ entryCount: 200, seed: 5 })).entries).not.toEqual(entries);
+});
+
+test('500 entries come with every other kind of record', async () => {
+  const { database } = await loadSample({ entryCount: 500 });
+  const sources = [
+    `symptom_entry WHERE source = 'watch'`,
+    'steroid_dose WHERE alternate_dose_mg IS NOT NULL',
+    'taper_step',
+    'fss_check_in',
+    'fatigue_rating',
+    'symptom_free_day',
+    'medication_intake',
+    `visit WHERE local_date > '2027-01-07'`,
+    'test_result',
+  ];
+  for (const source of sources) {
+    expect([source, await database.queryRow(`SELECT 1 AS found FROM ${source}`)]).toEqual([source, { found: 1 }]);
+  }
+});
+
+test('entries end today and none is in the future, even just after midnight', async () => {
+  const now = '2027-03-01T00:03:00+13:00';
+  const { entries } = await loadSample({ entryCount: 90 }, { now, timeZone: 'Pacific/Auckland' });
+  expect(entries.at(-1)?.time.localDate).toBe('2027-03-01');
+  expect(entries.filter(entry => entry.time.instant > Date.parse(now))).toEqual([]);
+});
+
+test('symptomCount and noteLength shape the entries', async () => {
+  const { entries } = await loadSample({ entryCount: 2000, symptomCount: 30, noteLength: 400 });
+  expect(new Set(entries.map(entry => entry.symptomId)).size).toBe(30);
+  expect(new Set(entries.map(entry => entry.notes.length))).toEqual(new Set([400]));
+});

@@ -1,0 +1,70 @@
+import { insertEntries } from '../../src/api/database/repositories/entryRepository';
+import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
+import type { JournalContext } from '../../src/api/JournalContext';
+import { insertSampleCheckIns } from './sampleCheckIns';
+import { createSampleEntries } from './sampleEntries';
+import { insertSampleMedications } from './sampleMedications';
+import { attachSamplePhotos, type CreateSampleImage } from './samplePhotos';
+import { insertSampleTapers } from './sampleTapers';
+import { insertSampleVisits } from './sampleVisits';
+import { BUILT_IN_PROFILE_COUNT, createSymptomProfiles } from './symptomProfiles';
+import { createTimeline } from './timeline';
+
+export interface SampleOptions {
+  /** The exact number of symptom entries. With 0, no record of any kind is inserted. */
+  entryCount: number;
+  seed?: number;
+  /** The number of symptoms that entries are drawn from. */
+  symptomCount?: number;
+  /** Gives every entry a note of this many characters. By default, a few entries have a short one. */
+  noteLength?: number;
+  /** Without it, the sample has no photos. */
+  createImage?: CreateSampleImage;
+  photoCount?: number;
+}
+
+const ENTRIES_PER_DAY = 3;
+const MAX_DAY_COUNT = 3652;
+const NOTE_PADDING = 'Rested for an hour, then walked slowly to the shop and back. ';
+
+async function insertSampleRecords(
+  { clock, database, fileStore }: JournalContext,
+  {
+    entryCount,
+    seed = 1,
+    symptomCount = BUILT_IN_PROFILE_COUNT,
+    noteLength,
+    createImage,
+    photoCount = 5,
+  }: SampleOptions,
+): Promise<void> {
+  const now = clock.getNow();
+  const timeline = createTimeline(clock, seed, Math.min(MAX_DAY_COUNT, Math.ceil(entryCount / ENTRIES_PER_DAY)));
+  const { profiles, customSymptoms } = createSymptomProfiles(timeline, symptomCount);
+  const entries = createSampleEntries(timeline, profiles, entryCount);
+  if (noteLength !== undefined) {
+    for (const entry of entries) entry.notes = entry.notes.slice(0, noteLength).padStart(noteLength, NOTE_PADDING);
+  }
+  if (createImage) await attachSamplePhotos(fileStore, timeline, entries, { photoCount, createImage });
+
+  await database.runTransaction(async transaction => {
+    await symptomRepository.insertRecords(transaction, customSymptoms, now);
+    await insertEntries(transaction, entries, now);
+    await transaction.execute(
+      'UPDATE organ SET last_used_at = (SELECT max(occurred_at) FROM entry_organ WHERE organ_id = organ.id)',
+    );
+    for (const insert of [insertSampleCheckIns, insertSampleTapers, insertSampleMedications, insertSampleVisits]) {
+      await insert(transaction, timeline, now);
+    }
+  });
+}
+
+/**
+ * Fills an empty journal with invented records up to the clock's today, and completes first launch.
+ * The same options and clock give the same records, ids included.
+ */
+export async function loadSampleJournal(context: JournalContext, options: SampleOptions): Promise<void> {
+  if (options.entryCount > 0) await insertSampleRecords(context, options);
+  const now = context.clock.getNow();
+  await context.settingsStore.updateSettings({ disclaimerAcceptedAt: now, firstLaunchCompletedAt: now });
+}

@@ -1,0 +1,68 @@
+import type { SqlExecutor } from '../../src/api/database/Database';
+import { testResultRepository } from '../../src/api/database/repositories/testResultRepository';
+import { visitRepository } from '../../src/api/database/repositories/visitRepository';
+import { addDays } from '../../src/utils/date/localDate';
+import type { Instant } from '../../src/utils/date/types';
+import type { TestResult } from '../../src/utils/testResult/types';
+import type { Visit } from '../../src/utils/visit/types';
+import type { SampleDay, Timeline } from './timeline';
+
+type VisitContent = Pick<Visit, 'specialty' | 'questions' | 'notes'>;
+
+const NEXT_VISIT_IN_DAYS = 6;
+const NEXT_VISIT: VisitContent = {
+  specialty: 'pulmonology',
+  questions: 'How long do I stay on 10 mg?\nCould the ankle pain be part of this?\nWhen is the next breathing test?',
+  notes: '',
+};
+
+const RECURRING_VISITS: (VisitContent & { latestDaysAgo: number; intervalDays: number })[] = [
+  {
+    specialty: 'pulmonology',
+    latestDaysAgo: 69,
+    intervalDays: 182,
+    questions: 'What did the scan show?\nIs it safe to fly?',
+    notes: 'Breathing tests and bloods done. Letter to follow.',
+  },
+  {
+    specialty: 'ophthalmology',
+    latestDaysAgo: 37,
+    intervalDays: 364,
+    questions: 'Which drops can I use every day?',
+    notes: 'Yearly check, with slit lamp and eye pressures.',
+  },
+];
+
+const TEST_INTERVAL_DAYS = 56;
+const LATEST_TEST_DAYS_AGO = 13;
+
+const MEASURES = [
+  { measureId: 'fvc', unit: '% predicted', remissionValue: 92, peakValue: 74, fractionDigits: 0 },
+  { measureId: 'dlco', unit: '% predicted', remissionValue: 81, peakValue: 63, fractionDigits: 0 },
+  { measureId: 'ace', unit: 'U/L', remissionValue: 44, peakValue: 108, fractionDigits: 0 },
+  { measureId: 'calcium', unit: 'mmol/L', remissionValue: 2.33, peakValue: 2.58, fractionDigits: 2 },
+];
+
+function createTestResults({ random, createId }: Timeline, { localDate, activity }: SampleDay): TestResult[] {
+  return MEASURES.map(({ measureId, unit, remissionValue, peakValue, fractionDigits }) => {
+    const value = remissionValue + (peakValue - remissionValue) * (activity + 0.15 * random.nextFloat());
+    return { id: createId(localDate), localDate, measureId, unit, value: Number(value.toFixed(fractionDigits)) };
+  });
+}
+
+/** Inserts past visits, one upcoming visit and test results. */
+export async function insertSampleVisits(transaction: SqlExecutor, timeline: Timeline, now: Instant): Promise<void> {
+  const { days, today, createId } = timeline;
+  const pastVisits = RECURRING_VISITS.flatMap(({ latestDaysAgo, intervalDays, ...content }) =>
+    days
+      .filter(day => day.daysAgo % intervalDays === latestDaysAgo)
+      .map(({ localDate }) => ({ ...content, id: createId(localDate), localDate })),
+  );
+  const nextVisit = { ...NEXT_VISIT, id: createId(today), localDate: addDays(today, NEXT_VISIT_IN_DAYS) };
+  const testResults = days
+    .filter(day => day.daysAgo % TEST_INTERVAL_DAYS === LATEST_TEST_DAYS_AGO)
+    .flatMap(day => createTestResults(timeline, day));
+
+  await visitRepository.insertRecords(transaction, [...pastVisits, nextVisit], now);
+  await testResultRepository.insertRecords(transaction, testResults, now);
+}

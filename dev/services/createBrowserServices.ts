@@ -1,0 +1,43 @@
+import type { PlatformServices } from '../../src/api/platform/PlatformServices';
+import { systemClock } from '../../src/utils/date/systemClock';
+import { createInMemoryServices, type InMemoryServices } from '../fakes/createInMemoryServices';
+import type { FakeDevice } from '../fakes/fakeDevice';
+import { injectWriteFailure, type FailableSqlDatabase } from '../fakes/injectWriteFailure';
+import { createZipArchiver } from '../fakes/zipArchiver';
+import { createBrowserDevice } from './browserDevice';
+import { browserDocumentPicker, browserShareSheet } from './browserDocuments';
+import { createBrowserPhotoPicker, type BrowserPhotoPicker } from './browserPhotoPicker';
+import { localKeyValueStore, persistObservable } from './localStorage';
+import { openFile, openWritable } from './opfs';
+import { createOpfsFileStore } from './opfsFileStore';
+import { createServerPdfRenderer, type ServerPdfRenderer } from './serverPdfRenderer';
+import { createWasmSqlDatabase } from './wasmSqlDatabase';
+
+export interface BrowserServices extends Omit<PlatformServices, keyof InMemoryServices>, InMemoryServices {
+  device: FakeDevice;
+  pdfRenderer: ServerPdfRenderer;
+  photoPicker: BrowserPhotoPicker;
+  sqlDatabase: FailableSqlDatabase;
+}
+
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const sqlDatabase = injectWriteFailure(createWasmSqlDatabase());
+  const fileStore = await createOpfsFileStore();
+  const services: BrowserServices = {
+    ...createInMemoryServices(systemClock),
+    archiver: createZipArchiver(fileStore, { openBlob: openFile, openWritable }),
+    clock: systemClock,
+    device: createBrowserDevice(),
+    documentPicker: browserDocumentPicker,
+    fileStore,
+    keyValueStore: localKeyValueStore,
+    pdfRenderer: createServerPdfRenderer(),
+    photoPicker: createBrowserPhotoPicker(),
+    shareSheet: browserShareSheet,
+    sqlDatabase,
+  };
+  persistObservable('notificationPermission', services.notificationScheduler.permission);
+  persistObservable('isCameraDenied', services.photoPicker.isCameraDenied);
+  persistObservable('shouldUnlockSucceed', services.authenticator.shouldSucceed);
+  return services;
+}
