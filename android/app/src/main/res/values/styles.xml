@@ -8,7 +8,7 @@
 
     <style name="BootTheme" parent="Theme.BootSplash">
         <item name="bootSplashBackground">@color/splash_background</item>
-        <item name="bootSplashLogo">@drawable/splash_logo</item>
+        <item name="bootSplashLogo">@drawable/ic_launcher_foreground</item>
         <item name="darkContentBarsStyle">false</item>
         <item name="postBootSplashTheme">@style/AppTheme</item>
     </style>
