@@ -31,6 +31,12 @@ function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isN
   const matchLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
   const patterns = [
     {
+      regex: '^lucide-react-native$',
+      allowTypeImports: true,
+      message: 'Metro does not tree-shake. Import lucide-react-native/icons/<name>.',
+    },
+    { regex: '^zod$', message: 'Import zod/mini, which is cheaper to evaluate at launch.' },
+    {
       regex: matchLayers([...forbiddenLayers, 'dev', 'test', 'bench']),
       message: 'See the import direction in docs/architecture.md.',
     },

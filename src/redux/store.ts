@@ -1,6 +1,7 @@
 import {
   combineSlices,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,

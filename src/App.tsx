@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { createJournalContext } from './api/JournalContext';
+import type { PlatformServices } from './api/platform/PlatformServices';
+import { ErrorBoundary } from './component/feedback/ErrorBoundary';
+import { FeedbackProvider } from './component/feedback/FeedbackProvider';
+import type { PlatformComponents } from './component/platform/PlatformComponents';
+import { PlatformProvider } from './component/platform/PlatformProvider';
+import { AppThemeProvider } from './component/theme/AppThemeProvider';
+import { createStore } from './redux/store';
+import { AppLockGate } from './views/appLock/AppLockGate';
+import { RootNavigator } from './views/navigation/RootNavigator';
+import { StartupGate } from './views/startup/StartupGate';
+
+interface AppProps {
+  services: PlatformServices;
+  components: PlatformComponents;
+}
+
+export function App({ services, components }: AppProps): ReactNode {
+  const [store] = useState(() => createStore(createJournalContext(services)));
+  const { clock, device } = services;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StoreProvider store={store}>
+          <PlatformProvider clock={clock} device={device} components={components}>
+            <AppThemeProvider>
+              <ErrorBoundary onError={() => void device.hideSplashScreen()}>
+                <StartupGate>
+                  <AppLockGate>
+                    <FeedbackProvider>
+                      <RootNavigator />
+                    </FeedbackProvider>
+                  </AppLockGate>
+                </StartupGate>
+              </ErrorBoundary>
+            </AppThemeProvider>
+          </PlatformProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+import type { JournalContext } from '../JournalContext';
+
+export async function removeOrphanedPhotos(_context: JournalContext): Promise<void> {}

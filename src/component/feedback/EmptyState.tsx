@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Column } from '../layout/Flex';
+import { Icon } from '../theme/Icon';
+import { Text } from '../theme/Text';
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+}
+
+const Frame = styled(Column)`
+  width: 100%;
+  max-width: 380px;
+  align-self: center;
+  padding: 28px 8px;
+`;
+
+const IconCircle = styled.View`
+  width: 72px;
+  height: 72px;
+  align-self: center;
+  align-items: center;
+  justify-content: center;
+  border-radius: 36px;
+  background-color: ${({ theme }) => theme.colors.primaryContainer};
+`;
+
+/** `children` are the buttons that say what to do next. */
+export function EmptyState({ icon, title, message, children }: PropsWithChildren<EmptyStateProps>): ReactNode {
+  return (
+    <Frame $gap={16}>
+      <IconCircle>
+        <Icon glyph={icon} color="primary" size={32} />
+      </IconCircle>
+      <Column>
+        <Text variant="label" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="control" color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {children && <Column>{children}</Column>}
+    </Frame>
+  );
+}

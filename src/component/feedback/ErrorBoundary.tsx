@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+import { Button } from '../form/Button';
+import { MessageScreen } from '../layout/MessageScreen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Shows a recovery screen after a render error. Retrying mounts `children` afresh. */
+export class ErrorBoundary extends Component<PropsWithChildren<{ onError(): void }>, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError();
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <MessageScreen
+        icon={CircleAlert}
+        title="Something went wrong"
+        message="Firn could not show this screen. Everything you saved is still in your journal."
+      >
+        <Button label="Back to Today" onPress={() => this.setState({ hasError: false })} />
+      </MessageScreen>
+    );
+  }
+}

@@ -1,0 +1,143 @@
+import { useContext, useEffect, useId, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentColumn } from '../layout/Flex';
+import { createRequiredContext } from '../platform/createRequiredContext';
+import { ChoiceDialog, type ChoiceRequest } from './ChoiceDialog';
+import { IsConcealedContext } from './Overlay';
+import { Toast, type ToastContent } from './Toast';
+
+const BRIEF_TOAST_MS = 3500;
+const EXTENDED_TOAST_MS = 10_000;
+const TAB_BAR_CLEARANCE = 68;
+
+interface ConfirmationRequest extends Omit<ChoiceRequest<true>, 'choices'> {
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  showToast(toast: ToastContent): void;
+  /** Resolves to the chosen value, or null if the user cancels. */
+  requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null>;
+  requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+}
+
+/** Values by the id of the mounted component that registered them, in order of registration. */
+type Registry<Value> = ReadonlyMap<string, Value>;
+type RegistryUpdater<Value> = (update: (registry: Registry<Value>) => Registry<Value>) => void;
+
+interface FeedbackControls extends Feedback {
+  dismissToast(): void;
+  updateOutlets: RegistryUpdater<true>;
+  updateInsets: RegistryUpdater<number>;
+}
+
+interface FeedbackState {
+  toast: ToastContent | null;
+  dialog: ReactNode;
+  topOutletId: string | undefined;
+  toastInset: number;
+}
+
+const [ControlsContext, useControls] = createRequiredContext<FeedbackControls>('FeedbackProvider');
+const [StateContext, useFeedbackState] = createRequiredContext<FeedbackState>('FeedbackProvider');
+
+export const useFeedback: () => Feedback = useControls;
+
+/** Keeps `value` in a registry while the calling component is mounted and `value` is not null. Returns its id. */
+function useRegistration<Value>(updateRegistry: RegistryUpdater<Value>, value: Value | null): string {
+  const id = useId();
+  useEffect(() => {
+    if (value === null) return undefined;
+    updateRegistry(registry => new Map(registry).set(id, value));
+    return () => updateRegistry(registry => new Map([...registry].filter(([otherId]) => otherId !== id)));
+  }, [id, value, updateRegistry]);
+  return id;
+}
+
+/** Keeps toasts above a footer of `height` dp. */
+export function useToastInset(height: number): void {
+  useRegistration(useControls().updateInsets, height || null);
+}
+
+/**
+ * Renders the current toast and choice dialog if it is the topmost outlet. Each overlay has its own outlet,
+ * because a native modal covers the root view and iOS presents a second modal only from inside the first.
+ */
+export function FeedbackOutlet({ isInOverlay = false }: { isInOverlay?: boolean }): ReactNode {
+  const { updateOutlets, dismissToast } = useControls();
+  const { toast, dialog, topOutletId, toastInset } = useFeedbackState();
+  const id = useRegistration(updateOutlets, isInOverlay || null);
+  const insets = useSafeAreaInsets();
+  const isConcealed = useContext(IsConcealedContext);
+  if (isConcealed || topOutletId !== (isInOverlay ? id : undefined)) return null;
+
+  const position = isInOverlay
+    ? { top: insets.top + 8 }
+    : { bottom: Math.max(toastInset, insets.bottom + TAB_BAR_CLEARANCE) + 8 };
+  return (
+    <>
+      {toast && (
+        <ContentColumn style={[styles.toastLayer, position]}>
+          <Toast {...toast} onDismiss={dismissToast} />
+        </ContentColumn>
+      )}
+      {dialog}
+    </>
+  );
+}
+
+export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [dialog, setDialog] = useState<ReactNode>(null);
+  const [outlets, updateOutlets] = useState<Registry<true>>(new Map());
+  const [insets, updateInsets] = useState<Registry<number>>(new Map());
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      () => setToast(null),
+      toast.action || toast.isError ? EXTENDED_TOAST_MS : BRIEF_TOAST_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  const controls = useMemo((): FeedbackControls => {
+    const requestChoice: Feedback['requestChoice'] = request =>
+      new Promise(resolve =>
+        setDialog(
+          <ChoiceDialog
+            {...request}
+            onChoose={value => {
+              setDialog(null);
+              resolve(value);
+            }}
+          />,
+        ),
+      );
+    return {
+      showToast: setToast,
+      dismissToast: () => setToast(null),
+      requestChoice,
+      requestConfirmation: async ({ confirmLabel, isDestructive, ...request }) =>
+        (await requestChoice({ ...request, choices: [{ value: true, label: confirmLabel, isDestructive }] })) === true,
+      updateOutlets,
+      updateInsets,
+    };
+  }, []);
+
+  const state = { toast, dialog, topOutletId: [...outlets.keys()].at(-1), toastInset: Math.max(0, ...insets.values()) };
+  return (
+    <ControlsContext value={controls}>
+      <StateContext value={state}>
+        {children}
+        <FeedbackOutlet />
+      </StateContext>
+    </ControlsContext>
+  );
+}
+
+const styles = StyleSheet.create({ toastLayer: { position: 'absolute', pointerEvents: 'box-none' } });

@@ -1,0 +1,50 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { CONTROL_RADIUS } from '../../utils/tokens/metrics';
+import { Fill, Row, WrappingRow } from '../layout/Flex';
+import { Icon } from '../theme/Icon';
+import { Text } from '../theme/Text';
+
+interface NoticeProps {
+  message: string;
+  isError?: boolean;
+  icon?: LucideIcon;
+}
+
+const Frame = styled(Row)<{ $isError: boolean }>`
+  padding: 12px 14px;
+  gap: 10px;
+  align-items: flex-start;
+  border-radius: ${CONTROL_RADIUS}px;
+  background-color: ${({ theme, $isError }) => ($isError ? theme.colors.errorContainer : theme.colors.primaryContainer)};
+`;
+
+const Actions = styled(WrappingRow)`
+  margin-bottom: -10px;
+  row-gap: 0;
+  column-gap: 20px;
+`;
+
+/** An inline message. `children` are its text buttons. An error is announced to screen readers. */
+export function Notice({ message, isError = false, icon, children }: PropsWithChildren<NoticeProps>): ReactNode {
+  const { isLargeText } = useTheme();
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+  return (
+    <Frame role={isError ? 'alert' : undefined} $isError={isError}>
+      {!isLargeText && (
+        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={isError ? 'error' : 'primary'} size={20} />
+      )}
+      <Fill>
+        <Text variant="control">{message}</Text>
+        {children && <Actions>{children}</Actions>}
+      </Fill>
+    </Frame>
+  );
+}

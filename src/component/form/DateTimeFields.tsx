@@ -1,0 +1,113 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { isLocalDate } from '../../utils/date/localDate';
+import { getLocalTime, isLocalTime, resolveRecordTime } from '../../utils/date/recordTime';
+import type { LocalDate, RecordTime } from '../../utils/date/types';
+import { EqualColumns } from '../layout/EqualColumns';
+import { Fill, Row } from '../layout/Flex';
+import type { DateTimeInputProps } from '../platform/PlatformComponents';
+import { useDateFormatter, usePlatform } from '../platform/PlatformProvider';
+import { Button, IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
+
+interface ValueProps<Value> {
+  value: Value;
+  onChange(value: Value): void;
+}
+
+type DateTimeBoxProps = Omit<DateTimeInputProps, 'displayText'> & { hasError?: boolean };
+
+/** A date or time input without a visible label. `onChange` receives only valid values that differ from `value`. */
+export function DateTimeBox({ mode, label, value, hasError, onChange }: DateTimeBoxProps): ReactNode {
+  const { DateTimeInput } = usePlatform().components;
+  const { formatMediumDate, formatTime } = useDateFormatter();
+  const isValid = mode === 'date' ? isLocalDate : isLocalTime;
+  return (
+    <InputFrame $hasError={hasError}>
+      <DateTimeInput
+        mode={mode}
+        label={label}
+        value={value}
+        displayText={mode === 'date' ? formatMediumDate(value) : formatTime(value)}
+        onChange={newValue => {
+          if (newValue !== value && isValid(newValue)) onChange(newValue);
+        }}
+      />
+    </InputFrame>
+  );
+}
+
+export function DateField({ value, onChange, ...fieldProps }: FieldProps & ValueProps<LocalDate>): ReactNode {
+  return (
+    <Field {...fieldProps}>
+      <DateTimeBox
+        mode="date"
+        label={fieldProps.label}
+        hasError={Boolean(fieldProps.error)}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+export function OptionalDateField({
+  value,
+  defaultDate,
+  onChange,
+  ...fieldProps
+}: FieldProps & ValueProps<LocalDate | null> & { defaultDate: LocalDate }): ReactNode {
+  const { label, error } = fieldProps;
+  return (
+    <Field {...fieldProps}>
+      {value === null ? (
+        <Button
+          variant="secondary"
+          icon={CalendarPlus}
+          label={`Add ${label.toLowerCase()}`}
+          onPress={() => onChange(defaultDate)}
+        />
+      ) : (
+        <Row>
+          <Fill>
+            <DateTimeBox mode="date" label={label} hasError={Boolean(error)} value={value} onChange={onChange} />
+          </Fill>
+          <IconButton label={`Remove ${label.toLowerCase()}`} icon={X} onPress={() => onChange(null)} />
+        </Row>
+      )}
+    </Field>
+  );
+}
+
+/** The "Date" and "Time" of a record. `value` keeps its original offset until the user changes either. */
+export function RecordTimeField({
+  value,
+  error,
+  onChange,
+}: Pick<FieldProps, 'error'> & ValueProps<RecordTime>): ReactNode {
+  const { clock } = usePlatform();
+  const localTime = getLocalTime(value);
+  return (
+    <Field label="When" error={error}>
+      <EqualColumns>
+        <DateTimeBox
+          mode="date"
+          label="Date"
+          hasError={Boolean(error)}
+          value={value.localDate}
+          onChange={date => onChange(resolveRecordTime(date, localTime, clock))}
+        />
+        <DateTimeBox
+          mode="time"
+          label="Time"
+          hasError={Boolean(error)}
+          value={localTime}
+          onChange={time => onChange(resolveRecordTime(value.localDate, time, clock))}
+        />
+      </EqualColumns>
+    </Field>
+  );
+}

@@ -1,0 +1,52 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '../layout/Flex';
+import { Section } from '../layout/Section';
+import { Icon } from '../theme/Icon';
+import { Text } from '../theme/Text';
+import { ErrorScrollContext } from './useErrorScroll';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** A value or text button at the end of the label line. */
+  accessory?: ReactNode;
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <Row $gap={6} aria-live="polite">
+      <Icon glyph={CircleAlert} color="error" size={18} />
+      <Text variant="secondary" weight="semibold" color="error">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** Labels a control and shows its error. The error precedes the control, so that it is visible after scrolling. */
+export function Field({ label, hint, error, accessory, children }: PropsWithChildren<FieldProps>): ReactNode {
+  const viewRef = useRef<View>(null);
+  const invalidFields = useContext(ErrorScrollContext);
+  const hasError = Boolean(error);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!hasError || !view) return undefined;
+    invalidFields?.add(view);
+    return () => void invalidFields?.delete(view);
+  }, [hasError, invalidFields]);
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <Section title={label} accessory={accessory}>
+        {error ? <FieldError message={error} /> : null}
+        {children}
+        {hint ? <Text variant="secondary">{hint}</Text> : null}
+      </Section>
+    </View>
+  );
+}

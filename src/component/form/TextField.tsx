@@ -1,0 +1,111 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
+import { Row } from '../layout/Flex';
+import { Icon } from '../theme/Icon';
+import { getFontStyle, Text } from '../theme/Text';
+import { IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
+
+interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'style'> {
+  label: string;
+  value: string;
+  hasError?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onChange(value: string): void;
+}
+
+type TextFieldProps = FieldProps & Omit<TextBoxProps, 'hasError' | 'leading' | 'trailing'> & { unit?: string };
+
+const Input = styled(TextInput)`
+  flex: 1;
+  min-width: 0;
+  min-height: ${({ multiline }) => (multiline ? 104 : MIN_TARGET_SIZE)}px;
+  padding: 12px 14px;
+  color: ${({ theme }) => theme.colors.text};
+  outline-style: solid;
+  outline-width: 0;
+`;
+
+const LeadingSlot = styled.View`
+  margin: 0 -6px 0 14px;
+`;
+
+const UnitSlot = styled.View`
+  margin-right: 14px;
+`;
+
+function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+  const { colors, fontScale, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getFontStyle('body', fontScale);
+  return (
+    <InputFrame $hasError={hasError} $isFocused={isFocused}>
+      <Row $gap={0}>
+        {leading && <LeadingSlot>{leading}</LeadingSlot>}
+        <Input
+          aria-label={label}
+          allowFontScaling={false}
+          autoComplete="off"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecondary}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          style={{ fontFamily, fontSize }}
+          onChangeText={onChange}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </Row>
+    </InputFrame>
+  );
+}
+
+export function TextField({ label, hint, error, accessory, unit, ...props }: TextFieldProps): ReactNode {
+  const unitLabel = unit ? (
+    <UnitSlot>
+      <Text color="textSecondary">{unit}</Text>
+    </UnitSlot>
+  ) : null;
+  return (
+    <Field label={label} hint={hint} error={error} accessory={accessory}>
+      <TextBox
+        label={label}
+        accessibilityHint={error ?? hint}
+        hasError={Boolean(error)}
+        trailing={unitLabel}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+export function SearchField({ label, value, onChange }: Pick<TextBoxProps, 'label' | 'value' | 'onChange'>): ReactNode {
+  return (
+    <TextBox
+      label={label}
+      placeholder={label}
+      value={value}
+      onChange={onChange}
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={100}
+      leading={<Icon glyph={Search} />}
+      trailing={value !== '' && <IconButton label="Clear search" icon={X} onPress={() => onChange('')} />}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { useToastInset } from '../feedback/FeedbackProvider';
+import { ErrorScrollContext, useErrorScroll } from '../form/useErrorScroll';
+import { ContentColumn, Fill } from './Flex';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface FixedScreenProps extends ScreenHeaderProps {
+  /** Pinned above the keyboard and the home bar. */
+  footer?: ReactNode;
+}
+
+export interface ScreenProps extends FixedScreenProps {
+  /** Each increase scrolls to the topmost `Field` that has an error. */
+  invalidSubmitCount?: number;
+  scrollRef?: RefObject<ScrollView | null>;
+}
+
+const Background = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const Footer = styled(View)<{ $bottomInset: number }>`
+  padding: 10px 0 ${({ $bottomInset }) => Math.max($bottomInset, 12)}px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.divider};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+/** Spaces the sections of a screen. */
+export const ScreenContent = styled(ContentColumn)`
+  padding-top: 8px;
+  padding-bottom: 32px;
+  gap: 20px;
+`;
+
+/** A screen whose children fill the space between header and footer, for a virtualized list. */
+export function FixedScreen({ footer, children, ...headerProps }: PropsWithChildren<FixedScreenProps>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastInset(footer ? footerHeight : 0);
+  return (
+    <Background behavior="padding">
+      <Fill style={{ paddingTop: Math.max(insets.top, 4), paddingLeft: insets.left, paddingRight: insets.right }}>
+        <ScreenHeader {...headerProps} />
+        <Fill>{children}</Fill>
+      </Fill>
+      {footer && (
+        <Footer $bottomInset={insets.bottom} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ContentColumn>{footer}</ContentColumn>
+        </Footer>
+      )}
+    </Background>
+  );
+}
+
+/** A scrolling screen. Each child is one section. */
+export function Screen({
+  invalidSubmitCount = 0,
+  scrollRef,
+  children,
+  ...props
+}: PropsWithChildren<ScreenProps>): ReactNode {
+  const errorScroll = useErrorScroll(invalidSubmitCount, scrollRef);
+  return (
+    <FixedScreen {...props}>
+      <ScrollView ref={errorScroll.scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <View ref={errorScroll.contentRef} collapsable={false}>
+          <ErrorScrollContext value={errorScroll.invalidFields}>
+            <ScreenContent>{children}</ScreenContent>
+          </ErrorScrollContext>
+        </View>
+      </ScrollView>
+    </FixedScreen>
+  );
+}

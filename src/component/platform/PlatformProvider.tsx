@@ -1,0 +1,78 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { createDateFormatter, type DateFormatter } from '../../utils/date/dateFormatter';
+import { MS_PER_MINUTE } from '../../utils/date/localDate';
+import { getToday } from '../../utils/date/recordTime';
+import type { Clock, LocalDate } from '../../utils/date/types';
+import type { Device, DevicePreferences } from '../../utils/device/types';
+import { createRequiredContext } from './createRequiredContext';
+import type { PlatformComponents } from './PlatformComponents';
+
+/** The part of the platform that rendering needs. */
+interface RenderingPlatform {
+  clock: Clock;
+  device: Device;
+  components: PlatformComponents;
+}
+
+const [PlatformContext, usePlatform] = createRequiredContext<RenderingPlatform>('PlatformProvider');
+const [PreferencesContext, useDevicePreferences] = createRequiredContext<DevicePreferences>('PlatformProvider');
+const [DateFormatterContext, useDateFormatter] = createRequiredContext<DateFormatter>('PlatformProvider');
+const [TodayContext, useToday] = createRequiredContext<LocalDate>('PlatformProvider');
+
+export { useDateFormatter, useDevicePreferences, usePlatform, useToday };
+
+function useLivePreferences(device: Device): DevicePreferences {
+  const [preferences, setPreferences] = useState(() => device.getPreferences());
+  useEffect(
+    () =>
+      device.subscribeToPreferences(() => {
+        const latest = device.getPreferences();
+        setPreferences(previous => (shallowEqual(previous, latest) ? previous : latest));
+      }),
+    [device],
+  );
+  return preferences;
+}
+
+/** Rereads the date on each minute boundary and lifecycle change, which covers midnight and time zone changes. */
+function useLiveDate(clock: Clock, device: Device): LocalDate {
+  const [today, setToday] = useState(() => getToday(clock));
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout>;
+    function refreshDate(): void {
+      clearTimeout(timeout);
+      setToday(getToday(clock));
+      timeout = setTimeout(refreshDate, MS_PER_MINUTE - (clock.getNow() % MS_PER_MINUTE));
+    }
+    refreshDate();
+    const unsubscribe = device.subscribeToLifecycle(refreshDate);
+    return () => {
+      clearTimeout(timeout);
+      unsubscribe();
+    };
+  }, [clock, device]);
+  return today;
+}
+
+export function PlatformProvider({
+  clock,
+  device,
+  components,
+  children,
+}: PropsWithChildren<RenderingPlatform>): ReactNode {
+  const platform = useMemo(() => ({ clock, device, components }), [clock, device, components]);
+  const preferences = useLivePreferences(device);
+  const dateFormatter = useMemo(() => createDateFormatter(preferences), [preferences]);
+  const today = useLiveDate(clock, device);
+  return (
+    <PlatformContext value={platform}>
+      <PreferencesContext value={preferences}>
+        <DateFormatterContext value={dateFormatter}>
+          <TodayContext value={today}>{children}</TodayContext>
+        </DateFormatterContext>
+      </PreferencesContext>
+    </PlatformContext>
+  );
+}

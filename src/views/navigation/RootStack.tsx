@@ -1,0 +1,90 @@
+import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+
+import { useIsMotionReduced } from '../../component/theme/useIsMotionReduced';
+import { CourseFormScreen } from '../courseForm/CourseFormScreen';
+import { CreditsScreen } from '../credits/CreditsScreen';
+import { CustomListsScreen } from '../customLists/CustomListsScreen';
+import { DeleteAllDataScreen } from '../deleteAllData/DeleteAllDataScreen';
+import { DisclaimerScreen } from '../disclaimer/DisclaimerScreen';
+import { DoseEditorScreen } from '../doseEditor/DoseEditorScreen';
+import { EntryFormScreen } from '../entryForm/EntryFormScreen';
+import { FirstLaunchScreen } from '../firstLaunch/FirstLaunchScreen';
+import { FssCheckInScreen } from '../fssCheckIn/FssCheckInScreen';
+import { useSettings } from '../hooks/useSettings';
+import { IntakeFormScreen } from '../intakeForm/IntakeFormScreen';
+import { MedicationScreen } from '../medication/MedicationScreen';
+import { MedicationFormScreen } from '../medicationForm/MedicationFormScreen';
+import { PhotosScreen } from '../photos/PhotosScreen';
+import { RemindersScreen } from '../reminders/RemindersScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { TestResultFormScreen } from '../testResultForm/TestResultFormScreen';
+import { TreatmentsScreen } from '../treatments/TreatmentsScreen';
+import { UnrecordedDosesScreen } from '../unrecordedDoses/UnrecordedDosesScreen';
+import { VisitFormScreen } from '../visitForm/VisitFormScreen';
+import { VisitsScreen } from '../visits/VisitsScreen';
+import { FatigueRatingScreen } from '../watch/FatigueRatingScreen';
+import { createLazyScreen } from './createLazyScreen';
+import type { RootParams } from './routeParams';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootParams>();
+
+// These screens import the chart, PDF, CSV or zip libraries, which must not be evaluated at launch.
+const TaperPlanScreen = createLazyScreen(async () => (await import('../taperPlan/TaperPlanScreen')).TaperPlanScreen);
+const CourseScreen = createLazyScreen(async () => (await import('../course/CourseScreen')).CourseScreen);
+const TestResultsScreen = createLazyScreen(
+  async () => (await import('../testResults/TestResultsScreen')).TestResultsScreen,
+);
+const ExportScreen = createLazyScreen(async () => (await import('../export/ExportScreen')).ExportScreen);
+const BackupScreen = createLazyScreen(async () => (await import('../backup/BackupScreen')).BackupScreen);
+const ImportScreen = createLazyScreen(async () => (await import('../import/ImportScreen')).ImportScreen);
+const RestoreScreen = createLazyScreen(async () => (await import('../restore/RestoreScreen')).RestoreScreen);
+
+export function RootStack(): ReactNode {
+  const { firstLaunchCompletedAt } = useSettings();
+  const isMotionReduced = useIsMotionReduced();
+  const isFirstLaunch = firstLaunchCompletedAt === null;
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: isMotionReduced ? 'none' : undefined }}
+    >
+      {isFirstLaunch ? (
+        <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
+          <Stack.Screen name="Course" component={CourseScreen} />
+          <Stack.Screen name="Treatments" getComponent={() => TreatmentsScreen} />
+          <Stack.Screen name="Medication" getComponent={() => MedicationScreen} />
+          <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+          <Stack.Screen name="Visits" getComponent={() => VisitsScreen} />
+          <Stack.Screen name="TestResults" component={TestResultsScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="CustomLists" getComponent={() => CustomListsScreen} />
+          <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+          <Stack.Screen name="DeleteAllData" getComponent={() => DeleteAllDataScreen} />
+          <Stack.Group screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}>
+            <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
+            <Stack.Screen name="FssCheckIn" getComponent={() => FssCheckInScreen} />
+            <Stack.Screen name="FatigueRating" getComponent={() => FatigueRatingScreen} />
+            <Stack.Screen name="DoseEditor" getComponent={() => DoseEditorScreen} />
+            <Stack.Screen name="UnrecordedDoses" getComponent={() => UnrecordedDosesScreen} />
+            <Stack.Screen name="CourseForm" getComponent={() => CourseFormScreen} />
+            <Stack.Screen name="TaperPlan" component={TaperPlanScreen} />
+            <Stack.Screen name="MedicationForm" getComponent={() => MedicationFormScreen} />
+            <Stack.Screen name="IntakeForm" getComponent={() => IntakeFormScreen} />
+            <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
+            <Stack.Screen name="TestResultForm" getComponent={() => TestResultFormScreen} />
+          </Stack.Group>
+        </>
+      )}
+      <Stack.Screen name="Restore" navigationKey={String(isFirstLaunch)} component={RestoreScreen} />
+    </Stack.Navigator>
+  );
+}

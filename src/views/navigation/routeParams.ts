@@ -1,0 +1,62 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { HistoryFilter } from '../../utils/history/types';
+
+export type TabParams = {
+  Today: undefined;
+  History: { filter: HistoryFilter } | undefined;
+  Insights: undefined;
+  More: undefined;
+};
+
+export type RootParams = {
+  FirstLaunch: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  EntryForm: { entryId?: string; repeatSymptomId?: string } | undefined;
+  FssCheckIn: { checkInId: string } | undefined;
+  FatigueRating: { ratingId: string };
+  Photos: undefined;
+
+  /** `time` and `drug` preset a new record. */
+  DoseEditor: { doseId?: string; time?: RecordTime; drug?: string } | undefined;
+  UnrecordedDoses: undefined;
+  Course: { courseId: string };
+  CourseForm: { courseId: string } | undefined;
+  TaperPlan: { courseId: string; replaceFromDate?: LocalDate };
+
+  Treatments: undefined;
+  Medication: { medicationId: string };
+  MedicationForm: { medicationId?: string; isDoseChange?: boolean } | undefined;
+  IntakeForm: { intakeId: string };
+  Reminders: undefined;
+
+  Visits: undefined;
+  VisitForm: { visitId: string } | undefined;
+  TestResults: undefined;
+  TestResultForm: { resultId?: string; measureId?: string } | undefined;
+  Export: { visitId: string } | undefined;
+
+  Backup: undefined;
+  Restore: undefined;
+  Import: undefined;
+  Settings: undefined;
+  CustomLists: undefined;
+  Disclaimer: undefined;
+  Credits: undefined;
+  DeleteAllData: undefined;
+};
+
+export type RouteName = keyof RootParams;
+
+export type RootScreenProps<Name extends RouteName> = StackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging requires an interface
+    interface RootParamList extends RootParams {}
+  }
+}
