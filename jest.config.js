@@ -13,26 +13,29 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  setupFilesAfterEnv: ['<rootDir>/test/setupTimers.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+const reactNativeConfig = {
+  ...sharedConfig,
+  preset: '@react-native/jest-preset',
+  setupFiles: ['<rootDir>/test/setupReactNative.ts', '@shopify/flash-list/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
 };
 
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
+    // Rules and the data layer, without the cost of loading React Native.
+    { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['<rootDir>/**/*.test.ts'] },
+    { ...reactNativeConfig, displayName: 'ios', testMatch: ['<rootDir>/**/*.test.tsx'] },
     {
-      // Rules and the data layer, without the cost of loading React Native.
-      ...sharedConfig,
-      displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts'],
-    },
-    {
-      ...sharedConfig,
-      displayName: 'react-native',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      ...reactNativeConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/{src,test}/**/native/**/*.test.tsx'],
     },
   ],
 };

@@ -30,7 +30,7 @@ export function createStore(context: JournalContext): AppStore {
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(journalApi.middleware),
+      }).concat(journalApi.middleware, createListenerMiddleware().middleware),
     // The default waits for an animation frame, which is longer than a local query takes.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

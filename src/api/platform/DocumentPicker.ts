@@ -5,7 +5,7 @@ export interface PickedDocument {
   name: string;
   /** Null if the provider does not report it. */
   sizeBytes: number | null;
-  /** Copies the document to the FileStore path `targetPath`. It is a separate step so that size limits apply first. */
+  /** Copies the document to the FileStore path `targetPath`, at most once. Size limits can apply before it. */
   copyToPath(targetPath: string): Promise<void>;
 }
 

@@ -13,6 +13,7 @@ export interface ScheduledNotification {
 }
 
 export interface NotificationScheduler {
+  /** Android reports `denied` before the first request too, so request whenever the result is not `granted`. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openNotificationSettings(): Promise<void>;

@@ -7,6 +7,7 @@ import { HEADER_GRADIENT } from '../../utils/tokens/colors';
 import { usePlatform } from '../platform/PlatformProvider';
 import { ContentColumn, Fill } from './Flex';
 import { ScreenContent } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 
 const Background = styled(Fill)`
   background-color: ${({ theme }) => theme.colors.background};
@@ -28,7 +29,11 @@ const StatusBarBackdrop = styled.View`
 `;
 
 /** A scrolling screen whose `header` lies on the gradient and extends under the status bar. */
-export function GradientScreen({ header, children }: PropsWithChildren<{ header: ReactNode }>): ReactNode {
+export function GradientScreen({
+  header,
+  footer,
+  children,
+}: PropsWithChildren<{ header: ReactNode; footer?: ReactNode }>): ReactNode {
   const { GradientFill } = usePlatform().components;
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -46,6 +51,7 @@ export function GradientScreen({ header, children }: PropsWithChildren<{ header:
         </Header>
         <ScreenContent>{children}</ScreenContent>
       </ScrollView>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
       {isScrolled && <StatusBarBackdrop style={{ height: insets.top }} />}
     </Background>
   );

@@ -1,11 +1,11 @@
-import { useState, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { useToastInset } from '../feedback/FeedbackProvider';
 import { ErrorScrollContext, useErrorScroll } from '../form/useErrorScroll';
 import { ContentColumn, Fill } from './Flex';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface FixedScreenProps extends ScreenHeaderProps {
@@ -24,13 +24,6 @@ const Background = styled(KeyboardAvoidingView)`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
-const Footer = styled(View)<{ $bottomInset: number }>`
-  padding: 10px 0 ${({ $bottomInset }) => Math.max($bottomInset, 12)}px;
-  border-top-width: 1px;
-  border-color: ${({ theme }) => theme.colors.divider};
-  background-color: ${({ theme }) => theme.colors.surface};
-`;
-
 /** Spaces the sections of a screen. */
 export const ScreenContent = styled(ContentColumn)`
   padding-top: 8px;
@@ -41,19 +34,13 @@ export const ScreenContent = styled(ContentColumn)`
 /** A screen whose children fill the space between header and footer, for a virtualized list. */
 export function FixedScreen({ footer, children, ...headerProps }: PropsWithChildren<FixedScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  useToastInset(footer ? footerHeight : 0);
   return (
     <Background behavior="padding">
       <Fill style={{ paddingTop: Math.max(insets.top, 4), paddingLeft: insets.left, paddingRight: insets.right }}>
         <ScreenHeader {...headerProps} />
         <Fill>{children}</Fill>
       </Fill>
-      {footer && (
-        <Footer $bottomInset={insets.bottom} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <ContentColumn>{footer}</ContentColumn>
-        </Footer>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </Background>
   );
 }

@@ -1,27 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
 
-import { LIGHT_PALETTE } from '../../utils/tokens/colors';
+/** The three layers of `assets/icon/layers.svg`. */
+const LAYERS_PATH = 'M37 33.5Q50 26.5 63 33.5M29.5 51Q50 41 70.5 51M23 68.5Q50 55.5 77 68.5';
 
-const LAYER_OPACITIES = [1, 0.8, 0.6];
-
-/** Three layers of firn, in white, for use on the header gradient. */
 export function Logo({ size }: { size: number }): ReactNode {
+  const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 48 48">
-        {LAYER_OPACITIES.map((opacity, index) => (
-          <Path
-            key={opacity}
-            d={`M4 ${13 + index * 12}c12-9 26 5 40-3`}
-            fill="none"
-            stroke={LIGHT_PALETTE.colors.onHeader}
-            strokeOpacity={opacity}
-            strokeWidth={7}
-            strokeLinecap="round"
-          />
-        ))}
+      <Svg width={size} height={size} viewBox="18 18 64 64">
+        <Path d={LAYERS_PATH} fill="none" stroke={colors.onHeader} strokeWidth={9} strokeLinecap="round" />
       </Svg>
     </View>
   );

@@ -15,8 +15,13 @@ export function getCurrentRecordTime(clock: Clock): RecordTime {
   return createRecordTime(now, clock.getUtcOffsetMinutes(now));
 }
 
+/** Returns the calendar day of `instant` in the time zone of `clock`. */
+export function getLocalDate(instant: Instant, clock: Clock): LocalDate {
+  return createRecordTime(instant, clock.getUtcOffsetMinutes(instant)).localDate;
+}
+
 export function getToday(clock: Clock): LocalDate {
-  return getCurrentRecordTime(clock).localDate;
+  return getLocalDate(clock.getNow(), clock);
 }
 
 /**

@@ -7,6 +7,7 @@ import type { FatigueRating, FssCheckIn } from '../scales/types';
 import type { TestResult } from '../testResult/types';
 
 export interface HistoryFilter {
+  kinds?: HistoryKind[];
   organ?: OrganFilter;
   symptomId?: string;
   range?: DateRange;
@@ -29,4 +30,18 @@ export interface HistoryCursor {
   localDate: LocalDate;
   instant: Instant;
   id: string;
+}
+
+export interface HistoryPageRequest {
+  direction: 'older' | 'newer';
+  /** Exclusive. Null starts from the newest item. */
+  cursor: HistoryCursor | null;
+}
+
+export const NEWEST_PAGE: HistoryPageRequest = { direction: 'older', cursor: null };
+
+export interface HistoryPage {
+  items: HistoryItem[];
+  newerPage: HistoryPageRequest | null;
+  olderPage: HistoryPageRequest | null;
 }

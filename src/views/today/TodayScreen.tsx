@@ -1,5 +1,71 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { styled } from 'styled-components/native';
 
+import { Button } from '../../component/form/Button';
+import { WrappingRow } from '../../component/layout/Flex';
+import { GradientScreen } from '../../component/layout/GradientScreen';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import { ActiveCoursesSection } from './ActiveCoursesSection';
+import { BackupNotice } from './BackupNotice';
+import { ConfirmDoseButton } from './ConfirmDoseButton';
+import { DraftNotice } from './DraftNotice';
+import { DueMedicationsSection } from './DueMedicationsSection';
+import { LatestScores } from './LatestScores';
+import { LogAgainSection } from './LogAgainSection';
+import { NextVisitSection } from './NextVisitSection';
+import { TaperSection } from './TaperSection';
+import { TodayEntriesSection } from './TodayEntriesSection';
+
+const GrowingSlot = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+`;
+
+function TodayHeader(): ReactNode {
+  const { navigate } = useNavigation();
+  const { formatWeekdayDate } = useDateFormatter();
+  const today = useToday();
+  return (
+    <>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <View>
+        <Text variant="control" color="onHeader">
+          {formatWeekdayDate(today, today)}
+        </Text>
+        <Text variant="title" color="onHeader">
+          Today
+        </Text>
+      </View>
+      <Button variant="headerPrimary" label="Log symptom" icon={Plus} onPress={() => navigate('EntryForm')} />
+      <WrappingRow>
+        <GrowingSlot>
+          <Button variant="headerSecondary" isCompact label="FSS check-in" onPress={() => navigate('FssCheckIn')} />
+        </GrowingSlot>
+        <GrowingSlot>
+          <ConfirmDoseButton />
+        </GrowingSlot>
+      </WrappingRow>
+    </>
+  );
+}
+
+/** Each section loads its own data and is absent when it has nothing to show. */
 export function TodayScreen(): ReactNode {
-  return null;
+  return (
+    <GradientScreen header={<TodayHeader />}>
+      <LogAgainSection />
+      <DraftNotice />
+      <LatestScores />
+      <TaperSection />
+      <DueMedicationsSection />
+      <TodayEntriesSection />
+      <NextVisitSection />
+      <ActiveCoursesSection />
+      <BackupNotice />
+    </GradientScreen>
+  );
 }

@@ -23,3 +23,11 @@ export async function listRecentSymptoms(executor: SqlExecutor, limit: number): 
   );
   return rows.map(symptomRepository.fromRow);
 }
+
+/** Returns the symptoms that have an entry, hidden ones included, in alphabetical order. */
+export function listLoggedSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
+  return symptomRepository.selectRecords(
+    executor,
+    'WHERE EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id) ORDER BY name_key',
+  );
+}

@@ -1,0 +1,93 @@
+import type {
+  HistoryFilter,
+  HistoryItem,
+  HistoryKind,
+  HistoryPage,
+  HistoryPageRequest,
+} from '../../utils/history/types';
+import type { SqlExecutor } from '../database/Database';
+import type { RecordMapping } from '../database/recordRepository';
+import { doseRepository } from '../database/repositories/doseRepository';
+import { selectEntries } from '../database/repositories/entryRepository';
+import { fatigueRatingRepository } from '../database/repositories/fatigueRatingRepository';
+import { fssRepository } from '../database/repositories/fssRepository';
+import { intakeRepository } from '../database/repositories/intakeRepository';
+import { symptomFreeDayRepository } from '../database/repositories/symptomFreeDayRepository';
+import { testResultRepository } from '../database/repositories/testResultRepository';
+import { listHistoryKeys } from './listHistoryKeys';
+
+export const HISTORY_PAGE_SIZE = 50;
+
+const WHERE_ID_IS_LISTED = 'WHERE id IN (SELECT value FROM json_each(?))';
+
+type ItemLoader = (executor: SqlExecutor, idsJson: string) => Promise<HistoryItem[]>;
+
+/** `detailSql` is one text or integer expression over `record`. `toItem` receives its value as text. */
+function createLoader<Value, Row>(
+  mapping: RecordMapping<Value, Row>,
+  toItem: (record: Value, detail: string) => HistoryItem,
+  detailSql = `''`,
+): ItemLoader {
+  return async (executor, idsJson) => {
+    const rows = await executor.queryRows<Row & { detail: string | number }>(
+      `SELECT *, ${detailSql} AS detail FROM ${mapping.table} AS record ${WHERE_ID_IS_LISTED}`,
+      [idsJson],
+    );
+    return rows.map(row => toItem(mapping.fromRow(row), String(row.detail)));
+  };
+}
+
+const ITEM_LOADERS: Record<HistoryKind, ItemLoader> = {
+  entry: async (executor, idsJson) =>
+    (await selectEntries(executor, WHERE_ID_IS_LISTED, [idsJson])).map(record => ({ kind: 'entry', record })),
+  'symptom-free-day': createLoader(
+    symptomFreeDayRepository,
+    (record, hasEntry) => ({ kind: 'symptom-free-day', record, isOverridden: hasEntry === '1' }),
+    'EXISTS (SELECT 1 FROM symptom_entry WHERE local_date = record.local_date)',
+  ),
+  fss: createLoader(fssRepository, record => ({ kind: 'fss', record })),
+  'fatigue-rating': createLoader(fatigueRatingRepository, record => ({ kind: 'fatigue-rating', record })),
+  dose: createLoader(
+    doseRepository,
+    (record, hasLaterDose) => ({ kind: 'dose', record, isReplaced: hasLaterDose === '1' }),
+    `EXISTS (SELECT 1 FROM steroid_dose
+      WHERE local_date = record.local_date AND (occurred_at, id) > (record.occurred_at, record.id))`,
+  ),
+  intake: createLoader(
+    intakeRepository,
+    (record, medicationJson) => {
+      const [medicationName, medicationDose] = JSON.parse(medicationJson) as [string, string];
+      return { kind: 'intake', record, medicationName, medicationDose };
+    },
+    '(SELECT json_array(name, dose) FROM medication WHERE id = record.medication_id)',
+  ),
+  'test-result': createLoader(
+    testResultRepository,
+    (record, measureName) => ({ kind: 'test-result', record, measureName }),
+    '(SELECT name FROM test_measure WHERE id = record.measure_id)',
+  ),
+};
+
+export async function loadHistoryPage(
+  executor: SqlExecutor,
+  filter: HistoryFilter,
+  request: HistoryPageRequest,
+): Promise<HistoryPage> {
+  const keys = await listHistoryKeys(executor, filter, request, HISTORY_PAGE_SIZE + 1);
+  const hasMore = keys.splice(HISTORY_PAGE_SIZE).length > 0;
+  const isOlder = request.direction === 'older';
+  if (!isOlder) keys.reverse();
+
+  const itemsById = new Map<string, HistoryItem>();
+  for (const kind of new Set(keys.map(key => key.kind))) {
+    const ids = keys.filter(key => key.kind === kind).map(key => key.id);
+    for (const item of await ITEM_LOADERS[kind](executor, JSON.stringify(ids))) itemsById.set(item.record.id, item);
+  }
+  const hasNewer = isOlder ? request.cursor !== null : hasMore;
+  return {
+    items: keys.flatMap(key => itemsById.get(key.id) ?? []),
+    newerPage: hasNewer ? { direction: 'newer', cursor: keys[0] ?? request.cursor } : null,
+    // An empty page of newer items has no key, and a null cursor then continues from the newest item.
+    olderPage: hasMore || !isOlder ? { direction: 'older', cursor: keys.at(-1) ?? null } : null,
+  };
+}

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Pill from 'lucide-react-native/icons/pill';
+import Sun from 'lucide-react-native/icons/sun';
+import Tablets from 'lucide-react-native/icons/tablets';
+import Watch from 'lucide-react-native/icons/watch';
+import { memo, type ReactNode } from 'react';
+
+import { describeHistoryItem, getItemTime } from '../../utils/history/describeHistoryItem';
+import type { HistoryItem, HistoryKind } from '../../utils/history/types';
+import { SeverityBadge } from '../layout/Badge';
+import { ListRow } from '../layout/ListRow';
+import { useDateFormatter } from '../platform/PlatformProvider';
+import { Text } from '../theme/Text';
+
+const NOTE_PREVIEW_LENGTH = 160;
+
+const ICONS_BY_KIND: Partial<Record<HistoryKind, LucideIcon>> = {
+  'symptom-free-day': Sun,
+  fss: BatteryLow,
+  'fatigue-rating': Watch,
+  dose: Pill,
+  intake: Tablets,
+  'test-result': FlaskConical,
+};
+
+interface HistoryRowProps {
+  item: HistoryItem;
+  onPress(item: HistoryItem): void;
+}
+
+/** A reload creates new item objects, so they are compared by value. */
+function arePropsEqual(previous: HistoryRowProps, next: HistoryRowProps): boolean {
+  return previous.onPress === next.onPress && JSON.stringify(previous.item) === JSON.stringify(next.item);
+}
+
+export const HistoryRow = memo(function HistoryRow({ item, onPress }: HistoryRowProps): ReactNode {
+  const { formatTime } = useDateFormatter();
+  const { title, details } = describeHistoryItem(item);
+  const localTime = getItemTime(item);
+  const timeText = localTime && formatTime(localTime);
+  const entry = item.kind === 'entry' ? item.record : null;
+  const prompt = entry?.source === 'watch' && entry.organIds.length === 0 ? 'Add details' : null;
+  const notePreview = entry?.notes.slice(0, NOTE_PREVIEW_LENGTH).replace(/\s+/g, ' ');
+
+  return (
+    <ListRow
+      title={title}
+      icon={ICONS_BY_KIND[item.kind]}
+      leading={entry && <SeverityBadge severity={entry.severity} />}
+      trailing={<Text variant="secondary">{timeText}</Text>}
+      accessibleName={[title, entry && `severity ${entry.severity}`, timeText, details, notePreview, prompt]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(item)}
+    >
+      <Text variant="secondary">
+        {prompt ? `${details} · ` : details}
+        {prompt && (
+          <Text variant="secondary" weight="bold" color="primary">
+            {prompt}
+          </Text>
+        )}
+      </Text>
+      {notePreview ? (
+        <Text variant="secondary" color="text" numberOfLines={2}>
+          {notePreview}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}, arePropsEqual);

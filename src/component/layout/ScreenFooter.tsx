@@ -1,0 +1,24 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { useToastInset } from '../feedback/FeedbackProvider';
+import { ContentColumn } from './Flex';
+
+const Footer = styled.View<{ $bottomInset: number }>`
+  padding: 10px 0 ${({ $bottomInset }) => Math.max($bottomInset, 12)}px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.divider};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
+  return (
+    <Footer $bottomInset={insets.bottom} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <ContentColumn>{children}</ContentColumn>
+    </Footer>
+  );
+}

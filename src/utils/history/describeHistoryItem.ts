@@ -1,0 +1,62 @@
+import { getLocalTime } from '../date/recordTime';
+import type { LocalDate, LocalTime } from '../date/types';
+import { formatRegimen } from '../dose/formatDose';
+import { listEntryDetails } from '../entry/listEntryDetails';
+import type { NamedSymptomEntry } from '../entry/types';
+import type { RecordSource } from '../record/types';
+import { formatFssMean, getFssTotal } from '../scales/fss';
+import { capitalizeFirstLetter, formatCount, joinDetails } from '../text/format';
+import type { HistoryItem } from './types';
+
+const SOURCE_LABELS: Record<RecordSource, string | null> = { phone: null, watch: 'From watch', import: 'Imported' };
+
+export function getItemDate({ record }: HistoryItem): LocalDate {
+  return 'time' in record ? record.time.localDate : record.localDate;
+}
+
+export function getItemTime({ record }: HistoryItem): LocalTime | null {
+  return 'time' in record ? getLocalTime(record.time) : null;
+}
+
+function describeEntry(entry: NamedSymptomEntry): string {
+  return joinDetails([
+    entry.organIds.length === 0 && SOURCE_LABELS[entry.source],
+    ...listEntryDetails(entry),
+    entry.triggerNames.join(', '),
+    entry.sleepQuality !== null && `sleep ${entry.sleepQuality} of 5`,
+    entry.photos.length > 0 && formatCount(entry.photos.length, 'photo'),
+  ]);
+}
+
+export function describeHistoryItem(item: HistoryItem): { title: string; details: string } {
+  switch (item.kind) {
+    case 'entry':
+      return { title: item.record.symptomName, details: describeEntry(item.record) };
+    case 'symptom-free-day':
+      return {
+        title: 'No symptoms',
+        details: item.isOverridden ? 'Replaced by an entry on this day' : 'For the whole day',
+      };
+    case 'fss': {
+      const total = getFssTotal(item.record.items);
+      return { title: 'FSS check-in', details: `Mean ${formatFssMean(total)} · total ${total}` };
+    }
+    case 'fatigue-rating':
+      return { title: `Fatigue now: ${item.record.rating} of 5`, details: SOURCE_LABELS[item.record.source] ?? '' };
+    case 'dose':
+      return {
+        title: formatRegimen(item.record),
+        details: joinDetails([
+          SOURCE_LABELS[item.record.source] ?? (item.record.confirmedFromPrevious ? 'Confirmed' : 'Recorded'),
+          item.isReplaced && 'replaced by a later record on this day',
+        ]),
+      };
+    case 'intake':
+      return {
+        title: item.medicationName,
+        details: joinDetails([capitalizeFirstLetter(item.record.status), item.medicationDose]),
+      };
+    case 'test-result':
+      return { title: item.measureName, details: `${item.record.value} ${item.record.unit}`.trim() };
+  }
+}

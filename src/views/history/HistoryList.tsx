@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Divider } from '../../component/layout/Card';
+import { ContentColumn } from '../../component/layout/Flex';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import { getItemDate } from '../../utils/history/describeHistoryItem';
+import type { HistoryItem, HistoryPage } from '../../utils/history/types';
+import { CARD_RADIUS } from '../../utils/tokens/metrics';
+import { SwipeableRow } from './SwipeableRow';
+import { useHistoryActions } from './useHistoryActions';
+
+interface HistoryListProps {
+  pages: HistoryPage[];
+  onStartReached(): void;
+  onEndReached(): void;
+}
+
+interface DayRow {
+  item: HistoryItem;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+const DayTitle = styled(Text)`
+  margin-top: 16px;
+`;
+
+const CardSegment = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
+  border-top-left-radius: ${({ $isFirst }) => ($isFirst ? CARD_RADIUS : 0)}px;
+  border-top-right-radius: ${({ $isFirst }) => ($isFirst ? CARD_RADIUS : 0)}px;
+  border-bottom-left-radius: ${({ $isLast }) => ($isLast ? CARD_RADIUS : 0)}px;
+  border-bottom-right-radius: ${({ $isLast }) => ($isLast ? CARD_RADIUS : 0)}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+  overflow: hidden;
+`;
+
+function groupByDay(pages: HistoryPage[]): DayRow[] {
+  const items = pages.flatMap(page => page.items);
+  const dates = items.map(getItemDate);
+  return items.map((item, index) => ({
+    item,
+    isFirstOfDay: dates[index] !== dates[index - 1],
+    isLastOfDay: dates[index] !== dates[index + 1],
+  }));
+}
+
+export function HistoryList({ pages, onStartReached, onEndReached }: HistoryListProps): ReactNode {
+  const { formatRelativeDate } = useDateFormatter();
+  const today = useToday();
+  const actions = useHistoryActions();
+  const rows = useMemo(() => groupByDay(pages), [pages]);
+
+  const renderRow = useCallback(
+    ({ item: { item, isFirstOfDay, isLastOfDay } }: { item: DayRow }): ReactElement => (
+      <ContentColumn>
+        {isFirstOfDay && <DayTitle variant="heading">{formatRelativeDate(getItemDate(item), today)}</DayTitle>}
+        <CardSegment $isFirst={isFirstOfDay} $isLast={isLastOfDay}>
+          {!isFirstOfDay && <Divider />}
+          <SwipeableRow item={item} actions={actions} />
+        </CardSegment>
+      </ContentColumn>
+    ),
+    [actions, formatRelativeDate, today],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.item.record.id}
+      renderItem={renderRow}
+      // Anchoring keeps the position when pages are evicted. On the first page it would hide a new record above the top.
+      maintainVisibleContentPosition={{ disabled: pages.length === 1 }}
+      onStartReached={onStartReached}
+      onStartReachedThreshold={1}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: 32 }}
+    />
+  );
+}

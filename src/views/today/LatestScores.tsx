@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { EqualColumns } from '../../component/layout/EqualColumns';
+import { ScoreCard } from '../../component/layout/ScoreCard';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { useGetTodayQuery } from '../../redux/endpoints/todayEndpoints';
+import { formatFssMean, getFssTotal } from '../../utils/scales/fss';
+import { DoseCard } from './DoseCard';
+
+export function LatestScores(): ReactNode {
+  const { navigate } = useNavigation();
+  const { formatDate } = useDateFormatter();
+  const today = useToday();
+  const { latestFss, latestDose } = useGetTodayQuery(today, {
+    selectFromResult: ({ data }) => ({ latestFss: data?.latestFss, latestDose: data?.latestDose }),
+  });
+  if (!latestFss && !latestDose) return null;
+  return (
+    <EqualColumns>
+      {latestFss && (
+        <ScoreCard
+          title="Fatigue (FSS)"
+          value={formatFssMean(getFssTotal(latestFss.items))}
+          unit="of 7"
+          caption={formatDate(latestFss.time.localDate, today)}
+          onPress={() => navigate('Tabs', { screen: 'Insights' })}
+        />
+      )}
+      {latestDose && <DoseCard dose={latestDose} />}
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '../../component/feedback/EmptyState';
+import { QueryResult } from '../../component/feedback/QueryResult';
+import { Button } from '../../component/form/Button';
+import { HistoryRow } from '../../component/history/HistoryRow';
+import { ListCard } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
+import { useGetTodayQuery, useSaveSymptomFreeDayMutation } from '../../redux/endpoints/todayEndpoints';
+import { getCurrentRecordTime } from '../../utils/date/recordTime';
+import { createSymptomFreeDay } from '../../utils/entry/createSymptomFreeDay';
+import type { HistoryPage } from '../../utils/history/types';
+import { useHistoryActions } from '../history/useHistoryActions';
+import { useAction } from '../hooks/useAction';
+import { useRecordDeletion } from '../hooks/useRecordDeletion';
+
+function SymptomFreeButton(): ReactNode {
+  const { clock } = usePlatform();
+  const [saveSymptomFreeDay] = useSaveSymptomFreeDayMutation();
+  const getDeletion = useRecordDeletion();
+  const runAction = useAction();
+
+  function markSymptomFree(): void {
+    const day = createSymptomFreeDay(getCurrentRecordTime(clock));
+    void runAction(() => saveSymptomFreeDay(day).unwrap(), {
+      successMessage: 'Logged a day without symptoms',
+      undo: getDeletion('symptom-free-day', day.id).deleteRecord,
+    });
+  }
+
+  return <Button variant="secondary" label="No symptoms today" icon={Sun} onPress={markSymptomFree} />;
+}
+
+function TodayEntries({ page }: { page: HistoryPage }): ReactNode {
+  const { navigate } = useNavigation();
+  const { openItem } = useHistoryActions();
+  const items = page.items.filter(item => !(item.kind === 'symptom-free-day' && item.isOverridden));
+  if (items.length === 0) {
+    return (
+      <EmptyState icon={NotebookPen} title="No entries yet — log how you feel today.">
+        <SymptomFreeButton />
+      </EmptyState>
+    );
+  }
+  return (
+    <Section title="Today's entries">
+      <ListCard>
+        {items.map(item => (
+          <HistoryRow key={item.record.id} item={item} onPress={openItem} />
+        ))}
+      </ListCard>
+      {page.olderPage && (
+        <Button
+          variant="text"
+          label="More in History"
+          onPress={() => navigate('Tabs', { screen: 'History', params: { filter: {} } })}
+        />
+      )}
+      {items.every(item => item.kind === 'fatigue-rating') && <SymptomFreeButton />}
+    </Section>
+  );
+}
+
+export function TodayEntriesSection(): ReactNode {
+  const query = useGetTodayQuery(useToday());
+  return <QueryResult query={query}>{({ entryPage }) => <TodayEntries page={entryPage} />}</QueryResult>;
+}

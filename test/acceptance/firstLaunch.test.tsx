@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressControl, renderApp } from '../renderApp';
+
+const EMPTY_TEXT = 'No entries yet — log how you feel today.';
+
+test('acceptance check 1: the disclaimer must be accepted once, and Today is then empty', async () => {
+  const context = await renderApp({ isFirstLaunch: true });
+  expect(screen.getByText('Firn is not a medical device')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+
+  await pressButton('I understand');
+  await pressButton('Continue');
+  expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
+  expect(await context.settingsStore.loadSettings()).toMatchObject({
+    disclaimerAcceptedAt: context.clock.getNow(),
+    doseUnit: 'prednisone-equivalent',
+  });
+
+  screen.unmount();
+  await renderApp({ context, isFirstLaunch: true });
+  expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
+});
+
+test('the opt-out of first launch shows in Settings, beside the accepted disclaimer', async () => {
+  await renderApp({ isFirstLaunch: true });
+  await pressButton('I understand');
+  await pressControl('switch', 'Share anonymous usage counts');
+  await pressButton('Continue');
+
+  await pressControl('tab', 'More');
+  await pressButton('Settings');
+  expect(screen.getByRole('switch', { name: 'Share anonymous usage counts' })).not.toBeChecked();
+  await pressButton('Disclaimer');
+  expect(screen.getByText('You accepted this on 7 January 2027.')).toBeOnTheScreen();
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressControl('tab', 'Today');
+  await pressButton('No symptoms today');
+  await pressControl('tab', 'History');
+  expect(await screen.findByRole('button', { name: 'No symptoms, 14:32, For the whole day' })).toBeOnTheScreen();
+});
