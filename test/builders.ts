@@ -1,0 +1,74 @@
+import { insertEntries } from '../src/api/database/repositories/entryRepository';
+import { createRecordTime } from '../src/utils/date/recordTime';
+import type { RecordTime } from '../src/utils/date/types';
+import type { SteroidDose } from '../src/utils/dose/types';
+import type { SymptomEntry } from '../src/utils/entry/types';
+import type { Medication } from '../src/utils/medication/types';
+import { createId } from '../src/utils/record/createId';
+import type { FssCheckIn } from '../src/utils/scales/types';
+
+/** Accepts `2027-01-07`, `2027-01-07T08:05` or `2027-01-07T08:05-05:00`. The defaults are noon and UTC. */
+export function buildTime(text: string): RecordTime {
+  const [, date, time = '12:00', offset = 'Z'] = /^(.{10})(?:T(.{5})(.+)?)?$/.exec(text);
+  const instant = Date.parse(`${date}T${time}${offset}`);
+  return createRecordTime(instant, (Date.parse(`${date}T${time}Z`) - instant) / 60_000);
+}
+
+export function buildEntry(time: string, overrides: Partial<SymptomEntry> = {}): SymptomEntry {
+  return {
+    id: createId(),
+    time: buildTime(time),
+    symptomId: 'joint-pain',
+    severity: 5,
+    organIds: ['joints'],
+    mmrc: null,
+    coughCharacter: null,
+    lesionType: null,
+    sleepQuality: null,
+    triggerIds: [],
+    photos: [],
+    notes: '',
+    source: 'phone',
+    ...overrides,
+  };
+}
+
+export function buildDose(time: string, doseMg: number, overrides: Partial<SteroidDose> = {}): SteroidDose {
+  return {
+    id: createId(),
+    time: buildTime(time),
+    drug: 'prednisone',
+    doseMg,
+    alternateDoseMg: null,
+    confirmedFromPrevious: false,
+    source: 'phone',
+    ...overrides,
+  };
+}
+
+export function buildFssCheckIn(time: string, itemValue: number): FssCheckIn {
+  return { id: createId(), time: buildTime(time), items: Array(9).fill(itemValue) };
+}
+
+export function buildMedication(startDate: string, overrides: Partial<Medication> = {}): Medication {
+  const id = createId();
+  return {
+    id,
+    seriesId: id,
+    name: 'Methotrexate',
+    dose: '15 mg',
+    frequency: 'Weekly',
+    schedule: null,
+    startDate,
+    stopDate: null,
+    ...overrides,
+  };
+}
+
+export function storeEntries({ database, clock }, entries: SymptomEntry[]) {
+  return database.runTransaction(transaction => insertEntries(transaction, entries, clock.getNow()));
+}
+
+export function storeRecords({ database, clock }, repository, records) {
+  return database.runTransaction(transaction => repository.insertRecords(transaction, records, clock.getNow()));
+}
