@@ -30,6 +30,9 @@ function statFile(filePath: string) {
 
 registerNativeModule('ReactNativeBlobUtil', {
   getConstants: () => ({ DocumentDir: sandbox.documentDirectory, CacheDir: sandbox.cacheDirectory }),
+  // The library tests for these two when it loads.
+  fetchBlob: jest.fn(),
+  fetchBlobForm: jest.fn(),
 
   exists(filePath: string, callback: (exists: boolean, isDirectory: boolean) => void) {
     const stats = fs.statSync(filePath, { throwIfNoEntry: false });

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 
 import { writeSandboxFile } from '../sandbox';
-import { registerHybridObject } from './registry';
 
 /** An image file is represented by this object as JSON. */
 export interface ImageFileContent {
@@ -21,7 +20,9 @@ export function createNitroImage({ width, height }: ImageFileContent): object {
   };
 }
 
-registerHybridObject('ImageFactory', {
+const mockImages = {
   loadFromFileAsync: async (path: string) => createNitroImage(JSON.parse(fs.readFileSync(path, 'utf8'))),
-});
-registerHybridObject('ImageUtils', { thumbHashToBase64String: jest.fn(), thumbhashFromBase64String: jest.fn() });
+};
+
+// The whole package is replaced, because its CommonJS build, which Metro does not use, fails to load.
+jest.mock('react-native-nitro-image', () => ({ Images: mockImages }));

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { devDependencies } from '../../package.json';
+import { PROJECT_ROOT } from './projectFiles';
+import { runReactNativeCli } from './reactNativeCli';
+
+const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** Babel adds imports of its runtime helpers to every compiled module. */
+const DEVELOPMENT_PACKAGES = Object.keys(devDependencies).filter(name => name !== '@babel/runtime');
+
+function isDevelopmentModule(modulePath: string): boolean {
+  return (
+    /^(dev|test|bench|scripts)\/|^src\/.*\.test\./.test(modulePath) ||
+    DEVELOPMENT_PACKAGES.some(name => modulePath.startsWith(`node_modules/${name}/`))
+  );
+}
+
+/** Returns the paths of the bundled modules, relative to the project root. */
+function createReleaseBundle(platform: string, bundlePath: string): string[] {
+  runReactNativeCli([
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+    `--sourcemap-sources-root=${PROJECT_ROOT}`,
+  ]);
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sources.map(source => source.split(path.sep).join('/'));
+}
+
+export function checkBundle(platform: 'ios' | 'android'): void {
+  const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'firn-bundle-'));
+  try {
+    const bundlePath = path.join(outputDirectory, 'index.bundle');
+    const modulePaths = createReleaseBundle(platform, bundlePath);
+    assert.ok(modulePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
+    assert.deepEqual(modulePaths.filter(isDevelopmentModule), []);
+
+    const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
+    // -O0 reports the same errors as the release build's -O in a fraction of the time.
+    execFileSync(hermescPath, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
