@@ -28,3 +28,9 @@ export interface MedicationIntake extends TimedRecord {
   /** The schedule's time of day that this intake answers, or null for an unscheduled intake. */
   scheduledTime: LocalTime | null;
 }
+
+export interface IntakeCounts {
+  medicationId: string;
+  takenCount: number;
+  skippedCount: number;
+}

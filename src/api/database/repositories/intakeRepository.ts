@@ -1,4 +1,6 @@
-import type { IntakeStatus, MedicationIntake } from '../../../utils/medication/types';
+import type { DateRange } from '../../../utils/date/types';
+import type { IntakeCounts, IntakeStatus, MedicationIntake } from '../../../utils/medication/types';
+import type { SqlExecutor } from '../Database';
 import { createRecordRepository } from '../recordRepository';
 import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../timeColumns';
 
@@ -26,3 +28,12 @@ export const intakeRepository = createRecordRepository<MedicationIntake, IntakeR
     scheduledTime: row.scheduled_time,
   }),
 });
+
+/** Returns the counts of each medication row that has an intake in `range`. */
+export function countIntakes(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<IntakeCounts[]> {
+  return executor.queryRows<IntakeCounts>(
+    `SELECT medication_id AS medicationId, sum(status = 'taken') AS takenCount, sum(status = 'skipped') AS skippedCount
+     FROM medication_intake WHERE local_date BETWEEN ? AND ? GROUP BY medication_id`,
+    [startDate, endDate],
+  );
+}

@@ -1,4 +1,6 @@
+import type { DateRange } from '../../../utils/date/types';
 import type { Medication, MedicationSchedule } from '../../../utils/medication/types';
+import type { SqlExecutor } from '../Database';
 import { createRecordRepository } from '../recordRepository';
 
 type MedicationRow = {
@@ -35,3 +37,12 @@ export const medicationRepository = createRecordRepository<Medication, Medicatio
     stopDate: row.stop_date,
   }),
 });
+
+/** Returns the medication rows that overlap `range`, ordered by name and then by start date. */
+export function listMedications(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<Medication[]> {
+  return medicationRepository.selectRecords(
+    executor,
+    'WHERE start_date <= ? AND (stop_date IS NULL OR stop_date >= ?) ORDER BY name COLLATE NOCASE, start_date, id',
+    [endDate, startDate],
+  );
+}
