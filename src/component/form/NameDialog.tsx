@@ -1,0 +1,59 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { validateCatalogName } from '../../utils/record/catalogNames';
+import type { CatalogItem } from '../../utils/record/types';
+import { normalizeName } from '../../utils/text/names';
+import { Dialog } from '../feedback/Dialog';
+import { Button } from './Button';
+import { TextField } from './TextField';
+
+interface NameDialogProps {
+  title: string;
+  saveLabel: string;
+  initialName?: string;
+  hint?: string;
+  /** The items whose names are refused. Omit it if `onSave` reuses an item of the same name. */
+  otherItems?: readonly CatalogItem[];
+  /** Receives a valid, normalized name. The caller closes the dialog, so that a failed write keeps the text. */
+  onSave(name: string): void;
+  onClose(): void;
+}
+
+/** Asks for the name of a new or renamed catalog item. `children` are further fields. */
+export function NameDialog({
+  title,
+  saveLabel,
+  initialName = '',
+  hint,
+  otherItems,
+  onSave,
+  onClose,
+  children,
+}: PropsWithChildren<NameDialogProps>): ReactNode {
+  const [name, setName] = useState(initialName);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const error = validateCatalogName(name, otherItems);
+
+  function submitName(): void {
+    setIsSubmitted(Boolean(error));
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+    else onSave(normalizeName(name));
+  }
+
+  return (
+    <Dialog title={title} footer={<Button label={saveLabel} onPress={submitName} />} onClose={onClose}>
+      <TextField
+        label="Name"
+        hint={hint}
+        error={isSubmitted ? error : undefined}
+        value={name}
+        autoFocus
+        enterKeyHint="done"
+        onChange={setName}
+        onSubmitEditing={children ? undefined : submitName}
+      />
+      {children}
+    </Dialog>
+  );
+}
