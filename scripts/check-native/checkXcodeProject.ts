@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { type AbstractBuildPhase, PBXCopyFilesBuildPhase, PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import { type PBXBuildFile, PBXCopyFilesBuildPhase, PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import { parse } from '@bacons/xcode/json';
 
 import { version } from '../../package.json';
@@ -25,7 +25,7 @@ function getTarget(project: XcodeProject, name: string): PBXNativeTarget {
   return target;
 }
 
-function listPhaseFiles(phase: AbstractBuildPhase): string[] {
+function listPhaseFiles(phase: { props: { files: PBXBuildFile[] } }): string[] {
   return phase.props.files
     .map(({ props }) => props.fileRef)
     .filter(PBXFileReference.is)

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import LinearGradient from 'react-native-linear-gradient';
+
+import type { GradientFillProps } from '../platform/PlatformComponents';
+
+export function NativeGradientFill({ colors }: GradientFillProps): ReactNode {
+  return (
+    <LinearGradient colors={[...colors]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={StyleSheet.absoluteFill} />
+  );
+}

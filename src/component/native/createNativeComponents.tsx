@@ -1,0 +1,21 @@
+import { lazy, Suspense } from 'react';
+
+import type { PlatformComponents } from '../platform/PlatformComponents';
+import type { SaveImage } from './NativeCamera';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { NativeGradientFill } from './NativeGradientFill';
+
+// Evaluating the camera library enumerates the devices, which must not happen at launch.
+const LazyCamera = lazy(async () => ({ default: (await import('./NativeCamera')).NativeCamera }));
+
+export function createNativeComponents(saveImage: SaveImage): PlatformComponents {
+  return {
+    Camera: props => (
+      <Suspense>
+        <LazyCamera {...props} saveImage={saveImage} />
+      </Suspense>
+    ),
+    DateTimeInput: NativeDateTimeInput,
+    GradientFill: NativeGradientFill,
+  };
+}
