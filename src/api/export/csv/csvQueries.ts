@@ -1,0 +1,63 @@
+import type { DateRange } from '../../../utils/date/types';
+import type { SqlExecutor } from '../../database/Database';
+import type { SqlRow } from '../../platform/SqlDatabase';
+import { CSV_DEFINITIONS, type CsvDefinition } from './csvDefinitions';
+import type { RowScope } from './csvScopes';
+
+export const CSV_PAGE_SIZE = 500;
+
+function buildSourceClauses(table: string, { keyColumns, condition }: RowScope): string {
+  return `FROM ${table} WHERE (${keyColumns.join(', ')}) > (${keyColumns.map(() => '?').join(', ')}) AND (${condition})`;
+}
+
+/** Returns the sum over all files of the scalar subquery that `buildTerm` builds from a file's FROM and WHERE clauses. */
+async function sumOverFiles(
+  executor: SqlExecutor,
+  range: DateRange | null,
+  buildTerm: (sourceClauses: string) => string,
+): Promise<number> {
+  const sources = CSV_DEFINITIONS.map(({ table, getScope }) => ({ table, scope: getScope(range) }));
+  const row = await executor.queryRow<{ total: number }>(
+    `SELECT ${sources.map(({ table, scope }) => buildTerm(buildSourceClauses(table, scope))).join(' + ')} AS total`,
+    sources.flatMap(({ scope }) => [...scope.startKey, ...scope.parameters]),
+  );
+  return row?.total ?? 0;
+}
+
+export function countCsvRows(executor: SqlExecutor, range: DateRange | null): Promise<number> {
+  return sumOverFiles(executor, range, sourceClauses => `(SELECT count(*) ${sourceClauses})`);
+}
+
+export async function hasRecordsInRange(executor: SqlExecutor, range: DateRange): Promise<boolean> {
+  return (await sumOverFiles(executor, range, sourceClauses => `EXISTS (SELECT 1 ${sourceClauses})`)) > 0;
+}
+
+/** Calls `processPage` at least once, with rows whose properties include the file's headers. */
+export async function forEachCsvPage(
+  executor: SqlExecutor,
+  { table, columns, getScope }: CsvDefinition,
+  range: DateRange | null,
+  processPage: (rows: SqlRow[]) => Promise<void>,
+): Promise<void> {
+  const scope = getScope(range);
+  const selections = [
+    ...Object.entries(columns).map(
+      ([header, column]) => `${typeof column === 'string' ? column : column.expression} AS ${header}`,
+    ),
+    ...scope.keyColumns.filter(keyColumn => columns[keyColumn] !== keyColumn),
+  ];
+  const sql = `SELECT ${selections.join(', ')} ${buildSourceClauses(table, scope)}
+    ORDER BY ${scope.keyColumns.join(', ')} LIMIT ${CSV_PAGE_SIZE}`;
+
+  let startKey: RowScope['startKey'] | undefined = scope.startKey;
+  while (startKey) {
+    const rows: SqlRow[] = await executor.queryRows(sql, [...startKey, ...scope.parameters]);
+    const lastRowOfFullPage = rows[CSV_PAGE_SIZE - 1];
+    startKey = lastRowOfFullPage && scope.keyColumns.map(keyColumn => lastRowOfFullPage[keyColumn] ?? null);
+    for (const [header, column] of Object.entries(columns)) {
+      if (typeof column === 'string') continue;
+      for (const row of rows) row[header] = column.formatValue(row[header] ?? null, row);
+    }
+    await processPage(rows);
+  }
+}
