@@ -1,8 +1,32 @@
 import { capitalizeFirstLetter, formatDecimal } from '../text/format';
-import type { DoseRegimen } from './types';
+import { DOSE_UNIT_LABELS } from './doseUnits';
+import { toPrednisoneEquivalent } from './steroidDrugs';
+import { DOSE_FRACTION_DIGITS, type DoseRegimen } from './types';
+
+/** Returns an amount as taken, without its unit and with every stored decimal. */
+export function formatDoseMg(doseMg: number): string {
+  return formatDecimal(doseMg, DOSE_FRACTION_DIGITS);
+}
+
+/** Returns `10 mg`, or `10 and 5 mg on alternate days`. */
+export function formatAmounts({ doseMg, alternateDoseMg }: DoseRegimen): string {
+  return alternateDoseMg === null
+    ? `${formatDoseMg(doseMg)} mg`
+    : `${formatDoseMg(doseMg)} and ${formatDoseMg(alternateDoseMg)} mg on alternate days`;
+}
 
 /** Returns `Prednisone 10 mg`, or `Prednisone 10 and 5 mg on alternate days`. */
-export function formatRegimen({ drug, doseMg, alternateDoseMg }: DoseRegimen): string {
-  const suffix = alternateDoseMg === null ? 'mg' : `and ${formatDecimal(alternateDoseMg)} mg on alternate days`;
-  return `${capitalizeFirstLetter(drug)} ${formatDecimal(doseMg)} ${suffix}`;
+export function formatRegimen(regimen: DoseRegimen): string {
+  return `${capitalizeFirstLetter(regimen.drug)} ${formatAmounts(regimen)}`;
+}
+
+/** Returns `10 mg prednisone-equivalent` or `10 and 5 mg prednisone-equivalent`, or null if the drug has no factor. */
+export function formatEquivalent(
+  { drug, doseMg, alternateDoseMg }: DoseRegimen,
+  unit: string = DOSE_UNIT_LABELS['prednisone-equivalent'],
+): string | null {
+  const factor = toPrednisoneEquivalent(drug, 1);
+  if (factor === null) return null;
+  const amounts = alternateDoseMg === null ? [doseMg] : [doseMg, alternateDoseMg];
+  return `${amounts.map(amount => formatDecimal(amount * factor)).join(' and ')} ${unit}`;
 }

@@ -2,6 +2,7 @@ import type { DateRange, LocalDate } from '../date/types';
 import type { RecordSource, TimedRecord } from '../record/types';
 
 export const MAX_DOSE_MG = 200;
+export const DOSE_FRACTION_DIGITS = 3;
 
 /** A daily steroid amount. With `alternateDoseMg`, `doseMg` applies on the first day and the two then alternate. */
 export interface DoseRegimen {
@@ -12,19 +13,36 @@ export interface DoseRegimen {
   alternateDoseMg: number | null;
 }
 
+/** A regimen whose `doseMg` applies on `localDate`. */
+export interface DatedRegimen extends DoseRegimen {
+  localDate: LocalDate;
+}
+
 export interface SteroidDose extends TimedRecord, DoseRegimen {
   confirmedFromPrevious: boolean;
   source: RecordSource;
 }
 
-/** The dose in effect on one day. */
-export interface DailyDose {
+/** The amount of one day, planned or taken. */
+export interface DailyAmount {
   localDate: LocalDate;
   drug: string;
   doseMg: number;
-  /** Null if `drug` has no conversion factor. */
+  /** Unrounded. Null if `drug` has no conversion factor. */
   prednisoneEquivalentMg: number | null;
+}
+
+/** The dose in effect on one day. */
+export interface DailyDose extends DailyAmount {
   status: 'recorded' | 'carried-over' | 'unconfirmed';
+}
+
+/** Consecutive days on one regimen, either all unconfirmed or none. `doseMg` applies on `startDate`. */
+export interface DoseRun extends DoseRegimen, DateRange {
+  dayCount: number;
+  isUnconfirmed: boolean;
+  /** The date of the latest record on or before `endDate`. It can precede `startDate`. */
+  lastRecordDate: LocalDate;
 }
 
 /** One dated step of a prescriber's plan. A plan never counts as a dose taken. */

@@ -1,4 +1,6 @@
 import type { TreatmentCourse } from '../../../utils/course/types';
+import type { DateRange } from '../../../utils/date/types';
+import type { SqlExecutor } from '../Database';
 import { createRecordRepository } from '../recordRepository';
 
 type CourseRow = { id: string; name: string; start_date: string; end_date: string | null; taper_notes: string };
@@ -20,3 +22,12 @@ export const courseRepository = createRecordRepository<TreatmentCourse, CourseRo
     taperNotes: row.taper_notes,
   }),
 });
+
+/** Returns the courses that overlap `range`, ordered by start date. */
+export function listCourses(executor: SqlExecutor, range: DateRange): Promise<TreatmentCourse[]> {
+  return courseRepository.selectRecords(
+    executor,
+    'WHERE start_date <= ? AND (end_date IS NULL OR end_date >= ?) ORDER BY start_date, id',
+    [range.endDate, range.startDate],
+  );
+}

@@ -1,0 +1,6 @@
+import type { TaperStep } from '../dose/types';
+
+export interface CourseTaperStep extends TaperStep {
+  courseId: string;
+  courseName: string;
+}
