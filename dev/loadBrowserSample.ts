@@ -20,6 +20,8 @@ export async function loadBrowserSample(services: PlatformServices, entryCount: 
   const { database } = context;
   try {
     if ((await getJournalRange(database)) || (await database.queryRow(SELECT_ANY_PLAN))) return false;
+    // WAL writes each new page twice, and OPFS writes dominate the load. The app's connection restores WAL.
+    await database.execute('PRAGMA journal_mode = DELETE');
     await loadSampleJournal(context, { entryCount, createImage });
     return true;
   } finally {

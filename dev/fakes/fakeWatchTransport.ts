@@ -4,28 +4,37 @@ import type {
   WatchStatus,
   WatchTransport,
 } from '../../src/api/platform/WatchTransport';
+import type { Unsubscribe } from '../../src/utils/device/types';
 import { createEmitter, createObservable, type Observable } from './observable';
 
-export interface FakeWatchTransport extends WatchTransport {
+/** The watch's end of a transport. */
+export interface WatchLink {
+  /** Messages delivered while the app has no listener are lost, as they can be on the phone. */
+  deliverMessages(messages: unknown[]): void;
+  subscribeToAcknowledgements(listener: (acknowledgement: WatchAcknowledgement) => void): Unsubscribe;
+}
+
+export interface FakeWatchTransport extends WatchTransport, WatchLink {
   status: Observable<WatchStatus>;
   acknowledgements: Observable<readonly WatchAcknowledgement[]>;
   publishedContext: Observable<WatchContext | null>;
-  /** Messages delivered while the app has no listener are lost, as they can be on the phone. */
-  deliverMessages(messages: unknown[]): void;
 }
 
 export function createFakeWatchTransport(): FakeWatchTransport {
   const status = createObservable<WatchStatus>('ready');
   const acknowledgements = createObservable<readonly WatchAcknowledgement[]>([]);
   const publishedContext = createObservable<WatchContext | null>(null);
-  const messages = createEmitter<unknown[]>();
+  const messageEmitter = createEmitter<unknown[]>();
+  const acknowledgementEmitter = createEmitter<WatchAcknowledgement>();
+  acknowledgementEmitter.subscribe(latest => acknowledgements.set([...acknowledgements.get(), latest]));
   return {
     status,
     acknowledgements,
     publishedContext,
-    deliverMessages: messages.emit,
-    subscribeToMessages: messages.subscribe,
-    sendAcknowledgement: acknowledgement => acknowledgements.set([...acknowledgements.get(), acknowledgement]),
+    deliverMessages: messageEmitter.emit,
+    subscribeToMessages: messageEmitter.subscribe,
+    sendAcknowledgement: acknowledgementEmitter.emit,
+    subscribeToAcknowledgements: acknowledgementEmitter.subscribe,
     publishContext: publishedContext.set,
     getStatus: async () => status.get(),
     subscribeToStatus: status.subscribe,

@@ -8,6 +8,7 @@ import { DeviceSection } from './DeviceSection';
 import { FaultSection } from './FaultSection';
 import { ReminderSection } from './ReminderSection';
 import { SampleSection } from './SampleSection';
+import { WatchSection } from './WatchSection';
 
 interface DevPanelProps {
   services: BrowserServices;
@@ -27,6 +28,7 @@ export function DevPanel({ services, wasSampleRefused }: DevPanelProps): ReactNo
         <FaultSection services={services} />
       </div>
       <div className="column">
+        <WatchSection services={services} />
         <ReminderSection scheduler={services.notificationScheduler} />
         <AnalyticsSection analytics={services.analytics} />
       </div>

@@ -3,10 +3,12 @@ import { systemClock } from '../../src/utils/date/systemClock';
 import { createInMemoryServices, type InMemoryServices } from '../fakes/createInMemoryServices';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { injectWriteFailure, type FailableSqlDatabase } from '../fakes/injectWriteFailure';
+import type { SimulatedWatch } from '../fakes/simulatedWatch';
 import { createZipArchiver } from '../fakes/zipArchiver';
 import { createBrowserDevice } from './browserDevice';
 import { browserDocumentPicker, browserShareSheet } from './browserDocuments';
 import { createBrowserPhotoPicker, type BrowserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserWatch } from './browserWatch';
 import { localKeyValueStore, persistObservable } from './localStorage';
 import { openFile, openWritable } from './opfs';
 import { createOpfsFileStore } from './opfsFileStore';
@@ -18,13 +20,15 @@ export interface BrowserServices extends Omit<PlatformServices, keyof InMemorySe
   pdfRenderer: ServerPdfRenderer;
   photoPicker: BrowserPhotoPicker;
   sqlDatabase: FailableSqlDatabase;
+  watch: SimulatedWatch;
 }
 
 export async function createBrowserServices(): Promise<BrowserServices> {
   const sqlDatabase = injectWriteFailure(createWasmSqlDatabase());
   const fileStore = await createOpfsFileStore();
+  const inMemoryServices = createInMemoryServices(systemClock);
   const services: BrowserServices = {
-    ...createInMemoryServices(systemClock),
+    ...inMemoryServices,
     archiver: createZipArchiver(fileStore, { openBlob: openFile, openWritable }),
     clock: systemClock,
     device: createBrowserDevice(),
@@ -35,7 +39,9 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     photoPicker: createBrowserPhotoPicker(),
     shareSheet: browserShareSheet,
     sqlDatabase,
+    watch: createBrowserWatch(inMemoryServices.watchTransport),
   };
+  if (services.device.operatingSystem === 'android') services.watchTransport.status.set('unsupported');
   persistObservable('notificationPermission', services.notificationScheduler.permission);
   persistObservable('isCameraDenied', services.photoPicker.isCameraDenied);
   persistObservable('shouldUnlockSucceed', services.authenticator.shouldSucceed);

@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+
+import { MIN_LOCAL_DATE } from '../date/localDate';
+import { createRecordTime, isBeyondFutureLimit } from '../date/recordTime';
+import type { RecordTime } from '../date/types';
+import { MAX_SEVERITY } from '../entry/types';
+import { FATIGUE_RATINGS } from './fatigueRating';
+
+const MAX_UTC_OFFSET_MINUTES = 1080;
+
+function parseUtcOffsetMinutes(isoTime: string): number {
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(isoTime) ?? [];
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  return sign === '-' ? 0 - magnitude : magnitude;
+}
+
+/** One tap on the watch. Whatever passes must satisfy the tables' constraints, or it would fail its whole batch. */
+export const watchQuickEntrySchema = z
+  .object({
+    uuid: z.guid(),
+    kind: z.enum(['symptom', 'fatigue']),
+    symptomId: z.nullish(z.string()),
+    value: z.int().check(z.minimum(0), z.maximum(MAX_SEVERITY)),
+    at: z.iso.datetime({ offset: true }),
+  })
+  .check(
+    z.refine(({ kind, symptomId, value }) => (kind === 'symptom' ? symptomId : FATIGUE_RATINGS.includes(value))),
+    z.refine(({ at }) => at >= MIN_LOCAL_DATE && Math.abs(parseUtcOffsetMinutes(at)) <= MAX_UTC_OFFSET_MINUTES),
+  );
+
+export type WatchQuickEntry = z.infer<typeof watchQuickEntrySchema>;
+
+/** Swift prints UUIDs in upper case, and the journal's ids are lower case. */
+export function getWatchRecordId({ uuid }: WatchQuickEntry): string {
+  return uuid.toLowerCase();
+}
+
+/** Returns the watch's time with the watch's UTC offset, or `receiptTime` if the watch's clock was too far ahead. */
+export function getWatchRecordTime({ at }: WatchQuickEntry, receiptTime: RecordTime): RecordTime {
+  const instant = Date.parse(at);
+  return isBeyondFutureLimit(instant, receiptTime.instant)
+    ? receiptTime
+    : createRecordTime(instant, parseUtcOffsetMinutes(at));
+}
+
+/** Reads one string field from a `message` that may be malformed. */
+export function readMessageField(message: unknown, field: 'uuid' | 'at'): string | null {
+  const value = (message as Record<string, unknown> | null | undefined)?.[field];
+  return typeof value === 'string' ? value : null;
+}
