@@ -12,7 +12,11 @@ import { backupExcludedPaths } from './modules/blobUtil';
 import { bootSplashModule } from './modules/deviceServices';
 import { isIos, listSandboxFiles, sandbox, writeSandboxFile } from './sandbox';
 
+const evaluatedDeferredLibraries: string[] = [];
+
 function mockDeferredLibrary(name: string): never {
+  // Recorded as well as thrown, because a dynamic import can discard the error.
+  evaluatedDeferredLibraries.push(name);
   throw new Error(`${name} must not be evaluated at launch`);
 }
 
@@ -50,6 +54,7 @@ test('index.js reaches Today on the native adapters, also when it is mounted a s
   expect(backupExcludedPaths.has(journalDirectory)).toBe(isIos);
   expect(listSandboxFiles().filter(path => path.startsWith(sandbox.systemTemporaryDirectory))).toEqual([]);
   expect(bootSplashModule.hide).toHaveBeenCalled();
+  expect(evaluatedDeferredLibraries).toEqual([]);
 
   // Android does this when it recreates the activity.
   screen.unmount();

@@ -9,8 +9,9 @@ import { systemClock } from '../../src/utils/date/systemClock';
 import { testComponents } from '../testComponents';
 
 export function renderWithProviders(element: ReactElement): void {
+  const device = createFakeDevice({ locale: 'en-GB', uses24HourClock: true, fontScale: 1 });
   render(
-    <PlatformProvider clock={systemClock} device={createFakeDevice()} components={testComponents}>
+    <PlatformProvider clock={systemClock} device={device} components={testComponents}>
       <AppThemeProvider>
         <FeedbackProvider>{element}</FeedbackProvider>
       </AppThemeProvider>

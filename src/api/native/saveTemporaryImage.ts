@@ -12,11 +12,12 @@ export async function saveTemporaryImage(image: Image): Promise<TemporaryImage> 
   let resizedImage: Image | undefined;
   try {
     const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(image.width, image.height));
-    const width = Math.round(image.width * scale);
-    const height = Math.round(image.height * scale);
+    const width = Math.max(1, Math.round(image.width * scale));
+    const height = Math.max(1, Math.round(image.height * scale));
     // Required even at scale 1: on iOS, resizing is what applies the orientation flag to the pixels.
     resizedImage = await image.resizeAsync(width, height);
     const path = `${getTemporaryRoot(fileStore)}/${createId()}.jpg`;
+    // The library creates missing parent directories.
     await resizedImage.saveToFileAsync(path, 'jpg', JPEG_QUALITY_PERCENT);
     return { path, width, height };
   } finally {

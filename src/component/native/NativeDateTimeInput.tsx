@@ -16,10 +16,9 @@ type Mode = DateTimeInputProps['mode'];
 const DATE_LIMITS = { minimumDate: new Date(MIN_LOCAL_DATE), maximumDate: new Date(MAX_LOCAL_DATE) };
 
 const ValueButton = styled(Touchable)`
-  flex: 1;
-  align-self: stretch;
+  flex-grow: 1;
   justify-content: center;
-  padding: 8px 14px;
+  padding: 12px 14px;
 `;
 
 const PickerContainer = styled.View`
