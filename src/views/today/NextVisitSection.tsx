@@ -1,5 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { Section } from '../../component/layout/Section';
+import { useToday } from '../../component/platform/PlatformProvider';
+import { useGetNextVisitQuery } from '../../redux/endpoints/visitEndpoints';
+import { VisitCard } from '../visits/VisitCard';
+
 export function NextVisitSection(): ReactNode {
-  return null;
+  const { data: visit } = useGetNextVisitQuery(useToday());
+  if (!visit) return null;
+  return (
+    <Section title="Next visit">
+      <VisitCard visit={visit} />
+    </Section>
+  );
 }
