@@ -34,3 +34,23 @@ export interface IntakeCounts {
   takenCount: number;
   skippedCount: number;
 }
+
+/** One medication across its dose changes. */
+export interface MedicationSeries {
+  id: string;
+  name: string;
+  /** In order of `startDate`. */
+  rows: [Medication, ...Medication[]];
+  lastTakenDate: LocalDate | null;
+  lastSkippedDate: LocalDate | null;
+  /** The intakes dated today or, after westward travel, later. */
+  recentIntakes: MedicationIntake[];
+}
+
+/** A scheduled intake that has been neither taken nor skipped. */
+export interface DueIntake {
+  medication: Medication;
+  scheduledTime: LocalTime;
+  /** Earlier than the requested date if an every-N-weeks medication is overdue. */
+  dueDate: LocalDate;
+}

@@ -19,5 +19,5 @@ export const MEDICATION_SCHEMA = [
     scheduled_time TEXT CHECK (scheduled_time GLOB '[0-2][0-9]:[0-5][0-9]')
   ) STRICT`,
   'CREATE INDEX medication_intake_by_time ON medication_intake (local_date, occurred_at, id)',
-  'CREATE INDEX medication_intake_by_medication ON medication_intake (medication_id, local_date, status)',
+  'CREATE INDEX medication_intake_by_medication ON medication_intake (medication_id, status, local_date)',
 ];
