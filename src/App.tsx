@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider } from 'react-redux';
 
 import { createJournalContext } from './api/JournalContext';
 import type { PlatformServices } from './api/platform/PlatformServices';
@@ -10,9 +9,9 @@ import { FeedbackProvider } from './component/feedback/FeedbackProvider';
 import type { PlatformComponents } from './component/platform/PlatformComponents';
 import { PlatformProvider } from './component/platform/PlatformProvider';
 import { AppThemeProvider } from './component/theme/AppThemeProvider';
-import { createStore } from './redux/store';
 import { AppLockGate } from './views/appLock/AppLockGate';
 import { RootNavigator } from './views/navigation/RootNavigator';
+import { RestartableStoreProvider } from './views/startup/RestartableStoreProvider';
 import { StartupGate } from './views/startup/StartupGate';
 
 interface AppProps {
@@ -21,12 +20,12 @@ interface AppProps {
 }
 
 export function App({ services, components }: AppProps): ReactNode {
-  const [store] = useState(() => createStore(createJournalContext(services)));
+  const [context] = useState(() => createJournalContext(services));
   const { clock, device } = services;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StoreProvider store={store}>
+        <RestartableStoreProvider context={context}>
           <PlatformProvider clock={clock} device={device} components={components}>
             <AppThemeProvider>
               <ErrorBoundary onError={() => void device.hideSplashScreen()}>
@@ -40,7 +39,7 @@ export function App({ services, components }: AppProps): ReactNode {
               </ErrorBoundary>
             </AppThemeProvider>
           </PlatformProvider>
-        </StoreProvider>
+        </RestartableStoreProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -2,6 +2,7 @@ import { removeOrphanedPhotos } from '../api/photo/removeOrphanedPhotos';
 import { openJournal } from '../api/startup/openJournal';
 import type { Unsubscribe } from '../utils/device/types';
 import { settingsApi } from './endpoints/settingsEndpoints';
+import { startMarkerSync } from './markerSync';
 import { startReminderSync } from './reminderSync';
 import type { AppThunk } from './store';
 import { startWatchSync } from './watchSync';
@@ -19,7 +20,7 @@ export function startBackgroundTasks(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, context) => {
     // A failure leaves only unreferenced files, and the next launch repeats the removal.
     removeOrphanedPhotos(context).catch(() => undefined);
-    const unsubscribers = [dispatch(startWatchSync()), dispatch(startReminderSync())];
+    const unsubscribers = [dispatch(startWatchSync()), dispatch(startReminderSync()), dispatch(startMarkerSync())];
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   };
 }

@@ -22,15 +22,16 @@ export type RootParams = {
 
   /** `time` and `drug` preset a new record. */
   DoseEditor: { doseId?: string; time?: RecordTime; drug?: string } | undefined;
-  UnrecordedDoses: undefined;
+  UnrecordedDoses: { courseId: string };
   Course: { courseId: string };
   CourseForm: { courseId: string } | undefined;
   TaperPlan: { courseId: string; replaceFromDate?: LocalDate };
 
   Treatments: undefined;
-  Medication: { medicationId: string };
-  MedicationForm: { medicationId?: string; isDoseChange?: boolean } | undefined;
-  IntakeForm: { intakeId: string };
+  Medication: { seriesId: string };
+  /** `seriesId` alone starts the next dose of that medication. With `medicationId`, the form edits that row. */
+  MedicationForm: { seriesId: string; medicationId?: string } | undefined;
+  IntakeForm: { intakeId: string; seriesId?: undefined } | { intakeId?: undefined; seriesId: string };
   Reminders: undefined;
 
   Visits: undefined;
