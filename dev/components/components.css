@@ -12,10 +12,7 @@
   display: flex;
   flex-grow: 1;
   align-items: center;
-  min-height: 48px;
-  padding-inline: 14px;
-  color: var(--text);
-  font: calc(17px * var(--font-scale)) var(--font-regular);
+  padding: 8px 14px;
 }
 
 .date-time-input input {
@@ -27,9 +24,9 @@
   border: 0;
   border-radius: 12px;
   outline: 2px solid var(--primary);
+  outline-offset: -1px;
   background: var(--surface);
-  color: inherit;
-  font: inherit;
+  color: var(--text);
   opacity: 0;
 }
 

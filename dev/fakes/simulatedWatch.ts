@@ -33,7 +33,7 @@ export function createSimulatedWatch(link: WatchLink, clock: Clock): SimulatedWa
   function logEntry(fields: Omit<WatchQuickEntry, 'uuid' | 'at'>): WatchQuickEntry {
     const now = clock.getNow();
     const at = moment(now).utcOffset(clock.getUtcOffsetMinutes(now)).toISOString(true);
-    const entry = { uuid: createRandomUuid().toUpperCase(), ...fields, at };
+    const entry = { uuid: createRandomUuid(), ...fields, at };
     outbox.set([...outbox.get(), entry]);
     history.set([...history.get(), entry]);
     sendEntries([entry]);

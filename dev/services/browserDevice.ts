@@ -12,10 +12,5 @@ export function createBrowserDevice(): FakeDevice {
   document.addEventListener('visibilitychange', () =>
     device.setLifecycleState(document.hidden ? 'background' : 'active'),
   );
-
-  const updateFontScaleProperty = (): void =>
-    document.documentElement.style.setProperty('--font-scale', String(device.getPreferences().fontScale));
-  updateFontScaleProperty();
-  device.subscribeToPreferences(updateFontScaleProperty);
   return device;
 }

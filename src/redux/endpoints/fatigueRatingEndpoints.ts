@@ -2,20 +2,19 @@ import { fatigueRatingRepository } from '../../api/database/repositories/fatigue
 import type { FatigueRating } from '../../utils/scales/types';
 import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
 
-export const { useGetFatigueRatingQuery, useSaveFatigueRatingMutation, useDeleteFatigueRatingMutation } =
-  journalApi.injectEndpoints({
-    endpoints: build => ({
-      getFatigueRating: build.query<FatigueRating | null, string>({
-        queryFn: createQueryFn(({ database }, id) => fatigueRatingRepository.getById(database, id)),
-        providesTags: ['FatigueRating'],
+export const { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } = journalApi.injectEndpoints({
+  endpoints: build => ({
+    getFatigueRating: build.query<FatigueRating, string>({
+      queryFn: createQueryFn(async ({ database }, id) => {
+        const rating = await fatigueRatingRepository.getById(database, id);
+        if (!rating) throw new Error(`fatigue_rating has no row with id ${id}`);
+        return rating;
       }),
-      saveFatigueRating: build.mutation<void, FatigueRating>({
-        queryFn: createTransactionFn(fatigueRatingRepository.saveRecord),
-        invalidatesTags: ['FatigueRating'],
-      }),
-      deleteFatigueRating: build.mutation<void, string>({
-        queryFn: createTransactionFn(fatigueRatingRepository.deleteById),
-        invalidatesTags: ['FatigueRating'],
-      }),
+      providesTags: ['FatigueRating'],
     }),
-  });
+    saveFatigueRating: build.mutation<void, FatigueRating>({
+      queryFn: createTransactionFn(fatigueRatingRepository.saveRecord),
+      invalidatesTags: ['FatigueRating'],
+    }),
+  }),
+});

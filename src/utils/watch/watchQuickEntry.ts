@@ -30,7 +30,7 @@ export const watchQuickEntrySchema = z
 
 export type WatchQuickEntry = z.infer<typeof watchQuickEntrySchema>;
 
-/** Swift prints UUIDs in upper case, and the journal's ids are lower case. */
+/** UUIDs are case-insensitive, and the journal's ids are lower case. */
 export function getWatchRecordId({ uuid }: WatchQuickEntry): string {
   return uuid.toLowerCase();
 }

@@ -1,5 +1,56 @@
 import type { ReactNode } from 'react';
 
-export function FatigueRatingScreen(): ReactNode {
-  return null;
+import { RecordTimeField } from '../../component/form/DateTimeFields';
+import { Field } from '../../component/form/Field';
+import { RadioList } from '../../component/form/RadioList';
+import { usePlatform } from '../../component/platform/PlatformProvider';
+import { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } from '../../redux/endpoints/fatigueRatingEndpoints';
+import { validateRecordTime } from '../../utils/date/recordTime';
+import { toValidationResult } from '../../utils/form/validation';
+import type { FatigueRating } from '../../utils/scales/types';
+import { FATIGUE_RATINGS } from '../../utils/watch/fatigueRating';
+import { useRecordDeletion } from '../hooks/useRecordDeletion';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { FormLoader } from '../recordForm/FormLoader';
+import { RecordFormScreen } from '../recordForm/RecordFormScreen';
+import { useRecordForm } from '../recordForm/useRecordForm';
+
+const TITLE = 'Fatigue rating';
+const ANCHOR_LABELS: Record<number, string> = { 1: 'Least', 5: 'Most' };
+const RATING_OPTIONS = FATIGUE_RATINGS.map(value => ({ value, label: String(value), tag: ANCHOR_LABELS[value] }));
+
+function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
+  const { clock } = usePlatform();
+  const [saveRating] = useSaveFatigueRatingMutation();
+  const createDeletion = useRecordDeletion();
+  const form = useRecordForm({
+    getInitialValues: () => record,
+    validateValues: values =>
+      toValidationResult({ time: validateRecordTime(values.time, clock.getNow()) }, () => values),
+    saveRecord: values => saveRating(values).unwrap(),
+    successMessage: 'Fatigue rating saved',
+  });
+  const { values, errors, updateValues } = form;
+
+  return (
+    <RecordFormScreen title={TITLE} form={form} deletion={createDeletion('fatigue-rating', record.id)}>
+      <Field label="Fatigue" hint="A quick rating from your watch. It is kept apart from your FSS check-ins.">
+        <RadioList
+          label="Fatigue"
+          options={RATING_OPTIONS}
+          value={values.rating}
+          onChange={rating => updateValues({ rating })}
+        />
+      </Field>
+      <RecordTimeField value={values.time} error={errors.time} onChange={time => updateValues({ time })} />
+    </RecordFormScreen>
+  );
+}
+
+export function FatigueRatingScreen({ route }: RootScreenProps<'FatigueRating'>): ReactNode {
+  return (
+    <FormLoader title={TITLE} query={useGetFatigueRatingQuery(route.params.ratingId)}>
+      {record => record && <FatigueRatingForm record={record} />}
+    </FormLoader>
+  );
 }
