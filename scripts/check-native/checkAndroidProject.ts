@@ -33,7 +33,9 @@ function readXml(filePath: string): ReturnType<XMLParser['parse']> {
 /** Merges the manifests of the npm packages. Those of Maven dependencies are available only to Gradle. */
 function checkMergedPermissions(): void {
   const libraryManifestPaths = Object.values(getReactNativeConfig().dependencies)
-    .flatMap(({ platforms }) => (platforms.android ? `${platforms.android.sourceDir}/src/main/AndroidManifest.xml` : []))
+    .flatMap(({ platforms }) =>
+      platforms.android ? `${platforms.android.sourceDir}/src/main/AndroidManifest.xml` : [],
+    )
     .filter(existsSync);
   const declarations: { name: string; node?: string }[] = [MANIFEST_PATH, ...libraryManifestPaths].flatMap(
     manifestPath => readXml(manifestPath).manifest['uses-permission'] ?? [],

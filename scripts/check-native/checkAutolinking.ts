@@ -8,7 +8,8 @@ import { getReactNativeConfig } from './reactNativeCli';
 
 const WATCH_LIBRARY = 'react-native-watch-connectivity';
 
-function hasNativeCode(packageName: string): boolean {
+function isNativeLibrary(packageName: string): boolean {
+  if (packageName === 'react-native') return false;
   return readdirSync(path.join(PROJECT_ROOT, 'node_modules', packageName)).some(name => name.endsWith('.podspec'));
 }
 
@@ -21,7 +22,7 @@ function listLinkedPackages(platform: 'ios' | 'android'): string[] {
 
 /** `react-native config` exits with status 0 when it cannot link a package, so its output is compared instead. */
 export function checkAutolinking(): void {
-  const nativePackages = Object.keys(dependencies).filter(hasNativeCode).sort();
+  const nativePackages = Object.keys(dependencies).filter(isNativeLibrary).sort();
   const androidPackages = nativePackages.filter(packageName => packageName !== WATCH_LIBRARY);
   assert.deepEqual(listLinkedPackages('ios'), nativePackages);
   assert.deepEqual(listLinkedPackages('android'), androidPackages);

@@ -34,10 +34,9 @@ function createReleaseBundle(platform: string, bundlePath: string): string[] {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${PROJECT_ROOT}`,
   ]);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sources.map(source => source.split(path.sep).join('/'));
+  return sources.map(source => path.relative(PROJECT_ROOT, source).split(path.sep).join('/'));
 }
 
 export function checkBundle(platform: 'ios' | 'android'): void {

@@ -7,7 +7,11 @@ import { name as moduleName } from '../../app.json';
 import { listProjectFiles, readProjectFile } from './projectFiles';
 import { getReactNativeConfig } from './reactNativeCli';
 
-const EXPECTED_PURPOSE_KEYS = ['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const EXPECTED_PURPOSE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 function readPlist(filePath: string): ReturnType<typeof plist.parse> {
   return plist.parse(readProjectFile(filePath));

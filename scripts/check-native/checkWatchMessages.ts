@@ -50,7 +50,8 @@ function getQuickEntrySchemaFields(): FieldTypes {
   return Object.fromEntries(
     Object.entries(properties).map(([name, property]) => {
       assert.ok(typeof property === 'object', `The schema of ${name} has no type`);
-      const type = property.enum?.join(' | ') ?? String(property.type).replace('integer', 'number');
+      const jsonType = [property.type].flat().find(candidate => candidate !== 'null');
+      const type = property.enum?.join(' | ') ?? (jsonType === 'integer' ? 'number' : String(jsonType));
       return [required.includes(name) ? name : `${name}?`, type];
     }),
   );

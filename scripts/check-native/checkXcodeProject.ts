@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { type PBXBuildFile, PBXCopyFilesBuildPhase, PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import {
+  type PBXBuildFile,
+  PBXCopyFilesBuildPhase,
+  PBXFileReference,
+  PBXNativeTarget,
+  XcodeProject,
+} from '@bacons/xcode';
 import { parse } from '@bacons/xcode/json';
 
 import { version } from '../../package.json';

@@ -14,7 +14,8 @@ export function createNitroImage({ width, height }: ImageFileContent): object {
     width,
     height,
     dispose: jest.fn(),
-    resizeAsync: async (newWidth: number, newHeight: number) => createNitroImage({ width: newWidth, height: newHeight }),
+    resizeAsync: async (newWidth: number, newHeight: number) =>
+      createNitroImage({ width: newWidth, height: newHeight }),
     saveToFileAsync: async (path: string, format: string, quality: number) =>
       writeSandboxFile(path, JSON.stringify({ width, height, format, quality })),
   };
