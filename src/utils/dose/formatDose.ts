@@ -20,6 +20,12 @@ export function formatRegimen(regimen: DoseRegimen): string {
   return `${capitalizeFirstLetter(regimen.drug)} ${formatAmounts(regimen)}`;
 }
 
+/** Names the amount of one day: `Prednisone 10 mg`, or `Prednisone 10 mg (5 mg the next day)`. */
+export function formatDayRegimen(regimen: DoseRegimen): string {
+  const suffix = regimen.alternateDoseMg === null ? '' : ` (${formatDoseMg(regimen.alternateDoseMg)} mg the next day)`;
+  return formatRegimen({ ...regimen, alternateDoseMg: null }) + suffix;
+}
+
 /** Returns `10 mg prednisone-equivalent` or `10 and 5 mg prednisone-equivalent`, or null if the drug has no factor. */
 export function formatEquivalent(
   { drug, doseMg, alternateDoseMg }: DoseRegimen,
@@ -29,4 +35,9 @@ export function formatEquivalent(
   if (factor === null) return null;
   const amounts = alternateDoseMg === null ? [doseMg] : [doseMg, alternateDoseMg];
   return `${amounts.map(amount => formatDecimal(amount * factor)).join(' and ')} ${unit}`;
+}
+
+/** Returns the result of `formatEquivalent`, or null where it would only repeat the amount as taken. */
+export function formatConversion(regimen: DoseRegimen): string | null {
+  return toPrednisoneEquivalent(regimen.drug, 1) === 1 ? null : formatEquivalent(regimen);
 }

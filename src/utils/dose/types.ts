@@ -18,7 +18,10 @@ export interface DatedRegimen extends DoseRegimen {
   localDate: LocalDate;
 }
 
-export interface SteroidDose extends TimedRecord, DoseRegimen {
+/** A regimen whose `doseMg` applies on the day of `time`. */
+export interface TimedRegimen extends TimedRecord, DoseRegimen {}
+
+export interface SteroidDose extends TimedRegimen {
   confirmedFromPrevious: boolean;
   source: RecordSource;
 }

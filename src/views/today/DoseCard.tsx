@@ -1,7 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ScoreCard } from '../../component/layout/ScoreCard';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { describeCurrentDose, describeRecordTime } from '../../utils/dose/describeDose';
 import type { SteroidDose } from '../../utils/dose/types';
+import { useSettings } from '../hooks/useSettings';
 
-export function DoseCard(_props: { dose: SteroidDose }): ReactNode {
-  return null;
+export function DoseCard({ dose }: { dose: SteroidDose }): ReactNode {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const { nextDayNote, ...score } = describeCurrentDose(dose, today, useSettings().doseUnit);
+  const recordTime = describeRecordTime(dose, today, useDateFormatter());
+  return (
+    <ScoreCard
+      {...score}
+      caption={nextDayNote ? `${nextDayNote}\n${recordTime}` : recordTime}
+      onPress={() => navigate('DoseEditor')}
+    />
+  );
 }

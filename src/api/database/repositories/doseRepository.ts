@@ -1,9 +1,10 @@
-import type { DateRange } from '../../../utils/date/types';
+import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
+import type { DateRange, Instant, LocalDate } from '../../../utils/date/types';
 import type { DatedRegimen, DoseRegimen, SteroidDose } from '../../../utils/dose/types';
-import type { RecordSource } from '../../../utils/record/types';
+import type { RecordSource, TimedRecord } from '../../../utils/record/types';
 import type { SqlExecutor } from '../Database';
 import { createRecordRepository } from '../recordRepository';
-import { fromTimeColumns, OLDEST_FIRST, toTimeColumns, type TimeColumns } from '../timeColumns';
+import { fromTimeColumns, NEWEST_FIRST, OLDEST_FIRST, toTimeColumns, type TimeColumns } from '../timeColumns';
 
 export type RegimenColumns = { drug: string; dose_mg: number; alternate_dose_mg: number | null };
 
@@ -47,4 +48,40 @@ export function listRegimensAround(executor: SqlExecutor, { startDate, endDate }
     ORDER BY ${OLDEST_FIRST}`,
     [startDate, startDate, endDate, endDate],
   );
+}
+
+export interface DoseLookup {
+  localDate: LocalDate;
+  /** Defaults to the end of `localDate`. */
+  instant?: Instant;
+  /** The id of a record to ignore, because it is being edited. It also breaks a tie on `instant`. */
+  excludedId?: string;
+}
+
+export async function getDoseInEffect(executor: SqlExecutor, lookup: DoseLookup): Promise<SteroidDose | null> {
+  const { localDate, instant = Number.MAX_SAFE_INTEGER, excludedId } = lookup;
+  const [condition, parameters] = excludedId
+    ? ['(local_date, occurred_at, id) < (?, ?, ?) AND id <> ?', [localDate, instant, excludedId, excludedId]]
+    : ['(local_date, occurred_at) <= (?, ?)', [localDate, instant]];
+  const clauses = `WHERE ${condition} ORDER BY ${NEWEST_FIRST} LIMIT 1`;
+  return (await doseRepository.selectRecords(executor, clauses, parameters))[0] ?? null;
+}
+
+/** Returns the confirmations between `record` and the next dose that is not a confirmation, oldest first. */
+export async function listLaterConfirmations(executor: SqlExecutor, { id, time }: TimedRecord): Promise<SteroidDose[]> {
+  const isLater = '(local_date, occurred_at, id) > (?, ?, ?) AND id <> ?';
+  const position = [time.localDate, time.instant, id, id];
+  const doses = await doseRepository.selectRecords(
+    executor,
+    `WHERE ${isLater} AND local_date <= coalesce(
+      (SELECT min(local_date) FROM steroid_dose WHERE ${isLater} AND NOT confirmed_from_previous), ?)
+    ORDER BY ${OLDEST_FIRST}`,
+    [...position, ...position, MAX_LOCAL_DATE],
+  );
+  const changeIndex = doses.findIndex(dose => !dose.confirmedFromPrevious);
+  return changeIndex < 0 ? doses : doses.slice(0, changeIndex);
+}
+
+export async function saveDoses(transaction: SqlExecutor, doses: readonly SteroidDose[], now: Instant): Promise<void> {
+  for (const dose of doses) await doseRepository.saveRecord(transaction, dose, now);
 }

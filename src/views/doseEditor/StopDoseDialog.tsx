@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+
+import { Dialog } from '../../component/feedback/Dialog';
+import { Button } from '../../component/form/Button';
+import { DateField } from '../../component/form/DateTimeFields';
+import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
+import { createDose, getDefaultDoseTime } from '../../utils/dose/createDose';
+import { validateStopDate } from '../../utils/dose/doseContext';
+import { createRegimen } from '../../utils/dose/regimen';
+import type { SteroidDose } from '../../utils/dose/types';
+import { useDoseRecording } from './useDoseRecording';
+
+/** Records a dose of 0. It asks for the date, because the days before the record count at the old dose. */
+export function StopDoseDialog({ latestDose, onClose }: { latestDose: SteroidDose; onClose(): void }): ReactNode {
+  const { clock } = usePlatform();
+  const today = useToday();
+  const recordDose = useDoseRecording();
+  const [stopDate, setStopDate] = useState(today);
+  const error = validateStopDate(stopDate, latestDose, today);
+
+  async function recordStop(): Promise<void> {
+    const dose = createDose(createRegimen(latestDose.drug, 0, null), getDefaultDoseTime(stopDate, clock));
+    if (await recordDose(dose)) onClose();
+  }
+
+  return (
+    <Dialog
+      title="When did you stop?"
+      onClose={onClose}
+      footer={<Button label="Save" isDisabled={Boolean(error)} onPress={recordStop} />}
+    >
+      <DateField
+        label={`First day without ${latestDose.drug}`}
+        hint="Firn records 0 mg from this day."
+        value={stopDate}
+        error={error}
+        onChange={setStopDate}
+      />
+    </Dialog>
+  );
+}
