@@ -48,7 +48,7 @@ export function checkBundle(platform: 'ios' | 'android'): void {
     assert.deepEqual(modulePaths.filter(isDevelopmentModule), []);
 
     const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-    // -O0 reports the same errors as the release build's -O in a fraction of the time.
+    // The bytecode is discarded, so -O0 skips the slow optimization passes.
     execFileSync(hermescPath, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
   } finally {
     rmSync(outputDirectory, { recursive: true });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { SgNode } from '@ast-grep/napi';
+import BetterSqlite from 'better-sqlite3';
 import { toJSONSchema } from 'zod/mini';
 
 import { CATALOG_SCHEMA } from '../../src/api/database/migrations/version1/catalogSchema';
@@ -60,9 +61,10 @@ function getQuickEntrySchemaFields(): FieldTypes {
 function checkDefaultSymptoms(swiftRoot: SgNode): void {
   const matches = [...swiftRoot.text().matchAll(/WatchSymptom\(id: "(.+)", name: "(.+)"\)/g)];
   assert.equal(matches.length, 4);
+  const database = new BetterSqlite(':memory:').exec(CATALOG_SCHEMA.join(';'));
   for (const [, id, name] of matches) {
-    const isSeeded = CATALOG_SCHEMA.some(statement => statement.includes(`('${id}', '${name}'`));
-    assert.ok(isSeeded, `No built-in symptom has the id ${id} and the name ${name}`);
+    const row = database.prepare('SELECT 1 FROM symptom WHERE id = ? AND name = ?').get(id, name);
+    assert.ok(row, `No built-in symptom has the id ${id} and the name ${name}`);
   }
 }
 

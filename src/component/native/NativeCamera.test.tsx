@@ -44,6 +44,11 @@ test('saves a portrait capture upright at 1200 by 1600', async () => {
   expect(mockPhoto.dispose).toHaveBeenCalledTimes(1);
 });
 
+test('never rounds an edge down to 0 px', async () => {
+  mockPhoto.toImageAsync.mockResolvedValueOnce(createNitroImage({ width: 4000, height: 1 }));
+  expect(await (await renderCamera()).capturePhoto()).toMatchObject({ width: 1600, height: 1 });
+});
+
 test('disposes of the photo if its conversion fails', async () => {
   mockPhoto.toImageAsync.mockRejectedValueOnce(new Error('Failed to get Image data'));
 
