@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+
+import type { Instant } from '../../utils/date/types';
+import type { LatestImport } from '../../utils/import/types';
+import { parseJson } from '../../utils/text/parseJson';
+import type { SqlExecutor } from '../database/Database';
+import { deleteProperty, getProperty, setProperty } from '../database/repositories/propertyRepository';
+
+const importLogSchema = z.object({ fileName: z.string(), localDate: z.string(), entryCount: z.number(), doseCount: z.number(), importedAt: z.number() });
+
+/** For each table that an import writes to, in deletion order, the condition under which nothing else needs a row. */
+const UNREFERENCED_CONDITIONS = {
+  symptom_entry: 'TRUE',
+  steroid_dose: 'TRUE',
+  symptom: 'NOT EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id)',
+  symptom_trigger: 'id NOT IN (SELECT trigger_id FROM entry_trigger)',
+};
+
+export async function getLatestImport(executor: SqlExecutor): Promise<(LatestImport & { importedAt: Instant }) | null> {
+  return parseJson((await getProperty(executor, 'latest-import')) ?? '', importLogSchema);
+}
+
+/** Replaces the log of the previous import. `importedAt` must be the `updated_at` of every logged record. */
+export async function beginImportLog(transaction: SqlExecutor, summary: LatestImport, importedAt: Instant): Promise<void> {
+  await transaction.execute('DELETE FROM imported_record');
+  await setProperty(transaction, 'latest-import', JSON.stringify({ ...summary, importedAt }));
+}
+
+export async function logImportedRecords(transaction: SqlExecutor, table: keyof typeof UNREFERENCED_CONDITIONS, records: readonly { id: string }[]): Promise<void> {
+  await transaction.execute('INSERT INTO imported_record (table_name, record_id) SELECT ?, value FROM json_each(?)', [table, JSON.stringify(records.map(record => record.id))]);
+}
+
+/**
+ * Deletes the records of the latest import that the user has not edited, used or opened in a draft.
+ * It leaves no tombstones, so that the file can be imported again with other choices.
+ */
+export async function undoLatestImport(transaction: SqlExecutor): Promise<void> {
+  const latestImport = await getLatestImport(transaction);
+  if (!latestImport) return;
+  for (const [table, condition] of Object.entries(UNREFERENCED_CONDITIONS)) {
+    await transaction.execute(
+      `DELETE FROM ${table} WHERE id IN (SELECT record_id FROM imported_record WHERE table_name = ?)
+         AND updated_at = ? AND ${condition}
+         AND NOT EXISTS (SELECT 1 FROM entry_draft WHERE instr(entry_id || content, ${table}.id))`,
+      [table, latestImport.importedAt],
+    );
+  }
+  await transaction.execute('DELETE FROM imported_record');
+  await deleteProperty(transaction, 'latest-import');
+}

@@ -1,0 +1,26 @@
+import { formatCount } from '../text/format';
+
+export const MAX_IMPORT_MEGABYTES = 50;
+export const MAX_IMPORT_ROWS = 500_000;
+export const MAX_IMPORT_COLUMNS = 500;
+export const MAX_IMPORT_ENTRIES = 1_000_000;
+/** Applies to symptoms and to triggers. More distinct names than this indicate a misassigned column. */
+export const MAX_IMPORT_NAMES = 1000;
+
+/** The file cannot be imported as it is. `message` is user-facing and says what to do. */
+export class ImportRefusedError extends Error {
+  override name = 'ImportRefusedError';
+}
+
+/** The user must choose a DateOrder. `message` is the user-facing question. */
+export class AmbiguousDateOrderError extends ImportRefusedError {}
+
+export function assertCountWithinLimit(count: number, limit: number, pluralNoun: string, remedy = 'Split it into smaller files and import them one by one.'): void {
+  if (count > limit) {
+    throw new ImportRefusedError(`This file has more than ${formatCount(limit, pluralNoun, pluralNoun)}. ${remedy}`);
+  }
+}
+
+export function describeImportError(error: unknown): string {
+  return error instanceof ImportRefusedError ? error.message : 'Could not read this file. Try choosing it again.';
+}

@@ -1,0 +1,70 @@
+import Papa from 'papaparse';
+
+import { normalizeName } from '../text/names';
+import { reportProgress, type TaskOptions } from '../task/task';
+import { assertCountWithinLimit, ImportRefusedError, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from './importLimits';
+import { locateHeader } from './locateHeader';
+import type { ImportRow, ImportTable } from './types';
+
+const CHUNK_CHARACTER_COUNT = 128 * 1024;
+
+/** Turns `a, "b, c"` into `a,"b, c"`. papaparse reads a quotation mark after a space as text. */
+function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  return text.replace(new RegExp(`(^|${delimiter}) *("[^"]*(?:""[^"]*)*") *(?=${delimiter}|$)`, 'gm'), '$1$2');
+}
+
+/** Calls `handleChunk` for each part of `text`, and yields to the UI between parts. */
+function parseInChunks(text: string, delimiter: string, task: TaskOptions, handleChunk: (chunk: Papa.ParseResult<string[]>) => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // The typings allow `chunk` only for files, but papaparse documents it for strings too.
+    Papa.parse<string[]>(text as unknown as Papa.LocalFile, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_CHARACTER_COUNT,
+      chunk: async (chunk, parser) => {
+        parser.pause();
+        try {
+          handleChunk(chunk);
+          await reportProgress(task, chunk.meta.cursor / text.length);
+          parser.resume();
+        } catch (error) {
+          reject(error);
+        }
+      },
+      complete: () => resolve(),
+    });
+  });
+}
+
+/** Parses the text of a CSV file. Throws ImportRefusedError if it holds no table or exceeds a limit. */
+export async function parseTable(fileText: string, task: TaskOptions = {}): Promise<ImportTable> {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  if (!/\S/.test(text)) throw new ImportRefusedError('This file is empty.');
+  const header = locateHeader(text);
+
+  let headers: string[] = [];
+  const rows: ImportRow[] = [];
+  let rowIndex = 0;
+  let lineNumber = 1;
+  await parseInChunks(removeSpaceBeforeQuotes(text, header.delimiter), header.delimiter, task, ({ data, errors }) => {
+    const malformedIndex = errors[0]?.row;
+    data.forEach((cells, indexInChunk) => {
+      // An unbalanced quotation mark merges the following rows into one cell.
+      if (indexInChunk === malformedIndex) {
+        throw new ImportRefusedError(`Line ${lineNumber} has a quotation mark (") that is misplaced or never closed. Correct it and save the file again.`);
+      }
+      const rowText = cells.join('');
+      if (rowIndex === header.rowIndex) headers = cells.map(normalizeName);
+      else if (rowIndex > header.rowIndex && rowText.trim()) rows.push({ lineNumber, cells });
+      rowIndex += 1;
+      lineNumber += rowText.includes('\n') ? rowText.split('\n').length : 1;
+    });
+    assertCountWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
+  });
+
+  while (headers.at(-1) === '') headers.pop();
+  assertCountWithinLimit(headers.length, MAX_IMPORT_COLUMNS, 'columns');
+  if (rows.length === 0) throw new ImportRefusedError('This file has column names but no rows below them.');
+  return { headers, rows };
+}

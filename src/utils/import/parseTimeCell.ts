@@ -1,0 +1,47 @@
+import { isLocalTime } from '../date/recordTime';
+import type { LocalTime } from '../date/types';
+import { toKeyword } from './cellText';
+
+export interface ParsedTime {
+  localTime: LocalTime;
+  /** True for an empty cell or a part of the day, whose `localTime` is a convention. */
+  isApproximate: boolean;
+  /** Null if the cell names no offset. */
+  utcOffsetMinutes: number | null;
+}
+
+const TIMES_BY_DAY_PART = new Map([
+  ['', '12:00'],
+  ['all day', '12:00'],
+  ['noon', '12:00'],
+  ['midday', '12:00'],
+  ['pre', '03:00'],
+  ['am', '09:00'],
+  ['morning', '09:00'],
+  ['mid', '15:00'],
+  ['afternoon', '15:00'],
+  ['pm', '21:00'],
+  ['evening', '21:00'],
+  ['night', '23:00'],
+]);
+
+const CLOCK_TIME = /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(z|utc|[+-]\d{2}(?::?\d{2})?)?$/;
+
+function parseOffset(text: string): number {
+  const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d{2}):?(\d{2})?/.exec(text) ?? [];
+  return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Parses `08:30`, `8.30`, `8:30:00 PM`, `8pm`, `08:30+01:00` or a part of the day. */
+export function parseTimeCell(cell: string): ParsedTime | null {
+  const keyword = toKeyword(cell).replace(/\.$/, '');
+  const conventionalTime = TIMES_BY_DAY_PART.get(keyword);
+  if (conventionalTime) return { localTime: conventionalTime, isApproximate: true, utcOffsetMinutes: null };
+
+  const [, hourText, minuteText = '00', meridiem, offsetText] = CLOCK_TIME.exec(keyword) ?? [];
+  if (hourText === undefined || (meridiem && Number(hourText) > 12)) return null;
+  const hour = meridiem ? (Number(hourText) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hourText);
+  const localTime = `${String(hour).padStart(2, '0')}:${minuteText}`;
+  const utcOffsetMinutes = offsetText ? parseOffset(offsetText) : null;
+  return isLocalTime(localTime) && Math.abs(utcOffsetMinutes ?? 0) <= 14 * 60 ? { localTime, isApproximate: false, utcOffsetMinutes } : null;
+}

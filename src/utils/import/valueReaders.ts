@@ -1,0 +1,46 @@
+import { parseDose } from '../dose/parseDose';
+import { ORGAN_IDS, ORGAN_NAMES, type OrganId } from '../entry/organs';
+import { validateCatalogName } from '../record/catalogNames';
+import { getNameKey, normalizeName } from '../text/names';
+import { cleanText, memoizeParser, parseCellNumber, quoteCell, toKeyword, type CellResult } from './cellText';
+import { assertCountWithinLimit, MAX_IMPORT_NAMES } from './importLimits';
+import { formatScale, RATING_SCALES, toSeverity, type RatingScale } from './ratingScales';
+
+/** Accepts `6`, `6,0` and, on a scale that ends at 10, `6/10`. */
+export function readSeverity(cell: string, scale: RatingScale): CellResult<number> {
+  const rating = parseCellNumber(toKeyword(cell).replace(new RegExp(` ?(?:/|of|out of) ?${RATING_SCALES[scale].max}$`), ''));
+  const severity = rating === null ? null : toSeverity(rating, scale);
+  if (severity !== null) return { value: severity };
+  return { error: cell.trim() ? `${quoteCell(cell)} is not a rating on the ${formatScale(scale)} scale.` : 'The severity is empty.' };
+}
+
+export function readDoseMg(cell: string): CellResult<number> {
+  const keyword = toKeyword(cell);
+  return parseDose(String(parseCellNumber(keyword) ?? keyword), `The dose ${quoteCell(cell)}`);
+}
+
+function toSingularKeyword(text: string): string {
+  return toKeyword(text).replace(/(?:s?es|s|e)?\.?$/, '');
+}
+
+/** Matches an organ's name, or either half of a name with a slash, in singular or plural. */
+export function readOrganId(text: string): CellResult<OrganId> {
+  const keyword = toSingularKeyword(text);
+  const organId = ORGAN_IDS.find(id => [id, ORGAN_NAMES[id], ...ORGAN_NAMES[id].split('/')].map(toSingularKeyword).includes(keyword));
+  return organId ? { value: organId } : { error: `${quoteCell(text)} is not one of Firn’s organs, so the entry goes without it.` };
+}
+
+/** Returns a reader that maps every spelling of a name to its first one. `pluralNoun` names them in the limit message. */
+export function createNameReader(pluralNoun: string): (cell: string) => CellResult<string> {
+  const namesByKey = new Map<string, string>();
+  return memoizeParser(cell => {
+    const name = normalizeName(cleanText(cell));
+    if (name === '') return { error: 'The symptom name is empty.' };
+    const error = validateCatalogName(name);
+    if (error) return { error: `${quoteCell(name)}: ${error}` };
+    const firstSpelling = namesByKey.get(getNameKey(name)) ?? name;
+    namesByKey.set(getNameKey(name), firstSpelling);
+    assertCountWithinLimit(namesByKey.size, MAX_IMPORT_NAMES, `different ${pluralNoun}`, 'Check the columns below.');
+    return { value: firstSpelling };
+  });
+}

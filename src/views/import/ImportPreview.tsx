@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+
+import type { ImportFile } from '../../api/import/readImportFile';
+import { Notice } from '../../component/feedback/Notice';
+import { ProgressBar } from '../../component/feedback/ProgressDialog';
+import { Button } from '../../component/form/Button';
+import { RadioChips } from '../../component/form/ChipGroup';
+import { Field } from '../../component/form/Field';
+import { RadioList, type DescribedOption } from '../../component/form/RadioList';
+import { Screen } from '../../component/layout/Screen';
+import { useAppDispatch } from '../../redux/hooks';
+import { confirmImport } from '../../redux/importThunks';
+import { AmbiguousDateOrderError, describeImportError } from '../../utils/import/importLimits';
+import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/ratingScales';
+import type { DateOrder, ImportPlan, SymptomMatches } from '../../utils/import/types';
+import { useAction } from '../hooks/useAction';
+import { useCloseGuard } from '../hooks/useCloseGuard';
+import { useTask } from '../hooks/useTask';
+import { ColumnsSection } from './ColumnsSection';
+import { PlanSummary } from './PlanSummary';
+import { SkippedRowsSection } from './SkippedRowsSection';
+import { SymptomMatchesSection } from './SymptomMatchesSection';
+import { useImportPlan } from './useImportPlan';
+
+const DATE_ORDER_OPTIONS: DescribedOption<DateOrder>[] = [
+  { value: 'day-first', label: 'Day first', description: '01/03 is 1 March' },
+  { value: 'month-first', label: 'Month first', description: '01/03 is January 3' },
+];
+
+const SCALE_OPTIONS = RATING_SCALE_IDS.map(value => ({ value, label: formatScale(value) }));
+
+interface ImportPreviewProps {
+  file: ImportFile;
+  onCancel(): void;
+  onImported(plan: ImportPlan): void;
+}
+
+export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const runAction = useAction();
+  const { progressDialog, runTask } = useTask();
+  const [mapping, setMapping] = useState(file.proposedMapping);
+  const [matches, setMatches] = useState<SymptomMatches>(new Map());
+  const { plan, error, fraction } = useImportPlan(file.table, mapping);
+  const isAskingDateOrder = error instanceof AmbiguousDateOrderError;
+  const readyPlan = fraction === null && plan && plan.entries.length + plan.doses.length > 0 ? plan : null;
+  useCloseGuard(mapping !== file.proposedMapping || matches.size > 0);
+
+  async function importPlan(): Promise<boolean> {
+    const storedPlan = readyPlan && (await runTask('Importing', task => dispatch(confirmImport({ fileName: file.name, plan: readyPlan, matches }, task))));
+    if (storedPlan) onImported(storedPlan);
+    return Boolean(storedPlan);
+  }
+
+  return (
+    <Screen
+      title="Import preview"
+      onCancel={onCancel}
+      footer={
+        <>
+          {fraction !== null && <ProgressBar label="Checking the rows" fraction={fraction} />}
+          <Button label="Import" isDisabled={!readyPlan} onPress={() => runAction(importPlan, { failureMessage: 'Could not import. Nothing was added, so you can try again.' })} />
+        </>
+      }
+    >
+      <PlanSummary file={file} plan={plan} columnRoles={mapping.columnRoles} />
+      {error ? <Notice isError={!isAskingDateOrder} message={describeImportError(error)} /> : null}
+      {(isAskingDateOrder || mapping.dateOrder) && (
+        <Field label="Date order">
+          <RadioList label="Date order" options={DATE_ORDER_OPTIONS} value={mapping.dateOrder} onChange={dateOrder => setMapping({ ...mapping, dateOrder })} />
+        </Field>
+      )}
+      <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
+        <RadioChips label="Rating scale in the file" options={SCALE_OPTIONS} value={mapping.scale} onChange={scale => setMapping({ ...mapping, scale })} />
+      </Field>
+      {plan && <SymptomMatchesSection plan={plan} symptoms={file.symptoms} matches={matches} onChange={setMatches} />}
+      <ColumnsSection headers={file.table.headers} columnRoles={mapping.columnRoles} onChange={columnRoles => setMapping({ ...mapping, columnRoles })} />
+      {plan && <SkippedRowsSection rows={plan.skippedRows} />}
+      {progressDialog}
+    </Screen>
+  );
+}

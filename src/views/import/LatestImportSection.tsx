@@ -1,0 +1,46 @@
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { useFeedback } from '../../component/feedback/FeedbackProvider';
+import { Button } from '../../component/form/Button';
+import { Card } from '../../component/layout/Card';
+import { Column } from '../../component/layout/Flex';
+import { Section } from '../../component/layout/Section';
+import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import { useGetLatestImportQuery, useUndoImportMutation } from '../../redux/endpoints/importEndpoints';
+import { describeRecordCounts } from '../../utils/import/summarizePlan';
+import { joinDetails } from '../../utils/text/format';
+import { useAction } from '../hooks/useAction';
+
+export function LatestImportSection({ onUndone }: { onUndone(): void }): ReactNode {
+  const { data: latestImport } = useGetLatestImportQuery();
+  const [undoImport, { isLoading }] = useUndoImportMutation();
+  const { requestConfirmation } = useFeedback();
+  const { formatFullDate } = useDateFormatter();
+  const runAction = useAction();
+  if (!latestImport) return null;
+
+  async function confirmUndo(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this import?',
+      message: 'The records it added are removed. Any that you have edited since stay.',
+      confirmLabel: 'Remove records',
+      isDestructive: true,
+    });
+    const options = { successMessage: 'Import undone', failureMessage: 'Could not undo the import. Try again.' };
+    if (isConfirmed && (await runAction(() => undoImport().unwrap(), options))) onUndone();
+  }
+
+  return (
+    <Section title="Latest import">
+      <Card>
+        <Column $gap={0}>
+          <Text variant="label">{latestImport.fileName}</Text>
+          <Text variant="secondary">{joinDetails([describeRecordCounts(latestImport.entryCount, latestImport.doseCount), formatFullDate(latestImport.localDate)])}</Text>
+        </Column>
+        <Button variant="secondary" isCompact label="Undo import" icon={Undo} isDisabled={isLoading} onPress={confirmUndo} />
+      </Card>
+    </Section>
+  );
+}
