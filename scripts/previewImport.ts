@@ -15,7 +15,11 @@ async function createPreview(path: string): Promise<object> {
   const { size: sizeBytes } = await fs.stat(path);
   const context = createJournalContext({ ...createTestServices(), clock: systemClock });
   try {
-    const pickedDocument = { name: basename(path), sizeBytes, copyToPath: (targetPath: string) => fs.copyFile(path, targetPath) };
+    const pickedDocument = {
+      name: basename(path),
+      sizeBytes,
+      copyToPath: (targetPath: string) => fs.copyFile(path, targetPath),
+    };
     const { table, proposedMapping, symptoms } = await readImportFile(context, pickedDocument, {});
     const { entries, doses, skippedRows } = await planImport(context, table, proposedMapping, {});
     const getStoredName = memoizeParser(name => {
@@ -23,7 +27,13 @@ async function createPreview(path: string): Promise<object> {
       return symptoms.find(symptom => symptom.id === symptomId)?.name ?? name;
     });
     return {
-      entries: entries.map(({ time, symptomName, severity, notes }) => ({ localDate: time.localDate, localTime: getLocalTime(time), symptomName: getStoredName(symptomName), severity, notes })),
+      entries: entries.map(({ time, symptomName, severity, notes }) => ({
+        localDate: time.localDate,
+        localTime: getLocalTime(time),
+        symptomName: getStoredName(symptomName),
+        severity,
+        notes,
+      })),
       doses: doses.map(({ time, drug, doseMg }) => ({ localDate: time.localDate, drug, doseMg })),
       skippedRows,
     };

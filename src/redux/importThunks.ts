@@ -17,7 +17,11 @@ export function openImportFile(pickedDocument: PickedDocument, task: TaskOptions
   return (_dispatch, _getState, context) => readImportFile(context, pickedDocument, task);
 }
 
-export function previewImport(table: ImportTable, mapping: ImportMapping, task: TaskOptions): AppThunk<Promise<ImportPlan>> {
+export function previewImport(
+  table: ImportTable,
+  mapping: ImportMapping,
+  task: TaskOptions,
+): AppThunk<Promise<ImportPlan>> {
   return (_dispatch, _getState, context) => planImport(context, table, mapping, task);
 }
 

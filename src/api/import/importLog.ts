@@ -6,7 +6,13 @@ import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
 import { deleteProperty, getProperty, setProperty } from '../database/repositories/propertyRepository';
 
-const importLogSchema = z.object({ fileName: z.string(), localDate: z.string(), entryCount: z.number(), doseCount: z.number(), importedAt: z.number() });
+const importLogSchema = z.object({
+  fileName: z.string(),
+  localDate: z.string(),
+  entryCount: z.number(),
+  doseCount: z.number(),
+  importedAt: z.number(),
+});
 
 /** For each table that an import writes to, in deletion order, the condition under which nothing else needs a row. */
 const UNREFERENCED_CONDITIONS = {
@@ -21,13 +27,24 @@ export async function getLatestImport(executor: SqlExecutor): Promise<(LatestImp
 }
 
 /** Replaces the log of the previous import. `importedAt` must be the `updated_at` of every logged record. */
-export async function beginImportLog(transaction: SqlExecutor, summary: LatestImport, importedAt: Instant): Promise<void> {
+export async function beginImportLog(
+  transaction: SqlExecutor,
+  summary: LatestImport,
+  importedAt: Instant,
+): Promise<void> {
   await transaction.execute('DELETE FROM imported_record');
   await setProperty(transaction, 'latest-import', JSON.stringify({ ...summary, importedAt }));
 }
 
-export async function logImportedRecords(transaction: SqlExecutor, table: keyof typeof UNREFERENCED_CONDITIONS, records: readonly { id: string }[]): Promise<void> {
-  await transaction.execute('INSERT INTO imported_record (table_name, record_id) SELECT ?, value FROM json_each(?)', [table, JSON.stringify(records.map(record => record.id))]);
+export async function logImportedRecords(
+  transaction: SqlExecutor,
+  table: keyof typeof UNREFERENCED_CONDITIONS,
+  records: readonly { id: string }[],
+): Promise<void> {
+  await transaction.execute('INSERT INTO imported_record (table_name, record_id) SELECT ?, value FROM json_each(?)', [
+    table,
+    JSON.stringify(records.map(record => record.id)),
+  ]);
 }
 
 /**

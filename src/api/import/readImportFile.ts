@@ -45,7 +45,11 @@ async function readDocumentText(fileStore: FileStore, pickedDocument: PickedDocu
   }
 }
 
-export async function readImportFile({ database, fileStore }: JournalContext, pickedDocument: PickedDocument, task: TaskOptions): Promise<ImportFile> {
+export async function readImportFile(
+  { database, fileStore }: JournalContext,
+  pickedDocument: PickedDocument,
+  task: TaskOptions,
+): Promise<ImportFile> {
   const table = await parseTable(await readDocumentText(fileStore, pickedDocument), task);
   const symptoms = await symptomRepository.listItems(database);
   return { name: pickedDocument.name, table, proposedMapping: proposeMapping(table, symptoms), symptoms };

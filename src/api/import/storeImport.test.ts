@@ -43,7 +43,10 @@ test('a day with a recorded dose keeps it', async () => {
   const context = createTestContext();
   await storeRecords(context, doseRepository, [buildDose('2026-10-19T07:00', 20)]);
   const { skippedRows } = await importText(context, WIDE_CSV);
-  expect(await doseRepository.selectRecords(context.database, 'ORDER BY local_date')).toMatchObject([{ doseMg: 20 }, { doseMg: 6.5 }]);
+  expect(await doseRepository.selectRecords(context.database, 'ORDER BY local_date')).toMatchObject([
+    { doseMg: 20 },
+    { doseMg: 6.5 },
+  ]);
   expect(skippedRows).toMatchObject([{ lineNumber: 2 }]);
 });
 
@@ -56,7 +59,12 @@ test('undo removes only the latest import’s unedited records, and allows impor
   await context.database.runTransaction(transaction => upsertEntry(transaction, editedEntry, context.clock.getNow()));
 
   await context.database.runTransaction(undoLatestImport);
-  expect((await listEntries(context)).map(entry => entry.symptomName)).toEqual(['Rash', 'Headache', 'Tinnitus', 'Fever']);
+  expect((await listEntries(context)).map(entry => entry.symptomName)).toEqual([
+    'Rash',
+    'Headache',
+    'Tinnitus',
+    'Fever',
+  ]);
   expect(await listCustomSymptoms(context)).toEqual([{ name: 'Tinnitus' }]);
   expect(await getLatestImport(context.database)).toBeNull();
   expect(await importText(context, WIDE_CSV)).toMatchObject({ entries: { length: 2 }, doses: { length: 2 } });

@@ -27,9 +27,15 @@ export interface ImportRequest {
 }
 
 /** Returns a function that inserts a batch of entries, after the custom symptoms and triggers that it needs. */
-async function createEntryWriter(transaction: SqlExecutor, matches: SymptomMatches, now: Instant): Promise<(batch: ParsedEntry[]) => Promise<void>> {
+async function createEntryWriter(
+  transaction: SqlExecutor,
+  matches: SymptomMatches,
+  now: Instant,
+): Promise<(batch: ParsedEntry[]) => Promise<void>> {
   const symptoms = await symptomRepository.listItems(transaction);
-  const triggerIdsByKey = new Map((await triggerRepository.listItems(transaction)).map(({ id, name }) => [getNameKey(name), id]));
+  const triggerIdsByKey = new Map(
+    (await triggerRepository.listItems(transaction)).map(({ id, name }) => [getNameKey(name), id]),
+  );
   const newSymptoms: CatalogItem[] = [];
   const newTriggers: CatalogItem[] = [];
 
@@ -42,7 +48,9 @@ async function createEntryWriter(transaction: SqlExecutor, matches: SymptomMatch
     const match = getSymptomMatch(name, symptoms, matches);
     return { ...match, symptomId: match.symptomId ?? addCustomItem(newSymptoms, name) };
   });
-  const resolveTriggerId = memoizeParser(name => triggerIdsByKey.get(getNameKey(name)) ?? addCustomItem(newTriggers, name));
+  const resolveTriggerId = memoizeParser(
+    name => triggerIdsByKey.get(getNameKey(name)) ?? addCustomItem(newTriggers, name),
+  );
 
   function toEntry({ id, time, symptomName, severity, organIds, triggerNames, notes }: ParsedEntry): SymptomEntry {
     const symptom = resolveSymptom(symptomName);
@@ -65,7 +73,11 @@ async function createEntryWriter(transaction: SqlExecutor, matches: SymptomMatch
 
   return async batch => {
     const entries = batch.map(toEntry);
-    await symptomRepository.insertRecords(transaction, newSymptoms.map(item => ({ ...item, isRespiratory: false })), now);
+    await symptomRepository.insertRecords(
+      transaction,
+      newSymptoms.map(item => ({ ...item, isRespiratory: false })),
+      now,
+    );
     await triggerRepository.insertRecords(transaction, newTriggers, now);
     await insertEntries(transaction, entries, now);
     await logImportedRecords(transaction, 'symptom', newSymptoms.splice(0));
@@ -75,17 +87,33 @@ async function createEntryWriter(transaction: SqlExecutor, matches: SymptomMatch
 }
 
 /** Stores `request.plan` in one transaction, which cancellation rolls back. Returns what was stored. */
-export function storeImport({ clock, database }: JournalContext, request: ImportRequest, task: TaskOptions): Promise<ImportPlan> {
+export function storeImport(
+  { clock, database }: JournalContext,
+  request: ImportRequest,
+  task: TaskOptions,
+): Promise<ImportPlan> {
   return database.runTransaction(async transaction => {
     // The journal may have changed since the preview.
     const plan = await excludeStoredRecords(transaction, request.plan, createSubtask(task, 0, 0.1));
     const { entries, doses } = plan;
     if (entries.length + doses.length > 0) {
       const now = clock.getNow();
-      await beginImportLog(transaction, { fileName: request.fileName, localDate: getToday(clock), entryCount: entries.length, doseCount: doses.length }, now);
-      await doseRepository.insertRecords(transaction, doses.map(dose => ({ ...dose, alternateDoseMg: null, confirmedFromPrevious: false, source: 'import' })), now);
+      await beginImportLog(
+        transaction,
+        { fileName: request.fileName, localDate: getToday(clock), entryCount: entries.length, doseCount: doses.length },
+        now,
+      );
+      await doseRepository.insertRecords(
+        transaction,
+        doses.map(dose => ({ ...dose, alternateDoseMg: null, confirmedFromPrevious: false, source: 'import' })),
+        now,
+      );
       await logImportedRecords(transaction, 'steroid_dose', doses);
-      await processInBatches(entries, createSubtask(task, 0.1, 1), await createEntryWriter(transaction, request.matches, now));
+      await processInBatches(
+        entries,
+        createSubtask(task, 0.1, 1),
+        await createEntryWriter(transaction, request.matches, now),
+      );
     }
     return { ...plan, existingRecordCount: plan.existingRecordCount + request.plan.existingRecordCount };
   });

@@ -23,7 +23,10 @@ export function parseCellNumber(keyword: string): number | null {
 }
 
 export function splitList(cell: string): string[] {
-  return cell.split(/[;,|\n]/).map(cleanText).filter(Boolean);
+  return cell
+    .split(/[;,|\n]/)
+    .map(cleanText)
+    .filter(Boolean);
 }
 
 /** Returns `cell` shortened and in quotation marks, for a message. */

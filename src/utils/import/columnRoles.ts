@@ -22,7 +22,18 @@ const REPEATABLE_ROLES: readonly ColumnRole[] = ['ignored', 'rating', 'dose', 'n
 
 /** For each role, its header names in order of preference. */
 export const HEADER_NAMES_BY_ROLE = {
-  date: ['date', 'date formatted', 'date time', 'date and time', 'datetime', 'timestamp', 'occurredat', 'entry date', 'datum', 'day'],
+  date: [
+    'date',
+    'date formatted',
+    'date time',
+    'date and time',
+    'datetime',
+    'timestamp',
+    'occurredat',
+    'entry date',
+    'datum',
+    'day',
+  ],
   time: ['time', 'time of day'],
   symptom: ['symptom', 'symptom name', 'symptomname', 'symptoms'],
   severity: ['severity', 'rating', 'rating amount', 'symptom severity', 'intensity', 'score', 'level', 'value'],
@@ -38,19 +49,32 @@ export function getHeaderName(header: string): string {
 
 /** Returns the symptom that a rating column is named for: `Cough` for `Cough severity (0-10)`. */
 export function getColumnSymptomName(header: string): string {
-  return header.replace(/[([]?\s*\d+\s*(?:[-–]|to)\s*\d+\s*[)\]]?$/, '').replace(/\s(?:severity|rating|score)\s*$/i, '').trim() || header;
+  return (
+    header
+      .replace(/[([]?\s*\d+\s*(?:[-–]|to)\s*\d+\s*[)\]]?$/, '')
+      .replace(/\s(?:severity|rating|score)\s*$/i, '')
+      .trim() || header
+  );
 }
 
 /** Returns the drug that a dose column is named for: `prednisolone` for `Prednisolone dose (mg)`. */
 export function getColumnDrug(header: string): { drug: string; isKnownSteroid: boolean } {
-  const name = normalizeName(toKeyword(header).replace(/[()[\]_/,:]/g, ' ').replace(/\b(?:mg|daily|dose|dosage|per|day|total)\b/g, ' '));
+  const name = normalizeName(
+    toKeyword(header)
+      .replace(/[()[\]_/,:]/g, ' ')
+      .replace(/\b(?:mg|daily|dose|dosage|per|day|total)\b/g, ' '),
+  );
   const knownDrug = findSteroidDrug(name);
   // A header with further words, such as `Prednisone tablets` or `Prednisone side effects`, may not hold mg.
   return { drug: knownDrug ?? (name || 'steroid'), isKnownSteroid: knownDrug === name.replace(/[ -]/g, '') };
 }
 
 /** Gives the column at `columnIndex` its `role`, and takes a role that only one column can have from any other. */
-export function assignColumnRole(columnRoles: readonly ColumnRole[], columnIndex: number, role: ColumnRole): ColumnRole[] {
+export function assignColumnRole(
+  columnRoles: readonly ColumnRole[],
+  columnIndex: number,
+  role: ColumnRole,
+): ColumnRole[] {
   return columnRoles.map((currentRole, index) => {
     if (index === columnIndex) return role;
     return currentRole === role && !REPEATABLE_ROLES.includes(role) ? 'ignored' : currentRole;

@@ -15,7 +15,12 @@ export class ImportRefusedError extends Error {
 /** The user must choose a DateOrder. `message` is the user-facing question. */
 export class AmbiguousDateOrderError extends ImportRefusedError {}
 
-export function assertCountWithinLimit(count: number, limit: number, pluralNoun: string, remedy = 'Split it into smaller files and import them one by one.'): void {
+export function assertCountWithinLimit(
+  count: number,
+  limit: number,
+  pluralNoun: string,
+  remedy = 'Split it into smaller files and import them one by one.',
+): void {
   if (count > limit) {
     throw new ImportRefusedError(`This file has more than ${formatCount(limit, pluralNoun, pluralNoun)}. ${remedy}`);
   }

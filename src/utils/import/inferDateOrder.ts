@@ -22,7 +22,9 @@ export function inferDateOrder(rows: readonly ImportRow[], dateIndex: number): D
   }
   if (ambiguousRow && provenOrders.size !== 1) {
     const example = quoteCell(ambiguousRow.cells[dateIndex] ?? '');
-    throw new AmbiguousDateOrderError(`The date ${example} on line ${ambiguousRow.lineNumber} can be read two ways. Does the day or the month come first?`);
+    throw new AmbiguousDateOrderError(
+      `The date ${example} on line ${ambiguousRow.lineNumber} can be read two ways. Does the day or the month come first?`,
+    );
   }
   return [...provenOrders][0] ?? 'day-first';
 }

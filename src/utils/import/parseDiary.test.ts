@@ -16,12 +16,19 @@ async function parseText(text, mappingChanges = {}, clock = createFakeClock('202
 
 const parseRows = (...rows) => parseText(['Date,Time,Symptom,Severity', ...rows].join('\n'));
 
-const listEntries = ({ entries }) => entries.map(({ time, symptomName, severity, notes }) => `${time.localDate} ${getLocalTime(time)} ${symptomName} ${severity} ${notes}`.trim());
+const listEntries = ({ entries }) =>
+  entries.map(({ time, symptomName, severity, notes }) =>
+    `${time.localDate} ${getLocalTime(time)} ${symptomName} ${severity} ${notes}`.trim(),
+  );
 
 describe('layouts', () => {
   test('Bearable: only symptom rows, on the 0–4 scale', async () => {
     const diary = await parseText(BEARABLE_CSV);
-    expect(listEntries(diary)).toEqual(['2026-10-03 03:00 Wheezing 10 woke twice, sat up', '2026-10-21 06:45 Cramp (left calf) 3', '2026-10-21 12:00 dry eyes 5']);
+    expect(listEntries(diary)).toEqual([
+      '2026-10-03 03:00 Wheezing 10 woke twice, sat up',
+      '2026-10-21 06:45 Cramp (left calf) 3',
+      '2026-10-21 12:00 dry eyes 5',
+    ]);
     expect(diary.skippedRows).toEqual([{ lineNumber: 3, reason: 'The category “Sleep” is not a symptom.' }]);
   });
 
@@ -34,19 +41,32 @@ describe('layouts', () => {
 
   test('a row per entry', async () => {
     const diary = await parseText(LONG_CSV);
-    expect(listEntries(diary)).toEqual(['2026-10-03 07:15 Rash 7 Itchy, "hot" patch', '2026-10-25 22:40 Tinnitus 2 Löfgren year', '2026-10-26 12:00 Fever 0']);
+    expect(listEntries(diary)).toEqual([
+      '2026-10-03 07:15 Rash 7 Itchy, "hot" patch',
+      '2026-10-25 22:40 Tinnitus 2 Löfgren year',
+      '2026-10-26 12:00 Fever 0',
+    ]);
     expect(diary.entries.map(entry => entry.organIds)).toEqual([['skin', 'lymph-nodes'], [], ['whole-body']]);
     expect(diary.entries.map(entry => entry.time.utcOffsetMinutes)).toEqual([60, 0, 0]);
   });
 
   test('a row per day, whose note is kept once', async () => {
     const diary = await parseText(WIDE_CSV);
-    expect(listEntries(diary)).toEqual(['2026-10-19 12:00 Headache 3 dentist', '2026-10-19 12:00 Jaw ache 9', '2026-10-20 12:00 Jaw ache 1']);
-    expect(diary.doses).toMatchObject([{ drug: 'methylprednisolone', doseMg: 8 }, { drug: 'methylprednisolone', doseMg: 6.5 }]);
+    expect(listEntries(diary)).toEqual([
+      '2026-10-19 12:00 Headache 3 dentist',
+      '2026-10-19 12:00 Jaw ache 9',
+      '2026-10-20 12:00 Jaw ache 1',
+    ]);
+    expect(diary.doses).toMatchObject([
+      { drug: 'methylprednisolone', doseMg: 8 },
+      { drug: 'methylprednisolone', doseMg: 6.5 },
+    ]);
   });
 
   test('a scale in the headers applies, and columns of other quantities are left out', async () => {
-    const diary = await parseText('When,Cough (1-5),Sleep hours,Prednisone side effects mg,Prednisolone eye drops\n2026-10-19,3,7,2,4');
+    const diary = await parseText(
+      'When,Cough (1-5),Sleep hours,Prednisone side effects mg,Prednisolone eye drops\n2026-10-19,3,7,2,4',
+    );
     expect(listEntries(diary)).toEqual(['2026-10-19 12:00 Cough 5']);
     expect(diary.doses).toEqual([]);
   });
@@ -62,7 +82,13 @@ describe.each(Object.entries({ BEARABLE_CSV, FLAREDOWN_CSV, LONG_CSV, WIDE_CSV }
     ['a byte-order mark', `\ufeff${Papa.unparse(rows, { quotes: true })}`],
     ['CR and mixed line endings', text.replace('\n', '\r').replace('\n', '\r\n')],
     ['a title and empty rows', `My diary; autumn, 2026\nExported,2026-11-01\n\n${text.replaceAll('\n', '\n,,,\n')}`],
-    ['header case and spaces', Papa.unparse([rows[0].map(header => ` ${header.replace(/^date|^notes/i, name => name.toUpperCase())} `), ...rows.slice(1)])],
+    [
+      'header case and spaces',
+      Papa.unparse([
+        rows[0].map(header => ` ${header.replace(/^date|^notes/i, name => name.toUpperCase())} `),
+        ...rows.slice(1),
+      ]),
+    ],
     ['a space after each separator', Papa.unparse(rows, { delimiter: ', ', quotes: true })],
     ['reversed columns', Papa.unparse(rows.map(cells => [...cells].reverse()))],
     ['decomposed accents', text.normalize('NFD')],
@@ -72,26 +98,54 @@ describe.each(Object.entries({ BEARABLE_CSV, FLAREDOWN_CSV, LONG_CSV, WIDE_CSV }
 });
 
 describe('dates and times', () => {
-  test.each(['2026/9/14', '14.09.2026', '14. 9. 26', '9/14/2026', '14-Sep-26', '14th of September 2026', '"Mon, Sept 14, 2026"', '20260914', '46279'])('%s is 14 September 2026', async date => {
+  test.each([
+    '2026/9/14',
+    '14.09.2026',
+    '14. 9. 26',
+    '9/14/2026',
+    '14-Sep-26',
+    '14th of September 2026',
+    '"Mon, Sept 14, 2026"',
+    '20260914',
+    '46279',
+  ])('%s is 14 September 2026', async date => {
     expect(listEntries(await parseRows(`${date},,Cough,1`))).toEqual(['2026-09-14 12:00 Cough 1']);
   });
 
-  test.each([['8:05 PM', '20:05'], ['12:10 a.m.', '00:10'], ['20.05', '20:05'], ['20h05', '20:05'], ['0805', '08:05'], ['20:05:59', '20:05'], ['8pm', '20:00'], ['Evening', '21:00']])('%s is %s', async (time, expectedTime) => {
+  test.each([
+    ['8:05 PM', '20:05'],
+    ['12:10 a.m.', '00:10'],
+    ['20.05', '20:05'],
+    ['20h05', '20:05'],
+    ['0805', '08:05'],
+    ['20:05:59', '20:05'],
+    ['8pm', '20:00'],
+    ['Evening', '21:00'],
+  ])('%s is %s', async (time, expectedTime) => {
     expect(listEntries(await parseRows(`2026-09-14,${time},Cough,1`))).toEqual([`2026-09-14 ${expectedTime} Cough 1`]);
   });
 
   test('a timestamp keeps its own offset', async () => {
     const { entries } = await parseRows('2026-09-14T23:30:00-07:00,,Cough,1');
-    expect(entries[0].time).toEqual({ instant: Date.parse('2026-09-15T06:30Z'), utcOffsetMinutes: -420, localDate: '2026-09-14' });
+    expect(entries[0].time).toEqual({
+      instant: Date.parse('2026-09-15T06:30Z'),
+      utcOffsetMinutes: -420,
+      localDate: '2026-09-14',
+    });
   });
 
   test('one unambiguous date settles the order of the others', async () => {
     expect(listEntries(await parseRows('02/03/2026,,Cough,1', '02/13/2026,,Cough,1'))[0]).toMatch('2026-02-03');
   });
 
-  test.each([[['02/03/2026']], [['02/03/2026', '13/01/2026', '01/13/2026']]])('%j needs the user’s answer', async dates => {
-    await expect(parseRows(...dates.map(date => `${date},,Cough,1`))).rejects.toThrow('“02/03/2026” on line 2 can be read two ways');
-  });
+  test.each([[['02/03/2026']], [['02/03/2026', '13/01/2026', '01/13/2026']]])(
+    '%j needs the user’s answer',
+    async dates => {
+      await expect(parseRows(...dates.map(date => `${date},,Cough,1`))).rejects.toThrow(
+        '“02/03/2026” on line 2 can be read two ways',
+      );
+    },
+  );
 
   test('today’s row without a time is not in the future, and keeps its id in any zone', async () => {
     const text = 'Date,Headache\n2027-01-07,4';
@@ -104,11 +158,24 @@ describe('dates and times', () => {
 
 test('ids are fixed, and repeated rows differ by occurrence', async () => {
   const { entries } = await parseRows('2026-09-14,08:00,Cough,1', '2026-09-14,08:00, COUGH,2');
-  expect(entries.map(entry => entry.id)).toMatchInlineSnapshot();
+  expect(entries.map(entry => entry.id)).toEqual([
+    '20260914-0800-8bd7-99e4-2f8054e00000',
+    '20260914-0800-8bd7-99e4-2f8054e00001',
+  ]);
 });
 
 test('every unreadable row is listed with the line on which it starts', async () => {
-  const diary = await parseRows('2026-09-14,,"Two\nlines",6/10', '2026-02-30,,Cough,1', '', '2026-09-14,25:00,Cough,1', '2026-09-14,,Cough,11', '2026-09-14,,Cough,', '2026-09-14,,,3', '2027-01-08,,Cough,1', '2026-09-14,,Cough,7,5');
+  const diary = await parseRows(
+    '2026-09-14,,"Two\nlines",6/10',
+    '2026-02-30,,Cough,1',
+    '',
+    '2026-09-14,25:00,Cough,1',
+    '2026-09-14,,Cough,11',
+    '2026-09-14,,Cough,',
+    '2026-09-14,,,3',
+    '2027-01-08,,Cough,1',
+    '2026-09-14,,Cough,7,5',
+  );
   expect(listEntries(diary)).toEqual(['2026-09-14 12:00 Two lines 6']);
   expect(diary.skippedRows.map(({ lineNumber, reason }) => `${lineNumber} ${reason}`)).toEqual([
     '4 “2026-02-30” is not a date.',
@@ -122,14 +189,18 @@ test('every unreadable row is listed with the line on which it starts', async ()
 });
 
 test('a day’s dose is imported once, and never guessed', async () => {
-  const diary = await parseText('Date;Prednisone\n2026-09-14;10\n2026-09-14;10 mg\n2026-09-15;10\n2026-09-15;5\n2026-09-16;1,000');
+  const diary = await parseText(
+    'Date;Prednisone\n2026-09-14;10\n2026-09-14;10 mg\n2026-09-15;10\n2026-09-15;5\n2026-09-16;1,000',
+  );
   expect(diary.doses).toMatchObject([{ doseMg: 10, time: { localDate: '2026-09-14' } }]);
   expect(diary.skippedRows.map(row => row.lineNumber).sort()).toEqual([4, 5, 6]);
 });
 
 test('quoted line breaks survive chunk boundaries', async () => {
   const notes = Array.from({ length: 6000 }, (_, index) => `note "${index}",\nsecond line`);
-  const { entries } = await parseText(Papa.unparse([['Date', 'Headache', 'Notes'], ...notes.map(note => ['2026-09-14', 1, note])]));
+  const { entries } = await parseText(
+    Papa.unparse([['Date', 'Headache', 'Notes'], ...notes.map(note => ['2026-09-14', 1, note])]),
+  );
   expect(entries.map(entry => entry.notes)).toEqual(notes);
   expect(entries.at(-1).lineNumber).toBe(12_000);
 });

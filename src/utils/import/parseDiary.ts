@@ -18,7 +18,9 @@ const BEARABLE_RATING_WORD = /\((?:none|mild|moderate|severe|unbearable)\)\W*$/i
 function assertUsableRoles(roles: readonly ColumnRole[]): void {
   if (!roles.includes('date')) throw new ImportRefusedError('Choose the column that holds the date.');
   if (roles.includes('symptom') !== roles.includes('severity')) {
-    throw new ImportRefusedError(`Choose the column that holds the ${roles.includes('symptom') ? 'severity' : 'symptom name'}.`);
+    throw new ImportRefusedError(
+      `Choose the column that holds the ${roles.includes('symptom') ? 'severity' : 'symptom name'}.`,
+    );
   }
   if (!roles.some(role => role === 'symptom' || role === 'rating' || role === 'dose')) {
     throw new ImportRefusedError('Choose the columns that hold symptoms or steroid doses.');
@@ -26,16 +28,28 @@ function assertUsableRoles(roles: readonly ColumnRole[]): void {
 }
 
 /** Reads every row of `table` into records or a reason. Throws ImportRefusedError where the user must correct `mapping`. */
-export async function parseDiary({ headers, rows }: ImportTable, mapping: ImportMapping, clock: Clock, task: TaskOptions = {}): Promise<ParsedDiary> {
+export async function parseDiary(
+  { headers, rows }: ImportTable,
+  mapping: ImportMapping,
+  clock: Clock,
+  task: TaskOptions = {},
+): Promise<ParsedDiary> {
   const { columnRoles, layout, scale } = mapping;
   assertUsableRoles(columnRoles);
 
-  const listColumns = (role: ColumnRole): { header: string; index: number }[] => headers.map((header, index) => ({ header, index })).filter(({ index }) => columnRoles[index] === role);
+  const listColumns = (role: ColumnRole): { header: string; index: number }[] =>
+    headers.map((header, index) => ({ header, index })).filter(({ index }) => columnRoles[index] === role);
   function createCellGetter(role: ColumnRole): (row: ImportRow) => string {
     const indexes = listColumns(role).map(column => column.index);
     const [firstIndex] = indexes;
     if (firstIndex === undefined) return () => '';
-    return indexes.length === 1 ? row => row.cells[firstIndex] ?? '' : row => indexes.map(index => row.cells[index]).filter(Boolean).join('\n');
+    return indexes.length === 1
+      ? row => row.cells[firstIndex] ?? ''
+      : row =>
+          indexes
+            .map(index => row.cells[index])
+            .filter(Boolean)
+            .join('\n');
   }
   const getDate = createCellGetter('date');
   const getTime = createCellGetter('time');
@@ -46,7 +60,9 @@ export async function parseDiary({ headers, rows }: ImportTable, mapping: Import
   const getTriggers = createCellGetter('triggers');
   const getNotes = createCellGetter('notes');
   // Sorted, so that the order of the columns does not decide which entry holds the day's note.
-  const ratingColumns = listColumns('rating').map(({ header, index }) => ({ name: getColumnSymptomName(header), index })).sort(compareByName);
+  const ratingColumns = listColumns('rating')
+    .map(({ header, index }) => ({ name: getColumnSymptomName(header), index }))
+    .sort(compareByName);
   const doseColumns = listColumns('dose').map(({ header, index }) => ({ drug: getColumnDrug(header).drug, index }));
 
   const readTime = createTimeReader(mapping.dateOrder ?? inferDateOrder(rows, columnRoles.indexOf('date')), clock);
@@ -55,7 +71,9 @@ export async function parseDiary({ headers, rows }: ImportTable, mapping: Import
   const readTriggerName = createNameReader('triggers');
   const readOrgans = memoizeParser(cell => splitList(cell).map(readOrganId));
   const readTriggers = memoizeParser(cell => splitList(cell).map(readTriggerName));
-  const isOtherCategory = memoizeParser(cell => columnRoles.includes('category') && !/^symptoms?\.?$/.test(toKeyword(cell)));
+  const isOtherCategory = memoizeParser(
+    cell => columnRoles.includes('category') && !/^symptoms?\.?$/.test(toKeyword(cell)),
+  );
   const createEntryId = createImportIdFactory('entry');
 
   const entries: ParsedEntry[] = [];
@@ -77,7 +95,9 @@ export async function parseDiary({ headers, rows }: ImportTable, mapping: Import
 
   /** Returns whether `row` has any rating, valid or not. */
   function readEntries(row: ImportRow, { time, sourceTime }: RowTime): boolean {
-    const ratings = ratingColumns.map(({ name, index }) => ({ name, cell: row.cells[index] ?? '' })).filter(({ cell }) => cell.trim());
+    const ratings = ratingColumns
+      .map(({ name, index }) => ({ name, cell: row.cells[index] ?? '' }))
+      .filter(({ cell }) => cell.trim());
     const name = layout === 'bearable' ? getSymptom(row).replace(BEARABLE_RATING_WORD, '') : getSymptom(row);
     if (name.trim() || getSeverity(row).trim()) ratings.push({ name, cell: getSeverity(row) });
     if (ratings.length === 0) return false;
@@ -111,13 +131,15 @@ export async function parseDiary({ headers, rows }: ImportTable, mapping: Import
     if (row.cells.length > headers.length && row.cells.slice(headers.length).join('').trim()) {
       return reportSkipped(row, 'The row has more values than there are column names.');
     }
-    if (isOtherCategory(getCategory(row))) return reportSkipped(row, `The category ${quoteCell(getCategory(row))} is not a symptom.`);
+    if (isOtherCategory(getCategory(row)))
+      return reportSkipped(row, `The category ${quoteCell(getCategory(row))} is not a symptom.`);
     const rowTime = takeValue(row, readTime(getDate(row), getTime(row)));
     if (!rowTime) return;
     const hasDose = readDoses(row, rowTime);
     if (readEntries(row, rowTime)) return;
     if (!hasDose) reportSkipped(row, 'The row has no symptom rating.');
-    else if ((getNotes(row) + getTriggers(row)).trim()) reportSkipped(row, 'The row has no symptom rating to keep its note or tags with.');
+    else if ((getNotes(row) + getTriggers(row)).trim())
+      reportSkipped(row, 'The row has no symptom rating to keep its note or tags with.');
   }
 
   await processInBatches(rows, task, batch => {

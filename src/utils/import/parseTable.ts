@@ -15,7 +15,12 @@ function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
 }
 
 /** Calls `handleChunk` for each part of `text`, and yields to the UI between parts. */
-function parseInChunks(text: string, delimiter: string, task: TaskOptions, handleChunk: (chunk: Papa.ParseResult<string[]>) => void): Promise<void> {
+function parseInChunks(
+  text: string,
+  delimiter: string,
+  task: TaskOptions,
+  handleChunk: (chunk: Papa.ParseResult<string[]>) => void,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     // The typings allow `chunk` only for files, but papaparse documents it for strings too.
     Papa.parse<string[]>(text as unknown as Papa.LocalFile, {
@@ -52,7 +57,9 @@ export async function parseTable(fileText: string, task: TaskOptions = {}): Prom
     data.forEach((cells, indexInChunk) => {
       // An unbalanced quotation mark merges the following rows into one cell.
       if (indexInChunk === malformedIndex) {
-        throw new ImportRefusedError(`Line ${lineNumber} has a quotation mark (") that is misplaced or never closed. Correct it and save the file again.`);
+        throw new ImportRefusedError(
+          `Line ${lineNumber} has a quotation mark (") that is misplaced or never closed. Correct it and save the file again.`,
+        );
       }
       const rowText = cells.join('');
       if (rowIndex === header.rowIndex) headers = cells.map(normalizeName);

@@ -25,7 +25,8 @@ const TIMES_BY_DAY_PART = new Map([
   ['night', '23:00'],
 ]);
 
-const CLOCK_TIME = /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(z|utc|[+-]\d{2}(?::?\d{2})?)?$/;
+const CLOCK_TIME =
+  /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(z|utc|[+-]\d{2}(?::?\d{2})?)?$/;
 
 function parseOffset(text: string): number {
   const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d{2}):?(\d{2})?/.exec(text) ?? [];
@@ -43,5 +44,7 @@ export function parseTimeCell(cell: string): ParsedTime | null {
   const hour = meridiem ? (Number(hourText) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hourText);
   const localTime = `${String(hour).padStart(2, '0')}:${minuteText}`;
   const utcOffsetMinutes = offsetText ? parseOffset(offsetText) : null;
-  return isLocalTime(localTime) && Math.abs(utcOffsetMinutes ?? 0) <= 14 * 60 ? { localTime, isApproximate: false, utcOffsetMinutes } : null;
+  return isLocalTime(localTime) && Math.abs(utcOffsetMinutes ?? 0) <= 14 * 60
+    ? { localTime, isApproximate: false, utcOffsetMinutes }
+    : null;
 }

@@ -1,7 +1,13 @@
 import type { Symptom } from '../entry/types';
 import { findItemByName } from '../record/catalogNames';
 import { parseCellNumber, toKeyword } from './cellText';
-import { getColumnDrug, getColumnSymptomName, getHeaderName, HEADER_NAMES_BY_ROLE, type ColumnRole } from './columnRoles';
+import {
+  getColumnDrug,
+  getColumnSymptomName,
+  getHeaderName,
+  HEADER_NAMES_BY_ROLE,
+  type ColumnRole,
+} from './columnRoles';
 import { isDateCell } from './parseDateCell';
 import { RATING_SCALE_IDS, toSeverity, type RatingScale } from './ratingScales';
 import type { ImportLayout, ImportMapping, ImportTable } from './types';
@@ -20,7 +26,12 @@ function detectLayout(headerNames: string[]): ImportLayout {
 
 /** Returns the scale that the headers state, as in `Severity (1-5)`, if they state only one. */
 function detectHeaderScale(headers: string[]): RatingScale | undefined {
-  const statedRanges = new Set(headers.join('\n').replace(/ ?(?:[-–]|to) ?/g, '-').match(/\d+-\d+/g));
+  const statedRanges = new Set(
+    headers
+      .join('\n')
+      .replace(/ ?(?:[-–]|to) ?/g, '-')
+      .match(/\d+-\d+/g),
+  );
   return statedRanges.size === 1 ? RATING_SCALE_IDS.find(scale => statedRanges.has(scale)) : undefined;
 }
 
@@ -39,11 +50,15 @@ export function proposeMapping(table: ImportTable, symptoms: readonly Symptom[])
   const layout = detectLayout(headerNames);
   const scale = layout === 'spreadsheet' ? (detectHeaderScale(table.headers) ?? '0-10') : '0-4';
 
-  const namesByRole = { ...HEADER_NAMES_BY_ROLE, ...(layout === 'bearable' && { symptom: ['detail'], category: ['category'] }) };
+  const namesByRole = {
+    ...HEADER_NAMES_BY_ROLE,
+    ...(layout === 'bearable' && { symptom: ['detail'], category: ['category'] }),
+  };
   const namedRoles = new Map<number, ColumnRole>();
   for (const [role, names] of Object.entries(namesByRole) as [ColumnRole, readonly string[]][]) {
     let columnIndex = names.map(name => headerNames.indexOf(name)).find(index => index >= 0) ?? -1;
-    if (role === 'date' && columnIndex < 0) columnIndex = headerNames.findIndex((_name, index) => isTypicalOfColumn(table, index, isDateCell));
+    if (role === 'date' && columnIndex < 0)
+      columnIndex = headerNames.findIndex((_name, index) => isTypicalOfColumn(table, index, isDateCell));
     if (columnIndex >= 0 && !namedRoles.has(columnIndex)) namedRoles.set(columnIndex, role);
   }
 

@@ -18,7 +18,10 @@ export function selectDailyDoses(candidates: readonly DoseCandidate[], skippedRo
       return { ...dose, id: createDoseId(localDate, '00:00', dose.drug) };
     }
     for (const lineNumber of new Set(takenDoses.map(candidate => candidate.lineNumber))) {
-      skippedRows.push({ lineNumber, reason: 'The file gives different steroid doses for this day, so none is imported.' });
+      skippedRows.push({
+        lineNumber,
+        reason: 'The file gives different steroid doses for this day, so none is imported.',
+      });
     }
     return [];
   });

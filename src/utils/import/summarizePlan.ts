@@ -6,7 +6,9 @@ import type { ParsedDiary, SymptomMatch, SymptomMatches } from './types';
 
 export function getDiaryRange({ entries, doses }: ParsedDiary): DateRange | null {
   let range: DateRange | null = null;
-  for (const { time: { localDate } } of [...entries, ...doses]) {
+  for (const {
+    time: { localDate },
+  } of [...entries, ...doses]) {
     range ??= { startDate: localDate, endDate: localDate };
     if (localDate < range.startDate) range.startDate = localDate;
     if (localDate > range.endDate) range.endDate = localDate;
@@ -21,8 +23,14 @@ export function countEntriesBySymptom({ entries }: ParsedDiary): Map<string, num
 }
 
 /** Returns the user's correction for `symptomName`, or else the journal's symptom of that name, or else a new one. */
-export function getSymptomMatch(symptomName: string, symptoms: readonly Symptom[], corrections?: SymptomMatches): SymptomMatch {
-  return corrections?.get(symptomName) ?? { symptomId: findItemByName(symptoms, symptomName)?.id ?? null, organIds: [] };
+export function getSymptomMatch(
+  symptomName: string,
+  symptoms: readonly Symptom[],
+  corrections?: SymptomMatches,
+): SymptomMatch {
+  return (
+    corrections?.get(symptomName) ?? { symptomId: findItemByName(symptoms, symptomName)?.id ?? null, organIds: [] }
+  );
 }
 
 /** Returns `5 entries` or `5 entries and 3 steroid doses`. */

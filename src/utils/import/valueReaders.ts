@@ -8,10 +8,16 @@ import { formatScale, RATING_SCALES, toSeverity, type RatingScale } from './rati
 
 /** Accepts `6`, `6,0` and, on a scale that ends at 10, `6/10`. */
 export function readSeverity(cell: string, scale: RatingScale): CellResult<number> {
-  const rating = parseCellNumber(toKeyword(cell).replace(new RegExp(` ?(?:/|of|out of) ?${RATING_SCALES[scale].max}$`), ''));
+  const rating = parseCellNumber(
+    toKeyword(cell).replace(new RegExp(` ?(?:/|of|out of) ?${RATING_SCALES[scale].max}$`), ''),
+  );
   const severity = rating === null ? null : toSeverity(rating, scale);
   if (severity !== null) return { value: severity };
-  return { error: cell.trim() ? `${quoteCell(cell)} is not a rating on the ${formatScale(scale)} scale.` : 'The severity is empty.' };
+  return {
+    error: cell.trim()
+      ? `${quoteCell(cell)} is not a rating on the ${formatScale(scale)} scale.`
+      : 'The severity is empty.',
+  };
 }
 
 export function readDoseMg(cell: string): CellResult<number> {
@@ -26,8 +32,12 @@ function toSingularKeyword(text: string): string {
 /** Matches an organ's name, or either half of a name with a slash, in singular or plural. */
 export function readOrganId(text: string): CellResult<OrganId> {
   const keyword = toSingularKeyword(text);
-  const organId = ORGAN_IDS.find(id => [id, ORGAN_NAMES[id], ...ORGAN_NAMES[id].split('/')].map(toSingularKeyword).includes(keyword));
-  return organId ? { value: organId } : { error: `${quoteCell(text)} is not one of Firn’s organs, so the entry goes without it.` };
+  const organId = ORGAN_IDS.find(id =>
+    [id, ORGAN_NAMES[id], ...ORGAN_NAMES[id].split('/')].map(toSingularKeyword).includes(keyword),
+  );
+  return organId
+    ? { value: organId }
+    : { error: `${quoteCell(text)} is not one of Firn’s organs, so the entry goes without it.` };
 }
 
 /** Returns a reader that maps every spelling of a name to its first one. `pluralNoun` names them in the limit message. */

@@ -22,7 +22,14 @@ export function ColumnsSection({ headers, columnRoles, onChange }: ColumnsSectio
       <PagedListCard
         items={columns}
         pluralNoun="columns"
-        renderItem={column => <ListRow key={column.index} title={column.title} subtitle={COLUMN_ROLE_LABELS[column.role]} onPress={() => setEditedColumn(column)} />}
+        renderItem={column => (
+          <ListRow
+            key={column.index}
+            title={column.title}
+            subtitle={COLUMN_ROLE_LABELS[column.role]}
+            onPress={() => setEditedColumn(column)}
+          />
+        )}
       />
       {editedColumn && (
         <Dialog title={`What is in “${editedColumn.title}”?`} onClose={() => setEditedColumn(null)}>

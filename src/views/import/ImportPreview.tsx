@@ -47,7 +47,11 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
   useCloseGuard(mapping !== file.proposedMapping || matches.size > 0);
 
   async function importPlan(): Promise<boolean> {
-    const storedPlan = readyPlan && (await runTask('Importing', task => dispatch(confirmImport({ fileName: file.name, plan: readyPlan, matches }, task))));
+    const storedPlan =
+      readyPlan &&
+      (await runTask('Importing', task =>
+        dispatch(confirmImport({ fileName: file.name, plan: readyPlan, matches }, task)),
+      ));
     if (storedPlan) onImported(storedPlan);
     return Boolean(storedPlan);
   }
@@ -59,7 +63,13 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
       footer={
         <>
           {fraction !== null && <ProgressBar label="Checking the rows" fraction={fraction} />}
-          <Button label="Import" isDisabled={!readyPlan} onPress={() => runAction(importPlan, { failureMessage: 'Could not import. Nothing was added, so you can try again.' })} />
+          <Button
+            label="Import"
+            isDisabled={!readyPlan}
+            onPress={() =>
+              runAction(importPlan, { failureMessage: 'Could not import. Nothing was added, so you can try again.' })
+            }
+          />
         </>
       }
     >
@@ -67,14 +77,28 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
       {error ? <Notice isError={!isAskingDateOrder} message={describeImportError(error)} /> : null}
       {(isAskingDateOrder || mapping.dateOrder) && (
         <Field label="Date order">
-          <RadioList label="Date order" options={DATE_ORDER_OPTIONS} value={mapping.dateOrder} onChange={dateOrder => setMapping({ ...mapping, dateOrder })} />
+          <RadioList
+            label="Date order"
+            options={DATE_ORDER_OPTIONS}
+            value={mapping.dateOrder}
+            onChange={dateOrder => setMapping({ ...mapping, dateOrder })}
+          />
         </Field>
       )}
       <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
-        <RadioChips label="Rating scale in the file" options={SCALE_OPTIONS} value={mapping.scale} onChange={scale => setMapping({ ...mapping, scale })} />
+        <RadioChips
+          label="Rating scale in the file"
+          options={SCALE_OPTIONS}
+          value={mapping.scale}
+          onChange={scale => setMapping({ ...mapping, scale })}
+        />
       </Field>
       {plan && <SymptomMatchesSection plan={plan} symptoms={file.symptoms} matches={matches} onChange={setMatches} />}
-      <ColumnsSection headers={file.table.headers} columnRoles={mapping.columnRoles} onChange={columnRoles => setMapping({ ...mapping, columnRoles })} />
+      <ColumnsSection
+        headers={file.table.headers}
+        columnRoles={mapping.columnRoles}
+        onChange={columnRoles => setMapping({ ...mapping, columnRoles })}
+      />
       {plan && <SkippedRowsSection rows={plan.skippedRows} />}
       {progressDialog}
     </Screen>

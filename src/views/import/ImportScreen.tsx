@@ -19,7 +19,8 @@ import { ImportPreview } from './ImportPreview';
 import { LatestImportSection } from './LatestImportSection';
 import { SkippedRowsSection } from './SkippedRowsSection';
 
-type ImportStep = { name: 'choose'; error?: string } | { name: 'preview'; file: ImportFile } | { name: 'result'; plan: ImportPlan };
+type ImportStep =
+  { name: 'choose'; error?: string } | { name: 'preview'; file: ImportFile } | { name: 'result'; plan: ImportPlan };
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNode {
   const dispatch = useAppDispatch();
@@ -30,7 +31,8 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
   async function chooseFile(): Promise<void> {
     try {
       const pickedDocument = await dispatch(pickImportDocument());
-      const file = pickedDocument && (await runTask('Reading the file', task => dispatch(openImportFile(pickedDocument, task))));
+      const file =
+        pickedDocument && (await runTask('Reading the file', task => dispatch(openImportFile(pickedDocument, task))));
       if (file) setStep({ name: 'preview', file });
     } catch (error) {
       setStep({ name: 'choose', error: describeImportError(error) });
@@ -38,7 +40,9 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
   }
 
   if (step.name === 'preview') {
-    return <ImportPreview file={step.file} onCancel={resetStep} onImported={plan => setStep({ name: 'result', plan })} />;
+    return (
+      <ImportPreview file={step.file} onCancel={resetStep} onImported={plan => setStep({ name: 'result', plan })} />
+    );
   }
   if (step.name === 'result') {
     const { entries, doses, existingRecordCount, skippedRows } = step.plan;
@@ -47,7 +51,11 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
         <EmptyState
           icon={CircleCheck}
           title={`Imported ${describeRecordCounts(entries.length, doses.length)}.`}
-          message={existingRecordCount > 0 ? `Already in your journal: ${formatCount(existingRecordCount, 'record')}.` : 'They are now in History, Insights and your reports.'}
+          message={
+            existingRecordCount > 0
+              ? `Already in your journal: ${formatCount(existingRecordCount, 'record')}.`
+              : 'They are now in History, Insights and your reports.'
+          }
         />
         <LatestImportSection onUndone={resetStep} />
         <SkippedRowsSection rows={skippedRows} />
@@ -55,7 +63,11 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
     );
   }
   return (
-    <Screen title="Import" onBack={navigation.goBack} footer={<Button label="Choose a CSV file" onPress={chooseFile} />}>
+    <Screen
+      title="Import"
+      onBack={navigation.goBack}
+      footer={<Button label="Choose a CSV file" onPress={chooseFile} />}
+    >
       {step.error ? <Notice isError message={step.error} /> : null}
       <EmptyState
         icon={FileInput}

@@ -37,9 +37,21 @@ export function LatestImportSection({ onUndone }: { onUndone(): void }): ReactNo
       <Card>
         <Column $gap={0}>
           <Text variant="label">{latestImport.fileName}</Text>
-          <Text variant="secondary">{joinDetails([describeRecordCounts(latestImport.entryCount, latestImport.doseCount), formatFullDate(latestImport.localDate)])}</Text>
+          <Text variant="secondary">
+            {joinDetails([
+              describeRecordCounts(latestImport.entryCount, latestImport.doseCount),
+              formatFullDate(latestImport.localDate),
+            ])}
+          </Text>
         </Column>
-        <Button variant="secondary" isCompact label="Undo import" icon={Undo} isDisabled={isLoading} onPress={confirmUndo} />
+        <Button
+          variant="secondary"
+          isCompact
+          label="Undo import"
+          icon={Undo}
+          isDisabled={isLoading}
+          onPress={confirmUndo}
+        />
       </Card>
     </Section>
   );

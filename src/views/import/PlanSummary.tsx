@@ -9,7 +9,11 @@ import { describeRecordCounts, getDiaryRange } from '../../utils/import/summariz
 import type { ImportLayout, ImportPlan } from '../../utils/import/types';
 import { formatCount, joinDetails } from '../../utils/text/format';
 
-const LAYOUT_LABELS: Record<ImportLayout, string> = { bearable: 'Bearable export', flaredown: 'Flaredown export', spreadsheet: 'Spreadsheet' };
+const LAYOUT_LABELS: Record<ImportLayout, string> = {
+  bearable: 'Bearable export',
+  flaredown: 'Flaredown export',
+  spreadsheet: 'Spreadsheet',
+};
 
 interface PlanSummaryProps {
   file: ImportFile;
@@ -23,14 +27,28 @@ export function PlanSummary({ file, plan, columnRoles }: PlanSummaryProps): Reac
   const ignoredHeaders = file.table.headers.filter((header, index) => header && columnRoles[index] === 'ignored');
   return (
     <Card $gap={4}>
-      <Text variant="secondary">{joinDetails([file.name, LAYOUT_LABELS[file.proposedMapping.layout], formatCount(file.table.rows.length, 'row')])}</Text>
+      <Text variant="secondary">
+        {joinDetails([
+          file.name,
+          LAYOUT_LABELS[file.proposedMapping.layout],
+          formatCount(file.table.rows.length, 'row'),
+        ])}
+      </Text>
       {plan && (
         <>
-          <Text variant="figure">{range ? describeRecordCounts(plan.entries.length, plan.doses.length) : 'Nothing new to import'}</Text>
+          <Text variant="figure">
+            {range ? describeRecordCounts(plan.entries.length, plan.doses.length) : 'Nothing new to import'}
+          </Text>
           {range && <Text>{formatRange(range)}</Text>}
-          {plan.existingRecordCount > 0 && <Text variant="secondary">{`Already in your journal: ${formatCount(plan.existingRecordCount, 'record')}`}</Text>}
-          {plan.skippedRows.length > 0 && <Text variant="secondary">{`Not imported: ${formatCount(plan.skippedRows.length, 'row or value', 'rows or values')}, listed below`}</Text>}
-          {ignoredHeaders.length > 0 && <Text variant="secondary">{`Columns left out: ${ignoredHeaders.join(', ')}. If one is a symptom, choose it under Columns.`}</Text>}
+          {plan.existingRecordCount > 0 && (
+            <Text variant="secondary">{`Already in your journal: ${formatCount(plan.existingRecordCount, 'record')}`}</Text>
+          )}
+          {plan.skippedRows.length > 0 && (
+            <Text variant="secondary">{`Not imported: ${formatCount(plan.skippedRows.length, 'row or value', 'rows or values')}, listed below`}</Text>
+          )}
+          {ignoredHeaders.length > 0 && (
+            <Text variant="secondary">{`Columns left out: ${ignoredHeaders.join(', ')}. If one is a symptom, choose it under Columns.`}</Text>
+          )}
         </>
       )}
     </Card>

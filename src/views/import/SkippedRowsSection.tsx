@@ -18,7 +18,13 @@ function AllLinesDialog({ reason, rows, onClose }: { reason: string; rows: Skipp
   const offsets = Array.from({ length: Math.ceil(rows.length / LINES_PER_ROW) }, (_, index) => index * LINES_PER_ROW);
   return (
     <Dialog title={reason} onClose={onClose}>
-      <PagedListCard items={offsets} pluralNoun="lines" renderItem={offset => <ListRow key={offset} title={formatLineNumbers(rows.slice(offset, offset + LINES_PER_ROW))} />} />
+      <PagedListCard
+        items={offsets}
+        pluralNoun="lines"
+        renderItem={offset => (
+          <ListRow key={offset} title={formatLineNumbers(rows.slice(offset, offset + LINES_PER_ROW))} />
+        )}
+      />
     </Dialog>
   );
 }
@@ -37,13 +43,24 @@ export function SkippedRowsSection({ rows }: { rows: SkippedRow[] }): ReactNode 
           const lines = formatLineNumbers(reasonRows.slice(0, LINES_PER_ROW));
           const hiddenCount = reasonRows.length - LINES_PER_ROW;
           return hiddenCount > 0 ? (
-            <ListRow key={reason} title={`${lines} and ${formatCount(hiddenCount, 'more', 'more')}`} subtitle={reason} onPress={() => setOpenReason(reason)} />
+            <ListRow
+              key={reason}
+              title={`${lines} and ${formatCount(hiddenCount, 'more', 'more')}`}
+              subtitle={reason}
+              onPress={() => setOpenReason(reason)}
+            />
           ) : (
             <ListRow key={reason} title={lines} subtitle={reason} />
           );
         }}
       />
-      {openReason !== null && <AllLinesDialog reason={openReason} rows={rowsByReason.get(openReason) ?? []} onClose={() => setOpenReason(null)} />}
+      {openReason !== null && (
+        <AllLinesDialog
+          reason={openReason}
+          rows={rowsByReason.get(openReason) ?? []}
+          onClose={() => setOpenReason(null)}
+        />
+      )}
     </Section>
   );
 }

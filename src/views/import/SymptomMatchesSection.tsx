@@ -21,17 +21,34 @@ interface MatchProps {
   onChange(matches: SymptomMatches): void;
 }
 
-function MatchDialog({ name, symptoms, matches, onChange, onClose }: MatchProps & { name: string; onClose(): void }): ReactNode {
+function MatchDialog({
+  name,
+  symptoms,
+  matches,
+  onChange,
+  onClose,
+}: MatchProps & { name: string; onClose(): void }): ReactNode {
   const match = getSymptomMatch(name, symptoms, matches);
-  const updateMatch = (changes: Partial<SymptomMatch>): void => onChange(new Map(matches).set(name, { ...match, ...changes }));
+  const updateMatch = (changes: Partial<SymptomMatch>): void =>
+    onChange(new Map(matches).set(name, { ...match, ...changes }));
   const options = symptoms.map(symptom => ({ value: symptom.id, label: symptom.name }));
   // Names are unique, so a name that the journal has cannot become a new symptom.
   if (getSymptomMatch(name, symptoms).symptomId === null) options.unshift({ value: '', label: 'A new symptom' });
   return (
     <Dialog title={name} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <SelectField label="Import as" options={options} value={match.symptomId ?? ''} onChange={symptomId => updateMatch({ symptomId: symptomId || null })} />
+      <SelectField
+        label="Import as"
+        options={options}
+        value={match.symptomId ?? ''}
+        onChange={symptomId => updateMatch({ symptomId: symptomId || null })}
+      />
       <Field label="Organs" hint="Optional. They are used where the file names no organ.">
-        <CheckboxChips label="Organs" options={createOptions(ORGAN_NAMES)} values={match.organIds} onChange={organIds => updateMatch({ organIds })} />
+        <CheckboxChips
+          label="Organs"
+          options={createOptions(ORGAN_NAMES)}
+          values={match.organIds}
+          onChange={organIds => updateMatch({ organIds })}
+        />
       </Field>
     </Dialog>
   );
@@ -50,7 +67,11 @@ export function SymptomMatchesSection({ plan, ...matchProps }: MatchProps & { pl
         renderItem={([name, entryCount]) => {
           const { symptomId, organIds } = getSymptomMatch(name, symptoms, matches);
           const matchedName = symptoms.find(symptom => symptom.id === symptomId)?.name;
-          const subtitle = joinDetails([formatCount(entryCount, 'entry', 'entries'), matchedName ? `matches ${matchedName}` : 'new symptom', organIds.map(organId => ORGAN_NAMES[organId]).join(', ')]);
+          const subtitle = joinDetails([
+            formatCount(entryCount, 'entry', 'entries'),
+            matchedName ? `matches ${matchedName}` : 'new symptom',
+            organIds.map(organId => ORGAN_NAMES[organId]).join(', '),
+          ]);
           return <ListRow key={name} title={name} subtitle={subtitle} onPress={() => setEditedName(name)} />;
         }}
       />

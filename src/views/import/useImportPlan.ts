@@ -26,7 +26,9 @@ export function useImportPlan(table: ImportTable, mapping: ImportMapping): Impor
     function applyOutcome(result: PlanOutcome): void {
       if (!signal.aborted) setOutcome({ ...result, mapping });
     }
-    dispatch(previewImport(table, mapping, { signal, onProgress: fraction => setPercent(Math.floor(fraction * 100)) })).then(
+    dispatch(
+      previewImport(table, mapping, { signal, onProgress: fraction => setPercent(Math.floor(fraction * 100)) }),
+    ).then(
       plan => applyOutcome({ plan }),
       (error: unknown) => applyOutcome({ error }),
     );
