@@ -1,0 +1,56 @@
+import type { DateRange } from '../../utils/date/types';
+import { getFssMean } from '../../utils/scales/fss';
+import type { SeriesPoint } from '../../utils/series/types';
+import type { SqlExecutor } from '../database/Database';
+import { OLDEST_FIRST } from '../database/timeColumns';
+
+/** The SQL equivalent of `toDayNumber`, which saves parsing each date in JavaScript. */
+export const DAY_NUMBER_COLUMN = 'unixepoch(local_date) / 86400 AS dayNumber';
+
+function queryPoints(executor: SqlExecutor, sql: string, { startDate, endDate }: DateRange): Promise<SeriesPoint[]> {
+  return executor.queryRows<SeriesPoint>(sql, [startDate, endDate]);
+}
+
+/** Returns the mean of each check-in. */
+export async function listFssPoints(executor: SqlExecutor, range: DateRange): Promise<SeriesPoint[]> {
+  const totals = await queryPoints(
+    executor,
+    `SELECT ${DAY_NUMBER_COLUMN}, total AS value FROM fss_check_in
+     WHERE local_date BETWEEN ? AND ? ORDER BY ${OLDEST_FIRST}`,
+    range,
+  );
+  return totals.map(({ dayNumber, value }) => ({ dayNumber, value: getFssMean(value) }));
+}
+
+/** Returns each day's highest grade. */
+export function listMmrcPoints(executor: SqlExecutor, range: DateRange): Promise<SeriesPoint[]> {
+  return queryPoints(
+    executor,
+    `SELECT ${DAY_NUMBER_COLUMN}, max(mmrc) AS value FROM symptom_entry
+     WHERE mmrc IS NOT NULL AND local_date BETWEEN ? AND ? GROUP BY local_date ORDER BY local_date`,
+    range,
+  );
+}
+
+/** Returns each day's highest rating. */
+export function listFatigueRatingPoints(executor: SqlExecutor, range: DateRange): Promise<SeriesPoint[]> {
+  return queryPoints(
+    executor,
+    `SELECT ${DAY_NUMBER_COLUMN}, max(rating) AS value FROM fatigue_rating
+     WHERE local_date BETWEEN ? AND ? GROUP BY local_date ORDER BY local_date`,
+    range,
+  );
+}
+
+/** Returns each day's last rating, because all entries of a day rate the same night. */
+export function listSleepPoints(executor: SqlExecutor, range: DateRange): Promise<SeriesPoint[]> {
+  // SQLite takes a bare column from the row that has the max().
+  return queryPoints(
+    executor,
+    `SELECT ${DAY_NUMBER_COLUMN}, sleep_quality AS value FROM (
+       SELECT local_date, sleep_quality, max(occurred_at) FROM symptom_entry
+       WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? GROUP BY local_date
+     ) ORDER BY local_date`,
+    range,
+  );
+}

@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { fromDayNumber } from '../../utils/date/localDate';
+import { describeDay, findAdjacentDay } from '../../utils/series/chartValues';
+import type { ChartDefinition } from '../../utils/series/types';
+import { IconButton } from '../form/Button';
+import { Fill, Row } from '../layout/Flex';
+import { useDateFormatter, useToday } from '../platform/PlatformProvider';
+import { Text } from '../theme/Text';
+import { useCursorDay, useMoveCursor } from './DayCursorProvider';
+
+const Frame = styled(Row)`
+  margin: -12px -12px -8px;
+  gap: 0;
+`;
+
+/** Shows the cursor's date, with buttons that move it to the adjacent day on which any of `charts` has a value. */
+export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): ReactNode {
+  const cursorDay = useCursorDay();
+  const moveCursor = useMoveCursor();
+  const today = useToday();
+  const { formatWeekdayDate } = useDateFormatter();
+  const formatDay = (dayNumber: number): string => formatWeekdayDate(fromDayNumber(dayNumber), today);
+  const series = charts.flatMap(chart => chart.series);
+  const previousDay = findAdjacentDay(series, cursorDay, 'previous');
+  const nextDay = findAdjacentDay(series, cursorDay, 'next');
+
+  function selectDay(dayNumber: number | null): void {
+    if (dayNumber === null) return;
+    moveCursor(dayNumber);
+    const descriptions = charts.flatMap(chart => {
+      const description = describeDay(chart, dayNumber);
+      return description ? `${chart.title}: ${description}` : [];
+    });
+    AccessibilityInfo.announceForAccessibility([formatDay(dayNumber), ...descriptions].join('. '));
+  }
+
+  return (
+    <Frame>
+      <IconButton
+        label="Previous day"
+        icon={ChevronLeft}
+        isDisabled={previousDay === null}
+        onPress={() => selectDay(previousDay)}
+      />
+      <Fill>
+        <Text variant="control" weight="semibold" align="center">
+          {formatDay(cursorDay)}
+        </Text>
+      </Fill>
+      <IconButton
+        label="Next day"
+        icon={ChevronRight}
+        isDisabled={nextDay === null}
+        onPress={() => selectDay(nextDay)}
+      />
+    </Frame>
+  );
+}

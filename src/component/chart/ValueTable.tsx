@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import type { ChartDefinition } from '../../utils/series/types';
+import { toDateRange, type DaySpan } from '../../utils/series/valueTable';
+import { ListCard } from '../layout/Card';
+import { SplitRow } from '../layout/Flex';
+import { Section } from '../layout/Section';
+import { useDateFormatter } from '../platform/PlatformProvider';
+import { Text } from '../theme/Text';
+import { LegendItem } from './LegendItem';
+
+const TableRow = styled(SplitRow)`
+  padding: 10px 16px;
+  align-items: flex-start;
+`;
+
+const ValueCell = styled(View)`
+  flex-grow: 1;
+  max-width: 100%;
+  align-items: flex-end;
+`;
+
+export function ValueTable({ chart, rows }: { chart: ChartDefinition; rows: DaySpan[] }): ReactNode {
+  const { formatRange } = useDateFormatter();
+  return (
+    <Section title={chart.fullTitle}>
+      {rows.length === 0 ? (
+        <Text variant="secondary">Nothing logged on these dates.</Text>
+      ) : (
+        <ListCard role="table" aria-label={`${chart.title} values`}>
+          {rows.map(row => (
+            <TableRow key={row.firstDay} role="row" accessible>
+              <View role="rowheader">
+                <Text variant="secondary">{formatRange(toDateRange(row))}</Text>
+              </View>
+              <ValueCell role="cell">
+                {chart.series
+                  .filter(series => series.formatDay(row.firstDay))
+                  .map(series => (
+                    <LegendItem key={series.id} series={series} dayNumber={row.firstDay} />
+                  ))}
+              </ValueCell>
+            </TableRow>
+          ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import type { DateFormatter } from '../../../utils/date/dateFormatter';
+import type { DateRange } from '../../../utils/date/types';
+import {
+  createTimeScale,
+  estimateTextWidth,
+  getPlotPadding,
+  type ChartLayout,
+} from '../../../utils/series/chartLayout';
+import { listTimeTicks } from '../../../utils/series/timeTicks';
+import type { ValueTicks } from '../../../utils/series/types';
+import type { ChartRenderer } from './ChartRenderer';
+
+const VALUE_LABEL_PADDING = 6;
+const TIME_TICK_SIZE = 4;
+const HIDDEN_STYLE = { stroke: 'none' };
+
+interface AxisProps {
+  renderer: ChartRenderer;
+  layout: ChartLayout;
+}
+
+export function ValueAxis({ renderer, layout, ticks }: AxisProps & { ticks: ValueTicks }): ReactNode {
+  const { Axis, palette, fontFamily } = renderer;
+  const padding = getPlotPadding(layout);
+  const labelLength = Math.max(...ticks.map(tick => String(tick).length));
+  const fontSize = Math.min(layout.fontSize, (padding.left - VALUE_LABEL_PADDING) / estimateTextWidth(labelLength, 1));
+  return (
+    <Axis
+      dependentAxis
+      standalone={false}
+      width={layout.width}
+      height={layout.height}
+      padding={padding}
+      domain={[ticks[0], ticks[2]]}
+      tickValues={[...ticks]}
+      tickFormat={ticks.map(String)}
+      style={{
+        axis: HIDDEN_STYLE,
+        ticks: { ...HIDDEN_STYLE, size: 0 },
+        grid: { stroke: palette.colors.divider, strokeWidth: 1 },
+        tickLabels: { fill: palette.colors.textSecondary, fontFamily, fontSize, padding: VALUE_LABEL_PADDING },
+      }}
+    />
+  );
+}
+
+export function TimeAxis({
+  renderer,
+  layout,
+  range,
+  dateFormatter,
+}: AxisProps & { range: DateRange; dateFormatter: DateFormatter }): ReactNode {
+  const { Axis, palette, fontFamily } = renderer;
+  const { firstDay, lastDay } = createTimeScale(range, layout);
+  const ticks = listTimeTicks(range, layout, dateFormatter);
+  // Given no tick values, Victory would generate numeric ones.
+  if (ticks.length === 0) return null;
+  return (
+    <Axis
+      standalone={false}
+      width={layout.width}
+      height={layout.height}
+      padding={getPlotPadding(layout)}
+      domain={[firstDay - 0.5, lastDay + 0.5]}
+      tickValues={ticks.map(tick => tick.dayNumber)}
+      tickFormat={ticks.map(tick => tick.label)}
+      style={{
+        axis: HIDDEN_STYLE,
+        grid: HIDDEN_STYLE,
+        ticks: { stroke: palette.colors.outline, size: TIME_TICK_SIZE },
+        tickLabels: { fill: palette.colors.textSecondary, fontFamily, fontSize: layout.fontSize, padding: 3 },
+      }}
+    />
+  );
+}

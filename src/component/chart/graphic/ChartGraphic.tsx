@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import type { DateFormatter } from '../../../utils/date/dateFormatter';
+import { positionAnnotations } from '../../../utils/series/annotationLayout';
+import { createTimeScale, createValueScale, getPlotPadding, type ChartLayout } from '../../../utils/series/chartLayout';
+import { createSeriesPaths } from '../../../utils/series/seriesPaths';
+import type { ChartDefinition } from '../../../utils/series/types';
+import { TimeAxis, ValueAxis } from './ChartAxes';
+import type { ChartRenderer } from './ChartRenderer';
+import { SeriesGraphic } from './SeriesGraphic';
+
+interface ChartGraphicProps {
+  renderer: ChartRenderer;
+  chart: ChartDefinition;
+  layout: ChartLayout;
+  dateFormatter: DateFormatter;
+}
+
+function Annotations({ renderer, chart, layout }: Omit<ChartGraphicProps, 'dateFormatter'>): ReactNode {
+  const { Path, Text, palette, fontFamily } = renderer;
+  const time = createTimeScale(chart.range, layout);
+  const { top, bottom } = getPlotPadding(layout);
+  const rules = chart.annotations.map(
+    ({ dayNumber }) => `M${time.getX(dayNumber - 0.5)},${top}V${layout.height - bottom}`,
+  );
+  return (
+    <>
+      <Path d={rules.join('')} fill="none" stroke={palette.colors.outline} strokeWidth={0.75} />
+      {positionAnnotations(chart.annotations, time, layout).map(({ dayNumber, text, x, y }) => (
+        <Text key={dayNumber} x={x} y={y} fill={palette.colors.text} fontFamily={fontFamily} fontSize={layout.fontSize}>
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+/** The content of a chart's `svg` element. */
+export function ChartGraphic({ renderer, chart, layout, dateFormatter }: ChartGraphicProps): ReactNode {
+  const { range, valueTicks } = chart;
+  const scales = { time: createTimeScale(range, layout), getY: createValueScale(valueTicks, layout) };
+  return (
+    <>
+      <ValueAxis renderer={renderer} layout={layout} ticks={valueTicks} />
+      {layout.hasTimeAxis && (
+        <TimeAxis renderer={renderer} layout={layout} range={range} dateFormatter={dateFormatter} />
+      )}
+      {chart.series.map(series => (
+        <SeriesGraphic
+          key={series.id}
+          renderer={renderer}
+          seriesId={series.id}
+          style={series.style}
+          paths={createSeriesPaths(series, scales)}
+        />
+      ))}
+      {chart.annotations.length > 0 && <Annotations renderer={renderer} chart={chart} layout={layout} />}
+    </>
+  );
+}

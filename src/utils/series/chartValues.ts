@@ -1,0 +1,39 @@
+import { findLowerBound } from './points';
+import type { ChartDefinition, ChartSeries } from './types';
+
+export function hasValues(chart: ChartDefinition): boolean {
+  return chart.series.some(series => series.points.length > 0);
+}
+
+/** Returns `Cough 4, Joint pain 2`, or an empty string if `chart` has no value on `dayNumber`. */
+export function describeDay(chart: ChartDefinition, dayNumber: number): string {
+  return chart.series
+    .flatMap(({ label, formatDay }) => {
+      const value = formatDay(dayNumber);
+      return value ? [label, value.text, value.unit].filter(Boolean).join(' ') : [];
+    })
+    .join(', ');
+}
+
+/** Returns the closest day before or after `dayNumber` on which any of `series` has a point. */
+export function findAdjacentDay(
+  series: readonly ChartSeries[],
+  dayNumber: number,
+  direction: 'previous' | 'next',
+): number | null {
+  const isNext = direction === 'next';
+  const candidates = series.flatMap(({ points }) => {
+    const index = isNext ? findLowerBound(points, dayNumber + 1) : findLowerBound(points, dayNumber) - 1;
+    return points[index]?.dayNumber ?? [];
+  });
+  if (candidates.length === 0) return null;
+  return isNext ? Math.min(...candidates) : Math.max(...candidates);
+}
+
+/** Returns the closest day within `toleranceDays` on which any of `series` has a point, or else `dayNumber`. */
+export function snapToPoint(series: readonly ChartSeries[], dayNumber: number, toleranceDays: number): number {
+  const earlierDay = findAdjacentDay(series, dayNumber + 1, 'previous') ?? -Infinity;
+  const laterDay = findAdjacentDay(series, dayNumber, 'next') ?? Infinity;
+  const closestDay = dayNumber - earlierDay <= laterDay - dayNumber ? earlierDay : laterDay;
+  return Math.abs(closestDay - dayNumber) <= toleranceDays ? closestDay : dayNumber;
+}
