@@ -93,6 +93,8 @@ body > div {
     box-shadow:
       0 0 0 9px var(--bezel),
       0 24px 64px rgb(29 24 48 / 35%);
+    outline: 2px solid var(--bezel);
+    outline-offset: -1px;
   }
 
   .framed #panel {

@@ -1,4 +1,6 @@
 .panel .watch-face {
+  --primary: #b9a5ff;
+  --text-secondary: #aba4c2;
   display: grid;
   align-self: center;
   gap: 6px;
