@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { styled } from 'styled-components/native';
 
 import { hasValues } from '../../utils/series/chartValues';
 import type { ChartDefinition } from '../../utils/series/types';
-import { SplitRow, WrappingRow } from '../layout/Flex';
+import { SplitRow } from '../layout/Flex';
 import { Text } from '../theme/Text';
 import { useCursorDay } from './DayCursorProvider';
-import { LegendItem } from './LegendItem';
-
-const Legend = styled(WrappingRow)`
-  column-gap: 12px;
-  row-gap: 0;
-`;
+import { Legend, LegendItem } from './LegendItem';
 
 /** The title and legend of `chart`, with its values on the cursor's day. */
 export function ChartHeader({ chart }: { chart: ChartDefinition }): ReactNode {

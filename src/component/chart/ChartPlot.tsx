@@ -16,14 +16,11 @@ import { snapToPoint } from '../../utils/series/chartValues';
 import type { ChartDefinition } from '../../utils/series/types';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { useCursorDay, useMoveCursor } from './DayCursorProvider';
+import { createHorizontalDragGesture, createTapGesture } from './gestures';
 import { ChartGraphic } from './graphic/ChartGraphic';
 import { useScreenRenderer } from './useScreenRenderer';
 
 const SNAP_DISTANCE = 6;
-const DRAG_THRESHOLD = 8;
-
-/** The default of 500 ms would ignore a slow tap. */
-const MAX_TAP_DURATION_MS = 10_000;
 
 /** Plot heights in multiples of the axis font size, so that they grow with the text. */
 const TALL_PLOT_HEIGHT = 9;
@@ -59,16 +56,9 @@ export const ChartPlot = memo(function ChartPlot({
   const layout = { width, height, fontSize, hasTimeAxis };
   const time = createTimeScale(chart.range, layout);
 
-  const moveCursorTo = ({ x }: { x: number }): void =>
+  const moveCursorTo = (x: number): void =>
     moveCursor(snapToPoint(chart.series, time.getDayNumber(x), SNAP_DISTANCE / time.dayWidth));
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(moveCursorTo),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).maxDuration(MAX_TAP_DURATION_MS).onStart(moveCursorTo),
-  );
+  const gesture = Gesture.Race(createHorizontalDragGesture(moveCursorTo), createTapGesture(moveCursorTo));
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

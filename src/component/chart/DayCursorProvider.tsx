@@ -11,8 +11,8 @@ export { useCursorDay, useMoveCursor };
 
 interface DayCursorProviderProps {
   range: DateRange;
-  /** The cursor's day number until the user picks one within `range`. It is clamped to `range`. */
-  defaultDay: number;
+  /** The cursor's day number until the user picks one within `range`. It is clamped, and null is the last day. */
+  defaultDay: number | null;
 }
 
 /** Holds the selected day of the charts inside it. Moving it re-renders only the users of `useCursorDay`. */
@@ -24,7 +24,8 @@ export function DayCursorProvider({
   const [selectedDay, setSelectedDay] = useState<number | null>(null);
   const clampDay = (day: number): number =>
     Math.min(Math.max(day, toDayNumber(range.startDate)), toDayNumber(range.endDate));
-  const cursorDay = selectedDay !== null && selectedDay === clampDay(selectedDay) ? selectedDay : clampDay(defaultDay);
+  const cursorDay =
+    selectedDay !== null && selectedDay === clampDay(selectedDay) ? selectedDay : clampDay(defaultDay ?? Infinity);
   return (
     <MoveCursorContext value={setSelectedDay}>
       <CursorDayContext value={cursorDay}>{children}</CursorDayContext>

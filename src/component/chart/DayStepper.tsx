@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
-import { describeDay, findAdjacentDay } from '../../utils/series/chartValues';
+import { describeDay, findAdjacentDay, listCursorStops } from '../../utils/series/chartValues';
 import type { ChartDefinition } from '../../utils/series/types';
 import { IconButton } from '../form/Button';
 import { Fill, Row } from '../layout/Flex';
@@ -18,16 +18,16 @@ const Frame = styled(Row)`
   gap: 0;
 `;
 
-/** Shows the cursor's date, with buttons that move it to the adjacent day on which any of `charts` has a value. */
+/** Shows the cursor's date, with buttons that move it to the adjacent marker or dose change on any of `charts`. */
 export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): ReactNode {
   const cursorDay = useCursorDay();
   const moveCursor = useMoveCursor();
   const today = useToday();
   const { formatWeekdayDate } = useDateFormatter();
   const formatDay = (dayNumber: number): string => formatWeekdayDate(fromDayNumber(dayNumber), today);
-  const series = charts.flatMap(chart => chart.series);
-  const previousDay = findAdjacentDay(series, cursorDay, 'previous');
-  const nextDay = findAdjacentDay(series, cursorDay, 'next');
+  const stops = useMemo(() => listCursorStops(charts), [charts]);
+  const previousDay = findAdjacentDay(stops, cursorDay, 'previous');
+  const nextDay = findAdjacentDay(stops, cursorDay, 'next');
 
   function selectDay(dayNumber: number | null): void {
     if (dayNumber === null) return;
@@ -42,7 +42,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
   return (
     <Frame>
       <IconButton
-        label="Previous day"
+        label="Earlier day"
         icon={ChevronLeft}
         isDisabled={previousDay === null}
         onPress={() => selectDay(previousDay)}
@@ -53,7 +53,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
         </Text>
       </Fill>
       <IconButton
-        label="Next day"
+        label="Later day"
         icon={ChevronRight}
         isDisabled={nextDay === null}
         onPress={() => selectDay(nextDay)}

@@ -4,10 +4,15 @@ import Svg from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
 import type { ChartSeries, SeriesStyle } from '../../utils/series/types';
-import { Row } from '../layout/Flex';
+import { Row, WrappingRow } from '../layout/Flex';
 import { Text } from '../theme/Text';
 import { SeriesSwatch, SWATCH_SIZE } from './graphic/SeriesGraphic';
 import { useScreenRenderer } from './useScreenRenderer';
+
+export const Legend = styled(WrappingRow)`
+  column-gap: 12px;
+  row-gap: 0;
+`;
 
 export const LegendItemFrame = styled(Row)`
   max-width: 100%;

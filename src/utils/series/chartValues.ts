@@ -1,6 +1,8 @@
 import { findLowerBound } from './points';
 import type { ChartDefinition, ChartSeries } from './types';
 
+type PointList = Pick<ChartSeries, 'points'>;
+
 export function hasValues(chart: ChartDefinition): boolean {
   return chart.series.some(series => series.points.length > 0);
 }
@@ -15,9 +17,21 @@ export function describeDay(chart: ChartDefinition, dayNumber: number): string {
     .join(', ');
 }
 
+/** Returns the points that the cursor's buttons visit: all of a line, and the changes and the last of a step line. */
+export function listCursorStops(charts: readonly ChartDefinition[]): PointList[] {
+  return charts
+    .flatMap(chart => chart.series)
+    .map(({ style, points }) => ({
+      points:
+        style.kind === 'line'
+          ? points
+          : points.filter(({ value }, index) => value !== points[index - 1]?.value || index === points.length - 1),
+    }));
+}
+
 /** Returns the closest day before or after `dayNumber` on which any of `series` has a point. */
 export function findAdjacentDay(
-  series: readonly ChartSeries[],
+  series: readonly PointList[],
   dayNumber: number,
   direction: 'previous' | 'next',
 ): number | null {
@@ -31,9 +45,18 @@ export function findAdjacentDay(
 }
 
 /** Returns the closest day within `toleranceDays` on which any of `series` has a point, or else `dayNumber`. */
-export function snapToPoint(series: readonly ChartSeries[], dayNumber: number, toleranceDays: number): number {
+export function snapToPoint(series: readonly PointList[], dayNumber: number, toleranceDays: number): number {
   const earlierDay = findAdjacentDay(series, dayNumber + 1, 'previous') ?? -Infinity;
   const laterDay = findAdjacentDay(series, dayNumber, 'next') ?? Infinity;
   const closestDay = dayNumber - earlierDay <= laterDay - dayNumber ? earlierDay : laterDay;
   return Math.abs(closestDay - dayNumber) <= toleranceDays ? closestDay : dayNumber;
+}
+
+/** Returns the last day on which any of `charts` has a point. */
+export function findLastDay(charts: readonly ChartDefinition[]): number | null {
+  return findAdjacentDay(
+    charts.flatMap(chart => chart.series),
+    Infinity,
+    'previous',
+  );
 }

@@ -8,5 +8,17 @@ export interface TestResult {
   localDate: LocalDate;
   measureId: string;
   value: number;
+  /** Empty for a measure that has no unit, such as a ratio. */
   unit: string;
+}
+
+export interface MeasureWithUnits extends TestMeasure {
+  /** The units of its results, most recently used first. */
+  usedUnits: string[];
+}
+
+/** A result with its measure, which can be a custom one that is not stored yet. */
+export interface MeasuredResult {
+  measure: TestMeasure;
+  result: TestResult;
 }

@@ -24,4 +24,5 @@ export const TEST_RESULT_SCHEMA = [
     unit TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX test_result_by_date ON test_result (local_date, id)',
+  'CREATE INDEX test_result_by_measure ON test_result (measure_id, local_date, id)',
 ];

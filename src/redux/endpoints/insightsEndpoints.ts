@@ -1,0 +1,24 @@
+import { loadInsights, type Insights, type InsightsRequest } from '../../api/series/loadInsights';
+import { loadSecondaryChartData } from '../../api/series/loadSecondaryChartData';
+import type { DateRange } from '../../utils/date/types';
+import type { SecondaryChartData } from '../../utils/series/types';
+import { createQueryFn, journalApi, RECORD_TAGS } from '../journalApi';
+
+const insightsApi = journalApi.injectEndpoints({
+  endpoints: build => ({
+    getInsights: build.query<Insights | null, InsightsRequest>({
+      queryFn: createQueryFn(({ database }, request) =>
+        database.runExclusive(executor => loadInsights(executor, request)),
+      ),
+      providesTags: [...RECORD_TAGS, 'Symptom', 'Course'],
+    }),
+    getSecondaryChartData: build.query<SecondaryChartData, DateRange>({
+      queryFn: createQueryFn(({ database }, range) =>
+        database.runExclusive(executor => loadSecondaryChartData(executor, range)),
+      ),
+      providesTags: ['Entry', 'SymptomFreeDay', 'FatigueRating', 'TestResult', 'TestMeasure', 'Trigger'],
+    }),
+  }),
+});
+
+export const { useGetInsightsQuery, useGetSecondaryChartDataQuery } = insightsApi;

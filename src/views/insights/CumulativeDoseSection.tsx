@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import type { DateRange } from '../../utils/date/types';
+import { describeCumulativeDose, type CumulativeDose } from '../../utils/dose/cumulativeDose';
+
+interface CumulativeDoseSectionProps {
+  cumulativeDose: CumulativeDose;
+  range: DateRange;
+}
+
+export function CumulativeDoseSection({ cumulativeDose, range }: CumulativeDoseSectionProps): ReactNode {
+  const { formatRange } = useDateFormatter();
+  const { total, notes } = describeCumulativeDose(cumulativeDose);
+  return (
+    <Section title="Cumulative dose">
+      <Card $gap={4}>
+        <Text variant="secondary">{formatRange(range)}</Text>
+        <Text weight="bold">{total}</Text>
+        <Text variant="secondary">{notes.join(' ')}</Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+
+import type { LoadedChartData } from '../../api/series/loadChartData';
+import { ChartCard } from '../../component/chart/ChartCard';
+import { DayCursorProvider } from '../../component/chart/DayCursorProvider';
+import { Column } from '../../component/layout/Flex';
+import { defineMainCharts } from '../../utils/series/chartDefinitions';
+import { findLastDay } from '../../utils/series/chartValues';
+import { useSettings } from '../hooks/useSettings';
+import { CumulativeDoseSection } from './CumulativeDoseSection';
+import { SecondarySections } from './SecondarySections';
+
+export const InsightsCharts = memo(function InsightsCharts({ data }: { data: LoadedChartData }): ReactNode {
+  const { doseUnit } = useSettings();
+  const { severity, fss, mmrc, dose } = useMemo(() => defineMainCharts(data, doseUnit), [data, doseUnit]);
+  // The lower sections neither query nor render until the main charts are on screen.
+  const deferredDoseChart = useDeferredValue<typeof dose | null>(dose, null);
+  const { cumulativeDose } = data.doseTimeline;
+  return (
+    <DayCursorProvider range={data.range} defaultDay={findLastDay([severity, fss, mmrc])}>
+      <Column $gap={20}>
+        <ChartCard charts={[severity, fss, mmrc, dose]} />
+        {cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={data.range} />}
+        {deferredDoseChart && <SecondarySections doseChart={deferredDoseChart} />}
+      </Column>
+    </DayCursorProvider>
+  );
+});
