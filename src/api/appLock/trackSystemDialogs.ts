@@ -15,31 +15,35 @@ export function trackSystemDialogs(services: DialogServices): DialogServices & S
   const { authenticator, documentPicker, notificationScheduler, photoPicker, shareSheet } = services;
   let openDialogCount = 0;
 
-  function trackMethods<Service extends object>(service: Service, methodNames: readonly (keyof Service)[]): Service {
-    return new Proxy(service, {
-      get(target, name) {
-        const member: unknown = Reflect.get(target, name);
-        if (typeof member !== 'function' || !methodNames.includes(name as keyof Service)) return member;
-        return new Proxy(member, {
-          async apply(method, _receiver, methodArguments) {
-            openDialogCount += 1;
-            try {
-              return await Reflect.apply(method, target, methodArguments);
-            } finally {
-              openDialogCount -= 1;
-            }
-          },
-        });
-      },
-    });
+  async function trackDialog<Result>(presentDialog: () => Promise<Result>): Promise<Result> {
+    openDialogCount += 1;
+    try {
+      return await presentDialog();
+    } finally {
+      openDialogCount -= 1;
+    }
   }
 
   return {
-    authenticator: trackMethods(authenticator, ['authenticateUser']),
-    documentPicker: trackMethods(documentPicker, ['pickDocument', 'saveDocument']),
-    notificationScheduler: trackMethods(notificationScheduler, ['requestPermission']),
-    photoPicker: trackMethods(photoPicker, ['requestCameraPermission', 'pickFromLibrary']),
-    shareSheet: trackMethods(shareSheet, ['shareFile']),
+    authenticator: {
+      ...authenticator,
+      authenticateUser: title => trackDialog(() => authenticator.authenticateUser(title)),
+    },
+    documentPicker: {
+      ...documentPicker,
+      pickDocument: () => trackDialog(() => documentPicker.pickDocument()),
+      saveDocument: file => trackDialog(() => documentPicker.saveDocument(file)),
+    },
+    notificationScheduler: {
+      ...notificationScheduler,
+      requestPermission: () => trackDialog(() => notificationScheduler.requestPermission()),
+    },
+    photoPicker: {
+      ...photoPicker,
+      requestCameraPermission: () => trackDialog(() => photoPicker.requestCameraPermission()),
+      pickFromLibrary: limit => trackDialog(() => photoPicker.pickFromLibrary(limit)),
+    },
+    shareSheet: { ...shareSheet, shareFile: file => trackDialog(() => shareSheet.shareFile(file)) },
     isSystemDialogOpen: () => openDialogCount > 0,
   };
 }
