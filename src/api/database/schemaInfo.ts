@@ -1,0 +1,46 @@
+import type { SqlExecutor } from './Database';
+
+export interface ColumnInfo {
+  name: string;
+  type: string;
+  /** The 1-based position in the primary key, or 0. */
+  pk: number;
+  /** Non-zero for a generated column. */
+  hidden: number;
+}
+
+export async function getSchemaVersion(executor: SqlExecutor): Promise<number> {
+  return (await executor.queryRow<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+}
+
+export async function listTableNames(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.queryRows<{ name: string }>(
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name`,
+  );
+  return rows.map(row => row.name);
+}
+
+export function listColumns(executor: SqlExecutor, table: string): Promise<ColumnInfo[]> {
+  return executor.queryRows<ColumnInfo>(`SELECT name, type, pk, hidden FROM pragma_table_xinfo(?, 'main')`, [table]);
+}
+
+/** Returns the referenced table of each column of `table` that refers to an `id`. */
+export async function listReferences(executor: SqlExecutor, table: string): Promise<Map<string, string>> {
+  const rows = await executor.queryRows<{ from: string; table: string; to: string }>(
+    `SELECT * FROM pragma_foreign_key_list(?, 'main')`,
+    [table],
+  );
+  return new Map(rows.filter(row => row.to === 'id').map(row => [row.from, row.table]));
+}
+
+export async function countRowsByTable(executor: SqlExecutor): Promise<Record<string, number>> {
+  const rowCounts: Record<string, number> = {};
+  for (const table of await listTableNames(executor)) {
+    // The names of a restored database are untrusted.
+    const row = await executor.queryRow<{ row_count: number }>(
+      `SELECT count(*) AS row_count FROM "${table.replaceAll('"', '""')}"`,
+    );
+    rowCounts[table] = row?.row_count ?? 0;
+  }
+  return rowCounts;
+}
