@@ -1,5 +1,33 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
-export function BackupScreen(): ReactNode {
-  return null;
+import { QueryResult } from '../../component/feedback/QueryResult';
+import { ListCard } from '../../component/layout/Card';
+import { ListRow } from '../../component/layout/ListRow';
+import { Screen } from '../../component/layout/Screen';
+import { Text } from '../../component/theme/Text';
+import { useGetRecoveryCodeQuery } from '../../redux/endpoints/backupEndpoints';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { BackupSection } from './BackupSection';
+
+export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+  const recoveryCodeQuery = useGetRecoveryCodeQuery();
+  return (
+    <Screen title="Backup & restore" onBack={navigation.goBack}>
+      <QueryResult query={recoveryCodeQuery}>{recoveryCode => <BackupSection {...recoveryCode} />}</QueryResult>
+      <ListCard>
+        <ListRow
+          icon={ArchiveRestore}
+          title="Restore a backup"
+          accessibleName="Restore a backup"
+          subtitle="Adds what this phone is missing"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </ListCard>
+      <Text variant="secondary">
+        You do not need Firn to read a backup. On a computer, 7-Zip or Keka opens it with your recovery code, typed
+        exactly as shown.
+      </Text>
+    </Screen>
+  );
 }

@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import Package from 'lucide-react-native/icons/package';
+import { useState, type ReactNode } from 'react';
+
+import { Notice } from '../../component/feedback/Notice';
+import { Button } from '../../component/form/Button';
+import { Card } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { Text } from '../../component/theme/Text';
+import { deliverArchive, runFullExport } from '../../redux/archiveTasks';
+import { useAppDispatch } from '../../redux/hooks';
+import { describeArchivingFailure } from '../../utils/backup/failureMessages';
+import { MissingPhotosNotice } from '../backup/MissingPhotosNotice';
+import { useAction } from '../hooks/useAction';
+import { useTask } from '../hooks/useTask';
 
 export function ExportEverythingSection(): ReactNode {
-  return null;
+  const dispatch = useAppDispatch();
+  const runAction = useAction();
+  const { progressDialog, runTask } = useTask();
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const [missingPhotoCount, setMissingPhotoCount] = useState(0);
+
+  async function exportEverything(): Promise<void> {
+    setFailureMessage(undefined);
+    try {
+      const archive = await runTask('Exporting everything', task => dispatch(runFullExport(task)));
+      if (!archive) return;
+      setMissingPhotoCount(archive.missingPhotoCount);
+      await runAction(() => dispatch(deliverArchive(archive, 'share')), {
+        failureMessage: 'Could not share the export. Try again.',
+        event: 'shared',
+      });
+    } catch (error) {
+      setFailureMessage(describeArchivingFailure(error, 'export'));
+    }
+  }
+
+  return (
+    <Section title="Your whole journal">
+      <Card>
+        <Text variant="control">
+          One zip with every record as CSV files, your photos and Firn’s own database. It is not encrypted, so anyone
+          who has the file can read it.
+        </Text>
+        {failureMessage && <Notice isError message={failureMessage} />}
+        <MissingPhotosNotice count={missingPhotoCount} />
+        <Button variant="secondary" label="Export everything" icon={Package} onPress={exportEverything} />
+      </Card>
+      {progressDialog}
+    </Section>
+  );
 }

@@ -1,0 +1,55 @@
+import { ArchiveError } from '../../../utils/backup/ArchiveError';
+import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_FILE_COUNT } from '../../../utils/backup/archiveLimits';
+import { DATABASE_FILE_NAME, PHOTO_DIRECTORY_NAME } from '../../files/paths';
+import type { ArchiveEntry } from '../../platform/Archiver';
+
+export const MANIFEST_FILE_NAME = 'manifest.json';
+export const CSV_DIRECTORY_NAME = 'csv';
+
+/** The manifest is the only entry that is read into memory. This holds the hashes of MAX_ARCHIVE_FILE_COUNT files. */
+const MAX_MANIFEST_BYTES = 20e6;
+
+const DIRECTORY_NAMES = `(${CSV_DIRECTORY_NAME}|${PHOTO_DIRECTORY_NAME})`;
+const DIRECTORY_PATTERN = new RegExp(`^${DIRECTORY_NAMES}/?$`);
+const NESTED_FILE_PATTERN = new RegExp(`^${DIRECTORY_NAMES}/[\\w-]{1,100}\\.\\w{1,5}$`);
+
+export interface ArchiveLayout {
+  isEncrypted: boolean;
+  filePaths: string[];
+  totalBytes: number;
+  databaseBytes: number;
+}
+
+function isAllowedEntry({ path, isDirectory }: ArchiveEntry): boolean {
+  if (isDirectory) return DIRECTORY_PATTERN.test(path);
+  return path === MANIFEST_FILE_NAME || path === DATABASE_FILE_NAME || NESTED_FILE_PATTERN.test(path);
+}
+
+export function assertWithinLimit(name: string, value: number, limit: number): void {
+  if (value > limit) throw new ArchiveError('too-large', `${name} must be at most ${limit}, received ${value}`);
+}
+
+/** Throws ArchiveError unless `entries` are those of a Firn archive that is safe to extract. */
+export function validateArchiveEntries(entries: readonly ArchiveEntry[]): ArchiveLayout {
+  const files = entries.filter(entry => !entry.isDirectory);
+  const manifest = files.find(file => file.path === MANIFEST_FILE_NAME);
+  const database = files.find(file => file.path === DATABASE_FILE_NAME);
+  if (!manifest || !database) {
+    throw new ArchiveError('foreign', `entries must include ${MANIFEST_FILE_NAME} and ${DATABASE_FILE_NAME}`);
+  }
+
+  const totalBytes = files.reduce((sum, file) => sum + Math.abs(file.uncompressedBytes), 0);
+  assertWithinLimit('fileCount', files.length, MAX_ARCHIVE_FILE_COUNT);
+  assertWithinLimit('totalBytes', totalBytes, MAX_ARCHIVE_BYTES);
+  assertWithinLimit('manifestBytes', manifest.uncompressedBytes, MAX_MANIFEST_BYTES);
+
+  const filePaths = files.map(file => file.path);
+  if (!entries.every(isAllowedEntry) || new Set(filePaths).size < filePaths.length) {
+    throw new ArchiveError('unexpected-entries', 'entries must have unique paths within the archive layout');
+  }
+  // Anyone can replace an entry of an encrypted archive with an unencrypted one.
+  if (files.some(file => file.isEncrypted !== manifest.isEncrypted)) {
+    throw new ArchiveError('damaged', 'entries must be all encrypted or all unencrypted');
+  }
+  return { isEncrypted: manifest.isEncrypted, filePaths, totalBytes, databaseBytes: database.uncompressedBytes };
+}

@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+
+import { ArchiveError } from '../../../utils/backup/ArchiveError';
+import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/reminders/reminderSettings';
+import { settingsSchema } from '../../../utils/settings/settings';
+import { parseJson } from '../../../utils/text/parseJson';
+
+export const ARCHIVE_FORMAT_NAME = 'firn-archive';
+/** The version of the archive's layout and manifest. The database has its own, in `user_version`. */
+export const ARCHIVE_FORMAT_VERSION = 1;
+
+/** The fields that every version of the format has. */
+const headerSchema = z.looseObject({ format: z.literal(ARCHIVE_FORMAT_NAME), formatVersion: z.int() });
+
+const manifestSchema = z.object({
+  ...headerSchema.shape,
+  createdAt: z.iso.datetime(),
+  settings: z.object({
+    doseUnit: settingsSchema.shape.doseUnit,
+    analyticsOptOut: settingsSchema.shape.analyticsOptOut,
+    reminders: z.catch(reminderSettingsSchema, DEFAULT_REMINDER_SETTINGS),
+  }),
+  /** Row counts by table name. */
+  counts: z.record(z.string(), z.int()),
+  /** The SHA-256 of every other file, by path. */
+  files: z.record(z.string(), z.string()),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export function parseManifest(text: string): Manifest {
+  const value = parseJson(text, z.unknown());
+  if (value === null) throw new ArchiveError('damaged', 'The manifest is not JSON');
+  const { data: header } = headerSchema.safeParse(value);
+  if (!header) throw new ArchiveError('foreign', `format must be ${ARCHIVE_FORMAT_NAME}, with a formatVersion`);
+  if (header.formatVersion > ARCHIVE_FORMAT_VERSION) {
+    throw new ArchiveError(
+      'newer-format',
+      `formatVersion must be at most ${ARCHIVE_FORMAT_VERSION}, received ${header.formatVersion}`,
+    );
+  }
+  const { data: manifest } = manifestSchema.safeParse(value);
+  if (!manifest) throw new ArchiveError('damaged', 'The manifest does not match its schema');
+  return manifest;
+}

@@ -1,0 +1,49 @@
+import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
+import { planCatalogMerge, type CatalogVersion } from '../../../utils/backup/planCatalogMerge';
+import type { TaskOptions } from '../../../utils/task/task';
+import type { SqlExecutor } from '../../database/Database';
+import { insertRows } from '../../database/insertRows';
+import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
+import { selectChangedIds } from './compareWithArchive';
+import { copyArchiveRows } from './copyArchiveRows';
+import { mergeMetadata } from './mergeMetadata';
+
+/** Rows of one medication that come from two journals can overlap. Each must end before the next one starts. */
+const TRIM_OVERLAPPING_MEDICATIONS = `UPDATE main.medication SET stop_date = date(next_start_date, '-1 day')
+  FROM (
+    SELECT id AS row_id, lead(start_date) OVER (PARTITION BY series_id ORDER BY start_date, id) AS next_start_date
+    FROM main.medication
+  )
+  WHERE row_id = id AND next_start_date > start_date AND (stop_date IS NULL OR stop_date >= next_start_date)`;
+
+async function mergeCatalog(transaction: SqlExecutor, table: string): Promise<void> {
+  const listVersions = (schema: string): Promise<CatalogVersion[]> =>
+    transaction.queryRows(`SELECT id, name_key AS nameKey, updated_at AS updatedAt FROM ${schema}.${table}`);
+  const plan = planCatalogMerge(await listVersions('main'), await listVersions('archive'));
+
+  const isAccepted = 'id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(plan.acceptedIds)];
+  // UNIQUE is checked row by row, so two items that swap names first release them. No real key starts with a space.
+  await transaction.execute(`UPDATE main.${table} SET name_key = ' ' || id WHERE ${isAccepted}`, parameters);
+  await copyArchiveRows(transaction, table, isAccepted, parameters);
+  const aliases = [...plan.localIdsByIncomingId].map(([id, localId]) => ({ table_name: table, id, local_id: localId }));
+  await insertRows(transaction, 'work.alias', aliases);
+}
+
+async function mergeRecords(transaction: SqlExecutor, { name: table, children = [] }: RecordTable): Promise<void> {
+  for (const { name, parentColumn } of children) {
+    await transaction.execute(`DELETE FROM main.${name} WHERE ${parentColumn} IN ${selectChangedIds(table, 'newer')}`);
+  }
+  await copyArchiveRows(transaction, table, `id IN ${selectChangedIds(table)}`);
+  for (const { name, parentColumn } of children) {
+    await copyArchiveRows(transaction, name, `${parentColumn} IN ${selectChangedIds(table)}`);
+  }
+}
+
+/** Merges the catalogs, the metadata and every record that `work.change` lists. Rows never enter JavaScript. */
+export async function mergeTables(transaction: SqlExecutor, task: TaskOptions): Promise<void> {
+  for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
+  await forEachWithProgress(RECORD_TABLES, task, table => mergeRecords(transaction, table));
+  await transaction.execute(TRIM_OVERLAPPING_MEDICATIONS);
+  await mergeMetadata(transaction);
+}

@@ -1,0 +1,113 @@
+import { isWrongCodeError } from '../../../utils/backup/ArchiveError';
+import { MAX_ARCHIVE_BYTES } from '../../../utils/backup/archiveLimits';
+import type { RestoreOptions, RestorePreview, RestoreResult } from '../../../utils/backup/types';
+import { createSerialQueue } from '../../../utils/task/createSerialQueue';
+import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
+import { createTemporaryDirectory } from '../../files/paths';
+import type { JournalContext } from '../../JournalContext';
+import type { PickedDocument } from '../../platform/DocumentPicker';
+import { assertWithinLimit } from '../archive/archiveEntries';
+import { assertFreeSpace } from '../archive/assertFreeSpace';
+import { inspectArchive, unpackArchive, type InspectedArchive, type UnpackedArchive } from '../archive/unpackArchive';
+import { hasRecords } from '../recordQueries';
+import { loadRecoveryCode } from '../recoveryCodeStore';
+import { loadRestorePreview } from './loadRestorePreview';
+import { mergeArchive } from './mergeArchive';
+import { restoreSettings } from './restoreSettings';
+
+/** One picked file, from its first check to its merge. Only `restoreJournal` changes the journal. */
+export interface RestoreSession {
+  fileName: string;
+  /** Decrypts and verifies the file. After a wrong `recoveryCode`, it can be called again. */
+  loadPreview(recoveryCode: string | undefined, task: TaskOptions): Promise<RestorePreview>;
+  restoreJournal(options: RestoreOptions, task: TaskOptions): Promise<RestoreResult>;
+  /** Waits for any running call, then removes every file of the session. It never rejects. */
+  dispose(): Promise<void>;
+}
+
+export interface OpenedFile {
+  session: RestoreSession;
+  /** Null until the user has entered the recovery code. */
+  preview: RestorePreview | null;
+}
+
+function createSession(
+  context: JournalContext,
+  fileName: string,
+  directory: string,
+  archive: InspectedArchive,
+): RestoreSession {
+  const enqueue = createSerialQueue();
+  let content: UnpackedArchive | undefined;
+  let recoveryCode: string | undefined;
+  return {
+    fileName,
+    loadPreview: (password, task) =>
+      enqueue(async () => {
+        await content?.dispose();
+        // Every file is extracted and then stored. The database also has a working copy and a write-ahead log.
+        await assertFreeSpace(context.fileStore, 2 * (archive.totalBytes + archive.databaseBytes));
+        content = await unpackArchive(context, archive, { password, ...task });
+        recoveryCode = password;
+        return loadRestorePreview(context.database, content);
+      }),
+    restoreJournal: (options, task) =>
+      enqueue(async () => {
+        if (!content) throw new Error('loadPreview must resolve before restoreJournal is called');
+        const isNewJournal = !(await hasRecords(context.database));
+        const result = await mergeArchive(context, content, options, task);
+        await restoreSettings(context, { manifest: content.manifest, recoveryCode, isNewJournal });
+        return result;
+      }),
+    dispose: () =>
+      enqueue(async () => {
+        await Promise.allSettled([content?.dispose(), context.fileStore.removePath(directory)]);
+      }),
+  };
+}
+
+/** Returns null if the backup needs a code other than the one that this phone keeps. */
+async function loadPreviewWithStoredCode(
+  { fileStore }: JournalContext,
+  session: RestoreSession,
+  task: TaskOptions,
+): Promise<RestorePreview | null> {
+  const storedCode = await loadRecoveryCode(fileStore);
+  try {
+    return storedCode === null ? null : await session.loadPreview(storedCode, task);
+  } catch (error) {
+    if (isWrongCodeError(error)) return null;
+    throw error;
+  }
+}
+
+/** Copies and checks `pickedDocument`. The caller disposes of the session; after a rejection no file remains. */
+export async function openRestoreSession(
+  context: JournalContext,
+  pickedDocument: PickedDocument,
+  task: TaskOptions,
+): Promise<OpenedFile> {
+  const { archiver, fileStore } = context;
+  const sizeBytes = pickedDocument.sizeBytes ?? 0;
+  assertWithinLimit('sizeBytes', sizeBytes, MAX_ARCHIVE_BYTES);
+  await assertFreeSpace(fileStore, sizeBytes);
+
+  const directory = await createTemporaryDirectory(fileStore);
+  let session: RestoreSession | undefined;
+  try {
+    const path = `${directory}/archive.zip`;
+    await pickedDocument.copyToPath(path);
+    const archive = await inspectArchive(archiver, path);
+    await reportProgress(task, 0.1);
+    session = createSession(context, pickedDocument.name, directory, archive);
+    const previewTask = createSubtask(task, 0.1, 1);
+    const preview = await (archive.isEncrypted
+      ? loadPreviewWithStoredCode(context, session, previewTask)
+      : session.loadPreview(undefined, previewTask));
+    await reportProgress(task, 1);
+    return { session, preview };
+  } catch (error) {
+    await (session?.dispose() ?? fileStore.removePath(directory));
+    throw error;
+  }
+}

@@ -1,0 +1,23 @@
+import { addDays, MIN_LOCAL_DATE } from '../date/localDate';
+import { getLocalDate } from '../date/recordTime';
+import type { Clock, DateRange, LocalDate } from '../date/types';
+import type { Settings } from '../settings/settings';
+
+const REMINDER_INTERVAL_DAYS = 30;
+
+/**
+ * Returns the days on which a record that no backup holds makes a backup overdue. Returns null within 30 days of
+ * first launch, the last backup or the last dismissal.
+ */
+export function getOverdueRange(
+  { firstLaunchCompletedAt, lastBackupAt, backupNoticeDismissedAt }: Settings,
+  today: LocalDate,
+  clock: Clock,
+): DateRange | null {
+  const endDate = addDays(today, -REMINDER_INTERVAL_DAYS);
+  const latestEvent = Math.max(firstLaunchCompletedAt ?? 0, lastBackupAt ?? 0, backupNoticeDismissedAt ?? 0);
+  if (getLocalDate(latestEvent, clock) > endDate) return null;
+  // A record made after the backup, in a time zone further west, can be dated one day before it.
+  const startDate = lastBackupAt === null ? MIN_LOCAL_DATE : addDays(getLocalDate(lastBackupAt, clock), -1);
+  return { startDate, endDate };
+}

@@ -1,0 +1,55 @@
+import Download from 'lucide-react-native/icons/download';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+
+import type { JournalArchive } from '../../api/backup/createArchives';
+import { Dialog } from '../../component/feedback/Dialog';
+import { Button } from '../../component/form/Button';
+import { ListCard } from '../../component/layout/Card';
+import { EqualColumns } from '../../component/layout/EqualColumns';
+import { ListRow } from '../../component/layout/ListRow';
+import { Text } from '../../component/theme/Text';
+import { deliverBackup, type DeliveryMethod } from '../../redux/archiveTasks';
+import { useAppDispatch } from '../../redux/hooks';
+import { formatByteSize } from '../../utils/backup/formatByteSize';
+import { joinDetails } from '../../utils/text/format';
+import { useAction } from '../hooks/useAction';
+import { MissingPhotosNotice } from './MissingPhotosNotice';
+
+export function BackupReadyDialog({ backup, onClose }: { backup: JournalArchive; onClose(): void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const runAction = useAction();
+
+  async function deliverFile(method: DeliveryMethod): Promise<void> {
+    const isDelivered = await runAction(() => dispatch(deliverBackup(backup, method)), {
+      successMessage: method === 'save' ? 'Backup saved' : 'Backup shared',
+      failureMessage: `Could not ${method} the backup. Try again, or choose another place.`,
+      event: 'shared',
+    });
+    if (isDelivered) onClose();
+  }
+
+  return (
+    <Dialog
+      title="Your backup is ready"
+      onClose={onClose}
+      footer={
+        <EqualColumns>
+          <Button variant="secondary" label="Share" icon={Share} onPress={() => deliverFile('share')} />
+          <Button label="Save file" icon={Download} onPress={() => deliverFile('save')} />
+        </EqualColumns>
+      }
+    >
+      <ListCard>
+        <ListRow
+          icon={FileLock}
+          title={backup.name}
+          subtitle={joinDetails([formatByteSize(backup.sizeBytes), 'Encrypted and checked'])}
+        />
+      </ListCard>
+      <MissingPhotosNotice count={backup.missingPhotoCount} />
+      <Text>Keep it somewhere other than this phone, such as a computer, a USB drive or your own cloud storage.</Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+
+import type { JournalArchive } from '../../api/backup/createArchives';
+import { EmptyState } from '../../component/feedback/EmptyState';
+import { Notice } from '../../component/feedback/Notice';
+import { Button } from '../../component/form/Button';
+import { Card } from '../../component/layout/Card';
+import { runBackup } from '../../redux/archiveTasks';
+import { useConfirmRecoveryCodeMutation, type RecoveryCodeState } from '../../redux/endpoints/backupEndpoints';
+import { useAppDispatch } from '../../redux/hooks';
+import { describeArchivingFailure } from '../../utils/backup/failureMessages';
+import { useAction } from '../hooks/useAction';
+import { useTask } from '../hooks/useTask';
+import { BackupReadyDialog } from './BackupReadyDialog';
+import { RecoveryCodeDialog } from './RecoveryCodeDialog';
+import { useLastBackupText } from './useLastBackupText';
+
+export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNode {
+  const dispatch = useAppDispatch();
+  const runAction = useAction();
+  const lastBackupText = useLastBackupText();
+  const { progressDialog, runTask } = useTask();
+  const [confirmCode] = useConfirmRecoveryCodeMutation();
+  const [isCodeShown, setIsCodeShown] = useState(false);
+  const [backup, setBackup] = useState<JournalArchive>();
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const showCode = (): void => setIsCodeShown(true);
+  const hideCode = (): void => setIsCodeShown(false);
+
+  async function startBackup(): Promise<void> {
+    setFailureMessage(undefined);
+    try {
+      setBackup(await runTask('Backing up', task => dispatch(runBackup(code, task))));
+    } catch (error) {
+      setFailureMessage(describeArchivingFailure(error, 'backup'));
+    }
+  }
+
+  async function confirmCodeAndBackUp(): Promise<void> {
+    if (!(await runAction(() => confirmCode(code).unwrap()))) return;
+    hideCode();
+    await startBackup();
+  }
+
+  return (
+    <>
+      <Card style={{ paddingVertical: 0 }}>
+        <EmptyState
+          icon={ShieldCheck}
+          title={lastBackupText}
+          message="Your journal is only on this phone. A backup is one encrypted file with all of it, photos included."
+        >
+          {failureMessage && <Notice isError message={failureMessage} />}
+          <Button label="Back up now" onPress={isConfirmed ? startBackup : showCode} />
+          {isConfirmed && <Button variant="secondary" label="Show recovery code" icon={KeyRound} onPress={showCode} />}
+        </EmptyState>
+      </Card>
+      {isCodeShown && (
+        <RecoveryCodeDialog
+          code={code}
+          confirmLabel={isConfirmed ? 'Done' : 'I have kept my code'}
+          onConfirm={isConfirmed ? hideCode : confirmCodeAndBackUp}
+          onClose={hideCode}
+        />
+      )}
+      {progressDialog}
+      {backup && <BackupReadyDialog backup={backup} onClose={() => setBackup(undefined)} />}
+    </>
+  );
+}

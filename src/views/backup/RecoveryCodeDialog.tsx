@@ -1,0 +1,60 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Dialog } from '../../component/feedback/Dialog';
+import { Notice } from '../../component/feedback/Notice';
+import { Button } from '../../component/form/Button';
+import { Card } from '../../component/layout/Card';
+import { Text } from '../../component/theme/Text';
+import { parseRecoveryCode } from '../../utils/backup/recoveryCode';
+import { RecoveryCodeField } from './RecoveryCodeField';
+
+interface RecoveryCodeDialogProps {
+  code: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Screen readers would otherwise pronounce each group as a word. */
+function spellCode(code: string): string {
+  return [...code].join(' ').replaceAll(' -', ',');
+}
+
+function CopyCheck({ code }: { code: string }): ReactNode {
+  const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const parsed = parseRecoveryCode(text);
+  if (parsed.code === code) return <Notice icon={CircleCheck} message="Your copy is correct." />;
+  const parseError = isSubmitted && text !== '' ? parsed.error : undefined;
+  return (
+    <RecoveryCodeField
+      label="Check your copy"
+      hint="Optional. Type the code from where you wrote it."
+      error={parsed.code ? 'This differs from the code above.' : parseError}
+      value={text}
+      onChange={setText}
+      onBlur={() => setIsSubmitted(true)}
+    />
+  );
+}
+
+export function RecoveryCodeDialog({ code, confirmLabel, onConfirm, onClose }: RecoveryCodeDialogProps): ReactNode {
+  return (
+    <Dialog title="Your recovery code" onClose={onClose} footer={<Button label={confirmLabel} onPress={onConfirm} />}>
+      <Card>
+        <Text variant="figure" color="primary" align="center" selectable aria-label={spellCode(code)}>
+          {code}
+        </Text>
+      </Card>
+      <Text>
+        Write it down or put it in a password manager, away from this phone. It opens all your backups. Without it,
+        nobody can open them.
+      </Text>
+      <View aria-live="polite">
+        <CopyCheck code={code} />
+      </View>
+    </Dialog>
+  );
+}
