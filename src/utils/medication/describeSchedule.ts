@@ -1,5 +1,5 @@
 import type { DateFormatter } from '../date/dateFormatter';
-import type { MedicationSchedule } from './types';
+import type { Medication, MedicationSchedule } from './types';
 import { WEEKDAY_OPTIONS } from './weekdays';
 
 function formatList(items: readonly string[]): string {
@@ -20,4 +20,12 @@ export function describeSchedule(schedule: MedicationSchedule, formatTime: DateF
     case 'as-needed':
       return 'As needed';
   }
+}
+
+/** Returns the free-text frequency of `medication` or, if that is blank, its schedule. */
+export function describeFrequency(
+  { frequency, schedule }: Medication,
+  formatTime: DateFormatter['formatTime'],
+): string {
+  return frequency || (schedule ? describeSchedule(schedule, formatTime) : '');
 }

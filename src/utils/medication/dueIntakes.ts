@@ -97,3 +97,7 @@ export function listUpcomingIntakes(series: MedicationSeries, today: LocalDate, 
     .slice(0, dayCount)
     .flat();
 }
+
+export function findNextDueIntake(series: MedicationSeries, today: LocalDate): DueIntake | undefined {
+  return listDueIntakes(series, today)[0] ?? listUpcomingIntakes(series, today, 1)[0];
+}

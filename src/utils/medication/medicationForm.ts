@@ -1,6 +1,7 @@
 import type { DateFormatter } from '../date/dateFormatter';
 import { addDays } from '../date/localDate';
 import type { LocalDate } from '../date/types';
+import { findSteroidDrug } from '../dose/steroidDrugs';
 import { toValidationResult, type FieldErrors, type ValidationResult } from '../form/validation';
 import { normalizeName } from '../text/names';
 import {
@@ -39,6 +40,15 @@ export function createNextRow(series: MedicationSeries, id: string, today: Local
   );
   const stopDate = lastRow.stopDate && lastRow.stopDate >= startDate ? lastRow.stopDate : null;
   return { ...lastRow, id, startDate, stopDate };
+}
+
+/** Returns the oral steroid that `values` describe, unless `series` is already stored under that name. */
+export function findNewSteroidDrug(
+  { name, dose, frequency }: Pick<Medication, 'name' | 'dose' | 'frequency'>,
+  series: MedicationSeries | undefined,
+): string | null {
+  // Only `name` identifies the drug. The other fields can reveal a non-oral form, or merely mention a steroid.
+  return name !== series?.name && findSteroidDrug(name) ? findSteroidDrug(`${name} ${dose} ${frequency}`) : null;
 }
 
 /** Returns the user-facing error of `stopDate`, or undefined if it is valid. */

@@ -6,7 +6,7 @@ type SeriesRows = Pick<MedicationSeries, 'rows'>;
 
 /** Returns the last row that starts on or before `date`, or the first row if none does. */
 export function getRowForDate({ rows }: SeriesRows, date: LocalDate): Medication {
-  return rows.findLast(row => row.startDate <= date) ?? rows[0];
+  return rows.filter(row => row.startDate <= date).at(-1) ?? rows[0];
 }
 
 /** Returns the row whose dates include `date`. */
@@ -60,6 +60,7 @@ export function removeSeriesRow(rows: readonly Medication[], medicationId: strin
 
 /** Returns `rows` ending on `stopDate`. Rows that would have started later are dropped. */
 export function stopSeriesRows(rows: readonly Medication[], stopDate: LocalDate): Medication[] {
-  const startedRows = rows.filter(row => row.startDate <= stopDate);
-  return startedRows.map(row => (row === startedRows.at(-1) ? { ...row, stopDate } : row));
+  return rows
+    .filter(row => row.startDate <= stopDate)
+    .map(row => (row === rows.at(-1) || (row.stopDate ?? stopDate) >= stopDate ? { ...row, stopDate } : row));
 }

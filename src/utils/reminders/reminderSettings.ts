@@ -18,17 +18,23 @@ export const reminderSettingsSchema = z.object({
 
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
-export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
+export const DISABLED_REMINDERS = {
   isLogEnabled: false,
-  logTime: '20:00',
   isCheckInEnabled: false,
-  checkInIsoWeekday: 7,
-  checkInTime: '18:00',
   isDueEnabled: false,
   isPlanEnabled: false,
+};
+
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
+  ...DISABLED_REMINDERS,
+  logTime: '20:00',
+  checkInIsoWeekday: 7,
+  checkInTime: '18:00',
   planTime: '07:30',
 };
 
-export function hasEnabledReminder(settings: ReminderSettings): boolean {
-  return settings.isLogEnabled || settings.isCheckInEnabled || settings.isDueEnabled || settings.isPlanEnabled;
+export function hasEnabledReminder(settings: Partial<ReminderSettings>): boolean {
+  return [settings.isLogEnabled, settings.isCheckInEnabled, settings.isDueEnabled, settings.isPlanEnabled].includes(
+    true,
+  );
 }

@@ -1,5 +1,66 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { Notice } from '../../component/feedback/Notice';
+import { Button } from '../../component/form/Button';
+import { ListCard } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { useToday } from '../../component/platform/PlatformProvider';
+import { useListMedicationSeriesQuery } from '../../redux/endpoints/medicationEndpoints';
+import { listDueIntakes } from '../../utils/medication/dueIntakes';
+import { useIntakeRecorder } from '../medication/useIntakeRecorder';
+import { BlockedRemindersNotice } from '../reminders/BlockedRemindersNotice';
+import { DueIntakeRow } from './DueIntakeRow';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function DueIntakeList(): ReactNode {
+  const today = useToday();
+  const { currentData: allSeries = [], isError, refetch } = useListMedicationSeriesQuery(today);
+  const recorder = useIntakeRecorder();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isError) {
+    return (
+      <Notice isError message="Your medications could not be loaded.">
+        <Button variant="text" label="Try again" onPress={refetch} />
+      </Notice>
+    );
+  }
+
+  const dueIntakes = allSeries
+    .flatMap(series => listDueIntakes(series, today))
+    .sort((left, right) => left.scheduledTime.localeCompare(right.scheduledTime));
+  if (dueIntakes.length === 0) return null;
+
+  // The button takes the height of a row, so it never replaces a single one.
+  const isCollapsed = !isExpanded && dueIntakes.length > COLLAPSED_ROW_COUNT + 1;
+  return (
+    <Section title="Medications due">
+      <ListCard>
+        {dueIntakes.slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined).map(dueIntake => (
+          <DueIntakeRow
+            key={dueIntake.medication.id + dueIntake.scheduledTime}
+            dueIntake={dueIntake}
+            recorder={recorder}
+          />
+        ))}
+        {isCollapsed && (
+          <Button
+            variant="text"
+            isCompact
+            label={`Show ${dueIntakes.length - COLLAPSED_ROW_COUNT} more`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
 
 export function DueMedicationsSection(): ReactNode {
-  return null;
+  return (
+    <>
+      <DueIntakeList />
+      <BlockedRemindersNotice />
+    </>
+  );
 }

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Button } from '../../component/form/Button';
+import { Touchable } from '../../component/form/Touchable';
+import { WrappingRow } from '../../component/layout/Flex';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import type { DueIntake, IntakeStatus } from '../../utils/medication/types';
+import { capitalizeFirstLetter, joinDetails } from '../../utils/text/format';
+import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
+import type { IntakeRecorder } from '../medication/useIntakeRecorder';
+
+/** Fits `Hydroxychloroquine` unbroken. With less space, the buttons wrap below the name. */
+const MIN_NAME_WIDTH = 164;
+
+const Frame = styled(WrappingRow)`
+  padding: 9px 10px 9px 16px;
+`;
+
+const Summary = styled(Touchable)`
+  flex: 1 1 ${({ theme }) => MIN_NAME_WIDTH * theme.fontScale}px;
+  min-height: ${MIN_TARGET_SIZE}px;
+  justify-content: center;
+`;
+
+export function DueIntakeRow({ dueIntake, recorder }: { dueIntake: DueIntake; recorder: IntakeRecorder }): ReactNode {
+  const { navigate } = useNavigation();
+  const { formatDate, formatTime } = useDateFormatter();
+  const today = useToday();
+  const { medication, scheduledTime, dueDate } = dueIntake;
+  const dueText = dueDate < today ? `due since ${formatDate(dueDate, today)}` : formatTime(scheduledTime);
+  const details = joinDetails([medication.dose, dueText]);
+
+  function renderButton(status: IntakeStatus, variant: 'text' | 'secondary'): ReactNode {
+    const label = capitalizeFirstLetter(status);
+    return (
+      <Button
+        variant={variant}
+        isCompact
+        label={label}
+        accessibleName={`${label}, ${medication.name}, ${dueText}`}
+        isDisabled={recorder.isThrottled}
+        onPress={() => recorder.recordIntake(dueIntake, status)}
+      />
+    );
+  }
+
+  return (
+    <Frame>
+      <Summary
+        aria-label={`${medication.name}, ${details}`}
+        onPress={() => navigate('Medication', { seriesId: medication.seriesId })}
+      >
+        <Text variant="label">{medication.name}</Text>
+        <Text variant="secondary">{details}</Text>
+      </Summary>
+      <WrappingRow $gap={14}>
+        {renderButton('skipped', 'text')}
+        {renderButton('taken', 'secondary')}
+      </WrappingRow>
+    </Frame>
+  );
+}
