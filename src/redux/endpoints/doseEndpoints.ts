@@ -1,10 +1,12 @@
 import { saveDoses, type DoseLookup } from '../../api/database/repositories/doseRepository';
 import { loadDoseEditReview, loadDoseFormValues, type DoseFormRequest } from '../../api/dose/doseEditing';
 import { loadDoseContext } from '../../api/dose/loadDoseContext';
+import { loadDoseTimeline } from '../../api/dose/loadDoseTimeline';
+import type { DateRange } from '../../utils/date/types';
 import type { DoseContext } from '../../utils/dose/doseContext';
 import type { DoseFormValues } from '../../utils/dose/doseForm';
 import type { DoseEditReview } from '../../utils/dose/reviewDoseEdit';
-import type { SteroidDose, TimedRegimen } from '../../utils/dose/types';
+import type { DailyDose, SteroidDose, TimedRegimen } from '../../utils/dose/types';
 import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
@@ -19,6 +21,10 @@ const doseApi = journalApi.injectEndpoints({
       providesTags: ['Dose'],
       keepUnusedDataFor: 0,
     }),
+    listDailyDoses: build.query<DailyDose[], DateRange>({
+      queryFn: createQueryFn(async ({ database }, range) => (await loadDoseTimeline(database, range)).dailyDoses),
+      providesTags: ['Dose'],
+    }),
     saveDoses: build.mutation<void, SteroidDose[]>({
       queryFn: createTransactionFn(saveDoses),
       invalidatesTags: ['Dose'],
@@ -26,8 +32,13 @@ const doseApi = journalApi.injectEndpoints({
   }),
 });
 
-export const { useGetDoseContextQuery, useLazyGetDoseContextQuery, useGetDoseFormValuesQuery, useSaveDosesMutation } =
-  doseApi;
+export const {
+  useGetDoseContextQuery,
+  useLazyGetDoseContextQuery,
+  useGetDoseFormValuesQuery,
+  useListDailyDosesQuery,
+  useSaveDosesMutation,
+} = doseApi;
 
 export function requestDoseEditReview(edit: TimedRegimen): AppThunk<Promise<DoseEditReview>> {
   return (_dispatch, _getState, { database }) => loadDoseEditReview(database, edit);

@@ -1,8 +1,9 @@
 import { getDayDifference } from '../date/localDate';
 import type { LocalDate } from '../date/types';
 import { getPlannedRegimen } from '../taper/plannedDoses';
+import type { CourseTaperStep } from '../taper/types';
 import { getCarriedRegimen, isSameRegimen, isStopped } from './regimen';
-import type { DoseRegimen, SteroidDose, TaperStep } from './types';
+import type { DoseRegimen, SteroidDose } from './types';
 
 const STALE_DOSE_DAYS = 14;
 
@@ -12,7 +13,7 @@ export interface DoseContext {
   previousDose: SteroidDose | null;
   /** The last record of the same day, if it is later. It would replace a record made at that moment. */
   laterDose: SteroidDose | null;
-  step: TaperStep | null;
+  step: CourseTaperStep | null;
 }
 
 /** Returns the planned regimen of `date` if it differs from the carried-over one, and otherwise null. */

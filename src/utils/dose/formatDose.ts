@@ -20,10 +20,15 @@ export function formatRegimen(regimen: DoseRegimen): string {
   return `${capitalizeFirstLetter(regimen.drug)} ${formatAmounts(regimen)}`;
 }
 
-/** Names the amount of one day: `Prednisone 10 mg`, or `Prednisone 10 mg (5 mg the next day)`. */
+/** Returns the amount of one day: `10 mg`, or `10 mg (5 mg the next day)`. */
+export function formatDayAmount({ doseMg, alternateDoseMg }: DoseRegimen): string {
+  const suffix = alternateDoseMg === null ? '' : ` (${formatDoseMg(alternateDoseMg)} mg the next day)`;
+  return `${formatDoseMg(doseMg)} mg${suffix}`;
+}
+
+/** Returns `Prednisone 10 mg`, or `Prednisone 10 mg (5 mg the next day)`. */
 export function formatDayRegimen(regimen: DoseRegimen): string {
-  const suffix = regimen.alternateDoseMg === null ? '' : ` (${formatDoseMg(regimen.alternateDoseMg)} mg the next day)`;
-  return formatRegimen({ ...regimen, alternateDoseMg: null }) + suffix;
+  return `${capitalizeFirstLetter(regimen.drug)} ${formatDayAmount(regimen)}`;
 }
 
 /** Returns `10 mg prednisone-equivalent` or `10 and 5 mg prednisone-equivalent`, or null if the drug has no factor. */

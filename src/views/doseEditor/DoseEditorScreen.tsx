@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { Notice } from '../../component/feedback/Notice';
 import { RecordTimeField } from '../../component/form/DateTimeFields';
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { useGetDoseContextQuery, useGetDoseFormValuesQuery } from '../../redux/endpoints/doseEndpoints';

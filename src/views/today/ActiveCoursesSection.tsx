@@ -1,5 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { ListCard } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { useToday } from '../../component/platform/PlatformProvider';
+import { useListCoursesQuery } from '../../redux/endpoints/courseEndpoints';
+import { isCourseActive } from '../../utils/course/courseRules';
+import { CourseRow } from '../course/CourseRow';
+
 export function ActiveCoursesSection(): ReactNode {
-  return null;
+  const today = useToday();
+  const activeCourses = useListCoursesQuery().data?.filter(course => isCourseActive(course, today));
+  if (!activeCourses?.length) return null;
+  return (
+    <Section title="Treatment courses">
+      <ListCard>
+        {activeCourses.map(course => (
+          <CourseRow key={course.id} course={course} />
+        ))}
+      </ListCard>
+    </Section>
+  );
 }

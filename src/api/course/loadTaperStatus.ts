@@ -1,0 +1,27 @@
+import { addDays } from '../../utils/date/localDate';
+import type { LocalDate } from '../../utils/date/types';
+import type { DoseContext } from '../../utils/dose/doseContext';
+import type { CourseTaperStep } from '../../utils/taper/types';
+import { isCarriedAsPlanned } from '../../utils/taper/unrecordedDays';
+import type { SqlExecutor } from '../database/Database';
+import { listTaperChanges } from '../dose/listTaperChanges';
+import { loadDoseContext } from '../dose/loadDoseContext';
+import { loadUnrecordedDays } from './loadUnrecordedDays';
+
+export interface TaperStatus extends DoseContext {
+  /** The course of today's step, or else of the next change. */
+  courseId: string;
+  nextChange: CourseTaperStep | null;
+  /** The number of earlier days of the plan that have no record and carry over another dose than was planned. */
+  differingDayCount: number;
+}
+
+/** Returns null if no plan has a step on or after `today`. */
+export async function loadTaperStatus(executor: SqlExecutor, today: LocalDate): Promise<TaperStatus | null> {
+  const context = await loadDoseContext(executor, { localDate: today });
+  const [nextChange = null] = await listTaperChanges(executor, addDays(today, 1));
+  const courseId = (context.step ?? nextChange)?.courseId;
+  if (!courseId) return null;
+  const days = await loadUnrecordedDays(executor, courseId, addDays(today, -1));
+  return { ...context, courseId, nextChange, differingDayCount: days.filter(day => !isCarriedAsPlanned(day)).length };
+}
