@@ -1,3 +1,4 @@
+import type { Instant } from '../../utils/date/types';
 import type { CatalogItem } from '../../utils/record/types';
 import { getNameKey, normalizeName } from '../../utils/text/names';
 import type { SqlExecutor } from './Database';
@@ -10,6 +11,8 @@ export interface CatalogRepository<Item, Row> extends RecordRepository<Item, Row
   listItems(executor: SqlExecutor): Promise<Item[]>;
   /** Matches `name` by `getNameKey`. */
   findByName(executor: SqlExecutor, name: string): Promise<Item | null>;
+  /** Inserts and returns `item`. If an item of the same name exists, makes that one visible and returns it instead. */
+  addItem(transaction: SqlExecutor, item: Item, now: Instant): Promise<Item>;
 }
 
 export function toCatalogRow({ id, name, isCustom, isHidden }: CatalogItem): CatalogRow {
@@ -30,10 +33,18 @@ export function createCatalogRepository<Item extends CatalogItem, Row extends Ca
   mapping: RecordMapping<Item, Row>,
 ): CatalogRepository<Item, Row> {
   const repository = createRecordRepository(mapping);
+  const findByName = async (executor: SqlExecutor, name: string): Promise<Item | null> =>
+    (await repository.selectRecords(executor, 'WHERE name_key = ?', [getNameKey(name)]))[0] ?? null;
   return {
     ...repository,
     listItems: executor => repository.selectRecords(executor, 'ORDER BY name_key'),
-    findByName: async (executor, name) =>
-      (await repository.selectRecords(executor, 'WHERE name_key = ?', [getNameKey(name)]))[0] ?? null,
+    findByName,
+    addItem: async (transaction, item, now) => {
+      const existingItem = await findByName(transaction, item.name);
+      if (existingItem && !existingItem.isHidden) return existingItem;
+      const visibleItem = { ...(existingItem ?? item), isHidden: false };
+      await repository.saveRecord(transaction, visibleItem, now);
+      return visibleItem;
+    },
   };
 }

@@ -1,7 +1,12 @@
 import { getNameKey, normalizeName } from '../text/names';
+import { createId } from './createId';
 import type { CatalogItem } from './types';
 
 const MAX_NAME_LENGTH = 60;
+
+export function createCustomItem(name: string): CatalogItem {
+  return { id: createId(), name: normalizeName(name), isCustom: true, isHidden: false };
+}
 
 /** Returns the item whose name equals `name`, ignoring case, whitespace and Unicode normalization form. */
 export function findItemByName<Item extends CatalogItem>(items: readonly Item[], name: string): Item | undefined {

@@ -1,4 +1,7 @@
 export const FSS_ITEM_COUNT = 9;
+export const MAX_FSS_RATING = 7;
+
+const REFERENCE_MEAN = 4;
 
 export function getFssTotal(items: readonly number[]): number {
   return items.reduce((total, item) => total + item, 0);
@@ -12,4 +15,9 @@ export function getFssMean(total: number): number {
 /** Returns the mean for `total` with exactly two decimals: `4.00` for 36. */
 export function formatFssMean(total: number): string {
   return getFssMean(total).toFixed(2);
+}
+
+/** Returns whether the mean for `total` is at or above the reference value of published studies. */
+export function isAtFssReference(total: number): boolean {
+  return total >= REFERENCE_MEAN * FSS_ITEM_COUNT;
 }

@@ -1,4 +1,4 @@
-import type { Instant } from '../../../utils/date/types';
+import type { Instant, RecordTime } from '../../../utils/date/types';
 import type { CoughCharacter, LesionType } from '../../../utils/entry/characteristics';
 import type { OrganId } from '../../../utils/entry/organs';
 import type { NamedSymptomEntry, SymptomEntry } from '../../../utils/entry/types';
@@ -8,7 +8,7 @@ import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 import type { SqlExecutor } from '../Database';
 import { insertRows } from '../insertRows';
 import { upsertRow } from '../recordRepository';
-import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../timeColumns';
+import { fromTimeColumns, NEWEST_FIRST, toTimeColumns, type TimeColumns } from '../timeColumns';
 
 type EntryRow = TimeColumns & {
   id: string;
@@ -117,6 +117,27 @@ export async function selectEntries(
 
 export async function getEntryById(executor: SqlExecutor, id: string): Promise<NamedSymptomEntry | null> {
   return (await selectEntries(executor, 'WHERE entry.id = ?', [id]))[0] ?? null;
+}
+
+/** Returns the latest entry of `symptomId` that has an organ, which a watch or imported entry can lack. */
+export async function getLastCompleteEntry(executor: SqlExecutor, symptomId: string): Promise<SymptomEntry | null> {
+  const [entry] = await selectEntries(
+    executor,
+    `WHERE symptom_id = ? AND EXISTS (SELECT 1 FROM entry_organ WHERE entry_id = entry.id AND organ_id IS NOT NULL)
+     ORDER BY ${NEWEST_FIRST} LIMIT 1`,
+    [symptomId],
+  );
+  return entry ?? null;
+}
+
+/** Returns the latest mMRC grade, or with `beforeTime` the latest one that precedes it. */
+export async function getLastMmrc(executor: SqlExecutor, beforeTime?: RecordTime): Promise<number | null> {
+  const row = await executor.queryRow<{ mmrc: number }>(
+    `SELECT mmrc FROM symptom_entry WHERE mmrc IS NOT NULL ${beforeTime ? 'AND (local_date, occurred_at) < (?, ?)' : ''}
+     ORDER BY ${NEWEST_FIRST} LIMIT 1`,
+    beforeTime && [beforeTime.localDate, beforeTime.instant],
+  );
+  return row?.mmrc ?? null;
 }
 
 /** Inserts new `entries` in bulk, with their organs, triggers and photo rows. */
