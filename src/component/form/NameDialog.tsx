@@ -8,7 +8,7 @@ import { Dialog } from '../feedback/Dialog';
 import { Button } from './Button';
 import { TextField } from './TextField';
 
-interface NameDialogProps {
+export interface NameDialogProps {
   title: string;
   saveLabel: string;
   initialName?: string;

@@ -1,5 +1,33 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-export function EntryFormScreen(): ReactNode {
-  return null;
+import type { EntryFormRequest } from '../../api/entry/loadEntryForm';
+import { useLoadEntryFormQuery } from '../../redux/endpoints/entryEndpoints';
+import { createId } from '../../utils/record/createId';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { FormLoader } from '../recordForm/FormLoader';
+import { EntryForm } from './EntryForm';
+import { EntryFormProvider } from './EntryFormProvider';
+
+export function EntryFormScreen({ route }: RootScreenProps<'EntryForm'>): ReactNode {
+  const [request, setRequest] = useState<EntryFormRequest & { formId: string }>(() => ({
+    ...route.params,
+    formId: createId(),
+  }));
+  const query = useLoadEntryFormQuery(request);
+  const title = (query.data?.isStoredEntry ?? request.entryId) ? 'Edit entry' : 'Log symptom';
+  return (
+    <FormLoader key={request.formId} title={title} query={query}>
+      {data =>
+        data && (
+          <EntryFormProvider formId={request.formId} data={data}>
+            <EntryForm
+              title={title}
+              isRepeat={request.repeatSymptomId !== undefined}
+              onAddAnother={previousEntry => setRequest({ previousEntry, formId: createId() })}
+            />
+          </EntryFormProvider>
+        )
+      }
+    </FormLoader>
+  );
 }

@@ -1,0 +1,56 @@
+import { useFeedback } from '../../component/feedback/FeedbackProvider';
+import { usePlatform } from '../../component/platform/PlatformProvider';
+import { useSaveEntryMutation } from '../../redux/endpoints/entryEndpoints';
+import { selectOpenForm } from '../../redux/entryDraftSlice';
+import { finishDraft } from '../../redux/entryDraftThunks';
+import { useAppStore } from '../../redux/hooks';
+import type { SymptomEntry } from '../../utils/entry/types';
+import { validateEntryDraft, type ValidatedEntryField } from '../../utils/entry/validateEntryDraft';
+import type { FieldErrors } from '../../utils/form/validation';
+import { useAction } from '../hooks/useAction';
+import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
+import { useDraftSelector, useEntryForm } from './EntryFormProvider';
+
+const PENDING_PHOTOS_QUESTION = {
+  title: 'Photos are still being added',
+  message: 'Any that are not ready will be left out if you save now.',
+  confirmLabel: 'Save now',
+  cancelLabel: 'Wait',
+};
+
+interface EntrySubmit {
+  invalidSubmitCount: number;
+  /** Empty until the first invalid submit, and from then on updated with each change. */
+  errors: FieldErrors<ValidatedEntryField>;
+  /** Calls `onSaved` at most once per form. */
+  submitEntry(onSaved: (entry: SymptomEntry) => void): Promise<void>;
+}
+
+export function useEntrySubmit(): EntrySubmit {
+  const { formId } = useEntryForm();
+  const { clock } = usePlatform();
+  const { requestConfirmation } = useFeedback();
+  const store = useAppStore();
+  const runAction = useAction();
+  const [saveEntry] = useSaveEntryMutation();
+  const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
+  const errors = useDraftSelector(draft => {
+    const result = invalidSubmitCount > 0 ? validateEntryDraft(draft, clock.getNow()) : null;
+    return result?.isValid === false ? result.errors : {};
+  });
+
+  async function submitEntry(onSaved: (entry: SymptomEntry) => void): Promise<void> {
+    const isAddingPhotos = selectOpenForm(store.getState(), formId)?.isAddingPhotos;
+    if (isAddingPhotos && !(await requestConfirmation(PENDING_PHOTOS_QUESTION))) return;
+
+    const form = selectOpenForm(store.getState(), formId);
+    if (!form || form.isLocked) return;
+    const result = validateEntryDraft(form.draft, clock.getNow());
+    if (!result.isValid) return reportInvalidSubmit(result.errors);
+
+    const saveThunk = finishDraft(formId, () => saveEntry(result.value).unwrap());
+    if (await runAction(() => store.dispatch(saveThunk), { successMessage: 'Entry saved' })) onSaved(result.value);
+  }
+
+  return { invalidSubmitCount, errors, submitEntry };
+}
