@@ -5,6 +5,7 @@ import { listEntryDetails } from '../entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../entry/types';
 import type { RecordSource } from '../record/types';
 import { formatFssMean, getFssTotal } from '../scales/fss';
+import { formatTestValue } from '../testResult/measureUnits';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../text/format';
 import type { HistoryItem } from './types';
 
@@ -57,6 +58,6 @@ export function describeHistoryItem(item: HistoryItem): { title: string; details
         details: joinDetails([capitalizeFirstLetter(item.record.status), item.medicationDose]),
       };
     case 'test-result':
-      return { title: item.measureName, details: `${item.record.value} ${item.record.unit}`.trim() };
+      return { title: item.measureName, details: formatTestValue(item.record) };
   }
 }

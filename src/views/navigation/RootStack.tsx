@@ -36,6 +36,9 @@ const CourseScreen = createLazyScreen(async () => (await import('../course/Cours
 const TestResultsScreen = createLazyScreen(
   async () => (await import('../testResults/TestResultsScreen')).TestResultsScreen,
 );
+const TestMeasureScreen = createLazyScreen(
+  async () => (await import('../testResults/TestMeasureScreen')).TestMeasureScreen,
+);
 const ExportScreen = createLazyScreen(async () => (await import('../export/ExportScreen')).ExportScreen);
 const BackupScreen = createLazyScreen(async () => (await import('../backup/BackupScreen')).BackupScreen);
 const ImportScreen = createLazyScreen(async () => (await import('../import/ImportScreen')).ImportScreen);
@@ -61,6 +64,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
           <Stack.Screen name="Visits" getComponent={() => VisitsScreen} />
           <Stack.Screen name="TestResults" component={TestResultsScreen} />
+          <Stack.Screen name="TestMeasure" component={TestMeasureScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />

@@ -26,6 +26,7 @@ const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, AnalyticsS
   Medication: 'detail',
   Visits: 'detail',
   TestResults: 'detail',
+  TestMeasure: 'detail',
   Export: 'export',
   Import: 'import',
   Backup: 'backup',

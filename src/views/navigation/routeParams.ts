@@ -37,6 +37,7 @@ export type RootParams = {
   Visits: undefined;
   VisitForm: { visitId: string } | undefined;
   TestResults: undefined;
+  TestMeasure: { measureId: string };
   TestResultForm: { resultId?: string; measureId?: string } | undefined;
   Export: { visitId: string } | undefined;
 
