@@ -1,6 +1,8 @@
 import type { OrganId } from '../entry/organs';
 import type { Specialty } from './types';
 
+export type Characteristic = 'coughCharacter' | 'lesionType';
+
 /** What a specialty's report puts first. */
 export interface SpecialtyProfile {
   label: string;
@@ -9,7 +11,7 @@ export interface SpecialtyProfile {
   symptomIds: readonly string[];
   /** Leads with respiratory symptoms and the mMRC grade. */
   isRespiratory?: boolean;
-  characteristic?: 'coughCharacter' | 'lesionType';
+  characteristic?: Characteristic;
   shouldIncludePhotos?: boolean;
 }
 

@@ -16,7 +16,7 @@ import { doseRepository } from '../../database/repositories/doseRepository';
 import { fssRepository } from '../../database/repositories/fssRepository';
 import { medicationRepository } from '../../database/repositories/medicationRepository';
 import { CSV_DEFINITIONS } from './csvDefinitions';
-import { CSV_PAGE_SIZE, hasRecordsInRange } from './csvQueries';
+import { CSV_PAGE_SIZE, listNonEmptyTables } from './csvQueries';
 import { writeCsvFiles } from './writeCsvFiles';
 import { writeCsvZip } from './writeCsvZip';
 
@@ -36,7 +36,7 @@ test('an empty range gives every file with a byte-order mark and its header row'
   for (const { fileName, columns } of CSV_DEFINITIONS) {
     expect(textByFileName[fileName]).toBe(`\uFEFF${Object.keys(columns).join(',')}\r\n`);
   }
-  expect(await hasRecordsInRange(context.database, JUNE)).toBe(false);
+  expect(await listNonEmptyTables(context.database, JUNE)).toEqual([]);
 });
 
 test('an entry has its offset time, and names beside ids', async () => {
@@ -126,7 +126,7 @@ test('edge cases 2 and 12: medications and courses that overlap the range keep t
   const files = await exportCsvFiles(context, JUNE);
   expect(files['medications.csv']).toMatchObject([{ dose: '15 mg', startDate: '2026-03-01', stopDate: '2026-06-30' }]);
   expect(files['treatment_courses.csv']).toMatchObject([{ name: 'Open', endDate: '' }]);
-  expect(await hasRecordsInRange(context.database, JUNE)).toBe(true);
+  expect(await listNonEmptyTables(context.database, JUNE)).toEqual(['treatment_course', 'medication']);
 });
 
 test('doses and check-ins come only from the range', async () => {

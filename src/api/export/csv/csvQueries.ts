@@ -10,26 +10,27 @@ function buildSourceClauses(table: string, { keyColumns, condition }: RowScope):
   return `FROM ${table} WHERE (${keyColumns.join(', ')}) > (${keyColumns.map(() => '?').join(', ')}) AND (${condition})`;
 }
 
-/** Returns the sum over all files of the scalar subquery that `buildTerm` builds from a file's FROM and WHERE clauses. */
-async function sumOverFiles(
+/** Returns, by table, the value of the subquery that `buildSubquery` builds from its file's FROM and WHERE clauses. */
+async function queryEachTable(
   executor: SqlExecutor,
   range: DateRange | null,
-  buildTerm: (sourceClauses: string) => string,
-): Promise<number> {
+  buildSubquery: (sourceClauses: string) => string,
+): Promise<Record<string, number>> {
   const sources = CSV_DEFINITIONS.map(({ table, getScope }) => ({ table, scope: getScope(range) }));
-  const row = await executor.queryRow<{ total: number }>(
-    `SELECT ${sources.map(({ table, scope }) => buildTerm(buildSourceClauses(table, scope))).join(' + ')} AS total`,
-    sources.flatMap(({ scope }) => [...scope.startKey, ...scope.parameters]),
-  );
-  return row?.total ?? 0;
+  const selections = sources.map(({ table, scope }) => `${buildSubquery(buildSourceClauses(table, scope))} AS ${table}`);
+  const parameters = sources.flatMap(({ scope }) => [...scope.startKey, ...scope.parameters]);
+  return (await executor.queryRow<Record<string, number>>(`SELECT ${selections.join(', ')}`, parameters)) ?? {};
 }
 
-export function countCsvRows(executor: SqlExecutor, range: DateRange | null): Promise<number> {
-  return sumOverFiles(executor, range, sourceClauses => `(SELECT count(*) ${sourceClauses})`);
+export async function countCsvRows(executor: SqlExecutor, range: DateRange | null): Promise<number> {
+  const rowCounts = await queryEachTable(executor, range, sourceClauses => `(SELECT count(*) ${sourceClauses})`);
+  return Object.values(rowCounts).reduce((total, rowCount) => total + rowCount, 0);
 }
 
-export async function hasRecordsInRange(executor: SqlExecutor, range: DateRange): Promise<boolean> {
-  return (await sumOverFiles(executor, range, sourceClauses => `EXISTS (SELECT 1 ${sourceClauses})`)) > 0;
+/** Returns the tables whose file would have a row for `range`. */
+export async function listNonEmptyTables(executor: SqlExecutor, range: DateRange): Promise<string[]> {
+  const hasRowsByTable = await queryEachTable(executor, range, sourceClauses => `EXISTS (SELECT 1 ${sourceClauses})`);
+  return Object.keys(hasRowsByTable).filter(table => hasRowsByTable[table]);
 }
 
 /** Calls `processPage` at least once, with rows whose properties include the file's headers. */

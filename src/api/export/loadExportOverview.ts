@@ -1,0 +1,57 @@
+import type { DateRange } from '../../utils/date/types';
+import type { AppendixSizes } from '../../utils/report/appendixLimits';
+import { SECTION_IDS, type SectionId } from '../../utils/report/sections';
+import type { SymptomSummary } from '../../utils/report/types';
+import { listQuestions } from '../../utils/visit/listQuestions';
+import type { Visit } from '../../utils/visit/types';
+import type { JournalContext } from '../JournalContext';
+import { listNonEmptyTables } from './csv/csvQueries';
+import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';
+import { measureAppendices } from './report/loadAppendices';
+
+/** What an export of one range would hold. */
+export interface ExportOverview {
+  hasData: boolean;
+  loggedDayCount: number;
+  symptoms: SymptomSummary[];
+  /** The sections that would print something. The scores of page 1 always do, if only to say that they have no data. */
+  availableSectionIds: SectionId[];
+  appendixSizes: AppendixSizes;
+}
+
+export async function loadExportOverview(context: JournalContext, range: DateRange, visit: Visit | null): Promise<ExportOverview> {
+  const { database } = context;
+  const tables = await listNonEmptyTables(database, range);
+  const appendixSizes = await measureAppendices(context, range);
+  const sleepRow = await database.queryRow(
+    'SELECT 1 FROM symptom_entry WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? LIMIT 1',
+    [range.startDate, range.endDate],
+  );
+  const availability: Record<SectionId, boolean> = {
+    symptoms: true,
+    fss: true,
+    mmrc: true,
+    dose: true,
+    questions: visit !== null && listQuestions(visit.questions).length > 0,
+    organs: tables.includes('symptom_entry'),
+    timeline: tables.includes('symptom_entry'),
+    steroidHistory: (await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate])) !== null,
+    taperPlan: tables.includes('taper_step'),
+    medications: tables.includes('medication'),
+    courses: tables.includes('treatment_course'),
+    testResults: tables.includes('test_result'),
+    fatigueRatings: tables.includes('fatigue_rating'),
+    sleep: sleepRow !== null,
+    triggers: tables.includes('symptom_trigger'),
+    notes: appendixSizes.noteCount > 0,
+    photos: appendixSizes.photoCount > 0,
+  };
+  return {
+    // A visit alone is an appointment, with nothing to report.
+    hasData: tables.some(table => table !== 'visit'),
+    loggedDayCount: (await countLoggedDays(database, range)).loggedDayCount,
+    symptoms: await listSymptomSummaries(database, range, visit?.specialty),
+    availableSectionIds: SECTION_IDS.filter(id => availability[id]),
+    appendixSizes,
+  };
+}

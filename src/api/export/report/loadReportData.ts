@@ -1,0 +1,52 @@
+import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
+import { getToday } from '../../../utils/date/recordTime';
+import type { DateRange } from '../../../utils/date/types';
+import { resolveChartedSymptomIds } from '../../../utils/report/leadSymptoms';
+import type { ReportData, ReportOptions } from '../../../utils/report/types';
+import type { CourseTaperStep } from '../../../utils/taper/types';
+import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
+import type { SqlExecutor } from '../../database/Database';
+import { listCourses } from '../../database/repositories/courseRepository';
+import { countIntakes } from '../../database/repositories/intakeRepository';
+import { listMedications } from '../../database/repositories/medicationRepository';
+import { listTaperSteps } from '../../database/repositories/taperStepRepository';
+import type { JournalContext } from '../../JournalContext';
+import { loadChartData } from '../../series/loadChartData';
+import { loadSecondaryChartData } from '../../series/loadSecondaryChartData';
+import { countCharacteristics, countLoggedDays, listOrganSummaries, listSymptomSummaries, loadMmrcMilestones } from './entrySummaries';
+import { loadAppendices } from './loadAppendices';
+
+/** Returns the steps in `range` and the later steps of the same plans, since a prescriber also asks what comes next. */
+async function listCurrentTaperSteps(executor: SqlExecutor, range: DateRange): Promise<CourseTaperStep[]> {
+  const steps = await listTaperSteps(executor, { ...range, endDate: MAX_LOCAL_DATE });
+  const courseIds = new Set(steps.filter(step => step.startDate <= range.endDate).map(step => step.courseId));
+  return steps.filter(step => courseIds.has(step.courseId));
+}
+
+export async function loadReportData(context: JournalContext, options: ReportOptions, task: TaskOptions): Promise<ReportData> {
+  const { database, clock, settingsStore } = context;
+  const { range, visit, chartedSymptomIds } = options;
+  const appendices = await loadAppendices(context, options, createSubtask(task, 0, 0.2));
+  const symptoms = await listSymptomSummaries(database, range, visit?.specialty);
+  await reportProgress(task, 0.3);
+  const chartData = await loadChartData(database, range, resolveChartedSymptomIds(symptoms, chartedSymptomIds));
+  await reportProgress(task, 0.5);
+  const secondaryChartData = await loadSecondaryChartData(database, range);
+  await reportProgress(task, 0.7);
+  return {
+    today: getToday(clock),
+    doseUnit: (await settingsStore.loadSettings()).doseUnit,
+    ...(await countLoggedDays(database, range)),
+    symptoms,
+    organs: await listOrganSummaries(database, range),
+    characteristics: await countCharacteristics(database, range),
+    mmrcMilestones: await loadMmrcMilestones(database, range),
+    chartData,
+    secondaryChartData,
+    taperSteps: await listCurrentTaperSteps(database, range),
+    medications: await listMedications(database, range),
+    intakeCounts: await countIntakes(database, range),
+    courses: await listCourses(database, range),
+    ...appendices,
+  };
+}

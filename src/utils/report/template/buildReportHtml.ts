@@ -1,0 +1,67 @@
+import { reportProgress, type TaskOptions } from '../../task/task';
+import { joinDetails } from '../../text/format';
+import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
+import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
+import { buildFirstPage } from './firstPage';
+import { markup, type Markup } from './markup';
+import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerTable } from './measurementSections';
+import { buildOrganTable, buildTimeline } from './organSections';
+import { REPORT_TITLE } from './pageFrame';
+import { buildQuestionList } from './questionList';
+import type { ReportContext } from './reportContext';
+import { buildStyleSheet } from './styles';
+import { buildSymptomTable } from './symptomSummary';
+import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaperPlan } from './treatmentSections';
+
+/** A section is one flow that may break between rows, or a list of blocks that each stay on one page. Null is empty. */
+type SectionBody = Markup | null | (Markup | null)[];
+
+const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext) => SectionBody>> = {
+  organs: buildOrganTable,
+  timeline: context => [buildTimeline(context)],
+  steroidHistory: buildSteroidHistory,
+  taperPlan: buildTaperPlan,
+  medications: buildMedicationTable,
+  courses: buildCourseTable,
+  testResults: buildTestResults,
+  fatigueRatings: context => [buildFatigueRatings(context)],
+  sleep: context => [buildSleepChart(context)],
+  triggers: buildTriggerTable,
+  notes: buildNoteAppendix,
+  photos: buildPhotoAppendix,
+};
+
+function buildSection(title: string, body: SectionBody): Markup | null {
+  const heading = markup`<h2>${title}</h2>`;
+  if (!Array.isArray(body)) return body && markup`<section>${heading}${body}</section>`;
+  const [firstBlock, ...otherBlocks] = body;
+  return firstBlock ? markup`<section><div class="unbroken">${heading}${firstBlock}</div>${otherBlocks}</section>` : null;
+}
+
+/** Returns a self-contained document. Sections that are switched off or empty are absent. */
+export async function buildReportHtml(context: ReportContext, task: TaskOptions): Promise<string> {
+  const { content, remainingQuestions, remainingSymptoms, visibleQuestionCount } = buildFirstPage(context);
+  const sections = [
+    buildSection('Questions, continued', buildQuestionList(context, remainingQuestions, visibleQuestionCount + 1)),
+    buildSection('Other symptoms', buildSymptomTable(context, remainingSymptoms)),
+  ];
+  for (const [index, sectionId] of SECTION_IDS.entries()) {
+    const buildBody = LATER_SECTION_BUILDERS[sectionId];
+    if (!buildBody || !context.isIncluded(sectionId)) continue;
+    await reportProgress(task, index / SECTION_IDS.length);
+    sections.push(buildSection(REPORT_SECTIONS[sectionId].label, buildBody(context)));
+  }
+
+  const rangeText = context.dateFormatter.formatRange(context.range);
+  return markup`<!DOCTYPE html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
+<meta name="color-scheme" content="only light">
+<title>${REPORT_TITLE}, ${rangeText}</title>
+<style>${buildStyleSheet(context.page, joinDetails([context.patientName, rangeText, 'Patient-reported']))}</style>
+</head>
+<body>${content}${sections.some(Boolean) && markup`<div class="later-pages">${sections}</div>`}</body>
+</html>`.html;
+}

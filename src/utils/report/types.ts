@@ -1,0 +1,103 @@
+import type { TreatmentCourse } from '../course/types';
+import type { DateFormatter } from '../date/dateFormatter';
+import type { DateRange, LocalDate } from '../date/types';
+import type { DoseUnit } from '../dose/doseUnits';
+import type { OrganFilter } from '../entry/organs';
+import type { NamedSymptomEntry } from '../entry/types';
+import type { IntakeCounts, Medication } from '../medication/types';
+import type { OrganTimeline } from '../series/organTimeline';
+import type { ChartData, ChartDefinition, RenderedChart, SecondaryChartData } from '../series/types';
+import type { CourseTaperStep } from '../taper/types';
+import type { Characteristic } from '../visit/specialties';
+import type { Visit } from '../visit/types';
+import type { PaperSize } from './paper';
+import type { SectionId } from './sections';
+
+/** What the user chose on the Export screen. */
+export interface ReportOptions {
+  range: DateRange;
+  visit: Visit | null;
+  sectionIds: readonly SectionId[];
+  /** Null charts the default symptoms. */
+  chartedSymptomIds: readonly string[] | null;
+  /** Empty for no name line. */
+  patientName: string;
+  paperSize: PaperSize;
+}
+
+/** A day is present if it has an entry with a severity above 0. */
+interface SeveritySummary {
+  presentDayCount: number;
+  highestSeverity: number;
+  lastDate: LocalDate;
+}
+
+export interface SymptomSummary extends SeveritySummary {
+  id: string;
+  name: string;
+  /** The median of each present day's highest severity. Null without a present day. */
+  medianSeverity: number | null;
+  /** Whether the symptom belongs to the specialty of the report's visit. */
+  isFocus: boolean;
+}
+
+export interface OrganSummary extends SeveritySummary {
+  organ: OrganFilter;
+  firstDate: LocalDate;
+  /** Most entries first. */
+  symptomNames: string[];
+}
+
+export interface CharacteristicCount {
+  label: string;
+  presentDayCount: number;
+}
+
+export interface Milestones<Item> {
+  first: Item;
+  /** The earliest of the highest. */
+  highest: Item;
+  latest: Item;
+}
+
+export interface DatedValue {
+  localDate: LocalDate;
+  value: number;
+}
+
+export interface ReportPhoto {
+  entry: NamedSymptomEntry;
+  /** Null if the file is missing. */
+  dataUri: string | null;
+}
+
+export interface ReportData {
+  today: LocalDate;
+  doseUnit: DoseUnit;
+  /** Days with an entry or marked as symptom-free. */
+  loggedDayCount: number;
+  symptomFreeDayCount: number;
+  /** Focus symptoms first, then by days present. */
+  symptoms: SymptomSummary[];
+  /** By days present. */
+  organs: OrganSummary[];
+  characteristics: Record<Characteristic, CharacteristicCount[]>;
+  mmrcMilestones: Milestones<DatedValue> | null;
+  chartData: ChartData;
+  secondaryChartData: SecondaryChartData;
+  taperSteps: CourseTaperStep[];
+  medications: Medication[];
+  intakeCounts: IntakeCounts[];
+  courses: TreatmentCourse[];
+  notedEntries: NamedSymptomEntry[];
+  photos: ReportPhoto[];
+}
+
+/** Draws charts as SVG. The view supplies it, because the drawing code belongs to the component layer. */
+export interface StaticChartRenderer {
+  renderChart(
+    chart: ChartDefinition,
+    options: { width: number; height: number; hasTimeAxis: boolean; dateFormatter: DateFormatter },
+  ): RenderedChart;
+  renderOrganTimeline(timeline: OrganTimeline, options: { width: number; dateFormatter: DateFormatter }): RenderedChart;
+}
