@@ -1,3 +1,4 @@
+import { getToday } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
 import type { AppendixSizes } from '../../utils/report/appendixLimits';
 import { SECTION_IDS, type SectionId } from '../../utils/report/sections';
@@ -9,6 +10,8 @@ import { listNonEmptyTables } from './csv/csvQueries';
 import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';
 import { measureAppendices } from './report/loadAppendices';
 
+const PLAN_TABLES = ['medication', 'treatment_course', 'taper_step'];
+
 /** What an export of one range would hold. */
 export interface ExportOverview {
   hasData: boolean;
@@ -19,14 +22,19 @@ export interface ExportOverview {
   appendixSizes: AppendixSizes;
 }
 
-export async function loadExportOverview(context: JournalContext, range: DateRange, visit: Visit | null): Promise<ExportOverview> {
-  const { database } = context;
+export async function loadExportOverview(
+  context: JournalContext,
+  range: DateRange,
+  visit: Visit | null,
+): Promise<ExportOverview> {
+  const { database, clock } = context;
   const tables = await listNonEmptyTables(database, range);
   const appendixSizes = await measureAppendices(context, range);
   const sleepRow = await database.queryRow(
     'SELECT 1 FROM symptom_entry WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? LIMIT 1',
     [range.startDate, range.endDate],
   );
+  const isFuture = range.startDate > getToday(clock);
   const availability: Record<SectionId, boolean> = {
     symptoms: true,
     fss: true,
@@ -35,7 +43,8 @@ export async function loadExportOverview(context: JournalContext, range: DateRan
     questions: visit !== null && listQuestions(visit.questions).length > 0,
     organs: tables.includes('symptom_entry'),
     timeline: tables.includes('symptom_entry'),
-    steroidHistory: (await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate])) !== null,
+    steroidHistory:
+      (await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate])) !== null,
     taperPlan: tables.includes('taper_step'),
     medications: tables.includes('medication'),
     courses: tables.includes('treatment_course'),
@@ -47,8 +56,8 @@ export async function loadExportOverview(context: JournalContext, range: DateRan
     photos: appendixSizes.photoCount > 0,
   };
   return {
-    // A visit alone is an appointment, with nothing to report.
-    hasData: tables.some(table => table !== 'visit'),
+    // A visit alone has nothing to report, and a range in the future holds only plans.
+    hasData: tables.some(table => table !== 'visit' && !(isFuture && PLAN_TABLES.includes(table))),
     loggedDayCount: (await countLoggedDays(database, range)).loggedDayCount,
     symptoms: await listSymptomSummaries(database, range, visit?.specialty),
     availableSectionIds: SECTION_IDS.filter(id => availability[id]),

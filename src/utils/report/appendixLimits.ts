@@ -29,14 +29,24 @@ interface AppendixLimit {
 }
 
 const APPENDIX_LIMITS: AppendixLimit[] = [
-  { sectionId: 'notes', sizeKey: 'noteCount', maximum: MAX_REPORT_NOTE_COUNT, formatSize: size => formatCount(size, 'note') },
+  {
+    sectionId: 'notes',
+    sizeKey: 'noteCount',
+    maximum: MAX_REPORT_NOTE_COUNT,
+    formatSize: size => formatCount(size, 'note'),
+  },
   {
     sectionId: 'notes',
     sizeKey: 'noteCharacterCount',
     maximum: MAX_REPORT_NOTE_CHARACTERS,
     formatSize: size => `${formatCount(size, 'character')} of notes`,
   },
-  { sectionId: 'photos', sizeKey: 'photoCount', maximum: MAX_REPORT_PHOTO_COUNT, formatSize: size => formatCount(size, 'photo') },
+  {
+    sectionId: 'photos',
+    sizeKey: 'photoCount',
+    maximum: MAX_REPORT_PHOTO_COUNT,
+    formatSize: size => formatCount(size, 'photo'),
+  },
   {
     sectionId: 'photos',
     sizeKey: 'photoBytes',
@@ -47,7 +57,9 @@ const APPENDIX_LIMITS: AppendixLimit[] = [
 
 /** Returns the user-facing error for the first appendix in `sectionIds` that is too large, or undefined. */
 export function validateAppendixSizes(sizes: AppendixSizes, sectionIds: readonly SectionId[]): string | undefined {
-  const limit = APPENDIX_LIMITS.find(({ sectionId, sizeKey, maximum }) => sectionIds.includes(sectionId) && sizes[sizeKey] > maximum);
+  const limit = APPENDIX_LIMITS.find(
+    ({ sectionId, sizeKey, maximum }) => sectionIds.includes(sectionId) && sizes[sizeKey] > maximum,
+  );
   if (!limit) return undefined;
   const { sectionId, sizeKey, maximum, formatSize } = limit;
   return (

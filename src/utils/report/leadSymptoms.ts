@@ -9,7 +9,10 @@ export function listLeadSymptoms(symptoms: readonly SymptomSummary[]): readonly 
 }
 
 /** Returns the `chosenIds` that are among `symptoms`, or the most frequent lead symptoms if `chosenIds` is null. */
-export function resolveChartedSymptomIds(symptoms: readonly SymptomSummary[], chosenIds: readonly string[] | null): string[] {
+export function resolveChartedSymptomIds(
+  symptoms: readonly SymptomSummary[],
+  chosenIds: readonly string[] | null,
+): string[] {
   if (chosenIds) return chosenIds.filter(id => symptoms.some(symptom => symptom.id === id));
   return listLeadSymptoms(symptoms)
     .slice(0, DEFAULT_CHARTED_SYMPTOM_COUNT)

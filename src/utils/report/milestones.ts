@@ -4,7 +4,10 @@ import type { DoseRun } from '../dose/types';
 import type { Milestones } from './types';
 
 /** `items` are in chronological order. Returns null if there are none. */
-export function findMilestones<Item>(items: readonly Item[], getValue: (item: Item) => number): Milestones<Item> | null {
+export function findMilestones<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Milestones<Item> | null {
   const [first] = items;
   if (first === undefined) return null;
   const highest = items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best));

@@ -31,5 +31,7 @@ export const SECTION_IDS = Object.keys(REPORT_SECTIONS) as SectionId[];
 /** Appendices start switched off, except the photos of a specialty that asks for them. */
 export function listDefaultSections(visit: Visit | null): SectionId[] {
   const shouldIncludePhotos = visit && SPECIALTIES[visit.specialty].shouldIncludePhotos;
-  return SECTION_IDS.filter(id => REPORT_SECTIONS[id].group !== 'appendices' || (id === 'photos' && shouldIncludePhotos));
+  return SECTION_IDS.filter(
+    id => REPORT_SECTIONS[id].group !== 'appendices' || (id === 'photos' && shouldIncludePhotos),
+  );
 }

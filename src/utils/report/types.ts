@@ -1,12 +1,14 @@
 import type { TreatmentCourse } from '../course/types';
 import type { DateFormatter } from '../date/dateFormatter';
 import type { DateRange, LocalDate } from '../date/types';
+import type { CumulativeDose } from '../dose/cumulativeDose';
 import type { DoseUnit } from '../dose/doseUnits';
+import type { DoseRun } from '../dose/types';
 import type { OrganFilter } from '../entry/organs';
 import type { NamedSymptomEntry } from '../entry/types';
 import type { IntakeCounts, Medication } from '../medication/types';
 import type { OrganTimeline } from '../series/organTimeline';
-import type { ChartData, ChartDefinition, RenderedChart, SecondaryChartData } from '../series/types';
+import type { ChartData, ChartDefinition, RenderedChart, SecondaryChartData, SymptomFrequency } from '../series/types';
 import type { CourseTaperStep } from '../taper/types';
 import type { Characteristic } from '../visit/specialties';
 import type { Visit } from '../visit/types';
@@ -32,9 +34,7 @@ interface SeveritySummary {
   lastDate: LocalDate;
 }
 
-export interface SymptomSummary extends SeveritySummary {
-  id: string;
-  name: string;
+export interface SymptomSummary extends SymptomFrequency, SeveritySummary {
   /** The median of each present day's highest severity. Null without a present day. */
   medianSeverity: number | null;
   /** Whether the symptom belongs to the specialty of the report's visit. */
@@ -83,6 +83,8 @@ export interface ReportData {
   organs: OrganSummary[];
   characteristics: Record<Characteristic, CharacteristicCount[]>;
   mmrcMilestones: Milestones<DatedValue> | null;
+  doseRuns: DoseRun[];
+  cumulativeDose: CumulativeDose | null;
   chartData: ChartData;
   secondaryChartData: SecondaryChartData;
   taperSteps: CourseTaperStep[];

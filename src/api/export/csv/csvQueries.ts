@@ -17,7 +17,9 @@ async function queryEachTable(
   buildSubquery: (sourceClauses: string) => string,
 ): Promise<Record<string, number>> {
   const sources = CSV_DEFINITIONS.map(({ table, getScope }) => ({ table, scope: getScope(range) }));
-  const selections = sources.map(({ table, scope }) => `${buildSubquery(buildSourceClauses(table, scope))} AS ${table}`);
+  const selections = sources.map(
+    ({ table, scope }) => `${buildSubquery(buildSourceClauses(table, scope))} AS ${table}`,
+  );
   const parameters = sources.flatMap(({ scope }) => [...scope.startKey, ...scope.parameters]);
   return (await executor.queryRow<Record<string, number>>(`SELECT ${selections.join(', ')}`, parameters)) ?? {};
 }

@@ -1,7 +1,13 @@
 import type { DateRange } from '../../../utils/date/types';
 import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/entry/characteristics';
 import { ORGAN_FILTER_NAMES } from '../../../utils/entry/organs';
-import type { CharacteristicCount, DatedValue, OrganSummary, ReportData, SymptomSummary } from '../../../utils/report/types';
+import type {
+  CharacteristicCount,
+  DatedValue,
+  OrganSummary,
+  ReportData,
+  SymptomSummary,
+} from '../../../utils/report/types';
 import { SPECIALTIES } from '../../../utils/visit/specialties';
 import type { Specialty } from '../../../utils/visit/types';
 import type { SqlExecutor } from '../../database/Database';
@@ -11,7 +17,7 @@ import { EFFECTIVE_SYMPTOM_FREE_DAYS } from '../../series/severitySeries';
 type SymptomRow = Pick<SymptomSummary, 'id' | 'name' | 'lastDate'> & {
   isRespiratory: number;
   hasFocusOrgan: number;
-  presentSeverities: string;
+  dailySeverities: string;
 };
 
 function getMedian(sortedValues: readonly number[]): number | null {
@@ -32,28 +38,37 @@ export async function listSymptomSummaries(
     `SELECT id, name, is_respiratory AS isRespiratory,
        (SELECT max(local_date) ${symptomEntries}) AS lastDate,
        (SELECT json_group_array(highest ORDER BY highest) FROM
-         (SELECT max(severity) AS highest ${symptomEntries} GROUP BY local_date HAVING highest > 0)) AS presentSeverities,
+         (SELECT max(severity) AS highest ${symptomEntries} GROUP BY local_date)) AS dailySeverities,
        id IN (SELECT (SELECT symptom_id FROM symptom_entry WHERE id = entry_id) FROM entry_organ
          WHERE local_date BETWEEN ? AND ? AND organ_id IN (SELECT value FROM json_each(?))) AS hasFocusOrgan
      FROM symptom WHERE lastDate IS NOT NULL ORDER BY name_key`,
     [startDate, endDate, startDate, endDate, startDate, endDate, JSON.stringify(profile.organIds)],
   );
   return rows
-    .map(({ isRespiratory, hasFocusOrgan, presentSeverities, ...symptom }) => {
-      const severities = JSON.parse(presentSeverities) as number[];
+    .map(({ isRespiratory, hasFocusOrgan, dailySeverities, ...symptom }) => {
+      const severities = JSON.parse(dailySeverities) as number[];
+      const presentSeverities = severities.filter(severity => severity > 0);
       return {
         ...symptom,
-        presentDayCount: severities.length,
-        medianSeverity: getMedian(severities),
+        dayCount: severities.length,
+        presentDayCount: presentSeverities.length,
+        medianSeverity: getMedian(presentSeverities),
         highestSeverity: severities.at(-1) ?? 0,
-        isFocus: Boolean(hasFocusOrgan || (isRespiratory && profile.isRespiratory) || profile.symptomIds.includes(symptom.id)),
+        isFocus: Boolean(
+          hasFocusOrgan || (isRespiratory && profile.isRespiratory) || profile.symptomIds.includes(symptom.id),
+        ),
       };
     })
-    .sort((left, right) => Number(right.isFocus) - Number(left.isFocus) || right.presentDayCount - left.presentDayCount);
+    .sort(
+      (left, right) => Number(right.isFocus) - Number(left.isFocus) || right.presentDayCount - left.presentDayCount,
+    );
 }
 
 /** Returns the organs logged in `range`, by days present. The row of entries without an organ is last. */
-export async function listOrganSummaries(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<OrganSummary[]> {
+export async function listOrganSummaries(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<OrganSummary[]> {
   const organEntries = `organ_id IS nullif(organs.value, 'none') AND local_date BETWEEN ? AND ?`;
   const rows = await executor.queryRows<Omit<OrganSummary, 'symptomNames'> & { symptomNames: string }>(
     `SELECT organs.value AS organ, count(DISTINCT iif(severity > 0, local_date, NULL)) AS presentDayCount,
@@ -69,8 +84,14 @@ export async function listOrganSummaries(executor: SqlExecutor, { startDate, end
   return rows.map(row => ({ ...row, symptomNames: JSON.parse(row.symptomNames) as string[] }));
 }
 
-export async function countCharacteristics(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<ReportData['characteristics']> {
-  async function countValues<Value extends string>(column: string, options: Record<Value, { label: string }>): Promise<CharacteristicCount[]> {
+export async function countCharacteristics(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<ReportData['characteristics']> {
+  async function countValues<Value extends string>(
+    column: string,
+    options: Record<Value, { label: string }>,
+  ): Promise<CharacteristicCount[]> {
     const rows = await executor.queryRows<{ value: Value; presentDayCount: number }>(
       `SELECT ${column} AS value, count(DISTINCT local_date) AS presentDayCount FROM symptom_entry
        WHERE local_date BETWEEN ? AND ? AND severity > 0 AND value IS NOT NULL
@@ -98,7 +119,10 @@ export async function countLoggedDays(
   return { loggedDayCount: entryDayCount + symptomFreeDayCount, symptomFreeDayCount };
 }
 
-export async function loadMmrcMilestones(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<ReportData['mmrcMilestones']> {
+export async function loadMmrcMilestones(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<ReportData['mmrcMilestones']> {
   const findGrade = (order: string): Promise<DatedValue | null> =>
     executor.queryRow<DatedValue>(
       `SELECT local_date AS localDate, mmrc AS value FROM symptom_entry

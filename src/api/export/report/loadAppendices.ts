@@ -1,5 +1,10 @@
 import type { DateRange } from '../../../utils/date/types';
-import { AppendixLimitError, MAX_REPORT_PHOTO_COUNT, validateAppendixSizes, type AppendixSizes } from '../../../utils/report/appendixLimits';
+import {
+  AppendixLimitError,
+  MAX_REPORT_PHOTO_COUNT,
+  validateAppendixSizes,
+  type AppendixSizes,
+} from '../../../utils/report/appendixLimits';
 import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/report/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
 import { selectEntries } from '../../database/repositories/entryRepository';
@@ -10,7 +15,10 @@ import type { FileStore } from '../../platform/FileStore';
 
 const NOTED_ENTRIES = `WHERE local_date BETWEEN ? AND ? AND notes <> ''`;
 
-export async function measureAppendices({ database, fileStore }: JournalContext, { startDate, endDate }: DateRange): Promise<AppendixSizes> {
+export async function measureAppendices(
+  { database, fileStore }: JournalContext,
+  { startDate, endDate }: DateRange,
+): Promise<AppendixSizes> {
   const notes = await database.queryRow<Pick<AppendixSizes, 'noteCount' | 'noteCharacterCount'>>(
     `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM symptom_entry ${NOTED_ENTRIES}`,
     [startDate, endDate],
@@ -20,7 +28,9 @@ export async function measureAppendices({ database, fileStore }: JournalContext,
      FROM photo CROSS JOIN symptom_entry ON symptom_entry.id = entry_id WHERE local_date BETWEEN ? AND ? LIMIT ?`,
     [startDate, endDate, MAX_REPORT_PHOTO_COUNT],
   );
-  const fileSizes = await Promise.all(photos.map(photo => fileStore.getFileSize(getJournalPath(fileStore, photo.relativePath))));
+  const fileSizes = await Promise.all(
+    photos.map(photo => fileStore.getFileSize(getJournalPath(fileStore, photo.relativePath))),
+  );
   return {
     noteCount: 0,
     noteCharacterCount: 0,
@@ -55,7 +65,8 @@ export async function loadAppendices(
   const photos: ReportPhoto[] = [];
   for (const [index, entry] of photoEntries.entries()) {
     await reportProgress(task, index / photoEntries.length);
-    for (const { relativePath } of entry.photos) photos.push({ entry, dataUri: await readDataUri(context.fileStore, relativePath) });
+    for (const { relativePath } of entry.photos)
+      photos.push({ entry, dataUri: await readDataUri(context.fileStore, relativePath) });
   }
   return { notedEntries, photos };
 }

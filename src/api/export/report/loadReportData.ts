@@ -13,7 +13,13 @@ import { listTaperSteps } from '../../database/repositories/taperStepRepository'
 import type { JournalContext } from '../../JournalContext';
 import { loadChartData } from '../../series/loadChartData';
 import { loadSecondaryChartData } from '../../series/loadSecondaryChartData';
-import { countCharacteristics, countLoggedDays, listOrganSummaries, listSymptomSummaries, loadMmrcMilestones } from './entrySummaries';
+import {
+  countCharacteristics,
+  countLoggedDays,
+  listOrganSummaries,
+  listSymptomSummaries,
+  loadMmrcMilestones,
+} from './entrySummaries';
 import { loadAppendices } from './loadAppendices';
 
 /** Returns the steps in `range` and the later steps of the same plans, since a prescriber also asks what comes next. */
@@ -23,7 +29,11 @@ async function listCurrentTaperSteps(executor: SqlExecutor, range: DateRange): P
   return steps.filter(step => courseIds.has(step.courseId));
 }
 
-export async function loadReportData(context: JournalContext, options: ReportOptions, task: TaskOptions): Promise<ReportData> {
+export async function loadReportData(
+  context: JournalContext,
+  options: ReportOptions,
+  task: TaskOptions,
+): Promise<ReportData> {
   const { database, clock, settingsStore } = context;
   const { range, visit, chartedSymptomIds } = options;
   const appendices = await loadAppendices(context, options, createSubtask(task, 0, 0.2));
@@ -41,6 +51,8 @@ export async function loadReportData(context: JournalContext, options: ReportOpt
     organs: await listOrganSummaries(database, range),
     characteristics: await countCharacteristics(database, range),
     mmrcMilestones: await loadMmrcMilestones(database, range),
+    doseRuns: chartData.doseTimeline.runs,
+    cumulativeDose: chartData.doseTimeline.cumulativeDose,
     chartData,
     secondaryChartData,
     taperSteps: await listCurrentTaperSteps(database, range),

@@ -26,5 +26,8 @@ export function buildParagraph(lead: string, text: string, width: number): Block
 }
 
 export function buildSmallPrint(text: string, width: number): Block {
-  return { ...markup`<small>${text}</small>`, height: estimateLineCount(text, SMALL_FONT.size, width) * SMALL_FONT.lineHeight };
+  return {
+    ...markup`<small>${text}</small>`,
+    height: estimateLineCount(text, SMALL_FONT.size, width) * SMALL_FONT.lineHeight,
+  };
 }

@@ -35,7 +35,9 @@ function buildSection(title: string, body: SectionBody): Markup | null {
   const heading = markup`<h2>${title}</h2>`;
   if (!Array.isArray(body)) return body && markup`<section>${heading}${body}</section>`;
   const [firstBlock, ...otherBlocks] = body;
-  return firstBlock ? markup`<section><div class="unbroken">${heading}${firstBlock}</div>${otherBlocks}</section>` : null;
+  return firstBlock
+    ? markup`<section><div class="unbroken">${heading}${firstBlock}</div>${otherBlocks}</section>`
+    : null;
 }
 
 /** Returns a self-contained document. Sections that are switched off or empty are absent. */

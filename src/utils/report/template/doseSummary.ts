@@ -5,13 +5,18 @@ import { buildParagraph, buildSmallPrint, stackBlocks, type OptionalBlock } from
 import type { ReportContext } from './reportContext';
 
 /** The latest dose as taken, and the cumulative dose with its qualifications. */
-export function buildDoseSummary({ chartData, dateFormatter, page }: ReportContext): OptionalBlock {
-  const { runs, cumulativeDose } = chartData.doseTimeline;
+export function buildDoseSummary({
+  doseRuns: runs,
+  cumulativeDose,
+  dateFormatter,
+  page,
+}: ReportContext): OptionalBlock {
   const latestRun = runs.at(-1);
   if (!latestRun || !cumulativeDose) return null;
   const { total, notes } = describeCumulativeDose(cumulativeDose);
   const incomparableDrugs = findDoseMilestones(runs)?.incomparableDrugs ?? [];
-  const highestNotes = incomparableDrugs.length > 0 ? [`The highest dose leaves out ${incomparableDrugs.join(', ')}.`] : [];
+  const highestNotes =
+    incomparableDrugs.length > 0 ? [`The highest dose leaves out ${incomparableDrugs.join(', ')}.`] : [];
   const latestRecord = `${formatRegimen(latestRun)}, ${dateFormatter.formatMediumDate(latestRun.lastRecordDate)}`;
   return stackBlocks([
     buildParagraph(`Cumulative dose: ${total}.`, `Last recorded: ${latestRecord}.`, page.width),

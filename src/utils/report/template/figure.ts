@@ -26,7 +26,9 @@ export function buildChartFigure(
 /** Returns the height of the figure of `chart` without its graphic. */
 export function estimateCaptionHeight({ fullTitle, series, note }: ChartDefinition, width: number): number {
   const legendWidths = series.flatMap(({ label }) =>
-    label === null ? [] : Math.min(LEGEND_SWATCH_WIDTH + estimateTextWidth(label, SMALL_FONT.size), MAX_LEGEND_ITEM_WIDTH),
+    label === null
+      ? []
+      : Math.min(LEGEND_SWATCH_WIDTH + estimateTextWidth(label, SMALL_FONT.size), MAX_LEGEND_ITEM_WIDTH),
   );
   const titleWidth = estimateTextWidth(fullTitle, BODY_FONT.size * BOLD_WIDTH_FACTOR);
   const noteHeight = note ? buildSmallPrint(note, width).height : 0;

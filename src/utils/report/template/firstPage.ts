@@ -44,7 +44,9 @@ export function buildFirstPage(context: ReportContext): FirstPage {
     buildScoreCards(context),
     isIncluded('dose') && buildDoseSummary(context),
     isIncluded('symptoms') &&
-      (symptoms.length > 0 ? buildFocusSummary(context) : buildParagraph('Symptoms:', 'no entries in this range.', page.width)),
+      (symptoms.length > 0
+        ? buildFocusSummary(context)
+        : buildParagraph('Symptoms:', 'no entries in this range.', page.width)),
   ];
   const charts = createChartStack(context);
   const footer = buildFooter(context);
@@ -53,14 +55,24 @@ export function buildFirstPage(context: ReportContext): FirstPage {
     buildSymptomTable(context, symptoms.slice(0, rowCount)),
     buildBriefSymptomList(context, symptoms.slice(rowCount)),
   ];
-  const flexibleHeight = page.height - PAGE_HEIGHT_TOLERANCE - charts.minHeight - sumHeights([...topBlocks, footer], BLOCK_GAP);
+  const flexibleHeight =
+    page.height - PAGE_HEIGHT_TOLERANCE - charts.minHeight - sumHeights([...topBlocks, footer], BLOCK_GAP);
   const getFreeHeight = (rowCount: number, questionCount: number): number =>
-    flexibleHeight - sumHeights([...buildSymptomBlocks(rowCount), buildQuestionBlock(context, questions, questionCount)], BLOCK_GAP);
+    flexibleHeight -
+    sumHeights([...buildSymptomBlocks(rowCount), buildQuestionBlock(context, questions, questionCount)], BLOCK_GAP);
 
   const leadCount = listLeadSymptoms(symptoms).length;
-  const priorityRowCount = findFittingCount(0, Math.min(leadCount, PRIORITY_SYMPTOM_COUNT), count => getFreeHeight(count, 0) >= 0);
+  const priorityRowCount = findFittingCount(
+    0,
+    Math.min(leadCount, PRIORITY_SYMPTOM_COUNT),
+    count => getFreeHeight(count, 0) >= 0,
+  );
   const questionCount = findFittingCount(0, questions.length, count => getFreeHeight(priorityRowCount, count) >= 0);
-  const rowCount = findFittingCount(priorityRowCount, leadCount, count => getFreeHeight(count, questionCount) >= CHART_RESERVE_HEIGHT);
+  const rowCount = findFittingCount(
+    priorityRowCount,
+    leadCount,
+    count => getFreeHeight(count, questionCount) >= CHART_RESERVE_HEIGHT,
+  );
 
   const parts = [
     topBlocks,

@@ -27,7 +27,10 @@ export function createChartStack(context: ReportContext): ChartStack {
     ({ sectionId, chart }) => context.isIncluded(sectionId) && hasValues(chart),
   );
   const graphicsHeight = slots.reduce((total, slot) => total + slot.minHeight, 0);
-  const captionsHeight = slots.reduce((total, { chart }) => total + BLOCK_GAP + estimateCaptionHeight(chart, context.page.width), 0);
+  const captionsHeight = slots.reduce(
+    (total, { chart }) => total + BLOCK_GAP + estimateCaptionHeight(chart, context.page.width),
+    0,
+  );
   return {
     minHeight: graphicsHeight + captionsHeight + TIME_AXIS_HEIGHT,
     buildFigures: extraHeight =>

@@ -11,7 +11,10 @@ const CHART_HEIGHT = 88;
 function buildTestResult(context: ReportContext, chart: ChartDefinition): Markup {
   const results = chart.series
     .flatMap(series => series.points)
-    .map(({ dayNumber, value }) => markup`<span class="result">${context.dateFormatter.formatMediumDate(fromDayNumber(dayNumber))}: <b>${value}</b></span>`);
+    .map(
+      ({ dayNumber, value }) =>
+        markup`<span class="result">${context.dateFormatter.formatMediumDate(fromDayNumber(dayNumber))}: <b>${value}</b></span>`,
+    );
   return markup`<div class="unbroken">${buildChartFigure(context, chart, CHART_HEIGHT)}<div class="results">${results}</div></div>`;
 }
 
@@ -23,7 +26,10 @@ export function buildTestResults(context: ReportContext): (Markup | null)[] {
 }
 
 export function buildFatigueRatings(context: ReportContext): Markup | null {
-  const chart = { ...defineFatigueRatingChart(context.secondaryChartData), note: 'This rating is not the Fatigue Severity Scale.' };
+  const chart = {
+    ...defineFatigueRatingChart(context.secondaryChartData),
+    note: 'This rating is not the Fatigue Severity Scale.',
+  };
   return buildChartFigure(context, chart, CHART_HEIGHT);
 }
 

@@ -7,13 +7,21 @@ import { markup, type Markup } from './markup';
 import { sortFocusOrgansFirst, type ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH } from './table';
 
-const CHARACTERISTIC_LABELS: Record<Characteristic, string> = { coughCharacter: 'Cough character', lesionType: 'Lesion types' };
+const CHARACTERISTIC_LABELS: Record<Characteristic, string> = {
+  coughCharacter: 'Cough character',
+  lesionType: 'Lesion types',
+};
 
-function buildCharacteristicLine({ characteristics, page }: ReportContext, characteristic: Characteristic): OptionalBlock {
+function buildCharacteristicLine(
+  { characteristics, page }: ReportContext,
+  characteristic: Characteristic,
+): OptionalBlock {
   const items = characteristics[characteristic].map(
     ({ label, presentDayCount }) => `${label.toLowerCase()} on ${formatCount(presentDayCount, 'day')}`,
   );
-  return items.length > 0 && buildParagraph(`${CHARACTERISTIC_LABELS[characteristic]}:`, `${items.join(', ')}.`, page.width);
+  return (
+    items.length > 0 && buildParagraph(`${CHARACTERISTIC_LABELS[characteristic]}:`, `${items.join(', ')}.`, page.width)
+  );
 }
 
 /** One line for each of the specialty's organs, and one for its characteristic. */
@@ -26,7 +34,10 @@ export function buildFocusSummary(context: ReportContext): OptionalBlock {
       : 'no entries with this organ in this range.';
     return buildParagraph(`${ORGAN_FILTER_NAMES[organId]}:`, text, page.width);
   });
-  return stackBlocks([...organLines, specialty.characteristic && buildCharacteristicLine(context, specialty.characteristic)]);
+  return stackBlocks([
+    ...organLines,
+    specialty.characteristic && buildCharacteristicLine(context, specialty.characteristic),
+  ]);
 }
 
 export function buildOrganTable(context: ReportContext): Markup | null {
@@ -37,8 +48,18 @@ export function buildOrganTable(context: ReportContext): Markup | null {
       { header: 'Symptoms', getCell: row => row.symptomNames.join(', ') },
       { header: 'Days present', width: 80, isRightAligned: true, getCell: row => row.presentDayCount },
       { header: 'Highest', width: 50, isRightAligned: true, getCell: row => row.highestSeverity },
-      { header: 'First logged', width: DATE_COLUMN_WIDTH, isRightAligned: true, getCell: row => formatMediumDate(row.firstDate) },
-      { header: 'Last logged', width: DATE_COLUMN_WIDTH, isRightAligned: true, getCell: row => formatMediumDate(row.lastDate) },
+      {
+        header: 'First logged',
+        width: DATE_COLUMN_WIDTH,
+        isRightAligned: true,
+        getCell: row => formatMediumDate(row.firstDate),
+      },
+      {
+        header: 'Last logged',
+        width: DATE_COLUMN_WIDTH,
+        isRightAligned: true,
+        getCell: row => formatMediumDate(row.lastDate),
+      },
     ],
     sortFocusOrgansFirst(context, context.organs),
   );

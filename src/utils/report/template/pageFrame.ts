@@ -11,7 +11,9 @@ export const REPORT_TITLE = 'Sarcoidosis journal report';
 function describeCoverage({ range, loggedDayCount, symptomFreeDayCount, isIncluded }: ReportContext): string {
   const dayCount = countDays(range);
   const coverage = `${loggedDayCount} of ${dayCount} ${dayCount === 1 ? 'day' : 'days'} logged`;
-  return symptomFreeDayCount > 0 && isIncluded('symptoms') ? `${coverage}, ${symptomFreeDayCount} marked “No symptoms”` : coverage;
+  return symptomFreeDayCount > 0 && isIncluded('symptoms')
+    ? `${coverage}, ${symptomFreeDayCount} marked “No symptoms”`
+    : coverage;
 }
 
 export function buildHeader(context: ReportContext): OptionalBlock {
@@ -32,7 +34,8 @@ export function buildHeader(context: ReportContext): OptionalBlock {
 export function buildFooter({ today, dateFormatter, page, isIncluded }: ReportContext): OptionalBlock {
   const sentences = [
     'All data is patient-reported. Firn is a personal journal, not a medical device. A day with no entry is unknown, not 0.',
-    isIncluded('symptoms') && 'Days present have a severity above 0; the median is of each such day’s highest severity.',
+    isIncluded('symptoms') &&
+      'Days present have a severity above 0; the median is of each such day’s highest severity.',
     isIncluded('fss') && FSS_WORDING.credit,
     isIncluded('mmrc') && MMRC_WORDING.credit,
     `Created ${dateFormatter.formatFullDate(today)}.`,

@@ -45,7 +45,10 @@ export function createReportContext(
 }
 
 /** Moves the rows of the specialty's organs to the front, and otherwise keeps the order of `rows`. */
-export function sortFocusOrgansFirst<Row extends { organ: OrganFilter }>({ specialty }: ReportContext, rows: readonly Row[]): Row[] {
+export function sortFocusOrgansFirst<Row extends { organ: OrganFilter }>(
+  { specialty }: ReportContext,
+  rows: readonly Row[],
+): Row[] {
   const isFocus = (row: Row): boolean => specialty.organIds.some(id => id === row.organ);
   return [...rows.filter(isFocus), ...rows.filter(row => !isFocus(row))];
 }

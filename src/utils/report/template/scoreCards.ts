@@ -29,8 +29,13 @@ interface Card<Item> {
   isWide?: boolean;
 }
 
-function buildCard<Item>(context: ReportContext, { title, milestones, describeItem, emptyMessage, isWide }: Card<Item>): Block {
-  const values = milestones ? MILESTONE_KEYS.map(key => ({ key, captions: [], ...describeItem(milestones[key], key) })) : [];
+function buildCard<Item>(
+  context: ReportContext,
+  { title, milestones, describeItem, emptyMessage, isWide }: Card<Item>,
+): Block {
+  const values = milestones
+    ? MILESTONE_KEYS.map(key => ({ key, captions: [], ...describeItem(milestones[key], key) }))
+    : [];
   const columns = values.map(({ key, text, localDate, captions }) => {
     const details = [context.formatCompactDate(localDate), ...captions].map(line => markup`<small>${line}</small>`);
     const value = markup`<b class="${text.length > MAX_LARGE_VALUE_LENGTH && 'long'}">${text}</b>`;
@@ -44,7 +49,7 @@ function buildCard<Item>(context: ReportContext, { title, milestones, describeIt
 }
 
 function buildDoseCard(context: ReportContext): Block {
-  const { runs } = context.chartData.doseTimeline;
+  const runs = context.doseRuns;
   const milestones = findDoseMilestones(runs);
   const drugs = [...new Set(MILESTONE_KEYS.flatMap(key => milestones?.[key].drug ?? []))];
   const factors = drugs.map(drug => toPrednisoneEquivalent(drug, 1));
@@ -60,7 +65,10 @@ function buildDoseCard(context: ReportContext): Block {
     title: milestones ? title : 'Steroid dose',
     milestones,
     describeItem: ({ drug, doseMg, alternateDoseMg, startDate, lastRecordDate }, key) => ({
-      text: (alternateDoseMg === null ? [doseMg] : [Math.max(doseMg, alternateDoseMg), Math.min(doseMg, alternateDoseMg)])
+      text: (alternateDoseMg === null
+        ? [doseMg]
+        : [Math.max(doseMg, alternateDoseMg), Math.min(doseMg, alternateDoseMg)]
+      )
         .map(amount => formatAmount(drug, amount))
         .join('/'),
       localDate: key === 'latest' ? lastRecordDate : startDate,
@@ -93,7 +101,14 @@ const CARD_BUILDERS = { dose: buildDoseCard, fss: buildFssCard, mmrc: buildMmrcC
 
 /** The first, highest and latest dose, FSS mean and mMRC grade. */
 export function buildScoreCards(context: ReportContext): OptionalBlock {
-  const order = context.specialty.isRespiratory ? (['mmrc', 'dose', 'fss'] as const) : (['dose', 'fss', 'mmrc'] as const);
+  const order = context.specialty.isRespiratory
+    ? (['mmrc', 'dose', 'fss'] as const)
+    : (['dose', 'fss', 'mmrc'] as const);
   const cards = order.filter(context.isIncluded).map(sectionId => CARD_BUILDERS[sectionId](context));
-  return cards.length > 0 && { ...markup`<div class="cards">${cards}</div>`, height: Math.max(...cards.map(card => card.height)) };
+  return (
+    cards.length > 0 && {
+      ...markup`<div class="cards">${cards}</div>`,
+      height: Math.max(...cards.map(card => card.height)),
+    }
+  );
 }

@@ -29,7 +29,10 @@ function defineColumns({ formatCompactDate }: ReportContext): TableColumn<Sympto
 export function buildSymptomTable(context: ReportContext, symptoms: readonly SymptomSummary[]): Block | null {
   const columns = defineColumns(context);
   const table = buildTable(columns, symptoms);
-  const nameWidth = columns.reduce((remainder, { width }) => remainder - (width ? width + CELL_GAP : 0), context.page.width);
+  const nameWidth = columns.reduce(
+    (remainder, { width }) => remainder - (width ? width + CELL_GAP : 0),
+    context.page.width,
+  );
   const lineCount = symptoms.reduce((total, { name }) => total + estimateLineCount(name, BODY_FONT.size, nameWidth), 1);
   return table && { ...table, height: lineCount * BODY_FONT.lineHeight + (symptoms.length + 1) * ROW_SPACING };
 }
@@ -40,8 +43,13 @@ export function buildBriefSymptomList({ page }: ReportContext, symptoms: readonl
   let block: OptionalBlock;
   for (const { name, presentDayCount, highestSeverity } of symptoms) {
     items.push(`${ISOLATE_START}${name}${ISOLATE_END}\u00A0${presentDayCount}\u00A0(${highestSeverity})`);
-    const remainder = items.length < symptoms.length ? `, and ${symptoms.length - items.length} more after this page` : '';
-    const candidate = buildParagraph('Other symptoms, days present (highest):', `${items.join(', ')}${remainder}.`, page.width);
+    const remainder =
+      items.length < symptoms.length ? `, and ${symptoms.length - items.length} more after this page` : '';
+    const candidate = buildParagraph(
+      'Other symptoms, days present (highest):',
+      `${items.join(', ')}${remainder}.`,
+      page.width,
+    );
     if (block && candidate.height > MAX_BRIEF_LINE_COUNT * BODY_FONT.lineHeight) break;
     block = candidate;
   }

@@ -21,7 +21,8 @@ export function buildTable<Row>(columns: readonly TableColumn<Row>[], rows: read
   const styles = columns.map(getCellStyle);
   const headers = columns.map(({ header }, index) => markup`<th style="${styles[index]}">${header}</th>`);
   const bodyRows = rows.map(
-    row => markup`<tr>${columns.map(({ getCell }, index) => markup`<td style="${styles[index]}">${getCell(row)}</td>`)}</tr>`,
+    row =>
+      markup`<tr>${columns.map(({ getCell }, index) => markup`<td style="${styles[index]}">${getCell(row)}</td>`)}</tr>`,
   );
   return markup`<table><thead><tr>${headers}</tr></thead><tbody>${bodyRows}</tbody></table>`;
 }

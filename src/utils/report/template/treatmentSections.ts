@@ -3,7 +3,7 @@ import { countDays } from '../../date/dateRange';
 import type { DateRange, LocalDate } from '../../date/types';
 import { MAX_CARRY_OVER_DAYS } from '../../dose/carryOver';
 import { formatAmounts, formatEquivalent } from '../../dose/formatDose';
-import type { DoseRegimen } from '../../dose/types';
+import type { DoseRegimen, DoseRun } from '../../dose/types';
 import { describeSchedule } from '../../medication/describeSchedule';
 import type { Medication } from '../../medication/types';
 import { splitSegments } from '../../series/points';
@@ -29,22 +29,30 @@ function defineRegimenColumns(context: ReportContext): TableColumn<DoseRegimen &
     { header: 'Days', width: 36, getCell: countDays },
     { header: 'Drug', width: 112, getCell: row => capitalizeFirstLetter(row.drug) },
     { header: 'Daily dose', getCell: formatAmounts },
-    { header: 'Prednisone-equivalent', width: 136, getCell: row => formatEquivalent(row, 'mg') ?? 'No conversion factor' },
+    {
+      header: 'Prednisone-equivalent',
+      width: 136,
+      getCell: row => formatEquivalent(row, 'mg') ?? 'No conversion factor',
+    },
   ];
 }
 
 export function buildSteroidHistory(context: ReportContext): Markup | null {
-  const { runs } = context.chartData.doseTimeline;
+  const runs = context.doseRuns;
   const columns = defineRegimenColumns(context);
   if (!runs.some(run => run.isUnconfirmed)) return buildTable(columns, runs);
-  const table = buildTable([...columns, { header: 'Note', width: 76, getCell: run => run.isUnconfirmed && 'Unconfirmed' }], runs);
+  const table = buildTable<DoseRun>(
+    [...columns, { header: 'Note', width: 76, getCell: run => run.isUnconfirmed && 'Unconfirmed' }],
+    runs,
+  );
   return markup`${table}<small class="table-note">Unconfirmed: more than ${MAX_CARRY_OVER_DAYS} days after the last record, so the dose taken is not known.</small>`;
 }
 
 export function buildTaperPlan(context: ReportContext): Markup | null {
   const columns = defineRegimenColumns(context);
   const plans = splitSegments(context.taperSteps, (previous, next) => previous.courseId !== next.courseId).map(
-    steps => markup`<p class="subheading"><b>${steps[0].courseName}:</b> planned doses as entered by the patient, not a record of doses taken.</p>${buildTable(columns, steps)}`,
+    steps =>
+      markup`<p class="subheading"><b>${steps[0].courseName}:</b> planned doses as entered by the patient, not a record of doses taken.</p>${buildTable(columns, steps)}`,
   );
   return plans.length > 0 ? markup`${plans}` : null;
 }
@@ -57,15 +65,31 @@ export function buildMedicationTable(context: ReportContext): Markup | null {
       { header: 'Dose', width: 90, getCell: row => row.dose },
       {
         header: 'Frequency',
-        getCell: ({ frequency, schedule }) => joinDetails([...new Set([frequency, schedule && describeSchedule(schedule, context.dateFormatter.formatTime)])]),
+        getCell: ({ frequency, schedule }) =>
+          joinDetails([
+            ...new Set([frequency, schedule && describeSchedule(schedule, context.dateFormatter.formatTime)]),
+          ]),
       },
       ...definePeriodColumns<Medication>(context, row => row.stopDate),
-      { header: 'Taken', width: 40, isRightAligned: true, getCell: row => countsById.get(row.id)?.takenCount ?? NO_VALUE },
-      { header: 'Skipped', width: 52, isRightAligned: true, getCell: row => countsById.get(row.id)?.skippedCount ?? NO_VALUE },
+      {
+        header: 'Taken',
+        width: 40,
+        isRightAligned: true,
+        getCell: row => countsById.get(row.id)?.takenCount ?? NO_VALUE,
+      },
+      {
+        header: 'Skipped',
+        width: 52,
+        isRightAligned: true,
+        getCell: row => countsById.get(row.id)?.skippedCount ?? NO_VALUE,
+      },
     ],
     context.medications,
   );
-  return table && markup`${table}<small class="table-note">Taken and Skipped count only the intakes logged in this range.</small>`;
+  return (
+    table &&
+    markup`${table}<small class="table-note">Taken and Skipped count only the intakes logged in this range.</small>`
+  );
 }
 
 export function buildCourseTable(context: ReportContext): Markup | null {

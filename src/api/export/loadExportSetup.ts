@@ -1,0 +1,24 @@
+import type { DateRange, LocalDate } from '../../utils/date/types';
+import type { Visit } from '../../utils/visit/types';
+import type { SqlExecutor } from '../database/Database';
+import { getJournalRange } from '../database/repositories/journalRangeRepository';
+import { getProperty } from '../database/repositories/propertyRepository';
+import { getPreviousVisitDate, visitRepository } from '../database/repositories/visitRepository';
+
+/** What the Export screen derives its initial choices from. */
+export interface ExportSetup {
+  journalRange: DateRange | null;
+  patientName: string;
+  visit: Visit | null;
+  previousVisitDate: LocalDate | null;
+}
+
+export async function loadExportSetup(executor: SqlExecutor, today: LocalDate, visitId?: string): Promise<ExportSetup> {
+  const visit = visitId ? await visitRepository.getById(executor, visitId) : null;
+  return {
+    journalRange: await getJournalRange(executor),
+    patientName: (await getProperty(executor, 'report-name')) ?? '',
+    visit,
+    previousVisitDate: visit && (await getPreviousVisitDate(executor, visit, today)),
+  };
+}

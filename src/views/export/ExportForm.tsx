@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ExportSetup } from '../../api/export/loadExportSetup';
+import { Notice } from '../../component/feedback/Notice';
+import { QueryResult } from '../../component/feedback/QueryResult';
+import { Button } from '../../component/form/Button';
+import { createOptions } from '../../component/form/options';
+import { SelectField } from '../../component/form/SelectField';
+import { Screen } from '../../component/layout/Screen';
+import { useDevicePreferences, useToday } from '../../component/platform/PlatformProvider';
+import { useGetExportOverviewQuery, useSavePatientNameMutation } from '../../redux/endpoints/exportEndpoints';
+import { validateAppendixSizes } from '../../utils/report/appendixLimits';
+import { getDefaultPaperSize } from '../../utils/report/paper';
+import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/report/rangeSelection';
+import { listDefaultSections } from '../../utils/report/sections';
+import { normalizeName } from '../../utils/text/names';
+import { ExportEverythingSection } from './ExportEverythingSection';
+import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
+import { RangeSection } from './RangeSection';
+import { StaleDosePrompt } from './StaleDosePrompt';
+import { useExportTask, type ReportType } from './useExportTask';
+import { VisitNotice } from './VisitNotice';
+
+const REPORT_TYPE_OPTIONS = createOptions<ReportType>({ pdf: 'PDF', csv: 'CSV' });
+
+const REPORT_TYPE_HINTS: Record<ReportType, string> = {
+  pdf: 'A one-page summary with charts, then the details.',
+  csv: 'A zip of spreadsheet files, one for each kind of record. It includes your notes.',
+};
+
+export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
+  const { visit, previousVisitDate, journalRange } = setup;
+  const navigation = useNavigation();
+  const today = useToday();
+  const { locale } = useDevicePreferences();
+  const [selection, setSelection] = useState(() =>
+    getDefaultRangeSelection(visit?.localDate ?? null, previousVisitDate, today),
+  );
+  const [reportType, setReportType] = useState<ReportType>('pdf');
+  const [pdfOptions, setPdfOptions] = useState<PdfOptions>(() => ({
+    sectionIds: listDefaultSections(visit),
+    chartedSymptomIds: null,
+    patientName: setup.patientName,
+    paperSize: getDefaultPaperSize(locale),
+  }));
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+  const [savePatientName] = useSavePatientNameMutation();
+  const { progressDialog, createAndShare } = useExportTask();
+
+  const range = resolveRangeSelection(selection, today, journalRange);
+  const overviewQuery = useGetExportOverviewQuery({ range, visit });
+  const overview = overviewQuery.currentData;
+
+  function submitExport(): void {
+    const limitError =
+      reportType === 'pdf' && overview && validateAppendixSizes(overview.appendixSizes, pdfOptions.sectionIds);
+    if (limitError) {
+      AccessibilityInfo.announceForAccessibility(limitError);
+      setInvalidSubmitCount(count => count + 1);
+      return;
+    }
+    const patientName = normalizeName(pdfOptions.patientName);
+    // The report does not depend on this write, so it does not wait for it or fail with it.
+    if (patientName !== setup.patientName) void savePatientName(patientName);
+    void createAndShare(reportType, { ...pdfOptions, patientName, range, visit });
+  }
+
+  return (
+    <Screen
+      title="Export"
+      onBack={navigation.goBack}
+      invalidSubmitCount={invalidSubmitCount}
+      footer={<Button label="Create and share" icon={Share} isDisabled={!overview?.hasData} onPress={submitExport} />}
+    >
+      {visit && <VisitNotice visit={visit} previousVisitDate={previousVisitDate} />}
+      <StaleDosePrompt />
+      <RangeSection
+        selection={selection}
+        range={range}
+        loggedDayCount={overview?.loggedDayCount}
+        onChange={setSelection}
+      />
+      {overview?.hasData === false && (
+        <Notice message="No data in this range, so there is nothing to export. Choose other dates, or log something first." />
+      )}
+      <SelectField<ReportType>
+        label="Report type"
+        hint={REPORT_TYPE_HINTS[reportType]}
+        options={REPORT_TYPE_OPTIONS}
+        value={reportType}
+        onChange={setReportType}
+      />
+      <QueryResult query={overviewQuery}>
+        {latestOverview =>
+          reportType === 'pdf' &&
+          latestOverview.hasData && (
+            <PdfOptionFields
+              overview={latestOverview}
+              options={pdfOptions}
+              isForVisit={visit !== null}
+              onChange={changes => setPdfOptions(previous => ({ ...previous, ...changes }))}
+            />
+          )
+        }
+      </QueryResult>
+      {!visit && <ExportEverythingSection />}
+      {progressDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import type { ExportOverview } from '../../api/export/loadExportOverview';
+import { createOptions } from '../../component/form/options';
+import { SegmentedControl } from '../../component/form/SegmentedControl';
+import { TextField } from '../../component/form/TextField';
+import { Section } from '../../component/layout/Section';
+import { resolveChartedSymptomIds } from '../../utils/report/leadSymptoms';
+import type { PaperSize } from '../../utils/report/paper';
+import type { ReportOptions } from '../../utils/report/types';
+import { SymptomChips } from '../insights/SymptomChips';
+import { SectionSwitches } from './SectionSwitches';
+
+const MAX_NAME_LENGTH = 80;
+const PAPER_OPTIONS = createOptions<PaperSize>({ A4: 'A4', Letter: 'Letter' });
+
+export type PdfOptions = Omit<ReportOptions, 'range' | 'visit'>;
+
+interface PdfOptionFieldsProps {
+  overview: ExportOverview;
+  options: PdfOptions;
+  isForVisit: boolean;
+  onChange(changes: Partial<PdfOptions>): void;
+}
+
+export function PdfOptionFields({ overview, options, isForVisit, onChange }: PdfOptionFieldsProps): ReactNode {
+  const { symptoms } = overview;
+  return (
+    <>
+      {symptoms.length > 0 && (
+        <Section title="Symptoms to chart">
+          <SymptomChips
+            symptoms={symptoms}
+            chosenIds={resolveChartedSymptomIds(symptoms, options.chartedSymptomIds)}
+            onChange={chartedSymptomIds => onChange({ chartedSymptomIds })}
+          />
+        </Section>
+      )}
+      <SectionSwitches
+        overview={overview}
+        sectionIds={options.sectionIds}
+        isInitiallyExpanded={isForVisit}
+        onChange={sectionIds => onChange({ sectionIds })}
+      />
+      <TextField
+        label="Name on the report"
+        hint="Optional. Firn remembers it on this phone."
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        value={options.patientName}
+        onChange={patientName => onChange({ patientName })}
+      />
+      <Section title="Paper size">
+        <SegmentedControl
+          label="Paper size"
+          options={PAPER_OPTIONS}
+          value={options.paperSize}
+          onChange={paperSize => onChange({ paperSize })}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+
+import type { ExportOverview } from '../../api/export/loadExportOverview';
+import { Button } from '../../component/form/Button';
+import { Field } from '../../component/form/Field';
+import { SwitchRow } from '../../component/form/SwitchRow';
+import { Card, ListCard } from '../../component/layout/Card';
+import { Section } from '../../component/layout/Section';
+import { Text } from '../../component/theme/Text';
+import { validateAppendixSizes } from '../../utils/report/appendixLimits';
+import { REPORT_SECTIONS, type SectionGroup, type SectionId } from '../../utils/report/sections';
+import { formatCount, joinDetails } from '../../utils/text/format';
+
+interface SectionSwitchesProps {
+  overview: ExportOverview;
+  sectionIds: readonly SectionId[];
+  isInitiallyExpanded: boolean;
+  onChange(sectionIds: SectionId[]): void;
+}
+
+/** Offers only the sections that have something to print. */
+export function SectionSwitches({
+  overview,
+  sectionIds,
+  isInitiallyExpanded,
+  onChange,
+}: SectionSwitchesProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const { availableSectionIds, appendixSizes } = overview;
+  const descriptions: Partial<Record<SectionId, string>> = {
+    notes: `${formatCount(appendixSizes.noteCount, 'note')}, word for word`,
+    photos: formatCount(appendixSizes.photoCount, 'photo'),
+  };
+
+  function renderGroup(title: string, group: SectionGroup): ReactNode {
+    const ids = availableSectionIds.filter(id => REPORT_SECTIONS[id].group === group);
+    if (ids.length === 0) return null;
+    return (
+      <Field
+        label={title}
+        error={validateAppendixSizes(
+          appendixSizes,
+          ids.filter(id => sectionIds.includes(id)),
+        )}
+      >
+        <ListCard>
+          {ids.map(id => (
+            <SwitchRow
+              key={id}
+              label={REPORT_SECTIONS[id].label}
+              description={descriptions[id]}
+              isOn={sectionIds.includes(id)}
+              onChange={isOn => onChange(isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id))}
+            />
+          ))}
+        </ListCard>
+      </Field>
+    );
+  }
+
+  const labels = availableSectionIds.filter(id => sectionIds.includes(id)).map(id => REPORT_SECTIONS[id].label);
+  return (
+    <>
+      {isExpanded ? (
+        <>
+          {renderGroup('On page 1', 'firstPage')}
+          {renderGroup('On later pages', 'laterPages')}
+        </>
+      ) : (
+        <Section title="Sections">
+          <Card>
+            <Text variant="control">{joinDetails(labels)}</Text>
+            <Button variant="secondary" isCompact label="Choose sections" onPress={() => setIsExpanded(true)} />
+          </Card>
+        </Section>
+      )}
+      {renderGroup('At the end', 'appendices')}
+    </>
+  );
+}
