@@ -57,7 +57,7 @@ export const ChartPlot = memo(function ChartPlot({
   const time = createTimeScale(chart.range, layout);
 
   const moveCursorTo = (x: number): void =>
-    moveCursor(snapToPoint(chart.series, time.getDayNumber(x), SNAP_DISTANCE / time.dayWidth));
+    moveCursor(snapToPoint(chart, time.getDayNumber(x), SNAP_DISTANCE / time.dayWidth));
   const gesture = Gesture.Race(createHorizontalDragGesture(moveCursorTo), createTapGesture(moveCursorTo));
 
   return (

@@ -9,6 +9,11 @@ import { Text } from '../theme/Text';
 import { SeriesSwatch, SWATCH_SIZE } from './graphic/SeriesGraphic';
 import { useScreenRenderer } from './useScreenRenderer';
 
+export interface LegendItemProps {
+  series: ChartSeries;
+  dayNumber: number;
+}
+
 export const Legend = styled(WrappingRow)`
   column-gap: 12px;
   row-gap: 0;
@@ -39,7 +44,7 @@ const Swatch = memo(function Swatch({ style }: { style: SeriesStyle }): ReactNod
 });
 
 /** The swatch and label of `series`, if it has a label, and its value on `dayNumber`. */
-export function LegendItem({ series, dayNumber }: { series: ChartSeries; dayNumber: number }): ReactNode {
+export function LegendItem({ series, dayNumber }: LegendItemProps): ReactNode {
   const { label, style } = series;
   const value = series.formatDay(dayNumber);
   return (

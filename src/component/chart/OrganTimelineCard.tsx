@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
@@ -7,6 +7,7 @@ import { styled } from 'styled-components/native';
 
 import { isInRange } from '../../utils/date/dateRange';
 import { fromDayNumber } from '../../utils/date/localDate';
+import type { DateRange } from '../../utils/date/types';
 import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/entry/organs';
 import { createTimeScale, getPlotPadding, type HorizontalLayout } from '../../utils/series/chartLayout';
 import {
@@ -31,6 +32,9 @@ import { useScreenRenderer } from './useScreenRenderer';
 
 const STRIP_HEIGHT = 30;
 
+/** The time axis repeats, so that one is in view wherever the card is scrolled to. */
+const ROWS_PER_AXIS = 5;
+
 interface OrganTimelineCardProps {
   timeline: OrganTimeline;
   /** Cells are too narrow to be full-size targets, so this must offer another way to reach each of them. */
@@ -40,7 +44,7 @@ interface OrganTimelineCardProps {
 
 const OrganButton = styled(Touchable)`
   min-height: ${MIN_TARGET_SIZE}px;
-  padding: 12px 0 2px;
+  padding: 18px 0 2px;
   flex-direction: row;
   align-items: center;
   gap: 4px;
@@ -93,40 +97,57 @@ function OrganRow({
   );
 }
 
-export function OrganTimelineCard(props: OrganTimelineCardProps): ReactNode {
-  const { range, unit, rows } = props.timeline;
+function TimelineLegend(): ReactNode {
+  const renderer = useScreenRenderer();
+  return (
+    <Legend aria-hidden>
+      {TIMELINE_LEGEND.map(({ label, severity }) => (
+        <LegendItemFrame key={label}>
+          <SwatchFrame>
+            <TimelineSwatch renderer={renderer} severity={severity} />
+          </SwatchFrame>
+          <Text variant="secondary" color="text">
+            {label}
+          </Text>
+        </LegendItemFrame>
+      ))}
+    </Legend>
+  );
+}
+
+function TimelineAxis({ range, layout }: { range: DateRange; layout: HorizontalLayout }): ReactNode {
   const renderer = useScreenRenderer();
   const dateFormatter = useDateFormatter();
-  const [layout, updateLayout] = useHorizontalLayout();
   const { top, bottom } = getPlotPadding({ ...layout, hasTimeAxis: true });
   const axisLayout = { ...layout, hasTimeAxis: true, height: top + bottom };
+  return (
+    <View aria-hidden style={{ marginTop: -top, pointerEvents: 'none' }}>
+      <Svg width={layout.width} height={axisLayout.height}>
+        <TimeAxis renderer={renderer} layout={axisLayout} range={range} dateFormatter={dateFormatter} />
+      </Svg>
+    </View>
+  );
+}
+
+export function OrganTimelineCard(props: OrganTimelineCardProps): ReactNode {
+  const { range, unit, rows } = props.timeline;
+  const [layout, updateLayout] = useHorizontalLayout();
   const note = describeOmittedOrgans(props.timeline);
   return (
-    <Card $gap={8}>
+    <Card $gap={6}>
       {rows.length > 0 && (
-        <View onLayout={updateLayout}>
-          <Text variant="secondary">Highest severity each {unit}. Tap one to see its entries.</Text>
-          {rows.map(row => (
-            <OrganRow key={row.organ} {...props} row={row} layout={layout} />
-          ))}
-          <View aria-hidden>
-            <Svg width={layout.width} height={axisLayout.height}>
-              <TimeAxis renderer={renderer} layout={axisLayout} range={range} dateFormatter={dateFormatter} />
-            </Svg>
-            <Legend>
-              {TIMELINE_LEGEND.map(({ label, severity }) => (
-                <LegendItemFrame key={label}>
-                  <SwatchFrame>
-                    <TimelineSwatch renderer={renderer} severity={severity} />
-                  </SwatchFrame>
-                  <Text variant="secondary" color="text">
-                    {label}
-                  </Text>
-                </LegendItemFrame>
-              ))}
-            </Legend>
+        <>
+          <Text variant="secondary">Highest severity each {unit}. Tap one to open it.</Text>
+          <TimelineLegend />
+          <View onLayout={updateLayout}>
+            {rows.map((row, index) => (
+              <Fragment key={row.organ}>
+                <OrganRow {...props} row={row} layout={layout} />
+                {(rows.length - 1 - index) % ROWS_PER_AXIS === 0 && <TimelineAxis range={range} layout={layout} />}
+              </Fragment>
+            ))}
           </View>
-        </View>
+        </>
       )}
       {note !== null && <Text variant="secondary">{note}</Text>}
     </Card>

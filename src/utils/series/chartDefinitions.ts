@@ -1,111 +1,90 @@
 import type { DoseUnit } from '../dose/doseUnits';
+import type { ChartColorName } from '../tokens/chartColors';
 import { defineDoseChart } from './doseChart';
-import { listDayPoints, splitSegments } from './points';
-import type { ChartData, ChartDefinition, ChartSeries, SecondaryChartData, SeriesStyle } from './types';
+import { defineDailyMaximumChart, defineLineChart, MAX_DAILY_GAP_DAYS, type Line } from './lineChart';
+import type { ChartData, ChartDefinition, SecondaryChartData, SeriesPoint, SeriesStyle } from './types';
 import { getValueTicks } from './valueTicks';
 
-/** A line of daily values breaks between two points that are further apart than this. */
-const MAX_DAILY_GAP_DAYS = 7;
-
-const SYMPTOM_STYLES = [
+const SYMPTOM_STYLES: SeriesStyle[] = [
   { kind: 'line', color: 'violet', marker: 'circle' },
   { kind: 'line', color: 'orange', marker: 'square' },
   { kind: 'line', color: 'teal', marker: 'triangle' },
   { kind: 'line', color: 'magenta', marker: 'diamond' },
   { kind: 'line', color: 'olive', marker: 'cross' },
   { kind: 'line', color: 'blue', marker: 'inverted-triangle' },
-] as const satisfies SeriesStyle[];
+];
 
 /** Each charted symptom has its own colour and marker shape. */
 export const MAX_CHARTED_SYMPTOMS = SYMPTOM_STYLES.length;
 
-interface LineOptions extends Pick<ChartSeries, 'id' | 'points' | 'style'> {
-  label?: string;
-  maxGapDays?: number;
-  formatValue?(value: number): string;
-  unit?: string;
-}
-
-function defineLine({ maxGapDays = Infinity, formatValue = String, unit, label, ...series }: LineOptions): ChartSeries {
-  const { points } = series;
-  return {
-    ...series,
-    label: label ?? null,
-    segments: splitSegments(points, (previous, next) => next.dayNumber - previous.dayNumber > maxGapDays),
-    formatDay: dayNumber => {
-      const texts = listDayPoints(points, dayNumber).map(point => formatValue(point.value));
-      return texts.length > 0 ? { text: texts.join(' and '), unit } : null;
-    },
-  };
-}
-
-function defineSingleLineChart(
-  chart: Omit<ChartDefinition, 'series' | 'annotations' | 'note'>,
-  { color, ...options }: Omit<LineOptions, 'id' | 'style'> & Pick<SeriesStyle, 'color'>,
-): ChartDefinition {
-  const series = defineLine({ ...options, id: chart.id, style: { kind: 'line', marker: 'circle', color } });
-  return { ...chart, series: [series], annotations: [], note: null };
+function defineUnlabelledLine(id: string, points: SeriesPoint[], color: ChartColorName): Line {
+  return { id, label: null, points, style: { kind: 'line', marker: 'circle', color } };
 }
 
 function defineSeverityChart({ range, severitySeries }: ChartData): ChartDefinition {
-  const series = severitySeries.map(({ id, name, points }, index) => {
+  const lines = severitySeries.map(({ id, name, points }, index): Line => {
     const style = SYMPTOM_STYLES[index];
-    if (!style) throw new Error(`severitySeries must have at most ${MAX_CHARTED_SYMPTOMS} items`);
-    return defineLine({ id, label: name, points, style, maxGapDays: MAX_DAILY_GAP_DAYS });
+    if (style) return { id, label: name, points, style };
+    throw new Error(`severitySeries.length must be at most ${MAX_CHARTED_SYMPTOMS}, received ${severitySeries.length}`);
   });
-  return {
-    id: 'severity',
-    title: 'Symptom severity',
-    fullTitle: 'Symptom severity, highest each day (0–10)',
-    emptyMessage: series.length > 0 ? 'No entries for these symptoms in this range.' : 'No symptoms to chart.',
-    note: null,
-    range,
-    valueTicks: [0, 5, 10],
-    series,
-    annotations: [],
-  };
+  return defineDailyMaximumChart(
+    {
+      id: 'severity',
+      title: 'Symptom severity',
+      fullTitle: 'Symptom severity, highest each day (0–10)',
+      emptyMessage: lines.length > 0 ? 'No entries for these symptoms in this range.' : 'No symptoms to chart.',
+      range,
+      valueTicks: [0, 5, 10],
+    },
+    lines,
+  );
+}
+
+function defineFssChart({ range, fssPoints }: ChartData): ChartDefinition {
+  return defineLineChart(
+    {
+      id: 'fss',
+      title: 'Fatigue (FSS)',
+      fullTitle: 'Fatigue Severity Scale, mean (1–7)',
+      emptyMessage: 'No FSS check-ins in this range.',
+      isSparse: true,
+      range,
+      valueTicks: [1, 4, 7],
+    },
+    [defineUnlabelledLine('fss', fssPoints, 'teal')],
+    { formatValue: mean => mean.toFixed(2) },
+  );
+}
+
+function defineMmrcChart({ range, mmrcPoints }: ChartData): ChartDefinition {
+  return defineDailyMaximumChart(
+    {
+      id: 'mmrc',
+      title: 'Breathlessness (mMRC)',
+      fullTitle: 'mMRC breathlessness grade, highest each day (0–4)',
+      emptyMessage: 'No mMRC grades in this range.',
+      range,
+      valueTicks: [0, 2, 4],
+    },
+    [defineUnlabelledLine('mmrc', mmrcPoints, 'blue')],
+    { formatValue: grade => `Grade ${grade}` },
+  );
 }
 
 export function defineMainCharts(
   data: ChartData,
   doseUnit: DoseUnit,
 ): Record<'severity' | 'fss' | 'mmrc' | 'dose', ChartDefinition> {
-  const { range } = data;
   return {
     severity: defineSeverityChart(data),
-    fss: defineSingleLineChart(
-      {
-        id: 'fss',
-        title: 'Fatigue (FSS)',
-        fullTitle: 'Fatigue Severity Scale, mean (1–7)',
-        emptyMessage: 'No FSS check-ins in this range.',
-        range,
-        valueTicks: [1, 4, 7],
-      },
-      { points: data.fssPoints, color: 'teal', formatValue: mean => mean.toFixed(2) },
-    ),
-    mmrc: defineSingleLineChart(
-      {
-        id: 'mmrc',
-        title: 'Breathlessness (mMRC)',
-        fullTitle: 'mMRC breathlessness grade, highest each day (0–4)',
-        emptyMessage: 'No mMRC grades in this range.',
-        range,
-        valueTicks: [0, 2, 4],
-      },
-      {
-        points: data.mmrcPoints,
-        color: 'blue',
-        maxGapDays: MAX_DAILY_GAP_DAYS,
-        formatValue: grade => `Grade ${grade}`,
-      },
-    ),
-    dose: defineDoseChart(range, data.doseTimeline, doseUnit),
+    fss: defineFssChart(data),
+    mmrc: defineMmrcChart(data),
+    dose: defineDoseChart(data.range, data.doseTimeline, doseUnit),
   };
 }
 
 export function defineFatigueRatingChart({ range, fatigueRatingPoints }: SecondaryChartData): ChartDefinition {
-  return defineSingleLineChart(
+  return defineDailyMaximumChart(
     {
       id: 'fatigue-rating',
       title: 'Fatigue now (watch)',
@@ -114,12 +93,13 @@ export function defineFatigueRatingChart({ range, fatigueRatingPoints }: Seconda
       range,
       valueTicks: [1, 3, 5],
     },
-    { points: fatigueRatingPoints, color: 'olive', maxGapDays: MAX_DAILY_GAP_DAYS, unit: 'of 5' },
+    [defineUnlabelledLine('fatigue-rating', fatigueRatingPoints, 'olive')],
+    { unit: 'of 5' },
   );
 }
 
 export function defineSleepChart({ range, sleepPoints }: SecondaryChartData): ChartDefinition {
-  return defineSingleLineChart(
+  return defineLineChart(
     {
       id: 'sleep',
       title: 'Sleep quality',
@@ -128,7 +108,8 @@ export function defineSleepChart({ range, sleepPoints }: SecondaryChartData): Ch
       range,
       valueTicks: [1, 3, 5],
     },
-    { points: sleepPoints, color: 'blue', maxGapDays: MAX_DAILY_GAP_DAYS, unit: 'of 5' },
+    [defineUnlabelledLine('sleep', sleepPoints, 'blue')],
+    { maxGapDays: MAX_DAILY_GAP_DAYS, unit: 'of 5' },
   );
 }
 
@@ -138,18 +119,13 @@ export function defineTestResultCharts({
   testSeries,
 }: Pick<SecondaryChartData, 'range' | 'testSeries'>): ChartDefinition[] {
   return testSeries.map(({ measureId, measureName, unit, points }) => {
+    const id = `${measureId} ${unit}`;
     const title = unit ? `${measureName} (${unit})` : measureName;
     const values = points.map(point => point.value);
-    return defineSingleLineChart(
-      {
-        id: `${measureId} ${unit}`,
-        title,
-        fullTitle: title,
-        emptyMessage: 'No results in this range.',
-        range,
-        valueTicks: getValueTicks(Math.min(...values), Math.max(...values)),
-      },
-      { points, color: 'violet' },
+    const valueTicks = getValueTicks(Math.min(...values), Math.max(...values));
+    return defineLineChart(
+      { id, title, fullTitle: title, emptyMessage: 'No results in this range.', isSparse: true, range, valueTicks },
+      [defineUnlabelledLine(id, points, 'violet')],
     );
   });
 }

@@ -7,6 +7,10 @@ export function hasValues(chart: ChartDefinition): boolean {
   return chart.series.some(series => series.points.length > 0);
 }
 
+export function isStepChart(chart: ChartDefinition): boolean {
+  return chart.series.every(series => series.style.kind === 'step');
+}
+
 /** Returns `Cough 4, Joint pain 2`, or an empty string if `chart` has no value on `dayNumber`. */
 export function describeDay(chart: ChartDefinition, dayNumber: number): string {
   return chart.series
@@ -44,8 +48,9 @@ export function findAdjacentDay(
   return isNext ? Math.min(...candidates) : Math.max(...candidates);
 }
 
-/** Returns the closest day within `toleranceDays` on which any of `series` has a point, or else `dayNumber`. */
-export function snapToPoint(series: readonly PointList[], dayNumber: number, toleranceDays: number): number {
+/** Returns the closest day within `toleranceDays` on which `chart` draws a point, or else `dayNumber`. */
+export function snapToPoint(chart: ChartDefinition, dayNumber: number, toleranceDays: number): number {
+  const series = chart.series.flatMap(({ segments }) => segments.map(points => ({ points })));
   const earlierDay = findAdjacentDay(series, dayNumber + 1, 'previous') ?? -Infinity;
   const laterDay = findAdjacentDay(series, dayNumber, 'next') ?? Infinity;
   const closestDay = dayNumber - earlierDay <= laterDay - dayNumber ? earlierDay : laterDay;

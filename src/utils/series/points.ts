@@ -33,7 +33,7 @@ export function splitSegments<Item>(
 }
 
 /** Returns a lowest and a highest point of each period of `bucketDayCount` days that has any of `points`. */
-export function listBucketExtremes(
+function listBucketExtremes(
   points: readonly SeriesPoint[],
   bucketDayCount: number,
 ): { lowest: SeriesPoint; highest: SeriesPoint }[] {
@@ -48,6 +48,11 @@ export function listBucketExtremes(
     else if (point.value > bucket.highest.value) bucket.highest = point;
   }
   return buckets;
+}
+
+/** Returns a highest point of each period of `bucketDayCount` days that has any of `points`. */
+export function listPeaks(points: readonly SeriesPoint[], bucketDayCount: number): SeriesPoint[] {
+  return listBucketExtremes(points, bucketDayCount).map(bucket => bucket.highest);
 }
 
 /** Keeps both ends of `segment` and the extremes of each period of `bucketDayCount` days, so no peak is lost. */

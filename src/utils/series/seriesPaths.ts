@@ -2,7 +2,7 @@ import { area, curveStepAfter, line } from 'd3-shape';
 
 import type { TimeScale } from './chartLayout';
 import { createMarkerPath, type Position } from './markerPaths';
-import { downsampleSegment, listBucketExtremes, splitSegments } from './points';
+import { downsampleSegment, listPeaks, splitSegments } from './points';
 import type { ChartSeries, MarkerShape, SeriesPoint } from './types';
 
 const LINE_BUCKET_WIDTH = 2.5;
@@ -29,20 +29,19 @@ const createStepLine = line().curve(curveStepAfter).digits(2);
 
 /** Returns the peak of each stretch of DENSE_MARKER_SPACING, and the peak of each segment too short to be seen. */
 function selectDenseMarkers(segments: ChartSeries['segments'], { dayWidth }: TimeScale): SeriesPoint[] {
-  const listPeaks = (points: SeriesPoint[]): SeriesPoint[] =>
-    listBucketExtremes(points, DENSE_MARKER_SPACING / dayWidth).map(bucket => bucket.highest);
   const shortSegments = segments.filter(
     segment => ((segment.at(-1)?.dayNumber ?? 0) - (segment[0]?.dayNumber ?? 0)) * dayWidth < 1,
   );
-  return [...new Set([segments.flat(), ...shortSegments].flatMap(listPeaks))];
+  return [
+    ...new Set(
+      [segments.flat(), ...shortSegments].flatMap(points => listPeaks(points, DENSE_MARKER_SPACING / dayWidth)),
+    ),
+  ];
 }
 
-function createLinePaths(
-  { points, segments }: ChartSeries,
-  shape: MarkerShape,
-  { time, getY }: PlotScales,
-): SeriesPaths {
+function createLinePaths({ segments }: ChartSeries, shape: MarkerShape, { time, getY }: PlotScales): SeriesPaths {
   const getPosition = ({ dayNumber, value }: SeriesPoint): Position => [time.getX(dayNumber), getY(value)];
+  const points = segments.flat();
   const plotWidth = (time.lastDay - time.firstDay + 1) * time.dayWidth;
   const isDense = points.length > plotWidth * MAX_MARKERS_PER_PIXEL;
   const bucketDayCount = isDense ? Math.floor(LINE_BUCKET_WIDTH / time.dayWidth) : 1;

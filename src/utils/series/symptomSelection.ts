@@ -1,11 +1,12 @@
 import type { SymptomFrequency } from './types';
 
-const DEFAULT_SYMPTOM_COUNT = 3;
+/** Insights charts this many symptoms until the user chooses. */
+const DEFAULT_SYMPTOM_COUNT = 2;
 
-/** Returns the symptoms that Insights charts until the user chooses. `symptoms` is sorted by descending frequency. */
-export function listFrequentSymptomIds(symptoms: readonly SymptomFrequency[]): string[] {
+/** Returns up to `count` of `symptoms`, which is sorted by descending frequency, omitting those absent from the range. */
+export function listFrequentSymptomIds(symptoms: readonly SymptomFrequency[], count = DEFAULT_SYMPTOM_COUNT): string[] {
   return symptoms
-    .slice(0, DEFAULT_SYMPTOM_COUNT)
+    .slice(0, count)
     .filter(symptom => symptom.dayCount > 0)
     .map(symptom => symptom.id);
 }

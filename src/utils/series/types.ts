@@ -93,6 +93,8 @@ export interface ChartDefinition {
   fullTitle: string;
   emptyMessage: string;
   note: string | null;
+  /** True if values are weeks apart, so that on a day without one the cursor names the preceding one. */
+  isSparse?: boolean;
   range: DateRange;
   /** Ascending. The first and the last are the bounds of the value axis. */
   valueTicks: ValueTicks;

@@ -1,6 +1,6 @@
 import { fromDayNumber } from '../date/localDate';
 import type { DateRange } from '../date/types';
-import { describeDay } from './chartValues';
+import { describeDay, isStepChart } from './chartValues';
 import { splitSegments } from './points';
 import type { ChartDefinition } from './types';
 
@@ -19,10 +19,10 @@ export function toDateRange({ firstDay, lastDay }: DaySpan): DateRange {
 /** Returns the rows of the table of `chart`, newest first: one per day, or for a step chart one per run of equal days. */
 export function listValueRows(chart: ChartDefinition): DaySpan[] {
   const dayNumbers = new Set(chart.series.flatMap(series => series.points.map(point => point.dayNumber)));
-  const isStepChart = chart.series.every(series => series.style.kind === 'step');
+  const shouldMergeRuns = isStepChart(chart);
   const days = [...dayNumbers]
     .sort((left, right) => right - left)
-    .map(dayNumber => ({ dayNumber, runKey: isStepChart ? describeDay(chart, dayNumber) : dayNumber }));
+    .map(dayNumber => ({ dayNumber, runKey: shouldMergeRuns ? describeDay(chart, dayNumber) : dayNumber }));
   return splitSegments(
     days,
     (later, earlier) => later.runKey !== earlier.runKey || later.dayNumber !== earlier.dayNumber + 1,

@@ -15,6 +15,8 @@ import { listFrequentSymptomIds } from '../../utils/series/symptomSelection';
 import type { SymptomFrequency } from '../../utils/series/types';
 import { getNameKey } from '../../utils/text/names';
 
+const FREQUENT_CHIP_COUNT = 4;
+
 interface SymptomChipsProps {
   symptoms: SymptomFrequency[];
   /** Null until the user chooses. */
@@ -61,8 +63,8 @@ function SymptomDialog({ symptoms, chosenIds, onChange, onClose }: SymptomDialog
 export function SymptomChips({ symptoms, chosenIds, onChange }: SymptomChipsProps): ReactNode {
   const { showToast } = useFeedback();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const frequentIds = listFrequentSymptomIds(symptoms);
-  const chartedIds = chosenIds ?? frequentIds;
+  const frequentIds = listFrequentSymptomIds(symptoms, FREQUENT_CHIP_COUNT);
+  const chartedIds = chosenIds ?? listFrequentSymptomIds(symptoms);
   const visibleSymptoms = symptoms.filter(({ id }) => frequentIds.includes(id) || chartedIds.includes(id));
   if (symptoms.length === 0) return null;
 

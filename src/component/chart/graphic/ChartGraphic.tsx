@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { DateFormatter } from '../../../utils/date/dateFormatter';
 import { positionAnnotations } from '../../../utils/series/annotationLayout';
 import { createTimeScale, createValueScale, getPlotPadding, type ChartLayout } from '../../../utils/series/chartLayout';
+import { isStepChart } from '../../../utils/series/chartValues';
 import { createSeriesPaths } from '../../../utils/series/seriesPaths';
 import type { ChartDefinition } from '../../../utils/series/types';
 import { TimeAxis, ValueAxis } from './ChartAxes';
@@ -39,13 +40,15 @@ function Annotations({ renderer, chart, layout }: Omit<ChartGraphicProps, 'dateF
 export function ChartGraphic({ renderer, chart, layout, dateFormatter }: ChartGraphicProps): ReactNode {
   const { range, valueTicks } = chart;
   const scales = { time: createTimeScale(range, layout), getY: createValueScale(valueTicks, layout) };
+  // The first line has the most compact marker. Drawn last, it leaves the corners of an equal point visible.
+  const orderedSeries = isStepChart(chart) ? chart.series : [...chart.series].reverse();
   return (
     <>
       <ValueAxis renderer={renderer} layout={layout} ticks={valueTicks} />
       {layout.hasTimeAxis && (
         <TimeAxis renderer={renderer} layout={layout} range={range} dateFormatter={dateFormatter} />
       )}
-      {chart.series.map(series => (
+      {orderedSeries.map(series => (
         <SeriesGraphic
           key={series.id}
           renderer={renderer}
