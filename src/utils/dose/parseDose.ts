@@ -4,7 +4,7 @@ import { DOSE_FRACTION_DIGITS, MAX_DOSE_MG } from './types';
 export type DoseParseResult = { value: number; error?: undefined } | { value?: undefined; error: string };
 
 const ERROR_PREDICATES: Record<DecimalParseError, string> = {
-  blank: 'is empty. Enter it in mg.',
+  blank: 'is missing.',
   negative: 'cannot be negative.',
   ambiguous: `could be read as thousands. Enter 0 to ${MAX_DOSE_MG} mg, such as 7.5.`,
   malformed: 'must be a plain number, such as 7.5.',

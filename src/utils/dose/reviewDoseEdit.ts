@@ -31,6 +31,10 @@ export function reviewDoseEdit(
     source: original?.source ?? 'phone',
   };
 
+  if (isUnchanged && original.time.localDate === edit.time.localDate) {
+    return { dose, largeChangeQuestion: null, correctedCopies: [] };
+  }
+
   const correctedCopies: SteroidDose[] = [];
   for (const confirmation of laterConfirmations) {
     if (![original, previousDose].some(source => source && isContinuation(source, confirmation))) break;

@@ -40,12 +40,12 @@ export function toPhaseValues(phase: TaperPhase): PhaseValues {
 
 function validateDecrease(values: PhaseValues): ValidationResult<TaperPhase['decrease'], PhaseField> {
   if (values.kind === 'single') return { isValid: true, value: null };
-  const decrement = parseDose(values.decrement, 'The amount to go down by');
+  const decrement = parseDose(values.decrement, 'The reduction');
   const target = parseDose(values.target, 'The last dose');
   const isTargetTooHigh = Number(target.value) >= Number(parseDose(values.dose).value);
   return toValidationResult(
     {
-      decrement: decrement.value === 0 ? 'The amount to go down by cannot be 0.' : decrement.error,
+      decrement: decrement.value === 0 ? 'The reduction cannot be 0.' : decrement.error,
       target: isTargetTooHigh ? 'The last dose must be lower than the first.' : target.error,
     },
     () => ({ decrementMg: Number(decrement.value), targetMg: Number(target.value) }),

@@ -59,7 +59,7 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
             <ListRow
               icon={Pause}
               title="Hold this step"
-              subtitle="Stay on it longer and move the later steps"
+              subtitle="Postpones the later steps"
               onPress={() => setIsHoldDialogOpen(true)}
             />
           )}

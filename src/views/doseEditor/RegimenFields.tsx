@@ -83,7 +83,7 @@ export function AlternateDayFields({
       <ListCard>
         <SwitchRow
           label="Alternate days"
-          description="A different amount, or none, every second day"
+          description="Two amounts, taken in turn"
           isOn={values.isAlternating}
           onChange={isAlternating => onChange({ isAlternating })}
         />

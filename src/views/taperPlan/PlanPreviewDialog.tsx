@@ -6,6 +6,7 @@ import { Button } from '../../component/form/Button';
 import { Text } from '../../component/theme/Text';
 import { extendCourseToPlan } from '../../utils/course/courseRules';
 import type { TreatmentCourse } from '../../utils/course/types';
+import type { LocalDate } from '../../utils/date/types';
 import type { TaperStep } from '../../utils/dose/types';
 import { PlanChart } from '../course/PlanChart';
 import { StepList } from '../course/StepList';
@@ -13,16 +14,18 @@ import { StepList } from '../course/StepList';
 interface PlanPreviewDialogProps {
   course: TreatmentCourse;
   steps: readonly TaperStep[];
+  /** The first day that the form defines. Earlier steps are charted but not listed. */
+  startDate: LocalDate;
   onSave(): void;
   onClose(): void;
 }
 
-export function PlanPreviewDialog({ course, steps, onSave, onClose }: PlanPreviewDialogProps): ReactNode {
+export function PlanPreviewDialog({ course, steps, startDate, onSave, onClose }: PlanPreviewDialogProps): ReactNode {
   return (
     <Dialog title="Preview" isTall onClose={onClose} footer={<Button label="Save plan" onPress={onSave} />}>
       <Text variant="control">Check each step against your prescription.</Text>
       <PlanChart steps={steps} />
-      <StepList steps={steps} />
+      <StepList steps={steps.filter(step => step.startDate >= startDate)} />
       {extendCourseToPlan(course, steps) !== course && (
         <Notice message="The dates of the course will be extended to cover this plan." />
       )}

@@ -108,6 +108,7 @@ function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode 
         <PlanPreviewDialog
           course={course}
           steps={previewSteps}
+          startDate={values.startDate}
           onSave={form.submitForm}
           onClose={() => setPreviewSteps(null)}
         />

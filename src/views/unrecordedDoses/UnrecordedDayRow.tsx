@@ -1,15 +1,16 @@
 import { memo, type ReactNode } from 'react';
-import { styled } from 'styled-components/native';
 
-import { Chip } from '../../component/form/Chip';
-import { WrappingRow } from '../../component/layout/Flex';
-import { ListRow } from '../../component/layout/ListRow';
+import { Card } from '../../component/layout/Card';
+import { EqualColumns } from '../../component/layout/EqualColumns';
+import { SplitRow } from '../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
 import type { LocalDate } from '../../utils/date/types';
-import { formatDayAmount } from '../../utils/dose/formatDose';
+import { formatDayAmount, formatDayRegimen } from '../../utils/dose/formatDose';
 import type { DoseRegimen } from '../../utils/dose/types';
 import { isCarriedAsPlanned, type DoseChoice, type UnrecordedDay } from '../../utils/taper/unrecordedDays';
 import { capitalizeFirstLetter } from '../../utils/text/format';
+import { DoseOption } from './DoseOption';
 
 interface UnrecordedDayRowProps {
   day: UnrecordedDay;
@@ -17,28 +18,23 @@ interface UnrecordedDayRowProps {
   onChange(date: LocalDate, choice: DoseChoice | undefined): void;
 }
 
-const Choices = styled(WrappingRow)`
-  margin-top: 8px;
-`;
-
 export const UnrecordedDayRow = memo(function UnrecordedDayRow({
   day,
   choice,
   onChange,
 }: UnrecordedDayRowProps): ReactNode {
   const { localDate, planned, carried } = day;
-  const title = useDateFormatter().formatRelativeDate(localDate, useToday());
-  const hasOneChoice = isCarriedAsPlanned(day);
+  const dateText = useDateFormatter().formatRelativeDate(localDate, useToday());
+  const hasOneOption = isCarriedAsPlanned(day);
   const hasTwoDrugs = carried !== null && carried.drug !== planned.drug;
 
-  function renderChip(value: DoseChoice, name: string, regimen: DoseRegimen): ReactNode {
-    const isSelected = hasOneChoice ? choice !== undefined : choice === value;
-    const label = `${name}: ${hasTwoDrugs ? `${regimen.drug} ` : ''}${formatDayAmount(regimen)}`;
+  function renderOption(value: DoseChoice, caption: string, regimen: DoseRegimen): ReactNode {
+    const isSelected = hasOneOption ? choice !== undefined : choice === value;
     return (
-      <Chip
-        role="checkbox"
-        label={label}
-        accessibleName={`${label}, ${title}`}
+      <DoseOption
+        caption={caption}
+        amount={hasTwoDrugs ? formatDayRegimen(regimen) : formatDayAmount(regimen)}
+        dateText={dateText}
         isSelected={isSelected}
         onPress={() => onChange(localDate, isSelected ? undefined : value)}
       />
@@ -46,11 +42,15 @@ export const UnrecordedDayRow = memo(function UnrecordedDayRow({
   }
 
   return (
-    <ListRow title={title} subtitle={hasTwoDrugs ? undefined : capitalizeFirstLetter(planned.drug)}>
-      <Choices>
-        {renderChip('planned', hasOneChoice ? 'Planned and carried over' : 'Planned', planned)}
-        {carried && !hasOneChoice && renderChip('carried', 'Carried over', carried)}
-      </Choices>
-    </ListRow>
+    <Card $gap={8}>
+      <SplitRow>
+        <Text variant="label">{dateText}</Text>
+        {!hasTwoDrugs && <Text variant="secondary">{capitalizeFirstLetter(planned.drug)}</Text>}
+      </SplitRow>
+      <EqualColumns>
+        {renderOption('planned', hasOneOption ? 'Planned and carried over' : 'Planned', planned)}
+        {carried && !hasOneOption && renderOption('carried', 'Carried over', carried)}
+      </EqualColumns>
+    </Card>
   );
 });
