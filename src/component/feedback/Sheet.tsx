@@ -83,7 +83,7 @@ export function Sheet({
             {dismissal === 'button' && <IconButton label="Close" icon={X} onPress={onClose} />}
           </TitleRow>
         </ContentColumn>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
           <Body>{children}</Body>
         </ScrollView>
         {footer && <ContentColumn>{footer}</ContentColumn>}

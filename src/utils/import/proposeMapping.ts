@@ -18,6 +18,12 @@ const SAMPLE_SIZE = 30;
 const NON_SYMPTOM_HEADER =
   /^#|%|\b(?:id|no|nr|row|index|day|week|month|year|total|sum|average|count|mg|mcg|ml|kg|mmol|dose|tablets?|pills?|puffs?|drops?|cream|hours?|hrs|minutes|steps|sleep|mood|energy|water|coffee|alcohol|calcium|mmrc|fss|fvc|fev1)\b/;
 
+const HEADER_NAMES_BY_LAYOUT: Record<ImportLayout, Partial<Record<ColumnRole, readonly string[]>>> = {
+  bearable: { ...HEADER_NAMES_BY_ROLE, symptom: ['detail'], category: ['category'] },
+  flaredown: { date: ['date'], triggers: ['tags'] },
+  spreadsheet: HEADER_NAMES_BY_ROLE,
+};
+
 function detectLayout(headerNames: string[]): ImportLayout {
   const hasHeaders = (...names: string[]): boolean => names.every(name => headerNames.includes(name));
   if (hasHeaders('category', 'rating amount', 'detail')) return 'bearable';
@@ -50,12 +56,8 @@ export function proposeMapping(table: ImportTable, symptoms: readonly Symptom[])
   const layout = detectLayout(headerNames);
   const scale = layout === 'spreadsheet' ? (detectHeaderScale(table.headers) ?? '0-10') : '0-4';
 
-  const namesByRole = {
-    ...HEADER_NAMES_BY_ROLE,
-    ...(layout === 'bearable' && { symptom: ['detail'], category: ['category'] }),
-  };
   const namedRoles = new Map<number, ColumnRole>();
-  for (const [role, names] of Object.entries(namesByRole) as [ColumnRole, readonly string[]][]) {
+  for (const [role, names] of Object.entries(HEADER_NAMES_BY_LAYOUT[layout]) as [ColumnRole, readonly string[]][]) {
     let columnIndex = names.map(name => headerNames.indexOf(name)).find(index => index >= 0) ?? -1;
     if (role === 'date' && columnIndex < 0)
       columnIndex = headerNames.findIndex((_name, index) => isTypicalOfColumn(table, index, isDateCell));

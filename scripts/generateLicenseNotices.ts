@@ -1,0 +1,29 @@
+import fs from 'node:fs';
+
+import { dependencies } from '../package.json';
+
+const OUTPUT_PATH = 'src/views/credits/licenseNotices.json';
+
+/** Joins hard-wrapped lines, so that the text wraps at the width of a phone. */
+function readParagraphs(path: string): string {
+  return fs
+    .readFileSync(path, 'utf8')
+    .trim()
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
+function readPackageNotice(packageName: string): string {
+  const directory = `node_modules/${packageName}`;
+  const fileName = fs.readdirSync(directory).find(name => /^licen[cs]e/i.test(name));
+  if (fileName) return readParagraphs(`${directory}/${fileName}`);
+  const { license }: { license: string } = JSON.parse(fs.readFileSync(`${directory}/package.json`, 'utf8'));
+  return `Used under the ${license} licence.`;
+}
+
+const notices = {
+  'Atkinson Hyperlegible Next': readParagraphs('assets/licenses/AtkinsonHyperlegibleNext-OFL.txt'),
+  ...Object.fromEntries(Object.keys(dependencies).map(name => [name, readPackageNotice(name)])),
+};
+fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);

@@ -1,0 +1,27 @@
+import { createFakeKeyValueStore } from '../../../test/platform/fakeKeyValueStore';
+import { createSettingsStore, SETTINGS_KEY } from './settingsStore';
+
+test('concurrent updates are all kept', async () => {
+  const store = createSettingsStore(createFakeKeyValueStore());
+  await Promise.all([store.updateSettings({ doseUnit: 'as-taken' }), store.updateSettings({ analyticsOptOut: true })]);
+  expect(await store.loadSettings()).toMatchObject({
+    doseUnit: 'as-taken',
+    analyticsOptOut: true,
+    isAppLockEnabled: false,
+  });
+});
+
+test('corrupt settings never switch tracking on or the lock off', async () => {
+  const keyValueStore = createFakeKeyValueStore();
+  await keyValueStore.setItem(SETTINGS_KEY, '{"installId":');
+  expect(await createSettingsStore(keyValueStore).loadSettings()).toMatchObject({
+    analyticsOptOut: true,
+    isAppLockEnabled: true,
+  });
+});
+
+test('a failed read is not followed by a write', async () => {
+  const keyValueStore = { getItem: () => Promise.reject(new Error('I/O error')), setItem: jest.fn() };
+  await expect(createSettingsStore(keyValueStore).loadSettings()).rejects.toThrow('I/O error');
+  expect(keyValueStore.setItem).not.toHaveBeenCalled();
+});
