@@ -13,7 +13,6 @@ export const JOURNAL_TAGS = [
   ...RECORD_TAGS,
   'Symptom',
   'Trigger',
-  'Organ',
   'Draft',
   'Course',
   'Medication',

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { FieldErrors, ValidationResult } from '../../utils/form/validation';
 import { useAction } from '../hooks/useAction';
 import { useCloseGuard } from '../hooks/useCloseGuard';
+import { useInvalidSubmit } from './useInvalidSubmit';
 
 interface RecordFormOptions<Values, Valid, Field extends string> {
   /** Called once. A new record's id belongs in the result, so that a retried save cannot store it twice. */
@@ -37,7 +37,7 @@ export function useRecordForm<Values extends object, Valid, Field extends string
   const { getInitialValues, validateValues, saveRecord, successMessage, navigateAfterSave } = options;
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
-  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+  const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const isSavedRef = useRef(false);
   const closeForm = useCloseGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
   const runAction = useAction();
@@ -46,9 +46,7 @@ export function useRecordForm<Values extends object, Valid, Field extends string
     if (isSavedRef.current) return;
     const result = validateValues(values);
     if (!result.isValid) {
-      Keyboard.dismiss();
-      AccessibilityInfo.announceForAccessibility(Object.values(result.errors).filter(Boolean).join(' '));
-      setInvalidSubmitCount(count => count + 1);
+      reportInvalidSubmit(result.errors);
     } else if (await runAction(() => saveRecord(result.value), { successMessage })) {
       isSavedRef.current = true;
       closeForm(navigateAfterSave && (() => navigateAfterSave(result.value)));
