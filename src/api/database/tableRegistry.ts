@@ -58,9 +58,9 @@ const DEVICE_LOCAL_TABLES = ['entry_draft', 'imported_record'];
 
 /** Every table of the schema. A test fails if a migration adds one that is not listed in this file. */
 export const JOURNAL_TABLES: readonly string[] = [
+  ...METADATA_TABLES,
   ...CATALOG_TABLES,
   ...RECORD_TABLES.flatMap(({ name, children = [] }) => [name, ...children.map(child => child.name)]),
-  ...METADATA_TABLES,
   ...DEVICE_LOCAL_TABLES,
 ];
 

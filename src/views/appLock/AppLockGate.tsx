@@ -10,8 +10,9 @@ import { useAppDispatch } from '../../redux/hooks';
 import { useSettings } from '../hooks/useSettings';
 import { LockScreen } from './LockScreen';
 
-const JournalLayer = styled(Fill)<{ $isConcealed: boolean }>`
-  display: ${({ $isConcealed }) => ($isConcealed ? 'none' : 'flex')};
+// On iOS, `display: none` would destroy the native views, with their scroll positions.
+const JournalLayer = styled(Fill)<{ inert: boolean }>`
+  opacity: ${({ inert }) => (inert ? 0 : 1)};
 `;
 
 /** Hides `children` while the app is locked. They stay mounted, so that an open form keeps its input. */
@@ -33,7 +34,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
 
   return (
     <IsConcealedContext value={isConcealed}>
-      <JournalLayer $isConcealed={isConcealed} aria-hidden={isConcealed} collapsable={false}>
+      <JournalLayer inert={isConcealed} aria-hidden={isConcealed} collapsable={false}>
         {children}
       </JournalLayer>
       {isConcealed && <LockScreen isLocked={status === 'locked'} onUnlock={appLock.requestUnlock} />}

@@ -1,6 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, StatusBar } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
@@ -29,7 +29,19 @@ const Heading = styled(Column)`
 
 /** Without `isLocked`, it is only the backdrop of a system dialog. */
 export function LockScreen({ isLocked, onUnlock }: { isLocked: boolean; onUnlock(): void }): ReactNode {
-  const { GradientFill } = usePlatform().components;
+  const { components, device } = usePlatform();
+  const { GradientFill } = components;
+
+  useEffect(() => {
+    if (device.operatingSystem !== 'android') return undefined;
+    // The back button would otherwise close the hidden screen.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [device]);
+
   return (
     <Background accessibilityViewIsModal>
       <StatusBar barStyle="light-content" />

@@ -25,7 +25,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
         />
       </ListCard>
       <Text variant="secondary">
-        You do not need Firn to read a backup. On a computer, 7-Zip or Keka opens it with your recovery code, typed
+        You do not need Firn to read a backup. On a computer, open it in 7-Zip or Keka with your recovery code, typed
         exactly as shown.
       </Text>
     </Screen>

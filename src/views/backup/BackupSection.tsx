@@ -50,7 +50,7 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
         <EmptyState
           icon={ShieldCheck}
           title={lastBackupText}
-          message="Your journal is only on this phone. A backup is one encrypted file with all of it, photos included."
+          message="Firn never uploads your journal. A backup is one encrypted file with every record and photo, which you keep wherever you choose."
         >
           {failureMessage && <Notice isError message={failureMessage} />}
           <Button label="Back up now" onPress={isConfirmed ? startBackup : showCode} />

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { styled } from 'styled-components/native';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { Notice } from '../../component/feedback/Notice';
@@ -16,6 +17,13 @@ interface RecoveryCodeDialogProps {
   onConfirm(): void;
   onClose(): void;
 }
+
+/** Fits three of the code's five groups on a line. */
+const CodeFrame = styled.View`
+  width: 100%;
+  max-width: ${({ theme }) => 240 * theme.fontScale}px;
+  align-self: center;
+`;
 
 /** Screen readers would otherwise pronounce each group as a word. */
 function spellCode(code: string): string {
@@ -44,9 +52,11 @@ export function RecoveryCodeDialog({ code, confirmLabel, onConfirm, onClose }: R
   return (
     <Dialog title="Your recovery code" onClose={onClose} footer={<Button label={confirmLabel} onPress={onConfirm} />}>
       <Card>
-        <Text variant="figure" color="primary" align="center" selectable aria-label={spellCode(code)}>
-          {code}
-        </Text>
+        <CodeFrame>
+          <Text variant="figure" color="primary" align="center" selectable aria-label={spellCode(code)}>
+            {code}
+          </Text>
+        </CodeFrame>
       </Card>
       <Text>
         Write it down or put it in a password manager, away from this phone. It opens all your backups. Without it,

@@ -15,8 +15,8 @@ export function ChooseFileStep({
       {failureMessage && <Notice isError message={failureMessage} />}
       <EmptyState
         icon={ArchiveRestore}
-        title="Choose a backup or an “Export everything” file"
-        message="Its name starts with “firn-backup” or “firn-export”. You will see what it holds before anything changes."
+        title="Choose your backup file"
+        message="Its name starts with “firn-backup”. A file from “Export everything” works too. You will see what it holds before anything changes."
       />
     </RestoreStep>
   );

@@ -22,13 +22,15 @@ export async function countChanges(executor: SqlExecutor): Promise<Record<Change
 
 async function classifyRecords(executor: SqlExecutor, table: string): Promise<void> {
   // A record cannot return without the record that it refers to, such as an intake's medication.
-  const deletionConditions = [...(await listReferences(executor, table))].map(
-    ([column, parentTable]) => `incoming.${column} IN ${selectChangedIds(parentTable, 'deleted')}`,
+  const deletedParentCases = [...(await listReferences(executor, table))].map(
+    ([column, parentTable]) => `WHEN incoming.${column} IN ${selectChangedIds(parentTable, 'deleted')} THEN 'deleted'`,
   );
-  deletionConditions.push('incoming.id IN (SELECT id FROM main.tombstone)');
   await executor.execute(
     `INSERT INTO work.change SELECT '${table}', incoming.id,
-       CASE WHEN local.id IS NOT NULL THEN 'newer' WHEN ${deletionConditions.join(' OR ')} THEN 'deleted' ELSE 'missing' END
+       CASE ${deletedParentCases.join(' ')}
+         WHEN local.id IS NOT NULL THEN 'newer'
+         WHEN incoming.id IN (SELECT id FROM main.tombstone) THEN 'deleted'
+         ELSE 'missing' END
      FROM archive.${table} AS incoming LEFT JOIN main.${table} AS local USING (id)
      WHERE local.id IS NULL OR incoming.updated_at > local.updated_at`,
   );

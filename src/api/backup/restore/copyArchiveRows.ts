@@ -22,10 +22,13 @@ export async function copyArchiveRows(
     return `ifnull((SELECT local_id FROM work.alias WHERE table_name = '${catalog}' AND id = ${column}), ${column})`;
   });
   const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
-  const conflictClause = columns.includes('updated_at') ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}` : '';
+  const isUpserted = columns.includes('updated_at');
+  // Two triggers of one entry can have the same alias.
+  const quantifier = isUpserted ? 'ALL' : 'DISTINCT';
+  const conflictClause = isUpserted ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}` : '';
   await transaction.execute(
     `INSERT INTO main.${table} (${columns.join()})
-     SELECT ${values.join()} FROM archive.${table} WHERE ${condition} ${conflictClause}`,
+     SELECT ${quantifier} ${values.join()} FROM archive.${table} WHERE ${condition} ${conflictClause}`,
     parameters,
   );
 }

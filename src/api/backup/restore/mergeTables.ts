@@ -32,7 +32,7 @@ async function mergeCatalog(transaction: SqlExecutor, table: string): Promise<vo
 
 async function mergeRecords(transaction: SqlExecutor, { name: table, children = [] }: RecordTable): Promise<void> {
   for (const { name, parentColumn } of children) {
-    await transaction.execute(`DELETE FROM main.${name} WHERE ${parentColumn} IN ${selectChangedIds(table, 'newer')}`);
+    await transaction.execute(`DELETE FROM main.${name} WHERE ${parentColumn} IN ${selectChangedIds(table)}`);
   }
   await copyArchiveRows(transaction, table, `id IN ${selectChangedIds(table)}`);
   for (const { name, parentColumn } of children) {

@@ -1,0 +1,258 @@
+import fs from 'node:fs';
+
+import {
+  createBackupBytes,
+  createExportBytes,
+  RECOVERY_CODE,
+  restoreBytes,
+} from '../../../../test/backup/archiveFiles';
+import { buildCatalogItem, DISTINCTIVE_TEXT, fillJournal, writePhoto } from '../../../../test/backup/fillJournal';
+import { listFiles, readJournalState } from '../../../../test/backup/journalState';
+import { buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../../../../test/builders';
+import { createTestContext, type TestContext } from '../../../../test/createTestContext';
+import { createIntake } from '../../../utils/medication/createIntake';
+import { AbortError } from '../../../utils/task/task';
+import { getEntryById, upsertEntry } from '../../database/repositories/entryRepository';
+import { intakeRepository } from '../../database/repositories/intakeRepository';
+import { medicationRepository } from '../../database/repositories/medicationRepository';
+import { symptomRepository } from '../../database/repositories/symptomRepository';
+import { triggerRepository } from '../../database/repositories/triggerRepository';
+import { deleteEntry } from '../../entry/deleteEntry';
+import { getJournalPath } from '../../files/paths';
+import { deleteMedicationRow, saveMedication } from '../../medication/updateMedication';
+import { loadReminderSettings, updateReminderSettings } from '../../reminders/reminderSettingsStore';
+import { confirmRecoveryCode, loadRecoveryCode } from '../recoveryCodeStore';
+
+const NO_CHANGES = { addedCount: 0, updatedCount: 0, photoCount: 0 };
+
+let source: TestContext;
+let target: TestContext;
+
+beforeEach(() => {
+  source = createTestContext();
+  target = createTestContext();
+});
+
+/** Runs `write` one minute after the previous write of `context`. */
+function writeLater(context: TestContext, write, value) {
+  context.clock.advanceTime(60_000);
+  return context.database.runTransaction(transaction => write(transaction, value, context.clock.getNow()));
+}
+
+/** Restores `source` into `target`, and asserts that repeating the restore changes nothing. */
+async function restoreTwice(options = {}) {
+  const bytes = await createExportBytes(source);
+  const result = await restoreBytes(target, bytes, options);
+  const state = await readJournalState(target);
+  expect(await restoreBytes(target, bytes, options)).toMatchObject(NO_CHANGES);
+  expect(await readJournalState(target)).toEqual(state);
+  return { ...result, state };
+}
+
+test('a fresh install receives every table and photo, but for the state of the old phone itself', async () => {
+  await fillJournal(source);
+  const { tables, photoHashes } = await readJournalState(source);
+  const { tables: installedTables } = await readJournalState(target);
+  const isUntouched = name => JSON.stringify(tables[name]) === JSON.stringify(installedTables[name]);
+  expect(Object.keys(tables).filter(isUntouched)).toEqual(['entry_draft', 'imported_record']);
+
+  const { state, preview } = await restoreTwice();
+
+  const properties = [{ key: 'report-name', value: DISTINCTIVE_TEXT }];
+  expect(state).toEqual({ photoHashes, tables: { ...tables, journal_property: properties } });
+  expect(preview).toMatchObject({ range: { startDate: '2026-03-01', endDate: '2027-01-07' }, photoCount: 2 });
+  expect(preview.recordCounts[0]).toEqual({ kind: 'entries', count: 91 });
+  expect(listFiles(target.fileStore.cacheDirectory)).toEqual([]);
+});
+
+describe('a record on both phones', () => {
+  let entry;
+
+  beforeEach(async () => {
+    const photos = [await writePhoto(source), await writePhoto(source)];
+    entry = buildEntry('2027-01-01', { organIds: ['eyes', 'skin'], triggerIds: ['stress'], photos });
+    await storeEntries(source, [entry]);
+    await restoreBytes(target, await createExportBytes(source));
+  });
+
+  test('is replaced whole by a newer version, with its organs, triggers and photos', async () => {
+    const photos = [entry.photos[1], await writePhoto(source)];
+    const changes = { time: buildTime('2027-01-02'), severity: 9, organIds: ['heart'], triggerIds: ['heat'], photos };
+    await writeLater(source, upsertEntry, { ...entry, ...changes });
+
+    const { state, updatedCount } = await restoreTwice();
+
+    expect(updatedCount).toBe(1);
+    expect(await getEntryById(target.database, entry.id)).toMatchObject(changes);
+    expect(Object.keys(state.photoHashes)).toEqual(photos.map(photo => photo.relativePath));
+  });
+
+  test('is kept if this phone has the newer version, and the file adds no photo to it', async () => {
+    await writeLater(target, upsertEntry, { ...entry, severity: 1, photos: [] });
+    fs.rmSync(getJournalPath(target.fileStore, 'photos'), { recursive: true });
+    const stateBefore = await readJournalState(target);
+    expect((await restoreTwice()).state).toEqual(stateBefore);
+  });
+
+  test('is kept if only the other phone deleted it', async () => {
+    await deleteEntry(source, entry.id);
+    const stateBefore = await readJournalState(target);
+    expect((await restoreTwice()).state).toEqual(stateBefore);
+  });
+
+  test('is listed apart if this phone deleted it, and returns only when chosen', async () => {
+    await deleteEntry(target, entry.id);
+    const { preview, state } = await restoreTwice();
+    expect(preview.changeCounts).toEqual({ missing: 0, newer: 0, deleted: 1 });
+    expect(preview.deletedRecords).toEqual([{ id: entry.id, kind: 'entries', date: '2027-01-01', name: 'Joint pain' }]);
+    expect([state.tables.symptom_entry, state.photoHashes]).toEqual([[], {}]);
+
+    expect((await restoreTwice({ shouldRestoreDeleted: true })).state).toEqual(await readJournalState(source));
+  });
+
+  test('regains a photo file that was lost', async () => {
+    fs.rmSync(getJournalPath(target.fileStore, entry.photos[0].relativePath));
+    expect(await restoreTwice()).toMatchObject({ photoCount: 1, state: await readJournalState(source) });
+  });
+});
+
+test('a newer course replaces all of its taper steps', async () => {
+  await fillJournal(source);
+  await restoreBytes(target, await createExportBytes(source));
+  await source.database.execute('DELETE FROM taper_step WHERE start_date = (SELECT max(start_date) FROM taper_step)');
+  await source.database.execute('UPDATE treatment_course SET updated_at = updated_at + 1');
+  expect((await restoreTwice()).state.tables.taper_step).toEqual((await readJournalState(source)).tables.taper_step);
+});
+
+test('custom names that differ only in case or normalization form become one item', async () => {
+  const [localItem, incomingItem] = [buildCatalogItem('Löfgren ankle'), buildCatalogItem('LO\u0308FGREN ANKLE')];
+  for (const repository of [symptomRepository, triggerRepository]) {
+    await storeRecords(target, repository, [localItem]);
+    await storeRecords(source, repository, [incomingItem]);
+  }
+  const entry = buildEntry('2027-01-01', { symptomId: incomingItem.id, triggerIds: [incomingItem.id] });
+  await storeEntries(source, [entry]);
+
+  const { state } = await restoreTwice();
+
+  expect(state.tables.symptom.filter(row => row.is_custom)).toHaveLength(1);
+  expect(await getEntryById(target.database, entry.id)).toMatchObject({
+    symptomId: localItem.id,
+    triggerIds: [localItem.id],
+  });
+});
+
+test('two triggers of one entry that merge into one name are stored once', async () => {
+  const [sharedItem, incomingItem] = [buildCatalogItem('Grass'), buildCatalogItem('Pollen')];
+  await storeRecords(source, triggerRepository, [sharedItem, incomingItem]);
+  await writeLater(target, triggerRepository.saveRecord, { ...sharedItem, name: 'Pollen' });
+  const entry = buildEntry('2027-01-01', { triggerIds: [sharedItem.id, incomingItem.id] });
+  await storeEntries(source, [entry]);
+  expect((await restoreTwice()).state.tables.entry_trigger).toEqual([
+    { entry_id: entry.id, trigger_id: sharedItem.id },
+  ]);
+});
+
+test('two custom items can swap names', async () => {
+  const [first, second] = [buildCatalogItem('Left ear'), buildCatalogItem('Right ear')];
+  await storeRecords(target, symptomRepository, [first, second]);
+  await writeLater(source, symptomRepository.insertRecords, [
+    { ...first, name: second.name },
+    { ...second, name: first.name },
+  ]);
+  expect((await restoreTwice()).state).toEqual(await readJournalState(source));
+});
+
+test('an intake of a medication that this phone deleted returns only with the medication', async () => {
+  const medication = buildMedication('2026-12-01');
+  for (const context of [source, target]) await storeRecords(context, medicationRepository, [medication]);
+  await writeLater(target, medicationRepository.deleteById, medication.id);
+  await storeRecords(source, intakeRepository, [createIntake({ medication }, 'taken', buildTime('2026-12-08'))]);
+
+  expect(await restoreTwice()).toMatchObject({ ...NO_CHANGES, preview: { changeCounts: { deleted: 2 } } });
+  expect((await restoreTwice({ shouldRestoreDeleted: true })).state).toEqual(await readJournalState(source));
+});
+
+test('a newer intake that refers to a dose change which this phone deleted does not fail the restore', async () => {
+  const medication = buildMedication('2026-10-01', { stopDate: '2026-10-31' });
+  const doseChange = buildMedication('2026-11-01', { seriesId: medication.seriesId });
+  const intake = createIntake({ medication: doseChange }, 'taken', buildTime('2026-11-08'));
+  for (const context of [source, target]) {
+    await storeRecords(context, medicationRepository, [medication, doseChange]);
+    await storeRecords(context, intakeRepository, [intake]);
+  }
+  await writeLater(target, deleteMedicationRow, doseChange);
+  source.clock.setNow(target.clock.getNow());
+  await writeLater(source, intakeRepository.saveRecord, { ...intake, status: 'skipped' });
+
+  const stateBefore = await readJournalState(target);
+  expect((await restoreTwice()).state).toEqual(stateBefore);
+});
+
+test('dose changes of one medication from two phones do not overlap', async () => {
+  const medication = buildMedication('2026-10-01');
+  for (const [context, startDate] of [
+    [source, '2026-11-01'],
+    [target, '2026-12-01'],
+  ] as const) {
+    await storeRecords(context, medicationRepository, [medication]);
+    await writeLater(context, saveMedication, buildMedication(startDate, { seriesId: medication.seriesId }));
+  }
+  expect((await restoreTwice()).state.tables.medication.map(row => [row.start_date, row.stop_date])).toEqual([
+    ['2026-10-01', '2026-10-31'],
+    ['2026-11-01', '2026-11-30'],
+    ['2026-12-01', null],
+  ]);
+});
+
+describe('settings', () => {
+  beforeEach(async () => {
+    await storeEntries(source, [buildEntry('2027-01-01')]);
+    await source.settingsStore.updateSettings({ doseUnit: 'as-taken', isAppLockEnabled: true });
+    await updateReminderSettings(source.keyValueStore, { isLogEnabled: true });
+  });
+
+  test('a new phone takes the code, dose unit, opt-out and reminders, and keeps its installId', async () => {
+    await source.settingsStore.updateSettings({ analyticsOptOut: true });
+    const settingsBefore = await target.settingsStore.loadSettings();
+    await restoreBytes(target, await createBackupBytes(source));
+
+    expect(await target.settingsStore.loadSettings()).toEqual({
+      ...settingsBefore,
+      doseUnit: 'as-taken',
+      analyticsOptOut: true,
+      lastBackupAt: source.clock.getNow(),
+    });
+    expect(await loadRecoveryCode(target.fileStore)).toBe(RECOVERY_CODE);
+    expect(await loadReminderSettings(target.keyValueStore)).toMatchObject({ isLogEnabled: true });
+  });
+
+  test('a phone in use keeps its own code and settings, and usage counts stay off', async () => {
+    const ownCode = 'ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ';
+    await confirmRecoveryCode(target.fileStore, ownCode);
+    await storeEntries(target, [buildEntry('2027-01-02')]);
+    const settingsBefore = await target.settingsStore.updateSettings({ analyticsOptOut: true });
+    await restoreBytes(target, await createBackupBytes(source));
+
+    expect(await target.settingsStore.loadSettings()).toEqual(settingsBefore);
+    expect(await loadRecoveryCode(target.fileStore)).toBe(ownCode);
+  });
+});
+
+test('edge case 17: a restore that fails or is cancelled half-way leaves the journal as it was', async () => {
+  await fillJournal(source, 10);
+  await storeEntries(target, [buildEntry('2027-01-02', { photos: [await writePhoto(target)] })]);
+  const bytes = await createExportBytes(source);
+  const stateBefore = await readJournalState(target);
+
+  target.sqlDatabase.shouldFailNextWrite.set(true);
+  await expect(restoreBytes(target, bytes)).rejects.toThrow('SQLITE_FULL');
+  expect(await readJournalState(target)).toEqual(stateBefore);
+
+  const controller = new AbortController();
+  const mergeTask = { signal: controller.signal, onProgress: fraction => fraction > 0.5 && controller.abort() };
+  await expect(restoreBytes(target, bytes, { mergeTask })).rejects.toThrow(AbortError);
+  expect(await readJournalState(target)).toEqual(stateBefore);
+
+  expect(await restoreBytes(target, bytes)).toMatchObject({ photoCount: 2 });
+});
