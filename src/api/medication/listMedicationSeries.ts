@@ -1,3 +1,4 @@
+import { addDays } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
 import type { IntakeStatus, MedicationSeries } from '../../utils/medication/types';
 import { compareByName } from '../../utils/text/names';
@@ -15,7 +16,7 @@ function selectLastDate(status: IntakeStatus): string {
 export async function listMedicationSeries(executor: SqlExecutor, today: LocalDate): Promise<MedicationSeries[]> {
   const medications = await medicationRepository.selectRecords(executor, 'ORDER BY start_date, id');
   const intakes = await intakeRepository.selectRecords(executor, `WHERE local_date >= ? ORDER BY ${OLDEST_FIRST}`, [
-    today,
+    addDays(today, -1),
   ]);
   const summaries = await executor.queryRows<Pick<MedicationSeries, 'id' | 'lastTakenDate' | 'lastSkippedDate'>>(
     `SELECT series_id AS id, ${selectLastDate('taken')} AS lastTakenDate, ${selectLastDate('skipped')} AS lastSkippedDate

@@ -1,6 +1,7 @@
 import { addDays, getIsoWeekday } from '../date/localDate';
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
+import { getScheduledDate, isEveningTime } from './overnight';
 import {
   advanceRecurrence,
   DAYS_PER_WEEK,
@@ -56,8 +57,29 @@ export function listDueIntakes(series: MedicationSeries, date: LocalDate): DueIn
     return dueDate <= date ? [{ medication, scheduledTime: schedule.time, dueDate }] : [];
   }
   if (schedule.kind === 'weekdays' && !schedule.isoWeekdays.includes(getIsoWeekday(date))) return [];
-  const intakes = series.recentIntakes.filter(intake => intake.time.localDate === date);
+  const intakes = series.recentIntakes.filter(intake => getScheduledDate(intake) === date);
   return listOpenTimes(schedule.times, intakes).map(scheduledTime => ({ medication, scheduledTime, dueDate: date }));
+}
+
+function isEveningIntake({ medication, scheduledTime }: DueIntake): boolean {
+  return medication.schedule?.kind !== 'every-n-weeks' && isEveningTime(scheduledTime);
+}
+
+/** Returns what Today lists, in order. If `isOvernight`, the previous evening takes the place of the coming one. */
+export function listCurrentDueIntakes(
+  seriesList: readonly MedicationSeries[],
+  today: LocalDate,
+  isOvernight: boolean,
+): DueIntake[] {
+  const listForDate = (date: LocalDate): DueIntake[] =>
+    seriesList
+      .flatMap(series => listDueIntakes(series, date))
+      .sort((left, right) => toMinuteOfDay(left.scheduledTime) - toMinuteOfDay(right.scheduledTime));
+  if (!isOvernight) return listForDate(today);
+  return [
+    ...listForDate(addDays(today, -1)).filter(isEveningIntake),
+    ...listForDate(today).filter(dueIntake => !isEveningIntake(dueIntake)),
+  ];
 }
 
 function listRecurrences(series: MedicationSeries, row: Medication): Recurrence[] {
@@ -96,8 +118,4 @@ export function listUpcomingIntakes(series: MedicationSeries, today: LocalDate, 
     .filter(dueIntakes => dueIntakes.length > 0)
     .slice(0, dayCount)
     .flat();
-}
-
-export function findNextDueIntake(series: MedicationSeries, today: LocalDate): DueIntake | undefined {
-  return listDueIntakes(series, today)[0] ?? listUpcomingIntakes(series, today, 1)[0];
 }

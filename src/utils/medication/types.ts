@@ -43,7 +43,7 @@ export interface MedicationSeries {
   rows: [Medication, ...Medication[]];
   lastTakenDate: LocalDate | null;
   lastSkippedDate: LocalDate | null;
-  /** The intakes dated today or, after westward travel, later. */
+  /** The intakes dated yesterday or later. */
   recentIntakes: MedicationIntake[];
 }
 

@@ -12,11 +12,12 @@ import { Section } from '../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { useGetReminderStateQuery } from '../../redux/endpoints/reminderEndpoints';
 import { describeSchedule } from '../../utils/medication/describeSchedule';
-import { findNextDueIntake } from '../../utils/medication/dueIntakes';
+import { listCurrentDueIntakes, listUpcomingIntakes } from '../../utils/medication/dueIntakes';
 import { findActiveRow } from '../../utils/medication/seriesRows';
 import { getCurrentRow } from '../../utils/medication/seriesStatus';
 import type { DueIntake, MedicationSeries } from '../../utils/medication/types';
 import { useIntakeRecorder } from './useIntakeRecorder';
+import { useIsOvernight } from './useIsOvernight';
 
 export function IntakeSection({ series }: { series: MedicationSeries }): ReactNode {
   const { navigate } = useNavigation();
@@ -26,7 +27,9 @@ export function IntakeSection({ series }: { series: MedicationSeries }): ReactNo
   const reminders = useGetReminderStateQuery().data;
   const { schedule } = getCurrentRow(series, today);
   const activeRow = findActiveRow(series, today);
-  const nextIntake = findNextDueIntake(series, today);
+  const [dueIntake] = listCurrentDueIntakes([series], today, useIsOvernight());
+  const overdueIntake = dueIntake && dueIntake.dueDate < today ? dueIntake : undefined;
+  const nextIntake = dueIntake ?? listUpcomingIntakes(series, today, 1)[0];
 
   function describeDueIntake({ dueDate, scheduledTime }: DueIntake): string {
     return `${dueDate < today ? 'Due since' : 'Next'}: ${formatRelativeDate(dueDate, today)}, ${formatTime(scheduledTime)}`;
@@ -61,7 +64,7 @@ export function IntakeSection({ series }: { series: MedicationSeries }): ReactNo
             isCompact
             label="Taken now"
             isDisabled={isThrottled}
-            onPress={() => recordIntake({ medication: activeRow }, 'taken')}
+            onPress={() => recordIntake(overdueIntake ?? { medication: activeRow }, 'taken')}
           />
         )}
         {series.rows[0].startDate <= today && (

@@ -28,7 +28,10 @@ export function StopMedicationDialog({ series, onClose }: { series: MedicationSe
 
   async function submitStop(): Promise<void> {
     const time = getCurrentRecordTime(clock);
-    const skippedIntakes = shouldSkipDue ? dueIntakes.map(dueIntake => createIntake(dueIntake, 'skipped', time)) : [];
+    // Without a `scheduledTime`, an intake counts for `today` even overnight.
+    const skippedIntakes = shouldSkipDue
+      ? dueIntakes.map(({ medication }) => createIntake({ medication }, 'skipped', time))
+      : [];
     const isSaved = await runAction(() => stopMedication({ seriesId: series.id, stopDate, skippedIntakes }).unwrap(), {
       successMessage: stopDate > today ? 'Stop date saved' : 'Medication stopped',
     });

@@ -52,6 +52,8 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
   const today = useToday();
   const [saveMedication] = useSaveMedicationMutation();
   const [deleteRow] = useDeleteMedicationRowMutation();
+  const title = useFormTitle({ series, storedRow });
+  const previousRow = series && !storedRow ? getLastRow(series) : undefined;
   const storedRows = series?.rows ?? [];
 
   const form = useRecordForm({
@@ -87,9 +89,18 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
     return choice === 'medication';
   }
 
+  const startDateField = (
+    <DateField
+      label="Start date"
+      error={errors.startDate}
+      value={values.startDate}
+      onChange={startDate => updateValues({ startDate })}
+    />
+  );
+
   return (
     <RecordFormScreen
-      title={useFormTitle({ series, storedRow })}
+      title={title}
       form={form}
       deletion={
         storedRow && {
@@ -98,10 +109,13 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
         }
       }
     >
-      {series && !storedRow ? (
-        <Notice
-          message={`${`${series.name} ${getLastRow(series).dose}`.trim()} stays in your history, up to the start date below.`}
-        />
+      {previousRow ? (
+        <>
+          <Notice
+            message={`${previousRow.name} ${previousRow.dose} stays in your history for the days before this one starts.`}
+          />
+          {startDateField}
+        </>
       ) : (
         <MedicationNameField
           value={values.name}
@@ -132,12 +146,7 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
         onChange={frequency => updateValues({ frequency })}
       />
       <ScheduleFields values={values} errors={errors} onChange={updateValues} />
-      <DateField
-        label="Start date"
-        error={errors.startDate}
-        value={values.startDate}
-        onChange={startDate => updateValues({ startDate })}
-      />
+      {!previousRow && startDateField}
       <OptionalDateField
         label="Stop date"
         error={errors.stopDate}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ReminderState } from '../../api/reminders/loadReminderState';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { DateTimeBox } from '../../component/form/DateTimeFields';
+import { Field } from '../../component/form/Field';
 import { SelectField } from '../../component/form/SelectField';
 import { Screen } from '../../component/layout/Screen';
 import { Text } from '../../component/theme/Text';
@@ -22,7 +23,14 @@ function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): Reac
 
   function renderTimeInput(label: string, key: 'logTime' | 'checkInTime' | 'planTime'): ReactNode {
     return (
-      <DateTimeBox mode="time" label={label} value={settings[key]} onChange={time => updateSettings({ [key]: time })} />
+      <Field label="Time">
+        <DateTimeBox
+          mode="time"
+          label={label}
+          value={settings[key]}
+          onChange={time => updateSettings({ [key]: time })}
+        />
+      </Field>
     );
   }
 
@@ -44,7 +52,7 @@ function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): Reac
         onChange={isCheckInEnabled => updateSettings({ isCheckInEnabled })}
       >
         <SelectField
-          label="Check-in day"
+          label="Day"
           options={WEEKDAY_SELECT_OPTIONS}
           value={String(settings.checkInIsoWeekday)}
           onChange={isoWeekday => updateSettings({ checkInIsoWeekday: Number(isoWeekday) })}

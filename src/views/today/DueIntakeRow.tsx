@@ -12,15 +12,14 @@ import { capitalizeFirstLetter, joinDetails } from '../../utils/text/format';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import type { IntakeRecorder } from '../medication/useIntakeRecorder';
 
-/** Fits `Hydroxychloroquine` unbroken. With less space, the buttons wrap below the name. */
-const MIN_NAME_WIDTH = 164;
-
 const Frame = styled(WrappingRow)`
   padding: 9px 10px 9px 16px;
+  justify-content: flex-end;
 `;
 
 const Summary = styled(Touchable)`
-  flex: 1 1 ${({ theme }) => MIN_NAME_WIDTH * theme.fontScale}px;
+  flex-grow: 1;
+  max-width: 100%;
   min-height: ${MIN_TARGET_SIZE}px;
   justify-content: center;
 `;
@@ -30,7 +29,9 @@ export function DueIntakeRow({ dueIntake, recorder }: { dueIntake: DueIntake; re
   const { formatDate, formatTime } = useDateFormatter();
   const today = useToday();
   const { medication, scheduledTime, dueDate } = dueIntake;
-  const dueText = dueDate < today ? `due since ${formatDate(dueDate, today)}` : formatTime(scheduledTime);
+  const overdueText =
+    medication.schedule?.kind === 'every-n-weeks' ? `due ${formatDate(dueDate, today)}` : 'last night';
+  const dueText = dueDate < today ? overdueText : formatTime(scheduledTime);
   const details = joinDetails([medication.dose, dueText]);
 
   function renderButton(status: IntakeStatus, variant: 'text' | 'secondary'): ReactNode {

@@ -6,8 +6,9 @@ import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { useToday } from '../../component/platform/PlatformProvider';
 import { useListMedicationSeriesQuery } from '../../redux/endpoints/medicationEndpoints';
-import { listDueIntakes } from '../../utils/medication/dueIntakes';
+import { listCurrentDueIntakes } from '../../utils/medication/dueIntakes';
 import { useIntakeRecorder } from '../medication/useIntakeRecorder';
+import { useIsOvernight } from '../medication/useIsOvernight';
 import { BlockedRemindersNotice } from '../reminders/BlockedRemindersNotice';
 import { DueIntakeRow } from './DueIntakeRow';
 
@@ -16,6 +17,7 @@ const COLLAPSED_ROW_COUNT = 3;
 function DueIntakeList(): ReactNode {
   const today = useToday();
   const { currentData: allSeries = [], isError, refetch } = useListMedicationSeriesQuery(today);
+  const isOvernight = useIsOvernight();
   const recorder = useIntakeRecorder();
   const [isExpanded, setIsExpanded] = useState(false);
   if (isError) {
@@ -26,9 +28,7 @@ function DueIntakeList(): ReactNode {
     );
   }
 
-  const dueIntakes = allSeries
-    .flatMap(series => listDueIntakes(series, today))
-    .sort((left, right) => left.scheduledTime.localeCompare(right.scheduledTime));
+  const dueIntakes = listCurrentDueIntakes(allSeries, today, isOvernight);
   if (dueIntakes.length === 0) return null;
 
   // The button takes the height of a row, so it never replaces a single one.
