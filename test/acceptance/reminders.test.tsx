@@ -62,13 +62,15 @@ test('reminders stop with their medication, including the rest of that day', asy
 });
 
 test('a refused permission is explained, and granting it in the system settings starts the reminders', async () => {
-  const context = await renderApp();
+  const context = createTestContext();
   const { notificationScheduler, device } = context;
+  const openSettings = jest.spyOn(notificationScheduler, 'openNotificationSettings');
   notificationScheduler.permission.set('denied');
+  await renderApp({ context });
   await enableDailyLog();
   expect(await screen.findByText(/notifications are turned off for Firn/)).toBeOnTheScreen();
   await pressButton('Open settings');
-  expect(notificationScheduler.openSettingsCount).toBe(1);
+  expect(openSettings).toHaveBeenCalledTimes(1);
 
   act(() => device.setLifecycleState('background'));
   notificationScheduler.permission.set('granted');

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
+import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
@@ -34,11 +34,13 @@ export function DoseHistorySection({ series }: { series: MedicationSeries }): Re
   const intakeCounts = useCountSeriesIntakesQuery(series.id).data;
   return (
     <Section title="Dose history">
-      <ListCard>
-        {[...series.rows].reverse().map(row => (
+      <PagedListCard
+        items={[...series.rows].reverse()}
+        pluralNoun="doses"
+        renderItem={row => (
           <DoseRow key={row.id} row={row} counts={intakeCounts?.find(counts => counts.medicationId === row.id)} />
-        ))}
-      </ListCard>
+        )}
+      />
     </Section>
   );
 }

@@ -18,7 +18,6 @@ const CLOSABLE_ROUTES: readonly RouteName[] = [
   'Tabs',
   'Treatments',
   'Medication',
-  'Course',
   'Reminders',
   'Visits',
   'TestResults',

@@ -4,8 +4,9 @@ import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../component/form/Button';
-import { Card, ListCard } from '../../component/layout/Card';
+import { Card } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
+import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
@@ -23,8 +24,10 @@ function MedicationList({ seriesList }: SeriesListProps): ReactNode {
   const { formatDate, formatTime } = useDateFormatter();
   const today = useToday();
   return (
-    <ListCard>
-      {seriesList.map(series => {
+    <PagedListCard
+      items={seriesList}
+      pluralNoun="medications"
+      renderItem={series => {
         const row = getCurrentRow(series, today);
         const regimen = joinDetails([row.dose, describeFrequency(row, formatTime)]);
         const status = describeSeriesStatus(series, today, formatDate);
@@ -40,8 +43,8 @@ function MedicationList({ seriesList }: SeriesListProps): ReactNode {
             <Text variant="secondary">{status}</Text>
           </ListRow>
         );
-      })}
-    </ListCard>
+      }}
+    />
   );
 }
 
