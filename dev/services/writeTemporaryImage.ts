@@ -9,12 +9,14 @@ export async function writeTemporaryImage(source: ImageBitmap | HTMLCanvasElemen
   const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(source.width, source.height));
   const width = Math.max(1, Math.round(source.width * scale));
   const height = Math.max(1, Math.round(source.height * scale));
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
   context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, width, height);
 
   const path = `${CACHE_DIRECTORY}/${crypto.randomUUID()}.jpg`;
-  await writeFile(path, await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+  // `toBlob` encodes only in idle time, which can delay each image by a second or more.
+  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  await writeFile(path, await response.blob());
   return { path, width, height };
 }

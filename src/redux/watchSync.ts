@@ -10,24 +10,15 @@ function startContextPublisher(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { watchTransport }) => {
     const { initiate, select } = watchApi.endpoints.getWatchContext;
     const selectQuery = select();
-    let subscription = dispatch(initiate());
-
+    const subscription = dispatch(initiate());
     const stopPublishing = dispatch(
       subscribeToValue(
         state => selectQuery(state).data,
         watchContext => watchContext && watchTransport.publishContext(watchContext),
       ),
     );
-    const stopResubscribing = dispatch(
-      subscribeToValue(
-        state => selectQuery(state).isUninitialized,
-        // `resetApiState` drops every subscription, and does so after its listeners have run.
-        wasReset => wasReset && void Promise.resolve().then(() => (subscription = dispatch(initiate()))),
-      ),
-    );
     return () => {
       stopPublishing();
-      stopResubscribing();
       subscription.unsubscribe();
     };
   };

@@ -11,7 +11,7 @@ async function renderAppWithWatch() {
 
 const listEntryNames = () =>
   screen
-    .queryAllByRole('button', { name: /, severity \d/ })
+    .queryAllByRole('button', { name: /^[\w ]+, severity \d/ })
     .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
 
 test('check 8: two taps made while the phone is unreachable appear exactly once', async () => {
@@ -38,6 +38,18 @@ test('check 8: two taps made while the phone is unreachable appear exactly once'
   await pressControl('tab', 'History');
   await waitFor(() => expect(listEntryNames()).toEqual(expectedNames));
   expect(await database.queryRows('SELECT id FROM symptom_entry')).toHaveLength(2);
+});
+
+test('"Add details" completes an entry whose symptom was unknown, and keeps its time and severity', async () => {
+  const { watch, clock } = await renderAppWithWatch();
+  watch.logSymptom('absent-id', 6);
+  await screen.findByText('Unknown symptom');
+  clock.advanceTime(600_000);
+  await pressButton('Unknown symptom');
+  await pressControl('radio', 'Joint pain');
+  await pressControl('checkbox', 'Joints');
+  await pressButton('Save');
+  await waitFor(() => expect(listEntryNames()).toEqual(['Joint pain, severity 6, 14:32, Joints']));
 });
 
 test('a fatigue rating can be edited and deleted, and a repeat does not bring it back', async () => {

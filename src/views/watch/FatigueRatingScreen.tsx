@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RecordTimeField } from '../../component/form/DateTimeFields';
 import { Field } from '../../component/form/Field';
-import { RadioList } from '../../component/form/RadioList';
+import { RatingScale } from '../../component/form/RatingScale';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } from '../../redux/endpoints/fatigueRatingEndpoints';
 import { validateRecordTime } from '../../utils/date/recordTime';
@@ -16,8 +16,6 @@ import { RecordFormScreen } from '../recordForm/RecordFormScreen';
 import { useRecordForm } from '../recordForm/useRecordForm';
 
 const TITLE = 'Fatigue rating';
-const ANCHOR_LABELS: Record<number, string> = { 1: 'Least', 5: 'Most' };
-const RATING_OPTIONS = FATIGUE_RATINGS.map(value => ({ value, label: String(value), tag: ANCHOR_LABELS[value] }));
 
 function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
   const { clock } = usePlatform();
@@ -35,9 +33,11 @@ function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
   return (
     <RecordFormScreen title={TITLE} form={form} deletion={createDeletion('fatigue-rating', record.id)}>
       <Field label="Fatigue" hint="A quick rating from your watch. It is kept apart from your FSS check-ins.">
-        <RadioList
+        <RatingScale
           label="Fatigue"
-          options={RATING_OPTIONS}
+          maxRating={FATIGUE_RATINGS.length}
+          lowestLabel="Least"
+          highestLabel="Most"
           value={values.rating}
           onChange={rating => updateValues({ rating })}
         />
