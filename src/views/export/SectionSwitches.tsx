@@ -9,7 +9,7 @@ import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
 import { validateAppendixSizes } from '../../utils/report/appendixLimits';
 import { REPORT_SECTIONS, type SectionGroup, type SectionId } from '../../utils/report/sections';
-import { formatCount, joinDetails } from '../../utils/text/format';
+import { formatCount } from '../../utils/text/format';
 
 interface SectionSwitchesProps {
   overview: ExportOverview;
@@ -58,7 +58,9 @@ export function SectionSwitches({
     );
   }
 
-  const labels = availableSectionIds.filter(id => sectionIds.includes(id)).map(id => REPORT_SECTIONS[id].label);
+  const labels = availableSectionIds
+    .filter(id => REPORT_SECTIONS[id].group !== 'appendices' && sectionIds.includes(id))
+    .map(id => REPORT_SECTIONS[id].label);
   return (
     <>
       {isExpanded ? (
@@ -69,7 +71,7 @@ export function SectionSwitches({
       ) : (
         <Section title="Sections">
           <Card>
-            <Text variant="control">{joinDetails(labels)}</Text>
+            <Text variant="secondary">{labels.join(', ') || 'None'}</Text>
             <Button variant="secondary" isCompact label="Choose sections" onPress={() => setIsExpanded(true)} />
           </Card>
         </Section>

@@ -21,7 +21,10 @@ const ButtonSlot = styled.View`
 
 export function VisitCard({ visit }: { visit: Visit }): ReactNode {
   const { navigate } = useNavigation();
-  const dateText = useDateFormatter().formatRelativeDate(visit.localDate, useToday());
+  const { formatFullDate, formatRelativeDate } = useDateFormatter();
+  const today = useToday();
+  const dateText =
+    visit.localDate < today ? formatFullDate(visit.localDate) : formatRelativeDate(visit.localDate, today);
   const { label } = SPECIALTIES[visit.specialty];
   const questionCount = listQuestions(visit.questions).length;
   return (

@@ -3,7 +3,7 @@ import { listEntryDetails } from '../../entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../../entry/types';
 import { joinDetails } from '../../text/format';
 import type { ReportPhoto } from '../types';
-import { markup, type Markup } from './markup';
+import { joinMarkup, markup, type Markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable } from './table';
 
@@ -31,9 +31,9 @@ function buildPhotoFigure(context: ReportContext, { entry, dataUri }: ReportPhot
   return markup`<figure>${image}<figcaption><b>${formatEntryTime(context, entry)}</b><small>${details}</small></figcaption></figure>`;
 }
 
-export function buildPhotoAppendix(context: ReportContext): Markup[] {
+export function buildPhotoAppendix(context: ReportContext): Markup | null {
   const figures = context.photos.map(photo => buildPhotoFigure(context, photo));
   const rows: Markup[] = [];
   while (figures.length > 0) rows.push(markup`<div class="photo-row">${figures.splice(0, PHOTOS_PER_ROW)}</div>`);
-  return rows;
+  return joinMarkup(rows);
 }

@@ -4,40 +4,33 @@ import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
 import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
 import { buildFirstPage } from './firstPage';
 import { markup, type Markup } from './markup';
-import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerTable } from './measurementSections';
+import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerCounts } from './measurementSections';
 import { buildOrganTable, buildTimeline } from './organSections';
 import { REPORT_TITLE } from './pageFrame';
 import { buildQuestionList } from './questionList';
 import type { ReportContext } from './reportContext';
 import { buildStyleSheet } from './styles';
 import { buildSymptomTable } from './symptomSummary';
-import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaperPlan } from './treatmentSections';
+import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaperPlans } from './treatmentSections';
 
-/** A section is one flow that may break between rows, or a list of blocks that each stay on one page. Null is empty. */
-type SectionBody = Markup | null | (Markup | null)[];
-
-const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext) => SectionBody>> = {
+/** Each returns null if it has nothing to print. */
+const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext) => Markup | null>> = {
   organs: buildOrganTable,
-  timeline: context => [buildTimeline(context)],
+  timeline: buildTimeline,
   steroidHistory: buildSteroidHistory,
-  taperPlan: buildTaperPlan,
+  taperPlan: buildTaperPlans,
   medications: buildMedicationTable,
   courses: buildCourseTable,
   testResults: buildTestResults,
-  fatigueRatings: context => [buildFatigueRatings(context)],
-  sleep: context => [buildSleepChart(context)],
-  triggers: buildTriggerTable,
+  fatigueRatings: buildFatigueRatings,
+  sleep: buildSleepChart,
+  triggers: buildTriggerCounts,
   notes: buildNoteAppendix,
   photos: buildPhotoAppendix,
 };
 
-function buildSection(title: string, body: SectionBody): Markup | null {
-  const heading = markup`<h2>${title}</h2>`;
-  if (!Array.isArray(body)) return body && markup`<section>${heading}${body}</section>`;
-  const [firstBlock, ...otherBlocks] = body;
-  return firstBlock
-    ? markup`<section><div class="unbroken">${heading}${firstBlock}</div>${otherBlocks}</section>`
-    : null;
+function buildSection(title: string, body: Markup | null, isAppendix = false): Markup | null {
+  return body && markup`<section class="${isAppendix && 'appendix'}"><h2>${title}</h2>${body}</section>`;
 }
 
 /** Returns a self-contained document. Sections that are switched off or empty are absent. */
@@ -51,7 +44,8 @@ export async function buildReportHtml(context: ReportContext, task: TaskOptions)
     const buildBody = LATER_SECTION_BUILDERS[sectionId];
     if (!buildBody || !context.isIncluded(sectionId)) continue;
     await reportProgress(task, index / SECTION_IDS.length);
-    sections.push(buildSection(REPORT_SECTIONS[sectionId].label, buildBody(context)));
+    const { label, group } = REPORT_SECTIONS[sectionId];
+    sections.push(buildSection(label, buildBody(context), group === 'appendices'));
   }
 
   const rangeText = context.dateFormatter.formatRange(context.range);
@@ -62,7 +56,7 @@ export async function buildReportHtml(context: ReportContext, task: TaskOptions)
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
 <meta name="color-scheme" content="only light">
 <title>${REPORT_TITLE}, ${rangeText}</title>
-<style>${buildStyleSheet(context.page, joinDetails([context.patientName, rangeText, 'Patient-reported']))}</style>
+<style>${buildStyleSheet(context.page.width, joinDetails([context.patientName, rangeText, 'Patient-reported']))}</style>
 </head>
 <body>${content}${sections.some(Boolean) && markup`<div class="later-pages">${sections}</div>`}</body>
 </html>`.html;

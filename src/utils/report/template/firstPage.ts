@@ -10,12 +10,28 @@ import { buildFooter, buildHeader } from './pageFrame';
 import { buildQuestionBlock } from './questionList';
 import type { ReportContext } from './reportContext';
 import { buildScoreCards } from './scoreCards';
-import { BLOCK_GAP, PAGE_HEIGHT_TOLERANCE } from './styles';
+import { BLOCK_GAP } from './styles';
 import { buildBriefSymptomList, buildSymptomTable } from './symptomSummary';
 
-const PRIORITY_SYMPTOM_COUNT = 4;
-/** The height above their minimum that the charts receive before further symptom rows do. */
-const CHART_RESERVE_HEIGHT = 130;
+/** Absorbs the rounding of the paper size in each print engine. */
+const PAGE_HEIGHT_TOLERANCE = 8;
+
+/** How much of each variable part page 1 shows. */
+interface Allocation {
+  rowCount: number;
+  briefLineCount: number;
+  questionCount: number;
+}
+
+/** The order in which free space is given out. A step leaves `chartReserve` pixels for the charts to grow into. */
+const ALLOCATION_STEPS: { key: keyof Allocation; limit?: number; chartReserve?: number }[] = [
+  { key: 'rowCount', limit: 2 },
+  { key: 'questionCount', limit: 3 },
+  { key: 'rowCount', limit: 4 },
+  { key: 'briefLineCount', limit: 3 },
+  { key: 'questionCount' },
+  { key: 'rowCount', chartReserve: 130 },
+];
 
 interface FirstPage {
   content: Markup;
@@ -24,22 +40,22 @@ interface FirstPage {
   visibleQuestionCount: number;
 }
 
-/** Returns the count reached from `initialCount` by adding 1 for as long as `doesFit` holds, up to `maxCount`. */
-function findFittingCount(initialCount: number, maxCount: number, doesFit: (count: number) => boolean): number {
-  let count = initialCount;
-  while (count < maxCount && doesFit(count + 1)) count++;
-  return count;
+function allocateSpace(maximum: Allocation, getFreeHeight: (allocation: Allocation) => number): Allocation {
+  const allocation: Allocation = { rowCount: 0, briefLineCount: 1, questionCount: 0 };
+  for (const { key, limit = Infinity, chartReserve = 0 } of ALLOCATION_STEPS) {
+    while (
+      allocation[key] < Math.min(limit, maximum[key]) &&
+      getFreeHeight({ ...allocation, [key]: allocation[key] + 1 }) >= chartReserve
+    ) {
+      allocation[key]++;
+    }
+  }
+  return allocation;
 }
 
-/**
- * Fills exactly one page. After the fixed parts, the space goes to the first symptom rows, the questions, the charts
- * and further symptom rows, in that order. What does not fit is returned, for the following pages.
- */
-export function buildFirstPage(context: ReportContext): FirstPage {
-  const { isIncluded, visit, page } = context;
-  const symptoms = isIncluded('symptoms') ? context.symptoms : [];
-  const questions = visit && isIncluded('questions') ? listQuestions(visit.questions) : [];
-  const topBlocks = [
+function buildTopBlocks(context: ReportContext): OptionalBlock[] {
+  const { isIncluded, symptoms, page } = context;
+  return [
     buildHeader(context),
     buildScoreCards(context),
     isIncluded('dose') && buildDoseSummary(context),
@@ -48,43 +64,42 @@ export function buildFirstPage(context: ReportContext): FirstPage {
         ? buildFocusSummary(context)
         : buildParagraph('Symptoms:', 'no entries in this range.', page.width)),
   ];
+}
+
+/** Fills exactly one page. What does not fit is returned, for the following pages. */
+export function buildFirstPage(context: ReportContext): FirstPage {
+  const { isIncluded, visit, page } = context;
+  const symptoms = isIncluded('symptoms') ? context.symptoms : [];
+  const questions = visit && isIncluded('questions') ? listQuestions(visit.questions) : [];
+  const topBlocks = buildTopBlocks(context);
   const charts = createChartStack(context);
   const footer = buildFooter(context);
+  const bodyHeight = page.height - PAGE_HEIGHT_TOLERANCE - sumHeights([footer], BLOCK_GAP);
 
-  const buildSymptomBlocks = (rowCount: number): OptionalBlock[] => [
-    buildSymptomTable(context, symptoms.slice(0, rowCount)),
-    buildBriefSymptomList(context, symptoms.slice(rowCount)),
-  ];
-  const flexibleHeight =
-    page.height - PAGE_HEIGHT_TOLERANCE - charts.minHeight - sumHeights([...topBlocks, footer], BLOCK_GAP);
-  const getFreeHeight = (rowCount: number, questionCount: number): number =>
-    flexibleHeight -
-    sumHeights([...buildSymptomBlocks(rowCount), buildQuestionBlock(context, questions, questionCount)], BLOCK_GAP);
+  function layOutText({ rowCount, briefLineCount, questionCount }: Allocation): {
+    above: OptionalBlock[];
+    below: OptionalBlock;
+    chartHeight: number;
+  } {
+    const above = [
+      ...topBlocks,
+      buildSymptomTable(context, symptoms.slice(0, rowCount)),
+      buildBriefSymptomList(context, symptoms.slice(rowCount), briefLineCount),
+    ];
+    const below = buildQuestionBlock(context, questions, questionCount);
+    return { above, below, chartHeight: bodyHeight - sumHeights([...above, below], BLOCK_GAP) };
+  }
 
-  const leadCount = listLeadSymptoms(symptoms).length;
-  const priorityRowCount = findFittingCount(
-    0,
-    Math.min(leadCount, PRIORITY_SYMPTOM_COUNT),
-    count => getFreeHeight(count, 0) >= 0,
+  const allocation = allocateSpace(
+    { rowCount: listLeadSymptoms(symptoms).length, briefLineCount: Infinity, questionCount: questions.length },
+    candidate => layOutText(candidate).chartHeight - charts.minHeight,
   );
-  const questionCount = findFittingCount(0, questions.length, count => getFreeHeight(priorityRowCount, count) >= 0);
-  const rowCount = findFittingCount(
-    priorityRowCount,
-    leadCount,
-    count => getFreeHeight(count, questionCount) >= CHART_RESERVE_HEIGHT,
-  );
-
-  const parts = [
-    topBlocks,
-    buildSymptomBlocks(rowCount),
-    charts.buildFigures(Math.max(0, getFreeHeight(rowCount, questionCount))),
-    buildQuestionBlock(context, questions, questionCount),
-    footer,
-  ];
+  const { above, below, chartHeight } = layOutText(allocation);
+  const body = [above, charts.buildFigures(chartHeight), below];
   return {
-    content: markup`<div class="first-page">${parts}</div>`,
-    remainingSymptoms: symptoms.slice(rowCount),
-    remainingQuestions: questions.slice(questionCount),
-    visibleQuestionCount: questionCount,
+    content: markup`<div class="first-page" style="min-height:${bodyHeight}px">${body}</div>${footer}`,
+    remainingSymptoms: symptoms.slice(allocation.rowCount),
+    remainingQuestions: questions.slice(allocation.questionCount),
+    visibleQuestionCount: allocation.questionCount,
   };
 }

@@ -22,3 +22,8 @@ export function markup(literals: TemplateStringsArray, ...values: Content[]): Ma
 export function trustMarkup(html: string): Markup {
   return { html };
 }
+
+/** Returns null if there are no `parts`. */
+export function joinMarkup(parts: Markup[]): Markup | null {
+  return parts.length > 0 ? markup`${parts}` : null;
+}

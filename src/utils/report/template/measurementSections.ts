@@ -1,28 +1,34 @@
 import { fromDayNumber } from '../../date/localDate';
 import { defineFatigueRatingChart, defineSleepChart, defineTestResultCharts } from '../../series/chartDefinitions';
 import type { ChartDefinition } from '../../series/types';
-import { buildChartFigure } from './figure';
+import { buildFigure, renderReportChart } from './figure';
 import { markup, type Markup } from './markup';
 import type { ReportContext } from './reportContext';
-import { buildTable } from './table';
 
 const CHART_HEIGHT = 88;
 
+function buildChartFigure(context: ReportContext, chart: ChartDefinition): Markup | null {
+  return buildFigure(renderReportChart(context, chart, CHART_HEIGHT, true));
+}
+
+function buildValueGrid(items: readonly { label: string; value: number }[]): Markup {
+  return markup`<div class="value-grid">${items.map(({ label, value }) => markup`<span>${label}: <b>${value}</b></span>`)}</div>`;
+}
+
 function buildTestResult(context: ReportContext, chart: ChartDefinition): Markup {
+  const { formatMediumDate } = context.dateFormatter;
   const results = chart.series
     .flatMap(series => series.points)
-    .map(
-      ({ dayNumber, value }) =>
-        markup`<span class="result">${context.dateFormatter.formatMediumDate(fromDayNumber(dayNumber))}: <b>${value}</b></span>`,
-    );
-  return markup`<div class="unbroken">${buildChartFigure(context, chart, CHART_HEIGHT)}<div class="results">${results}</div></div>`;
+    .map(({ dayNumber, value }) => ({ label: formatMediumDate(fromDayNumber(dayNumber)), value }));
+  return markup`<div class="unbroken">${buildChartFigure(context, chart)}${buildValueGrid(results)}</div>`;
 }
 
 /** Each measure's chart and values, and then the dose on the same time axis. */
-export function buildTestResults(context: ReportContext): (Markup | null)[] {
+export function buildTestResults(context: ReportContext): Markup | null {
   const results = defineTestResultCharts(context.secondaryChartData).map(chart => buildTestResult(context, chart));
-  if (results.length === 0 || !context.isIncluded('dose')) return results;
-  return [...results, buildChartFigure(context, context.mainCharts.dose, CHART_HEIGHT)];
+  if (results.length === 0) return null;
+  const doseFigure = context.isIncluded('dose') && buildChartFigure(context, context.mainCharts.dose);
+  return markup`${results}${doseFigure}`;
 }
 
 export function buildFatigueRatings(context: ReportContext): Markup | null {
@@ -30,19 +36,14 @@ export function buildFatigueRatings(context: ReportContext): Markup | null {
     ...defineFatigueRatingChart(context.secondaryChartData),
     note: 'This rating is not the Fatigue Severity Scale.',
   };
-  return buildChartFigure(context, chart, CHART_HEIGHT);
+  return buildChartFigure(context, chart);
 }
 
 export function buildSleepChart(context: ReportContext): Markup | null {
-  return buildChartFigure(context, defineSleepChart(context.secondaryChartData), CHART_HEIGHT);
+  return buildChartFigure(context, defineSleepChart(context.secondaryChartData));
 }
 
-export function buildTriggerTable({ secondaryChartData }: ReportContext): Markup | null {
-  return buildTable(
-    [
-      { header: 'Entries', width: 56, getCell: row => row.entryCount },
-      { header: 'Trigger noted by the patient', getCell: row => row.name },
-    ],
-    secondaryChartData.triggerCounts,
-  );
+export function buildTriggerCounts({ secondaryChartData }: ReportContext): Markup | null {
+  const counts = secondaryChartData.triggerCounts.map(({ name, entryCount }) => ({ label: name, value: entryCount }));
+  return counts.length > 0 ? markup`<h3>Entries on which the patient noted each</h3>${buildValueGrid(counts)}` : null;
 }

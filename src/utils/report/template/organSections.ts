@@ -72,5 +72,6 @@ export function buildTimeline(context: ReportContext): Markup | null {
   const { organTimeline } = context.secondaryChartData;
   if (organTimeline.rows.length === 0) return null;
   const timeline = { ...organTimeline, rows: sortFocusOrgansFirst(context, organTimeline.rows) };
-  return buildFigure(chartRenderer.renderOrganTimeline(timeline, { width: page.width, dateFormatter }));
+  const chart = chartRenderer.renderOrganTimeline(timeline, { width: page.width, dateFormatter });
+  return buildFigure({ ...chart, title: `Highest severity each ${timeline.unit} (0–10)` });
 }

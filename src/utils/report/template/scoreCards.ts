@@ -26,13 +26,9 @@ interface Card<Item> {
   milestones: Milestones<Item> | null;
   describeItem(item: Item, key: keyof Milestones<Item>): CardValue;
   emptyMessage: string;
-  isWide?: boolean;
 }
 
-function buildCard<Item>(
-  context: ReportContext,
-  { title, milestones, describeItem, emptyMessage, isWide }: Card<Item>,
-): Block {
+function buildCard<Item>(context: ReportContext, { title, milestones, describeItem, emptyMessage }: Card<Item>): Block {
   const values = milestones
     ? MILESTONE_KEYS.map(key => ({ key, captions: [], ...describeItem(milestones[key], key) }))
     : [];
@@ -42,9 +38,10 @@ function buildCard<Item>(
     return markup`<div><dt><small>${capitalizeFirstLetter(key)}</small></dt><dd>${value}${details}</dd></div>`;
   });
   const body = milestones ? markup`<dl>${columns}</dl>` : markup`<small>${emptyMessage}</small>`;
+  const captionCount = Math.max(0, ...values.map(({ captions }) => captions.length));
   return {
-    ...markup`<div class="card ${isWide && 'wide'}"><h3>${title}</h3>${body}</div>`,
-    height: CARD_HEIGHT + Math.max(0, ...values.map(({ captions }) => captions.length)) * SMALL_FONT.lineHeight,
+    ...markup`<div class="card ${captionCount > 0 && 'wide'}"><h3>${title}</h3>${body}</div>`,
+    height: CARD_HEIGHT + captionCount * SMALL_FONT.lineHeight,
   };
 }
 
@@ -75,7 +72,6 @@ function buildDoseCard(context: ReportContext): Block {
       captions: [...(isEquivalent || titleDrug ? [] : [drug]), ...(alternateDoseMg === null ? [] : ['alternate days'])],
     }),
     emptyMessage: runs.length > 0 ? 'No confirmed dose in this range.' : 'No dose on record for this range.',
-    isWide: true,
   });
 }
 

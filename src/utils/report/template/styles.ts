@@ -1,5 +1,5 @@
 import { LIGHT_PALETTE } from '../../tokens/colors';
-import { PAGE_MARGIN_POINTS, type PrintableArea } from '../paper';
+import { PAGE_MARGIN_POINTS } from '../paper';
 import { trustMarkup, type Markup } from './markup';
 
 /** The lengths, in CSS pixels, that the style sheet and the layout of page 1 share. */
@@ -13,11 +13,9 @@ export const ROW_SPACING = 5;
 export const LIST_INDENT = 26;
 export const LEGEND_SWATCH_WIDTH = 28;
 export const MAX_LEGEND_ITEM_WIDTH = 345;
-/** Absorbs the rounding of the paper size in each print engine. */
-export const PAGE_HEIGHT_TOLERANCE = 6;
 
 const FONT_FAMILY = 'Arial, Helvetica, Roboto, sans-serif';
-const { text, textSecondary, primary, divider, outline } = LIGHT_PALETTE.colors;
+const { text, textSecondary, primary, header, divider, outline } = LIGHT_PALETTE.colors;
 
 function quoteCssString(value: string): string {
   return `"${value.replace(/["\\<\n\r\f]/g, character => `\\${character.charCodeAt(0).toString(16)} `)}"`;
@@ -29,9 +27,10 @@ function quoteCssString(value: string): string {
  * - It would take a `size` in @page as the area inside the margins, so there is none.
  * - It splits table rows across pages but keeps blocks whole, so each row is a flex container.
  * - It ignores `break-after: avoid`, so a heading reserves space below itself.
- * It also ignores margin boxes, so nothing may appear only in `runningFooter`.
+ * It neither repeats table headers nor prints margin boxes, so a section stays on one page where it can, and nothing
+ * appears only in `runningFooter`.
  */
-export function buildStyleSheet({ width, height }: PrintableArea, runningFooter: string): Markup {
+export function buildStyleSheet(width: number, runningFooter: string): Markup {
   const marginFont = `font: 9px ${FONT_FAMILY}; color: ${textSecondary}`;
   return trustMarkup(`
 @page { margin: ${PAGE_MARGIN_POINTS}pt }
@@ -46,27 +45,27 @@ small { display: block; font-size: ${SMALL_FONT.size}px; line-height: ${SMALL_FO
 h2 { font-size: 15px; line-height: 20px; padding: 20px 0 76px; margin-bottom: -72px; break-inside: avoid }
 h3 { font-size: inherit }
 ol { padding-left: ${LIST_INDENT}px }
-li, figure, .unbroken { break-inside: avoid }
-.subheading { padding: 4px 0 52px; margin-bottom: -50px; break-inside: avoid }
+section, li, figure, .unbroken { break-inside: avoid }
+.plan + .plan { margin-top: 12px }
 .table-note { padding-top: 4px }
 .multiline { white-space: pre-line }
 
-.first-page { display: flex; flex-direction: column; min-height: ${height - PAGE_HEIGHT_TOLERANCE}px }
-.first-page > * + * { padding-top: ${BLOCK_GAP}px }
-.first-page > footer { margin-top: auto }
-.later-pages { break-before: page }
-.later-pages > :first-child h2 { padding-top: 0 }
+.first-page > * + *, footer { margin-top: ${BLOCK_GAP}px }
+.later-pages, .appendix { break-before: page }
+.later-pages > :first-child h2, .appendix h2 { padding-top: 0 }
 .title { display: flex; justify-content: space-between; line-height: ${TITLE_HEIGHT}px }
 .title h1 { font-size: 23px }
 .title b { font-size: 17px; color: ${primary} }
 
 .cards { display: flex; gap: ${BLOCK_GAP}px }
-.card { flex: 1; min-width: 0; min-height: ${CARD_HEIGHT}px; padding: 6px 10px; border: 1px solid ${outline}; border-radius: 8px }
+.card { flex: 1; min-width: 0; padding: 6px 9px; border: 1px solid ${outline}; border-radius: 8px }
 .card.wide { flex: 1.3 }
 .card dl { display: flex; gap: 4px; padding-top: 2px }
 .card dl > div { flex: 1 1 auto; min-width: 0 }
 .card h3, .card dl small, .card b { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-.card b { display: block; font-size: 18px; line-height: 20px }
+.card b { display: block; font-size: 18px; line-height: 20px; font-weight: normal }
+.card dl > :last-child b { font-weight: bold; color: ${header} }
+.card dl small { font-size: 9.5px }
 .card b.long { font-size: 13px }
 
 table { width: 100%; border-spacing: 0; table-layout: fixed }
@@ -76,12 +75,13 @@ th, td { display: block; flex: 1; min-width: 0; text-align: left }
 
 figure > svg { display: block }
 figcaption { display: flex; flex-wrap: wrap }
-.later-pages figure { padding-top: 4px }
+.later-pages figcaption { padding: 2px 0 4px }
 .legend { max-width: ${MAX_LEGEND_ITEM_WIDTH}px; height: ${BODY_FONT.lineHeight}px; padding-right: 10px; font-size: ${SMALL_FONT.size}px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 .legend svg { width: 14px; height: 14px; margin: 1px 4px 0 0; vertical-align: top }
+.chart-note { line-height: inherit }
 figcaption h3 { padding-right: 12px }
-.result { display: inline-block; width: 20%; padding-right: ${CELL_GAP}px; font-size: ${SMALL_FONT.size}px; vertical-align: top }
-.results { padding: 2px 0 ${BLOCK_GAP}px }
+.value-grid span { display: inline-block; width: 20%; padding-right: ${CELL_GAP}px; font-size: ${SMALL_FONT.size}px; vertical-align: top }
+.value-grid { padding: 2px 0 ${BLOCK_GAP}px }
 .photo-row { display: flex; gap: 16px; padding-bottom: ${BLOCK_GAP}px; break-inside: avoid }
 .photo-row figure { width: calc(50% - 8px) }
 .photo-row img { display: block; max-width: 100%; max-height: 360px; margin-bottom: 4px }

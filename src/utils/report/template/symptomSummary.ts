@@ -6,8 +6,6 @@ import { BODY_FONT, CELL_GAP, ROW_SPACING } from './styles';
 import { buildTable, NO_VALUE, type TableColumn } from './table';
 import { estimateLineCount } from './textMetrics';
 
-const MAX_BRIEF_LINE_COUNT = 3;
-
 /** Unicode isolates, which keep a right-to-left name from reordering the numbers beside it. */
 const [ISOLATE_START, ISOLATE_END] = ['\u2068', '\u2069'];
 
@@ -17,12 +15,12 @@ function defineColumns({ formatCompactDate }: ReportContext): TableColumn<Sympto
     { header: 'Days present', width: 84, isRightAligned: true, getCell: row => row.presentDayCount },
     {
       header: 'Median',
-      width: 64,
+      width: 84,
       isRightAligned: true,
       getCell: row => (row.medianSeverity === null ? NO_VALUE : formatDecimal(row.medianSeverity)),
     },
-    { header: 'Highest', width: 64, isRightAligned: true, getCell: row => row.highestSeverity },
-    { header: 'Last logged', width: 92, isRightAligned: true, getCell: row => formatCompactDate(row.lastDate) },
+    { header: 'Highest', width: 84, isRightAligned: true, getCell: row => row.highestSeverity },
+    { header: 'Last logged', width: 110, isRightAligned: true, getCell: row => formatCompactDate(row.lastDate) },
   ];
 }
 
@@ -37,20 +35,21 @@ export function buildSymptomTable(context: ReportContext, symptoms: readonly Sym
   return table && { ...table, height: lineCount * BODY_FONT.lineHeight + (symptoms.length + 1) * ROW_SPACING };
 }
 
-/** Names as many of `symptoms` as fit in a few lines. Their full rows follow page 1. */
-export function buildBriefSymptomList({ page }: ReportContext, symptoms: readonly SymptomSummary[]): OptionalBlock {
+/** Names as many of `symptoms` as fit in `maxLineCount` lines. Their full rows follow page 1. */
+export function buildBriefSymptomList(
+  { page }: ReportContext,
+  symptoms: readonly SymptomSummary[],
+  maxLineCount: number,
+): OptionalBlock {
+  if (symptoms.length === 0) return null;
   const items: string[] = [];
-  let block: OptionalBlock;
+  const describeRemainder = (): string => `${symptoms.length - items.length} more after this page`;
+  let block = buildParagraph('Other symptoms:', `${describeRemainder()}.`, page.width);
   for (const { name, presentDayCount, highestSeverity } of symptoms) {
     items.push(`${ISOLATE_START}${name}${ISOLATE_END}\u00A0${presentDayCount}\u00A0(${highestSeverity})`);
-    const remainder =
-      items.length < symptoms.length ? `, and ${symptoms.length - items.length} more after this page` : '';
-    const candidate = buildParagraph(
-      'Other symptoms, days present (highest):',
-      `${items.join(', ')}${remainder}.`,
-      page.width,
-    );
-    if (block && candidate.height > MAX_BRIEF_LINE_COUNT * BODY_FONT.lineHeight) break;
+    const text = items.join(', ') + (items.length < symptoms.length ? `, and ${describeRemainder()}.` : '.');
+    const candidate = buildParagraph('Other symptoms, days present (highest):', text, page.width);
+    if (candidate.height > maxLineCount * BODY_FONT.lineHeight) break;
     block = candidate;
   }
   return block;

@@ -1,7 +1,8 @@
 // The renderer runs no scripts, so page 1 is laid out from estimates. Each width is in em, and is an upper bound for
 // Helvetica, Arial and Roboto at regular weight.
 const CHARACTER_CLASSES: [pattern: RegExp, widthEm: number][] = [
-  [/[ !'(),./:;Ifijlrt·-]/, 0.36],
+  [/[\u2066-\u2069]/, 0],
+  [/[ \u00A0!'(),./:;Ifijlrt·-]/, 0.36],
   [/[%@MWmwÆæ]/, 1.02],
   [/[A-Z&©®¼-Þ]/, 0.84],
   [/[ -ÿ–’“”]/, 0.61],

@@ -7,8 +7,8 @@ import type { DoseRegimen, DoseRun } from '../../dose/types';
 import { describeSchedule } from '../../medication/describeSchedule';
 import type { Medication } from '../../medication/types';
 import { splitSegments } from '../../series/points';
-import { capitalizeFirstLetter, joinDetails } from '../../text/format';
-import { markup, type Markup } from './markup';
+import { capitalizeFirstLetter } from '../../text/format';
+import { joinMarkup, markup, type Content, type Markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH, NO_VALUE, type TableColumn } from './table';
 
@@ -23,12 +23,12 @@ function definePeriodColumns<Row extends { startDate: LocalDate }>(
   ];
 }
 
-function defineRegimenColumns(context: ReportContext): TableColumn<DoseRegimen & DateRange>[] {
+function defineRegimenColumns(context: ReportContext, doseHeader: string): TableColumn<DoseRegimen & DateRange>[] {
   return [
     ...definePeriodColumns<DateRange>(context, row => row.endDate),
     { header: 'Days', width: 36, getCell: countDays },
     { header: 'Drug', width: 112, getCell: row => capitalizeFirstLetter(row.drug) },
-    { header: 'Daily dose', getCell: formatAmounts },
+    { header: doseHeader, getCell: formatAmounts },
     {
       header: 'Prednisone-equivalent',
       width: 136,
@@ -39,7 +39,7 @@ function defineRegimenColumns(context: ReportContext): TableColumn<DoseRegimen &
 
 export function buildSteroidHistory(context: ReportContext): Markup | null {
   const runs = context.doseRuns;
-  const columns = defineRegimenColumns(context);
+  const columns = defineRegimenColumns(context, 'Daily dose');
   if (!runs.some(run => run.isUnconfirmed)) return buildTable(columns, runs);
   const table = buildTable<DoseRun>(
     [...columns, { header: 'Note', width: 76, getCell: run => run.isUnconfirmed && 'Unconfirmed' }],
@@ -48,13 +48,20 @@ export function buildSteroidHistory(context: ReportContext): Markup | null {
   return markup`${table}<small class="table-note">Unconfirmed: more than ${MAX_CARRY_OVER_DAYS} days after the last record, so the dose taken is not known.</small>`;
 }
 
-export function buildTaperPlan(context: ReportContext): Markup | null {
-  const columns = defineRegimenColumns(context);
+export function buildTaperPlans(context: ReportContext): Markup | null {
+  const columns = defineRegimenColumns(context, 'Planned daily dose');
+  const caveat = 'planned doses as entered by the patient, not a record of doses taken.';
   const plans = splitSegments(context.taperSteps, (previous, next) => previous.courseId !== next.courseId).map(
     steps =>
-      markup`<p class="subheading"><b>${steps[0].courseName}:</b> planned doses as entered by the patient, not a record of doses taken.</p>${buildTable(columns, steps)}`,
+      markup`<div class="unbroken plan"><p><b>${steps[0].courseName}:</b> ${caveat}</p>${buildTable(columns, steps)}</div>`,
   );
-  return plans.length > 0 ? markup`${plans}` : null;
+  return joinMarkup(plans);
+}
+
+function buildFrequencyCell({ dateFormatter }: ReportContext, { frequency, schedule }: Medication): Content {
+  const scheduleText = schedule && describeSchedule(schedule, dateFormatter.formatTime);
+  if (!frequency || !scheduleText || frequency === scheduleText) return frequency || scheduleText;
+  return markup`${frequency}<small>${scheduleText}</small>`;
 }
 
 export function buildMedicationTable(context: ReportContext): Markup | null {
@@ -63,13 +70,7 @@ export function buildMedicationTable(context: ReportContext): Markup | null {
     [
       { header: 'Medication', getCell: row => row.name },
       { header: 'Dose', width: 90, getCell: row => row.dose },
-      {
-        header: 'Frequency',
-        getCell: ({ frequency, schedule }) =>
-          joinDetails([
-            ...new Set([frequency, schedule && describeSchedule(schedule, context.dateFormatter.formatTime)]),
-          ]),
-      },
+      { header: 'Frequency', getCell: row => buildFrequencyCell(context, row) },
       ...definePeriodColumns<Medication>(context, row => row.stopDate),
       {
         header: 'Taken',

@@ -1,0 +1,39 @@
+import { createExportFile } from '../../src/api/export/createExportFile';
+import * as chartRenderer from '../../src/component/chart/renderStaticChart';
+import { listDefaultSections } from '../../src/utils/report/sections';
+import type { ReportOptions } from '../../src/utils/report/types';
+
+const ENTITIES = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'", '&amp;': '&' };
+
+/** Creates a PDF report and returns the HTML that the renderer received. */
+export async function createReportHtml(
+  context,
+  range,
+  options: Partial<ReportOptions> = {},
+  task = {},
+): Promise<string> {
+  const defaults = {
+    visit: null,
+    sectionIds: listDefaultSections(options.visit ?? null),
+    chartedSymptomIds: null,
+    patientName: '',
+    paperSize: 'A4',
+  };
+  await createExportFile(context, { type: 'pdf', chartRenderer, range, ...defaults, ...options }, task);
+  return context.pdfRenderer.requests.at(-1).html;
+}
+
+function extractText(html: string): string {
+  return html
+    .replace(/<(head|svg)\b.*?<\/\1>|<[^>]*>/gs, ' ')
+    .replace(/&#?\w+;/g, entity => ENTITIES[entity])
+    .replace(/[\u2068\u2069]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the text outside the charts' graphics, with each run of white space as one space. */
+export function readReportText(html: string): { firstPage: string; laterPages: string } {
+  const [firstPage, laterPages = ''] = html.split('<div class="later-pages">').map(extractText);
+  return { firstPage, laterPages };
+}

@@ -1,0 +1,101 @@
+import { createRandom } from '../../dev/sample/random';
+import { doseRepository } from '../../src/api/database/repositories/doseRepository';
+import { fssRepository } from '../../src/api/database/repositories/fssRepository';
+import { symptomFreeDayRepository } from '../../src/api/database/repositories/symptomFreeDayRepository';
+import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
+import { visitRepository } from '../../src/api/database/repositories/visitRepository';
+import { addDays } from '../../src/utils/date/localDate';
+import { createSymptomFreeDay } from '../../src/utils/entry/createSymptomFreeDay';
+import { ORGAN_IDS } from '../../src/utils/entry/organs';
+import { createId } from '../../src/utils/record/createId';
+import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
+
+const DAY_COUNT = 3652;
+const DRUGS = ['prednisone', 'methylprednisolone', 'dexamethasone', 'deflazacort', 'hydrocortisone'];
+const LESION_TYPES = [
+  'erythema-nodosum',
+  'lupus-pernio',
+  'papules',
+  'plaques',
+  'subcutaneous-nodules',
+  'scar-infiltration',
+];
+
+export const EXTREME_RANGE = { startDate: '2017-01-08', endDate: '2027-01-07' };
+export const EXTREME_NAME = 'Wilhelmina Maximiliane Wolfeschlegelsteinhausen-Montgomery, born 7 November 1961';
+
+export const EXTREME_SYMPTOM_NAMES = Array.from({ length: 40 }, (_, index) => {
+  const text =
+    index % 4 === 0 ? 'WOMWOMWOM '.repeat(6) : 'Burning and swelling around the left ankle when walking uphill';
+  return `S${index + 10} ${text}`.slice(0, 60).trim();
+});
+
+export const EXTREME_QUESTIONS = Array.from({ length: 30 }, (_, index) =>
+  `Q${index + 10} ${'Could we talk about what happens when the dose comes down again? '.repeat(1 + (index % 3))}`.trim(),
+);
+
+/** 300 records, each different from the one before. One gap is long enough to leave unconfirmed days. */
+function createDoses() {
+  return Array.from({ length: 300 }, (_, index) => {
+    const doseMg = 0.375 + ((index * 7) % 40);
+    return buildDose(addDays(EXTREME_RANGE.startDate, index * 12 + (index < 100 ? 0 : 55)), doseMg, {
+      drug: DRUGS[Math.floor(index / 50 + 1) % DRUGS.length],
+      alternateDoseMg: index % 13 === 0 ? 0.125 : null,
+    });
+  });
+}
+
+/** Stores ten years, 40 symptoms with long names, 300 dose changes and a visit with 30 questions. Returns that visit. */
+export async function loadExtremeJournal(context) {
+  const { nextFloat } = createRandom(7);
+  const nextInteger = limit => Math.floor(nextFloat() * limit);
+  const symptoms = EXTREME_SYMPTOM_NAMES.map((name, index) => ({
+    id: createId(),
+    name,
+    isCustom: true,
+    isHidden: false,
+    isRespiratory: index % 2 === 0,
+  }));
+  const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(EXTREME_RANGE.startDate, index));
+  const entries = Array.from({ length: 4000 }, () => {
+    const index = nextInteger(symptoms.length);
+    const organId = [...ORGAN_IDS, null][index % 14];
+    const { id: symptomId, isRespiratory } = symptoms[index];
+    return buildEntry(`${dates[nextInteger(DAY_COUNT)]}T0${nextInteger(10)}:00`, {
+      symptomId,
+      severity: nextInteger(11),
+      organIds: organId ? [organId] : [],
+      source: organId ? 'phone' : 'watch',
+      mmrc: isRespiratory ? nextInteger(5) : null,
+      lesionType: organId === 'skin' ? LESION_TYPES[nextInteger(6)] : null,
+    });
+  });
+  const checkIns = dates
+    .filter((_, index) => index % 20 === 0)
+    .map(date => ({
+      id: createId(),
+      time: buildTime(date),
+      items: Array.from({ length: 9 }, () => 1 + nextInteger(7)),
+    }));
+  const symptomFreeDays = dates
+    .filter((_, index) => index % 45 === 0)
+    .map(date => createSymptomFreeDay(buildTime(date)));
+  const visit = {
+    id: createId(),
+    localDate: '2027-01-20',
+    specialty: 'pulmonology',
+    questions: EXTREME_QUESTIONS.join('\n'),
+    notes: '',
+  };
+
+  await storeRecords(context, symptomRepository, symptoms);
+  await storeEntries(context, entries);
+  await storeRecords(context, doseRepository, createDoses());
+  await storeRecords(context, fssRepository, checkIns);
+  await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);
+  await storeRecords(context, visitRepository, [
+    { ...visit, id: createId(), localDate: EXTREME_RANGE.startDate },
+    visit,
+  ]);
+  return visit;
+}

@@ -1,0 +1,49 @@
+import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
+import { createTestContext } from '../createTestContext';
+import { exportCsvFiles } from '../readCsvFiles';
+import { createReportHtml, readReportText } from './createReportHtml';
+import { EXTREME_RANGE, loadExtremeJournal } from './extremeJournal';
+import { recomputeFirstPage } from './recomputeFirstPage';
+
+const VISIT = { id: 'visit', localDate: '2027-01-20', specialty: 'pulmonology', questions: '', notes: '' };
+
+/** Digits that are not computed from the journal: scale bounds, definitions, credits, symptom names and given dates. */
+const FIXED_TEXT =
+  /\(\d–\d+\)|not 0|above 0|more than 30 days|1989|S\d\d |every \d+ \w+ is drawn|(20|Created 7) January 2027/g;
+
+const SAMPLE_RANGES = [
+  { startDate: '2026-12-09', endDate: '2027-01-07' },
+  { startDate: '2026-02-11', endDate: '2026-06-30' },
+  { startDate: '2025-01-01', endDate: '2027-01-07' },
+];
+
+test.each([
+  ['the sample journal', context => loadSampleJournal(context, { entryCount: 1500 }), SAMPLE_RANGES],
+  [
+    'a sample of 30 symptoms',
+    context => loadSampleJournal(context, { entryCount: 1500, seed: 9, symptomCount: 30 }),
+    SAMPLE_RANGES,
+  ],
+  ['the extreme journal', loadExtremeJournal, [EXTREME_RANGE, { startDate: '2020-02-03', endDate: '2020-06-01' }]],
+])('every number on page 1 of %s follows from its CSV files', async (_, loadJournal, ranges) => {
+  const context = createTestContext();
+  await loadJournal(context);
+  const files = await exportCsvFiles(context, null);
+
+  for (const range of ranges) {
+    for (const visit of [null, VISIT]) {
+      const { firstPage, laterPages } = readReportText(await createReportHtml(context, range, { visit }));
+      const { phrases, symptoms } = recomputeFirstPage(files, range, { isPulmonology: visit !== null });
+      for (const phrase of phrases) expect(firstPage).toContain(phrase);
+      for (const { row } of symptoms) expect(`${firstPage} ${laterPages}`).toContain(row);
+
+      const symptomPhrases = symptoms.flatMap(Object.values).filter(phrase => firstPage.includes(phrase));
+      const remainder = `${symptoms.length - symptomPhrases.length} more after this page`;
+      const uncheckedText = [...phrases, ...symptomPhrases, remainder, FIXED_TEXT].reduce(
+        (text, phrase) => text.replace(phrase, ''),
+        firstPage,
+      );
+      expect(uncheckedText).not.toMatch(/\d/);
+    }
+  }
+});

@@ -1,0 +1,238 @@
+import fs from 'node:fs';
+
+import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
+import { courseRepository } from '../../src/api/database/repositories/courseRepository';
+import { doseRepository } from '../../src/api/database/repositories/doseRepository';
+import { intakeRepository } from '../../src/api/database/repositories/intakeRepository';
+import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
+import { symptomFreeDayRepository } from '../../src/api/database/repositories/symptomFreeDayRepository';
+import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
+import { testMeasureRepository, testResultRepository } from '../../src/api/database/repositories/testResultRepository';
+import { triggerRepository } from '../../src/api/database/repositories/triggerRepository';
+import { loadExportOverview } from '../../src/api/export/loadExportOverview';
+import { getJournalPath, getTemporaryRoot } from '../../src/api/files/paths';
+import { createSymptomFreeDay } from '../../src/utils/entry/createSymptomFreeDay';
+import { REPORT_SECTIONS, SECTION_IDS } from '../../src/utils/report/sections';
+import { SPECIALTIES } from '../../src/utils/visit/specialties';
+import { buildDose, buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../builders';
+import { createTestContext } from '../createTestContext';
+import { createReportHtml, readReportText } from './createReportHtml';
+
+const JUNE = { startDate: '2026-06-01', endDate: '2026-06-30' };
+
+let context;
+beforeEach(() => {
+  context = createTestContext();
+});
+
+const createReportText = async options => readReportText(await createReportHtml(context, JUNE, options));
+const buildVisit = (specialty, questions = '') => ({
+  id: 'visit',
+  localDate: '2026-07-01',
+  specialty,
+  questions,
+  notes: 'private visit note',
+});
+
+async function storePhotos(count, sizeBytes) {
+  await context.fileStore.createDirectory(getJournalPath(context.fileStore, 'photos'));
+  const entries = Array.from({ length: count }, (_, index) => {
+    const photo = { id: `photo-${index}`, relativePath: `photos/${index}.jpg`, width: 4, height: 3, takenAt: 0 };
+    fs.writeFileSync(getJournalPath(context.fileStore, photo.relativePath), Buffer.alloc(sizeBytes, index));
+    return buildEntry('2026-06-10', { symptomId: 'rash', organIds: ['skin'], lesionType: 'plaques', photos: [photo] });
+  });
+  await storeEntries(context, entries);
+}
+
+test('a day is present above severity 0, and a symptom-free day is logged unless an entry overrides it', async () => {
+  await storeEntries(context, [
+    buildEntry('2026-05-31T23:59', { severity: 10 }),
+    buildEntry('2026-06-01T08:00', { severity: 1 }),
+    buildEntry('2026-06-01T20:00', { severity: 8 }),
+    buildEntry('2026-06-02', { severity: 3 }),
+    buildEntry('2026-06-30T23:50-07:00', { severity: 0 }),
+  ]);
+  const symptomFreeDays = ['2026-06-02', '2026-06-03'].map(date => createSymptomFreeDay(buildTime(date)));
+  await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);
+  const { firstPage, laterPages } = await createReportText();
+  expect(firstPage).toContain('4 of 30 days logged, 1 marked “No symptoms”');
+  expect(firstPage).toContain('Joint pain 2 5.5 8 30 Jun');
+  expect(laterPages).toContain('Joints Joint pain 2 8 1 Jun 2026 30 Jun 2026');
+});
+
+test('edge case 11: a watch entry without an organ counts, and leads its specialty’s report', async () => {
+  await storeEntries(context, [
+    buildEntry('2026-06-10', { organIds: [], source: 'watch', severity: 7 }),
+    ...['2026-06-11', '2026-06-12'].map(date => buildEntry(date, { symptomId: 'rash', organIds: ['skin'] })),
+  ]);
+  const { firstPage, laterPages } = await createReportText({ visit: buildVisit('rheumatology') });
+  expect(firstPage).toContain(
+    'Last logged Joint pain 1 7 7 10 Jun Other symptoms, days present (highest): Rash 2 (5).',
+  );
+  expect(laterPages).toContain('No organ recorded Joint pain 1 7 10 Jun 2026 10 Jun 2026');
+});
+
+test('each specialty names only built-in symptoms', async () => {
+  for (const id of Object.values(SPECIALTIES).flatMap(profile => profile.symptomIds)) {
+    expect(await symptomRepository.getById(context.database, id)).toMatchObject({ id });
+  }
+});
+
+test('edge cases 2 and 12: a June report has the June medication dose, its start date and its June intakes', async () => {
+  context.clock.setTimeZone('America/Los_Angeles');
+  const medication = buildMedication('2026-03-01', { stopDate: '2026-07-14' });
+  await storeRecords(context, medicationRepository, [medication, buildMedication('2026-07-15', { dose: '20 mg' })]);
+  const intakes = Object.entries({ '05-25': 'taken', '06-01': 'taken', '06-08': 'skipped', '06-15': 'taken' }).map(
+    ([date, status]) => ({
+      id: date,
+      time: buildTime(`2026-${date}`),
+      medicationId: medication.id,
+      status,
+      scheduledTime: null,
+    }),
+  );
+  await storeRecords(context, intakeRepository, intakes);
+  const { laterPages } = await createReportText();
+  expect(laterPages).toContain('Methotrexate 15 mg Weekly 1 Mar 2026 14 Jul 2026 2 1');
+  expect(laterPages).not.toContain('20 mg');
+});
+
+describe('steroid doses', () => {
+  test('thirty days of 10 and 0 mg are one row and 150 mg', async () => {
+    await storeRecords(context, doseRepository, [buildDose('2026-06-01', 10, { alternateDoseMg: 0 })]);
+    const { firstPage, laterPages } = await createReportText();
+    expect(firstPage).toContain('Latest 10/0 1 Jun alternate days');
+    expect(firstPage).toContain('Cumulative dose: 150 mg prednisone-equivalent');
+    expect(laterPages).toMatch(
+      /equivalent 1 Jun 2026 30 Jun 2026 30 Prednisone 10 and 0 mg on alternate days 10 and 0 mg$/,
+    );
+  });
+
+  test('the highest dose is found by equivalent in either unit, and the history gives both amounts', async () => {
+    await storeRecords(context, doseRepository, [
+      buildDose('2026-06-01', 9),
+      buildDose('2026-06-11', 8, { drug: 'methylprednisolone' }),
+    ]);
+    expect((await createReportText()).firstPage).toContain(
+      'Steroid, mg prednisone-equivalent First 9 1 Jun Highest 10 11 Jun',
+    );
+    await context.settingsStore.updateSettings({ doseUnit: 'as-taken' });
+    const { firstPage, laterPages } = await createReportText();
+    expect(firstPage).toContain('Steroid, mg as taken First 9 1 Jun prednisone Highest 8 11 Jun methylprednisolone');
+    expect(laterPages).toContain('20 Methylprednisolone 8 mg 10 mg');
+  });
+
+  test('a drug without a factor shows as taken, and is named as left out of the highest dose', async () => {
+    await storeRecords(context, doseRepository, [
+      buildDose('2026-06-01', 5),
+      buildDose('2026-06-11', 60, { drug: 'deflazacort' }),
+    ]);
+    const { firstPage, laterPages } = await createReportText();
+    expect(firstPage).toContain('Highest 5 1 Jun prednisone Latest 60 11 Jun deflazacort');
+    expect(firstPage).toContain('The highest dose leaves out deflazacort.');
+    expect(laterPages).toContain('Deflazacort 60 mg No conversion factor');
+  });
+
+  test('a dose last recorded months ago is not presented as current', async () => {
+    await storeRecords(context, doseRepository, [buildDose('2026-01-05', 20)]);
+    const { firstPage, laterPages } = await createReportText();
+    expect(firstPage).toContain('No confirmed dose in this range.');
+    expect(firstPage).toContain('Last recorded: Prednisone 20 mg, 5 Jan 2026.');
+    expect(laterPages).toContain('30 Prednisone 20 mg 20 mg Unconfirmed');
+  });
+});
+
+test('user text stays text in the HTML, the style sheet and the SVG', async () => {
+  const text = `</style></svg><script>x</script>"'&lt;\\`;
+  const item = { id: 'custom', name: text, isCustom: true, isHidden: false, isRespiratory: false };
+  for (const repository of [symptomRepository, triggerRepository, testMeasureRepository])
+    await storeRecords(context, repository, [item]);
+  await storeEntries(context, [buildEntry('2026-06-10', { symptomId: 'custom', triggerIds: ['custom'], notes: text })]);
+  await storeRecords(context, doseRepository, [buildDose('2026-06-01', 5, { drug: text }), buildDose('2026-06-28', 5)]);
+  await storeRecords(context, medicationRepository, [
+    buildMedication('2026-06-01', { name: text, dose: text, frequency: text }),
+  ]);
+  await storeRecords(context, courseRepository, [{ id: 'course', name: text, ...JUNE, taperNotes: text }]);
+  await storeRecords(context, testResultRepository, [
+    { id: 'result', localDate: '2026-06-10', measureId: 'custom', value: 1, unit: text },
+  ]);
+  await context.settingsStore.updateSettings({ doseUnit: 'as-taken' });
+
+  const html = await createReportHtml(context, JUNE, {
+    visit: buildVisit('other', text),
+    patientName: text,
+    sectionIds: SECTION_IDS,
+  });
+  expect(html).not.toContain('<script');
+  expect(html.match(/<\/style>/g)).toHaveLength(1);
+  expect(html).toContain(String.raw`content: "\3c /style>\3c /svg>\3c script>x\3c /script>\22 '&lt;\5c  · 1 Jun`);
+  expect(html).toMatch(/<text[^>]*>&lt;\/style&gt;/);
+  const { firstPage, laterPages } = readReportText(html);
+  expect(firstPage).toContain(`Name: ${text}`);
+  expect(firstPage).toContain(`Questions for this visit ${text}`);
+  expect(laterPages).toContain(`${text} ${text} ${text} 1 Jun 2026`);
+  expect(laterPages).toContain(`10 Jun 2026, 12:00 ${text} 5 ${text}`);
+  expect(context.pdfRenderer.requests[0].targetPath).toMatch(/\/firn-report-2026-06-01-to-2026-06-30\.pdf$/);
+});
+
+test('the sections on offer are those that print, each can be switched off, and none passes a verdict', async () => {
+  const range = { startDate: '2026-10-10', endDate: '2027-01-07' };
+  const visit = buildVisit('pulmonology', 'A question?');
+  await loadSampleJournal(context, { entryCount: 300 });
+  const { availableSectionIds } = await loadExportOverview(context, range, visit);
+  expect(availableSectionIds).toEqual(SECTION_IDS.filter(id => id !== 'photos'));
+
+  const fullHtml = await createReportHtml(context, range, { visit, sectionIds: SECTION_IDS });
+  const laterLabels = availableSectionIds
+    .map(id => REPORT_SECTIONS[id])
+    .flatMap(({ group, label }) => (group === 'firstPage' ? [] : label));
+  expect(fullHtml.match(/(?<=<h2>)[^<]+/g)).toEqual(['Other symptoms', ...laterLabels]);
+  expect(fullHtml).not.toMatch(/improv|wors|caused by|private visit note/i);
+
+  const { firstPage, laterPages } = readReportText(await createReportHtml(context, range, { visit, sectionIds: [] }));
+  expect(firstPage).toContain('All data is patient-reported. Firn is a personal journal, not a medical device.');
+  expect(firstPage).not.toMatch(/cough|lungs|FSS|mMRC|prednisone|question/i);
+  expect(laterPages).toBe('');
+});
+
+describe('appendices', () => {
+  test('a dermatology report has lesion types and photos, and marks a missing file', async () => {
+    await storePhotos(24, 3);
+    fs.rmSync(getJournalPath(context.fileStore, 'photos/0.jpg'));
+    expect(await createReportHtml(context, JUNE)).not.toContain('<img');
+
+    const html = await createReportHtml(context, JUNE, { visit: buildVisit('dermatology') });
+    expect(html.match(/<img /g)).toHaveLength(23);
+    expect(html).toContain('src="data:image/jpeg;base64,AQEB"');
+    expect(readReportText(html).firstPage).toContain('Lesion types: plaques on 1 day.');
+    expect(readReportText(html).laterPages).toContain('This photo’s file is missing.');
+  });
+
+  const storeNotes = (count, length) =>
+    storeEntries(
+      context,
+      Array.from({ length: count }, () => buildEntry('2026-06-10', { notes: 'a'.repeat(length) })),
+    );
+
+  test.each([
+    ['25 photos, and a report holds up to 24 photos', () => storePhotos(25, 1)],
+    ['9.1 MB of photos, and a report holds up to 9 MB', () => storePhotos(2, 4_500_001)],
+    ['2,001 notes, and a report holds up to 2,000 notes', () => storeNotes(2001, 1)],
+    ['300,002 characters of notes, and a report holds up to 300,000', () => storeNotes(2, 150_001)],
+  ])('refuses %s, before reading any', async (message, storeData) => {
+    await storeData();
+    const readBase64 = jest.spyOn(context.fileStore, 'readBase64');
+    await expect(createReportHtml(context, JUNE, { sectionIds: SECTION_IDS })).rejects.toThrow(message);
+    expect(readBase64).not.toHaveBeenCalled();
+    expect((await createReportText()).firstPage).toContain('1 of 30 days logged');
+  });
+});
+
+test('cancelling while the renderer runs rejects at once and leaves no file', async () => {
+  const controller = new AbortController();
+  context.pdfRenderer.renderPdf = () => new Promise(() => controller.abort());
+  await expect(createReportHtml(context, JUNE, {}, { signal: controller.signal })).rejects.toMatchObject({
+    name: 'AbortError',
+  });
+  expect(await context.fileStore.listDirectory(getTemporaryRoot(context.fileStore))).toEqual([]);
+});
