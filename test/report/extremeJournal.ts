@@ -5,6 +5,7 @@ import { symptomFreeDayRepository } from '../../src/api/database/repositories/sy
 import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
 import { visitRepository } from '../../src/api/database/repositories/visitRepository';
 import { addDays } from '../../src/utils/date/localDate';
+import { LESION_TYPES } from '../../src/utils/entry/characteristics';
 import { createSymptomFreeDay } from '../../src/utils/entry/createSymptomFreeDay';
 import { ORGAN_IDS } from '../../src/utils/entry/organs';
 import { createId } from '../../src/utils/record/createId';
@@ -12,14 +13,6 @@ import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '..
 
 const DAY_COUNT = 3652;
 const DRUGS = ['prednisone', 'methylprednisolone', 'dexamethasone', 'deflazacort', 'hydrocortisone'];
-const LESION_TYPES = [
-  'erythema-nodosum',
-  'lupus-pernio',
-  'papules',
-  'plaques',
-  'subcutaneous-nodules',
-  'scar-infiltration',
-];
 
 export const EXTREME_RANGE = { startDate: '2017-01-08', endDate: '2027-01-07' };
 export const EXTREME_NAME = 'Wilhelmina Maximiliane Wolfeschlegelsteinhausen-Montgomery, born 7 November 1961';
@@ -47,8 +40,7 @@ function createDoses() {
 
 /** Stores ten years, 40 symptoms with long names, 300 dose changes and a visit with 30 questions. Returns that visit. */
 export async function loadExtremeJournal(context) {
-  const { nextFloat } = createRandom(7);
-  const nextInteger = limit => Math.floor(nextFloat() * limit);
+  const { nextInteger, pickItem } = createRandom(7);
   const symptoms = EXTREME_SYMPTOM_NAMES.map((name, index) => ({
     id: createId(),
     name,
@@ -58,16 +50,16 @@ export async function loadExtremeJournal(context) {
   }));
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(EXTREME_RANGE.startDate, index));
   const entries = Array.from({ length: 4000 }, () => {
-    const index = nextInteger(symptoms.length);
+    const index = nextInteger(0, symptoms.length - 1);
     const organId = [...ORGAN_IDS, null][index % 14];
     const { id: symptomId, isRespiratory } = symptoms[index];
-    return buildEntry(`${dates[nextInteger(DAY_COUNT)]}T0${nextInteger(10)}:00`, {
+    return buildEntry(`${pickItem(dates)}T0${nextInteger(0, 9)}:00`, {
       symptomId,
-      severity: nextInteger(11),
+      severity: nextInteger(0, 10),
       organIds: organId ? [organId] : [],
       source: organId ? 'phone' : 'watch',
-      mmrc: isRespiratory ? nextInteger(5) : null,
-      lesionType: organId === 'skin' ? LESION_TYPES[nextInteger(6)] : null,
+      mmrc: isRespiratory ? nextInteger(0, 4) : null,
+      lesionType: organId === 'skin' ? pickItem(Object.keys(LESION_TYPES)) : null,
     });
   });
   const checkIns = dates
@@ -75,7 +67,7 @@ export async function loadExtremeJournal(context) {
     .map(date => ({
       id: createId(),
       time: buildTime(date),
-      items: Array.from({ length: 9 }, () => 1 + nextInteger(7)),
+      items: Array.from({ length: 9 }, () => nextInteger(1, 7)),
     }));
   const symptomFreeDays = dates
     .filter((_, index) => index % 45 === 0)

@@ -1,0 +1,181 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { doseRepository } from '../../src/api/database/repositories/doseRepository';
+import { fssRepository } from '../../src/api/database/repositories/fssRepository';
+import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
+import { listVisits, visitRepository } from '../../src/api/database/repositories/visitRepository';
+import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
+import { buildDose, buildEntry, buildFssCheckIn, buildMedication, storeEntries, storeRecords } from '../builders';
+import { createTestContext } from '../createTestContext';
+import { readCsvZip } from '../readCsvFiles';
+import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
+import { readReportText } from '../report/createReportHtml';
+
+let context;
+beforeEach(() => {
+  context = createTestContext();
+});
+
+async function openFromMore(name) {
+  await renderApp({ context });
+  await pressControl('tab', 'More');
+  await pressButton(name);
+}
+
+async function openExport() {
+  await openFromMore('Export');
+  await screen.findByText(/days? logged$/);
+}
+
+async function shareFile(buttonName = 'Create and share') {
+  await pressButton(buttonName);
+  await waitFor(() => expect(context.shareSheet.deliveredFiles).toHaveLength(1));
+  await flushUpdates();
+  return context.shareSheet.deliveredFiles.pop();
+}
+
+test('acceptance check 9: a 90-day CSV export shares a zip with one file per entity and only rows of that range', async () => {
+  await storeEntries(context, [
+    buildEntry('2026-10-09T23:59', { symptomId: 'rash' }),
+    buildEntry('2026-10-10T00:00'),
+    buildEntry('2027-01-07'),
+  ]);
+  await storeRecords(context, doseRepository, [buildDose('2026-10-09', 20), buildDose('2027-01-02', 10)]);
+  await storeRecords(context, fssRepository, [buildFssCheckIn('2026-10-09', 6), buildFssCheckIn('2026-12-01', 4)]);
+  await openExport();
+  await pressControl('radio', '90 days');
+  fireEvent(screen.getByLabelText('Report type'), 'valueChange', 'csv');
+
+  const file = await shareFile();
+  expect(file).toMatchObject({ name: 'firn-csv-2026-10-10-to-2027-01-07.zip', mimeType: 'application/zip' });
+  const files = await readCsvZip(file.bytes);
+  expect(Object.keys(files)).toEqual(CSV_DEFINITIONS.map(definition => definition.fileName));
+  expect(files).toMatchObject({
+    'symptom_entries.csv': [{ localDate: '2026-10-10' }, { localDate: '2027-01-07' }],
+    'symptoms.csv': [{ name: 'Joint pain' }],
+    'steroid_doses.csv': [{ doseMg: '10' }],
+    'fss_check_ins.csv': [{ mean: '4.00' }],
+    'medications.csv': [],
+  });
+});
+
+test('a range without data disables export with a hint, until a custom range has some', async () => {
+  await storeEntries(context, [buildEntry('2026-06-30T23:50')]);
+  await storeRecords(context, medicationRepository, [buildMedication('2027-02-01')]);
+  await openExport();
+  const applyRange = async (startDate, endDate) => {
+    await pressControl('radio', 'Custom');
+    await enterText('From', startDate);
+    await enterText('To', endDate);
+    await pressButton('Apply');
+  };
+  expect(screen.getByText(/^No data in this range/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create and share' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Export everything' })).toBeEnabled();
+
+  await applyRange('2027-02-01', '2027-02-28');
+  expect(await screen.findByText(/^No data in this range/)).toBeOnTheScreen();
+  await applyRange('2026-06-01', '2026-06-30');
+  await screen.findByText('1 Jun 2026 to 30 Jun 2026 · 1 day logged');
+  expect((await shareFile()).name).toBe('firn-report-2026-06-01-to-2026-06-30.pdf');
+});
+
+test('a failed PDF offers Retry, which keeps the choices, and the name is remembered', async () => {
+  await storeEntries(context, [
+    buildEntry('2027-01-05', { notes: 'On the stairs' }),
+    buildEntry('2027-01-06', { symptomId: 'rash' }),
+  ]);
+  context.device.setPreferences({ locale: 'en-US' });
+  await openExport();
+  await pressControl('checkbox', 'Rash');
+  await pressControl('switch', 'Entry notes');
+  await pressButton('Choose sections');
+  await pressControl('switch', 'Whole-body timeline');
+  await enterText('Name on the report', ' A. Löfgren ');
+
+  context.pdfRenderer.shouldFailNextRender.set(true);
+  await pressButton('Create and share');
+  expect(await screen.findByText('Could not create the PDF.')).toBeOnTheScreen();
+  expect(await shareFile('Retry')).toMatchObject({
+    name: 'firn-report-2026-10-10-to-2027-01-07.pdf',
+    mimeType: 'application/pdf',
+  });
+
+  const [{ html, pageWidth, pageHeight }] = context.pdfRenderer.requests;
+  const { firstPage, laterPages } = readReportText(html);
+  expect([pageWidth, pageHeight]).toEqual([612, 792]);
+  expect(firstPage).toContain('Name: A. Löfgren October 10, 2026 to January 7, 2027');
+  expect(firstPage).toContain('highest each day (0–10) Joint pain All data');
+  expect(laterPages).toContain('On the stairs');
+  expect(laterPages).not.toContain('Whole-body timeline');
+
+  screen.unmount();
+  await openExport();
+  expect(screen.getByDisplayValue('A. Löfgren')).toBeOnTheScreen();
+});
+
+test('an appendix over its limit is refused beside its switch', async () => {
+  await storeEntries(context, [buildEntry('2027-01-05', { notes: 'a'.repeat(300_001) })]);
+  await openExport();
+  await pressControl('switch', 'Entry notes');
+  await pressButton('Create and share');
+  expect(screen.getByText(/Choose fewer days or switch off “Entry notes”/)).toBeOnTheScreen();
+  await pressControl('switch', 'Entry notes');
+  await shareFile();
+  expect(context.pdfRenderer.requests).toHaveLength(1);
+});
+
+test('a visit shows on Today, and its report starts at the last visit of that specialty', async () => {
+  const buildVisit = (localDate, specialty) => ({ id: localDate, localDate, specialty, questions: '', notes: '' });
+  await storeRecords(context, visitRepository, [
+    buildVisit('2026-02-01', 'pulmonology'),
+    buildVisit('2026-08-15', 'pulmonology'),
+    buildVisit('2026-12-01', 'dermatology'),
+  ]);
+  await storeEntries(context, [
+    buildEntry('2026-09-01', { symptomId: 'cough', organIds: ['lungs'], mmrc: 2, coughCharacter: 'dry' }),
+    buildEntry('2026-09-02'),
+    buildEntry('2026-09-03'),
+  ]);
+  await openFromMore('Visits');
+  await pressButton('Add visit');
+  await enterText('Date', '2027-01-20');
+  await enterText('Questions', '1. Is it safe to fly?\n\n2.5 mg next?');
+  await pressButton('Save');
+  expect(screen.getByText('Choose a specialty.')).toBeOnTheScreen();
+  await pressControl('radio', 'Pulmonology');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressControl('tab', 'Today');
+
+  await pressButton('Prepare report, Pulmonology, Wednesday 20 January');
+  await screen.findByText('15 Aug 2026 to 7 Jan 2027 · 3 days logged');
+  await shareFile();
+  const { firstPage } = readReportText(context.pdfRenderer.requests[0].html);
+  expect(firstPage).toContain('days logged Breathlessness, mMRC (0–4) First 2');
+  expect(firstPage).toContain('Cough character: dry on 1 day.');
+  expect(firstPage).toMatch(
+    /Last logged Cough 1 5 5 1 Sept? Other symptoms, days present \(highest\): Joint pain 2 \(5\)/,
+  );
+  expect(firstPage).toContain('Questions for this visit Is it safe to fly? 2.5 mg next?');
+});
+
+test('a visit defaults to today, survives a failed save, and can be edited and deleted', async () => {
+  await openFromMore('Visits');
+  await pressButton('Add visit');
+  await pressControl('radio', 'Primary care');
+  context.sqlDatabase.shouldFailNextWrite.set(true);
+  await pressButton('Save');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  await pressButton('Save');
+
+  await pressButton('Primary care');
+  await enterText('Notes', 'Bloods taken');
+  await pressButton('Save');
+  expect(await listVisits(context.database)).toMatchObject([{ localDate: '2027-01-07', notes: 'Bloods taken' }]);
+
+  await pressButton('Primary care');
+  await pressButton('Delete');
+  await pressButton('Delete');
+  expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
+});
