@@ -67,7 +67,7 @@ test('edge cases 2 and 12: a scheduled medication keeps its start date, and June
     await page.getByRole('radio', { name: 'Custom' }).click();
     await getInput('From').fill('2026-06-01');
     await getInput('To').fill('2026-06-30');
-    await getButton('Any date').click();
+    await getButton('Apply').click();
     const reportText = (await readPdfPages((await shareReport()).bytes)).join(' ');
     expect(reportText).toMatch(/Methotrexate 10 mg .*1 Mar 2026/);
     expect(reportText).not.toContain('15 mg');

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { ReminderState } from '../../api/reminders/loadReminderState';
 import { QueryResult } from '../../component/feedback/QueryResult';
+import { RadioChips } from '../../component/form/ChipGroup';
 import { DateTimeBox } from '../../component/form/DateTimeFields';
 import { Field } from '../../component/form/Field';
-import { SelectField } from '../../component/form/SelectField';
 import { Screen } from '../../component/layout/Screen';
 import { Text } from '../../component/theme/Text';
 import { useGetReminderStateQuery } from '../../redux/endpoints/reminderEndpoints';
@@ -15,8 +15,6 @@ import { BlockedRemindersNotice } from './BlockedRemindersNotice';
 import { ReminderCard } from './ReminderCard';
 import { ScheduleSummary } from './ScheduleSummary';
 import { useReminderSettingsUpdate } from './useReminderSettingsUpdate';
-
-const WEEKDAY_SELECT_OPTIONS = WEEKDAY_OPTIONS.map(({ value, label }) => ({ value: String(value), label }));
 
 function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): ReactNode {
   const updateSettings = useReminderSettingsUpdate();
@@ -51,12 +49,14 @@ function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): Reac
         isOn={settings.isCheckInEnabled}
         onChange={isCheckInEnabled => updateSettings({ isCheckInEnabled })}
       >
-        <SelectField
-          label="Day"
-          options={WEEKDAY_SELECT_OPTIONS}
-          value={String(settings.checkInIsoWeekday)}
-          onChange={isoWeekday => updateSettings({ checkInIsoWeekday: Number(isoWeekday) })}
-        />
+        <Field label="Day">
+          <RadioChips
+            label="Check-in day"
+            options={WEEKDAY_OPTIONS}
+            value={settings.checkInIsoWeekday}
+            onChange={checkInIsoWeekday => updateSettings({ checkInIsoWeekday })}
+          />
+        </Field>
         {renderTimeInput('Check-in time', 'checkInTime')}
       </ReminderCard>
       <ReminderCard
