@@ -39,6 +39,7 @@ export const entryDraftSlice = createSlice({
   },
   selectors: {
     selectOpenForm: (forms, formId: string): OpenForm | undefined => forms[formId],
+    selectIsAddingPhotos: (forms, formId: string): boolean => forms[formId]?.isAddingPhotos === true,
     selectHasChanges(forms, formId: string): boolean {
       const form = forms[formId];
       return form !== undefined && JSON.stringify(form.draft) !== form.baselineJson;
@@ -47,4 +48,4 @@ export const entryDraftSlice = createSlice({
 });
 
 export const { formOpened, draftChanged, statusChanged, formClosed } = entryDraftSlice.actions;
-export const { selectOpenForm, selectHasChanges } = entryDraftSlice.selectors;
+export const { selectOpenForm, selectIsAddingPhotos, selectHasChanges } = entryDraftSlice.selectors;

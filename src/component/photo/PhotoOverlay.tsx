@@ -21,6 +21,11 @@ const Background = styled(Fill)`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
+const Footer = styled.ScrollView`
+  flex-grow: 0;
+  max-height: 60%;
+`;
+
 /** The full-screen frame of the camera and the photo viewers. It is dark in both themes. */
 export function PhotoOverlay({ title, footer, onClose, children }: PropsWithChildren<PhotoOverlayProps>): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -43,7 +48,11 @@ export function PhotoOverlay({ title, footer, onClose, children }: PropsWithChil
             </Row>
           </ContentColumn>
           <Fill>{children}</Fill>
-          {footer && <ContentColumn>{footer}</ContentColumn>}
+          {footer && (
+            <Footer alwaysBounceVertical={false}>
+              <ContentColumn>{footer}</ContentColumn>
+            </Footer>
+          )}
         </Background>
       </ThemeProvider>
     </Overlay>

@@ -62,7 +62,7 @@ export function AllSymptomsDialog({ onSelect, onClose }: AllSymptomsDialogProps)
   );
   return (
     <Dialog title="All symptoms" isTall footer={addButton} onClose={onClose}>
-      <SearchField label="Search symptoms" value={searchText} onChange={setSearchText} />
+      <SearchField label="Search" value={searchText} onChange={setSearchText} />
       <QueryResult query={query}>{renderGroups}</QueryResult>
     </Dialog>
   );

@@ -6,14 +6,13 @@ import type { ScrollView } from 'react-native';
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
-import { Text } from '../../component/theme/Text';
 import { finishDraft } from '../../redux/entryDraftThunks';
 import { useAppDispatch } from '../../redux/hooks';
-import { summarizeDraft } from '../../utils/entry/entryDraft';
 import type { SymptomEntry } from '../../utils/entry/types';
 import { useRecordDeletion } from '../hooks/useRecordDeletion';
 import { DeleteButton } from '../recordForm/RecordFormScreen';
 import { ConditionalFields } from './ConditionalFields';
+import { DraftSummary } from './DraftSummary';
 import { useDraftSelector, useEntryForm } from './EntryFormProvider';
 import { NotesField } from './NotesField';
 import { OrgansField } from './OrgansField';
@@ -29,14 +28,6 @@ interface EntryFormProps {
   title: string;
   isRepeat: boolean;
   onAddAnother(savedEntry: SymptomEntry): void;
-}
-
-function DraftSummary(): ReactNode {
-  return (
-    <Text variant="secondary" weight="semibold" color="text" align="center">
-      {useDraftSelector(summarizeDraft)}
-    </Text>
-  );
 }
 
 function DeleteEntryButton(): ReactNode {

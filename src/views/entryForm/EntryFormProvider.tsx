@@ -4,7 +4,13 @@ import { shallowEqual } from 'react-redux';
 import type { EntryFormData } from '../../api/entry/loadEntryForm';
 import { createRequiredContext } from '../../component/platform/createRequiredContext';
 import { useDiscardDraftMutation } from '../../redux/endpoints/entryEndpoints';
-import { formClosed, formOpened, selectHasChanges, selectOpenForm } from '../../redux/entryDraftSlice';
+import {
+  formClosed,
+  formOpened,
+  selectHasChanges,
+  selectIsAddingPhotos,
+  selectOpenForm,
+} from '../../redux/entryDraftSlice';
 import { changeDraft, finishDraft } from '../../redux/entryDraftThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import type { EntryDraft } from '../../utils/entry/entryDraft';
@@ -43,7 +49,7 @@ export function EntryFormProvider({
 }: PropsWithChildren<{ formId: string; data: EntryFormData }>): ReactNode {
   const dispatch = useAppDispatch();
   const [discardDraft] = useDiscardDraftMutation();
-  const hasChanges = useAppSelector(state => selectHasChanges(state, formId));
+  const hasChanges = useAppSelector(state => selectHasChanges(state, formId) || selectIsAddingPhotos(state, formId));
   // If the discard fails, Today offers the draft again.
   const closeForm = useCloseGuard(hasChanges, () => {
     void dispatch(finishDraft(formId, () => discardDraft(data.initialDraft.id)));

@@ -11,7 +11,7 @@ import { CameraOverlay } from '../../component/photo/CameraOverlay';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import { addDraftPhotos } from '../../redux/draftPhotoThunks';
-import { selectOpenForm } from '../../redux/entryDraftSlice';
+import { selectIsAddingPhotos } from '../../redux/entryDraftSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { MAX_PHOTOS_PER_ENTRY } from '../../utils/photo/types';
 import { DraftPhotos } from './DraftPhotos';
@@ -24,7 +24,7 @@ export function PhotosField(): ReactNode {
   const { device } = usePlatform();
   const dispatch = useAppDispatch();
   const photos = useDraftSelector(draft => draft.photos);
-  const isAdding = useAppSelector(state => selectOpenForm(state, formId)?.isAddingPhotos === true);
+  const isAdding = useAppSelector(state => selectIsAddingPhotos(state, formId));
   const { error, isCameraOpen, openCamera, closeCamera, openLibrary } = usePhotoSources(formId);
   const buttonProps = {
     variant: 'secondary',

@@ -71,7 +71,7 @@ export function SeverityField(): ReactNode {
               step={1}
               tapToSeek
               minimumTrackTintColor={colors.primary}
-              maximumTrackTintColor={colors.outline}
+              maximumTrackTintColor={colors.divider}
               thumbTintColor={colors.primary}
               style={styles.slider}
               onValueChange={value => changeSeverity(Math.round(value))}

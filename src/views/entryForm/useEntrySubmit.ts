@@ -1,7 +1,7 @@
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { useSaveEntryMutation } from '../../redux/endpoints/entryEndpoints';
-import { selectOpenForm } from '../../redux/entryDraftSlice';
+import { selectIsAddingPhotos, selectOpenForm } from '../../redux/entryDraftSlice';
 import { finishDraft } from '../../redux/entryDraftThunks';
 import { useAppStore } from '../../redux/hooks';
 import type { SymptomEntry } from '../../utils/entry/types';
@@ -40,7 +40,7 @@ export function useEntrySubmit(): EntrySubmit {
   });
 
   async function submitEntry(onSaved: (entry: SymptomEntry) => void): Promise<void> {
-    const isAddingPhotos = selectOpenForm(store.getState(), formId)?.isAddingPhotos;
+    const isAddingPhotos = selectIsAddingPhotos(store.getState(), formId);
     if (isAddingPhotos && !(await requestConfirmation(PENDING_PHOTOS_QUESTION))) return;
 
     const form = selectOpenForm(store.getState(), formId);
