@@ -1,0 +1,88 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, View } from 'react-native';
+
+import { listDrafts } from '../../src/api/database/repositories/draftRepository';
+import * as textModule from '../../src/component/theme/Text';
+import { buildEntry, buildTime } from '../builders';
+import { listStoredEntries, renderWithEntries, startEntry } from '../entrySteps';
+import { enterText, pressButton, renderApp } from '../renderApp';
+
+async function restartApp(context) {
+  screen.unmount();
+  context.clock.setNow('2027-01-07T18:00:00Z');
+  await renderApp({ context });
+}
+
+test('a draft survives a restart and another entry, and saving it removes it', async () => {
+  const context = await renderApp();
+  await startEntry('Joint pain', 'Joints');
+  await enterText('Notes', 'Löfgren, "again"\n🙂');
+  await restartApp(context);
+  const [draft] = await listDrafts(context.database);
+
+  await startEntry('Fatigue', 'Muscles');
+  await pressButton('Save');
+  expect(await screen.findByText('You have an unsaved draft. Joint pain · Today, 14:32')).toBeOnTheScreen();
+  await pressButton('Resume draft');
+  await pressButton('Save');
+
+  expect(await listStoredEntries(context)).toMatchObject([
+    { id: draft.id, time: buildTime('2027-01-07T14:32'), organIds: ['joints'], notes: 'Löfgren, "again"\n🙂' },
+    { symptomId: 'fatigue' },
+  ]);
+  expect(await listDrafts(context.database)).toEqual([]);
+});
+
+test('Cancel asks only if the form has changes, and Discard removes the draft', async () => {
+  const context = await renderApp();
+  for (const name of ['Log symptom', 'Increase severity', 'Decrease severity', 'Cancel']) await pressButton(name);
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(await listDrafts(context.database)).toEqual([]);
+
+  for (const name of ['Log symptom', 'Increase severity', 'Cancel', 'Keep editing']) await pressButton(name);
+  expect(await listDrafts(context.database)).toMatchObject([{ severity: 6 }]);
+  for (const name of ['Cancel', 'Discard']) await pressButton(name);
+  expect(await listDrafts(context.database)).toEqual([]);
+});
+
+test('an interrupted edit resumes from its entry, and deleting the draft leaves the entry unchanged', async () => {
+  const entry = buildEntry('2027-01-07', { notes: 'Saved' });
+  const context = await renderWithEntries([entry]);
+  await pressButton('Joint pain');
+  await enterText('Notes', 'Unsaved');
+  await restartApp(context);
+  await pressButton('Joint pain');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Unsaved');
+
+  await restartApp(context);
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+  expect(screen.queryByLabelText('Resume draft')).toBeNull();
+  expect(await listStoredEntries(context)).toMatchObject([entry]);
+});
+
+test('a keystroke in Notes re-renders that field alone', async () => {
+  // Every field, button and row renders a Text, so its calls show what re-rendered.
+  const renderText = jest.spyOn(textModule, 'Text');
+  await renderWithEntries([buildEntry('2026-12-01', { symptomId: 'cough', organIds: ['lungs'] })]);
+  await pressButton('Log again: Cough');
+  await pressButton('Save');
+  expect(screen.getByText('Choose a breathlessness (mMRC) grade.')).toBeOnTheScreen();
+
+  for (const notes of ['A', 'At']) {
+    renderText.mockClear();
+    await enterText('Notes', notes);
+    expect(renderText.mock.calls.map(([props]) => props.children)).toEqual(['Notes', 'Optional']);
+  }
+});
+
+test('edge case 20: when the keyboard opens for Notes, the form scrolls to it and the footer keeps only Save', async () => {
+  await renderWithEntries([buildEntry('2027-01-06')]);
+  await pressButton('Log again: Joint pain');
+  const summary = screen.getByText('Joint pain · severity 5 · Joints');
+  fireEvent(screen.getByLabelText('Notes'), 'focus');
+  View.prototype.measure.mockImplementationOnce(callback => callback(16, 1480));
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }));
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1480, animated: false });
+  expect(summary).not.toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { fssRepository } from '../../src/api/database/repositories/fssRepository';
+import { FSS_WORDING } from '../../src/utils/scales/scaleWording';
+import { buildFssCheckIn, storeRecords } from '../builders';
+import { createTestContext } from '../createTestContext';
+import { pressButton, pressControl, renderApp } from '../renderApp';
+
+function rateStatement(index, rating) {
+  const group = screen.getByLabelText(`${index + 1}. ${FSS_WORDING.statements[index]}`);
+  fireEvent.press(within(group).getByLabelText(String(rating)));
+}
+
+test('acceptance check 6: nine answers of 4 total 36 with a mean of 4.00, and eight cannot be saved', async () => {
+  const { database } = await renderApp();
+  await pressButton('FSS check-in');
+  for (const index of [0, 1, 2, 3, 5, 6, 7, 8]) rateStatement(index, 4);
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+  expect(screen.getByText('8 of 9 rated')).toBeOnTheScreen();
+
+  rateStatement(4, 4);
+  await pressButton('Save');
+  for (const text of ['4.00 of 7', 'Total 36 of 63', FSS_WORDING.referenceNote]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await pressButton('Done');
+  expect(await screen.findByLabelText('Fatigue (FSS), 4.00 of 7, 7 January')).toBeOnTheScreen();
+  expect(await database.queryRows('SELECT total FROM fss_check_in')).toEqual([{ total: 36 }]);
+});
+
+test('an edit keeps its time through a failed write, and a mean below 4 has no note', async () => {
+  const context = createTestContext();
+  const checkIn = buildFssCheckIn('2027-01-05T20:10-05:00', 4);
+  await storeRecords(context, fssRepository, [checkIn]);
+  await renderApp({ context });
+  await pressControl('tab', 'History');
+  await pressButton('FSS check-in, 20:10');
+  rateStatement(0, 3);
+  context.sqlDatabase.shouldFailNextWrite.set(true);
+  await pressButton('Save');
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+
+  await pressButton('Save');
+  expect(screen.getByText('3.89 of 7')).toBeOnTheScreen();
+  expect(screen.queryByText(FSS_WORDING.referenceNote)).toBeNull();
+  expect(await fssRepository.selectRecords(context.database, '')).toEqual([
+    { ...checkIn, items: [3, 4, 4, 4, 4, 4, 4, 4, 4] },
+  ]);
+});
