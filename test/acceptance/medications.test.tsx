@@ -145,3 +145,17 @@ test('a bedtime dose taken after midnight leaves the next one due', async () => 
   await flushUpdates();
   expect(await screen.findByLabelText('Taken, Azathioprine, 22:00')).toBeOnTheScreen();
 });
+
+test('Today collapses a long list, and deleting in the edit form also closes the detail screen', async () => {
+  const context = createTestContext();
+  const times = ['08:00', '11:00', '14:00', '17:00', '20:00'];
+  await storeRecords(context, medicationRepository, [{ ...twiceDaily, schedule: { kind: 'daily', times } }]);
+  await renderApp({ context });
+  expect(await screen.findAllByLabelText(/^Taken, /)).toHaveLength(3);
+  await pressButton('Show 2 more');
+  expect(screen.getAllByLabelText(/^Taken, /)).toHaveLength(5);
+
+  for (const name of ['Azathioprine', 'Edit', 'Delete', 'Delete']) await pressButton(name);
+  expect(await screen.findByLabelText('Log symptom')).toBeOnTheScreen();
+  expect(screen.queryByText('Medications due')).toBeNull();
+});

@@ -6,14 +6,14 @@ import { useAppDispatch } from '../../redux/hooks';
 import { hasEnabledReminder, type ReminderSettings } from '../../utils/reminders/reminderSettings';
 import { useAction } from '../hooks/useAction';
 
-/** Returns a function that stores `changes`, and requests the notification permission if they enable a reminder. */
+/** Returns a function that stores `changes`, after requesting the permission if they enable a reminder. */
 export function useReminderSettingsUpdate(): (changes: Partial<ReminderSettings>) => Promise<void> {
   const [updateSettings] = useUpdateReminderSettingsMutation();
   const dispatch = useAppDispatch();
   const runAction = useAction();
   return async changes => {
-    const isSaved = await runAction(() => updateSettings(changes).unwrap());
     // After a failed request the permission is still missing, which BlockedRemindersNotice shows.
-    if (isSaved && hasEnabledReminder(changes)) await dispatch(requestNotificationPermission()).catch(() => undefined);
+    if (hasEnabledReminder(changes)) await dispatch(requestNotificationPermission()).catch(() => undefined);
+    await runAction(() => updateSettings(changes).unwrap());
   };
 }
