@@ -25,7 +25,12 @@ export function BlockedRemindersNotice(): ReactNode {
   return (
     <Notice icon={BellOff} message="Your reminders cannot appear, because notifications are turned off for Firn.">
       <Button variant="text" label="Open settings" onPress={openSettings} />
-      <Button variant="text" label="Turn reminders off" onPress={() => updateSettings(DISABLED_REMINDERS)} />
+      <Button
+        variant="text"
+        label="Turn off"
+        accessibleName="Turn off reminders"
+        onPress={() => updateSettings(DISABLED_REMINDERS)}
+      />
     </Notice>
   );
 }
