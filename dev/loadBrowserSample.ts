@@ -6,6 +6,7 @@ import { drawTestScene } from './components/drawTestScene';
 import { loadSampleJournal } from './sample/loadSampleJournal';
 import { writeTemporaryImage } from './services/writeTemporaryImage';
 
+const LOAD_CACHE_KIB = 131_072;
 const SELECT_ANY_PLAN = 'SELECT 1 FROM medication UNION SELECT 1 FROM treatment_course UNION SELECT 1 FROM visit';
 
 function createImage(index: number): Promise<TemporaryImage> {
@@ -22,6 +23,7 @@ export async function loadBrowserSample(services: PlatformServices, entryCount: 
     if ((await getJournalRange(database)) || (await database.queryRow(SELECT_ANY_PLAN))) return false;
     // WAL writes each new page twice, and OPFS writes dominate the load. The app's connection restores WAL.
     await database.execute('PRAGMA journal_mode = DELETE');
+    await database.execute(`PRAGMA cache_size = -${LOAD_CACHE_KIB}`);
     await loadSampleJournal(context, { entryCount, createImage });
     return true;
   } finally {

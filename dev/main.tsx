@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
 import { browserComponents } from './components/browserComponents';
@@ -55,6 +56,8 @@ async function applySampleParameter(services: BrowserServices): Promise<boolean>
 async function startApp(): Promise<void> {
   document.body.classList.toggle('framed', getQueryParameter('frame') !== 'off');
   constrainViewportToFrame();
+  // On by default only on phones. Without it, the controls of a hidden tab stay focusable.
+  enableScreens();
   await waitForOtherTabs();
   // On the phone, fonts are available before the first layout.
   const [services] = await Promise.all([createBrowserServices(), ...[...document.fonts].map(font => font.load())]);

@@ -37,6 +37,8 @@ function createMethods(pool: SAHPoolUtil): SqliteMethods {
       const database = new pool.OpfsSAHPoolDb(name);
       // The pool has no shared memory, so WAL works only with exclusive locking.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      // In a private window, and so in Playwright, each OPFS read or write is a call to another process.
+      database.exec('PRAGMA page_size = 32768');
       connections.set(nextConnectionId, database);
       return nextConnectionId++;
     },
