@@ -1,7 +1,7 @@
-import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
+import type { SqlValue } from '../../platform/SqlDatabase';
 
-/** An SQL expression, or one whose value `formatValue` converts. `row` holds the unconverted later columns. */
-export type CsvColumn = string | { expression: string; formatValue(value: SqlValue, row: SqlRow): SqlValue };
+/** An SQL expression, or one whose value `formatValue` converts. */
+export type CsvColumn = string | { expression: string; formatValue(value: SqlValue): SqlValue };
 
 export const LIST_SEPARATOR = ';';
 

@@ -59,7 +59,7 @@ export async function forEachCsvPage(
     startKey = lastRowOfFullPage && scope.keyColumns.map(keyColumn => lastRowOfFullPage[keyColumn] ?? null);
     for (const [header, column] of Object.entries(columns)) {
       if (typeof column === 'string') continue;
-      for (const row of rows) row[header] = column.formatValue(row[header] ?? null, row);
+      for (const row of rows) row[header] = column.formatValue(row[header] ?? null);
     }
     await processPage(rows);
   }
