@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildDose } from '../builders';
+import { enterText, flushUpdates, pressButton, pressControl } from '../renderApp';
+import { listStoredDoses, renderAppWithDoses } from './doseJournal';
+
+const DOSE_LABEL = 'Dose, total for the day';
+
+async function selectOption(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  await flushUpdates();
+}
+
+test('acceptance check 5: Confirm in a new entry stores the last dose again, as a confirmation', async () => {
+  const context = await renderAppWithDoses([buildDose('2027-01-05', 10)]);
+  await pressButton('Log symptom');
+  await pressButton('Confirm');
+
+  expect(await screen.findByRole('button', { name: 'Confirmed' })).toBeDisabled();
+  expect(await listStoredDoses(context)).toMatchObject([
+    { doseMg: 10, confirmedFromPrevious: false },
+    { doseMg: 10, drug: 'prednisone', confirmedFromPrevious: true, time: { instant: context.clock.getNow() } },
+  ]);
+});
+
+test('edge cases 4 and 5: the first dose is typed, and neither bad input nor a failed write stores anything', async () => {
+  const context = await renderAppWithDoses([]);
+  await pressButton('Confirm steroid dose');
+  await pressButton('Save dose');
+  expect(screen.getByText('The dose is missing.')).toBeOnTheScreen();
+  await enterText(DOSE_LABEL, '201');
+  await pressButton('Save dose');
+  expect(screen.getByText('The dose cannot be more than 200 mg.')).toBeOnTheScreen();
+
+  await enterText(DOSE_LABEL, '7,5');
+  context.sqlDatabase.shouldFailNextWrite.set(true);
+  await pressButton('Save dose');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(await listStoredDoses(context)).toEqual([]);
+
+  await pressButton('Save dose');
+  expect(await screen.findByLabelText('Prednisone, 7.5 mg, Recorded 14:32')).toBeOnTheScreen();
+  expect(await listStoredDoses(context)).toMatchObject([{ doseMg: 7.5, confirmedFromPrevious: false }]);
+});
+
+test('edge case 6: a back-dated entry offers the dose of its own day, and a future one stores none', async () => {
+  const doses = [buildDose('2026-06-01', 20), buildDose('2026-07-01', 10)];
+  const context = await renderAppWithDoses(doses, { now: '2026-07-10T12:00:00Z' });
+  await pressButton('Log symptom');
+  await pressButton(/change date and time$/);
+  await enterText('Date', '2026-07-11');
+  await pressButton('Confirm');
+  expect(await listStoredDoses(context)).toHaveLength(2);
+
+  await enterText('Date', '2026-06-15');
+  expect(await screen.findByText('Prednisone 20 mg')).toBeOnTheScreen();
+  await pressButton('Confirm');
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(await screen.findByLabelText('Prednisone, 10 mg, Recorded 1 July')).toBeOnTheScreen();
+  expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 20, time: { localDate: '2026-06-15' } });
+});
+
+test('edge case 7: switching the dose unit changes the display and no record', async () => {
+  const doses = [buildDose('2027-01-06', 8, { drug: 'methylprednisolone' })];
+  const context = await renderAppWithDoses(doses);
+  const equivalentLabel = /^Methylprednisolone 8 mg, 10 mg prednisone-equivalent,/;
+  expect(await screen.findByLabelText(equivalentLabel)).toBeOnTheScreen();
+
+  for (const [doseUnit, expectedLabel] of [
+    ['as-taken', /^Methylprednisolone, 8 mg,/],
+    ['prednisone-equivalent', equivalentLabel],
+  ]) {
+    await pressControl('tab', 'More');
+    await pressButton('Settings');
+    await selectOption('Steroid dose unit', doseUnit);
+    await pressButton('Back');
+    await pressControl('tab', 'Today');
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  }
+  expect(await listStoredDoses(context)).toEqual(doses);
+});
+
+test('confirming on the second day of an alternate-day regimen keeps its phase, and Undo reverts a double tap', async () => {
+  const context = await renderAppWithDoses([buildDose('2027-01-06', 10, { alternateDoseMg: 0 })]);
+  await pressButton('Confirm steroid dose');
+  await pressButton('Confirm steroid dose');
+  expect(await screen.findByLabelText(/^Prednisone, 0 mg today, 10 mg tomorrow\sConfirmed/)).toBeOnTheScreen();
+  expect(await listStoredDoses(context)).toMatchObject([{}, { doseMg: 0, alternateDoseMg: 10 }]);
+
+  await pressButton('Undo');
+  expect(await listStoredDoses(context)).toHaveLength(1);
+});
+
+test('Change after Confirm in one entry asks about a fourfold change, and then wins the day', async () => {
+  const context = await renderAppWithDoses([buildDose('2027-01-05', 5)]);
+  await pressButton('Log symptom');
+  await pressButton('Confirm');
+  await pressButton('Change');
+  await enterText(DOSE_LABEL, '50');
+  await pressButton('Save dose');
+  expect(await screen.findByText('5 mg to 50 mg?')).toBeOnTheScreen();
+  await pressButton('Keep editing');
+  expect(await listStoredDoses(context)).toHaveLength(2);
+
+  await pressButton('Save dose');
+  await pressButton('Yes');
+  expect(await screen.findByText('Prednisone 50 mg')).toBeOnTheScreen();
+  expect((await listStoredDoses(context)).map(dose => dose.doseMg)).toEqual([5, 5, 50]);
+});
+
+test.each([
+  ['Correct 1 later confirmation', [15, 15]],
+  ['Only this record', [15, 25]],
+])('correcting a record and choosing "%s" stores %j', async (choice, expectedAmounts) => {
+  const context = await renderAppWithDoses([
+    buildDose('2027-01-04', 25),
+    buildDose('2027-01-05', 25, { confirmedFromPrevious: true }),
+  ]);
+  await pressControl('tab', 'History');
+  await pressButton(/^Prednisone 25 mg, .*Recorded/);
+  await enterText(DOSE_LABEL, '15');
+  await pressButton('Save dose');
+  await pressButton(choice);
+  await screen.findByText('Dose saved');
+  expect((await listStoredDoses(context)).map(dose => dose.doseMg)).toEqual(expectedAmounts);
+});
+
+test('Export asks about a record that is over 14 days old, and stores the answer', async () => {
+  const context = await renderAppWithDoses([buildDose('2026-12-23', 5)]);
+  await pressControl('tab', 'More');
+  await pressButton('Export');
+  expect(await screen.findByText('Still taking 5 mg?')).toBeOnTheScreen();
+  await pressButton('Yes');
+  expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 5, confirmedFromPrevious: true });
+  await pressButton('Undo');
+
+  await pressButton('Stopped');
+  await enterText('First day without prednisone', '2026-12-23');
+  expect(screen.getByText('Choose a day after your last dose record.')).toBeOnTheScreen();
+  await enterText('First day without prednisone', '2026-12-24');
+  await pressButton('Save');
+  expect(await listStoredDoses(context)).toMatchObject([{}, { doseMg: 0, time: { localDate: '2026-12-24' } }]);
+  expect(screen.queryByText(/^Still taking/)).toBeNull();
+});

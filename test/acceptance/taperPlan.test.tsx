@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { loadCourseDetail } from '../../src/api/course/loadCourseDetail';
+import { buildDose } from '../builders';
+import { enterText, pressButton, pressControl } from '../renderApp';
+import { listStoredDoses, renderAppWithDoses } from './doseJournal';
+
+const buildStep = (startDate, endDate, doseMg) => ({
+  startDate,
+  endDate,
+  drug: 'prednisone',
+  doseMg,
+  alternateDoseMg: null,
+});
+
+const plan = {
+  course: { id: 'course', name: 'Winter taper', startDate: '2027-01-01', endDate: '2027-01-31', taperNotes: '' },
+  steps: [
+    buildStep('2027-01-01', '2027-01-04', 20),
+    buildStep('2027-01-05', '2027-01-17', 15),
+    buildStep('2027-01-18', '2027-01-31', 10),
+  ],
+};
+const doses = [buildDose('2027-01-01', 20)];
+
+test('Confirm asks which dose was taken only until one is recorded on the new step', async () => {
+  const context = await renderAppWithDoses(doses, { plan });
+  await pressButton('Confirm steroid dose');
+  expect(await screen.findByRole('button', { name: 'Planned: Prednisone 15 mg' })).toBeOnTheScreen();
+  await pressButton('Carried over: Prednisone 20 mg');
+  context.clock.advanceTime(60_000);
+  await pressButton('Confirm steroid dose');
+  await pressButton('Record planned dose: Prednisone 15 mg');
+
+  expect(await screen.findByText('Planned for today · recorded')).toBeOnTheScreen();
+  expect((await listStoredDoses(context)).map(dose => [dose.doseMg, dose.confirmedFromPrevious])).toEqual([
+    [20, false],
+    [20, true],
+    [20, true],
+    [15, false],
+  ]);
+});
+
+test('the review records only the chosen days, each with its chosen dose', async () => {
+  const context = await renderAppWithDoses(doses, { plan });
+  await pressButton('Review days with no record, The plan differs on 2 earlier days');
+  await pressControl('checkbox', /^Carried over: 20 mg, Tuesday/);
+  await pressControl('checkbox', 'Planned: 15 mg, Yesterday');
+  await pressButton('Record 2 days');
+
+  expect(await screen.findByLabelText('Prednisone, 15 mg, Recorded 6 January')).toBeOnTheScreen();
+  expect((await listStoredDoses(context)).map(dose => [dose.time.localDate, dose.doseMg])).toEqual([
+    ['2027-01-01', 20],
+    ['2027-01-05', 20],
+    ['2027-01-06', 15],
+  ]);
+});
+
+test('a refused replacement keeps its form, and the saved one extends the course and changes no dose', async () => {
+  const context = await renderAppWithDoses(doses, { plan });
+  await pressButton('Winter taper, Since 1 January · day 7');
+  await pressButton('Replace plan from this date');
+  for (const [label, text] of Object.entries({ From: '40', 'Down by': '15', Every: '0', To: '30' })) {
+    await enterText(label, text);
+  }
+  await pressButton('Preview plan');
+  expect(screen.getByText('The number of days cannot be 0.')).toBeOnTheScreen();
+
+  await enterText('Every', '14');
+  await pressButton('Preview plan');
+  await pressButton('Save plan');
+  await screen.findByText('Plan saved');
+  expect(await loadCourseDetail(context.database, 'course')).toMatchObject({
+    course: { endDate: '2027-02-03' },
+    steps: [
+      plan.steps[0],
+      buildStep('2027-01-05', '2027-01-06', 15),
+      buildStep('2027-01-07', '2027-01-20', 40),
+      buildStep('2027-01-21', '2027-02-03', 30),
+    ],
+  });
+  expect(await listStoredDoses(context)).toEqual(doses);
+});
+
+test('a course cannot end before it starts, ending it ends its plan, and deleting it keeps the doses', async () => {
+  const context = await renderAppWithDoses(doses, { plan });
+  await pressButton('Winter taper');
+  await pressButton('Edit course');
+  await enterText('End date', '2026-12-31');
+  await pressButton('Save');
+  expect(screen.getByText('The end date is before the start date.')).toBeOnTheScreen();
+
+  await enterText('End date', '2027-01-06');
+  await pressButton('Save');
+  await pressButton('End course and plan');
+  expect(await screen.findByText('1 Jan 2027 to 6 Jan 2027 · 6 days')).toBeOnTheScreen();
+  expect((await loadCourseDetail(context.database, 'course')).steps).toMatchObject([{}, { endDate: '2027-01-06' }]);
+
+  await pressButton('Delete');
+  await pressButton('Delete');
+  await screen.findByText('Course deleted');
+  expect(await context.database.queryRows('SELECT * FROM taper_step')).toEqual([]);
+  expect(await listStoredDoses(context)).toEqual(doses);
+});
