@@ -18,7 +18,13 @@ export function PagedListCard<Item>({ items, pluralNoun, renderItem }: PagedList
   return (
     <>
       <ListCard>{items.slice(0, visibleCount).map(renderItem)}</ListCard>
-      {items.length > visibleCount && <Button variant="text" label={`Show more ${pluralNoun}`} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+      {items.length > visibleCount && (
+        <Button
+          variant="text"
+          label={`Show more ${pluralNoun}`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

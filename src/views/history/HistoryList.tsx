@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 
 import { Divider } from '../../component/layout/Card';
 import { ContentColumn } from '../../component/layout/Flex';
+import { useAnchorableData } from '../../component/layout/useAnchorableData';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import { getItemDate } from '../../utils/history/describeHistoryItem';
@@ -51,25 +52,28 @@ export function HistoryList({ pages, onStartReached, onEndReached }: HistoryList
   const { formatRelativeDate } = useDateFormatter();
   const today = useToday();
   const actions = useHistoryActions();
-  const rows = useMemo(() => groupByDay(pages), [pages]);
+  const rows = useAnchorableData(useMemo(() => groupByDay(pages), [pages]));
 
   const renderRow = useCallback(
-    ({ item: { item, isFirstOfDay, isLastOfDay } }: { item: DayRow }): ReactElement => (
-      <ContentColumn>
-        {isFirstOfDay && <DayTitle variant="heading">{formatRelativeDate(getItemDate(item), today)}</DayTitle>}
-        <CardSegment $isFirst={isFirstOfDay} $isLast={isLastOfDay}>
-          {!isFirstOfDay && <Divider />}
-          <SwipeableRow item={item} actions={actions} />
-        </CardSegment>
-      </ContentColumn>
-    ),
+    ({ item: row }: { item: DayRow | null }): ReactElement | null =>
+      row && (
+        <ContentColumn>
+          {row.isFirstOfDay && (
+            <DayTitle variant="heading">{formatRelativeDate(getItemDate(row.item), today)}</DayTitle>
+          )}
+          <CardSegment $isFirst={row.isFirstOfDay} $isLast={row.isLastOfDay}>
+            {!row.isFirstOfDay && <Divider />}
+            <SwipeableRow item={row.item} actions={actions} />
+          </CardSegment>
+        </ContentColumn>
+      ),
     [actions, formatRelativeDate, today],
   );
 
   return (
     <FlashList
       data={rows}
-      keyExtractor={row => row.item.record.id}
+      keyExtractor={row => row?.item.record.id ?? 'padding'}
       renderItem={renderRow}
       // Anchoring keeps the position when pages are evicted. On the first page it would hide a new record above the top.
       maintainVisibleContentPosition={{ disabled: pages.length === 1 }}
