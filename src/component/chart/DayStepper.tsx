@@ -48,7 +48,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
         onPress={() => selectDay(previousDay)}
       />
       <Fill>
-        <Text variant="control" weight="semibold" align="center">
+        <Text testID="cursor-date" variant="control" weight="semibold" align="center">
           {formatDay(cursorDay)}
         </Text>
       </Fill>

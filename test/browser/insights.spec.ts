@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from './support/accessibility';
+import { openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test.use({ hasTouch: true });
+
+async function dragByTouch(page: Page, start: { x: number; y: number }, deltaX: number, deltaY: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (let step = 1; step <= 10; step++) {
+    const touchPoints = [{ x: start.x + (deltaX * step) / 10, y: start.y + (deltaY * step) / 10 }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('the cursor follows a tap and a horizontal drag, a vertical drag scrolls, and a cell opens History', async ({
+  page,
+}) => {
+  await openApp(page, { sample: 500 });
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  const lungCells = page.getByTestId('lungs-cells');
+  await expect(lungCells).toBeVisible();
+  await expectAccessible(page);
+
+  const plot = page.getByRole('img', { name: 'Chart: mMRC' });
+  const cursorDate = page.getByTestId('cursor-date').first();
+  const box = (await plot.boundingBox())!;
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  await page.touchscreen.tap(box.x + 32, center.y);
+  await expect(cursorDate).toHaveText(/ 9 December 2026/);
+  await dragByTouch(page, center, box.width / 2 + 20, 0);
+  await expect(cursorDate).toHaveText('Thursday 7 January');
+
+  await dragByTouch(page, center, 0, -250);
+  await expect.poll(async () => (await plot.boundingBox())!.y).toBeLessThan(box.y - 100);
+  await expect(cursorDate).toHaveText('Thursday 7 January');
+
+  await page.getByRole('button', { name: 'Show values', exact: true }).click();
+  await expect(page.getByRole('table')).toHaveCount(4);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  const lastCell = lungCells.locator('text').filter({ hasText: /[1-9]/ }).last();
+  const severity = await lastCell.textContent();
+  await lastCell.click();
+  await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Dates: \d+ Jan 2027$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: `, severity ${severity},` }).first()).toBeVisible();
+});
