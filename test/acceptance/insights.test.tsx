@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
 import { doseRepository } from '../../src/api/database/repositories/doseRepository';
 import { fssRepository } from '../../src/api/database/repositories/fssRepository';
+import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
 import * as seriesPaths from '../../src/utils/series/seriesPaths';
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
@@ -128,18 +128,28 @@ test("an organ's list of periods opens the entries of one in History", async () 
 
 test('any of 200 symptoms can be found and charted, up to six at a time', async () => {
   const context = createTestContext();
-  await loadSampleJournal(context, { entryCount: 1500, symptomCount: 200 });
-  await storeEntries(context, [buildEntry('2027-01-07', { symptomId: 'thirst', severity: 10 })]);
+  const symptoms = Array.from({ length: 200 }, (_, index) => ({
+    id: `symptom-${index}`,
+    name: `Symptom ${100 + index}`,
+    isCustom: true,
+    isHidden: false,
+    isRespiratory: false,
+  }));
+  await storeRecords(context, symptomRepository, symptoms);
+  await storeEntries(
+    context,
+    symptoms.flatMap(({ id }) => DATES.map(date => buildEntry(date, { symptomId: id, severity: 7 }))),
+  );
   await openInsights(context);
 
   await pressButton('Other symptoms');
-  for (const name of ['Thirst', 'Nosebleeds', 'Floaters', 'Bruising', 'Itching']) {
+  for (const name of ['Symptom 299', 'Symptom 150', 'Symptom 151', 'Symptom 152', 'Symptom 153']) {
     await enterText('Search symptoms', name.toLowerCase());
     await pressControl('checkbox', name);
   }
   expect(screen.getByText('The chart shows up to 6 symptoms. Untick one first.')).toBeOnTheScreen();
   await pressButton('Done');
   const severityChart = within(screen.getByLabelText('Symptom severity'));
-  expect(severityChart.getByText('Thirst 10')).toBeOnTheScreen();
-  expect(severityChart.queryByText(/Itching/)).toBeNull();
+  expect(severityChart.getByText('Symptom 299 7')).toBeOnTheScreen();
+  expect(severityChart.queryByText(/Symptom 153/)).toBeNull();
 });
