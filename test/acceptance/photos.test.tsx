@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { screen } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 
 import { listDrafts } from '../../src/api/database/repositories/draftRepository';
 import { buildEntry, storeEntries } from '../builders';
@@ -34,6 +35,28 @@ test('acceptance check 10: a denied camera shows a message with a settings link,
 
   await pressButton('Save');
   expect(await listStoredEntries(context)).toMatchObject([{ symptomId: 'joint-pain', photos: [] }]);
+});
+
+test('a failed capture can be retried, and its photo survives a restart in the draft', async () => {
+  const context = createTestContext();
+  const [image] = await writeTemporaryImages(context, 1);
+  const capturePhoto = jest.fn().mockRejectedValueOnce(new Error('Capture failed')).mockResolvedValue(image);
+  function Camera({ ref }) {
+    useImperativeHandle(ref, () => ({ capturePhoto }));
+    return null;
+  }
+  await renderApp({ context, components: { Camera } });
+  await startEntry('Fatigue', 'Skin');
+  for (const name of ['Add photo', 'Take photo']) await pressButton(name);
+  expect(screen.getByText('The photo could not be taken. Try again.')).toBeOnTheScreen();
+  await pressButton('Take photo');
+
+  screen.unmount();
+  await renderApp({ context });
+  for (const name of ['Resume draft', 'Save']) await pressButton(name);
+  const [{ photos }] = await listStoredEntries(context);
+  expect(photos).toMatchObject([{ width: 1200, height: 1600 }]);
+  expect(await listPhotoFiles(context)).toEqual([photos[0].relativePath]);
 });
 
 test('an entry takes six photos, reports unusable files, and leaves no file when it is cancelled', async () => {

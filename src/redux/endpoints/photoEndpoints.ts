@@ -4,8 +4,6 @@ import type { OrganFilter } from '../../utils/entry/organs';
 import type { PhotoPage } from '../../utils/photo/timeline';
 import { createQueryFn, journalApi } from '../journalApi';
 
-const MAX_CACHED_PAGES = 6;
-
 const photoApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getPhotoUri: build.query<string, string>({
@@ -20,15 +18,14 @@ const photoApi = journalApi.injectEndpoints({
     listPhotos: build.infiniteQuery<PhotoPage, OrganFilter | null, number>({
       infiniteQueryOptions: {
         initialPageParam: 0,
-        maxPages: MAX_CACHED_PAGES,
         getNextPageParam: (page, _pages, pageIndex) => (page.hasNextPage ? pageIndex + 1 : null),
-        getPreviousPageParam: (_page, _pages, pageIndex) => (pageIndex > 0 ? pageIndex - 1 : null),
       },
       queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
         database.runExclusive(executor => loadPhotoPage(executor, queryArg, pageParam)),
       ),
       providesTags: ['Entry', 'Symptom'],
-      // A cached result can lack its first pages, and the timeline must reopen at the newest photo.
+      // Pages hold only paths and captions, so they are all kept while the timeline is open and released with it.
+      // FlashList loses its scroll position if a page is evicted as another of the same size is added.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -2,6 +2,7 @@ import { getDayDifference } from '../date/localDate';
 import type { RecordTime } from '../date/types';
 import { createId } from '../record/createId';
 import { joinDetails } from '../text/format';
+import { createEmptyDetails } from './createEmptyDetails';
 import { listEntryDetails } from './listEntryDetails';
 import type { NamedSymptomEntry, Symptom, SymptomEntry } from './types';
 import { clearHiddenFields } from './visibleFields';
@@ -15,21 +16,7 @@ export interface EntryDraft extends Omit<SymptomEntry, 'symptomId'> {
 }
 
 export function createEmptyDraft(time: RecordTime): EntryDraft {
-  return {
-    id: createId(),
-    time,
-    symptom: null,
-    severity: DEFAULT_SEVERITY,
-    organIds: [],
-    mmrc: null,
-    coughCharacter: null,
-    lesionType: null,
-    sleepQuality: null,
-    triggerIds: [],
-    photos: [],
-    notes: '',
-    source: 'phone',
-  };
+  return { ...createEmptyDetails(), id: createId(), time, symptom: null, severity: DEFAULT_SEVERITY, source: 'phone' };
 }
 
 /** Returns the draft of "Log again". `template` is the last complete entry of `symptom`, if it has one. */

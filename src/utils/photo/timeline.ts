@@ -1,12 +1,18 @@
+import type { RecordTime } from '../date/types';
 import { listEntryDetails } from '../entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../entry/types';
 import { joinDetails } from '../text/format';
 import type { Photo } from './types';
 
-/** A photo is dated by its entry, because a library photo can be added long after it was taken. */
 export interface TimelinePhoto {
   photo: Photo;
-  entry: NamedSymptomEntry;
+  entryId: string;
+  /** The time of the entry, because a library photo can be added long after it was taken. */
+  time: RecordTime;
+  /** `Photo`, or `Photo 2 of 3` if the entry has several. */
+  title: string;
+  /** `Rash · severity 3 · Skin · plaques` */
+  description: string;
 }
 
 export interface PhotoPage {
@@ -14,14 +20,17 @@ export interface PhotoPage {
   hasNextPage: boolean;
 }
 
-/** Returns `Rash · severity 3 · Skin · plaques`. */
-export function describeTimelinePhoto({ entry }: TimelinePhoto): string {
-  return joinDetails([entry.symptomName, `severity ${entry.severity}`, ...listEntryDetails(entry)]);
+export function listTimelinePhotos(entry: NamedSymptomEntry): TimelinePhoto[] {
+  const { id: entryId, time, photos } = entry;
+  const description = joinDetails([entry.symptomName, `severity ${entry.severity}`, ...listEntryDetails(entry)]);
+  return photos.map((photo, index) => {
+    const title = photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : 'Photo';
+    return { photo, entryId, time, title, description };
+  });
 }
 
 export function sortOldestFirst(items: readonly TimelinePhoto[]): TimelinePhoto[] {
   return [...items].sort(
-    ({ entry: { time: left } }, { entry: { time: right } }) =>
-      left.localDate.localeCompare(right.localDate) || left.instant - right.instant,
+    ({ time: left }, { time: right }) => left.localDate.localeCompare(right.localDate) || left.instant - right.instant,
   );
 }

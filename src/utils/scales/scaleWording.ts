@@ -4,10 +4,9 @@
  */
 
 /** Shown beside each scale, in the app and in the report. */
-export const ADAPTED_WORDING_NOTE = 'wording adapted';
+const ADAPTED_WORDING_NOTE = 'wording adapted';
 
 export const MMRC_WORDING = {
-  name: 'Modified Medical Research Council (mMRC) dyspnoea scale',
   credit: `Modified Medical Research Council (mMRC) dyspnoea scale, ${ADAPTED_WORDING_NOTE}.`,
   /** Indexed by grade, 0 to 4. */
   grades: [
@@ -20,7 +19,6 @@ export const MMRC_WORDING = {
 } as const;
 
 export const FSS_WORDING = {
-  name: 'Fatigue Severity Scale (FSS)',
   credit: `Fatigue Severity Scale (Krupp and others, 1989), © Lauren Krupp, ${ADAPTED_WORDING_NOTE}.`,
   instruction: 'Thinking of the past week, how far do you agree with each statement?',
   lowestRatingLabel: 'Strongly disagree',

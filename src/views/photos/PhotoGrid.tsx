@@ -40,8 +40,6 @@ export function PhotoGrid({ organ, selection, onPress }: PhotoGridProps): ReactN
                 onPress={onPress}
               />
             )}
-            onStartReached={() => query.hasPreviousPage && query.fetchPreviousPage()}
-            onStartReachedThreshold={1}
             onEndReached={() => query.hasNextPage && query.fetchNextPage()}
             onEndReachedThreshold={1}
             contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - TILE_PADDING, paddingBottom: 16 }}

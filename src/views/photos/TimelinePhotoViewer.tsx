@@ -12,7 +12,7 @@ export function TimelinePhotoViewer({ item, onClose }: { item: TimelinePhoto; on
 
   function openEntry(): void {
     onClose();
-    navigate('EntryForm', { entryId: item.entry.id });
+    navigate('EntryForm', { entryId: item.entryId });
   }
 
   const footer = (
@@ -22,7 +22,7 @@ export function TimelinePhotoViewer({ item, onClose }: { item: TimelinePhoto; on
     </>
   );
   return (
-    <PhotoOverlay title="Photo" footer={footer} onClose={onClose}>
+    <PhotoOverlay title={item.title} footer={footer} onClose={onClose}>
       <StoredPhoto photo={item.photo} label={usePhotoLabel(item)} resizeMode="contain" />
     </PhotoOverlay>
   );

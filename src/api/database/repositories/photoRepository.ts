@@ -1,10 +1,9 @@
 import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../../utils/entry/organs';
-import type { PhotoPage } from '../../../utils/photo/timeline';
+import { listTimelinePhotos, type PhotoPage } from '../../../utils/photo/timeline';
 import type { SqlExecutor } from '../Database';
 import { selectEntries } from './entryRepository';
 
-/** A multiple of every column count of the grid, so that evicting a page moves no photo to another column. */
-export const PHOTO_PAGE_SIZE = 48;
+const PHOTO_PAGE_SIZE = 48;
 
 /** Returns the paths of the photos of the entry `entryId` and of its draft. */
 export async function listEntryPhotoPaths(executor: SqlExecutor, entryId: string): Promise<string[]> {
@@ -56,11 +55,6 @@ export async function loadPhotoPage(
   const entries = await selectEntries(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(keys.map(key => key.entry_id)),
   ]);
-  const entriesById = new Map(entries.map(entry => [entry.id, entry]));
-  const items = keys.flatMap(key => {
-    const entry = entriesById.get(key.entry_id);
-    const photo = entry?.photos[key.sort_index];
-    return entry && photo ? { photo, entry } : [];
-  });
-  return { items, hasNextPage };
+  const itemsByEntryId = new Map(entries.map(entry => [entry.id, listTimelinePhotos(entry)]));
+  return { items: keys.flatMap(key => itemsByEntryId.get(key.entry_id)?.[key.sort_index] ?? []), hasNextPage };
 }
