@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
 import { describeDay, findAdjacentDay, listCursorStops } from '../../utils/series/chartValues';
@@ -23,8 +23,10 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
   const cursorDay = useCursorDay();
   const moveCursor = useMoveCursor();
   const today = useToday();
-  const { formatWeekdayDate } = useDateFormatter();
-  const formatDay = (dayNumber: number): string => formatWeekdayDate(fromDayNumber(dayNumber), today);
+  const { isLargeText } = useTheme();
+  const { formatMediumDate, formatWeekdayDate } = useDateFormatter();
+  const formatDate = isLargeText ? formatMediumDate : formatWeekdayDate;
+  const formatDay = (dayNumber: number): string => formatDate(fromDayNumber(dayNumber), today);
   const stops = useMemo(() => listCursorStops(charts), [charts]);
   const previousDay = findAdjacentDay(stops, cursorDay, 'previous');
   const nextDay = findAdjacentDay(stops, cursorDay, 'next');

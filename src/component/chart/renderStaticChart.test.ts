@@ -20,6 +20,18 @@ test('a chart renders as well-formed SVG without a DOM, with a dashed plan and t
   expect(legend.map(item => item.label)).toEqual(['Plan']);
 });
 
+test('the latest drug keeps its label when changes are too close for all to fit', () => {
+  const dailyDoses = [1, 2, 3, 4, 5].map(day => ({
+    localDate: `2027-01-0${day}`,
+    drug: `drug ${day}`,
+    doseMg: 5,
+    prednisoneEquivalentMg: null,
+    status: 'recorded',
+  }));
+  const chart = defineDoseChart({ ...RANGE, startDate: '2017-01-08' }, { dailyDoses, plannedDoses: [] }, 'as-taken');
+  expect(listTexts(renderChart(chart, OPTIONS).svg).slice(-3)).toEqual(['Drug 5', 'Drug 4', 'Drug 3']);
+});
+
 test('a chart without values has a note in place of its SVG', () => {
   const chart = defineDoseChart(RANGE, { dailyDoses: [], plannedDoses: [] }, 'as-taken');
   expect(renderChart(chart, OPTIONS)).toMatchObject({ svg: null, note: 'No steroid dose in this range.' });

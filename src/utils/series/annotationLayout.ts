@@ -12,23 +12,23 @@ interface PositionedAnnotation {
   y: number;
 }
 
-/** Puts each annotation on the highest line where it overlaps no earlier one, and omits it if there is none. */
+/** Puts each annotation, newest first, on the highest line where it overlaps no other, and omits it if there is none. */
 export function positionAnnotations(
   annotations: ChartDefinition['annotations'],
   time: TimeScale,
   layout: ChartLayout,
 ): PositionedAnnotation[] {
   const { width, fontSize } = layout;
-  const lineEnds = Array<number>(LINE_COUNT).fill(-Infinity);
-  return annotations.flatMap(({ dayNumber, text: fullText }) => {
+  const lineStarts = Array<number>(LINE_COUNT).fill(Infinity);
+  return [...annotations].reverse().flatMap(({ dayNumber, text: fullText }) => {
     const characters = [...fullText];
     const text =
       characters.length > MAX_TEXT_LENGTH ? `${characters.slice(0, MAX_TEXT_LENGTH - 1).join('')}…` : fullText;
     const textWidth = estimateTextWidth(text.length, fontSize);
     const x = Math.min(time.getX(dayNumber - 0.5) + TEXT_INSET, width - textWidth);
-    const lineIndex = lineEnds.findIndex(lineEnd => lineEnd <= x);
+    const lineIndex = lineStarts.findIndex(lineStart => x + textWidth <= lineStart);
     if (lineIndex < 0) return [];
-    lineEnds[lineIndex] = x + textWidth;
+    lineStarts[lineIndex] = x;
     return { dayNumber, text, x, y: getPlotPadding(layout).top + (lineIndex + 1) * fontSize };
   });
 }

@@ -48,7 +48,7 @@ function createLinePaths({ segments }: ChartSeries, shape: MarkerShape, { time, 
   const markedPoints = isDense ? selectDenseMarkers(segments, time) : points;
   return {
     line: segments.map(segment => createLine(downsampleSegment(segment, bucketDayCount).map(getPosition))).join(''),
-    lineWidth: isDense ? 1 : 1.6,
+    lineWidth: isDense ? 1 : 1.4,
     markers: createMarkerPath(shape, points.length > plotWidth / 8 ? 2.4 : 3.2, markedPoints.map(getPosition)),
   };
 }

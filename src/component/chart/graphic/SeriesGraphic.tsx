@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { createMarkerPath } from '../../../utils/series/markerPaths';
 import type { SeriesPaths } from '../../../utils/series/seriesPaths';
-import type { SeriesStyle } from '../../../utils/series/types';
+import type { MarkerShape, SeriesStyle } from '../../../utils/series/types';
 import type { ChartRenderer } from './ChartRenderer';
 
 const VARIANT_APPEARANCES = {
@@ -10,6 +10,9 @@ const VARIANT_APPEARANCES = {
   faint: { areaOpacity: 0.04, lineOpacity: 0.4, dashPattern: undefined },
   dashed: { areaOpacity: 0, lineOpacity: 1, dashPattern: '5,4' },
 };
+
+/** Filled and hollow markers alternate, because small shapes alone are hard to tell apart in greyscale. */
+const HOLLOW_MARKERS: MarkerShape[] = ['square', 'diamond', 'inverted-triangle'];
 
 export const SWATCH_SIZE = 14;
 
@@ -26,6 +29,8 @@ export function SeriesGraphic({ renderer, style, paths, seriesId }: SeriesGraphi
     VARIANT_APPEARANCES[style.kind === 'step' ? style.variant : 'solid'];
   // A dashed line has the text colour, so that it stays visible where it lies on a solid one.
   const color = dashPattern ? palette.colors.text : seriesColors[style.color];
+  const isHollow = style.kind === 'line' && HOLLOW_MARKERS.includes(style.marker);
+  const markerPaint = isHollow ? { fill: palette.colors.surface, stroke: color, strokeWidth: 1.3 } : { fill: color };
   return (
     <>
       {paths.area && areaOpacity > 0 ? <Path d={paths.area} fill={color} fillOpacity={areaOpacity} /> : null}
@@ -41,7 +46,7 @@ export function SeriesGraphic({ renderer, style, paths, seriesId }: SeriesGraphi
           strokeLinejoin="round"
         />
       ) : null}
-      {paths.markers ? <Path testID={seriesId && `${seriesId}-markers`} d={paths.markers} fill={color} /> : null}
+      {paths.markers ? <Path testID={seriesId && `${seriesId}-markers`} d={paths.markers} {...markerPaint} /> : null}
     </>
   );
 }
