@@ -18,16 +18,15 @@ interface HoldStepDialogProps {
   onClose(): void;
 }
 
-export function HoldStepDialog({ onClose, ...props }: HoldStepDialogProps): ReactNode {
-  // Fixed at opening, so that neither a refetch after saving nor midnight changes what is being held.
-  const [{ detail, stepIndex }] = useState(props);
+export function HoldStepDialog({ detail, stepIndex, onClose }: HoldStepDialogProps): ReactNode {
+  // Fixed at opening, so that a second tap on Save cannot apply the hold to the already held plan.
+  const [{ course, steps, otherSteps }] = useState(detail);
   const { formatDate, formatRange } = useDateFormatter();
   const today = useToday();
   const [saveTaperPlan] = useSaveTaperPlanMutation();
   const runAction = useAction();
   const [dayCountText, setDayCountText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { course, steps, otherSteps } = detail;
   const result = validateHold(steps, stepIndex, dayCountText, { otherSteps, formatRange });
 
   function describeEndDates(planSteps: TaperStep[], verb: string): string | undefined {

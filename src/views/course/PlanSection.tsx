@@ -24,7 +24,7 @@ import { StepList } from './StepList';
 export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
   const { navigate } = useNavigation();
   const today = useToday();
-  const [isHoldDialogOpen, setIsHoldDialogOpen] = useState(false);
+  const [heldIndex, setHeldIndex] = useState<number | null>(null);
   const { steps } = detail;
   const courseId = detail.course.id;
   const unrecordedDayCount = useListUnrecordedDaysQuery({ courseId, today }).data?.length ?? 0;
@@ -60,7 +60,7 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
               icon={Pause}
               title="Hold this step"
               subtitle="Postpones the later steps"
-              onPress={() => setIsHoldDialogOpen(true)}
+              onPress={() => setHeldIndex(currentIndex)}
             />
           )}
           <ListRow
@@ -72,9 +72,9 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
           <ListRow icon={Pencil} title="Edit plan" subtitle="Correct, add or remove steps" onPress={editPlan} />
         </ListCard>
       </Section>
-      <StepList steps={steps} />
-      {isHoldDialogOpen && (
-        <HoldStepDialog detail={detail} stepIndex={currentIndex} onClose={() => setIsHoldDialogOpen(false)} />
+      <StepList steps={steps} onSelectStep={setHeldIndex} />
+      {heldIndex !== null && (
+        <HoldStepDialog detail={detail} stepIndex={heldIndex} onClose={() => setHeldIndex(null)} />
       )}
     </>
   );

@@ -11,7 +11,12 @@ import { formatConversion, formatRegimen } from '../../utils/dose/formatDose';
 import type { TaperStep } from '../../utils/dose/types';
 import { formatCount, joinDetails } from '../../utils/text/format';
 
-export function StepList({ steps }: { steps: readonly TaperStep[] }): ReactNode {
+interface StepListProps {
+  steps: readonly TaperStep[];
+  onSelectStep?(index: number): void;
+}
+
+export function StepList({ steps, onSelectStep }: StepListProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const today = useToday();
   return (
@@ -19,18 +24,19 @@ export function StepList({ steps }: { steps: readonly TaperStep[] }): ReactNode 
       <PagedListCard
         items={steps}
         pluralNoun="steps"
-        renderItem={step => (
+        renderItem={(step, index) => (
           <ListRow
             key={step.startDate}
             title={formatRegimen(step)}
             subtitle={joinDetails([formatRange(step), formatCount(countDays(step), 'day'), formatConversion(step)])}
             trailing={
-              isInRange(today, step) && (
+              isInRange(today, step) ? (
                 <Row>
                   <Tag label="Now" />
                 </Row>
-              )
+              ) : null
             }
+            onPress={onSelectStep && (() => onSelectStep(index))}
           />
         )}
       />

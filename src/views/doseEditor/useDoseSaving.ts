@@ -37,7 +37,7 @@ export function useDoseSaving(): (edit: TimedRegimen) => Promise<boolean> {
     const countText = formatCount(correctedCopies.length, 'later confirmation');
     return requestChoice({
       title: `Correct ${countText} too?`,
-      message: `You confirmed the old dose after this record (${formatRange({ startDate, endDate })}). The corrected dose is ${dose.drug} ${formatAmounts(dose)}.`,
+      message: `You confirmed a different dose after this record (${formatRange({ startDate, endDate })}). The corrected dose is ${dose.drug} ${formatAmounts(dose)}.`,
       choices: [
         { value: correctedCopies, label: `Correct ${countText}` },
         { value: [], label: 'Only this record' },
