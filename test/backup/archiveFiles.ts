@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
+import JSZip from 'jszip';
 
+import { parseManifest, type Manifest } from '../../src/api/backup/archive/manifest';
 import { createBackup, createFullExport, type JournalArchive } from '../../src/api/backup/createArchives';
 import { openRestoreSession } from '../../src/api/backup/restore/openRestoreSession';
 import type { JournalContext } from '../../src/api/JournalContext';
@@ -22,6 +24,14 @@ export async function createBackupBytes(context: JournalContext): Promise<Buffer
 
 export async function createExportBytes(context: JournalContext, task: TaskOptions = {}): Promise<Buffer> {
   return takeBytes(await createFullExport(context, task));
+}
+
+/** Rewrites the unencrypted archive `bytes` after `edit` has changed its entries or its manifest. */
+export async function editArchive(bytes: Buffer, edit: (zip: JSZip, manifest: Manifest) => unknown): Promise<Buffer> {
+  const zip = await JSZip.loadAsync(bytes);
+  const manifest = parseManifest((await zip.file('manifest.json')?.async('string')) ?? '');
+  await edit(zip, manifest);
+  return zip.file('manifest.json', JSON.stringify(manifest)).generateAsync({ type: 'nodebuffer' });
 }
 
 export function createPickedDocument(bytes: Uint8Array): PickedDocument {

@@ -2,9 +2,10 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 
 import { listPhotoFiles } from '../../src/api/backup/photoFiles';
-import { listColumns, listTableNames } from '../../src/api/database/schemaInfo';
+import type { SqlExecutor } from '../../src/api/database/Database';
+import { listColumnNames, listTableNames } from '../../src/api/database/schemaInfo';
 import { getJournalPath } from '../../src/api/files/paths';
-import type { JournalContext } from '../../src/api/JournalContext';
+import type { FileStore } from '../../src/api/platform/FileStore';
 import type { SqlRow } from '../../src/api/platform/SqlDatabase';
 
 export interface JournalState {
@@ -14,10 +15,16 @@ export interface JournalState {
 }
 
 /** Returns every row and photo file of the journal, in a stable order. */
-export async function readJournalState({ database, fileStore }: JournalContext): Promise<JournalState> {
+export async function readJournalState({
+  database,
+  fileStore,
+}: {
+  database: SqlExecutor;
+  fileStore: FileStore;
+}): Promise<JournalState> {
   const state: JournalState = { tables: {}, photoHashes: {} };
   for (const table of await listTableNames(database)) {
-    const columns = (await listColumns(database, table)).map(column => column.name);
+    const columns = await listColumnNames(database, table);
     state.tables[table] = await database.queryRows(`SELECT * FROM ${table} ORDER BY ${columns.join()}`);
   }
   for (const path of [...(await listPhotoFiles(fileStore)).keys()].sort()) {

@@ -9,6 +9,8 @@ const CONNECTION_PRAGMAS = [
   // With WAL, a durable commit costs one fsync.
   'journal_mode = WAL',
   'synchronous = FULL',
+  // A restore or import grows the log to the size of the journal, and by default it never shrinks.
+  'journal_size_limit = 4194304',
 ];
 
 /** Configures and migrates `connection`. On failure it closes the connection and keeps the stored data. */

@@ -1,14 +1,5 @@
 import type { SqlExecutor } from './Database';
 
-export interface ColumnInfo {
-  name: string;
-  type: string;
-  /** The 1-based position in the primary key, or 0. */
-  pk: number;
-  /** Non-zero for a generated column. */
-  hidden: number;
-}
-
 export async function getSchemaVersion(executor: SqlExecutor): Promise<number> {
   return (await executor.queryRow<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
 }
@@ -20,8 +11,9 @@ export async function listTableNames(executor: SqlExecutor): Promise<string[]> {
   return rows.map(row => row.name);
 }
 
-export function listColumns(executor: SqlExecutor, table: string): Promise<ColumnInfo[]> {
-  return executor.queryRows<ColumnInfo>(`SELECT name, type, pk, hidden FROM pragma_table_xinfo(?, 'main')`, [table]);
+export async function listColumnNames(executor: SqlExecutor, table: string): Promise<string[]> {
+  const rows = await executor.queryRows<{ name: string }>(`SELECT name FROM pragma_table_info(?, 'main')`, [table]);
+  return rows.map(row => row.name);
 }
 
 /** Returns the referenced table of each column of `table` that refers to an `id`. */

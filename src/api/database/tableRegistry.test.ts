@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../test/createTestContext';
-import { listColumns, listReferences, listTableNames } from './schemaInfo';
+import { listColumnNames, listReferences, listTableNames } from './schemaInfo';
 import { JOURNAL_TABLES, RECORD_TABLES } from './tableRegistry';
 
 test('the registry lists every table of the schema, after the tables that it references', async () => {
@@ -13,7 +13,7 @@ test('the registry lists every table of the schema, after the tables that it ref
 
 test.each(RECORD_TABLES)('records of $name from two phones can conflict only by id', async ({ name }) => {
   const { database } = createTestContext();
-  const columns = (await listColumns(database, name)).map(column => column.name);
+  const columns = await listColumnNames(database, name);
   expect(columns).toEqual(expect.arrayContaining(['id', 'updated_at']));
   const uniqueIndexesWithoutId = await database.queryRows(
     `SELECT name FROM pragma_index_list(?) AS list

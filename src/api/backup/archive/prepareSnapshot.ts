@@ -1,10 +1,8 @@
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
-import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
-import { isAbortError, type TaskOptions } from '../../../utils/task/task';
+import { isAbortError, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import { createExecutor, type SqlExecutor } from '../../database/Database';
 import { assertSupportedVersion, migrateDatabase, NewerSchemaError } from '../../database/migrations/migrateDatabase';
-import { getSchemaVersion, listColumns } from '../../database/schemaInfo';
-import { JOURNAL_TABLES } from '../../database/tableRegistry';
+import { getSchemaVersion } from '../../database/schemaInfo';
 import type { JournalContext } from '../../JournalContext';
 import type { SqlSnapshot } from '../../platform/SqlDatabase';
 import { validateSchedules } from './validateSchedules';
@@ -24,21 +22,26 @@ async function assertNoRows(snapshot: SqlExecutor, source: string, message: stri
   if (await snapshot.queryRow(`SELECT 1 FROM ${source} LIMIT 1`)) throw new Error(message);
 }
 
-/** Compares structure, not SQL text, which ALTER TABLE may rewrite differently in another SQLite version. */
-async function validateTable(snapshot: SqlExecutor, journal: SqlExecutor, table: string): Promise<void> {
-  const columns = await listColumns(journal, table);
-  if (JSON.stringify(await listColumns(snapshot, table)) !== JSON.stringify(columns)) {
-    throw new Error(`The columns of table ${table} differ from the schema`);
-  }
-  await assertNoRows(snapshot, `pragma_table_list('${table}') WHERE NOT strict`, `Table ${table} is not STRICT`);
-  const result = await snapshot.queryRow<{ integrity_check: string }>(`PRAGMA integrity_check(${table})`);
-  if (result?.integrity_check !== 'ok') throw new Error(`Table ${table} failed integrity_check`);
-  for (const { name } of columns) {
-    const message = `Column ${table}.${name} has an invalid value`;
-    if (name.endsWith('_at'))
-      await assertNoRows(snapshot, `${table} WHERE ${name} NOT BETWEEN ${INSTANT_BOUNDS}`, message);
-    if (name.endsWith('_date')) await assertNoRows(snapshot, `${table} WHERE ${name} IS NOT date(${name})`, message);
-  }
+interface SchemaColumn {
+  table_name: string;
+  name: string;
+}
+
+/** Describes structure, not SQL text, which ALTER TABLE may rewrite differently in another SQLite version. */
+function listSchemaColumns(executor: SqlExecutor): Promise<SchemaColumn[]> {
+  return executor.queryRows(
+    `SELECT list.name AS table_name, list.strict, info.name, info.type, info.[notnull], info.pk, info.hidden
+     FROM pragma_table_list AS list, pragma_table_xinfo(list.name, 'main') AS info
+     WHERE list.schema = 'main' AND list.name NOT GLOB 'sqlite_*' ORDER BY list.name, info.cid`,
+  );
+}
+
+async function validateTimes(snapshot: SqlExecutor, columns: readonly SchemaColumn[]): Promise<void> {
+  const selects = columns.flatMap(({ table_name: table, name }) => {
+    if (name.endsWith('_at')) return `SELECT 1 FROM ${table} WHERE ${name} NOT BETWEEN ${INSTANT_BOUNDS}`;
+    return name.endsWith('_date') ? `SELECT 1 FROM ${table} WHERE ${name} IS NOT date(${name})` : [];
+  });
+  await assertNoRows(snapshot, `(${selects.join(' UNION ALL ')})`, 'The database has an invalid instant or date');
 }
 
 async function validateAndMigrate(snapshot: SqlExecutor, journal: SqlExecutor, task: TaskOptions): Promise<void> {
@@ -47,15 +50,28 @@ async function validateAndMigrate(snapshot: SqlExecutor, journal: SqlExecutor, t
   if (version < 1) throw new Error(`user_version must be at least 1, received ${version}`);
   assertSupportedVersion(version);
   // Views, triggers and virtual tables have no root page. A migration or a SELECT would run their SQL.
+  // A table named after a pragma function would replace that function in the checks below.
   await assertNoRows(
     snapshot,
-    `sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
+    `sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0) OR name LIKE 'pragma%'`,
     'The schema must have only tables and indexes',
   );
   await migrateDatabase(snapshot);
-  await forEachWithProgress(JOURNAL_TABLES, task, table => validateTable(snapshot, journal, table));
+
+  const columns = await listSchemaColumns(journal);
+  if (JSON.stringify(await listSchemaColumns(snapshot)) !== JSON.stringify(columns)) {
+    throw new Error('The tables and columns differ from those of the journal');
+  }
+  await assertNoRows(
+    snapshot,
+    `pragma_integrity_check WHERE integrity_check <> 'ok'`,
+    'The database failed integrity_check',
+  );
+  await reportProgress(task, 0.6);
   await assertNoRows(snapshot, 'pragma_foreign_key_check', 'The database failed foreign_key_check');
+  await validateTimes(snapshot, columns);
   await validateSchedules(snapshot);
+  await reportProgress(task, 1);
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../database/Database';
-import { listColumns, listReferences } from '../../database/schemaInfo';
+import { listColumnNames, listReferences } from '../../database/schemaInfo';
 import { CATALOG_TABLES } from '../../database/tableRegistry';
 import type { SqlValue } from '../../platform/SqlDatabase';
 
@@ -14,7 +14,7 @@ export async function copyArchiveRows(
   condition: string,
   parameters?: readonly SqlValue[],
 ): Promise<void> {
-  const columns = (await listColumns(transaction, table)).map(column => column.name);
+  const columns = await listColumnNames(transaction, table);
   const references = await listReferences(transaction, table);
   const values = columns.map(column => {
     const catalog = CATALOG_TABLES.find(name => name === references.get(column));

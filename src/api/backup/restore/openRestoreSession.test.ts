@@ -7,6 +7,7 @@ import {
   createBackupBytes,
   createExportBytes,
   createPickedDocument,
+  editArchive,
   executeUnchecked,
   restoreBytes,
 } from '../../../../test/backup/archiveFiles';
@@ -53,12 +54,7 @@ async function expectRefusal(bytes: Uint8Array, expectedMessage: string, options
   expect(await readStores()).toEqual(storesBefore);
 }
 
-async function editExport(edit: (zip: JSZip, manifest) => unknown): Promise<Buffer> {
-  const zip = await JSZip.loadAsync(exportBytes);
-  const manifest = JSON.parse(await zip.file('manifest.json').async('string'));
-  await edit(zip, manifest);
-  return zip.file('manifest.json', JSON.stringify(manifest)).generateAsync({ type: 'nodebuffer' });
-}
+const editExport = (edit: Parameters<typeof editArchive>[1]) => editArchive(exportBytes, edit);
 
 /** Alters the export's database file and updates its hash, as anyone can in an unencrypted archive. */
 function editDatabase(editFile: (path: string) => void): Promise<Buffer> {
@@ -123,6 +119,7 @@ test.each([
   ['a trigger', 'CREATE TRIGGER erase AFTER INSERT ON visit BEGIN DELETE FROM symptom_entry; END'],
   ['a view in place of a table', 'ALTER TABLE visit RENAME TO other; CREATE VIEW visit AS SELECT * FROM other'],
   ['a virtual table', 'CREATE VIRTUAL TABLE search USING fts5(notes)'],
+  ['a table named after a pragma function', 'CREATE TABLE pragma_foreign_key_check (id)'],
   ['a missing table', 'DROP TABLE visit'],
   ['an extra column', 'ALTER TABLE visit ADD COLUMN clinic TEXT'],
   ['a severity of 11', 'UPDATE symptom_entry SET severity = 11; UPDATE entry_organ SET severity = 11'],

@@ -1,0 +1,115 @@
+import fs from 'node:fs';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { deleteEntry } from '../../src/api/entry/deleteEntry';
+import { getJournalPath } from '../../src/api/files/paths';
+import { createExportBytes } from '../backup/archiveFiles';
+import { listFiles } from '../backup/journalState';
+import { buildEntry, storeEntries } from '../builders';
+import { createTestContext, type TestContext } from '../createTestContext';
+import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
+
+const CODE_PATTERN = /^([A-Z2-7]{4}-){4}[A-Z2-7]{4}$/;
+const OVERDUE_TEXT = /Your recent entries are only on this phone/;
+const PREVIOUS_PHONE_TEXT = /Your journal is still on your old phone/;
+
+async function openBackupScreen(context: TestContext) {
+  await renderApp({ context });
+  await pressControl('tab', 'More');
+  await pressButton('Backup & restore');
+}
+
+async function resumeAt({ clock, device }: TestContext, now: string) {
+  act(() => device.setLifecycleState('background'));
+  clock.setNow(now);
+  act(() => device.setLifecycleState('active'));
+  await flushUpdates();
+}
+
+test('the first backup needs a confirmed code, and counts only once the file is delivered', async () => {
+  const context = createTestContext();
+  await openBackupScreen(context);
+  await pressButton('Back up now');
+  const code = screen.getByText(CODE_PATTERN).props.children;
+  await pressButton('Close');
+  await pressButton('Back up now');
+  await enterText('Check your copy', 'a'.repeat(20));
+  expect(screen.getByText('This differs from the code above.')).toBeOnTheScreen();
+  await enterText('Check your copy', code.toLowerCase());
+  expect(screen.getByText('Your copy is correct.')).toBeOnTheScreen();
+  await pressButton('I have kept my code');
+
+  context.documentPicker.outcome.set('cancelled');
+  await pressButton('Save file');
+  expect((await context.settingsStore.loadSettings()).lastBackupAt).toBeNull();
+  await pressButton('Share');
+  expect(context.shareSheet.deliveredFiles).toMatchObject([{ name: 'firn-backup-2027-01-07.zip' }]);
+
+  await pressButton('Show recovery code');
+  expect(screen.getByText(code)).toBeOnTheScreen();
+  await pressButton('Done');
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: 'Backup & restore, Last backup 7 January' })).toBeOnTheScreen();
+});
+
+test('a deleted entry is listed apart and returns when chosen, and leaving the preview removes its files', async () => {
+  const context = createTestContext();
+  const entry = buildEntry('2027-01-07', { symptomId: 'fever' });
+  await storeEntries(context, [entry]);
+  const bytes = await createExportBytes(context);
+  await deleteEntry(context, entry.id);
+  await openBackupScreen(context);
+  await pressButton('Restore a backup');
+
+  context.documentPicker.enqueueDocument('export.zip', bytes);
+  await pressButton('Choose file');
+  expect(await screen.findByText('7 Jan 2027 · symptom entry')).toBeOnTheScreen();
+  await pressButton('Back');
+  await waitFor(() => expect(listFiles(context.fileStore.cacheDirectory)).toEqual([]));
+
+  context.documentPicker.enqueueDocument('export.zip', bytes);
+  await pressButton('Choose file');
+  await pressControl('switch', 'Bring back 1 deleted record');
+  await pressButton('Restore');
+  expect(await screen.findByText('1 record added.')).toBeOnTheScreen();
+  await pressButton('Done');
+  await pressButton('Back');
+  await pressControl('tab', 'Today');
+  expect(await screen.findByLabelText(/^Fever, severity 5/)).toBeOnTheScreen();
+  expect(listFiles(context.fileStore.cacheDirectory)).toEqual([]);
+});
+
+test('Today suggests a backup 30 days after the first entry that none holds, and 30 days after a dismissal', async () => {
+  const context = createTestContext();
+  await context.settingsStore.updateSettings({ lastBackupAt: Date.parse('2026-10-01T13:00:00Z') });
+  await storeEntries(context, [buildEntry('2026-10-01'), buildEntry('2026-12-09')]);
+  await renderApp({ context });
+  expect(screen.queryByText(OVERDUE_TEXT)).toBeNull();
+
+  await resumeAt(context, '2027-01-08T09:00:00Z');
+  expect(await screen.findByText(OVERDUE_TEXT)).toHaveTextContent(/^Last backup 1 October 2026\./);
+  await pressButton('Dismiss backup reminder');
+  await resumeAt(context, '2027-02-06T09:00:00Z');
+  expect(screen.queryByText(OVERDUE_TEXT)).toBeNull();
+  await resumeAt(context, '2027-02-07T09:00:00Z');
+  expect(await screen.findByText(OVERDUE_TEXT)).toBeOnTheScreen();
+});
+
+test('a phone with the marker and no journal points to the old phone until the notice is dismissed', async () => {
+  const oldPhone = await renderApp();
+  await storeEntries(oldPhone, [buildEntry('2027-01-07')]);
+  await resumeAt(oldPhone, '2027-01-07T15:00:00Z');
+  expect(screen.queryByText(PREVIOUS_PHONE_TEXT)).toBeNull();
+  screen.unmount();
+
+  const context = createTestContext();
+  fs.cpSync(oldPhone.fileStore.documentDirectory, context.fileStore.documentDirectory, { recursive: true });
+  fs.rmSync(getJournalPath(context.fileStore, ''), { recursive: true });
+  await renderApp({ context, isFirstLaunch: true });
+  await pressButton('I understand');
+  expect(await screen.findByText(PREVIOUS_PHONE_TEXT)).toBeOnTheScreen();
+  await pressButton('Continue');
+  await pressButton('Dismiss');
+  expect(screen.queryByText(PREVIOUS_PHONE_TEXT)).toBeNull();
+});
