@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@sbaiahmed1',
   '@shopify/flash-list',
   'lucide-react-native',
-  'victory[^/]*',
   'd3-[^/]*',
   'immer',
   'react-redux',
@@ -13,6 +12,9 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
+  // victory-native requires the ES builds, whose transformation takes minutes. The CommonJS builds need none.
+  moduleNameMapper: { '^(victory[^/]*)/es$': '$1' },
   setupFilesAfterEnv: ['<rootDir>/test/setupTimers.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
@@ -21,7 +23,6 @@ const reactNativeConfig = {
   ...sharedConfig,
   preset: '@react-native/jest-preset',
   setupFiles: ['<rootDir>/test/setupReactNative.ts', '@shopify/flash-list/jestSetup'],
-  transform: { '\\.mjs$': 'babel-jest' },
 };
 
 module.exports = {

@@ -1,7 +1,10 @@
+import type { RecordRepository } from '../src/api/database/recordRepository';
 import { insertEntries } from '../src/api/database/repositories/entryRepository';
+import type { JournalContext } from '../src/api/JournalContext';
 import { createRecordTime } from '../src/utils/date/recordTime';
 import type { RecordTime } from '../src/utils/date/types';
 import type { SteroidDose } from '../src/utils/dose/types';
+import { createEmptyDetails } from '../src/utils/entry/createEmptyDetails';
 import type { SymptomEntry } from '../src/utils/entry/types';
 import type { Medication } from '../src/utils/medication/types';
 import { createId } from '../src/utils/record/createId';
@@ -9,7 +12,7 @@ import type { FssCheckIn } from '../src/utils/scales/types';
 
 /** Accepts `2027-01-07`, `2027-01-07T08:05` or `2027-01-07T08:05-05:00`. The defaults are noon and UTC. */
 export function buildTime(text: string): RecordTime {
-  const [, date, time = '12:00', offset = 'Z'] = /^(.{10})(?:T(.{5})(.+)?)?$/.exec(text);
+  const [, date, time = '12:00', offset = 'Z'] = /^(.{10})(?:T(.{5})(.+)?)?$/.exec(text) ?? [];
   const instant = Date.parse(`${date}T${time}${offset}`);
   return createRecordTime(instant, (Date.parse(`${date}T${time}Z`) - instant) / 60_000);
 }
@@ -20,14 +23,8 @@ export function buildEntry(time: string, overrides: Partial<SymptomEntry> = {}):
     time: buildTime(time),
     symptomId: 'joint-pain',
     severity: 5,
+    ...createEmptyDetails(),
     organIds: ['joints'],
-    mmrc: null,
-    coughCharacter: null,
-    lesionType: null,
-    sleepQuality: null,
-    triggerIds: [],
-    photos: [],
-    notes: '',
     source: 'phone',
     ...overrides,
   };
@@ -65,10 +62,14 @@ export function buildMedication(startDate: string, overrides: Partial<Medication
   };
 }
 
-export function storeEntries({ database, clock }, entries: SymptomEntry[]) {
+export function storeEntries({ database, clock }: JournalContext, entries: SymptomEntry[]): Promise<void> {
   return database.runTransaction(transaction => insertEntries(transaction, entries, clock.getNow()));
 }
 
-export function storeRecords({ database, clock }, repository, records) {
+export function storeRecords<Value>(
+  { database, clock }: JournalContext,
+  repository: Pick<RecordRepository<Value, unknown>, 'insertRecords'>,
+  records: readonly Value[],
+): Promise<void> {
   return database.runTransaction(transaction => repository.insertRecords(transaction, records, clock.getNow()));
 }

@@ -1,5 +1,6 @@
 import { getToday } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
+import { createEmptyDetails } from '../../utils/entry/createEmptyDetails';
 import type { OrganId } from '../../utils/entry/organs';
 import type { SymptomEntry } from '../../utils/entry/types';
 import { memoizeParser } from '../../utils/import/cellText';
@@ -59,13 +60,9 @@ async function createEntryWriter(
       time,
       symptomId: symptom.symptomId,
       severity,
+      ...createEmptyDetails(),
       organIds: organIds.length > 0 ? organIds : symptom.organIds,
-      mmrc: null,
-      coughCharacter: null,
-      lesionType: null,
-      sleepQuality: null,
       triggerIds: triggerNames.map(resolveTriggerId),
-      photos: [],
       notes,
       source: 'import',
     };

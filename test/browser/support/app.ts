@@ -9,6 +9,7 @@ interface OpenAppOptions {
   sample?: number;
   textScale?: number;
   os?: 'ios' | 'android';
+  frame?: 'off';
 }
 
 async function waitForStartup(page: Page): Promise<void> {
