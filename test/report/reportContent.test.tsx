@@ -72,6 +72,22 @@ test('edge case 11: a watch entry without an organ counts, and leads its special
   expect(laterPages).toContain('No organ recorded Joint pain 1 7 10 Jun 2026 10 Jun 2026');
 });
 
+test('with the later sections off, a second page appears only for what page 1 cannot hold', async () => {
+  await storeEntries(context, [
+    buildEntry('2026-06-10'),
+    buildEntry('2026-06-10', { symptomId: 'rash', organIds: ['skin'] }),
+  ]);
+  const createWithQuestions = count =>
+    createReportText({
+      visit: buildVisit('dermatology', 'Why?\n'.repeat(count)),
+      sectionIds: ['symptoms', 'questions'],
+    });
+  expect((await createWithQuestions(3)).laterPages).toBe('');
+  const { firstPage, laterPages } = await createWithQuestions(80);
+  expect(laterPages).toMatch(/^Questions, continued/);
+  expect(`${firstPage} ${laterPages}`.match(/Why\?/g)).toHaveLength(80);
+});
+
 test('each specialty names only built-in symptoms', async () => {
   for (const id of Object.values(SPECIALTIES).flatMap(profile => profile.symptomIds)) {
     expect(await symptomRepository.getById(context.database, id)).toMatchObject({ id });

@@ -8,7 +8,7 @@ import { CSV_DEFINITIONS } from './csvDefinitions';
 import { countCsvRows, CSV_PAGE_SIZE, forEachCsvPage } from './csvQueries';
 
 /** Excel assumes a legacy encoding without it. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_BREAK = '\r\n';
 
 /** Matches text that a spreadsheet would evaluate. papaparse's default pattern misses a cell with a line break. */

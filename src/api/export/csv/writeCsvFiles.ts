@@ -2,7 +2,14 @@ import type { DateRange } from '../../../utils/date/types';
 import type { TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
 import type { FileStore } from '../../platform/FileStore';
-import { streamCsvFiles } from './streamCsvFiles';
+import { BYTE_ORDER_MARK, streamCsvFiles } from './streamCsvFiles';
+
+/** A string reaches iOS through NSString's UTF-8 decoder, which can drop a leading byte-order mark. */
+function appendChunk(fileStore: FileStore, path: string, text: string): Promise<void> {
+  return text.startsWith(BYTE_ORDER_MARK)
+    ? fileStore.appendBytes(path, new TextEncoder().encode(text))
+    : fileStore.appendText(path, text);
+}
 
 /** Writes every CSV file into `directory`, which is created and must hold none yet. A null `range` selects every row. */
 export async function writeCsvFiles(
@@ -16,7 +23,7 @@ export async function writeCsvFiles(
   await streamCsvFiles(
     executor,
     range,
-    (fileName, text) => fileStore.appendText(`${directory}/${fileName}`, text),
+    (fileName, text) => appendChunk(fileStore, `${directory}/${fileName}`, text),
     task,
   );
 }

@@ -17,14 +17,14 @@ import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaper
 const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext) => Markup | null>> = {
   organs: buildOrganTable,
   timeline: buildTimeline,
+  triggers: buildTriggerCounts,
+  sleep: buildSleepChart,
   steroidHistory: buildSteroidHistory,
   taperPlan: buildTaperPlans,
   medications: buildMedicationTable,
   courses: buildCourseTable,
   testResults: buildTestResults,
   fatigueRatings: buildFatigueRatings,
-  sleep: buildSleepChart,
-  triggers: buildTriggerCounts,
   notes: buildNoteAppendix,
   photos: buildPhotoAppendix,
 };
@@ -33,13 +33,13 @@ function buildSection(title: string, body: Markup | null, isAppendix = false): M
   return body && markup`<section class="${isAppendix && 'appendix'}"><h2>${title}</h2>${body}</section>`;
 }
 
-/** Returns a self-contained document. Sections that are switched off or empty are absent. */
-export async function buildReportHtml(context: ReportContext, task: TaskOptions): Promise<string> {
-  const { content, remainingQuestions, remainingSymptoms, visibleQuestionCount } = buildFirstPage(context);
-  const sections = [
-    buildSection('Questions, continued', buildQuestionList(context, remainingQuestions, visibleQuestionCount + 1)),
-    buildSection('Other symptoms', buildSymptomTable(context, remainingSymptoms)),
-  ];
+async function buildLaterPages(
+  context: ReportContext,
+  firstPage: FirstPage,
+  task: TaskOptions,
+): Promise<Markup | null> {
+  const { remainingQuestions, remainingSymptoms, visibleQuestionCount, hasOverflow } = firstPage;
+  const sections: (Markup | null)[] = [];
   for (const [index, sectionId] of SECTION_IDS.entries()) {
     const buildBody = LATER_SECTION_BUILDERS[sectionId];
     if (!buildBody || !context.isIncluded(sectionId)) continue;
@@ -47,7 +47,18 @@ export async function buildReportHtml(context: ReportContext, task: TaskOptions)
     const { label, group } = REPORT_SECTIONS[sectionId];
     sections.push(buildSection(label, buildBody(context), group === 'appendices'));
   }
+  if (!hasOverflow && !sections.some(Boolean)) return null;
+  const continuations = [
+    buildSection('Questions, continued', buildQuestionList(context, remainingQuestions, visibleQuestionCount + 1)),
+    buildSection('Other symptoms', buildSymptomTable(context, remainingSymptoms)),
+  ];
+  return markup`<div class="later-pages">${continuations}${sections}</div>`;
+}
 
+/** Returns a self-contained document. Sections that are switched off or empty are absent. */
+export async function buildReportHtml(context: ReportContext, task: TaskOptions): Promise<string> {
+  const firstPage = buildFirstPage(context);
+  const laterPages = await buildLaterPages(context, firstPage, task);
   const rangeText = context.dateFormatter.formatRange(context.range);
   return markup`<!DOCTYPE html>
 <html lang="en">
@@ -58,6 +69,6 @@ export async function buildReportHtml(context: ReportContext, task: TaskOptions)
 <title>${REPORT_TITLE}, ${rangeText}</title>
 <style>${buildStyleSheet(context.page.width, joinDetails([context.patientName, rangeText, 'Patient-reported']))}</style>
 </head>
-<body>${content}${sections.some(Boolean) && markup`<div class="later-pages">${sections}</div>`}</body>
+<body>${firstPage.content}${laterPages}</body>
 </html>`.html;
 }

@@ -33,8 +33,18 @@ const ALLOCATION_STEPS: { key: keyof Allocation; limit?: number; chartReserve?: 
   { key: 'rowCount', chartReserve: 130 },
 ];
 
-interface FirstPage {
+interface TextLayout {
+  aboveCharts: OptionalBlock[];
+  belowCharts: OptionalBlock;
+  chartHeight: number;
+  hasOverflow: boolean;
+}
+
+export interface FirstPage {
   content: Markup;
+  /** Whether a symptom or question is absent from `content`. */
+  hasOverflow: boolean;
+  /** The symptoms without a table row in `content`. */
   remainingSymptoms: SymptomSummary[];
   remainingQuestions: string[];
   visibleQuestionCount: number;
@@ -76,28 +86,27 @@ export function buildFirstPage(context: ReportContext): FirstPage {
   const footer = buildFooter(context);
   const bodyHeight = page.height - PAGE_HEIGHT_TOLERANCE - sumHeights([footer], BLOCK_GAP);
 
-  function layOutText({ rowCount, briefLineCount, questionCount }: Allocation): {
-    above: OptionalBlock[];
-    below: OptionalBlock;
-    chartHeight: number;
-  } {
-    const above = [
-      ...topBlocks,
-      buildSymptomTable(context, symptoms.slice(0, rowCount)),
-      buildBriefSymptomList(context, symptoms.slice(rowCount), briefLineCount),
-    ];
-    const below = buildQuestionBlock(context, questions, questionCount);
-    return { above, below, chartHeight: bodyHeight - sumHeights([...above, below], BLOCK_GAP) };
+  function layOutText({ rowCount, briefLineCount, questionCount }: Allocation): TextLayout {
+    const briefList = buildBriefSymptomList(context, symptoms.slice(rowCount), briefLineCount);
+    const aboveCharts = [...topBlocks, buildSymptomTable(context, symptoms.slice(0, rowCount)), briefList];
+    const belowCharts = buildQuestionBlock(context, questions, questionCount);
+    return {
+      aboveCharts,
+      belowCharts,
+      chartHeight: bodyHeight - sumHeights([...aboveCharts, belowCharts], BLOCK_GAP),
+      hasOverflow: Boolean(briefList?.isTruncated) || questionCount < questions.length,
+    };
   }
 
   const allocation = allocateSpace(
     { rowCount: listLeadSymptoms(symptoms).length, briefLineCount: Infinity, questionCount: questions.length },
     candidate => layOutText(candidate).chartHeight - charts.minHeight,
   );
-  const { above, below, chartHeight } = layOutText(allocation);
-  const body = [above, charts.buildFigures(chartHeight), below];
+  const { aboveCharts, belowCharts, chartHeight, hasOverflow } = layOutText(allocation);
+  const body = [aboveCharts, charts.buildFigures(chartHeight), belowCharts];
   return {
     content: markup`<div class="first-page" style="min-height:${bodyHeight}px">${body}</div>${footer}`,
+    hasOverflow,
     remainingSymptoms: symptoms.slice(allocation.rowCount),
     remainingQuestions: questions.slice(allocation.questionCount),
     visibleQuestionCount: allocation.questionCount,

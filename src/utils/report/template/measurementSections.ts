@@ -40,7 +40,8 @@ export function buildFatigueRatings(context: ReportContext): Markup | null {
 }
 
 export function buildSleepChart(context: ReportContext): Markup | null {
-  return buildChartFigure(context, defineSleepChart(context.secondaryChartData));
+  const chart = { ...defineSleepChart(context.secondaryChartData), note: '1 is very poor and 5 is very good.' };
+  return buildChartFigure(context, chart);
 }
 
 export function buildTriggerCounts({ secondaryChartData }: ReportContext): Markup | null {

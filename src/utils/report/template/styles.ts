@@ -10,7 +10,7 @@ export const TITLE_HEIGHT = 28;
 export const CARD_HEIGHT = 80;
 export const CELL_GAP = 10;
 export const ROW_SPACING = 5;
-export const LIST_INDENT = 26;
+export const LIST_INDENT = 28;
 export const LEGEND_SWATCH_WIDTH = 28;
 export const MAX_LEGEND_ITEM_WIDTH = 345;
 

@@ -1,6 +1,6 @@
 import { formatDecimal } from '../../text/format';
 import type { SymptomSummary } from '../types';
-import { buildParagraph, type Block, type OptionalBlock } from './blocks';
+import { buildParagraph, type Block } from './blocks';
 import type { ReportContext } from './reportContext';
 import { BODY_FONT, CELL_GAP, ROW_SPACING } from './styles';
 import { buildTable, NO_VALUE, type TableColumn } from './table';
@@ -40,7 +40,7 @@ export function buildBriefSymptomList(
   { page }: ReportContext,
   symptoms: readonly SymptomSummary[],
   maxLineCount: number,
-): OptionalBlock {
+): (Block & { isTruncated: boolean }) | null {
   if (symptoms.length === 0) return null;
   const items: string[] = [];
   const describeRemainder = (): string => `${symptoms.length - items.length} more after this page`;
@@ -49,8 +49,8 @@ export function buildBriefSymptomList(
     items.push(`${ISOLATE_START}${name}${ISOLATE_END}\u00A0${presentDayCount}\u00A0(${highestSeverity})`);
     const text = items.join(', ') + (items.length < symptoms.length ? `, and ${describeRemainder()}.` : '.');
     const candidate = buildParagraph('Other symptoms, days present (highest):', text, page.width);
-    if (candidate.height > maxLineCount * BODY_FONT.lineHeight) break;
+    if (candidate.height > maxLineCount * BODY_FONT.lineHeight) return { ...block, isTruncated: true };
     block = candidate;
   }
-  return block;
+  return { ...block, isTruncated: false };
 }

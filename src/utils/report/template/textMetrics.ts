@@ -1,5 +1,5 @@
-// The renderer runs no scripts, so page 1 is laid out from estimates. Each width is in em, and is an upper bound for
-// Helvetica, Arial and Roboto at regular weight.
+// The renderer runs no scripts, so page 1 is laid out from estimates. Each width is in em, and errs on the wide side
+// for Arial, Helvetica and Roboto.
 const CHARACTER_CLASSES: [pattern: RegExp, widthEm: number][] = [
   [/[\u2066-\u2069]/, 0],
   [/[ \u00A0!'(),./:;Ifijlrt·-]/, 0.36],
