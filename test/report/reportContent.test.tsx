@@ -58,6 +58,8 @@ test('a day is present above severity 0, and a symptom-free day is logged unless
   expect(firstPage).toContain('4 of 30 days logged, 1 marked “No symptoms”');
   expect(firstPage).toContain('Joint pain 2 5.5 8 30 Jun');
   expect(laterPages).toContain('Joints Joint pain 2 8 1 Jun 2026 30 Jun 2026');
+  expect(firstPage).toContain('Symptom severity');
+  expect((await createReportText({ chartedSymptomIds: [] })).firstPage).not.toContain('Symptom severity');
 });
 
 test('edge case 11: a watch entry without an organ counts, and leads its specialty’s report', async () => {

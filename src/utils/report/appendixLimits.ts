@@ -4,9 +4,9 @@ import { REPORT_SECTIONS, type SectionId } from './sections';
 // The report is one HTML string with its photos inline, which the JavaScript heap and the web view both hold.
 // These limits keep that string under about 15 MB.
 export const MAX_REPORT_PHOTO_COUNT = 24;
-export const MAX_REPORT_PHOTO_BYTES = 9_000_000;
-export const MAX_REPORT_NOTE_COUNT = 2000;
-export const MAX_REPORT_NOTE_CHARACTERS = 300_000;
+const MAX_REPORT_PHOTO_BYTES = 9_000_000;
+const MAX_REPORT_NOTE_COUNT = 2000;
+const MAX_REPORT_NOTE_CHARACTERS = 300_000;
 
 export interface AppendixSizes {
   noteCount: number;

@@ -39,7 +39,10 @@ export async function loadReportData(
   const appendices = await loadAppendices(context, options, createSubtask(task, 0, 0.2));
   const symptoms = await listSymptomSummaries(database, range, visit?.specialty);
   await reportProgress(task, 0.3);
-  const chartData = await loadChartData(database, range, resolveChartedSymptomIds(symptoms, chartedSymptomIds));
+  const symptomIds = resolveChartedSymptomIds(symptoms, chartedSymptomIds);
+  const chartData = await loadChartData(database, range, symptomIds);
+  // With every symptom unticked, the chart would show only the symptom-free days and suggest that there were no others.
+  if (symptomIds.length === 0 && symptoms.length > 0) chartData.severitySeries = [];
   await reportProgress(task, 0.5);
   const secondaryChartData = await loadSecondaryChartData(database, range);
   await reportProgress(task, 0.7);

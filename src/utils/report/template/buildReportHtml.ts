@@ -2,7 +2,7 @@ import { reportProgress, type TaskOptions } from '../../task/task';
 import { joinDetails } from '../../text/format';
 import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
 import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
-import { buildFirstPage } from './firstPage';
+import { buildFirstPage, type FirstPage } from './firstPage';
 import { markup, type Markup } from './markup';
 import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerCounts } from './measurementSections';
 import { buildOrganTable, buildTimeline } from './organSections';

@@ -45,6 +45,16 @@ function buildCard<Item>(context: ReportContext, { title, milestones, describeIt
   };
 }
 
+/** Returns `10`, or `10/5` with the higher of two alternating amounts first. */
+function formatCardAmounts({ drug, doseMg, alternateDoseMg }: DoseRun, isEquivalent: boolean): string {
+  return (alternateDoseMg === null ? [doseMg] : [doseMg, alternateDoseMg])
+    .sort((left, right) => right - left)
+    .map(amount =>
+      isEquivalent ? formatDecimal(toPrednisoneEquivalent(drug, amount) ?? amount) : formatDoseMg(amount),
+    )
+    .join('/');
+}
+
 function buildDoseCard(context: ReportContext): Block {
   const runs = context.doseRuns;
   const milestones = findDoseMilestones(runs);
@@ -55,21 +65,16 @@ function buildDoseCard(context: ReportContext): Block {
   const unit = DOSE_UNIT_LABELS[isEquivalent ? 'prednisone-equivalent' : 'as-taken'];
   const title = titleDrug ? `${capitalizeFirstLetter(titleDrug)}, mg a day` : `Steroid, ${unit}`;
 
-  const formatAmount = (drug: string, doseMg: number): string =>
-    isEquivalent ? formatDecimal(toPrednisoneEquivalent(drug, doseMg) ?? doseMg) : formatDoseMg(doseMg);
-
   return buildCard<DoseRun>(context, {
     title: milestones ? title : 'Steroid dose',
     milestones,
-    describeItem: ({ drug, doseMg, alternateDoseMg, startDate, lastRecordDate }, key) => ({
-      text: (alternateDoseMg === null
-        ? [doseMg]
-        : [Math.max(doseMg, alternateDoseMg), Math.min(doseMg, alternateDoseMg)]
-      )
-        .map(amount => formatAmount(drug, amount))
-        .join('/'),
-      localDate: key === 'latest' ? lastRecordDate : startDate,
-      captions: [...(isEquivalent || titleDrug ? [] : [drug]), ...(alternateDoseMg === null ? [] : ['alternate days'])],
+    describeItem: (run, key) => ({
+      text: formatCardAmounts(run, isEquivalent),
+      localDate: key === 'latest' ? run.lastRecordDate : run.startDate,
+      captions: [
+        ...(isEquivalent || titleDrug ? [] : [run.drug]),
+        ...(run.alternateDoseMg === null ? [] : ['alternate days']),
+      ],
     }),
     emptyMessage: runs.length > 0 ? 'No confirmed dose in this range.' : 'No dose on record for this range.',
   });

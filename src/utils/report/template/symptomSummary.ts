@@ -35,7 +35,7 @@ export function buildSymptomTable(context: ReportContext, symptoms: readonly Sym
   return table && { ...table, height: lineCount * BODY_FONT.lineHeight + (symptoms.length + 1) * ROW_SPACING };
 }
 
-/** Names as many of `symptoms` as fit in `maxLineCount` lines. Their full rows follow page 1. */
+/** Names as many of `symptoms` as fit in `maxLineCount` lines. */
 export function buildBriefSymptomList(
   { page }: ReportContext,
   symptoms: readonly SymptomSummary[],
