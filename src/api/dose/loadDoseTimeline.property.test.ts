@@ -124,25 +124,32 @@ test('a stored plan and its unrecorded days agree with a day-by-day calculation,
   const context = createTestContext();
   const { database } = context;
   const lastDay = 120;
-  const property = fc.asyncProperty(phasesArbitrary, recordsArbitrary, async (phases, records) => {
-    await replaceRecords(context, records);
-    const steps = expandPhases(phases, toDate(0));
-    await database.runTransaction(transaction => saveTaperPlan(transaction, { course: COURSE, steps }, 1));
-    const timeline = await loadDoseTimeline(database, { startDate: toDate(0), endDate: toDate(lastDay) });
+  const firstDayArbitrary = fc.integer({ min: -10, max: lastDay });
+  const property = fc.asyncProperty(
+    phasesArbitrary,
+    recordsArbitrary,
+    firstDayArbitrary,
+    async (phases, records, firstDay) => {
+      await replaceRecords(context, records);
+      const steps = expandPhases(phases, toDate(0));
+      await database.runTransaction(transaction => saveTaperPlan(transaction, { course: COURSE, steps }, 1));
+      const startDate = toDate(firstDay);
+      const timeline = await loadDoseTimeline(database, { startDate, endDate: toDate(lastDay) });
 
-    const expectedPlan = simulatePlan(phases).slice(0, lastDay + 1);
-    const expectedDays = simulateRecords(records, lastDay);
-    expect(timeline.plannedDoses).toEqual(expectedPlan);
-    expect(timeline.dailyDoses).toEqual(expectedDays);
+      const expectedPlan = simulatePlan(phases).slice(0, lastDay + 1);
+      const expectedDays = simulateRecords(records, lastDay);
+      expect(timeline.plannedDoses).toEqual(expectedPlan.filter(day => day.localDate >= startDate));
+      expect(timeline.dailyDoses).toEqual(expectedDays.filter(day => day.localDate >= startDate));
 
-    const unrecordedDays = await loadUnrecordedDays(database, COURSE.id, toDate(lastDay));
-    expect(unrecordedDays.map(day => [day.localDate, day.planned.doseMg, day.carried?.doseMg])).toEqual(
-      expectedPlan.flatMap(({ localDate, doseMg }) => {
-        const actual = expectedDays.find(day => day.localDate === localDate);
-        return actual?.status === 'recorded' ? [] : [[localDate, doseMg, actual?.doseMg]];
-      }),
-    );
-  });
+      const unrecordedDays = await loadUnrecordedDays(database, COURSE.id, toDate(lastDay));
+      expect(unrecordedDays.map(day => [day.localDate, day.planned.doseMg, day.carried?.doseMg])).toEqual(
+        expectedPlan.flatMap(({ localDate, doseMg }) => {
+          const actual = expectedDays.find(day => day.localDate === localDate);
+          return actual?.status === 'recorded' ? [] : [[localDate, doseMg, actual?.doseMg]];
+        }),
+      );
+    },
+  );
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 

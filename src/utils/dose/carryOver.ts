@@ -1,4 +1,5 @@
-import { fromDayNumber, toDayNumber } from '../date/localDate';
+import { listDates } from '../date/listDates';
+import { getDayDifference } from '../date/localDate';
 import type { DateRange } from '../date/types';
 import { isSameRegimen, isStopped, shiftRegimen } from './regimen';
 import { toPrednisoneEquivalent } from './steroidDrugs';
@@ -24,47 +25,36 @@ export function carryOverDoses(
   range: DateRange,
 ): { dailyDoses: DailyDose[]; runs: DoseRun[] } {
   const dayRecords = records.filter((record, index) => record.localDate !== records[index + 1]?.localDate);
-  const firstDay = toDayNumber(range.startDate);
-  const lastDay = toDayNumber(range.endDate);
   const dailyDoses: DailyDose[] = [];
   const runs: DoseRun[] = [];
   let run: DoseRun | undefined;
-  let nextRecordDay: number | undefined;
+  let nextIndex = dayRecords.filter(({ localDate }) => localDate < range.startDate).length;
+  let record = dayRecords[nextIndex - 1];
+  let elapsedDays = record ? getDayDifference(record.localDate, range.startDate) - 1 : 0;
 
-  dayRecords.forEach((record, index) => {
-    const next = dayRecords[index + 1];
-    const recordDay = nextRecordDay ?? toDayNumber(record.localDate);
-    nextRecordDay = next ? toDayNumber(next.localDate) : Infinity;
-
-    for (let day = Math.max(recordDay, firstDay); day < nextRecordDay && day <= lastDay; day++) {
-      const localDate = day === recordDay ? record.localDate : fromDayNumber(day);
-      const status = getDayStatus(record, day - recordDay, next);
-      const regimen = shiftRegimen(record, day - recordDay);
-      const { drug, doseMg } = regimen;
-      dailyDoses.push({
-        localDate,
-        drug,
-        doseMg,
-        prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg),
-        status,
-      });
-
-      const isUnconfirmed = status === 'unconfirmed';
-      if (run?.isUnconfirmed !== isUnconfirmed || !isSameRegimen(shiftRegimen(run, run.dayCount), regimen)) {
-        run = {
-          ...regimen,
-          startDate: localDate,
-          endDate: localDate,
-          dayCount: 0,
-          isUnconfirmed,
-          lastRecordDate: localDate,
-        };
-        runs.push(run);
-      }
-      run.endDate = localDate;
-      run.lastRecordDate = record.localDate;
-      run.dayCount++;
+  for (const localDate of listDates(range)) {
+    elapsedDays++;
+    if (dayRecords[nextIndex]?.localDate === localDate) {
+      record = dayRecords[nextIndex++];
+      elapsedDays = 0;
     }
-  });
+    if (!record) continue;
+
+    const status = getDayStatus(record, elapsedDays, dayRecords[nextIndex]);
+    const regimen = shiftRegimen(record, elapsedDays);
+    const { drug, doseMg } = regimen;
+    dailyDoses.push({ localDate, drug, doseMg, prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg), status });
+
+    const isUnconfirmed = status === 'unconfirmed';
+    const lastRecordDate = record.localDate;
+    if (run?.isUnconfirmed === isUnconfirmed && isSameRegimen(shiftRegimen(run, run.dayCount), regimen)) {
+      run.endDate = localDate;
+      run.lastRecordDate = lastRecordDate;
+      run.dayCount++;
+    } else {
+      run = { ...regimen, startDate: localDate, endDate: localDate, dayCount: 1, isUnconfirmed, lastRecordDate };
+      runs.push(run);
+    }
+  }
   return { dailyDoses, runs };
 }

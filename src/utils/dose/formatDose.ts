@@ -20,15 +20,10 @@ export function formatRegimen(regimen: DoseRegimen): string {
   return `${capitalizeFirstLetter(regimen.drug)} ${formatAmounts(regimen)}`;
 }
 
-/** Returns the amount of one day: `10 mg`, or `10 mg (5 mg the next day)`. */
-export function formatDayAmount({ doseMg, alternateDoseMg }: DoseRegimen): string {
+/** Leads with the amount of one day: `Prednisone 10 mg`, or `Prednisone 10 mg (5 mg the next day)`. */
+export function formatDayRegimen({ drug, doseMg, alternateDoseMg }: DoseRegimen): string {
   const suffix = alternateDoseMg === null ? '' : ` (${formatDoseMg(alternateDoseMg)} mg the next day)`;
-  return `${formatDoseMg(doseMg)} mg${suffix}`;
-}
-
-/** Returns `Prednisone 10 mg`, or `Prednisone 10 mg (5 mg the next day)`. */
-export function formatDayRegimen(regimen: DoseRegimen): string {
-  return `${capitalizeFirstLetter(regimen.drug)} ${formatDayAmount(regimen)}`;
+  return formatRegimen({ drug, doseMg, alternateDoseMg: null }) + suffix;
 }
 
 /** Returns `10 mg prednisone-equivalent` or `10 and 5 mg prednisone-equivalent`, or null if the drug has no factor. */

@@ -1,4 +1,6 @@
-import { addDays, fromDayNumber, getDayDifference, toDayNumber } from '../date/localDate';
+import { countDays } from '../date/dateRange';
+import { listDates } from '../date/listDates';
+import { addDays, getDayDifference } from '../date/localDate';
 import type { DateRange, LocalDate } from '../date/types';
 import { isSameRegimen, shiftRegimen } from '../dose/regimen';
 import { toPrednisoneEquivalent } from '../dose/steroidDrugs';
@@ -15,14 +17,14 @@ export function getPlannedRegimen(step: TaperStep, date: LocalDate): DoseRegimen
  */
 export function listPlannedDoses(steps: readonly TaperStep[], range: DateRange): DailyAmount[] {
   const plannedDoses: DailyAmount[] = [];
-  let day = toDayNumber(range.startDate);
+  const dates = steps.length > 0 ? listDates(range) : [];
+  let dateIndex = 0;
   for (const step of steps) {
-    const startDay = toDayNumber(step.startDate);
-    const lastDay = toDayNumber(step.endDate < range.endDate ? step.endDate : range.endDate);
-    for (day = Math.max(day, startDay); day <= lastDay; day++) {
-      const { drug, doseMg } = shiftRegimen(step, day - startDay);
-      const prednisoneEquivalentMg = toPrednisoneEquivalent(drug, doseMg);
-      plannedDoses.push({ localDate: fromDayNumber(day), drug, doseMg, prednisoneEquivalentMg });
+    const startIndex = getDayDifference(range.startDate, step.startDate);
+    dateIndex = Math.max(dateIndex, startIndex);
+    for (const localDate of dates.slice(dateIndex, Math.max(startIndex + countDays(step), 0))) {
+      const { drug, doseMg } = shiftRegimen(step, dateIndex++ - startIndex);
+      plannedDoses.push({ localDate, drug, doseMg, prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg) });
     }
   }
   return plannedDoses;

@@ -7,11 +7,14 @@ import { Touchable } from '../../component/form/Touchable';
 import { Fill } from '../../component/layout/Flex';
 import { Icon } from '../../component/theme/Icon';
 import { Text } from '../../component/theme/Text';
+import { formatAmounts, formatDoseMg, formatRegimen } from '../../utils/dose/formatDose';
+import type { DoseRegimen } from '../../utils/dose/types';
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 
 interface DoseOptionProps {
   caption: string;
-  amount: string;
+  regimen: DoseRegimen;
+  shouldNameDrug: boolean;
   /** Completes the accessible name. */
   dateText: string;
   isSelected: boolean;
@@ -30,12 +33,21 @@ const Frame = styled(Touchable)<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.surface)};
 `;
 
-export function DoseOption({ caption, amount, dateText, isSelected, onPress }: DoseOptionProps): ReactNode {
+export function DoseOption({
+  caption,
+  regimen,
+  shouldNameDrug,
+  dateText,
+  isSelected,
+  onPress,
+}: DoseOptionProps): ReactNode {
   const color = isSelected ? 'onPrimary' : undefined;
+  const amount = (shouldNameDrug ? formatRegimen : formatAmounts)({ ...regimen, alternateDoseMg: null });
+  const note = regimen.alternateDoseMg === null ? null : `${formatDoseMg(regimen.alternateDoseMg)} mg next day`;
   return (
     <Frame
       role="checkbox"
-      aria-label={`${caption}: ${amount}, ${dateText}`}
+      aria-label={[`${caption}: ${amount}`, note, dateText].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       $isSelected={isSelected}
@@ -48,6 +60,11 @@ export function DoseOption({ caption, amount, dateText, isSelected, onPress }: D
         <Text variant="control" weight="semibold" color={color}>
           {amount}
         </Text>
+        {note && (
+          <Text variant="secondary" color={color}>
+            {note}
+          </Text>
+        )}
       </Fill>
     </Frame>
   );

@@ -2,11 +2,10 @@ import { memo, type ReactNode } from 'react';
 
 import { Card } from '../../component/layout/Card';
 import { EqualColumns } from '../../component/layout/EqualColumns';
-import { SplitRow } from '../../component/layout/Flex';
+import { Column, SplitRow } from '../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import type { LocalDate } from '../../utils/date/types';
-import { formatDayAmount, formatDayRegimen } from '../../utils/dose/formatDose';
 import type { DoseRegimen } from '../../utils/dose/types';
 import { isCarriedAsPlanned, type DoseChoice, type UnrecordedDay } from '../../utils/taper/unrecordedDays';
 import { capitalizeFirstLetter } from '../../utils/text/format';
@@ -27,13 +26,16 @@ export const UnrecordedDayRow = memo(function UnrecordedDayRow({
   const dateText = useDateFormatter().formatRelativeDate(localDate, useToday());
   const hasOneOption = isCarriedAsPlanned(day);
   const hasTwoDrugs = carried !== null && carried.drug !== planned.drug;
+  // A drug's name does not fit half of the row.
+  const OptionLayout = hasTwoDrugs ? Column : EqualColumns;
 
   function renderOption(value: DoseChoice, caption: string, regimen: DoseRegimen): ReactNode {
     const isSelected = hasOneOption ? choice !== undefined : choice === value;
     return (
       <DoseOption
         caption={caption}
-        amount={hasTwoDrugs ? formatDayRegimen(regimen) : formatDayAmount(regimen)}
+        regimen={regimen}
+        shouldNameDrug={hasTwoDrugs}
         dateText={dateText}
         isSelected={isSelected}
         onPress={() => onChange(localDate, isSelected ? undefined : value)}
@@ -47,10 +49,10 @@ export const UnrecordedDayRow = memo(function UnrecordedDayRow({
         <Text variant="label">{dateText}</Text>
         {!hasTwoDrugs && <Text variant="secondary">{capitalizeFirstLetter(planned.drug)}</Text>}
       </SplitRow>
-      <EqualColumns>
+      <OptionLayout>
         {renderOption('planned', hasOneOption ? 'Planned and carried over' : 'Planned', planned)}
         {carried && !hasOneOption && renderOption('carried', 'Carried over', carried)}
-      </EqualColumns>
+      </OptionLayout>
     </Card>
   );
 });

@@ -6,7 +6,7 @@ import type { SqlExecutor } from '../Database';
 import { createRecordRepository } from '../recordRepository';
 import { fromTimeColumns, NEWEST_FIRST, OLDEST_FIRST, toTimeColumns, type TimeColumns } from '../timeColumns';
 
-export type RegimenColumns = { drug: string; dose_mg: number; alternate_dose_mg: number | null };
+type RegimenColumns = { drug: string; dose_mg: number; alternate_dose_mg: number | null };
 
 type DoseRow = TimeColumns & RegimenColumns & { id: string; confirmed_from_previous: number; source: RecordSource };
 
@@ -15,10 +15,6 @@ export const REGIMEN_FIELDS = 'drug, dose_mg AS doseMg, alternate_dose_mg AS alt
 
 export function toRegimenColumns({ drug, doseMg, alternateDoseMg }: DoseRegimen): RegimenColumns {
   return { drug, dose_mg: doseMg, alternate_dose_mg: alternateDoseMg };
-}
-
-export function fromRegimenColumns(row: RegimenColumns): DoseRegimen {
-  return { drug: row.drug, doseMg: row.dose_mg, alternateDoseMg: row.alternate_dose_mg };
 }
 
 export const doseRepository = createRecordRepository<SteroidDose, DoseRow>({
@@ -33,7 +29,9 @@ export const doseRepository = createRecordRepository<SteroidDose, DoseRow>({
   fromRow: row => ({
     id: row.id,
     time: fromTimeColumns(row),
-    ...fromRegimenColumns(row),
+    drug: row.drug,
+    doseMg: row.dose_mg,
+    alternateDoseMg: row.alternate_dose_mg,
     confirmedFromPrevious: row.confirmed_from_previous === 1,
     source: row.source,
   }),
