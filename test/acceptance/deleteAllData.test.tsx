@@ -51,7 +51,7 @@ test('acceptance check 11: "Delete all data" empties every list and leaves a not
   expect(await screen.findByText('No entries yet — log how you feel today.')).toBeOnTheScreen();
   await pressControl('tab', 'History');
   expect(screen.queryAllByRole('button', { name: /severity/ })).toEqual([]);
-  expect((await exportCsvFiles(context, null))['symptom_entries.csv']).toEqual([]);
+  expect(await exportCsvFiles(context, null)).toEqual(await exportCsvFiles(createTestContext(), null));
   expect((await readJournalState(context)).photoHashes).toEqual({});
   expect(findFilesContaining(rootDirectory, DISTINCTIVE_TEXT)).toEqual([]);
   expect(serializeStore()).not.toContain(DISTINCTIVE_TEXT);

@@ -50,7 +50,7 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
         <EmptyState
           icon={ShieldCheck}
           title={lastBackupText}
-          message="Firn never uploads your journal. A backup is one encrypted file with every record and photo, which you keep wherever you choose."
+          message="One encrypted file with every record and photo, in case this phone is lost."
         >
           {failureMessage && <Notice isError message={failureMessage} />}
           <Button label="Back up now" onPress={isConfirmed ? startBackup : showCode} />

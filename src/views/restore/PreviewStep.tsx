@@ -27,7 +27,13 @@ export function PreviewStep({ fileName, preview, failureMessage, onBack, onResto
   const { formatFullDate, formatRange } = useDateFormatter();
   const [shouldRestoreDeleted, setShouldRestoreDeleted] = useState(false);
   return (
-    <RestoreStep actionLabel="Restore" onAction={() => onRestore({ shouldRestoreDeleted })} onBack={onBack}>
+    // A new key scrolls back to the top, where a failure is shown.
+    <RestoreStep
+      key={failureMessage}
+      actionLabel="Restore"
+      onAction={() => onRestore({ shouldRestoreDeleted })}
+      onBack={onBack}
+    >
       <ListCard>
         <ListRow
           icon={FileCheck}
