@@ -1,0 +1,23 @@
+/** Writes the journal and backup fixtures of the current format. Those of a released format must never be rewritten. */
+import fs from 'node:fs';
+import { join } from 'node:path';
+
+import { DATABASE_FILE_NAME, getJournalPath } from '../src/api/files/paths';
+import { createJournalContext } from '../src/api/JournalContext';
+import { createBackupBytes } from '../test/backup/archiveFiles';
+import { fillJournal } from '../test/backup/fillJournal';
+import { BACKUP_FILE_NAME, CURRENT_FORMAT_NAME, FORMATS_DIRECTORY } from '../test/fixtures/formats/fixturePaths';
+import { createTestServices } from '../test/platform/createTestServices';
+
+async function generateFixtures(outputDirectory: string): Promise<void> {
+  const context = createJournalContext(createTestServices());
+  await fillJournal(context);
+  fs.mkdirSync(outputDirectory, { recursive: true });
+  fs.writeFileSync(join(outputDirectory, BACKUP_FILE_NAME), await createBackupBytes(context));
+  await context.database.close();
+  fs.copyFileSync(getJournalPath(context.fileStore, DATABASE_FILE_NAME), join(outputDirectory, DATABASE_FILE_NAME));
+  fs.rmSync(context.rootDirectory, { recursive: true });
+  console.log(`Wrote ${outputDirectory}`);
+}
+
+void generateFixtures(join(FORMATS_DIRECTORY, CURRENT_FORMAT_NAME));
