@@ -3,13 +3,7 @@ import { getFssMean } from '../../utils/scales/fss';
 import type { SeriesPoint } from '../../utils/series/types';
 import type { SqlExecutor } from '../database/Database';
 import { OLDEST_FIRST } from '../database/timeColumns';
-
-/** The SQL equivalent of `toDayNumber`, which saves parsing each date in JavaScript. */
-export const DAY_NUMBER_COLUMN = 'unixepoch(local_date) / 86400 AS dayNumber';
-
-function queryPoints(executor: SqlExecutor, sql: string, { startDate, endDate }: DateRange): Promise<SeriesPoint[]> {
-  return executor.queryRows<SeriesPoint>(sql, [startDate, endDate]);
-}
+import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';
 
 /** Returns the mean of each check-in. */
 export async function listFssPoints(executor: SqlExecutor, range: DateRange): Promise<SeriesPoint[]> {
@@ -17,7 +11,7 @@ export async function listFssPoints(executor: SqlExecutor, range: DateRange): Pr
     executor,
     `SELECT ${DAY_NUMBER_COLUMN}, total AS value FROM fss_check_in
      WHERE local_date BETWEEN ? AND ? ORDER BY ${OLDEST_FIRST}`,
-    range,
+    [range.startDate, range.endDate],
   );
   return totals.map(({ dayNumber, value }) => ({ dayNumber, value: getFssMean(value) }));
 }
@@ -28,7 +22,7 @@ export function listMmrcPoints(executor: SqlExecutor, range: DateRange): Promise
     executor,
     `SELECT ${DAY_NUMBER_COLUMN}, max(mmrc) AS value FROM symptom_entry
      WHERE mmrc IS NOT NULL AND local_date BETWEEN ? AND ? GROUP BY local_date ORDER BY local_date`,
-    range,
+    [range.startDate, range.endDate],
   );
 }
 
@@ -38,7 +32,7 @@ export function listFatigueRatingPoints(executor: SqlExecutor, range: DateRange)
     executor,
     `SELECT ${DAY_NUMBER_COLUMN}, max(rating) AS value FROM fatigue_rating
      WHERE local_date BETWEEN ? AND ? GROUP BY local_date ORDER BY local_date`,
-    range,
+    [range.startDate, range.endDate],
   );
 }
 
@@ -51,6 +45,6 @@ export function listSleepPoints(executor: SqlExecutor, range: DateRange): Promis
        SELECT local_date, sleep_quality, max(occurred_at) FROM symptom_entry
        WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? GROUP BY local_date
      ) ORDER BY local_date`,
-    range,
+    [range.startDate, range.endDate],
   );
 }

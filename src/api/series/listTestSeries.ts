@@ -2,7 +2,7 @@ import { groupBy } from '../../utils/collection/groupBy';
 import type { DateRange } from '../../utils/date/types';
 import type { SeriesPoint, TestSeries } from '../../utils/series/types';
 import type { SqlExecutor } from '../database/Database';
-import { DAY_NUMBER_COLUMN } from './dailySeries';
+import { DAY_NUMBER_COLUMN } from './queryPoints';
 
 /** Returns one series per measure and unit that has a result in `range`, for `measureId` or else for every measure. */
 export async function listTestSeries(

@@ -1,7 +1,7 @@
 import type { DateRange } from '../../utils/date/types';
 import type { SeriesPoint, SymptomFrequency, SymptomSeries } from '../../utils/series/types';
 import type { SqlExecutor } from '../database/Database';
-import { DAY_NUMBER_COLUMN } from './dailySeries';
+import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';
 
 /** The FROM and WHERE clauses of the symptom-free days that no entry overrides. */
 export const EFFECTIVE_SYMPTOM_FREE_DAYS = `FROM symptom_free_day
@@ -29,7 +29,8 @@ export async function listSeveritySeries(
     [JSON.stringify(symptomIds)],
   );
   const listPoints = (symptomId: string | null): Promise<SeriesPoint[]> =>
-    executor.queryRows<SeriesPoint>(
+    queryPoints(
+      executor,
       `SELECT ${DAY_NUMBER_COLUMN}, max(severity) AS value FROM symptom_entry
          WHERE symptom_id = ? AND local_date BETWEEN ? AND ? GROUP BY local_date
        UNION ALL SELECT ${DAY_NUMBER_COLUMN}, 0 ${EFFECTIVE_SYMPTOM_FREE_DAYS} AND local_date BETWEEN ? AND ?

@@ -28,6 +28,8 @@ const renderer: ChartRenderer = {
   Text: props => <text {...props} />,
   palette: LIGHT_PALETTE,
   seriesColors: LIGHT_CHART_COLORS,
+  // In greyscale, small filled shapes alone are hard to tell apart.
+  hollowMarkers: ['square', 'diamond', 'inverted-triangle'],
   fontFamily: 'inherit',
 };
 

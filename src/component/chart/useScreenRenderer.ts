@@ -14,6 +14,7 @@ export function useScreenRenderer(): ChartRenderer {
     Text,
     palette: theme,
     seriesColors: theme.isDark ? DARK_CHART_COLORS : LIGHT_CHART_COLORS,
+    hollowMarkers: [],
     fontFamily: FONT_FAMILIES.regular,
   };
 }

@@ -1,6 +1,7 @@
 import type { JSXElementConstructor } from 'react';
 import type { VictoryAxisProps } from 'victory-axis';
 
+import type { MarkerShape } from '../../../utils/series/types';
 import type { ChartColors } from '../../../utils/tokens/chartColors';
 import type { Palette } from '../../../utils/tokens/colors';
 
@@ -33,5 +34,6 @@ export interface ChartRenderer {
   Text: JSXElementConstructor<TextProps>;
   palette: Palette;
   seriesColors: ChartColors;
+  hollowMarkers: MarkerShape[];
   fontFamily: string;
 }

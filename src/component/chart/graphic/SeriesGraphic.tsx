@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { createMarkerPath } from '../../../utils/series/markerPaths';
 import type { SeriesPaths } from '../../../utils/series/seriesPaths';
-import type { MarkerShape, SeriesStyle } from '../../../utils/series/types';
+import type { SeriesStyle } from '../../../utils/series/types';
 import type { ChartRenderer } from './ChartRenderer';
 
 const VARIANT_APPEARANCES = {
@@ -10,9 +10,6 @@ const VARIANT_APPEARANCES = {
   faint: { areaOpacity: 0.04, lineOpacity: 0.4, dashPattern: undefined },
   dashed: { areaOpacity: 0, lineOpacity: 1, dashPattern: '5,4' },
 };
-
-/** Filled and hollow markers alternate, because small shapes alone are hard to tell apart in greyscale. */
-const HOLLOW_MARKERS: MarkerShape[] = ['square', 'diamond', 'inverted-triangle'];
 
 export const SWATCH_SIZE = 14;
 
@@ -24,12 +21,12 @@ interface SeriesGraphicProps {
 }
 
 export function SeriesGraphic({ renderer, style, paths, seriesId }: SeriesGraphicProps): ReactNode {
-  const { Path, palette, seriesColors } = renderer;
+  const { Path, palette, seriesColors, hollowMarkers } = renderer;
   const { areaOpacity, lineOpacity, dashPattern } =
     VARIANT_APPEARANCES[style.kind === 'step' ? style.variant : 'solid'];
   // A dashed line has the text colour, so that it stays visible where it lies on a solid one.
   const color = dashPattern ? palette.colors.text : seriesColors[style.color];
-  const isHollow = style.kind === 'line' && HOLLOW_MARKERS.includes(style.marker);
+  const isHollow = style.kind === 'line' && hollowMarkers.includes(style.marker);
   const markerPaint = isHollow ? { fill: palette.colors.surface, stroke: color, strokeWidth: 1.3 } : { fill: color };
   return (
     <>
