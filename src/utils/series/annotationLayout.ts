@@ -12,7 +12,7 @@ interface PositionedAnnotation {
   y: number;
 }
 
-/** Puts each annotation, newest first, on the highest line where it overlaps no other, and omits it if there is none. */
+/** Puts each annotation, newest first, on the highest line where it overlaps no other, or else omits it. */
 export function positionAnnotations(
   annotations: ChartDefinition['annotations'],
   time: TimeScale,

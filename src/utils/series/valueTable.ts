@@ -16,7 +16,7 @@ export function toDateRange({ firstDay, lastDay }: DaySpan): DateRange {
   return { startDate: fromDayNumber(firstDay), endDate: fromDayNumber(lastDay) };
 }
 
-/** Returns the rows of the table of `chart`, newest first: one per day, or for a step chart one per run of equal days. */
+/** Returns the table rows of `chart`, newest first: one per day, or for a step chart one per run of equal days. */
 export function listValueRows(chart: ChartDefinition): DaySpan[] {
   const dayNumbers = new Set(chart.series.flatMap(series => series.points.map(point => point.dayNumber)));
   const shouldMergeRuns = isStepChart(chart);

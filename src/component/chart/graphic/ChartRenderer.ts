@@ -27,7 +27,7 @@ interface TextProps {
   children: string;
 }
 
-/** The elements and colours with which the graphics in this directory are drawn: native on screen, markup in the PDF. */
+/** The elements and colours of the graphics in this directory: native on screen, markup in the PDF. */
 export interface ChartRenderer {
   Axis: JSXElementConstructor<VictoryAxisProps>;
   Path: JSXElementConstructor<PathProps>;
