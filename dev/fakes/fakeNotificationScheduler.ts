@@ -10,7 +10,6 @@ export interface FakeNotificationScheduler extends NotificationScheduler {
   /** A request turns `undetermined` into `granted` and leaves `denied` as it is. */
   permission: Observable<NotificationPermission>;
   schedule: Observable<readonly ScheduledNotification[]>;
-  openSettingsCount: number;
   /** A tap before the app subscribes is delivered on subscription, like one that launches the app. */
   tapNotification(notificationId: string): void;
 }
@@ -19,23 +18,19 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
   const permission = createObservable<NotificationPermission>('undetermined');
   const schedule = createObservable<readonly ScheduledNotification[]>([]);
   const taps = createEmitter<string>({ shouldBuffer: true });
-  const scheduler: FakeNotificationScheduler = {
+  return {
     permission,
     schedule,
-    openSettingsCount: 0,
     getPermission: async () => permission.get(),
     async requestPermission() {
       if (permission.get() === 'undetermined') permission.set('granted');
       return permission.get();
     },
-    async openNotificationSettings() {
-      scheduler.openSettingsCount += 1;
-    },
+    openNotificationSettings: () => Promise.resolve(),
     async replaceSchedule(notifications) {
       schedule.set(notifications.filter(notification => notification.deliverAt > clock.getNow()));
     },
     subscribeToTaps: taps.subscribe,
     tapNotification: taps.emit,
   };
-  return scheduler;
 }

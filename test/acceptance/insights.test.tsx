@@ -144,7 +144,7 @@ test('any of 200 symptoms can be found and charted, up to six at a time', async 
 
   await pressButton('Other symptoms');
   for (const name of ['Symptom 299', 'Symptom 150', 'Symptom 151', 'Symptom 152', 'Symptom 153']) {
-    await enterText('Search symptoms', name.toLowerCase());
+    await enterText('Search', name.toLowerCase());
     await pressControl('checkbox', name);
   }
   expect(screen.getByText('The chart shows up to 6 symptoms. Untick one first.')).toBeOnTheScreen();

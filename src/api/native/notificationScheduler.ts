@@ -20,7 +20,7 @@ import { createBufferedEmitter } from './createBufferedEmitter';
 
 const ANDROID_CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
 
-const REPEAT_FREQUENCIES = { none: RepeatFrequency.NONE, daily: RepeatFrequency.DAILY, weekly: RepeatFrequency.WEEKLY };
+const REPEAT_FREQUENCIES = { none: RepeatFrequency.NONE, weekly: RepeatFrequency.WEEKLY };
 
 /** The library throws if a timestamp has passed by the time it is validated. */
 const MIN_LEAD_TIME_MS = 1000;

@@ -9,7 +9,7 @@ export interface ScheduledNotification {
   title: string;
   body: string;
   deliverAt: Instant;
-  repeat: 'none' | 'daily' | 'weekly';
+  repeat: 'none' | 'weekly';
 }
 
 export interface NotificationScheduler {

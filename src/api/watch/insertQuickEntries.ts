@@ -1,4 +1,5 @@
 import type { Instant, RecordTime } from '../../utils/date/types';
+import { createEmptyDetails } from '../../utils/entry/createEmptyDetails';
 import type { Symptom, SymptomEntry } from '../../utils/entry/types';
 import type { FatigueRating } from '../../utils/scales/types';
 import { getWatchRecordId, getWatchRecordTime, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
@@ -47,14 +48,7 @@ export async function insertQuickEntries(
         ...record,
         symptomId: symptomId && symptomIds.has(symptomId) ? symptomId : await getUnknownSymptomId(transaction, now),
         severity: value,
-        organIds: [],
-        mmrc: null,
-        coughCharacter: null,
-        lesionType: null,
-        sleepQuality: null,
-        triggerIds: [],
-        photos: [],
-        notes: '',
+        ...createEmptyDetails(),
       });
     }
   }

@@ -16,9 +16,12 @@ const TableRow = styled(SplitRow)`
   align-items: flex-start;
 `;
 
-const ValueCell = styled(View)`
-  flex-grow: 1;
+const Cell = styled(View)`
   max-width: 100%;
+`;
+
+const ValueCell = styled(Cell)`
+  flex-grow: 1;
   align-items: flex-end;
 `;
 
@@ -32,9 +35,9 @@ export function ValueTable({ chart, rows }: { chart: ChartDefinition; rows: DayS
         <ListCard role="table" aria-label={`${chart.title} values`}>
           {rows.map(row => (
             <TableRow key={row.firstDay} role="row" accessible>
-              <View role="rowheader">
+              <Cell role="rowheader">
                 <Text variant="secondary">{formatRange(toDateRange(row))}</Text>
-              </View>
+              </Cell>
               <ValueCell role="cell">
                 {chart.series
                   .filter(series => series.formatDay(row.firstDay))

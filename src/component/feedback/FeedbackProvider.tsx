@@ -1,9 +1,10 @@
 import { useContext, useEffect, useId, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from '../layout/Flex';
 import { createRequiredContext } from '../platform/createRequiredContext';
+import { announceMessage } from './announceMessage';
 import { ChoiceDialog, type ChoiceRequest } from './ChoiceDialog';
 import { IsConcealedContext } from './Overlay';
 import { Toast, type ToastContent } from './Toast';
@@ -19,6 +20,7 @@ interface ConfirmationRequest extends Omit<ChoiceRequest<true>, 'choices'> {
 
 interface Feedback {
   showToast(toast: ToastContent): void;
+  dismissToast(): void;
   /** Resolves to the chosen value, or null if the user cancels. */
   requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null>;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
@@ -29,7 +31,6 @@ type Registry<Value> = ReadonlyMap<string, Value>;
 type RegistryUpdater<Value> = (update: (registry: Registry<Value>) => Registry<Value>) => void;
 
 interface FeedbackControls extends Feedback {
-  dismissToast(): void;
   updateOutlets: RegistryUpdater<true>;
   updateInsets: RegistryUpdater<number>;
 }
@@ -97,7 +98,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timeout = setTimeout(
       () => setToast(null),
       toast.action || toast.isError ? EXTENDED_TOAST_MS : BRIEF_TOAST_MS,

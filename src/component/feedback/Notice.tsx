@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { CONTROL_RADIUS } from '../../utils/tokens/metrics';
 import { Fill, Row, WrappingRow } from '../layout/Flex';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
+import { announceMessage } from './announceMessage';
 
 interface NoticeProps {
   message: string;
@@ -34,7 +34,7 @@ const Actions = styled(WrappingRow)`
 export function Notice({ message, isError = false, icon, children }: PropsWithChildren<NoticeProps>): ReactNode {
   const { isLargeText } = useTheme();
   useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
+    if (isError) announceMessage(message);
   }, [isError, message]);
   return (
     <Frame role={isError ? 'alert' : undefined} $isError={isError}>

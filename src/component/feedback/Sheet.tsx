@@ -57,6 +57,10 @@ const Body = styled(ContentColumn)`
   gap: 16px;
 `;
 
+const Footer = styled(ContentColumn)`
+  padding-top: 8px;
+`;
+
 /** The layout of a bottom sheet. Screens use it through `Dialog`. */
 export function Sheet({
   title,
@@ -86,7 +90,7 @@ export function Sheet({
         <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
           <Body>{children}</Body>
         </ScrollView>
-        {footer && <ContentColumn>{footer}</ContentColumn>}
+        {footer && <Footer>{footer}</Footer>}
       </Panel>
     </Scrim>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../utils/tokens/colors';
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
@@ -59,6 +59,7 @@ export function Button({
   isDisabled,
   onPress,
 }: ButtonProps): ReactNode {
+  const { isLargeText } = useTheme();
   const { fill, content } = BUTTON_VARIANTS[variant];
   return (
     <Frame
@@ -68,7 +69,7 @@ export function Button({
       $fill={fill}
       $isCompact={isCompact}
     >
-      {icon && <Icon glyph={icon} color={content} size={20} />}
+      {icon && !isLargeText && <Icon glyph={icon} color={content} size={20} />}
       <Text variant={isCompact ? 'control' : 'label'} weight="semibold" color={content} align="center">
         {label}
       </Text>

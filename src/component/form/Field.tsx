@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { announceMessage } from '../feedback/announceMessage';
 import { Row } from '../layout/Flex';
 import { Section } from '../layout/Section';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
-import { ErrorScrollContext } from './useErrorScroll';
+import { ErrorScrollContext, InvalidSubmitCountContext } from './useErrorScroll';
 
 export interface FieldProps {
   label: string;
@@ -16,9 +17,12 @@ export interface FieldProps {
   accessory?: ReactNode;
 }
 
+/** Screen readers announce `message` when it appears, and again after each refused submit. */
 export function FieldError({ message }: { message: string }): ReactNode {
+  const invalidSubmitCount = useContext(InvalidSubmitCountContext);
+  useEffect(() => announceMessage(message), [message, invalidSubmitCount]);
   return (
-    <Row $gap={6} aria-live="polite">
+    <Row $gap={6}>
       <Icon glyph={CircleAlert} color="error" size={18} />
       <Text variant="secondary" weight="semibold" color="error">
         {message}

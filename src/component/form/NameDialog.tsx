@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { validateCatalogName } from '../../utils/record/catalogNames';
 import type { CatalogItem } from '../../utils/record/types';
@@ -37,8 +36,7 @@ export function NameDialog({
 
   function submitName(): void {
     setIsSubmitted(Boolean(error));
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-    else onSave(normalizeName(name));
+    if (!error) onSave(normalizeName(name));
   }
 
   return (

@@ -8,6 +8,9 @@ import { Field, type FieldProps } from './Field';
 import { InputFrame } from './InputFrame';
 import type { SingleChoiceProps } from './options';
 
+/** At the default text size, on a 320 dp screen. */
+const CHARACTERS_PER_LINE = 28;
+
 type SelectFieldProps<Value> = FieldProps & SingleChoiceProps<Value> & { value: Value };
 
 /** The platform's own picker: a wheel on iOS and a drop-down on Android. */
@@ -18,7 +21,9 @@ export function SelectField<Value extends string>({
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
   const { colors, fontScale } = useTheme();
-  const { fontFamily, fontSize } = getFontStyle('body', Math.min(fontScale, 1.15));
+  // A picker cannot wrap its text, so it grows only as far as the longest label fits.
+  const maxFontScale = Math.max(1, CHARACTERS_PER_LINE / Math.max(...options.map(option => option.label.length)));
+  const { fontFamily, fontSize } = getFontStyle('body', Math.min(fontScale, maxFontScale));
   const textStyle = { fontFamily, fontSize, color: colors.text };
   return (
     <Field {...fieldProps}>

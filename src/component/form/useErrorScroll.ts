@@ -6,6 +6,8 @@ const SCROLL_MARGIN = 12;
 /** The mounted fields that currently show an error. */
 export const ErrorScrollContext = createContext<Set<View> | null>(null);
 
+export const InvalidSubmitCountContext = createContext(0);
+
 interface ErrorScroll {
   scrollRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { ErrorScrollContext, useErrorScroll } from '../form/useErrorScroll';
+import { ErrorScrollContext, InvalidSubmitCountContext, useErrorScroll } from '../form/useErrorScroll';
 import { ContentColumn, Fill } from './Flex';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -58,7 +58,9 @@ export function Screen({
       <ScrollView ref={errorScroll.scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
         <View ref={errorScroll.contentRef} collapsable={false}>
           <ErrorScrollContext value={errorScroll.invalidFields}>
-            <ScreenContent>{children}</ScreenContent>
+            <InvalidSubmitCountContext value={invalidSubmitCount}>
+              <ScreenContent>{children}</ScreenContent>
+            </InvalidSubmitCountContext>
           </ErrorScrollContext>
         </View>
       </ScrollView>

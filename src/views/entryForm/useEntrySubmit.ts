@@ -46,7 +46,7 @@ export function useEntrySubmit(): EntrySubmit {
     const form = selectOpenForm(store.getState(), formId);
     if (!form || form.isLocked) return;
     const result = validateEntryDraft(form.draft, clock.getNow());
-    if (!result.isValid) return reportInvalidSubmit(result.errors);
+    if (!result.isValid) return reportInvalidSubmit();
 
     const saveThunk = finishDraft(formId, () => saveEntry(result.value).unwrap());
     if (await runAction(() => store.dispatch(saveThunk), { successMessage: 'Entry saved' })) onSaved(result.value);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { ExportSetup } from '../../api/export/loadExportSetup';
 import { Notice } from '../../component/feedback/Notice';
@@ -17,6 +16,7 @@ import { getDefaultPaperSize } from '../../utils/report/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/report/rangeSelection';
 import { listDefaultSections } from '../../utils/report/sections';
 import { normalizeName } from '../../utils/text/names';
+import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
@@ -46,7 +46,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     patientName: setup.patientName,
     paperSize: getDefaultPaperSize(locale),
   }));
-  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
+  const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const [savePatientName] = useSavePatientNameMutation();
   const { progressDialog, createAndShare } = useExportTask();
 
@@ -57,11 +57,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
   function submitExport(): void {
     const limitError =
       reportType === 'pdf' && overview && validateAppendixSizes(overview.appendixSizes, pdfOptions.sectionIds);
-    if (limitError) {
-      AccessibilityInfo.announceForAccessibility(limitError);
-      setInvalidSubmitCount(count => count + 1);
-      return;
-    }
+    if (limitError) return reportInvalidSubmit();
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
     if (patientName !== setup.patientName) void savePatientName(patientName);

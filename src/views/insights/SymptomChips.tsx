@@ -45,7 +45,7 @@ function SymptomDialog({ symptoms, chosenIds, onChange, onClose }: SymptomDialog
     );
   return (
     <Dialog title="Symptoms to chart" isTall footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
-      <SearchField label="Search symptoms" value={searchText} onChange={setSearchText} />
+      <SearchField label="Search" value={searchText} onChange={setSearchText} />
       {renderGroup(
         'In this range, most frequent first',
         matches.filter(symptom => symptom.dayCount > 0),

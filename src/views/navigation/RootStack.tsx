@@ -1,6 +1,7 @@
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { useIsMotionReduced } from '../../component/theme/useIsMotionReduced';
 import { CourseFormScreen } from '../courseForm/CourseFormScreen';
 import { CreditsScreen } from '../credits/CreditsScreen';
@@ -44,6 +45,13 @@ const BackupScreen = createLazyScreen(async () => (await import('../backup/Backu
 const ImportScreen = createLazyScreen(async () => (await import('../import/ImportScreen')).ImportScreen);
 const RestoreScreen = createLazyScreen(async () => (await import('../restore/RestoreScreen')).RestoreScreen);
 
+/** Dismisses an earlier toast, because "Entry saved" above a new form would suggest that this one is saved. */
+function FormLayout({ children }: PropsWithChildren): ReactNode {
+  const { dismissToast } = useFeedback();
+  useEffect(dismissToast, [dismissToast]);
+  return children;
+}
+
 export function RootStack(): ReactNode {
   const { firstLaunchCompletedAt } = useSettings();
   const isMotionReduced = useIsMotionReduced();
@@ -73,7 +81,10 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
           <Stack.Screen name="DeleteAllData" getComponent={() => DeleteAllDataScreen} />
-          <Stack.Group screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}>
+          <Stack.Group
+            screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}
+            screenLayout={({ children }) => <FormLayout>{children}</FormLayout>}
+          >
             <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
             <Stack.Screen name="FssCheckIn" getComponent={() => FssCheckInScreen} />
             <Stack.Screen name="FatigueRating" getComponent={() => FatigueRatingScreen} />

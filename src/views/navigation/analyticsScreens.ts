@@ -2,7 +2,7 @@ import type { AnalyticsScreen } from '../../utils/analytics/events';
 import type { RouteName, TabParams } from './routeParams';
 
 /** Route names never leave the phone. Many routes share one generic name, so that no event reveals a topic. */
-const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, AnalyticsScreen> = {
+export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, AnalyticsScreen> = {
   FirstLaunch: 'home',
   Tabs: 'home',
   Today: 'home',

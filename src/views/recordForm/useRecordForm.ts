@@ -46,7 +46,7 @@ export function useRecordForm<Values extends object, Valid, Field extends string
     if (isSavedRef.current) return;
     const result = validateValues(values);
     if (!result.isValid) {
-      reportInvalidSubmit(result.errors);
+      reportInvalidSubmit();
     } else if (await runAction(() => saveRecord(result.value), { successMessage })) {
       isSavedRef.current = true;
       closeForm(navigateAfterSave && (() => navigateAfterSave(result.value)));

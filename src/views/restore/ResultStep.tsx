@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceMessage } from '../../component/feedback/announceMessage';
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { describeRestoreResult } from '../../utils/backup/describeRestore';
@@ -18,7 +18,7 @@ export function ResultStep({ result, onBack }: { result: RestoreResult; onBack()
   const isFirstLaunch = useSettings().firstLaunchCompletedAt === null;
   const message = describeRestoreResult(result);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${TITLE}. ${message}`), [message]);
+  useEffect(() => announceMessage(`${TITLE}. ${message}`), [message]);
 
   return (
     <RestoreStep

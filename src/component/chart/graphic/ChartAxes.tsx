@@ -21,8 +21,13 @@ interface AxisProps {
   layout: ChartLayout;
 }
 
+/** Victory's default transparent stroke would put each label into a PDF's text twice. */
+function getLabelStyle({ palette, fontFamily }: ChartRenderer): Record<string, string> {
+  return { fill: palette.colors.textSecondary, stroke: 'none', fontFamily };
+}
+
 export function ValueAxis({ renderer, layout, ticks }: AxisProps & { ticks: ValueTicks }): ReactNode {
-  const { Axis, palette, fontFamily } = renderer;
+  const { Axis, palette } = renderer;
   const padding = getPlotPadding(layout);
   const labelLength = Math.max(...ticks.map(tick => String(tick).length));
   const fontSize = Math.min(layout.fontSize, (padding.left - VALUE_LABEL_PADDING) / estimateTextWidth(labelLength, 1));
@@ -40,7 +45,7 @@ export function ValueAxis({ renderer, layout, ticks }: AxisProps & { ticks: Valu
         axis: HIDDEN_STYLE,
         ticks: { ...HIDDEN_STYLE, size: 0 },
         grid: { stroke: palette.colors.divider, strokeWidth: 1 },
-        tickLabels: { fill: palette.colors.textSecondary, fontFamily, fontSize, padding: VALUE_LABEL_PADDING },
+        tickLabels: { ...getLabelStyle(renderer), fontSize, padding: VALUE_LABEL_PADDING },
       }}
     />
   );
@@ -52,7 +57,7 @@ export function TimeAxis({
   range,
   dateFormatter,
 }: AxisProps & { range: DateRange; dateFormatter: DateFormatter }): ReactNode {
-  const { Axis, palette, fontFamily } = renderer;
+  const { Axis, palette } = renderer;
   const { firstDay, lastDay } = createTimeScale(range, layout);
   const ticks = listTimeTicks(range, layout, dateFormatter);
   // Given no tick values, Victory would generate numeric ones.
@@ -70,7 +75,7 @@ export function TimeAxis({
         axis: HIDDEN_STYLE,
         grid: HIDDEN_STYLE,
         ticks: { stroke: palette.colors.outline, size: TIME_TICK_SIZE },
-        tickLabels: { fill: palette.colors.textSecondary, fontFamily, fontSize: layout.fontSize, padding: 3 },
+        tickLabels: { ...getLabelStyle(renderer), fontSize: layout.fontSize, padding: 3 },
       }}
     />
   );

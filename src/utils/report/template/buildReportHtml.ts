@@ -29,8 +29,13 @@ const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext)
   photos: buildPhotoAppendix,
 };
 
+const MAX_UNBROKEN_ROW_COUNT = 20;
+
 function buildSection(title: string, body: Markup | null, isAppendix = false): Markup | null {
-  return body && markup`<section class="${isAppendix && 'appendix'}"><h2>${title}</h2>${body}</section>`;
+  if (!body) return null;
+  // Moving a long table to the next page would leave most of this one blank.
+  const isShort = body.html.split('<tr>').length <= MAX_UNBROKEN_ROW_COUNT;
+  return markup`<section class="${isAppendix ? 'appendix' : isShort && 'unbroken'}"><h2>${title}</h2>${body}</section>`;
 }
 
 async function buildLaterPages(

@@ -27,7 +27,7 @@ function quoteCssString(value: string): string {
  * - It would take a `size` in @page as the area inside the margins, so there is none.
  * - It splits table rows across pages but keeps blocks whole, so each row is a flex container.
  * - It ignores `break-after: avoid`, so a heading reserves space below itself.
- * It neither repeats table headers nor prints margin boxes, so a section stays on one page where it can, and nothing
+ * It neither repeats table headers nor prints margin boxes, so a short section stays on one page, and nothing
  * appears only in `runningFooter`.
  */
 export function buildStyleSheet(width: number, runningFooter: string): Markup {
@@ -45,7 +45,7 @@ small { display: block; font-size: ${SMALL_FONT.size}px; line-height: ${SMALL_FO
 h2 { font-size: 15px; line-height: 20px; padding: 20px 0 76px; margin-bottom: -72px; break-inside: avoid }
 h3 { font-size: inherit }
 ol { padding-left: ${LIST_INDENT}px }
-section, li, figure, .unbroken { break-inside: avoid }
+li, figure, .unbroken { break-inside: avoid }
 .plan + .plan { margin-top: 12px }
 .table-note { padding-top: 4px }
 .multiline { white-space: pre-line }
