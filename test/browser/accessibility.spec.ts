@@ -1,0 +1,75 @@
+import { SCREEN_TOURS } from '../screenTour';
+import { expectAccessible } from './support/accessibility';
+import { openApp } from './support/app';
+import { chooseFiles } from './support/files';
+import { expect, test } from './support/fixtures';
+import { listLayoutFaults } from './support/layoutFaults';
+
+const DISPLAYS = [
+  { name: 'a phone, light', viewport: { width: 390, height: 844 }, colorScheme: 'light', textScale: 1 },
+  { name: '200% text on 320 dp, dark', viewport: { width: 320, height: 640 }, colorScheme: 'dark', textScale: 2 },
+  { name: 'a tablet, dark', viewport: { width: 1024, height: 768 }, colorScheme: 'dark', textScale: 1 },
+] as const;
+
+async function performStep(page, { role, name, text, csvText }) {
+  const dialogs = page.getByRole('dialog');
+  const control = ((await dialogs.count()) > 0 ? dialogs.last() : page).getByRole(role, { name }).first();
+  if (csvText)
+    await chooseFiles(page, () => control.click(), {
+      name: 'diary.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(csvText),
+    });
+  else await (text ? control.fill(text) : control.click());
+}
+
+async function checkView(page, view) {
+  await test.step(view, async () => {
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expectAccessible(page);
+    await expect.poll(() => listLayoutFaults(page)).toEqual([]);
+  });
+}
+
+for (const { name: displayName, textScale, ...options } of DISPLAYS) {
+  test.describe(displayName, () => {
+    test.use(options);
+
+    test('first launch passes axe, has 48 dp targets and clips nothing', async ({ page }) => {
+      await openApp(page, { textScale, frame: 'off' });
+      await checkView(page, 'disclaimer');
+      await page.getByRole('button', { name: 'I understand' }).click();
+      await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport();
+      await checkView(page, 'preferences');
+    });
+
+    for (const [area, steps] of Object.entries(SCREEN_TOURS)) {
+      test(`${area} passes axe, has 48 dp targets and clips nothing`, async ({ page }) => {
+        await openApp(page, { sample: 500, textScale, frame: 'off' });
+        for (const step of steps) {
+          await performStep(page, step);
+          if (step.view) await checkView(page, step.view);
+        }
+      });
+    }
+  });
+}
+
+test('focus moves into a dialog, and returns to the control that opened it', async ({ page }) => {
+  await openApp(page, { sample: 0 });
+  await page.getByRole('tab', { name: 'History' }).click();
+  const organFilter = page.getByRole('button', { name: 'Organ' });
+  await organFilter.press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+  await expect(organFilter).toBeFocused();
+});
+
+test('with every feature in use, the main actions of Today show without scrolling at 360 × 640', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, { sample: 500 });
+  const actions = page.getByRole('button', { name: /^(Log symptom|FSS check-in|Confirm steroid dose|Log again: .*)$/ });
+  await expect(actions).toHaveCount(7);
+  for (const action of await actions.all()) await expect(action).toBeInViewport({ ratio: 1 });
+});
