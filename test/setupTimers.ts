@@ -1,9 +1,10 @@
-const MIN_BACKGROUND_DELAY_MS = 45_000;
-
 const createTimeout = globalThis.setTimeout;
+const timeouts = [];
 
-// RTK Query evicts unused cache entries after 60 seconds, and those timers must not keep Jest from exiting.
-globalThis.setTimeout = Object.assign((callback, delayMs, ...values) => {
-  const timeout = createTimeout(callback, delayMs, ...values);
-  return delayMs >= MIN_BACKGROUND_DELAY_MS ? timeout.unref() : timeout;
+globalThis.setTimeout = Object.assign((...parameters) => {
+  timeouts.push(createTimeout(...parameters));
+  return timeouts.at(-1);
 }, createTimeout);
+
+// RTK Query evicts unused cache entries after 60 seconds, and those timers would keep Jest from exiting.
+afterAll(() => timeouts.forEach(timeout => clearTimeout(timeout)));
