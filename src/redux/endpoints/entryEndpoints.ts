@@ -8,7 +8,7 @@ import type { EntryDraft } from '../../utils/entry/entryDraft';
 import type { SymptomEntry } from '../../utils/entry/types';
 import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
 
-const entryApi = journalApi.injectEndpoints({
+export const entryApi = journalApi.injectEndpoints({
   endpoints: build => ({
     // `formId` gives each form its own result. It has no tags, so that chips never move while the form is open.
     loadEntryForm: build.query<EntryFormData, EntryFormRequest & { formId: string }>({
@@ -35,7 +35,6 @@ const entryApi = journalApi.injectEndpoints({
 
 export const {
   useLoadEntryFormQuery,
-  useSaveEntryMutation,
   useListDraftsQuery,
   useDiscardDraftMutation,
   useResetOrganOrderMutation,

@@ -1,6 +1,6 @@
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { useSaveEntryMutation } from '../../redux/endpoints/entryEndpoints';
+import { entryApi } from '../../redux/endpoints/entryEndpoints';
 import { selectIsAddingPhotos, selectOpenForm } from '../../redux/entryDraftSlice';
 import { finishDraft } from '../../redux/entryDraftThunks';
 import { useAppStore } from '../../redux/hooks';
@@ -32,7 +32,6 @@ export function useEntrySubmit(): EntrySubmit {
   const { requestConfirmation } = useFeedback();
   const store = useAppStore();
   const runAction = useAction();
-  const [saveEntry] = useSaveEntryMutation();
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const errors = useDraftSelector(draft => {
     const result = invalidSubmitCount > 0 ? validateEntryDraft(draft, clock.getNow()) : null;
@@ -48,7 +47,9 @@ export function useEntrySubmit(): EntrySubmit {
     const result = validateEntryDraft(form.draft, clock.getNow());
     if (!result.isValid) return reportInvalidSubmit();
 
-    const saveThunk = finishDraft(formId, () => saveEntry(result.value).unwrap());
+    // The mutation's hook would re-render the whole form when the save starts and again when it ends.
+    const saveEntry = entryApi.endpoints.saveEntry.initiate(result.value, { track: false });
+    const saveThunk = finishDraft(formId, () => store.dispatch(saveEntry).unwrap());
     if (await runAction(() => store.dispatch(saveThunk), { successMessage: 'Entry saved' })) onSaved(result.value);
   }
 
