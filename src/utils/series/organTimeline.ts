@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { countDays } from '../date/dateRange';
 import { addDays } from '../date/localDate';
-import type { DateRange } from '../date/types';
+import type { DateRange, LocalDate } from '../date/types';
 import { ORGAN_IDS, ORGAN_NAMES, type OrganFilter } from '../entry/organs';
 
 const MAX_DAY_COUNT_FOR_DAYS = 35;
@@ -37,12 +37,17 @@ export function getPeriodUnit(range: DateRange): PeriodUnit {
   return dayCount <= MAX_DAY_COUNT_FOR_WEEKS ? 'week' : 'month';
 }
 
+function getPeriodEndDate(date: LocalDate, unit: PeriodUnit): LocalDate {
+  if (unit === 'day') return date;
+  const periodEnd = moment.utc(Date.parse(date)).endOf(unit === 'week' ? 'isoWeek' : unit);
+  return periodEnd.toISOString().slice(0, 10);
+}
+
 /** Divides `range` into calendar periods, with the first and last cut to fit. A week starts on Monday. */
 export function listPeriods(range: DateRange, unit: PeriodUnit): DateRange[] {
   const periods: DateRange[] = [];
   for (let startDate = range.startDate; startDate <= range.endDate;) {
-    const periodEnd = moment.utc(Date.parse(startDate)).endOf(unit === 'week' ? 'isoWeek' : unit);
-    const periodEndDate = periodEnd.toISOString().slice(0, 10);
+    const periodEndDate = getPeriodEndDate(startDate, unit);
     periods.push({ startDate, endDate: periodEndDate < range.endDate ? periodEndDate : range.endDate });
     startDate = addDays(periodEndDate, 1);
   }

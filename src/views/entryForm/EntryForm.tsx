@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
+import { DeferredMount } from '../../component/layout/DeferredMount';
 import { Screen } from '../../component/layout/Screen';
 import { finishDraft } from '../../redux/entryDraftThunks';
 import { useAppDispatch } from '../../redux/hooks';
@@ -68,20 +69,22 @@ export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): Re
       <OrgansField error={errors.organIds} />
       <ConditionalFields mmrcError={errors.mmrc} />
       <SteroidRow time={time} />
-      <TriggersField />
-      <SleepField />
-      <PhotosField />
-      <NotesField scrollRef={scrollRef} />
-      {isStoredEntry ? (
-        <DeleteEntryButton />
-      ) : (
-        <Button
-          variant="secondary"
-          label="Save and add another"
-          icon={ListPlus}
-          onPress={() => submitEntry(onAddAnother)}
-        />
-      )}
+      <DeferredMount>
+        <TriggersField />
+        <SleepField />
+        <PhotosField />
+        <NotesField scrollRef={scrollRef} />
+        {isStoredEntry ? (
+          <DeleteEntryButton />
+        ) : (
+          <Button
+            variant="secondary"
+            label="Save and add another"
+            icon={ListPlus}
+            onPress={() => submitEntry(onAddAnother)}
+          />
+        )}
+      </DeferredMount>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Dialog } from '../../component/feedback/Dialog';
@@ -70,7 +70,7 @@ function ChoiceFilter<Value extends string>({ name, options, value, onChange }: 
   );
 }
 
-export function HistoryFilterBar({
+export const HistoryFilterBar = memo(function HistoryFilterBar({
   filter,
   onChange,
 }: {
@@ -121,4 +121,4 @@ export function HistoryFilterBar({
       />
     </ScrollView>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import List from 'lucide-react-native/icons/list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -34,7 +34,10 @@ export function HistoryScreen({ route }: BottomTabScreenProps<TabParams, 'Histor
     setAppliedRequest(requestedFilter);
     setFilter(requestedFilter);
   }
-  const updateFilter = (changes: HistoryFilter): void => setFilter({ ...filter, ...changes });
+  const updateFilter = useCallback(
+    (changes: HistoryFilter) => setFilter(previous => ({ ...previous, ...changes })),
+    [],
+  );
 
   const debouncedSearchText = useDebouncedValue(filter.searchText, SEARCH_DELAY_MS);
   const queryFilter = { ...filter, searchText: filter.searchText && debouncedSearchText };

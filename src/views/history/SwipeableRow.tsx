@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Swipeable } from 'react-native-gesture-handler';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -15,20 +15,14 @@ const DeletePanel = styled.View`
   background-color: ${({ theme }) => theme.colors.errorContainer};
 `;
 
-function renderDeletePanel(): ReactNode {
-  return (
-    <DeletePanel>
-      <Icon glyph={Trash} color="error" />
-    </DeletePanel>
-  );
-}
-
 /** A History row that asks to delete its record when swiped left. Each editor has a Delete button too. */
 export function SwipeableRow({ item, actions }: { item: HistoryItem; actions: HistoryActions }): ReactNode {
   const { colors } = useTheme();
   const swipeableRef = useRef<Swipeable>(null);
   // Releasing a swipe over the row also fires its onPress.
   const isSwipingRef = useRef(false);
+  // An SVG icon is several native views, and few rows are ever swiped.
+  const [wasSwiped, setWasSwiped] = useState(false);
 
   // The list recycles rows, and another record must not inherit an open one.
   useEffect(() => {
@@ -47,9 +41,12 @@ export function SwipeableRow({ item, actions }: { item: HistoryItem; actions: Hi
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderDeletePanel}
+      renderRightActions={() => <DeletePanel>{wasSwiped && <Icon glyph={Trash} color="error" />}</DeletePanel>}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+        setWasSwiped(true);
+      }}
       onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={async () => {
         await actions.deleteItem(item);

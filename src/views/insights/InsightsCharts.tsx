@@ -6,22 +6,27 @@ import { DayCursorProvider } from '../../component/chart/DayCursorProvider';
 import { Column } from '../../component/layout/Flex';
 import { defineMainCharts } from '../../utils/series/chartDefinitions';
 import { findLastDay } from '../../utils/series/chartValues';
+import type { ChartDefinition } from '../../utils/series/types';
 import { useSettings } from '../hooks/useSettings';
 import { CumulativeDoseSection } from './CumulativeDoseSection';
 import { SecondarySections } from './SecondarySections';
 
+/** The lower sections neither query nor render until the main charts are on screen. */
+function DeferredSections({ doseChart }: { doseChart: ChartDefinition }): ReactNode {
+  const deferredDoseChart = useDeferredValue<ChartDefinition | null>(doseChart, null);
+  return deferredDoseChart && <SecondarySections doseChart={deferredDoseChart} />;
+}
+
 export const InsightsCharts = memo(function InsightsCharts({ data }: { data: LoadedChartData }): ReactNode {
   const { doseUnit } = useSettings();
   const { severity, fss, mmrc, dose } = useMemo(() => defineMainCharts(data, doseUnit), [data, doseUnit]);
-  // The lower sections neither query nor render until the main charts are on screen.
-  const deferredDoseChart = useDeferredValue<typeof dose | null>(dose, null);
   const { cumulativeDose } = data.doseTimeline;
   return (
     <DayCursorProvider range={data.range} defaultDay={findLastDay([severity, fss, mmrc])}>
       <Column $gap={20}>
         <ChartCard charts={[severity, fss, mmrc, dose]} />
         {cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={data.range} />}
-        {deferredDoseChart && <SecondarySections doseChart={deferredDoseChart} />}
+        <DeferredSections doseChart={dose} />
       </Column>
     </DayCursorProvider>
   );

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
@@ -60,7 +60,11 @@ function SymptomDialog({ symptoms, chosenIds, onChange, onClose }: SymptomDialog
 }
 
 /** Chips for the most frequent symptoms and the chosen ones. A searchable dialog has the rest. */
-export function SymptomChips({ symptoms, chosenIds, onChange }: SymptomChipsProps): ReactNode {
+export const SymptomChips = memo(function SymptomChips({
+  symptoms,
+  chosenIds,
+  onChange,
+}: SymptomChipsProps): ReactNode {
   const { showToast } = useFeedback();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const frequentIds = listFrequentSymptomIds(symptoms, FREQUENT_CHIP_COUNT);
@@ -95,4 +99,4 @@ export function SymptomChips({ symptoms, chosenIds, onChange }: SymptomChipsProp
       )}
     </>
   );
-}
+});
