@@ -12,8 +12,8 @@ const DISPLAYS = [
 ] as const;
 
 async function performStep(page, { role, name, text, csvText }) {
-  const dialogs = page.getByRole('dialog');
-  const control = ((await dialogs.count()) > 0 ? dialogs.last() : page).getByRole(role, { name }).first();
+  const uncoveredElements = page.locator('[role=dialog] *, body:not(:has([role=dialog])) *');
+  const control = page.getByRole(role, { name }).and(uncoveredElements).first();
   if (csvText)
     await chooseFiles(page, () => control.click(), {
       name: 'diary.csv',
@@ -42,6 +42,20 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS) {
       await page.getByRole('button', { name: 'I understand' }).click();
       await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport();
       await checkView(page, 'preferences');
+    });
+
+    test('the photo viewers pass axe, have 48 dp targets and clip nothing', async ({ page }) => {
+      await openApp(page, { sample: 500, textScale, frame: 'off' });
+      await page.getByRole('tab', { name: 'More' }).click();
+      await page.getByRole('button', { name: 'Photos' }).click();
+      const photos = page.getByLabel(/Rash · severity/);
+      await photos.first().click();
+      await checkView(page, 'one photo');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByRole('button', { name: 'Compare' }).click();
+      for (const index of [0, 1]) await photos.nth(index).click();
+      await expect(page.getByRole('dialog', { name: 'Side by side' })).toBeVisible();
+      await checkView(page, 'two photos');
     });
 
     for (const [area, steps] of Object.entries(SCREEN_TOURS)) {
