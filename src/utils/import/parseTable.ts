@@ -46,6 +46,7 @@ function parseInChunks(
 export async function parseTable(fileText: string, task: TaskOptions = {}): Promise<ImportTable> {
   const text = fileText.replace(/\r\n?/g, '\n');
   if (!/\S/.test(text)) throw new ImportRefusedError('This file is empty.');
+  await reportProgress(task, 0);
   const header = locateHeader(text);
 
   let headers: string[] = [];
