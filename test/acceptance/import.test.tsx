@@ -42,7 +42,7 @@ test('corrections in the preview apply, nothing is stored before Import, and Und
 
 test('an ambiguous date order is asked, and a failed write keeps the preview', async () => {
   const context = await openPreview('Date,Cough\n02/03/2026,4');
-  await screen.findByText(/can be read two ways/);
+  await screen.findByText(/can be read in more than one way/);
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   await pressControl('radio', 'Month first');
   await screen.findByText('3 Feb 2026');

@@ -3,6 +3,14 @@ import type { SqlRow, SqlValue } from '../platform/SqlDatabase';
 import type { SqlExecutor } from './Database';
 import { insertRows } from './insertRows';
 
+/** The `updated_at` of a row that the user has never saved. Any edit wins over it on restore. */
+export const NEVER_EDITED: Instant = 0;
+
+/** A watch or imported row can reach a second phone after it was edited on the first, and must not count as newer. */
+export function addInitialVersion(row: SqlRow, now: Instant): SqlRow {
+  return { ...row, updated_at: row.source === 'watch' || row.source === 'import' ? NEVER_EDITED : now };
+}
+
 export interface RecordMapping<Value, Row> {
   table: string;
   /** Returns every column but `updated_at`. */
@@ -75,7 +83,7 @@ export function createRecordRepository<Value, Row extends SqlRow & { id: string 
       await insertRows(
         transaction,
         table,
-        records.map(record => ({ ...toRow(record), updated_at: now })),
+        records.map(record => addInitialVersion(toRow(record), now)),
       );
     },
     deleteById: (transaction, id, now) => deleteRows(transaction, table, 'id = ?', [id], now),

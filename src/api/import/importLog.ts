@@ -4,6 +4,7 @@ import type { Instant } from '../../utils/date/types';
 import type { LatestImport } from '../../utils/import/types';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
+import { NEVER_EDITED } from '../database/recordRepository';
 import { deleteProperty, getProperty, setProperty } from '../database/repositories/propertyRepository';
 
 const importLogSchema = z.object({
@@ -11,7 +12,6 @@ const importLogSchema = z.object({
   localDate: z.string(),
   entryCount: z.number(),
   doseCount: z.number(),
-  importedAt: z.number(),
 });
 
 /** For each table that an import writes to, in deletion order, the condition under which nothing else needs a row. */
@@ -22,18 +22,14 @@ const UNREFERENCED_CONDITIONS = {
   symptom_trigger: 'id NOT IN (SELECT trigger_id FROM entry_trigger)',
 };
 
-export async function getLatestImport(executor: SqlExecutor): Promise<(LatestImport & { importedAt: Instant }) | null> {
+export async function getLatestImport(executor: SqlExecutor): Promise<LatestImport | null> {
   return parseJson((await getProperty(executor, 'latest-import')) ?? '', importLogSchema);
 }
 
-/** Replaces the log of the previous import. `importedAt` must be the `updated_at` of every logged record. */
-export async function beginImportLog(
-  transaction: SqlExecutor,
-  summary: LatestImport,
-  importedAt: Instant,
-): Promise<void> {
+/** Replaces the log of the previous import. */
+export async function beginImportLog(transaction: SqlExecutor, summary: LatestImport): Promise<void> {
   await transaction.execute('DELETE FROM imported_record');
-  await setProperty(transaction, 'latest-import', JSON.stringify({ ...summary, importedAt }));
+  await setProperty(transaction, 'latest-import', JSON.stringify(summary));
 }
 
 export async function logImportedRecords(
@@ -49,18 +45,18 @@ export async function logImportedRecords(
 
 /**
  * Deletes the records of the latest import that the user has not edited, used or opened in a draft.
- * It leaves no tombstones, so that the file can be imported again with other choices.
+ * Restore honours their tombstones and import ignores them, so the file can be imported again with other choices.
  */
-export async function undoLatestImport(transaction: SqlExecutor): Promise<void> {
-  const latestImport = await getLatestImport(transaction);
-  if (!latestImport) return;
-  for (const [table, condition] of Object.entries(UNREFERENCED_CONDITIONS)) {
+export async function undoLatestImport(transaction: SqlExecutor, now: Instant): Promise<void> {
+  for (const [table, isUnreferenced] of Object.entries(UNREFERENCED_CONDITIONS)) {
+    const condition = `id IN (SELECT record_id FROM imported_record WHERE table_name = '${table}')
+      AND updated_at = ${NEVER_EDITED} AND ${isUnreferenced}
+      AND NOT EXISTS (SELECT 1 FROM entry_draft WHERE instr(content, ${table}.id))`;
     await transaction.execute(
-      `DELETE FROM ${table} WHERE id IN (SELECT record_id FROM imported_record WHERE table_name = ?)
-         AND updated_at = ? AND ${condition}
-         AND NOT EXISTS (SELECT 1 FROM entry_draft WHERE instr(entry_id || content, ${table}.id))`,
-      [table, latestImport.importedAt],
+      `INSERT OR REPLACE INTO tombstone (id, deleted_at, is_undone_import) SELECT id, ?, 1 FROM ${table} WHERE ${condition}`,
+      [now],
     );
+    await transaction.execute(`DELETE FROM ${table} WHERE ${condition}`);
   }
   await transaction.execute('DELETE FROM imported_record');
   await deleteProperty(transaction, 'latest-import');

@@ -1,22 +1,60 @@
+import { groupBy } from '../../utils/collection/groupBy';
+import { getImportIdPrefix } from '../../utils/import/importIds';
+import { matchOccurrences, type RowContent, type StoredOccurrence } from '../../utils/import/matchOccurrences';
 import { parseDiary } from '../../utils/import/parseDiary';
-import type { ImportMapping, ImportPlan, ImportTable, ParsedDiary, ParsedRecord } from '../../utils/import/types';
+import type {
+  ImportMapping,
+  ImportPlan,
+  ImportTable,
+  ParsedDiary,
+  ParsedDose,
+  ParsedEntry,
+  ParsedRecord,
+} from '../../utils/import/types';
 import { processInBatches } from '../../utils/task/processInBatches';
 import { createSubtask, type TaskOptions } from '../../utils/task/task';
 import type { SqlExecutor } from '../database/Database';
 import type { JournalContext } from '../JournalContext';
 
-/** Returns those of `values` that occur in `column` of `table`. */
-async function findStoredValues(
+interface RecordKind<Value> {
+  table: string;
+  contentColumns: string;
+  getContent(record: Value): RowContent;
+}
+
+const ENTRY_KIND: RecordKind<ParsedEntry> = {
+  table: 'symptom_entry',
+  contentColumns: 'severity AS value, notes',
+  getContent: ({ severity, notes }) => ({ value: severity, notes }),
+};
+
+const DOSE_KIND: RecordKind<ParsedDose> = {
+  table: 'steroid_dose',
+  contentColumns: `dose_mg AS value, '' AS notes`,
+  getContent: ({ doseMg }) => ({ value: doseMg, notes: '' }),
+};
+
+const SKIP_REASONS = {
+  deleted: 'You imported this before and then deleted it.',
+  different: 'You imported this before with a different value or note, which stays. You can edit it in History.',
+  dayHasDose: 'This day keeps the steroid dose that is already in your journal.',
+};
+
+/** Returns the records and tombstones whose id starts with one of `prefixes`. An undone import's are left out. */
+function listStoredOccurrences(
   executor: SqlExecutor,
-  table: string,
-  column: string,
-  values: string[],
-): Promise<Set<string>> {
-  const rows = await executor.queryRows<{ value: string }>(
-    `SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM ${table} WHERE ${column} = value)`,
-    [JSON.stringify(values)],
+  { table, contentColumns }: RecordKind<never>,
+  prefixes: string[],
+): Promise<StoredOccurrence[]> {
+  const hasPrefix = `stored.id BETWEEN prefix.value AND prefix.value || 'g'`;
+  const prefixesJson = JSON.stringify(prefixes);
+  return executor.queryRows(
+    `SELECT stored.id, ${contentColumns}, iif(updated_at, 'edited', 'unedited') AS state
+       FROM json_each(?) AS prefix CROSS JOIN ${table} AS stored ON ${hasPrefix}
+     UNION ALL SELECT stored.id, NULL, '', 'deleted'
+       FROM json_each(?) AS prefix CROSS JOIN tombstone AS stored ON ${hasPrefix} AND NOT is_undone_import`,
+    [prefixesJson, prefixesJson],
   );
-  return new Set(rows.map(row => row.value));
 }
 
 /** Removes from `diary` the records that the journal has or once had, and the doses of days that have a dose. */
@@ -29,38 +67,42 @@ export async function excludeStoredRecords(
   let existingRecordCount = 0;
 
   async function selectNewRecords<Value extends ParsedRecord>(
-    table: string,
+    kind: RecordKind<Value>,
     records: Value[],
     subtask: TaskOptions,
   ): Promise<Value[]> {
     const newRecords: Value[] = [];
-    await processInBatches(records, subtask, async batch => {
-      const ids = batch.map(record => record.id);
-      const existingIds = await findStoredValues(executor, table, 'id', ids);
-      const deletedIds = await findStoredValues(executor, 'tombstone', 'id', ids);
-      for (const record of batch) {
-        if (existingIds.has(record.id)) existingRecordCount += 1;
-        else if (deletedIds.has(record.id))
-          skippedRows.push({ lineNumber: record.lineNumber, reason: 'You imported this before and then deleted it.' });
-        else newRecords.push(record);
+    await processInBatches([...groupBy(records, record => getImportIdPrefix(record.id))], subtask, async groups => {
+      const occurrences = await listStoredOccurrences(
+        executor,
+        kind,
+        groups.map(([prefix]) => prefix),
+      );
+      const occurrencesByPrefix = groupBy(occurrences, stored => getImportIdPrefix(stored.id));
+      for (const [prefix, group] of groups) {
+        for (const { record, status } of matchOccurrences(
+          group,
+          occurrencesByPrefix.get(prefix) ?? [],
+          kind.getContent,
+        )) {
+          if (status === 'new') newRecords.push(record);
+          else if (status === 'existing') existingRecordCount += 1;
+          else skippedRows.push({ lineNumber: record.lineNumber, reason: SKIP_REASONS[status] });
+        }
       }
     });
     return newRecords;
   }
 
-  const entries = await selectNewRecords('symptom_entry', diary.entries, createSubtask(task, 0, 0.9));
-  const newDoses = await selectNewRecords('steroid_dose', diary.doses, createSubtask(task, 0.9, 1));
-  const datesWithDose = await findStoredValues(
-    executor,
-    'steroid_dose',
-    'local_date',
-    newDoses.map(dose => dose.time.localDate),
-  );
+  const entries = await selectNewRecords(ENTRY_KIND, diary.entries, createSubtask(task, 0, 0.9));
+  const newDoses = await selectNewRecords(DOSE_KIND, diary.doses, createSubtask(task, 0.9, 1));
+  const doseDays = await executor.queryRows<{ local_date: string }>('SELECT DISTINCT local_date FROM steroid_dose');
+  const datesWithDose = new Set(doseDays.map(row => row.local_date));
   for (const { lineNumber, time } of newDoses) {
-    if (datesWithDose.has(time.localDate))
-      skippedRows.push({ lineNumber, reason: 'This day keeps the steroid dose that is already in your journal.' });
+    if (datesWithDose.has(time.localDate)) skippedRows.push({ lineNumber, reason: SKIP_REASONS.dayHasDose });
   }
   return {
+    diary,
     entries,
     doses: newDoses.filter(dose => !datesWithDose.has(dose.time.localDate)),
     skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),

@@ -1,3 +1,4 @@
+import { createExportBytes, restoreBytes } from '../../../test/backup/archiveFiles';
 import { buildDose, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { FLAREDOWN_CSV, LONG_CSV, WIDE_CSV } from '../../../test/fixtures/importFiles';
@@ -17,6 +18,7 @@ async function importText(context, content, task = {}) {
   return storeImport(context, { fileName: 'diary.csv', plan, matches: new Map() }, task);
 }
 
+const undoImport = ({ database }) => database.runTransaction(transaction => undoLatestImport(transaction, 1));
 const listEntries = ({ database }) => selectEntries(database, 'ORDER BY occurred_at, severity');
 const listCustomSymptoms = ({ database }) => database.queryRows('SELECT name FROM symptom WHERE is_custom');
 
@@ -39,6 +41,35 @@ test('an overlapping file adds only what is new, and a deleted entry stays delet
   expect(await listEntries(context)).toHaveLength(3);
 });
 
+test('a newer export that lists a second rating first adds that rating, and a changed row is reported', async () => {
+  const context = createTestContext();
+  await importText(context, 'Date,Cough\n2026-10-03,3\n2026-10-04,1');
+  const text = 'Date,Cough\n2026-10-03,9\n2026-10-03,3\n2026-10-04,2';
+  expect(await importText(context, text)).toMatchObject({ existingRecordCount: 1, skippedRows: [{ lineNumber: 4 }] });
+  expect(await importText(context, text)).toMatchObject({ entries: [], existingRecordCount: 2 });
+  expect((await listEntries(context)).map(entry => entry.severity)).toEqual([3, 9, 1]);
+});
+
+test('an edit wins over the same row imported later on a second phone, in both directions', async () => {
+  const [firstPhone, secondPhone] = [createTestContext(), createTestContext({ now: '2027-02-01T00:00:00Z' })];
+  for (const phone of [firstPhone, secondPhone]) await importText(phone, FLAREDOWN_CSV);
+  const entry = { ...(await listEntries(firstPhone))[0], notes: 'Edited' };
+  await firstPhone.database.runTransaction(transaction => upsertEntry(transaction, entry, firstPhone.clock.getNow()));
+
+  await restoreBytes(firstPhone, await createExportBytes(secondPhone));
+  await restoreBytes(secondPhone, await createExportBytes(firstPhone));
+  for (const phone of [firstPhone, secondPhone]) expect(await listEntries(phone)).toMatchObject([{ notes: 'Edited' }]);
+});
+
+test('restoring an earlier backup does not bring back an undone import', async () => {
+  const context = createTestContext();
+  await importText(context, LONG_CSV);
+  const bytes = await createExportBytes(context);
+  await undoImport(context);
+  await restoreBytes(context, bytes);
+  expect(await listEntries(context)).toEqual([]);
+});
+
 test('a day with a recorded dose keeps it', async () => {
   const context = createTestContext();
   await storeRecords(context, doseRepository, [buildDose('2026-10-19T07:00', 20)]);
@@ -58,7 +89,7 @@ test('undo removes only the latest import’s unedited records, and allows impor
   const editedEntry = (await listEntries(context)).find(entry => entry.symptomId === 'headache');
   await context.database.runTransaction(transaction => upsertEntry(transaction, editedEntry, context.clock.getNow()));
 
-  await context.database.runTransaction(undoLatestImport);
+  await undoImport(context);
   expect((await listEntries(context)).map(entry => entry.symptomName)).toEqual([
     'Rash',
     'Headache',

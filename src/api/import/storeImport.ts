@@ -13,6 +13,7 @@ import { createSubtask, type TaskOptions } from '../../utils/task/task';
 import { capitalizeFirstLetter } from '../../utils/text/format';
 import { getNameKey } from '../../utils/text/names';
 import type { SqlExecutor } from '../database/Database';
+import { NEVER_EDITED } from '../database/recordRepository';
 import { doseRepository } from '../database/repositories/doseRepository';
 import { insertEntries } from '../database/repositories/entryRepository';
 import { symptomRepository } from '../database/repositories/symptomRepository';
@@ -73,9 +74,9 @@ async function createEntryWriter(
     await symptomRepository.insertRecords(
       transaction,
       newSymptoms.map(item => ({ ...item, isRespiratory: false })),
-      now,
+      NEVER_EDITED,
     );
-    await triggerRepository.insertRecords(transaction, newTriggers, now);
+    await triggerRepository.insertRecords(transaction, newTriggers, NEVER_EDITED);
     await insertEntries(transaction, entries, now);
     await logImportedRecords(transaction, 'symptom', newSymptoms.splice(0));
     await logImportedRecords(transaction, 'symptom_trigger', newTriggers.splice(0));
@@ -91,15 +92,16 @@ export function storeImport(
 ): Promise<ImportPlan> {
   return database.runTransaction(async transaction => {
     // The journal may have changed since the preview.
-    const plan = await excludeStoredRecords(transaction, request.plan, createSubtask(task, 0, 0.1));
+    const plan = await excludeStoredRecords(transaction, request.plan.diary, createSubtask(task, 0, 0.1));
     const { entries, doses } = plan;
     if (entries.length + doses.length > 0) {
       const now = clock.getNow();
-      await beginImportLog(
-        transaction,
-        { fileName: request.fileName, localDate: getToday(clock), entryCount: entries.length, doseCount: doses.length },
-        now,
-      );
+      await beginImportLog(transaction, {
+        fileName: request.fileName,
+        localDate: getToday(clock),
+        entryCount: entries.length,
+        doseCount: doses.length,
+      });
       await doseRepository.insertRecords(
         transaction,
         doses.map(dose => ({ ...dose, alternateDoseMg: null, confirmedFromPrevious: false, source: 'import' })),
@@ -112,6 +114,6 @@ export function storeImport(
         await createEntryWriter(transaction, request.matches, now),
       );
     }
-    return { ...plan, existingRecordCount: plan.existingRecordCount + request.plan.existingRecordCount };
+    return plan;
   });
 }

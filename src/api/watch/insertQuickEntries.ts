@@ -1,26 +1,26 @@
-import type { Instant, RecordTime } from '../../utils/date/types';
+import type { RecordTime } from '../../utils/date/types';
 import { createEmptyDetails } from '../../utils/entry/createEmptyDetails';
-import type { Symptom, SymptomEntry } from '../../utils/entry/types';
+import type { SymptomEntry } from '../../utils/entry/types';
 import type { FatigueRating } from '../../utils/scales/types';
 import { getWatchRecordId, getWatchRecordTime, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
 import type { SqlExecutor } from '../database/Database';
+import { insertRows } from '../database/insertRows';
+import { NEVER_EDITED } from '../database/recordRepository';
 import { insertEntries } from '../database/repositories/entryRepository';
 import { fatigueRatingRepository } from '../database/repositories/fatigueRatingRepository';
 import { symptomRepository } from '../database/repositories/symptomRepository';
 import { insertReceipts } from '../database/repositories/watchRepository';
 
-const UNKNOWN_SYMPTOM: Symptom = {
-  id: 'unknown-symptom',
-  name: 'Unknown symptom',
-  isCustom: false,
-  isHidden: true,
-  isRespiratory: false,
-};
-
-async function getUnknownSymptomId(transaction: SqlExecutor, now: Instant): Promise<string> {
-  const existingSymptom = await symptomRepository.findByName(transaction, UNKNOWN_SYMPTOM.name);
-  if (!existingSymptom) await symptomRepository.saveRecord(transaction, UNKNOWN_SYMPTOM, now);
-  return (existingSymptom ?? UNKNOWN_SYMPTOM).id;
+/** It takes the id that the watch sent, so that restoring the previous phone's backup gives it its real name. */
+async function insertUnknownSymptom(transaction: SqlExecutor, id: string): Promise<void> {
+  const row = symptomRepository.toRow({
+    id,
+    name: 'Unknown symptom',
+    isCustom: false,
+    isHidden: true,
+    isRespiratory: false,
+  });
+  await insertRows(transaction, 'symptom', [{ ...row, name_key: `${row.name_key} ${id}`, updated_at: NEVER_EDITED }]);
 }
 
 /** Stores each of `quickEntries` that was never received before, with its receipt. Returns the number stored. */
@@ -43,13 +43,10 @@ export async function insertQuickEntries(
     const record = { id, time: getWatchRecordTime(quickEntry, receiptTime), source: 'watch' } as const;
     if (kind === 'fatigue') {
       ratings.push({ ...record, rating: value });
-    } else {
-      entries.push({
-        ...record,
-        symptomId: symptomId && symptomIds.has(symptomId) ? symptomId : await getUnknownSymptomId(transaction, now),
-        severity: value,
-        ...createEmptyDetails(),
-      });
+    } else if (symptomId) {
+      if (!symptomIds.has(symptomId)) await insertUnknownSymptom(transaction, symptomId);
+      symptomIds.add(symptomId);
+      entries.push({ ...record, symptomId, severity: value, ...createEmptyDetails() });
     }
   }
   await insertEntries(transaction, entries, now);

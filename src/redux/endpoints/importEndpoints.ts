@@ -9,7 +9,7 @@ const importApi = journalApi.injectEndpoints({
       providesTags: ['Property'],
     }),
     undoImport: build.mutation<void, void>({
-      queryFn: createTransactionFn(undoLatestImport),
+      queryFn: createTransactionFn((transaction, _argument, now) => undoLatestImport(transaction, now)),
       invalidatesTags: JOURNAL_TAGS,
     }),
   }),

@@ -15,7 +15,9 @@ export function getOverdueRange(
   clock: Clock,
 ): DateRange | null {
   const endDate = addDays(today, -REMINDER_INTERVAL_DAYS);
-  const latestEvent = Math.max(firstLaunchCompletedAt ?? 0, lastBackupAt ?? 0, backupNoticeDismissedAt ?? 0);
+  // An event dated in the future came from a wrong clock, and would silence the reminder until then.
+  const events = [firstLaunchCompletedAt, lastBackupAt, backupNoticeDismissedAt];
+  const latestEvent = Math.max(...events.map(instant => (instant && instant <= clock.getNow() ? instant : 0)));
   if (getLocalDate(latestEvent, clock) > endDate) return null;
   // A record made after the backup, in a time zone further west, can be dated one day before it.
   const startDate = lastBackupAt === null ? MIN_LOCAL_DATE : addDays(getLocalDate(lastBackupAt, clock), -1);

@@ -1,6 +1,7 @@
 import { findSteroidDrug } from '../dose/steroidDrugs';
 import { normalizeName } from '../text/names';
 import { toKeyword } from './cellText';
+import { HEADER_SCALE_PATTERN } from './headerScales';
 
 export const COLUMN_ROLE_LABELS = {
   ignored: 'Not imported',
@@ -18,27 +19,16 @@ export const COLUMN_ROLE_LABELS = {
 
 export type ColumnRole = keyof typeof COLUMN_ROLE_LABELS;
 
-const REPEATABLE_ROLES: readonly ColumnRole[] = ['ignored', 'rating', 'dose', 'notes', 'triggers', 'organs'];
+const REPEATABLE_ROLES: readonly ColumnRole[] = ['ignored', 'rating', 'dose', 'time', 'notes', 'triggers', 'organs'];
 
 /** For each role, its header names in order of preference. */
 export const HEADER_NAMES_BY_ROLE = {
-  date: [
-    'date',
-    'date formatted',
-    'date time',
-    'date and time',
-    'datetime',
-    'timestamp',
-    'occurredat',
-    'entry date',
-    'datum',
-    'day',
-  ],
+  date: ['date', 'date formatted', 'date time', 'date and time', 'datetime', 'timestamp', 'entry date', 'datum', 'day'],
   time: ['time', 'time of day'],
-  symptom: ['symptom', 'symptom name', 'symptomname', 'symptoms'],
+  symptom: ['symptom', 'symptom name', 'symptoms'],
   severity: ['severity', 'rating', 'rating amount', 'symptom severity', 'intensity', 'score', 'level', 'value'],
-  organs: ['organs', 'organ', 'organnames'],
-  triggers: ['triggers', 'trigger', 'triggernames', 'tags'],
+  organs: ['organs', 'organ'],
+  triggers: ['triggers', 'trigger', 'tags'],
   notes: ['notes', 'note', 'comments', 'comment', 'remarks'],
 } as const satisfies Partial<Record<ColumnRole, readonly string[]>>;
 
@@ -47,11 +37,15 @@ export function getHeaderName(header: string): string {
   return normalizeName(toKeyword(header).replace(/[([].*[)\]]|\d+ ?[-–] ?\d+|[_/:.*&-]/g, ' '));
 }
 
+export function isDateHeader(cell: string): boolean {
+  return (HEADER_NAMES_BY_ROLE.date as readonly string[]).includes(getHeaderName(cell));
+}
+
 /** Returns the symptom that a rating column is named for: `Cough` for `Cough severity (0-10)`. */
 export function getColumnSymptomName(header: string): string {
   return (
     header
-      .replace(/[([]?\s*\d+\s*(?:[-–]|to)\s*\d+\s*[)\]]?$/, '')
+      .replace(HEADER_SCALE_PATTERN, '')
       .replace(/\s(?:severity|rating|score)\s*$/i, '')
       .trim() || header
   );
@@ -62,7 +56,7 @@ export function getColumnDrug(header: string): { drug: string; isKnownSteroid: b
   const name = normalizeName(
     toKeyword(header)
       .replace(/[()[\]_/,:]/g, ' ')
-      .replace(/\b(?:mg|daily|dose|dosage|per|day|total)\b/g, ' '),
+      .replace(/\b(?:mgs?|daily|dose|dosage|per|day|total)\b/g, ' '),
   );
   const knownDrug = findSteroidDrug(name);
   // A header with further words, such as `Prednisone tablets` or `Prednisone side effects`, may not hold mg.

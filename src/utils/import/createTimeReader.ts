@@ -1,8 +1,8 @@
 import { getCurrentRecordTime, isBeyondFutureLimit, resolveRecordTime } from '../date/recordTime';
 import type { Clock, LocalTime, RecordTime } from '../date/types';
 import { memoizeParser, quoteCell, type CellResult } from './cellText';
-import { parseDateText, splitDateCell } from './parseDateCell';
-import { parseTimeCell } from './parseTimeCell';
+import { isSerialDate, parseDateText, splitDateCell } from './parseDateCell';
+import { convertSerialTime, parseTimeCell } from './parseTimeCell';
 import type { DateOrder } from './types';
 
 export interface RowTime {
@@ -25,7 +25,7 @@ export function createTimeReader(
     if (!localDate)
       return { error: dateCell.trim() ? `${quoteCell(dateCell)} is not a date.` : 'The row has no date.' };
     const timeText = timeCell.trim() || embeddedTimeText;
-    const parsedTime = parseTime(timeText);
+    const parsedTime = parseTime(isSerialDate(dateText) ? convertSerialTime(timeText) : timeText);
     if (!parsedTime) return { error: `${quoteCell(timeText)} is not a time.` };
 
     const { localTime: sourceTime, utcOffsetMinutes, isApproximate } = parsedTime;

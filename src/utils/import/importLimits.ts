@@ -2,6 +2,9 @@ import { formatCount } from '../text/format';
 
 export const MAX_IMPORT_MEGABYTES = 50;
 export const MAX_IMPORT_ROWS = 500_000;
+/** Empty rows count here. A spreadsheet app can pad a file to its own limit of 1,048,576. */
+export const MAX_IMPORT_ROWS_WITH_EMPTY = 1_100_000;
+export const MAX_IMPORT_ROW_LENGTH = 1_000_000;
 export const MAX_IMPORT_COLUMNS = 500;
 export const MAX_IMPORT_ENTRIES = 1_000_000;
 /** Applies to symptoms and to triggers. More distinct names than this indicate a misassigned column. */

@@ -142,7 +142,7 @@ describe('dates and times', () => {
     '%j needs the user’s answer',
     async dates => {
       await expect(parseRows(...dates.map(date => `${date},,Cough,1`))).rejects.toThrow(
-        '“02/03/2026” on line 2 can be read two ways',
+        '“02/03/2026” on line 2 can be read in more than one way',
       );
     },
   );
@@ -196,6 +196,55 @@ test('a day’s dose is imported once, and never guessed', async () => {
   expect(diary.skippedRows.map(row => row.lineNumber).sort()).toEqual([4, 5, 6]);
 });
 
+test.each([
+  [
+    'a scale in one header',
+    'Date,Cough,Fatigue (1-5),Sleep (0-3)\n2026-09-14,5,5,1',
+    ['2026-09-14 12:00 Cough 5', '2026-09-14 12:00 Fatigue 10'],
+  ],
+  [
+    'drug columns',
+    'Date,Low mood,Pred,Methotrexate,Prednisolone 5mg\n2026-09-14,5,7.5,10,2',
+    ['2026-09-14 12:00 Low mood 5'],
+  ],
+  ['a form above the header', 'Name:,A,Date:,,Doctor:,B\nDate,Cough\n2026-09-14,5', ['2026-09-14 12:00 Cough 5']],
+  ['a weekday column named Day', 'Day,Logged on,Cough\nMonday,2026-09-14,5', ['2026-09-14 12:00 Cough 5']],
+  ['text in an unnamed column', 'Date,Cough,\n2026-09-14,5,saw GP', ['2026-09-14 12:00 Cough 5']],
+  ['an AM/PM column', 'Date,Time,AM/PM,Cough\n2026-09-14,8:30,PM,5', ['2026-09-14 20:30 Cough 5']],
+  [
+    'serial times',
+    'Date,Time,Cough\n46279,0.25,5\n46279.75,,5',
+    ['2026-09-14 06:00 Cough 5', '2026-09-14 18:00 Cough 5'],
+  ],
+  [
+    'timestamps',
+    'Date,Cough\n2026/09/14 8:30:00 PM GMT+1,5\n14.9.2026 klo 8.30,5',
+    ['2026-09-14 20:30 Cough 5', '2026-09-14 08:30 Cough 5'],
+  ],
+  ['dates in another language', 'Date,Cough\n1. marraskuuta 2026,5\n2026. 3. 1 오후 8:30,5', []],
+])('%s is not misread', async (_kind, text, expectedEntries) => {
+  expect(listEntries(await parseText(text))).toEqual(expectedEntries);
+});
+
+test('equal doses at two times of one day are not taken for its total', async () => {
+  const diary = await parseText('Date,Time,Prednisone\n2026-09-14,08:00,10\n2026-09-14,20:00,10');
+  expect(diary).toMatchObject({ doses: [], skippedRows: [{ lineNumber: 2 }, { lineNumber: 3 }] });
+});
+
+test('two-digit years that may come first are asked about', async () => {
+  const text = 'Date,Cough\n26-09-01,5\n26-09-14,4';
+  await expect(parseText(text)).rejects.toThrow('the day, the month or the year');
+  expect(listEntries(await parseText(text, { dateOrder: 'year-first' }))[1]).toBe('2026-09-14 12:00 Cough 4');
+});
+
+test('an endless row is refused without reading all of it', async () => {
+  const onProgress = jest.fn();
+  await expect(parseTable(`Date,Notes\n2026-09-14,"${'x'.repeat(20e6)}`, { onProgress })).rejects.toThrow(
+    'Line 2 is too long',
+  );
+  expect(onProgress.mock.calls.length).toBeLessThan(12);
+});
+
 test('quoted line breaks survive chunk boundaries', async () => {
   const notes = Array.from({ length: 6000 }, (_, index) => `note "${index}",\nsecond line`);
   const { entries } = await parseText(
@@ -207,6 +256,10 @@ test('quoted line breaks survive chunk boundaries', async () => {
 
 test.each([
   ['', 'This file is empty.'],
+  ['Date,Cough,Rash\n2026-09-14,1,2\nDate,Rash,Cough\n2026-10-14,2,1', 'Line 3 starts a table with different columns'],
+  ['Date,Cough,Date,Cough\n2026-09-14,1,2026-10-14,2', 'more than one Date column'],
+  ['Date,Cough,Notes\n2026-09-14,1,"\n2026-09-15,2,"\n', 'Line 2 has a quotation mark'],
+  ['id,localDate,doseMg,updatedAt\na,2026-09-14,5,', 'Firn’s own CSV files'],
   ['Date,Cough\n', 'no rows below them'],
   ['2026-09-14,4\n2026-09-15,5', 'no date column'],
   ['Date,Symptom\n2026-09-14,Cough', 'Choose the column that holds the severity.'],

@@ -2,11 +2,36 @@ import Papa from 'papaparse';
 
 import { normalizeName } from '../text/names';
 import { reportProgress, type TaskOptions } from '../task/task';
-import { assertCountWithinLimit, ImportRefusedError, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from './importLimits';
+import {
+  assertCountWithinLimit,
+  ImportRefusedError,
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROW_LENGTH,
+  MAX_IMPORT_ROWS,
+  MAX_IMPORT_ROWS_WITH_EMPTY,
+} from './importLimits';
 import { locateHeader } from './locateHeader';
+import { isDateCell } from './parseDateCell';
 import type { ImportRow, ImportTable } from './types';
 
 const CHUNK_CHARACTER_COUNT = 128 * 1024;
+
+const QUOTE_ADVICE = 'a quotation mark (") that is misplaced or never closed. Correct it and save the file again.';
+
+/** Returns whether `cell` holds a row of the table, as it does between two ditto marks. */
+function containsRow(cell: string, delimiter: string): boolean {
+  const laterLines = cell.split('\n').slice(1);
+  return laterLines.some(
+    line =>
+      line.includes(delimiter) && !line.includes(`${delimiter} `) && isDateCell(line.slice(0, line.indexOf(delimiter))),
+  );
+}
+
+function countFilledColumns(cells: readonly string[]): number {
+  let count = cells.length;
+  while (count > 0 && !cells[count - 1]?.trim()) count -= 1;
+  return count;
+}
 
 /** Turns `a, "b, c"` into `a,"b, c"`. papaparse reads a quotation mark after a space as text. */
 function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
@@ -53,25 +78,42 @@ export async function parseTable(fileText: string, task: TaskOptions = {}): Prom
   const rows: ImportRow[] = [];
   let rowIndex = 0;
   let lineNumber = 1;
-  await parseInChunks(removeSpaceBeforeQuotes(text, header.delimiter), header.delimiter, task, ({ data, errors }) => {
-    const malformedIndex = errors[0]?.row;
-    data.forEach((cells, indexInChunk) => {
-      // An unbalanced quotation mark merges the following rows into one cell.
-      if (indexInChunk === malformedIndex) {
-        throw new ImportRefusedError(
-          `Line ${lineNumber} has a quotation mark (") that is misplaced or never closed. Correct it and save the file again.`,
-        );
+  let chunkCount = 0;
+  await parseInChunks(
+    removeSpaceBeforeQuotes(text, header.delimiter),
+    header.delimiter,
+    task,
+    ({ data, errors, meta }) => {
+      const malformedIndex = errors[0]?.row;
+      data.forEach((cells, indexInChunk) => {
+        const rowText = cells.join('');
+        const isMultiline = rowText.includes('\n');
+        if (
+          indexInChunk === malformedIndex ||
+          (isMultiline && cells.some(cell => containsRow(cell, header.delimiter)))
+        ) {
+          throw new ImportRefusedError(`Line ${lineNumber} has ${QUOTE_ADVICE}`);
+        }
+        if (rowIndex === header.rowIndex) headers = cells.map(normalizeName);
+        else if (rowIndex > header.rowIndex && rowText.trim()) rows.push({ lineNumber, cells });
+        rowIndex += 1;
+        lineNumber += isMultiline ? rowText.split('\n').length : 1;
+      });
+      assertCountWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
+      assertCountWithinLimit(rowIndex, MAX_IMPORT_ROWS_WITH_EMPTY, 'lines', 'Delete the empty ones and save it again.');
+      // papaparse parses an unfinished row again with each chunk, which takes quadratic time.
+      chunkCount += 1;
+      if (chunkCount * CHUNK_CHARACTER_COUNT - meta.cursor > MAX_IMPORT_ROW_LENGTH + CHUNK_CHARACTER_COUNT) {
+        throw new ImportRefusedError(`Line ${lineNumber} is too long, or has ${QUOTE_ADVICE}`);
       }
-      const rowText = cells.join('');
-      if (rowIndex === header.rowIndex) headers = cells.map(normalizeName);
-      else if (rowIndex > header.rowIndex && rowText.trim()) rows.push({ lineNumber, cells });
-      rowIndex += 1;
-      lineNumber += rowText.includes('\n') ? rowText.split('\n').length : 1;
-    });
-    assertCountWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
-  });
+    },
+  );
 
-  while (headers.at(-1) === '') headers.pop();
+  // Trailing columns with neither a name nor a value are padding.
+  let columnCount = countFilledColumns(headers);
+  for (const { cells } of columnCount < headers.length ? rows : [])
+    columnCount = Math.max(columnCount, countFilledColumns(cells));
+  headers.splice(columnCount);
   assertCountWithinLimit(headers.length, MAX_IMPORT_COLUMNS, 'columns');
   if (rows.length === 0) throw new ImportRefusedError('This file has column names but no rows below them.');
   return { headers, rows };

@@ -10,8 +10,12 @@ export interface ParsedTime {
   utcOffsetMinutes: number | null;
 }
 
+const MINUTES_PER_DAY = 1440;
+
 const TIMES_BY_DAY_PART = new Map([
   ['', '12:00'],
+  ['-', '12:00'],
+  ['n/a', '12:00'],
   ['all day', '12:00'],
   ['noon', '12:00'],
   ['midday', '12:00'],
@@ -23,14 +27,23 @@ const TIMES_BY_DAY_PART = new Map([
   ['pm', '21:00'],
   ['evening', '21:00'],
   ['night', '23:00'],
+  ['bedtime', '23:00'],
 ]);
 
+/** A zone abbreviation such as EST has several meanings, so its time is read in the phone's zone. */
 const CLOCK_TIME =
-  /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(z|utc|[+-]\d{2}(?::?\d{2})?)?$/;
+  /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(?:(z|utc|gmt|(?:(?:utc|gmt)[+-]\d{1,2}|[+-]\d{2})(?::?\d{2})?)|uhr|[a-z]{1,2}[sde]t)?$/;
 
 function parseOffset(text: string): number {
-  const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d{2}):?(\d{2})?/.exec(text) ?? [];
+  const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d{1,2}):?(\d{2})?/.exec(text) ?? [];
   return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Converts a spreadsheet's serial time, such as `0.25`, to `6:00`. Any other `cell` is returned as it is. */
+export function convertSerialTime(cell: string): string {
+  if (!/^0?[.,]\d+$/.test(cell)) return cell;
+  const minuteOfDay = Math.min(Math.round(Number(cell.replace(',', '.')) * MINUTES_PER_DAY), MINUTES_PER_DAY - 1);
+  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
 }
 
 /** Parses `08:30`, `8.30`, `8:30:00 PM`, `8pm`, `08:30+01:00` or a part of the day. */

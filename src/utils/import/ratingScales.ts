@@ -5,6 +5,7 @@ export const RATING_SCALES = {
   '0-3': { min: 0, max: 3 },
   '0-4': { min: 0, max: 4 },
   '0-5': { min: 0, max: 5 },
+  '1-4': { min: 1, max: 4 },
   '1-5': { min: 1, max: 5 },
   '0-100': { min: 0, max: 100 },
 } as const;

@@ -2,9 +2,9 @@ import type { DateRange } from '../date/types';
 import type { Symptom } from '../entry/types';
 import { findItemByName } from '../record/catalogNames';
 import { formatCount } from '../text/format';
-import type { ParsedDiary, SymptomMatch, SymptomMatches } from './types';
+import type { ImportRecords, SymptomMatch, SymptomMatches } from './types';
 
-export function getDiaryRange({ entries, doses }: ParsedDiary): DateRange | null {
+export function getDiaryRange({ entries, doses }: ImportRecords): DateRange | null {
   let range: DateRange | null = null;
   for (const {
     time: { localDate },
@@ -16,7 +16,7 @@ export function getDiaryRange({ entries, doses }: ParsedDiary): DateRange | null
   return range;
 }
 
-export function countEntriesBySymptom({ entries }: ParsedDiary): Map<string, number> {
+export function countEntriesBySymptom({ entries }: ImportRecords): Map<string, number> {
   const entryCounts = new Map<string, number>();
   for (const { symptomName } of entries) entryCounts.set(symptomName, (entryCounts.get(symptomName) ?? 0) + 1);
   return entryCounts;

@@ -17,7 +17,7 @@ export interface ImportTable {
 
 export type ImportLayout = 'bearable' | 'flaredown' | 'spreadsheet';
 
-export type DateOrder = 'day-first' | 'month-first';
+export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
 /** How a table is read. Firn proposes it and the user can correct it. */
 export interface ImportMapping {
@@ -55,14 +55,20 @@ export interface SkippedRow {
   reason: string;
 }
 
-export interface ParsedDiary {
+export interface ImportRecords {
   entries: ParsedEntry[];
   doses: ParsedDose[];
   skippedRows: SkippedRow[];
 }
 
+export interface ParsedDiary extends ImportRecords {
+  /** Null if no date depends on the order. */
+  dateOrder: DateOrder | null;
+}
+
 /** A diary reduced to the records that the journal lacks. */
-export interface ImportPlan extends ParsedDiary {
+export interface ImportPlan extends ImportRecords {
+  diary: ParsedDiary;
   existingRecordCount: number;
 }
 

@@ -4,7 +4,7 @@ const MIN_PREFIX_LENGTH = 2;
 const MAX_COMPLETION_COUNT = 4;
 
 /** Generic names only, as a spelling aid. Firn holds no dose or schedule for any of them. */
-const MEDICATION_NAMES = [
+export const MEDICATION_NAMES = [
   'Adalimumab',
   'Alendronic acid',
   'Amitriptyline',

@@ -9,7 +9,7 @@ import { Field } from '../../component/form/Field';
 import { RadioList, type DescribedOption } from '../../component/form/RadioList';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { confirmImport } from '../../redux/importThunks';
+import { confirmImport } from '../../redux/importTasks';
 import { AmbiguousDateOrderError, describeImportError } from '../../utils/import/importLimits';
 import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/ratingScales';
 import type { DateOrder, ImportPlan, SymptomMatches } from '../../utils/import/types';
@@ -25,6 +25,7 @@ import { useImportPlan } from './useImportPlan';
 const DATE_ORDER_OPTIONS: DescribedOption<DateOrder>[] = [
   { value: 'day-first', label: 'Day first', description: '01/03 is 1 March' },
   { value: 'month-first', label: 'Month first', description: '01/03 is January 3' },
+  { value: 'year-first', label: 'Year first', description: '26/03/01 is 1 March 2026' },
 ];
 
 const SCALE_OPTIONS = RATING_SCALE_IDS.map(value => ({ value, label: formatScale(value) }));
@@ -43,6 +44,7 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
   const [matches, setMatches] = useState<SymptomMatches>(new Map());
   const { plan, error, fraction } = useImportPlan(file.table, mapping);
   const isAskingDateOrder = error instanceof AmbiguousDateOrderError;
+  const dateOrder = mapping.dateOrder ?? plan?.diary.dateOrder ?? null;
   const readyPlan = fraction === null && plan && plan.entries.length + plan.doses.length > 0 ? plan : null;
   useCloseGuard(mapping !== file.proposedMapping || matches.size > 0);
 
@@ -75,12 +77,12 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
     >
       <PlanSummary file={file} plan={plan} columnRoles={mapping.columnRoles} />
       {error ? <Notice isError={!isAskingDateOrder} message={describeImportError(error)} /> : null}
-      {(isAskingDateOrder || mapping.dateOrder) && (
+      {(isAskingDateOrder || dateOrder) && (
         <Field label="Date order">
           <RadioList
             label="Date order"
             options={DATE_ORDER_OPTIONS}
-            value={mapping.dateOrder}
+            value={dateOrder}
             onChange={dateOrder => setMapping({ ...mapping, dateOrder })}
           />
         </Field>

@@ -8,7 +8,7 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { openImportFile, pickImportDocument } from '../../redux/importThunks';
+import { openImportFile, pickImportDocument } from '../../redux/importTasks';
 import { describeImportError } from '../../utils/import/importLimits';
 import { describeRecordCounts } from '../../utils/import/summarizePlan';
 import type { ImportPlan } from '../../utils/import/types';

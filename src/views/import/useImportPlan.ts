@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '../../redux/hooks';
-import { previewImport } from '../../redux/importThunks';
+import { previewImport } from '../../redux/importTasks';
 import type { ImportMapping, ImportPlan, ImportTable } from '../../utils/import/types';
 
 interface PlanOutcome {

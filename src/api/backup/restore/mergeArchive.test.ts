@@ -11,6 +11,7 @@ import { listFiles, readJournalState } from '../../../../test/backup/journalStat
 import { buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { createIntake } from '../../../utils/medication/createIntake';
+import { createId } from '../../../utils/record/createId';
 import { AbortError } from '../../../utils/task/task';
 import { getEntryById, upsertEntry } from '../../database/repositories/entryRepository';
 import { intakeRepository } from '../../database/repositories/intakeRepository';
@@ -21,6 +22,7 @@ import { deleteEntry } from '../../entry/deleteEntry';
 import { getJournalPath } from '../../files/paths';
 import { deleteMedicationRow, saveMedication } from '../../medication/updateMedication';
 import { loadReminderSettings, updateReminderSettings } from '../../reminders/reminderSettingsStore';
+import { handleWatchMessages } from '../../watch/handleWatchMessages';
 import { confirmRecoveryCode, loadRecoveryCode } from '../recoveryCodeStore';
 
 const NO_CHANGES = { addedCount: 0, updatedCount: 0, photoCount: 0 };
@@ -255,4 +257,33 @@ test('edge case 17: a restore that fails or is cancelled half-way leaves the jou
   expect(await readJournalState(target)).toEqual(stateBefore);
 
   expect(await restoreBytes(target, bytes)).toMatchObject({ photoCount: 2 });
+});
+
+test('of two doses of one medication that start on the same day, the newer stays and keeps all intakes', async () => {
+  const mistypedRow = buildMedication('2026-06-01', { dose: '200 mg' });
+  await storeRecords(target, medicationRepository, [mistypedRow]);
+  await storeRecords(target, intakeRepository, [
+    createIntake({ medication: mistypedRow }, 'taken', buildTime('2026-06-02')),
+  ]);
+  const correctedRow = buildMedication('2026-06-01', { dose: '20 mg', seriesId: mistypedRow.seriesId });
+  await writeLater(source, medicationRepository.saveRecord, correctedRow);
+
+  const { tables } = (await restoreTwice()).state;
+
+  expect(tables.medication).toMatchObject([{ dose: '20 mg', stop_date: null }]);
+  expect(tables.medication_intake).toMatchObject([{ medication_id: correctedRow.id }]);
+});
+
+test('a watch tap on a custom symptom that arrives before the restore gets its name from it', async () => {
+  const symptom = buildCatalogItem('Ear ache');
+  await storeRecords(source, symptomRepository, [symptom]);
+  const uuid = createId();
+  await handleWatchMessages(target, [
+    { uuid, kind: 'symptom', symptomId: symptom.id, value: 4, at: '2027-01-06T09:00:00Z' },
+  ]);
+  expect(await getEntryById(target.database, uuid)).toMatchObject({ symptomName: 'Unknown symptom' });
+
+  await restoreTwice();
+
+  expect(await getEntryById(target.database, uuid)).toMatchObject({ symptomName: 'Ear ache' });
 });

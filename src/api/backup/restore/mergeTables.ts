@@ -7,14 +7,7 @@ import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/
 import { selectChangedIds } from './compareWithArchive';
 import { copyArchiveRows } from './copyArchiveRows';
 import { mergeMetadata } from './mergeMetadata';
-
-/** Rows of one medication that come from two journals can overlap. Each must end before the next one starts. */
-const TRIM_OVERLAPPING_MEDICATIONS = `UPDATE main.medication SET stop_date = date(next_start_date, '-1 day')
-  FROM (
-    SELECT id AS row_id, lead(start_date) OVER (PARTITION BY series_id ORDER BY start_date, id) AS next_start_date
-    FROM main.medication
-  )
-  WHERE row_id = id AND next_start_date > start_date AND (stop_date IS NULL OR stop_date >= next_start_date)`;
+import { removeMedicationOverlaps } from './removeMedicationOverlaps';
 
 async function mergeCatalog(transaction: SqlExecutor, table: string): Promise<void> {
   const listVersions = (schema: string): Promise<CatalogVersion[]> =>
@@ -44,6 +37,6 @@ async function mergeRecords(transaction: SqlExecutor, { name: table, children = 
 export async function mergeTables(transaction: SqlExecutor, task: TaskOptions): Promise<void> {
   for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
   await forEachWithProgress(RECORD_TABLES, task, table => mergeRecords(transaction, table));
-  await transaction.execute(TRIM_OVERLAPPING_MEDICATIONS);
+  await removeMedicationOverlaps(transaction);
   await mergeMetadata(transaction);
 }

@@ -7,7 +7,7 @@ import type { RecordSource } from '../../../utils/record/types';
 import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 import type { SqlExecutor } from '../Database';
 import { insertRows } from '../insertRows';
-import { upsertRow } from '../recordRepository';
+import { addInitialVersion, upsertRow } from '../recordRepository';
 import { fromTimeColumns, NEWEST_FIRST, toTimeColumns, type TimeColumns } from '../timeColumns';
 
 type EntryRow = TimeColumns & {
@@ -149,7 +149,7 @@ export async function insertEntries(
   await insertRows(
     transaction,
     'symptom_entry',
-    entries.map(entry => ({ ...toEntryRow(entry, now), updated_at: now })),
+    entries.map(entry => addInitialVersion(toEntryRow(entry, now), now)),
   );
   await insertChildRows(transaction, entries);
 }

@@ -1,5 +1,6 @@
 import { ORGAN_NAMES, type OrganId } from '../../../utils/entry/organs';
 import { formatFssMean } from '../../../utils/scales/fss';
+import { NEVER_EDITED } from '../../database/recordRepository';
 import type { SqlValue } from '../../platform/SqlDatabase';
 import {
   LIST_SEPARATOR,
@@ -24,7 +25,7 @@ export interface CsvDefinition {
 
 const getTimedScope = createDatedScope('occurred_at', 'id');
 const occurredAt = selectOffsetTime('occurred_at');
-const updatedAt = selectUtcTime('updated_at');
+const updatedAt = selectUtcTime(`nullif(updated_at, ${NEVER_EDITED})`);
 const organIds = selectEntryList('organ_id', 'entry_organ');
 
 const CATALOG_FLAG_COLUMNS = { isCustom: selectBoolean('is_custom'), isHidden: selectBoolean('is_hidden') };

@@ -5,8 +5,18 @@ import { getNameKey } from '../text/names';
 import { memoizeParser } from './cellText';
 
 const NAME_NAMESPACE = '6f1c7c0e-52b5-4a0d-9d55-0b8f3f6f1e21';
+const OCCURRENCE_DIGIT_COUNT = 5;
 
-export type ImportIdFactory = (date: LocalDate, time: LocalTime, name: string) => string;
+type ImportIdFactory = (date: LocalDate, time: LocalTime, name: string) => string;
+
+/** Returns the part of `id` that all occurrences of one date, time and name share. */
+export function getImportIdPrefix(id: string): string {
+  return id.slice(0, -OCCURRENCE_DIGIT_COUNT);
+}
+
+export function toImportId(prefix: string, occurrenceIndex: number): string {
+  return prefix + occurrenceIndex.toString(16).padStart(OCCURRENCE_DIGIT_COUNT, '0');
+}
 
 /**
  * Returns a function that derives a version 8 UUID from a record's source date, time, name and occurrence index, so
@@ -23,6 +33,6 @@ export function createImportIdFactory(recordKind: 'entry' | 'dose'): ImportIdFac
     const prefix = `${date.replaceAll('-', '')}-${time.replace(':', '')}-${getNamePart(name)}`;
     const occurrenceIndex = occurrenceCounts.get(prefix) ?? 0;
     occurrenceCounts.set(prefix, occurrenceIndex + 1);
-    return prefix + occurrenceIndex.toString(16).padStart(5, '0');
+    return toImportId(prefix, occurrenceIndex);
   };
 }
