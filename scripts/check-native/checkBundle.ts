@@ -46,6 +46,10 @@ export function checkBundle(platform: 'ios' | 'android'): void {
     const modulePaths = createReleaseBundle(platform, bundlePath);
     assert.ok(modulePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
     assert.deepEqual(modulePaths.filter(isDevelopmentModule), []);
+    assert.ok(
+      !modulePaths.some(modulePath => modulePath.includes('/node_modules/victory-core/')),
+      'victory-core is bundled more than once; align the victory-* versions in the overrides of package.json',
+    );
 
     const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
     // The bytecode is discarded, so -O0 skips the slow optimization passes.

@@ -17,7 +17,7 @@ const DRUGS = ['prednisone', 'methylprednisolone', 'dexamethasone', 'deflazacort
 export const EXTREME_RANGE = { startDate: '2017-01-08', endDate: '2027-01-07' };
 export const EXTREME_NAME = 'Wilhelmina Maximiliane Wolfeschlegelsteinhausen-Montgomery, born 7 November 1961';
 
-export const EXTREME_SYMPTOM_NAMES = Array.from({ length: 40 }, (_, index) => {
+const EXTREME_SYMPTOM_NAMES = Array.from({ length: 40 }, (_, index) => {
   const text =
     index % 4 === 0 ? 'WOMWOMWOM '.repeat(6) : 'Burning and swelling around the left ankle when walking uphill';
   return `S${index + 10} ${text}`.slice(0, 60).trim();

@@ -16,7 +16,7 @@ import { symptomFreeDayRepository } from '../database/repositories/symptomFreeDa
 import { testResultRepository } from '../database/repositories/testResultRepository';
 import { listHistoryKeys } from './listHistoryKeys';
 
-export const HISTORY_PAGE_SIZE = 50;
+const HISTORY_PAGE_SIZE = 50;
 
 const WHERE_ID_IS_LISTED = 'WHERE id IN (SELECT value FROM json_each(?))';
 

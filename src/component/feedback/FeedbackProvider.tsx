@@ -1,4 +1,4 @@
-import { useContext, useEffect, useId, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,6 @@ import { ContentColumn } from '../layout/Flex';
 import { createRequiredContext } from '../platform/createRequiredContext';
 import { announceMessage } from './announceMessage';
 import { ChoiceDialog, type ChoiceRequest } from './ChoiceDialog';
-import { IsConcealedContext } from './Overlay';
 import { Toast, type ToastContent } from './Toast';
 
 const BRIEF_TOAST_MS = 3500;
@@ -72,8 +71,7 @@ export function FeedbackOutlet({ isInOverlay = false }: { isInOverlay?: boolean 
   const { toast, dialog, topOutletId, toastInset } = useFeedbackState();
   const id = useRegistration(updateOutlets, isInOverlay || null);
   const insets = useSafeAreaInsets();
-  const isConcealed = useContext(IsConcealedContext);
-  if (isConcealed || topOutletId !== (isInOverlay ? id : undefined)) return null;
+  if (topOutletId !== (isInOverlay ? id : undefined)) return null;
 
   const position = isInOverlay
     ? { top: insets.top + 8 }

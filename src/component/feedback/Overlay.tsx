@@ -1,8 +1,7 @@
-import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
-/** True while the app is locked. A native modal lies above the lock screen, so overlays hide themselves. */
-export const IsConcealedContext = createContext(false);
+import { Concealable, CoverContext } from './Concealable';
 
 interface OverlayProps {
   label: string;
@@ -12,21 +11,21 @@ interface OverlayProps {
 
 /**
  * A full-window modal layer that holds the focus. Use it instead of `Modal`. It has no transition, because iOS
- * cannot present a picker or share sheet while a modal is still being dismissed.
+ * cannot present a picker or share sheet while a modal is still being dismissed. The app lock covers it from inside,
+ * because iOS cannot dismiss a modal that has a share sheet or another modal above it.
  */
 export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
-  const isConcealed = useContext(IsConcealedContext);
+  const isConcealed = useContext(CoverContext) !== null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      visible={!isConcealed}
-      onRequestClose={onClose}
+      aria-label={isConcealed ? 'Firn is locked' : label}
+      onRequestClose={() => isConcealed || onClose()}
     >
-      {children}
+      <Concealable>{children}</Concealable>
     </Modal>
   );
 }

@@ -25,6 +25,8 @@ export function SelectField<Value extends string>({
   const maxFontScale = Math.max(1, CHARACTERS_PER_LINE / Math.max(...options.map(option => option.label.length)));
   const { fontFamily, fontSize } = getFontStyle('body', Math.min(fontScale, maxFontScale));
   const textStyle = { fontFamily, fontSize, color: colors.text };
+  // Android reads the font from each item, in sp, to which it applies the system text size itself.
+  const androidItemStyle = { ...textStyle, fontSize: Number(fontSize) / fontScale, backgroundColor: colors.surface };
   return (
     <Field {...fieldProps}>
       <InputFrame>
@@ -44,7 +46,7 @@ export function SelectField<Value extends string>({
           itemStyle={{ ...textStyle, height: 120 }}
         >
           {options.map(option => (
-            <Picker.Item key={option.value} label={option.label} value={option.value} />
+            <Picker.Item key={option.value} label={option.label} value={option.value} style={androidItemStyle} />
           ))}
         </Picker>
       </InputFrame>

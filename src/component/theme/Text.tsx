@@ -39,6 +39,8 @@ export function Text({ variant = 'body', weight, color, align, style, ...props }
   return (
     <NativeText
       allowFontScaling={false}
+      // Unlike View, the native Text does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       style={[
         getFontStyle(variant, fontScale, weight),

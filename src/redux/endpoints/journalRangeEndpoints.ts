@@ -2,7 +2,7 @@ import { getJournalRange } from '../../api/database/repositories/journalRangeRep
 import type { DateRange } from '../../utils/date/types';
 import { createQueryFn, journalApi, RECORD_TAGS } from '../journalApi';
 
-export const journalRangeApi = journalApi.injectEndpoints({
+const journalRangeApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getJournalRange: build.query<DateRange | null, void>({
       queryFn: createQueryFn(({ database }) => getJournalRange(database)),

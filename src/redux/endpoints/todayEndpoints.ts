@@ -4,7 +4,7 @@ import type { LocalDate } from '../../utils/date/types';
 import type { SymptomFreeDay } from '../../utils/entry/types';
 import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
 
-export const todayApi = journalApi.injectEndpoints({
+const todayApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getToday: build.query<TodaySummary, LocalDate>({
       queryFn: createQueryFn(({ database }, today) => database.runExclusive(executor => loadToday(executor, today))),

@@ -1,21 +1,14 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { styled } from 'styled-components/native';
 
 import type { AppLockStatus } from '../../api/appLock/createAppLock';
-import { IsConcealedContext } from '../../component/feedback/Overlay';
-import { Fill } from '../../component/layout/Flex';
+import { Concealable, CoverContext } from '../../component/feedback/Concealable';
 import { connectAppLock } from '../../redux/appLock';
 import { useAppDispatch } from '../../redux/hooks';
 import { useSettings } from '../hooks/useSettings';
 import { LockScreen } from './LockScreen';
 
-// On iOS, `display: none` would destroy the native views, with their scroll positions.
-const JournalLayer = styled(Fill)<{ inert: boolean }>`
-  opacity: ${({ inert }) => (inert ? 0 : 1)};
-`;
-
-/** Hides `children` while the app is locked. They stay mounted, so that an open form keeps its input. */
+/** Hides `children` while the app is locked. */
 export function AppLockGate({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
   const { isAppLockEnabled } = useSettings();
@@ -32,12 +25,10 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
     if (status === 'locked') Keyboard.dismiss();
   }, [status]);
 
+  const cover = isConcealed ? <LockScreen isLocked={status === 'locked'} onUnlock={appLock.requestUnlock} /> : null;
   return (
-    <IsConcealedContext value={isConcealed}>
-      <JournalLayer inert={isConcealed} aria-hidden={isConcealed} collapsable={false}>
-        {children}
-      </JournalLayer>
-      {isConcealed && <LockScreen isLocked={status === 'locked'} onUnlock={appLock.requestUnlock} />}
-    </IsConcealedContext>
+    <CoverContext value={cover}>
+      <Concealable>{children}</Concealable>
+    </CoverContext>
   );
 }

@@ -46,7 +46,7 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
 
   return (
     <>
-      <Card style={{ paddingVertical: 0 }}>
+      <Card style={{ paddingTop: 0, paddingBottom: 0 }}>
         <EmptyState
           icon={ShieldCheck}
           title={lastBackupText}

@@ -15,8 +15,15 @@ export function useTask(): TaskRunner {
   const [runningTitle, setRunningTitle] = useState<string | null>(null);
   const [percent, setPercent] = useState(0);
   const controllerRef = useRef<AbortController | null>(null);
+  const [pendingClose, setPendingClose] = useState<{ resolve(): void }>();
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  // iOS presents a share sheet on the topmost modal, and would then dismiss the sheet in place of the dialog.
+  // A task therefore settles only after the commit that removes its dialog.
+  useEffect(() => {
+    if (pendingClose) setTimeout(pendingClose.resolve, 0);
+  }, [pendingClose]);
 
   return {
     progressDialog: runningTitle !== null && (
@@ -38,6 +45,7 @@ export function useTask(): TaskRunner {
       } finally {
         controllerRef.current = null;
         setRunningTitle(null);
+        await new Promise<void>(resolve => setPendingClose({ resolve }));
       }
     },
   };
