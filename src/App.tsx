@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createJournalContext } from './api/JournalContext';
 import type { PlatformServices } from './api/platform/PlatformServices';
+import { DoubleTapGuard } from './component/feedback/DoubleTapGuard';
 import { ErrorBoundary } from './component/feedback/ErrorBoundary';
 import { FeedbackProvider } from './component/feedback/FeedbackProvider';
 import type { PlatformComponents } from './component/platform/PlatformComponents';
@@ -31,9 +32,11 @@ export function App({ services, components }: AppProps): ReactNode {
               <ErrorBoundary onError={() => void device.hideSplashScreen()}>
                 <StartupGate>
                   <AppLockGate>
-                    <FeedbackProvider>
-                      <RootNavigator />
-                    </FeedbackProvider>
+                    <DoubleTapGuard>
+                      <FeedbackProvider>
+                        <RootNavigator />
+                      </FeedbackProvider>
+                    </DoubleTapGuard>
                   </AppLockGate>
                 </StartupGate>
               </ErrorBoundary>

@@ -34,7 +34,7 @@ function WatchFace({ services: { watch, watchTransport } }: { services: BrowserS
   return (
     <div className="watch-face">
       <label>
-        Crown: severity {severity}
+        Digital Crown {severity}
         <input
           type="range"
           max={MAX_SEVERITY}

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDose } from '../builders';
-import { enterText, flushUpdates, pressButton, pressControl } from '../renderApp';
+import { insertRows } from '../../src/api/database/insertRows';
+import { courseRepository } from '../../src/api/database/repositories/courseRepository';
+import { buildDose, storeRecords } from '../builders';
+import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 import { listStoredDoses, renderAppWithDoses } from './doseJournal';
 
 const DOSE_LABEL = 'Dose, total for the day';
@@ -143,4 +145,25 @@ test('Export asks about a record that is over 14 days old, and stores the answer
   await pressButton('Save');
   expect(await listStoredDoses(context)).toMatchObject([{}, { doseMg: 0, time: { localDate: '2026-12-24' } }]);
   expect(screen.queryByText(/^Still taking/)).toBeNull();
+});
+
+test('Today shows when a plan ends, and afterwards asks whether its last dose is still taken', async () => {
+  const context = await renderAppWithDoses([buildDose('2027-01-06', 10)]);
+  await storeRecords(context, courseRepository, [
+    { id: 'course', name: 'Taper', startDate: '2027-01-06', endDate: null, taperNotes: '' },
+  ]);
+  await insertRows(context.database, 'taper_step', [
+    { course_id: 'course', start_date: '2027-01-06', end_date: '2027-01-10', drug: 'prednisone', dose_mg: 10 },
+  ]);
+  screen.unmount();
+  await renderApp({ context });
+  expect(await screen.findByText('Plan ends: Sunday 10 January')).toBeOnTheScreen();
+  expect(screen.queryByText('Still taking 10 mg?')).toBeNull();
+
+  screen.unmount();
+  context.clock.setNow('2027-01-14T09:00:00Z');
+  await renderApp({ context });
+  await pressButton('Stopped');
+  await pressButton('Save');
+  expect((await listStoredDoses(context)).at(-1)).toMatchObject({ doseMg: 0, time: { localDate: '2027-01-11' } });
 });

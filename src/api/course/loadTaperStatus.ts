@@ -1,9 +1,10 @@
-import { addDays } from '../../utils/date/localDate';
+import { addDays, MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
 import type { DoseContext } from '../../utils/dose/doseContext';
 import type { CourseTaperStep } from '../../utils/taper/types';
 import { isCarriedAsPlanned } from '../../utils/taper/unrecordedDays';
 import type { SqlExecutor } from '../database/Database';
+import { listTaperSteps } from '../database/repositories/taperStepRepository';
 import { listTaperChanges } from '../dose/listTaperChanges';
 import { loadDoseContext } from '../dose/loadDoseContext';
 import { loadUnrecordedDays } from './loadUnrecordedDays';
@@ -12,6 +13,8 @@ export interface TaperStatus extends DoseContext {
   /** The course of today's step, or else of the next change. */
   courseId: string;
   nextChange: CourseTaperStep | null;
+  /** The last day that any plan covers. */
+  lastDate: LocalDate;
   /** The number of earlier days of the plan that have no record and carry over another dose than was planned. */
   differingDayCount: number;
 }
@@ -23,5 +26,12 @@ export async function loadTaperStatus(executor: SqlExecutor, today: LocalDate): 
   const courseId = (context.step ?? nextChange)?.courseId;
   if (!courseId) return null;
   const days = await loadUnrecordedDays(executor, courseId, addDays(today, -1));
-  return { ...context, courseId, nextChange, differingDayCount: days.filter(day => !isCarriedAsPlanned(day)).length };
+  const lastStep = (await listTaperSteps(executor, { startDate: today, endDate: MAX_LOCAL_DATE })).at(-1);
+  return {
+    ...context,
+    courseId,
+    nextChange,
+    lastDate: lastStep?.endDate ?? today,
+    differingDayCount: days.filter(day => !isCarriedAsPlanned(day)).length,
+  };
 }

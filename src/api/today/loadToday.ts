@@ -4,7 +4,7 @@ import type { SteroidDose } from '../../utils/dose/types';
 import { NEWEST_PAGE, type HistoryPage } from '../../utils/history/types';
 import type { FssCheckIn } from '../../utils/scales/types';
 import type { SqlExecutor } from '../database/Database';
-import { doseRepository } from '../database/repositories/doseRepository';
+import { getLatestDose } from '../database/repositories/doseRepository';
 import { fssRepository } from '../database/repositories/fssRepository';
 import { NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
@@ -12,12 +12,12 @@ import { loadHistoryPage } from '../history/loadHistoryPage';
 export interface TodaySummary {
   entryPage: HistoryPage;
   latestFss: FssCheckIn | undefined;
-  latestDose: SteroidDose | undefined;
+  latestDose: SteroidDose | null;
 }
 
 export async function loadToday(executor: SqlExecutor, today: LocalDate): Promise<TodaySummary> {
   const [latestFss] = await fssRepository.selectRecords(executor, `ORDER BY ${NEWEST_FIRST} LIMIT 1`);
-  const [latestDose] = await doseRepository.selectRecords(executor, `ORDER BY ${NEWEST_FIRST} LIMIT 1`);
+  const latestDose = await getLatestDose(executor);
   // After westward travel, an entry can be dated later than today.
   const range = { startDate: today, endDate: MAX_LOCAL_DATE };
   const entryPage = await loadHistoryPage(

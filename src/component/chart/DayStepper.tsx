@@ -44,6 +44,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
   return (
     <Frame>
       <IconButton
+        isRepeatable
         label="Earlier day"
         icon={ChevronLeft}
         isDisabled={previousDay === null}
@@ -55,6 +56,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
         </Text>
       </Fill>
       <IconButton
+        isRepeatable
         label="Later day"
         icon={ChevronRight}
         isDisabled={nextDay === null}

@@ -2,6 +2,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { Concealable, CoverContext } from './Concealable';
+import { DoubleTapBlocker } from './DoubleTapGuard';
 
 interface OverlayProps {
   label: string;
@@ -25,7 +26,10 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
       aria-label={isConcealed ? 'Firn is locked' : label}
       onRequestClose={() => isConcealed || onClose()}
     >
-      <Concealable>{children}</Concealable>
+      <Concealable>
+        {children}
+        <DoubleTapBlocker />
+      </Concealable>
     </Modal>
   );
 }

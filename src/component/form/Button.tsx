@@ -6,7 +6,7 @@ import type { ColorName } from '../../utils/tokens/colors';
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const BUTTON_VARIANTS = {
   primary: { fill: 'primary', content: 'onPrimary' },
@@ -30,7 +30,8 @@ interface ButtonProps {
   onPress(): void;
 }
 
-type IconButtonProps = Pick<ButtonProps, 'label' | 'variant' | 'isDisabled' | 'onPress'> & { icon: LucideIcon };
+type IconButtonProps = Pick<ButtonProps, 'label' | 'variant' | 'isDisabled' | 'onPress'> &
+  Pick<TouchableProps, 'isRepeatable'> & { icon: LucideIcon };
 
 const Frame = styled(Touchable)<{ $fill: ColorName | null; $isCompact?: boolean }>`
   min-width: ${MIN_TARGET_SIZE}px;
@@ -77,10 +78,10 @@ export function Button({
   );
 }
 
-export function IconButton({ label, icon, variant = 'text', isDisabled, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, variant = 'text', isDisabled, ...props }: IconButtonProps): ReactNode {
   const { fill, content } = BUTTON_VARIANTS[variant];
   return (
-    <RoundFrame aria-label={label} disabled={isDisabled} onPress={onPress} $fill={fill} $isCompact>
+    <RoundFrame aria-label={label} disabled={isDisabled} {...props} $fill={fill} $isCompact>
       <Icon glyph={icon} color={content} />
     </RoundFrame>
   );

@@ -40,6 +40,10 @@ const CheckSlot = styled.View`
   align-items: center;
 `;
 
+const TrailingSlot = styled.View`
+  margin-right: -5px;
+`;
+
 export function Chip({
   label,
   accessibleName,
@@ -69,7 +73,11 @@ export function Chip({
       <Text variant="control" color={color}>
         {label}
       </Text>
-      {trailingIcon && <Icon glyph={trailingIcon} color={color} size={16} />}
+      {trailingIcon && (
+        <TrailingSlot>
+          <Icon glyph={trailingIcon} color={color} size={16} />
+        </TrailingSlot>
+      )}
     </Frame>
   );
 }

@@ -84,14 +84,15 @@ export function OptionalDateField({
 
 /** The "Date" and "Time" of a record. `value` keeps its original offset until the user changes either. */
 export function RecordTimeField({
+  label = 'When',
   value,
   error,
   onChange,
-}: Pick<FieldProps, 'error'> & ValueProps<RecordTime>): ReactNode {
+}: Partial<Pick<FieldProps, 'label' | 'error'>> & ValueProps<RecordTime>): ReactNode {
   const { clock } = usePlatform();
   const localTime = getLocalTime(value);
   return (
-    <Field label="When" error={error}>
+    <Field label={label} error={error}>
       <EqualColumns>
         <DateTimeBox
           mode="date"

@@ -13,6 +13,8 @@ export interface ScreenHeaderProps {
   onBack?(): void;
   /** Shows "Cancel", for a form. With neither handler the title is large, for a tab. */
   onCancel?(): void;
+  /** A control beside a large title. */
+  accessory?: ReactNode;
 }
 
 const LargeTitle = styled(ContentColumn)`
@@ -26,13 +28,16 @@ const SideSlot = styled(View)`
   align-items: flex-start;
 `;
 
-export function ScreenHeader({ title, onBack, onCancel }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, onBack, onCancel, accessory }: ScreenHeaderProps): ReactNode {
   const { isLargeText } = useTheme();
   const onClose = onBack ?? onCancel;
   if (!onClose) {
     return (
       <LargeTitle>
-        <Text variant="title">{title}</Text>
+        <SplitRow>
+          <Text variant="title">{title}</Text>
+          {accessory}
+        </SplitRow>
       </LargeTitle>
     );
   }

@@ -2,7 +2,8 @@ import { saveDoses, type DoseLookup } from '../../api/database/repositories/dose
 import { loadDoseEditReview, loadDoseFormValues, type DoseFormRequest } from '../../api/dose/doseEditing';
 import { loadDoseContext } from '../../api/dose/loadDoseContext';
 import { loadDoseTimeline } from '../../api/dose/loadDoseTimeline';
-import type { DateRange } from '../../utils/date/types';
+import { loadStaleDose, type StaleDose } from '../../api/dose/loadStaleDose';
+import type { DateRange, LocalDate } from '../../utils/date/types';
 import type { DoseContext } from '../../utils/dose/doseContext';
 import type { DoseFormValues } from '../../utils/dose/doseForm';
 import type { DoseEditReview } from '../../utils/dose/reviewDoseEdit';
@@ -14,6 +15,10 @@ const doseApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getDoseContext: build.query<DoseContext, DoseLookup>({
       queryFn: createQueryFn(({ database }, lookup) => loadDoseContext(database, lookup)),
+      providesTags: ['Dose', 'Course'],
+    }),
+    getStaleDose: build.query<StaleDose | null, LocalDate>({
+      queryFn: createQueryFn(({ database }, today) => loadStaleDose(database, today)),
       providesTags: ['Dose', 'Course'],
     }),
     getDoseFormValues: build.query<DoseFormValues, DoseFormRequest>({
@@ -35,6 +40,7 @@ const doseApi = journalApi.injectEndpoints({
 export const {
   useGetDoseContextQuery,
   useLazyGetDoseContextQuery,
+  useGetStaleDoseQuery,
   useGetDoseFormValuesQuery,
   useListDailyDosesQuery,
   useSaveDosesMutation,

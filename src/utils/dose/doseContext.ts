@@ -29,9 +29,10 @@ export function getUnansweredPlanChange(context: DoseContext, date: LocalDate): 
   return step && previousDose && previousDose.time.localDate >= step.startDate ? null : getDifferingPlan(context, date);
 }
 
-/** Returns whether a report should first ask if `latestDose` is still being taken. */
-export function isDoseStale(latestDose: SteroidDose, today: LocalDate): boolean {
-  return !isStopped(latestDose) && getDayDifference(latestDose.time.localDate, today) > STALE_DOSE_DAYS;
+/** Returns whether to ask if `latestDose` is still being taken. */
+export function isDoseStale(latestDose: SteroidDose, today: LocalDate, hasPlanEnded: boolean): boolean {
+  const isOld = getDayDifference(latestDose.time.localDate, today) > STALE_DOSE_DAYS;
+  return !isStopped(latestDose) && (isOld || hasPlanEnded);
 }
 
 /** Returns the user-facing error for `stopDate`, the first day without steroids, or undefined if it is valid. */

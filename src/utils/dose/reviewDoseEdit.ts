@@ -13,6 +13,8 @@ export interface DoseNeighbors {
 
 export interface DoseEditReview {
   dose: SteroidDose;
+  /** A new record may be a one-day exception, such as a missed dose, and not a correction. */
+  isNewRecord: boolean;
   largeChangeQuestion: string | null;
   /** The confirmations that were copied from the superseded value, rewritten to continue `dose`. */
   correctedCopies: SteroidDose[];
@@ -32,7 +34,7 @@ export function reviewDoseEdit(
   };
 
   if (isUnchanged && original.time.localDate === edit.time.localDate) {
-    return { dose, largeChangeQuestion: null, correctedCopies: [] };
+    return { dose, isNewRecord: false, largeChangeQuestion: null, correctedCopies: [] };
   }
 
   const correctedCopies: SteroidDose[] = [];
@@ -44,5 +46,5 @@ export function reviewDoseEdit(
 
   const baseline = previousDose ?? original;
   const largeChangeQuestion = baseline && !isUnchanged ? getLargeChangeQuestion(baseline, edit) : null;
-  return { dose, largeChangeQuestion, correctedCopies };
+  return { dose, isNewRecord: original === null, largeChangeQuestion, correctedCopies };
 }

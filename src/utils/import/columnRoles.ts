@@ -37,6 +37,10 @@ export function getHeaderName(header: string): string {
   return normalizeName(toKeyword(header).replace(/[([].*[)\]]|\d+ ?[-–] ?\d+|[_/:.*&-]/g, ' '));
 }
 
+export function getColumnTitle(header: string | undefined, columnIndex: number): string {
+  return header || `Column ${columnIndex + 1}`;
+}
+
 export function isDateHeader(cell: string): boolean {
   return (HEADER_NAMES_BY_ROLE.date as readonly string[]).includes(getHeaderName(cell));
 }

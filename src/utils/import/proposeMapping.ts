@@ -88,7 +88,9 @@ export function proposeMapping(table: ImportTable, symptoms: readonly Symptom[])
   const columnRoles = table.headers.map((header, columnIndex): ColumnRole => {
     const namedRole = namedRoles.get(columnIndex);
     if (namedRole) return namedRole === 'severity' && !hasRowPerEntry ? 'ignored' : namedRole;
-    if (getColumnDrug(header).isKnownSteroid) return 'dose';
+    // Flaredown's treatment cells are free text, so a bare number there may count tablets.
+    const hasUnit = layout !== 'flaredown' || isTypicalOfColumn(table, columnIndex, cell => /mg$/i.test(cell));
+    if (getColumnDrug(header).isKnownSteroid && hasUnit) return 'dose';
     if (hasRowPerEntry || header === '') return 'ignored';
     if (findItemByName(symptoms, getColumnSymptomName(header))) return 'rating';
     // In a Flaredown file, conditions and treatments look like symptoms, so the user must choose them.

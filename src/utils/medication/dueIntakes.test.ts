@@ -12,6 +12,15 @@ const buildScheduled = (schedule: MedicationSchedule, overrides = {}) =>
   buildMedication('2027-01-01', { schedule, ...overrides });
 const formatDue = (dueIntakes: DueIntake[]) => dueIntakes.map(due => `${due.dueDate} ${due.scheduledTime}`);
 
+test.each([
+  ['2027-01-06', 0],
+  ['2027-01-04', 0],
+  ['2027-01-03', 1],
+])('a Thursday dose that was last taken on %s is due %i times on Thursday 7 January', (takenDate, expectedCount) => {
+  const row = buildScheduled({ kind: 'weekdays', isoWeekdays: [4], times: ['08:00'] });
+  expect(listDueIntakes(buildSeries([row], [buildIntake(row, takenDate)]), TODAY)).toHaveLength(expectedCount);
+});
+
 describe('times of day', () => {
   const row = buildScheduled({ kind: 'daily', times: ['08:00', '22:00'] }, { stopDate: '2027-01-09' });
 

@@ -1,4 +1,4 @@
-import { addDays, getIsoWeekday } from '../date/localDate';
+import { addDays, getDayDifference, getIsoWeekday } from '../date/localDate';
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
 import { getScheduledDate, isEveningTime } from './overnight';
@@ -47,6 +47,13 @@ function getIntervalRecurrence(series: MedicationSeries, row: Medication, weekCo
   return { firstDate: firstDate > row.startDate ? firstDate : row.startDate, intervalDays };
 }
 
+/** An intake nearer to `dueDate` than to the week before belongs to it, so a weekly dose is never offered twice. */
+function wasTakenEarly({ lastTakenDate }: MedicationSeries, dueDate: LocalDate): boolean {
+  return (
+    lastTakenDate !== null && lastTakenDate < dueDate && getDayDifference(lastTakenDate, dueDate) < DAYS_PER_WEEK / 2
+  );
+}
+
 /** Returns what is due on `date`, which is today or later. An every-N-weeks intake stays due until it is recorded. */
 export function listDueIntakes(series: MedicationSeries, date: LocalDate): DueIntake[] {
   const medication = findActiveRow(series, date);
@@ -57,6 +64,7 @@ export function listDueIntakes(series: MedicationSeries, date: LocalDate): DueIn
     return dueDate <= date ? [{ medication, scheduledTime: schedule.time, dueDate }] : [];
   }
   if (schedule.kind === 'weekdays' && !schedule.isoWeekdays.includes(getIsoWeekday(date))) return [];
+  if (schedule.kind === 'weekdays' && schedule.isoWeekdays.length === 1 && wasTakenEarly(series, date)) return [];
   const intakes = series.recentIntakes.filter(intake => getScheduledDate(intake) === date);
   return listOpenTimes(schedule.times, intakes).map(scheduledTime => ({ medication, scheduledTime, dueDate: date }));
 }

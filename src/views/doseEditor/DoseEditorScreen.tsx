@@ -20,9 +20,10 @@ interface DoseFormProps {
   title: string;
   initialValues: DoseFormValues;
   isStored: boolean;
+  isDateUnknown?: boolean;
 }
 
-function DoseForm({ title, initialValues, isStored }: DoseFormProps): ReactNode {
+function DoseForm({ title, initialValues, isStored, isDateUnknown }: DoseFormProps): ReactNode {
   const { clock } = usePlatform();
   const { formatWeekdayDate } = useDateFormatter();
   const today = useToday();
@@ -36,6 +37,14 @@ function DoseForm({ title, initialValues, isStored }: DoseFormProps): ReactNode 
   const { values, errors, updateValues } = form;
   const { currentData: context } = useGetDoseContextQuery({ ...values.time, excludedId: values.id });
   const fieldProps = { values, errors, onChange: updateValues };
+  const timeField = (
+    <RecordTimeField
+      label={isDateUnknown ? 'When did it change?' : undefined}
+      value={values.time}
+      error={errors.time}
+      onChange={time => updateValues({ time })}
+    />
+  );
 
   return (
     <RecordFormScreen
@@ -44,6 +53,7 @@ function DoseForm({ title, initialValues, isStored }: DoseFormProps): ReactNode 
       saveLabel="Save dose"
       deletion={isStored ? getDeletion('dose', values.id) : null}
     >
+      {isDateUnknown && timeField}
       <DrugFields {...fieldProps} />
       <AmountField
         label="Dose, total for the day"
@@ -61,7 +71,7 @@ function DoseForm({ title, initialValues, isStored }: DoseFormProps): ReactNode 
         {...fieldProps}
         hint={`For ${formatWeekdayDate(addDays(values.time.localDate, 1), today)}, then every second day.`}
       />
-      <RecordTimeField value={values.time} error={errors.time} onChange={time => updateValues({ time })} />
+      {!isDateUnknown && timeField}
       {context?.laterDose && <LaterDoseNotice laterDose={context.laterDose} />}
     </RecordFormScreen>
   );
@@ -75,7 +85,16 @@ export function DoseEditorScreen({ route: { params } }: RootScreenProps<'DoseEdi
   const title = isStored ? 'Edit dose' : 'Steroid dose';
   return (
     <FormLoader title={title} query={query}>
-      {values => values && <DoseForm title={title} initialValues={values} isStored={isStored} />}
+      {values =>
+        values && (
+          <DoseForm
+            title={title}
+            initialValues={{ ...values, dose: request.dose ?? values.dose }}
+            isStored={isStored}
+            isDateUnknown={request.isDateUnknown}
+          />
+        )
+      }
     </FormLoader>
   );
 }

@@ -4,18 +4,25 @@ import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
 import { DateField } from '../../component/form/DateTimeFields';
 import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
+import type { LocalDate } from '../../utils/date/types';
 import { createDose, getDefaultDoseTime } from '../../utils/dose/createDose';
 import { validateStopDate } from '../../utils/dose/doseContext';
 import { createRegimen } from '../../utils/dose/regimen';
 import type { SteroidDose } from '../../utils/dose/types';
 import { useDoseRecording } from './useDoseRecording';
 
+interface StopDoseDialogProps {
+  latestDose: SteroidDose;
+  initialDate: LocalDate;
+  onClose(): void;
+}
+
 /** Records a dose of 0. It asks for the date, because the days before the record count at the old dose. */
-export function StopDoseDialog({ latestDose, onClose }: { latestDose: SteroidDose; onClose(): void }): ReactNode {
+export function StopDoseDialog({ latestDose, initialDate, onClose }: StopDoseDialogProps): ReactNode {
   const { clock } = usePlatform();
   const today = useToday();
   const recordDose = useDoseRecording();
-  const [stopDate, setStopDate] = useState(today);
+  const [stopDate, setStopDate] = useState(initialDate);
   const error = validateStopDate(stopDate, latestDose, today);
 
   async function recordStop(): Promise<void> {

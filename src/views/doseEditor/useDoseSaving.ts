@@ -30,18 +30,24 @@ export function useDoseSaving(): (edit: TimedRegimen) => Promise<boolean> {
     return isAccepted;
   }
 
-  async function chooseCorrections({ dose, correctedCopies }: DoseEditReview): Promise<SteroidDose[] | null> {
+  async function chooseCorrections({
+    dose,
+    isNewRecord,
+    correctedCopies,
+  }: DoseEditReview): Promise<SteroidDose[] | null> {
     const startDate = correctedCopies[0]?.time.localDate;
     const endDate = correctedCopies.at(-1)?.time.localDate;
     if (!startDate || !endDate) return [];
     const countText = formatCount(correctedCopies.length, 'later confirmation');
+    const verb = isNewRecord ? 'Change' : 'Correct';
+    const choices = [
+      { value: correctedCopies, label: `${verb} ${countText}` },
+      { value: [], label: 'Only this record' },
+    ];
     return requestChoice({
-      title: `Correct ${countText} too?`,
-      message: `You confirmed a different dose after this record (${formatRange({ startDate, endDate })}). The corrected dose is ${dose.drug} ${formatAmounts(dose)}.`,
-      choices: [
-        { value: correctedCopies, label: `Correct ${countText}` },
-        { value: [], label: 'Only this record' },
-      ],
+      title: `${verb} ${countText} too?`,
+      message: `You confirmed a different dose after this record (${formatRange({ startDate, endDate })}). They would become ${dose.drug} ${formatAmounts(dose)}.`,
+      choices: isNewRecord ? choices.reverse() : choices,
       cancelLabel: 'Keep editing',
     });
   }

@@ -43,8 +43,20 @@ export function DraftPhotoViewer({
       </Fill>
       {hasOtherPhotos && (
         <>
-          <IconButton variant="secondary" label="Previous photo" icon={ChevronLeft} onPress={() => onStep(-1)} />
-          <IconButton variant="secondary" label="Next photo" icon={ChevronRight} onPress={() => onStep(1)} />
+          <IconButton
+            isRepeatable
+            variant="secondary"
+            label="Previous photo"
+            icon={ChevronLeft}
+            onPress={() => onStep(-1)}
+          />
+          <IconButton
+            isRepeatable
+            variant="secondary"
+            label="Next photo"
+            icon={ChevronRight}
+            onPress={() => onStep(1)}
+          />
         </>
       )}
     </Row>

@@ -44,6 +44,7 @@ export function SeverityField(): ReactNode {
     <Field label="Severity" accessory={readout}>
       <Controls>
         <IconButton
+          isRepeatable
           variant="secondary"
           label="Decrease severity"
           icon={Minus}
@@ -79,6 +80,7 @@ export function SeverityField(): ReactNode {
           </View>
         </Fill>
         <IconButton
+          isRepeatable
           variant="secondary"
           label="Increase severity"
           icon={Plus}

@@ -1,9 +1,10 @@
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
-import { usePlatform } from '../../component/platform/PlatformProvider';
+import { useDateFormatter, usePlatform } from '../../component/platform/PlatformProvider';
 import { entryApi } from '../../redux/endpoints/entryEndpoints';
 import { selectIsAddingPhotos, selectOpenForm } from '../../redux/entryDraftSlice';
 import { finishDraft } from '../../redux/entryDraftThunks';
 import { useAppStore } from '../../redux/hooks';
+import { getToday } from '../../utils/date/recordTime';
 import type { SymptomEntry } from '../../utils/entry/types';
 import { validateEntryDraft, type ValidatedEntryField } from '../../utils/entry/validateEntryDraft';
 import type { FieldErrors } from '../../utils/form/validation';
@@ -27,7 +28,8 @@ interface EntrySubmit {
 }
 
 export function useEntrySubmit(): EntrySubmit {
-  const { formId } = useEntryForm();
+  const { formId, isStoredEntry } = useEntryForm();
+  const { formatDate } = useDateFormatter();
   const { clock } = usePlatform();
   const { requestConfirmation } = useFeedback();
   const store = useAppStore();
@@ -47,10 +49,15 @@ export function useEntrySubmit(): EntrySubmit {
     const result = validateEntryDraft(form.draft, clock.getNow());
     if (!result.isValid) return reportInvalidSubmit();
 
+    // Today does not list an entry of another day, which could otherwise seem lost.
+    const { localDate } = result.value.time;
+    const today = getToday(clock);
+    const successMessage =
+      isStoredEntry || localDate === today ? 'Entry saved' : `Entry saved for ${formatDate(localDate, today)}`;
     // The mutation's hook would re-render the whole form when the save starts and again when it ends.
     const saveEntry = entryApi.endpoints.saveEntry.initiate(result.value, { track: false });
     const saveThunk = finishDraft(formId, () => store.dispatch(saveEntry).unwrap());
-    if (await runAction(() => store.dispatch(saveThunk), { successMessage: 'Entry saved' })) onSaved(result.value);
+    if (await runAction(() => store.dispatch(saveThunk), { successMessage })) onSaved(result.value);
   }
 
   return { invalidSubmitCount, errors, submitEntry };

@@ -16,11 +16,11 @@ import { getDefaultPaperSize } from '../../utils/report/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/report/rangeSelection';
 import { listDefaultSections } from '../../utils/report/sections';
 import { normalizeName } from '../../utils/text/names';
+import { StaleDosePrompt } from '../doseEditor/StaleDosePrompt';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
-import { StaleDosePrompt } from './StaleDosePrompt';
 import { useExportTask, type ReportType } from './useExportTask';
 import { VisitNotice } from './VisitNotice';
 

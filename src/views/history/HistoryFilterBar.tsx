@@ -70,13 +70,23 @@ function ChoiceFilter<Value extends string>({ name, options, value, onChange }: 
   );
 }
 
-export const HistoryFilterBar = memo(function HistoryFilterBar({
-  filter,
-  onChange,
-}: {
+interface FilterProps {
   filter: HistoryFilter;
   onChange(changes: HistoryFilter): void;
-}): ReactNode {
+}
+
+export function KindFilter({ filter, onChange }: FilterProps): ReactNode {
+  return (
+    <ChoiceFilter
+      name="Type"
+      options={KIND_OPTIONS}
+      value={filter.kinds?.[0]}
+      onChange={kind => onChange({ kinds: kind && [kind] })}
+    />
+  );
+}
+
+export const HistoryFilterBar = memo(function HistoryFilterBar({ filter, onChange }: FilterProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const today = useToday();
   const { data: symptoms = [] } = useListFilterSymptomsQuery(undefined, { skip: !useIsTabSelected() });
@@ -112,12 +122,6 @@ export const HistoryFilterBar = memo(function HistoryFilterBar({
             />
           );
         }}
-      />
-      <ChoiceFilter
-        name="Type"
-        options={KIND_OPTIONS}
-        value={filter.kinds?.[0]}
-        onChange={kind => onChange({ kinds: kind && [kind] })}
       />
     </ScrollView>
   );

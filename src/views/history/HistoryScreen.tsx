@@ -16,7 +16,7 @@ import type { HistoryFilter } from '../../utils/history/types';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import type { TabParams } from '../navigation/routeParams';
-import { HistoryFilterBar } from './HistoryFilterBar';
+import { HistoryFilterBar, KindFilter } from './HistoryFilterBar';
 import { HistoryList } from './HistoryList';
 
 const SEARCH_DELAY_MS = 200;
@@ -52,7 +52,7 @@ export function HistoryScreen({ route }: BottomTabScreenProps<TabParams, 'Histor
   );
 
   return (
-    <FixedScreen title="History">
+    <FixedScreen title="History" accessory={<KindFilter filter={filter} onChange={updateFilter} />}>
       <Controls>
         <SearchField
           label="Search notes"

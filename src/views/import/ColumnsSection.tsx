@@ -6,7 +6,7 @@ import { RadioList } from '../../component/form/RadioList';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
-import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole } from '../../utils/import/columnRoles';
+import { assignColumnRole, COLUMN_ROLE_LABELS, getColumnTitle, type ColumnRole } from '../../utils/import/columnRoles';
 
 interface ColumnsSectionProps {
   headers: string[];
@@ -15,7 +15,7 @@ interface ColumnsSectionProps {
 }
 
 export function ColumnsSection({ headers, columnRoles, onChange }: ColumnsSectionProps): ReactNode {
-  const columns = columnRoles.map((role, index) => ({ role, index, title: headers[index] || `Column ${index + 1}` }));
+  const columns = columnRoles.map((role, index) => ({ role, index, title: getColumnTitle(headers[index], index) }));
   const [editedColumn, setEditedColumn] = useState<(typeof columns)[number] | null>(null);
   return (
     <Section title="Columns">

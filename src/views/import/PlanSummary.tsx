@@ -4,7 +4,7 @@ import type { ImportFile } from '../../api/import/readImportFile';
 import { Card } from '../../component/layout/Card';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import type { ColumnRole } from '../../utils/import/columnRoles';
+import { getColumnTitle, type ColumnRole } from '../../utils/import/columnRoles';
 import { describeRecordCounts, getDiaryRange } from '../../utils/import/summarizePlan';
 import type { ImportLayout, ImportPlan } from '../../utils/import/types';
 import { formatCount, joinDetails } from '../../utils/text/format';
@@ -24,7 +24,9 @@ interface PlanSummaryProps {
 export function PlanSummary({ file, plan, columnRoles }: PlanSummaryProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const range = useMemo(() => plan && getDiaryRange(plan), [plan]);
-  const ignoredHeaders = file.table.headers.filter((header, index) => header && columnRoles[index] === 'ignored');
+  const ignoredHeaders = file.table.headers
+    .map(getColumnTitle)
+    .filter((_title, index) => columnRoles[index] === 'ignored');
   return (
     <Card $gap={4}>
       <Text variant="secondary">

@@ -23,7 +23,7 @@ export function IntakeSection({ series }: { series: MedicationSeries }): ReactNo
   const { navigate } = useNavigation();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const today = useToday();
-  const { isThrottled, recordIntake } = useIntakeRecorder();
+  const recordIntake = useIntakeRecorder();
   const reminders = useGetReminderStateQuery().data;
   const { schedule } = getCurrentRow(series, today);
   const activeRow = findActiveRow(series, today);
@@ -63,7 +63,7 @@ export function IntakeSection({ series }: { series: MedicationSeries }): ReactNo
             variant="secondary"
             isCompact
             label="Taken now"
-            isDisabled={isThrottled}
+
             onPress={() => recordIntake(overdueIntake ?? { medication: activeRow }, 'taken')}
           />
         )}

@@ -6,8 +6,9 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { DateField, OptionalDateField } from '../../component/form/DateTimeFields';
 import { TextField } from '../../component/form/TextField';
-import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { useDeleteMedicationRowMutation, useSaveMedicationMutation } from '../../redux/endpoints/medicationEndpoints';
+import { getDefaultDoseTime } from '../../utils/dose/createDose';
 import { getRowDeletionText } from '../../utils/medication/deletionTexts';
 import {
   createFirstRow,
@@ -50,6 +51,7 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
   const { requestChoice } = useFeedback();
   const { formatFullDate } = useDateFormatter();
   const today = useToday();
+  const { clock } = usePlatform();
   const [saveMedication] = useSaveMedicationMutation();
   const [deleteRow] = useDeleteMedicationRowMutation();
   const title = useFormTitle({ series, storedRow });
@@ -70,7 +72,9 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
   const steroidDrug = findNewSteroidDrug(values, series);
 
   function openDoseEditor(drug: string): void {
-    form.closeForm(() => navigation.dispatch(StackActions.replace('DoseEditor', { drug })));
+    const time = getDefaultDoseTime(values.startDate < today ? values.startDate : today, clock);
+    const params = { drug, time, dose: values.dose.replace(/\s*mg\s*$/i, '') };
+    form.closeForm(() => navigation.dispatch(StackActions.replace('DoseEditor', params)));
   }
 
   /** Offers the dose editor for steroid tablets. Resolves to whether `medication` should be stored. */

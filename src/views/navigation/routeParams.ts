@@ -20,8 +20,8 @@ export type RootParams = {
   FatigueRating: { ratingId: string };
   Photos: undefined;
 
-  /** `time` and `drug` preset a new record. */
-  DoseEditor: { doseId?: string; time?: RecordTime; drug?: string } | undefined;
+  /** `time`, `drug` and `dose` preset a new record. `isDateUnknown` asks for the date first. */
+  DoseEditor: { doseId?: string; time?: RecordTime; drug?: string; dose?: string; isDateUnknown?: boolean } | undefined;
   UnrecordedDoses: { courseId: string };
   Course: { courseId: string };
   CourseForm: { courseId: string } | undefined;

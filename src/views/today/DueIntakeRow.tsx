@@ -24,7 +24,7 @@ const Summary = styled(Touchable)`
   justify-content: center;
 `;
 
-export function DueIntakeRow({ dueIntake, recorder }: { dueIntake: DueIntake; recorder: IntakeRecorder }): ReactNode {
+export function DueIntakeRow({ dueIntake, onRecord }: { dueIntake: DueIntake; onRecord: IntakeRecorder }): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate, formatTime } = useDateFormatter();
   const today = useToday();
@@ -42,8 +42,8 @@ export function DueIntakeRow({ dueIntake, recorder }: { dueIntake: DueIntake; re
         isCompact
         label={label}
         accessibleName={`${label}, ${medication.name}, ${dueText}`}
-        isDisabled={recorder.isThrottled}
-        onPress={() => recorder.recordIntake(dueIntake, status)}
+
+        onPress={() => onRecord(dueIntake, status)}
       />
     );
   }

@@ -18,7 +18,7 @@ function DueIntakeList(): ReactNode {
   const today = useToday();
   const { currentData: allSeries = [], isError, refetch } = useListMedicationSeriesQuery(today);
   const isOvernight = useIsOvernight();
-  const recorder = useIntakeRecorder();
+  const recordIntake = useIntakeRecorder();
   const [isExpanded, setIsExpanded] = useState(false);
   if (isError) {
     return (
@@ -40,7 +40,7 @@ function DueIntakeList(): ReactNode {
           <DueIntakeRow
             key={dueIntake.medication.id + dueIntake.scheduledTime}
             dueIntake={dueIntake}
-            recorder={recorder}
+            onRecord={recordIntake}
           />
         ))}
         {isCollapsed && (

@@ -58,7 +58,9 @@ function TaperCard({ status, today }: { status: TaperStatus; today: LocalDate })
       )}
       <ListRow
         title={
-          nextChange ? `Next change: ${formatRelativeDate(nextChange.startDate, today)}` : 'No further change planned'
+          nextChange
+            ? `Next change: ${formatRelativeDate(nextChange.startDate, today)}`
+            : `Plan ends: ${formatRelativeDate(status.lastDate, today)}`
         }
         subtitle={nextChange ? formatRegimen(nextChange) : undefined}
         onPress={() => navigate('Course', { courseId: nextChange?.courseId ?? courseId })}

@@ -9,6 +9,7 @@ import { WrappingRow } from '../../component/layout/Flex';
 import { GradientScreen } from '../../component/layout/GradientScreen';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
+import { StaleDosePrompt } from '../doseEditor/StaleDosePrompt';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
 import { BackupNotice } from './BackupNotice';
 import { ConfirmDoseButton } from './ConfirmDoseButton';
@@ -61,6 +62,7 @@ export function TodayScreen(): ReactNode {
       <DraftNotice />
       <LatestScores />
       <TaperSection />
+      <StaleDosePrompt isAfterPlanOnly />
       <DueMedicationsSection />
       <TodayEntriesSection />
       <NextVisitSection />

@@ -83,3 +83,7 @@ export async function listLaterConfirmations(executor: SqlExecutor, { id, time }
 export async function saveDoses(transaction: SqlExecutor, doses: readonly SteroidDose[], now: Instant): Promise<void> {
   for (const dose of doses) await doseRepository.saveRecord(transaction, dose, now);
 }
+
+export function getLatestDose(executor: SqlExecutor): Promise<SteroidDose | null> {
+  return getDoseInEffect(executor, { localDate: MAX_LOCAL_DATE });
+}

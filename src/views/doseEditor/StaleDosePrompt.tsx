@@ -7,30 +7,32 @@ import { EqualColumns } from '../../component/layout/EqualColumns';
 import { Column } from '../../component/layout/Flex';
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { useGetTodayQuery } from '../../redux/endpoints/todayEndpoints';
+import { useGetStaleDoseQuery } from '../../redux/endpoints/doseEndpoints';
+import { addDays } from '../../utils/date/localDate';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
 import { createConfirmation } from '../../utils/dose/createDose';
-import { isDoseStale } from '../../utils/dose/doseContext';
 import { formatAmounts } from '../../utils/dose/formatDose';
-import { StopDoseDialog } from '../doseEditor/StopDoseDialog';
-import { useDoseRecording } from '../doseEditor/useDoseRecording';
+import { StopDoseDialog } from './StopDoseDialog';
+import { useDoseRecording } from './useDoseRecording';
 
-/** Asks about an old dose record before a report presents it as current. */
-export function StaleDosePrompt(): ReactNode {
+/** Asks about a dose that would otherwise keep carrying over. Today asks only once a taper plan has ended. */
+export function StaleDosePrompt({ isAfterPlanOnly = false }: { isAfterPlanOnly?: boolean }): ReactNode {
   const { navigate } = useNavigation();
   const { clock } = usePlatform();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  const latestDose = useGetTodayQuery(today).data?.latestDose;
+  const { currentData: staleDose } = useGetStaleDoseQuery(today);
   const recordDose = useDoseRecording();
   const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
-  if (!latestDose || !isDoseStale(latestDose, today)) return null;
+  if (!staleDose || (isAfterPlanOnly && !staleDose.planEndDate)) return null;
+  const { latestDose, planEndDate } = staleDose;
 
   return (
     <Card>
       <Column $gap={4}>
         <Text variant="heading">{`Still taking ${formatAmounts(latestDose)}?`}</Text>
         <Text variant="secondary">
+          {planEndDate && `Your taper plan ended on ${formatDate(planEndDate, today)}. `}
           {`You last recorded ${latestDose.drug} on ${formatDate(latestDose.time.localDate, today)}. Your answer keeps the dose in the report right.`}
         </Text>
       </Column>
@@ -42,11 +44,22 @@ export function StaleDosePrompt(): ReactNode {
           onPress={() => recordDose(createConfirmation(latestDose, getCurrentRecordTime(clock)))}
         />
         <EqualColumns>
-          <Button variant="secondary" isCompact label="Changed" onPress={() => navigate('DoseEditor')} />
+          <Button
+            variant="secondary"
+            isCompact
+            label="Changed"
+            onPress={() => navigate('DoseEditor', { isDateUnknown: true })}
+          />
           <Button variant="secondary" isCompact label="Stopped" onPress={() => setIsStopDialogOpen(true)} />
         </EqualColumns>
       </Column>
-      {isStopDialogOpen && <StopDoseDialog latestDose={latestDose} onClose={() => setIsStopDialogOpen(false)} />}
+      {isStopDialogOpen && (
+        <StopDoseDialog
+          latestDose={latestDose}
+          initialDate={planEndDate ? addDays(planEndDate, 1) : today}
+          onClose={() => setIsStopDialogOpen(false)}
+        />
+      )}
     </Card>
   );
 }
