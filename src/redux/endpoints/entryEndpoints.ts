@@ -33,9 +33,5 @@ export const entryApi = journalApi.injectEndpoints({
   }),
 });
 
-export const {
-  useLoadEntryFormQuery,
-  useListDraftsQuery,
-  useDiscardDraftMutation,
-  useResetOrganOrderMutation,
-} = entryApi;
+export const { useLoadEntryFormQuery, useListDraftsQuery, useDiscardDraftMutation, useResetOrganOrderMutation } =
+  entryApi;
