@@ -22,7 +22,7 @@ test('a swipe deletes after a confirmation, and does not open the editor', async
 
   await swipeLeft(page, row);
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
-  await row.click({ trial: true });
+  await expect.poll(async () => (await row.boundingBox()).x).toBe(16);
   await swipeLeft(page, row);
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('Entry deleted')).toBeVisible();

@@ -49,6 +49,8 @@ export function SwipeableRow({ item, actions }: { item: HistoryItem; actions: Hi
       }}
       onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={async () => {
+        // The closing animation of an earlier swipe can end during this one, and clear the flag.
+        isSwipingRef.current = true;
         await actions.deleteItem(item);
         isSwipingRef.current = false;
         swipeableRef.current?.close();
