@@ -9,10 +9,6 @@ import type { AppThunk } from './store';
 
 // A parsed file can hold 500,000 rows, so these thunks return it to the screen and keep it out of the store.
 
-export function pickImportDocument(): AppThunk<Promise<PickedDocument | null>> {
-  return (_dispatch, _getState, { documentPicker }) => documentPicker.pickDocument();
-}
-
 export function openImportFile(pickedDocument: PickedDocument, task: TaskOptions): AppThunk<Promise<ImportFile>> {
   return (_dispatch, _getState, context) => readImportFile(context, pickedDocument, task);
 }

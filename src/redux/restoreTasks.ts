@@ -5,10 +5,6 @@ import type { TaskOptions } from '../utils/task/task';
 import { JOURNAL_TAGS, journalApi } from './journalApi';
 import type { AppThunk } from './store';
 
-export function pickBackupFile(): AppThunk<Promise<PickedDocument | null>> {
-  return (_dispatch, _getState, { documentPicker }) => documentPicker.pickDocument();
-}
-
 export function openBackupFile(pickedDocument: PickedDocument, task: TaskOptions): AppThunk<Promise<OpenedFile>> {
   return (_dispatch, _getState, context) => openRestoreSession(context, pickedDocument, task);
 }

@@ -6,7 +6,7 @@ import * as analyticsScreens from '../../src/views/navigation/analyticsScreens';
 import { startAnalyticsServer } from '../analyticsServer';
 import { createTestContext } from '../createTestContext';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
-import { SCREEN_TOURS } from '../screenTour';
+import { NAVIGATION_PATHS } from '../navigationPaths';
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
@@ -51,7 +51,7 @@ test('a walk through every screen with distinctive health values sends only inst
   const routeSpy = jest.spyOn(analyticsScreens, 'getAnalyticsScreen');
   await loadSampleJournal(context, { entryCount: 500 });
   await renderApp({ context });
-  for (const { role, name, text, csvText } of Object.values(SCREEN_TOURS).flat()) {
+  for (const { role, name, text, csvText } of Object.values(NAVIGATION_PATHS).flat()) {
     if (csvText) context.documentPicker.enqueueDocument('diary.csv', csvText);
     await (text ? enterText(name, text) : pressControl(role, name));
   }

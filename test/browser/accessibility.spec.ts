@@ -1,4 +1,4 @@
-import { SCREEN_TOURS } from '../screenTour';
+import { NAVIGATION_PATHS } from '../navigationPaths';
 import { expectAccessible } from './support/accessibility';
 import { openApp } from './support/app';
 import { chooseFiles } from './support/files';
@@ -58,7 +58,7 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS) {
       await checkView(page, 'two photos');
     });
 
-    for (const [area, steps] of Object.entries(SCREEN_TOURS)) {
+    for (const [area, steps] of Object.entries(NAVIGATION_PATHS)) {
       test(`${area} passes axe, has 48 dp targets and clips nothing`, async ({ page }) => {
         await openApp(page, { sample: 500, textScale, frame: 'off' });
         for (const step of steps) {

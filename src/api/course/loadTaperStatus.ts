@@ -1,11 +1,11 @@
 import { addDays, MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
 import type { DoseContext } from '../../utils/dose/doseContext';
+import { listPlanChanges } from '../../utils/taper/plannedDoses';
 import type { CourseTaperStep } from '../../utils/taper/types';
 import { isCarriedAsPlanned } from '../../utils/taper/unrecordedDays';
 import type { SqlExecutor } from '../database/Database';
 import { listTaperSteps } from '../database/repositories/taperStepRepository';
-import { listTaperChanges } from '../dose/listTaperChanges';
 import { loadDoseContext } from '../dose/loadDoseContext';
 import { loadUnrecordedDays } from './loadUnrecordedDays';
 
@@ -22,16 +22,16 @@ export interface TaperStatus extends DoseContext {
 /** Returns null if no plan has a step on or after `today`. */
 export async function loadTaperStatus(executor: SqlExecutor, today: LocalDate): Promise<TaperStatus | null> {
   const context = await loadDoseContext(executor, { localDate: today });
-  const [nextChange = null] = await listTaperChanges(executor, addDays(today, 1));
+  const remainingSteps = await listTaperSteps(executor, { startDate: today, endDate: MAX_LOCAL_DATE });
+  const nextChange = listPlanChanges(remainingSteps).find(step => step.startDate > today) ?? null;
   const courseId = (context.step ?? nextChange)?.courseId;
   if (!courseId) return null;
   const days = await loadUnrecordedDays(executor, courseId, addDays(today, -1));
-  const lastStep = (await listTaperSteps(executor, { startDate: today, endDate: MAX_LOCAL_DATE })).at(-1);
   return {
     ...context,
     courseId,
     nextChange,
-    lastDate: lastStep?.endDate ?? today,
+    lastDate: remainingSteps.at(-1)?.endDate ?? today,
     differingDayCount: days.filter(day => !isCarriedAsPlanned(day)).length,
   };
 }

@@ -1,4 +1,4 @@
-import { createRecordTime, getCurrentRecordTime, isBeyondFutureLimit } from '../../utils/date/recordTime';
+import { toRecordTime, getCurrentRecordTime, isBeyondFutureLimit } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
 import { parseJson } from '../../utils/text/parseJson';
 import { readMessageField, watchQuickEntrySchema, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
@@ -58,7 +58,7 @@ export async function recoverRejectedMessages({ database, clock }: JournalContex
   for (const { payload, receivedAt } of await listRejectedMessages(database)) {
     const quickEntry = parseJson(payload, watchQuickEntrySchema);
     if (!quickEntry) continue;
-    const receiptTime = createRecordTime(receivedAt, clock.getUtcOffsetMinutes(receivedAt));
+    const receiptTime = toRecordTime(receivedAt, clock);
     storedCount += await database.runTransaction(async transaction => {
       await deleteRejectedMessage(transaction, payload);
       return insertQuickEntries(transaction, [quickEntry], receiptTime);

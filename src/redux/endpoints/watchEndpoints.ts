@@ -2,7 +2,7 @@ import { getProperty } from '../../api/database/repositories/propertyRepository'
 import { listRecentSymptoms, symptomRepository } from '../../api/database/repositories/symptomRepository';
 import { countRejectedMessages } from '../../api/database/repositories/watchRepository';
 import type { WatchContext, WatchStatus } from '../../api/platform/WatchTransport';
-import { createRecordTime } from '../../utils/date/recordTime';
+import { toRecordTime } from '../../utils/date/recordTime';
 import type { RecordTime } from '../../utils/date/types';
 import { selectWatchSymptoms, WATCH_SYMPTOM_COUNT } from '../../utils/watch/selectWatchSymptoms';
 import { createQueryFn, journalApi } from '../journalApi';
@@ -20,7 +20,7 @@ export const watchApi = journalApi.injectEndpoints({
         const lastSyncAt = Number(await getProperty(database, 'watch-last-sync-at'));
         return {
           status: await watchTransport.getStatus(),
-          lastSyncTime: lastSyncAt > 0 ? createRecordTime(lastSyncAt, clock.getUtcOffsetMinutes(lastSyncAt)) : null,
+          lastSyncTime: lastSyncAt > 0 ? toRecordTime(lastSyncAt, clock) : null,
           rejectedMessageCount: await countRejectedMessages(database),
         };
       }),

@@ -10,14 +10,18 @@ export function createRecordTime(instant: Instant, utcOffsetMinutes: number): Re
   return { instant, utcOffsetMinutes, localDate: fromDayNumber(dayNumber) };
 }
 
+/** Returns `instant` in the time zone of `clock`. */
+export function toRecordTime(instant: Instant, clock: Clock): RecordTime {
+  return createRecordTime(instant, clock.getUtcOffsetMinutes(instant));
+}
+
 export function getCurrentRecordTime(clock: Clock): RecordTime {
-  const now = clock.getNow();
-  return createRecordTime(now, clock.getUtcOffsetMinutes(now));
+  return toRecordTime(clock.getNow(), clock);
 }
 
 /** Returns the calendar day of `instant` in the time zone of `clock`. */
 export function getLocalDate(instant: Instant, clock: Clock): LocalDate {
-  return createRecordTime(instant, clock.getUtcOffsetMinutes(instant)).localDate;
+  return toRecordTime(instant, clock).localDate;
 }
 
 export function getToday(clock: Clock): LocalDate {
@@ -43,6 +47,13 @@ export function resolveRecordTime(date: LocalDate, time: LocalTime, clock: Clock
 /** Returns the wall-clock time at which the record was logged, whatever the current time zone. */
 export function getLocalTime({ instant, utcOffsetMinutes }: RecordTime): LocalTime {
   return new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(11, 16);
+}
+
+/** Returns the offset at the end of `text`, such as `+01:00`, `-0530` or `+1`, in minutes. Without one it returns 0. */
+export function parseUtcOffsetMinutes(text: string): number {
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d{1,2}):?(\d{2})?$/.exec(text) ?? [];
+  const magnitude = Number(hours) * 60 + Number(minutes);
+  return sign === '-' ? 0 - magnitude : magnitude;
 }
 
 export function isLocalTime(text: string): boolean {

@@ -1,4 +1,4 @@
-import { isLocalTime } from '../date/recordTime';
+import { isLocalTime, parseUtcOffsetMinutes } from '../date/recordTime';
 import type { LocalTime } from '../date/types';
 import { toKeyword } from './cellText';
 
@@ -34,11 +34,6 @@ const TIMES_BY_DAY_PART = new Map([
 const CLOCK_TIME =
   /^(\d{1,2})(?:[:.h]?(\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?h? ?(?:([ap])\.? ?m)? ?(?:(z|utc|gmt|(?:(?:utc|gmt)[+-]\d{1,2}|[+-]\d{2})(?::?\d{2})?)|uhr|[a-z]{1,2}[sde]t)?$/;
 
-function parseOffset(text: string): number {
-  const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d{1,2}):?(\d{2})?/.exec(text) ?? [];
-  return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
-}
-
 /** Converts a spreadsheet's serial time, such as `0.25`, to `6:00`. Any other `cell` is returned as it is. */
 export function convertSerialTime(cell: string): string {
   if (!/^0?[.,]\d+$/.test(cell)) return cell;
@@ -56,7 +51,7 @@ export function parseTimeCell(cell: string): ParsedTime | null {
   if (hourText === undefined || (meridiem && Number(hourText) > 12)) return null;
   const hour = meridiem ? (Number(hourText) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hourText);
   const localTime = `${String(hour).padStart(2, '0')}:${minuteText}`;
-  const utcOffsetMinutes = offsetText ? parseOffset(offsetText) : null;
+  const utcOffsetMinutes = offsetText ? parseUtcOffsetMinutes(offsetText) : null;
   return isLocalTime(localTime) && Math.abs(utcOffsetMinutes ?? 0) <= 14 * 60
     ? { localTime, isApproximate: false, utcOffsetMinutes }
     : null;

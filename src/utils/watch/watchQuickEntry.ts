@@ -1,18 +1,12 @@
 import * as z from 'zod/mini';
 
 import { MIN_LOCAL_DATE } from '../date/localDate';
-import { createRecordTime, isBeyondFutureLimit } from '../date/recordTime';
+import { createRecordTime, isBeyondFutureLimit, parseUtcOffsetMinutes } from '../date/recordTime';
 import type { RecordTime } from '../date/types';
 import { MAX_SEVERITY } from '../entry/types';
 import { FATIGUE_RATINGS } from './fatigueRating';
 
 const MAX_UTC_OFFSET_MINUTES = 1080;
-
-function parseUtcOffsetMinutes(isoTime: string): number {
-  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(isoTime) ?? [];
-  const magnitude = Number(hours) * 60 + Number(minutes);
-  return sign === '-' ? 0 - magnitude : magnitude;
-}
 
 /** One tap on the watch. Whatever passes must satisfy the tables' constraints, or it would fail its whole batch. */
 export const watchQuickEntrySchema = z

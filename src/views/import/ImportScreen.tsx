@@ -8,7 +8,8 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { openImportFile, pickImportDocument } from '../../redux/importTasks';
+import { pickDocument } from '../../redux/pickDocument';
+import { openImportFile } from '../../redux/importTasks';
 import { describeImportError } from '../../utils/import/importLimits';
 import { describeRecordCounts } from '../../utils/import/summarizePlan';
 import type { ImportPlan } from '../../utils/import/types';
@@ -30,7 +31,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
 
   async function chooseFile(): Promise<void> {
     try {
-      const pickedDocument = await dispatch(pickImportDocument());
+      const pickedDocument = await dispatch(pickDocument());
       const file =
         pickedDocument && (await runTask('Reading the file', task => dispatch(openImportFile(pickedDocument, task))));
       if (file) setStep({ name: 'preview', file });

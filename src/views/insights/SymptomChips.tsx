@@ -24,7 +24,7 @@ interface SymptomChipsProps {
   onChange(symptomIds: string[]): void;
 }
 
-interface SymptomDialogProps extends SymptomChipsProps {
+interface ChartedSymptomsDialogProps extends SymptomChipsProps {
   chosenIds: string[];
   onClose(): void;
 }
@@ -33,7 +33,7 @@ function toOption({ id, name }: SymptomFrequency): Option<string> {
   return { value: id, label: name };
 }
 
-function SymptomDialog({ symptoms, chosenIds, onChange, onClose }: SymptomDialogProps): ReactNode {
+function ChartedSymptomsDialog({ symptoms, chosenIds, onChange, onClose }: ChartedSymptomsDialogProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const searchKey = getNameKey(searchText);
   const matches = symptoms.filter(symptom => getNameKey(symptom.name).includes(searchKey));
@@ -90,7 +90,7 @@ export const SymptomChips = memo(function SymptomChips({
         )}
       </CheckboxChips>
       {isDialogOpen && (
-        <SymptomDialog
+        <ChartedSymptomsDialog
           symptoms={symptoms}
           chosenIds={chartedIds}
           onChange={chooseSymptoms}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from '../../component/layout/Flex';
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { createRecordTime, getLocalDate, getLocalTime } from '../../utils/date/recordTime';
+import { toRecordTime, getLocalDate, getLocalTime } from '../../utils/date/recordTime';
 import type { Reminder } from '../../utils/reminders/buildReminderSchedule';
 import { parseReminderKind } from '../../utils/reminders/reminderKinds';
 
@@ -16,7 +16,7 @@ export function ScheduleSummary({ schedule }: { schedule: readonly Reminder[] })
     return <Text variant="control">Nothing is coming up. Add a schedule or a taper plan in Meds & courses.</Text>;
   }
 
-  const nextTime = createRecordTime(nextReminder.deliverAt, clock.getUtcOffsetMinutes(nextReminder.deliverAt));
+  const nextTime = toRecordTime(nextReminder.deliverAt, clock);
   const pausedNotice = schedule.find(reminder => parseReminderKind(reminder.id) === 'paused');
   return (
     <Column $gap={4}>

@@ -3,7 +3,8 @@ import { Keyboard } from 'react-native';
 
 import type { OpenedFile, RestoreSession } from '../../api/backup/restore/openRestoreSession';
 import { useAppDispatch } from '../../redux/hooks';
-import { openBackupFile, pickBackupFile, runRestore } from '../../redux/restoreTasks';
+import { pickDocument } from '../../redux/pickDocument';
+import { openBackupFile, runRestore } from '../../redux/restoreTasks';
 import { describeRestoreFailure } from '../../utils/backup/failureMessages';
 import { parseRecoveryCode } from '../../utils/backup/recoveryCode';
 import type { RestoreOptions, RestoreResult } from '../../utils/backup/types';
@@ -47,7 +48,7 @@ export function useRestoreFlow(): RestoreFlow {
     progressDialog,
     chooseFile: () =>
       runStep(async () => {
-        const picked = await dispatch(pickBackupFile());
+        const picked = await dispatch(pickDocument());
         if (picked) setFile(await runTask('Checking the file', task => dispatch(openBackupFile(picked, task))));
       }),
     closeFile: () => runStep(async () => setFile(undefined)),

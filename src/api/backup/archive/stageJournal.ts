@@ -1,4 +1,4 @@
-import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import { createExecutor } from '../../database/Database';
 import { countRowsByTable } from '../../database/schemaInfo';

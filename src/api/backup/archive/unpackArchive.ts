@@ -1,5 +1,5 @@
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
-import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { createTemporaryDirectory, DATABASE_FILE_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';

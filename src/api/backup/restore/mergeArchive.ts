@@ -1,4 +1,4 @@
-import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import type { RestoreOptions, RestoreResult } from '../../../utils/backup/types';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { runInTransaction } from '../../database/Database';

@@ -1,4 +1,4 @@
-import { forEachWithProgress } from '../../../utils/backup/forEachWithProgress';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { planCatalogMerge, type CatalogVersion } from '../../../utils/backup/planCatalogMerge';
 import type { TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';

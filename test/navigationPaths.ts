@@ -1,7 +1,7 @@
 import { BEARABLE_CSV } from './fixtures/importFiles';
 
 /** One user action. `view` names the screen or dialog that it leads to, where that is worth checking. */
-export interface TourStep {
+export interface NavigationStep {
   role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'textbox';
   name: RegExp;
   /** Typed into a textbox. */
@@ -12,7 +12,7 @@ export interface TourStep {
 }
 
 /** A string matches a whole accessible name, or its part before a comma. */
-function activate(role, name, view?): TourStep {
+function activate(role, name, view?): NavigationStep {
   return { role, name: typeof name === 'string' ? new RegExp(`^${name}(,|$)`) : name, view };
 }
 
@@ -26,7 +26,7 @@ const DISCARD_FORM = [press('Cancel'), press('Discard')];
 const OPEN_MORE = activate('tab', 'More');
 
 /** Paths through every screen and dialog of a sample journal. Each starts on Today and ends on a tab. */
-export const SCREEN_TOURS: Record<string, TourStep[]> = {
+export const NAVIGATION_PATHS: Record<string, NavigationStep[]> = {
   logging: [
     activate('tab', 'Today', 'today'),
     press('Log symptom'),
