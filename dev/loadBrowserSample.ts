@@ -1,7 +1,7 @@
-import { getJournalRange } from '../src/api/database/repositories/journalRangeRepository';
+import { getJournalRange } from '../src/api/database/getJournalRange';
 import { createJournalContext } from '../src/api/JournalContext';
 import type { PlatformServices } from '../src/api/platform/PlatformServices';
-import type { TemporaryImage } from '../src/utils/photo/types';
+import type { TemporaryImage } from '../src/utils/logging/photo/types';
 import { drawTestScene } from './components/drawTestScene';
 import { loadSampleJournal } from './sample/loadSampleJournal';
 import { writeTemporaryImage } from './services/writeTemporaryImage';

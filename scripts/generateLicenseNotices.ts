@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { dependencies } from '../package.json';
 
-const OUTPUT_PATH = 'src/views/credits/licenseNotices.json';
+const OUTPUT_PATH = 'src/views/settings/credits/licenseNotices.json';
 
 /** Joins hard-wrapped lines, so that the text wraps at the width of a phone. */
 function readParagraphs(path: string): string {

@@ -10,10 +10,10 @@ import { FeedbackProvider } from './component/feedback/FeedbackProvider';
 import type { PlatformComponents } from './component/platform/PlatformComponents';
 import { PlatformProvider } from './component/platform/PlatformProvider';
 import { AppThemeProvider } from './component/theme/AppThemeProvider';
-import { AppLockGate } from './views/appLock/AppLockGate';
-import { RootNavigator } from './views/navigation/RootNavigator';
-import { RestartableStoreProvider } from './views/startup/RestartableStoreProvider';
-import { StartupGate } from './views/startup/StartupGate';
+import { AppLockGate } from './views/settings/appLock/AppLockGate';
+import { RootNavigator } from './views/app/navigation/RootNavigator';
+import { RestartableStoreProvider } from './views/app/startup/RestartableStoreProvider';
+import { StartupGate } from './views/app/startup/StartupGate';
 
 interface AppProps {
   services: PlatformServices;

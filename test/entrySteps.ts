@@ -1,6 +1,6 @@
-import { selectEntries } from '../src/api/database/repositories/entryRepository';
+import { selectEntries } from '../src/api/logging/entry/entryRepository';
 import { OLDEST_FIRST } from '../src/api/database/timeColumns';
-import type { SymptomEntry } from '../src/utils/entry/types';
+import type { SymptomEntry } from '../src/utils/logging/entry/types';
 import { storeEntries } from './builders';
 import { createTestContext, type TestContext } from './createTestContext';
 import { pressButton, pressControl, renderApp } from './renderApp';

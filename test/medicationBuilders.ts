@@ -1,4 +1,4 @@
-import type { Medication, MedicationIntake, MedicationSeries } from '../src/utils/medication/types';
+import type { Medication, MedicationIntake, MedicationSeries } from '../src/utils/treatment/medication/types';
 import { createId } from '../src/utils/record/createId';
 import { buildTime } from './builders';
 

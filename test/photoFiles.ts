@@ -1,6 +1,6 @@
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../src/api/files/paths';
-import { storePhotos } from '../src/api/photo/storePhotos';
-import type { Photo, TemporaryImage } from '../src/utils/photo/types';
+import { storePhotos } from '../src/api/logging/photo/storePhotos';
+import type { Photo, TemporaryImage } from '../src/utils/logging/photo/types';
 import { createId } from '../src/utils/record/createId';
 import type { TestContext } from './createTestContext';
 

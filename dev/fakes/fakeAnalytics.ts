@@ -1,5 +1,5 @@
 import type { Analytics } from '../../src/api/platform/Analytics';
-import type { AnalyticsEvent, AnalyticsScreen } from '../../src/utils/analytics/events';
+import type { AnalyticsEvent, AnalyticsScreen } from '../../src/utils/settings/analyticsEvents';
 import { createObservable, type Observable } from './observable';
 
 interface RecordedEvent {

@@ -3,7 +3,7 @@ import './watch.css';
 import { useState, type ReactNode } from 'react';
 
 import type { WatchStatus } from '../../src/api/platform/WatchTransport';
-import { MAX_SEVERITY } from '../../src/utils/entry/types';
+import { MAX_SEVERITY } from '../../src/utils/logging/entry/types';
 import { FATIGUE_RATINGS } from '../../src/utils/watch/fatigueRating';
 import type { BrowserServices } from '../services/createBrowserServices';
 import { PanelSection } from './PanelSection';

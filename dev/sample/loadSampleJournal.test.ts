@@ -1,4 +1,4 @@
-import { selectEntries } from '../../src/api/database/repositories/entryRepository';
+import { selectEntries } from '../../src/api/logging/entry/entryRepository';
 import { createTestContext } from '../../test/createTestContext';
 import type { TestServicesOptions } from '../../test/platform/createTestServices';
 import { loadSampleJournal, type SampleOptions } from './loadSampleJournal';

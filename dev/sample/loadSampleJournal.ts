@@ -1,5 +1,5 @@
-import { insertEntries } from '../../src/api/database/repositories/entryRepository';
-import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
+import { insertEntries } from '../../src/api/logging/entry/entryRepository';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import type { JournalContext } from '../../src/api/JournalContext';
 import { insertSampleCheckIns } from './sampleCheckIns';
 import { createSampleEntries } from './sampleEntries';

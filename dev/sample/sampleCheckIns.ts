@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
-import { fatigueRatingRepository } from '../../src/api/database/repositories/fatigueRatingRepository';
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
-import { symptomFreeDayRepository } from '../../src/api/database/repositories/symptomFreeDayRepository';
+import { fatigueRatingRepository } from '../../src/api/watch/fatigueRatingRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
 import type { Instant } from '../../src/utils/date/types';
-import { createSymptomFreeDay } from '../../src/utils/entry/createSymptomFreeDay';
-import type { FatigueRating } from '../../src/utils/scales/types';
+import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
+import type { FatigueRating } from '../../src/utils/logging/scales/types';
 import type { Timeline } from './timeline';
 
 /** Inserts weekly FSS check-ins, the watch's fatigue ratings and symptom-free days. */

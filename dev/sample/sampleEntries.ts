@@ -1,4 +1,4 @@
-import type { SymptomEntry } from '../../src/utils/entry/types';
+import type { SymptomEntry } from '../../src/utils/logging/entry/types';
 import type { SymptomProfile } from './symptomProfiles';
 import type { SampleDay, Timeline } from './timeline';
 

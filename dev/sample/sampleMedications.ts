@@ -1,9 +1,9 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
-import { intakeRepository } from '../../src/api/database/repositories/intakeRepository';
-import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
+import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
+import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
 import { addDays, getIsoWeekday } from '../../src/utils/date/localDate';
 import type { Instant, LocalDate, LocalTime } from '../../src/utils/date/types';
-import type { Medication, MedicationIntake, MedicationSchedule } from '../../src/utils/medication/types';
+import type { Medication, MedicationIntake, MedicationSchedule } from '../../src/utils/treatment/medication/types';
 import type { Timeline } from './timeline';
 
 const INTAKE_DAY_COUNT = 120;

@@ -1,7 +1,7 @@
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../src/api/files/paths';
 import type { FileStore } from '../../src/api/platform/FileStore';
-import type { SymptomEntry } from '../../src/utils/entry/types';
-import type { TemporaryImage } from '../../src/utils/photo/types';
+import type { SymptomEntry } from '../../src/utils/logging/entry/types';
+import type { TemporaryImage } from '../../src/utils/logging/photo/types';
 import type { Timeline } from './timeline';
 
 /** Returns a JPEG in the cache directory. The sample takes ownership of the file. */

@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
 import { insertRows } from '../../src/api/database/insertRows';
-import { courseRepository } from '../../src/api/database/repositories/courseRepository';
-import { doseRepository, toRegimenColumns } from '../../src/api/database/repositories/doseRepository';
+import { courseRepository } from '../../src/api/treatment/course/courseRepository';
+import { doseRepository, toRegimenColumns } from '../../src/api/treatment/dose/doseRepository';
 import { addDays, getDayDifference } from '../../src/utils/date/localDate';
 import type { Instant, LocalDate } from '../../src/utils/date/types';
-import type { DoseRegimen, SteroidDose, TaperStep } from '../../src/utils/dose/types';
+import type { DoseRegimen, SteroidDose, TaperStep } from '../../src/utils/treatment/dose/types';
 import type { Timeline } from './timeline';
 
 const DRUG = 'prednisone';

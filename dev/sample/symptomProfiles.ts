@@ -1,5 +1,5 @@
-import type { OrganId } from '../../src/utils/entry/organs';
-import type { Symptom } from '../../src/utils/entry/types';
+import type { OrganId } from '../../src/utils/logging/entry/organs';
+import type { Symptom } from '../../src/utils/logging/entry/types';
 import type { Timeline } from './timeline';
 
 export interface SymptomProfile {

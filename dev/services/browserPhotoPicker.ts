@@ -1,5 +1,5 @@
 import type { PhotoPicker } from '../../src/api/platform/PhotoPicker';
-import type { TemporaryImage } from '../../src/utils/photo/types';
+import type { TemporaryImage } from '../../src/utils/logging/photo/types';
 import { createObservable, type Observable } from '../fakes/observable';
 import { chooseFiles } from './chooseFiles';
 import { writeTemporaryImage } from './writeTemporaryImage';

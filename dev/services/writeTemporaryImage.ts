@@ -1,4 +1,4 @@
-import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../src/utils/photo/types';
+import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../src/utils/logging/photo/types';
 import { writeFile } from './opfs';
 import { CACHE_DIRECTORY } from './opfsFileStore';
 

@@ -1,4 +1,4 @@
-import { trackSystemDialogs, type SystemDialogTracker } from './appLock/trackSystemDialogs';
+import { trackSystemDialogs, type SystemDialogTracker } from './settings/appLock/trackSystemDialogs';
 import { createDatabase, type Database } from './database/Database';
 import { prepareConnection } from './database/prepareConnection';
 import type { PlatformServices } from './platform/PlatformServices';

@@ -9,7 +9,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { JournalContext } from '../api/JournalContext';
-import { entryDraftSlice } from './entryDraftSlice';
+import { entryDraftSlice } from './logging/entryDraftSlice';
 import { journalApi } from './journalApi';
 
 const rootReducer = combineSlices(journalApi, entryDraftSlice);

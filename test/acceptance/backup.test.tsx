@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { deleteEntry } from '../../src/api/entry/deleteEntry';
+import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
 import { getJournalPath } from '../../src/api/files/paths';
 import { createExportBytes } from '../backup/archiveFiles';
 import { listFiles } from '../backup/journalState';

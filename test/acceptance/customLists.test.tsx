@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
-import { triggerRepository } from '../../src/api/database/repositories/triggerRepository';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
 import { createCustomItem } from '../../src/utils/record/catalogNames';
 import { buildEntry, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { updateReminderSettings } from '../../src/api/reminders/reminderSettingsStore';
+import { updateReminderSettings } from '../../src/api/treatment/reminders/reminderSettingsStore';
 import * as storeModule from '../../src/redux/store';
 import { createId } from '../../src/utils/record/createId';
 import { DISTINCTIVE_TEXT, fillJournal, writePhoto } from '../backup/fillJournal';

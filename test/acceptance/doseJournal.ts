@@ -1,5 +1,5 @@
-import { saveTaperPlan } from '../../src/api/course/saveCourse';
-import { doseRepository } from '../../src/api/database/repositories/doseRepository';
+import { saveTaperPlan } from '../../src/api/treatment/course/saveCourse';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { OLDEST_FIRST } from '../../src/api/database/timeColumns';
 import { storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 
-import { listDrafts } from '../../src/api/database/repositories/draftRepository';
+import { listDrafts } from '../../src/api/logging/entry/draftRepository';
 import * as textModule from '../../src/component/theme/Text';
 import { buildEntry, buildTime } from '../builders';
 import { listStoredEntries, renderWithEntries, startEntry } from '../entrySteps';

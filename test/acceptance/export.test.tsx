@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { doseRepository } from '../../src/api/database/repositories/doseRepository';
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
-import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
-import { listVisits, visitRepository } from '../../src/api/database/repositories/visitRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
+import { listVisits, visitRepository } from '../../src/api/care/visit/visitRepository';
 import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
 import { buildDose, buildEntry, buildFssCheckIn, buildMedication, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
-import { FSS_WORDING } from '../../src/utils/scales/scaleWording';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { FSS_WORDING } from '../../src/utils/logging/scales/scaleWording';
 import { buildFssCheckIn, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { pressButton, pressControl, renderApp } from '../renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectEntries } from '../../src/api/database/repositories/entryRepository';
+import { selectEntries } from '../../src/api/logging/entry/entryRepository';
 import { FLAREDOWN_CSV } from '../fixtures/importFiles';
 import { pressButton, pressControl, renderApp } from '../renderApp';
 

@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { doseRepository } from '../../src/api/database/repositories/doseRepository';
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
-import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
-import * as seriesPaths from '../../src/utils/series/seriesPaths';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import * as seriesPaths from '../../src/utils/insights/seriesPaths';
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { intakeRepository } from '../../src/api/database/repositories/intakeRepository';
-import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
+import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
+import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
 import { buildMedication, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';

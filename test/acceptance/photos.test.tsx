@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 
-import { listDrafts } from '../../src/api/database/repositories/draftRepository';
+import { listDrafts } from '../../src/api/logging/entry/draftRepository';
 import { buildEntry, storeEntries } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { listStoredEntries, renderWithEntries, startEntry } from '../entrySteps';

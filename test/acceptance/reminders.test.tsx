@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { medicationRepository } from '../../src/api/database/repositories/medicationRepository';
-import { createReminderId } from '../../src/utils/reminders/reminderKinds';
+import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
+import { createReminderId } from '../../src/utils/treatment/reminders/reminderKinds';
 import { buildMedication, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertRows } from '../../src/api/database/insertRows';
-import { courseRepository } from '../../src/api/database/repositories/courseRepository';
+import { courseRepository } from '../../src/api/treatment/course/courseRepository';
 import { buildDose, storeRecords } from '../builders';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 import { listStoredDoses, renderAppWithDoses } from './doseJournal';

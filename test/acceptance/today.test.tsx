@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { pressButton, pressControl, renderApp } from '../renderApp';

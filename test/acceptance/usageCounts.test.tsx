@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
-import { createBatchingAnalytics } from '../../src/api/analytics/batchingAnalytics';
-import * as analyticsScreens from '../../src/views/navigation/analyticsScreens';
+import { createBatchingAnalytics } from '../../src/api/settings/analytics/batchingAnalytics';
+import * as analyticsScreens from '../../src/views/routes/analyticsScreens';
 import { startAnalyticsServer } from '../analyticsServer';
 import { createTestContext } from '../createTestContext';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';

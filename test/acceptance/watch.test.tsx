@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createSimulatedWatch } from '../../dev/fakes/simulatedWatch';
-import { fatigueRatingRepository } from '../../src/api/database/repositories/fatigueRatingRepository';
+import { fatigueRatingRepository } from '../../src/api/watch/fatigueRatingRepository';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 
 async function renderAppWithWatch() {

@@ -1,5 +1,5 @@
-import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
-import { saveEntry } from '../../src/api/entry/saveEntry';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { createExportBytes, editArchive, restoreBytes } from '../backup/archiveFiles';
 import { buildCatalogItem, writePhoto } from '../backup/fillJournal';
 import { buildEntry, storeEntries, storeRecords } from '../builders';

@@ -1,10 +1,10 @@
-import { deleteAllData } from '../../src/api/deletion/deleteAllData';
-import { deleteEntry } from '../../src/api/entry/deleteEntry';
-import { saveEntry } from '../../src/api/entry/saveEntry';
+import { deleteAllData } from '../../src/api/settings/deletion/deleteAllData';
+import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
+import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { getJournalPath } from '../../src/api/files/paths';
 import type { JournalContext } from '../../src/api/JournalContext';
-import { storePhotos } from '../../src/api/photo/storePhotos';
-import { updateReminderSettings } from '../../src/api/reminders/reminderSettingsStore';
+import { storePhotos } from '../../src/api/logging/photo/storePhotos';
+import { updateReminderSettings } from '../../src/api/treatment/reminders/reminderSettingsStore';
 import { handleWatchMessages } from '../../src/api/watch/handleWatchMessages';
 import * as ids from '../../src/utils/record/createId';
 import { writePhoto } from '../backup/fillJournal';

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
 import { createJournalContext, type JournalContext } from '../../src/api/JournalContext';
-import { removeOrphanedPhotos } from '../../src/api/photo/removeOrphanedPhotos';
-import { openJournal } from '../../src/api/startup/openJournal';
+import { removeOrphanedPhotos } from '../../src/api/logging/photo/removeOrphanedPhotos';
+import { openJournal } from '../../src/api/app/openJournal';
 import { readJournalState, type JournalState } from '../backup/journalState';
 import type { TestContext } from '../createTestContext';
 import { createTestServices } from '../platform/createTestServices';

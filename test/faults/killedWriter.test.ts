@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { selectEntries } from '../../src/api/database/repositories/entryRepository';
+import { selectEntries } from '../../src/api/logging/entry/entryRepository';
 import { getJournalPath } from '../../src/api/files/paths';
 import { createTestContext } from '../createTestContext';
 import { restartJournal } from './expectAtomic';

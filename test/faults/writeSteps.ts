@@ -1,4 +1,4 @@
-import type { SymptomEntry } from '../../src/utils/entry/types';
+import type { SymptomEntry } from '../../src/utils/logging/entry/types';
 
 type WrittenFields = Pick<SymptomEntry, 'notes' | 'severity' | 'organIds' | 'triggerIds'>;
 

@@ -1,7 +1,7 @@
 import { createExportFile } from '../../src/api/export/createExportFile';
 import * as chartRenderer from '../../src/component/chart/renderStaticChart';
-import { listDefaultSections } from '../../src/utils/report/sections';
-import type { ReportOptions } from '../../src/utils/report/types';
+import { listDefaultSections } from '../../src/utils/export/sections';
+import type { ReportOptions } from '../../src/utils/export/types';
 
 const ENTITIES = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'", '&amp;': '&' };
 

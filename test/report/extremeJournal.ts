@@ -1,13 +1,13 @@
 import { createRandom } from '../../dev/sample/random';
-import { doseRepository } from '../../src/api/database/repositories/doseRepository';
-import { fssRepository } from '../../src/api/database/repositories/fssRepository';
-import { symptomFreeDayRepository } from '../../src/api/database/repositories/symptomFreeDayRepository';
-import { symptomRepository } from '../../src/api/database/repositories/symptomRepository';
-import { visitRepository } from '../../src/api/database/repositories/visitRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { visitRepository } from '../../src/api/care/visit/visitRepository';
 import { addDays } from '../../src/utils/date/localDate';
-import { LESION_TYPES } from '../../src/utils/entry/characteristics';
-import { createSymptomFreeDay } from '../../src/utils/entry/createSymptomFreeDay';
-import { ORGAN_IDS } from '../../src/utils/entry/organs';
+import { LESION_TYPES } from '../../src/utils/logging/entry/characteristics';
+import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
+import { ORGAN_IDS } from '../../src/utils/logging/entry/organs';
 import { createId } from '../../src/utils/record/createId';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
 

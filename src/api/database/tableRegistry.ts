@@ -1,4 +1,4 @@
-import type { RecordKind } from '../../utils/backup/recordKinds';
+import type { RecordKind } from '../../utils/record/recordKinds';
 
 /** A table of editable rows with `id` and `updated_at`. Restore keeps the newer version of each. */
 export interface RecordTable {

@@ -1,5 +1,5 @@
 import type { DateRange } from '../../utils/date/types';
-import type { ReportOptions, StaticChartRenderer } from '../../utils/report/types';
+import type { ReportOptions, StaticChartRenderer } from '../../utils/export/types';
 import type { TaskOptions } from '../../utils/task/task';
 import { createTemporaryDirectory } from '../files/paths';
 import type { JournalContext } from '../JournalContext';

@@ -1,10 +1,10 @@
 import { getToday } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
-import type { AppendixSizes } from '../../utils/report/appendixLimits';
-import { SECTION_IDS, type SectionId } from '../../utils/report/sections';
-import type { SymptomSummary } from '../../utils/report/types';
-import { listQuestions } from '../../utils/visit/listQuestions';
-import type { Visit } from '../../utils/visit/types';
+import type { AppendixSizes } from '../../utils/export/appendixLimits';
+import { SECTION_IDS, type SectionId } from '../../utils/export/sections';
+import type { SymptomSummary } from '../../utils/export/types';
+import { listQuestions } from '../../utils/care/visit/listQuestions';
+import type { Visit } from '../../utils/care/visit/types';
 import type { JournalContext } from '../JournalContext';
 import { listNonEmptyTables } from './csv/csvQueries';
 import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';

@@ -1,11 +1,11 @@
 import { loadSampleJournal } from '../../../dev/sample/loadSampleJournal';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { createSymptomFreeDay } from '../../utils/entry/createSymptomFreeDay';
+import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
 import { NEWEST_PAGE } from '../../utils/history/types';
-import { doseRepository } from '../database/repositories/doseRepository';
-import { selectEntries } from '../database/repositories/entryRepository';
-import { symptomFreeDayRepository } from '../database/repositories/symptomFreeDayRepository';
+import { doseRepository } from '../treatment/dose/doseRepository';
+import { selectEntries } from '../logging/entry/entryRepository';
+import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { HISTORY_TABLES, listHistoryKeys } from './listHistoryKeys';
 import { loadHistoryPage } from './loadHistoryPage';
 

@@ -7,13 +7,13 @@ import type {
 } from '../../utils/history/types';
 import type { SqlExecutor } from '../database/Database';
 import type { RecordMapping } from '../database/recordRepository';
-import { doseRepository } from '../database/repositories/doseRepository';
-import { selectEntries } from '../database/repositories/entryRepository';
-import { fatigueRatingRepository } from '../database/repositories/fatigueRatingRepository';
-import { fssRepository } from '../database/repositories/fssRepository';
-import { intakeRepository } from '../database/repositories/intakeRepository';
-import { symptomFreeDayRepository } from '../database/repositories/symptomFreeDayRepository';
-import { testResultRepository } from '../database/repositories/testResultRepository';
+import { doseRepository } from '../treatment/dose/doseRepository';
+import { selectEntries } from '../logging/entry/entryRepository';
+import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
+import { fssRepository } from '../logging/fss/fssRepository';
+import { intakeRepository } from '../treatment/medication/intakeRepository';
+import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
+import { testResultRepository } from '../care/testResult/testResultRepository';
 import { listHistoryKeys } from './listHistoryKeys';
 
 const HISTORY_PAGE_SIZE = 50;

@@ -5,7 +5,7 @@ import type { LatestImport } from '../../utils/import/types';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
 import { NEVER_EDITED } from '../database/recordRepository';
-import { deleteProperty, getProperty, setProperty } from '../database/repositories/propertyRepository';
+import { deleteProperty, getProperty, setProperty } from '../database/propertyRepository';
 
 const importLogSchema = z.object({
   fileName: z.string(),

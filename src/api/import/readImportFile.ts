@@ -1,10 +1,10 @@
-import type { Symptom } from '../../utils/entry/types';
+import type { Symptom } from '../../utils/logging/entry/types';
 import { assertCountWithinLimit, ImportRefusedError, MAX_IMPORT_MEGABYTES } from '../../utils/import/importLimits';
 import { parseTable } from '../../utils/import/parseTable';
 import { proposeMapping } from '../../utils/import/proposeMapping';
 import type { ImportMapping, ImportTable } from '../../utils/import/types';
 import type { TaskOptions } from '../../utils/task/task';
-import { symptomRepository } from '../database/repositories/symptomRepository';
+import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { createTemporaryDirectory } from '../files/paths';
 import type { JournalContext } from '../JournalContext';
 import type { PickedDocument } from '../platform/DocumentPicker';

@@ -2,9 +2,9 @@ import { createExportBytes, restoreBytes } from '../../../test/backup/archiveFil
 import { buildDose, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { FLAREDOWN_CSV, LONG_CSV, WIDE_CSV } from '../../../test/fixtures/importFiles';
-import { doseRepository } from '../database/repositories/doseRepository';
-import { selectEntries, upsertEntry } from '../database/repositories/entryRepository';
-import { deleteEntry } from '../entry/deleteEntry';
+import { doseRepository } from '../treatment/dose/doseRepository';
+import { selectEntries, upsertEntry } from '../logging/entry/entryRepository';
+import { deleteEntry } from '../logging/entry/deleteEntry';
 import { getTemporaryRoot } from '../files/paths';
 import { getLatestImport, undoLatestImport } from './importLog';
 import { planImport } from './planImport';

@@ -1,5 +1,5 @@
 import { systemClock } from '../../utils/date/systemClock';
-import { createBatchingAnalytics } from '../analytics/batchingAnalytics';
+import { createBatchingAnalytics } from '../settings/analytics/batchingAnalytics';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { archiver } from './archiver';
 import { authenticator } from './authenticator';

@@ -1,6 +1,6 @@
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
-import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../utils/photo/types';
+import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../utils/logging/photo/types';
 import type { PhotoPicker, PhotoPickResult } from '../platform/PhotoPicker';
 import { toFilePath } from './fileUrl';
 import { removeLibraryTemporaryFiles } from './libraryTemporaryFiles';

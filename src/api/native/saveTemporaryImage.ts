@@ -1,6 +1,6 @@
 import type { Image } from 'react-native-nitro-image';
 
-import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../utils/photo/types';
+import { MAX_PHOTO_EDGE_PX, type TemporaryImage } from '../../utils/logging/photo/types';
 import { createId } from '../../utils/record/createId';
 import { getTemporaryRoot } from '../files/paths';
 import { fileStore } from './fileStore';

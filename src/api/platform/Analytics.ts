@@ -1,4 +1,4 @@
-import type { AnalyticsEvent, AnalyticsScreen } from '../../utils/analytics/events';
+import type { AnalyticsEvent, AnalyticsScreen } from '../../utils/settings/analyticsEvents';
 
 /** Anonymous usage counts. No method throws or rejects. Until `enableTracking` is called, events are discarded. */
 export interface Analytics {

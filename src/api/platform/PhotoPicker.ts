@@ -1,4 +1,4 @@
-import type { TemporaryImage } from '../../utils/photo/types';
+import type { TemporaryImage } from '../../utils/logging/photo/types';
 
 export type PhotoPickResult =
   | { status: 'picked'; images: TemporaryImage[]; unusableCount: number }

@@ -1,11 +1,11 @@
 import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
-import type { SteroidDose } from '../../utils/dose/types';
+import type { SteroidDose } from '../../utils/treatment/dose/types';
 import { NEWEST_PAGE, type HistoryPage } from '../../utils/history/types';
-import type { FssCheckIn } from '../../utils/scales/types';
+import type { FssCheckIn } from '../../utils/logging/scales/types';
 import type { SqlExecutor } from '../database/Database';
-import { getLatestDose } from '../database/repositories/doseRepository';
-import { fssRepository } from '../database/repositories/fssRepository';
+import { getLatestDose } from '../treatment/dose/doseRepository';
+import { fssRepository } from '../logging/fss/fssRepository';
 import { NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
 

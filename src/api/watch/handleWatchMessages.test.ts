@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { selectEntries } from '../database/repositories/entryRepository';
-import { fatigueRatingRepository } from '../database/repositories/fatigueRatingRepository';
-import { setProperty } from '../database/repositories/propertyRepository';
-import { insertRejectedMessages, listRejectedMessages } from '../database/repositories/watchRepository';
+import { selectEntries } from '../logging/entry/entryRepository';
+import { fatigueRatingRepository } from './fatigueRatingRepository';
+import { setProperty } from '../database/propertyRepository';
+import { insertRejectedMessages, listRejectedMessages } from './watchRepository';
 import { handleWatchMessages, recoverRejectedMessages } from './handleWatchMessages';
 
 const NOW = Date.parse('2027-01-07T14:32:00Z');

@@ -3,12 +3,12 @@ import type { Instant } from '../../utils/date/types';
 import { parseJson } from '../../utils/text/parseJson';
 import { readMessageField, watchQuickEntrySchema, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
 import type { SqlExecutor } from '../database/Database';
-import { getProperty, setProperty } from '../database/repositories/propertyRepository';
+import { getProperty, setProperty } from '../database/propertyRepository';
 import {
   deleteRejectedMessage,
   insertRejectedMessages,
   listRejectedMessages,
-} from '../database/repositories/watchRepository';
+} from './watchRepository';
 import type { JournalContext } from '../JournalContext';
 import { insertQuickEntries } from './insertQuickEntries';
 

@@ -1,15 +1,15 @@
 import type { RecordTime } from '../../utils/date/types';
-import { createEmptyDetails } from '../../utils/entry/createEmptyDetails';
-import type { SymptomEntry } from '../../utils/entry/types';
-import type { FatigueRating } from '../../utils/scales/types';
+import { createEmptyDetails } from '../../utils/logging/entry/createEmptyDetails';
+import type { SymptomEntry } from '../../utils/logging/entry/types';
+import type { FatigueRating } from '../../utils/logging/scales/types';
 import { getWatchRecordId, getWatchRecordTime, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
 import type { SqlExecutor } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { NEVER_EDITED } from '../database/recordRepository';
-import { insertEntries } from '../database/repositories/entryRepository';
-import { fatigueRatingRepository } from '../database/repositories/fatigueRatingRepository';
-import { symptomRepository } from '../database/repositories/symptomRepository';
-import { insertReceipts } from '../database/repositories/watchRepository';
+import { insertEntries } from '../logging/entry/entryRepository';
+import { fatigueRatingRepository } from './fatigueRatingRepository';
+import { symptomRepository } from '../logging/catalog/symptomRepository';
+import { insertReceipts } from './watchRepository';
 
 /** It takes the id that the watch sent, so that restoring the previous phone's backup gives it its real name. */
 async function insertUnknownSymptom(transaction: SqlExecutor, id: string): Promise<void> {

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { hasValues } from '../../utils/series/chartValues';
-import type { ChartDefinition } from '../../utils/series/types';
+import { hasValues } from '../../utils/insights/chartValues';
+import type { ChartDefinition } from '../../utils/insights/types';
 import { CONTROL_RADIUS } from '../../utils/tokens/metrics';
 import { Button } from '../form/Button';
 import { Card } from '../layout/Card';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
-import { findAdjacentDay, hasValues } from '../../utils/series/chartValues';
-import type { ChartDefinition } from '../../utils/series/types';
+import { findAdjacentDay, hasValues } from '../../utils/insights/chartValues';
+import type { ChartDefinition } from '../../utils/insights/types';
 import { SplitRow } from '../layout/Flex';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { Text } from '../theme/Text';

@@ -11,9 +11,9 @@ import {
   type ChartLayout,
   type HorizontalLayout,
   type TimeScale,
-} from '../../utils/series/chartLayout';
-import { snapToPoint } from '../../utils/series/chartValues';
-import type { ChartDefinition } from '../../utils/series/types';
+} from '../../utils/insights/chartLayout';
+import { snapToPoint } from '../../utils/insights/chartValues';
+import type { ChartDefinition } from '../../utils/insights/types';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { useCursorDay, useMoveCursor } from './DayCursorProvider';
 import { createHorizontalDragGesture, createTapGesture } from './gestures';

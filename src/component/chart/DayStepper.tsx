@@ -5,8 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
-import { describeDay, findAdjacentDay, listCursorStops } from '../../utils/series/chartValues';
-import type { ChartDefinition } from '../../utils/series/types';
+import { describeDay, findAdjacentDay, listCursorStops } from '../../utils/insights/chartValues';
+import type { ChartDefinition } from '../../utils/insights/types';
 import { IconButton } from '../form/Button';
 import { Fill, Row } from '../layout/Flex';
 import { useDateFormatter, useToday } from '../platform/PlatformProvider';

@@ -2,9 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 
 import { toDayNumber } from '../../utils/date/localDate';
 import type { DateRange } from '../../utils/date/types';
-import type { DoseUnit } from '../../utils/dose/doseUnits';
-import { defineDoseChart } from '../../utils/series/doseChart';
-import type { ChartedDoses } from '../../utils/series/types';
+import type { DoseUnit } from '../../utils/treatment/dose/doseUnits';
+import { defineDoseChart } from '../../utils/insights/doseChart';
+import type { ChartedDoses } from '../../utils/insights/types';
 import { useToday } from '../platform/PlatformProvider';
 import { ChartCard } from './ChartCard';
 import { DayCursorProvider } from './DayCursorProvider';

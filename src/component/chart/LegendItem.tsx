@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
-import type { ChartSeries, SeriesStyle } from '../../utils/series/types';
+import type { ChartSeries, SeriesStyle } from '../../utils/insights/types';
 import { Row, WrappingRow } from '../layout/Flex';
 import { Text } from '../theme/Text';
 import { SeriesSwatch, SWATCH_SIZE } from './graphic/SeriesGraphic';

@@ -8,14 +8,14 @@ import { styled } from 'styled-components/native';
 import { isInRange } from '../../utils/date/dateRange';
 import { fromDayNumber } from '../../utils/date/localDate';
 import type { DateRange } from '../../utils/date/types';
-import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/entry/organs';
-import { createTimeScale, getPlotPadding, type HorizontalLayout } from '../../utils/series/chartLayout';
+import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
+import { createTimeScale, getPlotPadding, type HorizontalLayout } from '../../utils/insights/chartLayout';
 import {
   describeOmittedOrgans,
   type OrganTimeline,
   type TimelineCell,
   type TimelineRow,
-} from '../../utils/series/organTimeline';
+} from '../../utils/insights/organTimeline';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Touchable } from '../form/Touchable';
 import { Card } from '../layout/Card';

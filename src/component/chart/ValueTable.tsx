@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import type { ChartDefinition } from '../../utils/series/types';
-import { toDateRange, type DaySpan } from '../../utils/series/valueTable';
+import type { ChartDefinition } from '../../utils/insights/types';
+import { toDateRange, type DaySpan } from '../../utils/insights/valueTable';
 import { ListCard } from '../layout/Card';
 import { SplitRow } from '../layout/Flex';
 import { Section } from '../layout/Section';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import type { ChartDefinition } from '../../utils/series/types';
-import { listValuePages, listValueRows, toDateRange } from '../../utils/series/valueTable';
+import type { ChartDefinition } from '../../utils/insights/types';
+import { listValuePages, listValueRows, toDateRange } from '../../utils/insights/valueTable';
 import { Dialog } from '../feedback/Dialog';
 import { Button } from '../form/Button';
 import { SelectField } from '../form/SelectField';

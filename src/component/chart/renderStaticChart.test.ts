@@ -1,7 +1,7 @@
 import { XMLValidator } from 'fast-xml-parser';
 
 import { createDateFormatter } from '../../utils/date/dateFormatter';
-import { defineDoseChart } from '../../utils/series/doseChart';
+import { defineDoseChart } from '../../utils/insights/doseChart';
 import { renderChart, renderOrganTimeline } from './renderStaticChart';
 
 const RANGE = { startDate: '2027-01-06', endDate: '2027-01-07' };

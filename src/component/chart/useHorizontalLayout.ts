@@ -3,7 +3,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
-import type { HorizontalLayout } from '../../utils/series/chartLayout';
+import type { HorizontalLayout } from '../../utils/insights/chartLayout';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../utils/tokens/metrics';
 
 const AXIS_FONT_SIZE = 12;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Image } from 'react-native-nitro-image';
 import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 
-import type { TemporaryImage } from '../../utils/photo/types';
+import type { TemporaryImage } from '../../utils/logging/photo/types';
 import type { CameraProps } from '../platform/PlatformComponents';
 import { usePlatform } from '../platform/PlatformProvider';
 

@@ -3,7 +3,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useRef, useState, type ReactNode } from 'react';
 
-import type { TemporaryImage } from '../../utils/photo/types';
+import type { TemporaryImage } from '../../utils/logging/photo/types';
 import { EmptyState } from '../feedback/EmptyState';
 import { Notice } from '../feedback/Notice';
 import { Button, IconButton } from '../form/Button';

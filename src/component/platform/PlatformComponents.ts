@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { TemporaryImage } from '../../utils/photo/types';
+import type { TemporaryImage } from '../../utils/logging/photo/types';
 
 export interface CameraHandle {
   /** The caller owns the returned file. */

@@ -1,5 +1,5 @@
 import type { DateRange, Instant, LocalDate } from '../date/types';
-import type { RecordKind } from './recordKinds';
+import type { RecordKind } from '../record/recordKinds';
 
 /** How a record of an archive differs from this phone's journal. `deleted` means that it was deleted on this phone. */
 export type ChangeStatus = 'missing' | 'newer' | 'deleted';

@@ -1,11 +1,11 @@
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
-import { formatRegimen } from '../dose/formatDose';
-import { listEntryDetails } from '../entry/listEntryDetails';
-import type { NamedSymptomEntry } from '../entry/types';
+import { formatRegimen } from '../treatment/dose/formatDose';
+import { listEntryDetails } from '../logging/entry/listEntryDetails';
+import type { NamedSymptomEntry } from '../logging/entry/types';
 import type { RecordSource } from '../record/types';
-import { formatFssMean, getFssTotal } from '../scales/fss';
-import { formatTestValue } from '../testResult/measureUnits';
+import { formatFssMean, getFssTotal } from '../logging/scales/fss';
+import { formatTestValue } from '../care/testResult/measureUnits';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../text/format';
 import type { HistoryItem } from './types';
 

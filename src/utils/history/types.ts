@@ -1,10 +1,10 @@
 import type { DateRange, Instant, LocalDate } from '../date/types';
-import type { SteroidDose } from '../dose/types';
-import type { OrganFilter } from '../entry/organs';
-import type { NamedSymptomEntry, SymptomFreeDay } from '../entry/types';
-import type { MedicationIntake } from '../medication/types';
-import type { FatigueRating, FssCheckIn } from '../scales/types';
-import type { TestResult } from '../testResult/types';
+import type { SteroidDose } from '../treatment/dose/types';
+import type { OrganFilter } from '../logging/entry/organs';
+import type { NamedSymptomEntry, SymptomFreeDay } from '../logging/entry/types';
+import type { MedicationIntake } from '../treatment/medication/types';
+import type { FatigueRating, FssCheckIn } from '../logging/scales/types';
+import type { TestResult } from '../care/testResult/types';
 
 export interface HistoryFilter {
   kinds?: HistoryKind[];

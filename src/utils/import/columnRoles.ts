@@ -1,4 +1,4 @@
-import { findSteroidDrug } from '../dose/steroidDrugs';
+import { findSteroidDrug } from '../treatment/dose/steroidDrugs';
 import { normalizeName } from '../text/names';
 import { toKeyword } from './cellText';
 import { HEADER_SCALE_PATTERN } from './headerScales';

@@ -1,5 +1,5 @@
-import type { Symptom } from '../entry/types';
-import { MEDICATION_NAMES } from '../medication/completeMedicationName';
+import type { Symptom } from '../logging/entry/types';
+import { MEDICATION_NAMES } from '../treatment/medication/completeMedicationName';
 import { findItemByName } from '../record/catalogNames';
 import { parseCellNumber, toKeyword } from './cellText';
 import {

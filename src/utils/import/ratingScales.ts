@@ -1,4 +1,4 @@
-import { MAX_SEVERITY } from '../entry/types';
+import { MAX_SEVERITY } from '../logging/entry/types';
 
 export const RATING_SCALES = {
   '0-10': { min: 0, max: 10 },

@@ -1,5 +1,5 @@
 import type { DateRange } from '../date/types';
-import type { Symptom } from '../entry/types';
+import type { Symptom } from '../logging/entry/types';
 import { findItemByName } from '../record/catalogNames';
 import { formatCount } from '../text/format';
 import type { ImportRecords, SymptomMatch, SymptomMatches } from './types';

@@ -1,5 +1,5 @@
 import type { LocalDate, RecordTime } from '../date/types';
-import type { OrganId } from '../entry/organs';
+import type { OrganId } from '../logging/entry/organs';
 import type { ColumnRole } from './columnRoles';
 import type { RatingScale } from './ratingScales';
 

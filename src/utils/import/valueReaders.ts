@@ -1,5 +1,5 @@
-import { parseDose } from '../dose/parseDose';
-import { ORGAN_IDS, ORGAN_NAMES, type OrganId } from '../entry/organs';
+import { parseDose } from '../treatment/dose/parseDose';
+import { ORGAN_IDS, ORGAN_NAMES, type OrganId } from '../logging/entry/organs';
 import { validateCatalogName } from '../record/catalogNames';
 import { getNameKey, normalizeName } from '../text/names';
 import { cleanText, memoizeParser, parseCellNumber, quoteCell, toKeyword, type CellResult } from './cellText';

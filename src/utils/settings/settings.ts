@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { DOSE_UNITS } from '../dose/doseUnits';
+import { DOSE_UNITS } from '../treatment/dose/doseUnits';
 
 const optionalInstant = z.catch(z.nullable(z.number()), null);
 

@@ -1,4 +1,4 @@
-import type { Symptom } from '../entry/types';
+import type { Symptom } from '../logging/entry/types';
 
 export const WATCH_SYMPTOM_COUNT = 4;
 

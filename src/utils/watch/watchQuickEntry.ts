@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { MIN_LOCAL_DATE } from '../date/localDate';
 import { createRecordTime, isBeyondFutureLimit, parseUtcOffsetMinutes } from '../date/recordTime';
 import type { RecordTime } from '../date/types';
-import { MAX_SEVERITY } from '../entry/types';
+import { MAX_SEVERITY } from '../logging/entry/types';
 import { FATIGUE_RATINGS } from './fatigueRating';
 
 const MAX_UTC_OFFSET_MINUTES = 1080;

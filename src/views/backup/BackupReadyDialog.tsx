@@ -10,7 +10,7 @@ import { ListCard } from '../../component/layout/Card';
 import { EqualColumns } from '../../component/layout/EqualColumns';
 import { ListRow } from '../../component/layout/ListRow';
 import { Text } from '../../component/theme/Text';
-import { deliverBackup, type DeliveryMethod } from '../../redux/archiveTasks';
+import { deliverBackup, type DeliveryMethod } from '../../redux/backup/archiveTasks';
 import { useAppDispatch } from '../../redux/hooks';
 import { formatByteSize } from '../../utils/backup/formatByteSize';
 import { joinDetails } from '../../utils/text/format';

@@ -6,8 +6,8 @@ import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Screen } from '../../component/layout/Screen';
 import { Text } from '../../component/theme/Text';
-import { useGetRecoveryCodeQuery } from '../../redux/endpoints/backupEndpoints';
-import type { RootScreenProps } from '../navigation/routeParams';
+import { useGetRecoveryCodeQuery } from '../../redux/backup/backupEndpoints';
+import type { RootScreenProps } from '../routes/routeParams';
 import { BackupSection } from './BackupSection';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {

@@ -1,6 +1,6 @@
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { getLocalDate } from '../../utils/date/recordTime';
-import { useSettings } from '../hooks/useSettings';
+import { useSettings } from '../settings/useSettings';
 
 /** Returns `Last backup 7 January` or `No backup yet`. */
 export function useLastBackupText(): string {

@@ -6,7 +6,7 @@ import { Button } from '../../component/form/Button';
 import { Card } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import { deliverArchive, runFullExport } from '../../redux/archiveTasks';
+import { deliverArchive, runFullExport } from '../../redux/backup/archiveTasks';
 import { useAppDispatch } from '../../redux/hooks';
 import { describeArchivingFailure } from '../../utils/backup/failureMessages';
 import { MissingPhotosNotice } from '../backup/MissingPhotosNotice';

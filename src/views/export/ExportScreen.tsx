@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { LoadError, Spinner } from '../../component/feedback/QueryResult';
 import { Screen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetExportSetupQuery } from '../../redux/endpoints/exportEndpoints';
-import type { RootScreenProps } from '../navigation/routeParams';
+import { useGetExportSetupQuery } from '../../redux/export/exportEndpoints';
+import type { RootScreenProps } from '../routes/routeParams';
 import { ExportForm } from './ExportForm';
 
 export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactNode {

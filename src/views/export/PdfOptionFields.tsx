@@ -5,9 +5,9 @@ import { createOptions } from '../../component/form/options';
 import { SegmentedControl } from '../../component/form/SegmentedControl';
 import { TextField } from '../../component/form/TextField';
 import { Section } from '../../component/layout/Section';
-import { resolveChartedSymptomIds } from '../../utils/report/leadSymptoms';
-import type { PaperSize } from '../../utils/report/paper';
-import type { ReportOptions } from '../../utils/report/types';
+import { resolveChartedSymptomIds } from '../../utils/export/leadSymptoms';
+import type { PaperSize } from '../../utils/export/paper';
+import type { ReportOptions } from '../../utils/export/types';
 import { SymptomChips } from '../insights/SymptomChips';
 import { SectionSwitches } from './SectionSwitches';
 

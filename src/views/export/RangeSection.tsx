@@ -7,7 +7,7 @@ import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import { RANGE_PRESET_OPTIONS } from '../../utils/date/dateRange';
 import type { DateRange } from '../../utils/date/types';
-import type { RangeSelection } from '../../utils/report/rangeSelection';
+import type { RangeSelection } from '../../utils/export/rangeSelection';
 import { formatCount, joinDetails } from '../../utils/text/format';
 
 const RANGE_OPTIONS = [...RANGE_PRESET_OPTIONS, { value: 'custom', label: 'Custom' }] as const;

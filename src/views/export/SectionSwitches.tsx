@@ -7,8 +7,8 @@ import { SwitchRow } from '../../component/form/SwitchRow';
 import { Card, ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import { validateAppendixSizes } from '../../utils/report/appendixLimits';
-import { REPORT_SECTIONS, type SectionGroup, type SectionId } from '../../utils/report/sections';
+import { validateAppendixSizes } from '../../utils/export/appendixLimits';
+import { REPORT_SECTIONS, type SectionGroup, type SectionId } from '../../utils/export/sections';
 import { formatCount } from '../../utils/text/format';
 
 interface SectionSwitchesProps {

@@ -3,10 +3,10 @@ import { Keyboard } from 'react-native';
 
 import type { ExportRequest } from '../../api/export/createExportFile';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
-import { trackEvent } from '../../redux/analytics';
-import { runExport, shareExport } from '../../redux/exportTasks';
+import { trackEvent } from '../../redux/settings/analytics';
+import { runExport, shareExport } from '../../redux/export/exportTasks';
 import { useAppDispatch } from '../../redux/hooks';
-import type { ReportOptions } from '../../utils/report/types';
+import type { ReportOptions } from '../../utils/export/types';
 import { useTask } from '../hooks/useTask';
 
 export type ReportType = ExportRequest['type'];

@@ -11,11 +11,11 @@ import { Button } from '../../component/form/Button';
 import { SearchField } from '../../component/form/TextField';
 import { ContentColumn } from '../../component/layout/Flex';
 import { FixedScreen } from '../../component/layout/Screen';
-import { useListHistoryInfiniteQuery } from '../../redux/endpoints/historyEndpoints';
+import { useListHistoryInfiniteQuery } from '../../redux/history/historyEndpoints';
 import type { HistoryFilter } from '../../utils/history/types';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
-import type { TabParams } from '../navigation/routeParams';
+import type { TabParams } from '../routes/routeParams';
 import { HistoryFilterBar, KindFilter } from './HistoryFilterBar';
 import { HistoryList } from './HistoryList';
 

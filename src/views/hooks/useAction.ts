@@ -4,10 +4,10 @@ import { Keyboard } from 'react-native';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { trackEvent } from '../../redux/analytics';
+import { trackEvent } from '../../redux/settings/analytics';
 import { useAppDispatch } from '../../redux/hooks';
-import type { AnalyticsEvent } from '../../utils/analytics/events';
-import { getAnalyticsScreen } from '../navigation/analyticsScreens';
+import type { AnalyticsEvent } from '../../utils/settings/analyticsEvents';
+import { getAnalyticsScreen } from '../routes/analyticsScreens';
 
 const SAVE_FAILURE_MESSAGE = 'Could not save. Nothing was changed, so you can try again.';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useDeleteRecordMutation } from '../../redux/endpoints/historyEndpoints';
+import { useDeleteRecordMutation } from '../../redux/history/historyEndpoints';
 import { HISTORY_KIND_NAMES } from '../../utils/history/historyKinds';
 import type { HistoryKind } from '../../utils/history/types';
 import type { Deletion } from './useDeletion';

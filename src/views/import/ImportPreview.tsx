@@ -9,7 +9,7 @@ import { Field } from '../../component/form/Field';
 import { RadioList, type DescribedOption } from '../../component/form/RadioList';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { confirmImport } from '../../redux/importTasks';
+import { confirmImport } from '../../redux/import/importTasks';
 import { AmbiguousDateOrderError, describeImportError } from '../../utils/import/importLimits';
 import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/ratingScales';
 import type { DateOrder, ImportPlan, SymptomMatches } from '../../utils/import/types';

@@ -8,7 +8,7 @@ import { Column } from '../../component/layout/Flex';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { useGetLatestImportQuery, useUndoImportMutation } from '../../redux/endpoints/importEndpoints';
+import { useGetLatestImportQuery, useUndoImportMutation } from '../../redux/import/importEndpoints';
 import { describeRecordCounts } from '../../utils/import/summarizePlan';
 import { joinDetails } from '../../utils/text/format';
 import { useAction } from '../hooks/useAction';

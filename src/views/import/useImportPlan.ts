@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '../../redux/hooks';
-import { previewImport } from '../../redux/importTasks';
+import { previewImport } from '../../redux/import/importTasks';
 import type { ImportMapping, ImportPlan, ImportTable } from '../../utils/import/types';
 
 interface PlanOutcome {

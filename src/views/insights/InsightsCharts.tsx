@@ -1,13 +1,13 @@
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 
-import type { LoadedChartData } from '../../api/series/loadChartData';
+import type { LoadedChartData } from '../../api/insights/loadChartData';
 import { ChartCard } from '../../component/chart/ChartCard';
 import { DayCursorProvider } from '../../component/chart/DayCursorProvider';
 import { Column } from '../../component/layout/Flex';
-import { defineMainCharts } from '../../utils/series/chartDefinitions';
-import { findLastDay } from '../../utils/series/chartValues';
-import type { ChartDefinition } from '../../utils/series/types';
-import { useSettings } from '../hooks/useSettings';
+import { defineMainCharts } from '../../utils/insights/chartDefinitions';
+import { findLastDay } from '../../utils/insights/chartValues';
+import type { ChartDefinition } from '../../utils/insights/types';
+import { useSettings } from '../settings/useSettings';
 import { CumulativeDoseSection } from './CumulativeDoseSection';
 import { SecondarySections } from './SecondarySections';
 

@@ -10,7 +10,7 @@ import { SegmentedControl } from '../../component/form/SegmentedControl';
 import { Column } from '../../component/layout/Flex';
 import { Screen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetInsightsQuery } from '../../redux/endpoints/insightsEndpoints';
+import { useGetInsightsQuery } from '../../redux/insights/insightsEndpoints';
 import { RANGE_PRESET_OPTIONS, type RangePreset } from '../../utils/date/dateRange';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { InsightsCharts } from './InsightsCharts';

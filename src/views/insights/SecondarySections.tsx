@@ -3,14 +3,14 @@ import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react
 import { ChartCard } from '../../component/chart/ChartCard';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Section } from '../../component/layout/Section';
-import { useGetSecondaryChartDataQuery } from '../../redux/endpoints/insightsEndpoints';
+import { useGetSecondaryChartDataQuery } from '../../redux/insights/insightsEndpoints';
 import {
   defineFatigueRatingChart,
   defineSleepChart,
   defineTestResultCharts,
-} from '../../utils/series/chartDefinitions';
-import { hasValues } from '../../utils/series/chartValues';
-import type { ChartDefinition, SecondaryChartData } from '../../utils/series/types';
+} from '../../utils/insights/chartDefinitions';
+import { hasValues } from '../../utils/insights/chartValues';
+import type { ChartDefinition, SecondaryChartData } from '../../utils/insights/types';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { TimelineSection } from './TimelineSection';
 import { TriggerSection } from './TriggerSection';

@@ -10,9 +10,9 @@ import type { Option } from '../../component/form/options';
 import { SearchField } from '../../component/form/TextField';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import { MAX_CHARTED_SYMPTOMS } from '../../utils/series/chartDefinitions';
-import { listFrequentSymptomIds } from '../../utils/series/symptomSelection';
-import type { SymptomFrequency } from '../../utils/series/types';
+import { MAX_CHARTED_SYMPTOMS } from '../../utils/insights/chartDefinitions';
+import { listFrequentSymptomIds } from '../../utils/insights/symptomSelection';
+import type { SymptomFrequency } from '../../utils/insights/types';
 import { getNameKey } from '../../utils/text/names';
 
 const FREQUENT_CHIP_COUNT = 4;

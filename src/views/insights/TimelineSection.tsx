@@ -9,9 +9,9 @@ import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
-import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/entry/organs';
+import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import type { HistoryFilter } from '../../utils/history/types';
-import type { OrganTimeline, TimelineCell } from '../../utils/series/organTimeline';
+import type { OrganTimeline, TimelineCell } from '../../utils/insights/organTimeline';
 
 export const TimelineSection = memo(function TimelineSection({ timeline }: { timeline: OrganTimeline }): ReactNode {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { Column, SplitRow } from '../../component/layout/Flex';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import type { TriggerCount } from '../../utils/series/types';
+import type { TriggerCount } from '../../utils/insights/types';
 import { formatCount } from '../../utils/text/format';
 
 const TriggerRow = styled(Column)`

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { SwitchRow } from '../../component/form/SwitchRow';
-import { setAppLockEnabled } from '../../redux/appLock';
+import { setAppLockEnabled } from '../../redux/settings/appLock';
 import { useAppDispatch } from '../../redux/hooks';
 import { useAction } from '../hooks/useAction';
-import { useSettings } from '../hooks/useSettings';
+import { useSettings } from './useSettings';
 
 const NO_PASSCODE_MESSAGE = 'This phone has no passcode. Set one in the phone’s settings, then turn on app lock.';
 

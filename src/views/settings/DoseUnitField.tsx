@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { createOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
-import { DOSE_UNIT_LABELS } from '../../utils/dose/doseUnits';
-import { useSettings } from '../hooks/useSettings';
-import { useSettingsUpdate } from '../hooks/useSettingsUpdate';
+import { DOSE_UNIT_LABELS } from '../../utils/treatment/dose/doseUnits';
+import { useSettings } from './useSettings';
+import { useSettingsUpdate } from './useSettingsUpdate';
 
 export function DoseUnitField(): ReactNode {
   const updateSettings = useSettingsUpdate();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { ListRow } from '../../component/layout/ListRow';
-import { useResetOrganOrderMutation } from '../../redux/endpoints/entryEndpoints';
+import { useResetOrganOrderMutation } from '../../redux/logging/entryEndpoints';
 import { useAction } from '../hooks/useAction';
 
 export function OrganOrderRow(): ReactNode {

@@ -6,7 +6,7 @@ import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Screen } from '../../component/layout/Screen';
 import { Section } from '../../component/layout/Section';
-import type { RootScreenProps } from '../navigation/routeParams';
+import type { RootScreenProps } from '../routes/routeParams';
 import { WatchStatusSection } from '../watch/WatchStatusSection';
 import { AppLockRow } from './AppLockRow';
 import { DoseUnitField } from './DoseUnitField';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { SwitchRow } from '../../component/form/SwitchRow';
-import { useSettings } from '../hooks/useSettings';
-import { useSettingsUpdate } from '../hooks/useSettingsUpdate';
+import { useSettings } from './useSettings';
+import { useSettingsUpdate } from './useSettingsUpdate';
 
 export function UsageCountsRow(): ReactNode {
   const updateSettings = useSettingsUpdate();

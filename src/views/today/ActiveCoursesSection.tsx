@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useListCoursesQuery } from '../../redux/endpoints/courseEndpoints';
-import { isCourseActive } from '../../utils/course/courseRules';
-import { CourseRow } from '../course/CourseRow';
+import { useListCoursesQuery } from '../../redux/treatment/courseEndpoints';
+import { isCourseActive } from '../../utils/treatment/course/courseRules';
+import { CourseRow } from '../treatment/course/CourseRow';
 
 export function ActiveCoursesSection(): ReactNode {
   const today = useToday();

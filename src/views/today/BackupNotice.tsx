@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
-import { useGetIsBackupOverdueQuery } from '../../redux/endpoints/backupEndpoints';
+import { useGetIsBackupOverdueQuery } from '../../redux/backup/backupEndpoints';
 import { useLastBackupText } from '../backup/useLastBackupText';
-import { PreviousPhoneNotice } from '../firstLaunch/PreviousPhoneNotice';
+import { PreviousPhoneNotice } from '../app/firstLaunch/PreviousPhoneNotice';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
-import { useSettingsUpdate } from '../hooks/useSettingsUpdate';
+import { useSettingsUpdate } from '../settings/useSettingsUpdate';
 
 export function BackupNotice(): ReactNode {
   const { navigate } = useNavigation();

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { Button } from '../../component/form/Button';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { useLazyGetDoseContextQuery } from '../../redux/endpoints/doseEndpoints';
+import { useLazyGetDoseContextQuery } from '../../redux/treatment/doseEndpoints';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
-import { createConfirmation, createDose } from '../../utils/dose/createDose';
-import { getUnansweredPlanChange } from '../../utils/dose/doseContext';
-import { formatDayRegimen } from '../../utils/dose/formatDose';
-import { useDoseRecording } from '../doseEditor/useDoseRecording';
+import { createConfirmation, createDose } from '../../utils/treatment/dose/createDose';
+import { getUnansweredPlanChange } from '../../utils/treatment/dose/doseContext';
+import { formatDayRegimen } from '../../utils/treatment/dose/formatDose';
+import { useDoseRecording } from '../treatment/dose/useDoseRecording';
 
 export function ConfirmDoseButton(): ReactNode {
   const { navigate } = useNavigation();

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { ScoreCard } from '../../component/layout/ScoreCard';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { describeCurrentDose, describeRecordTime } from '../../utils/dose/describeDose';
-import type { SteroidDose } from '../../utils/dose/types';
-import { useSettings } from '../hooks/useSettings';
+import { describeCurrentDose, describeRecordTime } from '../../utils/treatment/dose/describeDose';
+import type { SteroidDose } from '../../utils/treatment/dose/types';
+import { useSettings } from '../settings/useSettings';
 
 export function DoseCard({ dose }: { dose: SteroidDose }): ReactNode {
   const { navigate } = useNavigation();

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
-import { useDiscardDraftMutation, useListDraftsQuery } from '../../redux/endpoints/entryEndpoints';
-import type { EntryDraft } from '../../utils/entry/entryDraft';
+import { useDiscardDraftMutation, useListDraftsQuery } from '../../redux/logging/entryEndpoints';
+import type { EntryDraft } from '../../utils/logging/entry/entryDraft';
 import { joinDetails } from '../../utils/text/format';
-import { useRecordTimeLabel } from '../entryForm/useRecordTimeLabel';
+import { useRecordTimeLabel } from '../logging/entryForm/useRecordTimeLabel';
 import { useDeletion } from '../hooks/useDeletion';
 
 function LatestDraftNotice({ draft, draftCount }: { draft: EntryDraft; draftCount: number }): ReactNode {

@@ -5,11 +5,11 @@ import { Button } from '../../component/form/Button';
 import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useListMedicationSeriesQuery } from '../../redux/endpoints/medicationEndpoints';
-import { listCurrentDueIntakes } from '../../utils/medication/dueIntakes';
-import { useIntakeRecorder } from '../medication/useIntakeRecorder';
-import { useIsOvernight } from '../medication/useIsOvernight';
-import { BlockedRemindersNotice } from '../reminders/BlockedRemindersNotice';
+import { useListMedicationSeriesQuery } from '../../redux/treatment/medicationEndpoints';
+import { listCurrentDueIntakes } from '../../utils/treatment/medication/dueIntakes';
+import { useIntakeRecorder } from '../treatment/medication/useIntakeRecorder';
+import { useIsOvernight } from '../treatment/medication/useIsOvernight';
+import { BlockedRemindersNotice } from '../treatment/reminders/BlockedRemindersNotice';
 import { DueIntakeRow } from './DueIntakeRow';
 
 const COLLAPSED_ROW_COUNT = 3;

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { EqualColumns } from '../../component/layout/EqualColumns';
 import { ScoreCard } from '../../component/layout/ScoreCard';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { useGetTodayQuery } from '../../redux/endpoints/todayEndpoints';
-import { formatFssMean, getFssTotal } from '../../utils/scales/fss';
+import { useGetTodayQuery } from '../../redux/today/todayEndpoints';
+import { formatFssMean, getFssTotal } from '../../utils/logging/scales/fss';
 import { DoseCard } from './DoseCard';
 
 export function LatestScores(): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '../../component/form/Chip';
 import { WrappingRow } from '../../component/layout/Flex';
 import { Section } from '../../component/layout/Section';
-import { useListRecentSymptomsQuery } from '../../redux/endpoints/catalogEndpoints';
+import { useListRecentSymptomsQuery } from '../../redux/logging/catalogEndpoints';
 
 export function LogAgainSection(): ReactNode {
   const { navigate } = useNavigation();

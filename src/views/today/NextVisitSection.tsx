@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../component/layout/Section';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetNextVisitQuery } from '../../redux/endpoints/visitEndpoints';
-import { VisitCard } from '../visits/VisitCard';
+import { useGetNextVisitQuery } from '../../redux/care/visitEndpoints';
+import { VisitCard } from '../care/visit/VisitCard';
 
 export function NextVisitSection(): ReactNode {
   const { data: visit } = useGetNextVisitQuery(useToday());

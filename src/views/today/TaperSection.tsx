@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { TaperStatus } from '../../api/course/loadTaperStatus';
+import type { TaperStatus } from '../../api/treatment/course/loadTaperStatus';
 import { Button } from '../../component/form/Button';
 import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
-import { useGetTaperStatusQuery } from '../../redux/endpoints/courseEndpoints';
+import { useGetTaperStatusQuery } from '../../redux/treatment/courseEndpoints';
 import type { LocalDate } from '../../utils/date/types';
-import { createDose, getDefaultDoseTime } from '../../utils/dose/createDose';
-import { getDifferingPlan } from '../../utils/dose/doseContext';
-import { formatDayRegimen, formatRegimen } from '../../utils/dose/formatDose';
-import { getCarriedRegimen } from '../../utils/dose/regimen';
-import type { DoseRegimen } from '../../utils/dose/types';
-import { getPlannedRegimen } from '../../utils/taper/plannedDoses';
+import { createDose, getDefaultDoseTime } from '../../utils/treatment/dose/createDose';
+import { getDifferingPlan } from '../../utils/treatment/dose/doseContext';
+import { formatDayRegimen, formatRegimen } from '../../utils/treatment/dose/formatDose';
+import { getCarriedRegimen } from '../../utils/treatment/dose/regimen';
+import type { DoseRegimen } from '../../utils/treatment/dose/types';
+import { getPlannedRegimen } from '../../utils/treatment/taper/plannedDoses';
 import { formatCount, joinDetails } from '../../utils/text/format';
-import { useDoseRecording } from '../doseEditor/useDoseRecording';
+import { useDoseRecording } from '../treatment/dose/useDoseRecording';
 
 function TaperCard({ status, today }: { status: TaperStatus; today: LocalDate }): ReactNode {
   const { navigate } = useNavigation();

@@ -9,7 +9,7 @@ import { WrappingRow } from '../../component/layout/Flex';
 import { GradientScreen } from '../../component/layout/GradientScreen';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { StaleDosePrompt } from '../doseEditor/StaleDosePrompt';
+import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
 import { BackupNotice } from './BackupNotice';
 import { ConfirmDoseButton } from './ConfirmDoseButton';

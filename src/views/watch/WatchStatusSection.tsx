@@ -9,7 +9,7 @@ import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { useGetWatchSummaryQuery } from '../../redux/endpoints/watchEndpoints';
+import { useGetWatchSummaryQuery } from '../../redux/watch/watchEndpoints';
 import { getLocalTime } from '../../utils/date/recordTime';
 import type { RecordTime } from '../../utils/date/types';
 import { formatCount } from '../../utils/text/format';

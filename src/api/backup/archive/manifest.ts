@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
-import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/reminders/reminderSettings';
+import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/treatment/reminders/reminderSettings';
 import { settingsSchema } from '../../../utils/settings/settings';
 import { parseJson } from '../../../utils/text/parseJson';
 

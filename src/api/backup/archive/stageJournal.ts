@@ -5,7 +5,7 @@ import { countRowsByTable } from '../../database/schemaInfo';
 import { writeCsvFiles } from '../../export/csv/writeCsvFiles';
 import { DATABASE_FILE_NAME, getJournalPath, PHOTO_DIRECTORY_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
-import { loadReminderSettings } from '../../reminders/reminderSettingsStore';
+import { loadReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
 import { listPhotoFiles, listReferencedPhotoPaths } from '../photoFiles';
 import { CSV_DIRECTORY_NAME, MANIFEST_FILE_NAME } from './archiveEntries';
 import { assertFreeSpace } from './assertFreeSpace';

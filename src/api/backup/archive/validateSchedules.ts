@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { isLocalTime } from '../../../utils/date/recordTime';
-import type { MedicationSchedule } from '../../../utils/medication/types';
+import type { MedicationSchedule } from '../../../utils/treatment/medication/types';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';
 

@@ -10,18 +10,18 @@ import { buildCatalogItem, DISTINCTIVE_TEXT, fillJournal, writePhoto } from '../
 import { listFiles, readJournalState } from '../../../../test/backup/journalState';
 import { buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { createIntake } from '../../../utils/medication/createIntake';
+import { createIntake } from '../../../utils/treatment/medication/createIntake';
 import { createId } from '../../../utils/record/createId';
 import { AbortError } from '../../../utils/task/task';
-import { getEntryById, upsertEntry } from '../../database/repositories/entryRepository';
-import { intakeRepository } from '../../database/repositories/intakeRepository';
-import { medicationRepository } from '../../database/repositories/medicationRepository';
-import { symptomRepository } from '../../database/repositories/symptomRepository';
-import { triggerRepository } from '../../database/repositories/triggerRepository';
-import { deleteEntry } from '../../entry/deleteEntry';
+import { getEntryById, upsertEntry } from '../../logging/entry/entryRepository';
+import { intakeRepository } from '../../treatment/medication/intakeRepository';
+import { medicationRepository } from '../../treatment/medication/medicationRepository';
+import { symptomRepository } from '../../logging/catalog/symptomRepository';
+import { triggerRepository } from '../../logging/catalog/triggerRepository';
+import { deleteEntry } from '../../logging/entry/deleteEntry';
 import { getJournalPath } from '../../files/paths';
-import { deleteMedicationRow, saveMedication } from '../../medication/updateMedication';
-import { loadReminderSettings, updateReminderSettings } from '../../reminders/reminderSettingsStore';
+import { deleteMedicationRow, saveMedication } from '../../treatment/medication/updateMedication';
+import { loadReminderSettings, updateReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
 import { handleWatchMessages } from '../../watch/handleWatchMessages';
 import { confirmRecoveryCode, loadRecoveryCode } from '../recoveryCodeStore';
 

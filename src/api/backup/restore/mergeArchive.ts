@@ -4,7 +4,7 @@ import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { runInTransaction } from '../../database/Database';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
-import { removeUnreferencedPhotos } from '../../photo/removeUnreferencedPhotos';
+import { removeUnreferencedPhotos } from '../../logging/photo/removeUnreferencedPhotos';
 import type { FileStore } from '../../platform/FileStore';
 import type { UnpackedArchive } from '../archive/unpackArchive';
 import { listPhotoFiles, listReferencedPhotoPaths } from '../photoFiles';

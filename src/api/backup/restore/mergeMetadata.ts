@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../database/Database';
-import type { PropertyKey } from '../../database/repositories/propertyRepository';
+import type { PropertyKey } from '../../database/propertyRepository';
 import { CATALOG_TABLES, METADATA_TABLES, RECORD_TABLES } from '../../database/tableRegistry';
 
 /** Whether each property belongs to the journal, as opposed to the phone that holds it. */

@@ -1,5 +1,5 @@
 import type { JournalContext } from '../../JournalContext';
-import { restoreReminderSettings } from '../../reminders/reminderSettingsStore';
+import { restoreReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
 import type { Manifest } from '../archive/manifest';
 import { writeLocalMarker } from '../journalMarker';
 import { confirmRecoveryCode } from '../recoveryCodeStore';

@@ -5,7 +5,7 @@ import { fillJournal } from '../../../../test/backup/fillJournal';
 import { readJournalState } from '../../../../test/backup/journalState';
 import { createTestContext } from '../../../../test/createTestContext';
 import { DATABASE_FILE_NAME, getJournalPath } from '../../files/paths';
-import { openJournal } from '../../startup/openJournal';
+import { openJournal } from '../../app/openJournal';
 import { getSchemaVersion } from '../schemaInfo';
 import { migrateDatabase, NewerSchemaError } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';

@@ -1,5 +1,5 @@
-import { ORGAN_NAMES, type OrganId } from '../../../utils/entry/organs';
-import { formatFssMean } from '../../../utils/scales/fss';
+import { ORGAN_NAMES, type OrganId } from '../../../utils/logging/entry/organs';
+import { formatFssMean } from '../../../utils/logging/scales/fss';
 import { NEVER_EDITED } from '../../database/recordRepository';
 import type { SqlValue } from '../../platform/SqlDatabase';
 import {

@@ -11,10 +11,10 @@ import {
 } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { exportCsvFiles, exportCsvText, readCsvZip } from '../../../../test/readCsvFiles';
-import { courseRepository } from '../../database/repositories/courseRepository';
-import { doseRepository } from '../../database/repositories/doseRepository';
-import { fssRepository } from '../../database/repositories/fssRepository';
-import { medicationRepository } from '../../database/repositories/medicationRepository';
+import { courseRepository } from '../../treatment/course/courseRepository';
+import { doseRepository } from '../../treatment/dose/doseRepository';
+import { fssRepository } from '../../logging/fss/fssRepository';
+import { medicationRepository } from '../../treatment/medication/medicationRepository';
 import { CSV_DEFINITIONS } from './csvDefinitions';
 import { CSV_PAGE_SIZE, listNonEmptyTables } from './csvQueries';
 import { writeCsvFiles } from './writeCsvFiles';

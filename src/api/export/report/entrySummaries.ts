@@ -1,18 +1,18 @@
 import type { DateRange } from '../../../utils/date/types';
-import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/entry/characteristics';
-import { ORGAN_FILTER_NAMES } from '../../../utils/entry/organs';
+import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
+import { ORGAN_FILTER_NAMES } from '../../../utils/logging/entry/organs';
 import type {
   CharacteristicCount,
   DatedValue,
   OrganSummary,
   ReportData,
   SymptomSummary,
-} from '../../../utils/report/types';
-import { SPECIALTIES } from '../../../utils/visit/specialties';
-import type { Specialty } from '../../../utils/visit/types';
+} from '../../../utils/export/types';
+import { SPECIALTIES } from '../../../utils/care/visit/specialties';
+import type { Specialty } from '../../../utils/care/visit/types';
 import type { SqlExecutor } from '../../database/Database';
 import { NEWEST_FIRST, OLDEST_FIRST } from '../../database/timeColumns';
-import { EFFECTIVE_SYMPTOM_FREE_DAYS } from '../../series/severitySeries';
+import { EFFECTIVE_SYMPTOM_FREE_DAYS } from '../../insights/severitySeries';
 
 type SymptomRow = Pick<SymptomSummary, 'id' | 'name' | 'lastDate'> & {
   isRespiratory: number;

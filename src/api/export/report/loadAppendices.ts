@@ -4,10 +4,10 @@ import {
   MAX_REPORT_PHOTO_COUNT,
   validateAppendixSizes,
   type AppendixSizes,
-} from '../../../utils/report/appendixLimits';
-import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/report/types';
+} from '../../../utils/export/appendixLimits';
+import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
-import { selectEntries } from '../../database/repositories/entryRepository';
+import { selectEntries } from '../../logging/entry/entryRepository';
 import { OLDEST_FIRST } from '../../database/timeColumns';
 import { getJournalPath } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';

@@ -1,18 +1,18 @@
 import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
-import { resolveChartedSymptomIds } from '../../../utils/report/leadSymptoms';
-import type { ReportData, ReportOptions } from '../../../utils/report/types';
-import type { CourseTaperStep } from '../../../utils/taper/types';
+import { resolveChartedSymptomIds } from '../../../utils/export/leadSymptoms';
+import type { ReportData, ReportOptions } from '../../../utils/export/types';
+import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
-import { listCourses } from '../../database/repositories/courseRepository';
-import { countIntakes } from '../../database/repositories/intakeRepository';
-import { listMedications } from '../../database/repositories/medicationRepository';
-import { listTaperSteps } from '../../database/repositories/taperStepRepository';
+import { listCourses } from '../../treatment/course/courseRepository';
+import { countIntakes } from '../../treatment/medication/intakeRepository';
+import { listMedications } from '../../treatment/medication/medicationRepository';
+import { listTaperSteps } from '../../treatment/course/taperStepRepository';
 import type { JournalContext } from '../../JournalContext';
-import { loadChartData } from '../../series/loadChartData';
-import { loadSecondaryChartData } from '../../series/loadSecondaryChartData';
+import { loadChartData } from '../../insights/loadChartData';
+import { loadSecondaryChartData } from '../../insights/loadSecondaryChartData';
 import {
   countCharacteristics,
   countLoggedDays,

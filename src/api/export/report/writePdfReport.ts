@@ -1,8 +1,8 @@
 import { createDateFormatter } from '../../../utils/date/dateFormatter';
-import { PAGE_MARGIN_POINTS, PAPER_SIZES } from '../../../utils/report/paper';
-import { buildReportHtml } from '../../../utils/report/template/buildReportHtml';
-import { createReportContext } from '../../../utils/report/template/reportContext';
-import type { ReportOptions, StaticChartRenderer } from '../../../utils/report/types';
+import { PAGE_MARGIN_POINTS, PAPER_SIZES } from '../../../utils/export/paper';
+import { buildReportHtml } from '../../../utils/export/template/buildReportHtml';
+import { createReportContext } from '../../../utils/export/template/reportContext';
+import type { ReportOptions, StaticChartRenderer } from '../../../utils/export/types';
 import { createSubtask, reportProgress, throwIfAborted, type TaskOptions } from '../../../utils/task/task';
 import type { JournalContext } from '../../JournalContext';
 import { loadReportData } from './loadReportData';

@@ -7,9 +7,9 @@ import {
   estimateTextWidth,
   getPlotPadding,
   type ChartLayout,
-} from '../../../utils/series/chartLayout';
-import { listTimeTicks } from '../../../utils/series/timeTicks';
-import type { ValueTicks } from '../../../utils/series/types';
+} from '../../../utils/insights/chartLayout';
+import { listTimeTicks } from '../../../utils/insights/timeTicks';
+import type { ValueTicks } from '../../../utils/insights/types';
 import type { ChartRenderer } from './ChartRenderer';
 
 const VALUE_LABEL_PADDING = 6;

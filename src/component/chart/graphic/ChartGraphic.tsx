@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { DateFormatter } from '../../../utils/date/dateFormatter';
-import { positionAnnotations } from '../../../utils/series/annotationLayout';
-import { createTimeScale, createValueScale, getPlotPadding, type ChartLayout } from '../../../utils/series/chartLayout';
-import { isStepChart } from '../../../utils/series/chartValues';
-import { createSeriesPaths } from '../../../utils/series/seriesPaths';
-import type { ChartDefinition } from '../../../utils/series/types';
+import { positionAnnotations } from '../../../utils/insights/annotationLayout';
+import { createTimeScale, createValueScale, getPlotPadding, type ChartLayout } from '../../../utils/insights/chartLayout';
+import { isStepChart } from '../../../utils/insights/chartValues';
+import { createSeriesPaths } from '../../../utils/insights/seriesPaths';
+import type { ChartDefinition } from '../../../utils/insights/types';
 import { TimeAxis, ValueAxis } from './ChartAxes';
 import type { ChartRenderer } from './ChartRenderer';
 import { SeriesGraphic } from './SeriesGraphic';

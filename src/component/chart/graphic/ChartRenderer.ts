@@ -1,7 +1,7 @@
 import type { JSXElementConstructor } from 'react';
 import type { VictoryAxisProps } from 'victory-axis';
 
-import type { MarkerShape } from '../../../utils/series/types';
+import type { MarkerShape } from '../../../utils/insights/types';
 import type { ChartColors } from '../../../utils/tokens/chartColors';
 import type { Palette } from '../../../utils/tokens/colors';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { createMarkerPath } from '../../../utils/series/markerPaths';
-import type { SeriesPaths } from '../../../utils/series/seriesPaths';
-import type { SeriesStyle } from '../../../utils/series/types';
+import { createMarkerPath } from '../../../utils/insights/markerPaths';
+import type { SeriesPaths } from '../../../utils/insights/seriesPaths';
+import type { SeriesStyle } from '../../../utils/insights/types';
 import type { ChartRenderer } from './ChartRenderer';
 
 const VARIANT_APPEARANCES = {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { countDays } from '../../../utils/date/dateRange';
 import { toDayNumber } from '../../../utils/date/localDate';
-import { estimateTextWidth, type TimeScale } from '../../../utils/series/chartLayout';
-import { roundCoordinate } from '../../../utils/series/markerPaths';
-import type { TimelineCell } from '../../../utils/series/organTimeline';
+import { estimateTextWidth, type TimeScale } from '../../../utils/insights/chartLayout';
+import { roundCoordinate } from '../../../utils/insights/markerPaths';
+import type { TimelineCell } from '../../../utils/insights/organTimeline';
 import { getSeverityColors, type Palette, type SeverityColors } from '../../../utils/tokens/colors';
 import type { ChartRenderer } from './ChartRenderer';
 import { SWATCH_SIZE } from './SeriesGraphic';

@@ -1,0 +1,39 @@
+import { resolveRangePreset } from '../../../utils/date/dateRange';
+import type { DateRange, LocalDate } from '../../../utils/date/types';
+import type { ChartedDoses, TestSeries } from '../../../utils/insights/types';
+import type { TestResult } from '../../../utils/care/testResult/types';
+import type { SqlExecutor } from '../../database/Database';
+import { getJournalRange } from '../../database/getJournalRange';
+import { listMeasureResults } from './testResultRepository';
+import { loadDoseTimeline } from '../../treatment/dose/loadDoseTimeline';
+import { listTestSeries } from '../../insights/listTestSeries';
+
+export interface MeasureHistoryRequest {
+  measureId: string;
+  today: LocalDate;
+}
+
+export interface MeasureHistory {
+  /** The last 90 days, extended back to the first result. */
+  range: DateRange;
+  /** Newest first. */
+  results: TestResult[];
+  testSeries: TestSeries[];
+  doseTimeline: ChartedDoses;
+}
+
+export async function loadMeasureHistory(
+  executor: SqlExecutor,
+  { measureId, today }: MeasureHistoryRequest,
+): Promise<MeasureHistory> {
+  const results = await listMeasureResults(executor, measureId);
+  const { startDate, endDate } = resolveRangePreset('90-days', today, await getJournalRange(executor));
+  const firstDate = results.at(-1)?.localDate ?? today;
+  const range = { startDate: firstDate < startDate ? firstDate : startDate, endDate };
+  return {
+    range,
+    results,
+    testSeries: await listTestSeries(executor, range, measureId),
+    doseTimeline: await loadDoseTimeline(executor, range),
+  };
+}

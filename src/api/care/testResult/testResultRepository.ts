@@ -1,0 +1,73 @@
+import type { Instant } from '../../../utils/date/types';
+import type { MeasuredResult, MeasureWithUnits, TestMeasure, TestResult } from '../../../utils/care/testResult/types';
+import { createCatalogRepository, fromCatalogRow, toCatalogRow, type CatalogRow } from '../../database/catalogRepository';
+import type { SqlExecutor } from '../../database/Database';
+import { createRecordRepository } from '../../database/recordRepository';
+
+const NEWEST_FIRST = 'local_date DESC, id DESC';
+
+type TestResultRow = { id: string; local_date: string; measure_id: string; value: number; unit: string };
+
+export const testMeasureRepository = createCatalogRepository<TestMeasure, CatalogRow>({
+  table: 'test_measure',
+  toRow: toCatalogRow,
+  fromRow: fromCatalogRow,
+});
+
+export const testResultRepository = createRecordRepository<TestResult, TestResultRow>({
+  table: 'test_result',
+  toRow: ({ id, localDate, measureId, value, unit }) => ({
+    id,
+    local_date: localDate,
+    measure_id: measureId,
+    value,
+    unit,
+  }),
+  fromRow: ({ id, local_date, measure_id, value, unit }) => ({
+    id,
+    localDate: local_date,
+    measureId: measure_id,
+    value,
+    unit,
+  }),
+});
+
+export async function listMeasuresWithUnits(executor: SqlExecutor): Promise<MeasureWithUnits[]> {
+  const unitRows = await executor.queryRows<{ measure_id: string; unit: string }>(
+    'SELECT measure_id, unit FROM test_result GROUP BY measure_id, unit ORDER BY max(local_date || id) DESC',
+  );
+  return (await testMeasureRepository.listItems(executor)).map(measure => ({
+    ...measure,
+    usedUnits: unitRows.filter(row => row.measure_id === measure.id).map(row => row.unit),
+  }));
+}
+
+/** Returns the latest result of each measure that has one, in alphabetical order of the measures. */
+export async function listLatestResults(executor: SqlExecutor): Promise<MeasuredResult[]> {
+  const results = await testResultRepository.selectRecords(
+    executor,
+    `WHERE id IN (
+       SELECT (SELECT id FROM test_result WHERE measure_id = test_measure.id ORDER BY ${NEWEST_FIRST} LIMIT 1)
+       FROM test_measure)`,
+  );
+  return (await testMeasureRepository.listItems(executor)).flatMap(measure =>
+    results.filter(result => result.measureId === measure.id).map(result => ({ measure, result })),
+  );
+}
+
+/** Returns the results of `measureId`, newest first. */
+export function listMeasureResults(executor: SqlExecutor, measureId: string): Promise<TestResult[]> {
+  return testResultRepository.selectRecords(executor, `WHERE measure_id = ? ORDER BY ${NEWEST_FIRST}`, [measureId]);
+}
+
+/** Inserts or updates `result`, and inserts `measure` if it is new. */
+export async function saveMeasuredResult(
+  transaction: SqlExecutor,
+  { measure, result }: MeasuredResult,
+  now: Instant,
+): Promise<void> {
+  if (!(await testMeasureRepository.getById(transaction, measure.id))) {
+    await testMeasureRepository.saveRecord(transaction, measure, now);
+  }
+  await testResultRepository.saveRecord(transaction, result, now);
+}

@@ -1,0 +1,33 @@
+import type { Symptom } from '../../../utils/logging/entry/types';
+import { createCatalogRepository, fromCatalogRow, toCatalogRow, type CatalogRow } from '../../database/catalogRepository';
+import type { SqlExecutor } from '../../database/Database';
+import { NEWEST_FIRST } from '../../database/timeColumns';
+
+type SymptomRow = CatalogRow & { is_respiratory: number };
+
+export const symptomRepository = createCatalogRepository<Symptom, SymptomRow>({
+  table: 'symptom',
+  toRow: symptom => ({ ...toCatalogRow(symptom), is_respiratory: Number(symptom.isRespiratory) }),
+  fromRow: row => ({ ...fromCatalogRow(row), isRespiratory: row.is_respiratory === 1 }),
+});
+
+/** Returns up to `limit` visible symptoms, most recently logged first. It costs one index seek per symptom. */
+export async function listRecentSymptoms(executor: SqlExecutor, limit: number): Promise<Symptom[]> {
+  const rows = await executor.queryRows<SymptomRow>(
+    `SELECT symptom.* FROM symptom
+     CROSS JOIN symptom_entry AS latest ON latest.rowid =
+       (SELECT rowid FROM symptom_entry WHERE symptom_id = symptom.id ORDER BY ${NEWEST_FIRST} LIMIT 1)
+     WHERE NOT is_hidden
+     ORDER BY latest.local_date DESC, latest.occurred_at DESC, latest.id DESC LIMIT ?`,
+    [limit],
+  );
+  return rows.map(symptomRepository.fromRow);
+}
+
+/** Returns the symptoms that have an entry, hidden ones included, in alphabetical order. */
+export function listLoggedSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
+  return symptomRepository.selectRecords(
+    executor,
+    'WHERE EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id) ORDER BY name_key',
+  );
+}

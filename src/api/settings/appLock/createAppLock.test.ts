@@ -1,0 +1,84 @@
+import { createTestContext } from '../../../../test/createTestContext';
+import { createJournalContext } from '../../JournalContext';
+import { createAppLock, SYSTEM_DIALOG_TIMEOUT_MS, type AppLockStatus } from './createAppLock';
+
+const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
+
+function startAppLock(initialStatus: AppLockStatus, services = createTestContext()) {
+  const context = createJournalContext(services);
+  const statuses = [initialStatus];
+  const appLock = createAppLock(context, initialStatus, status => statuses.push(status));
+  appLock.subscribeToLifecycle();
+  const setLifecycleStates = async (...states) => {
+    states.forEach(state => context.device.setLifecycleState(state));
+    await flushPromises();
+  };
+  return { services, context, appLock, statuses, setLifecycleStates, promptTitles: context.authenticator.promptTitles };
+}
+
+test('a launch in the background prompts only once the app is active', async () => {
+  const services = createTestContext();
+  services.device.setLifecycleState('background');
+  const { statuses, setLifecycleStates, promptTitles } = startAppLock('locked', services);
+  await setLifecycleStates('inactive');
+  expect(promptTitles).toEqual([]);
+  await setLifecycleStates('active');
+  expect(statuses).toEqual(['locked', 'unlocked']);
+});
+
+test('the background state locks, and the inactive state does not', async () => {
+  const { statuses, setLifecycleStates } = startAppLock('unlocked');
+  await setLifecycleStates('inactive', 'active');
+  expect(statuses).toEqual(['unlocked']);
+  await setLifecycleStates('inactive', 'background');
+  expect(statuses).toEqual(['unlocked', 'locked']);
+});
+
+test.each([
+  [true, 'unlocked'],
+  [false, 'locked'],
+])('a prompt that backgrounds the app and resolves to %s is not repeated', async (isOwner, expectedStatus) => {
+  const services = createTestContext();
+  const authenticateUser = jest.spyOn(services.authenticator, 'authenticateUser').mockImplementation(async () => {
+    services.device.setLifecycleState('background');
+    return isOwner;
+  });
+  const { statuses, setLifecycleStates } = startAppLock('locked', services);
+  await flushPromises();
+  expect(statuses).not.toContain('unlocked');
+  await setLifecycleStates('active');
+  expect(statuses.at(-1)).toBe(expectedStatus);
+  expect(authenticateUser).toHaveBeenCalledTimes(1);
+});
+
+test('removing the device passcode does not lock the user out', async () => {
+  const services = createTestContext();
+  services.authenticator.hasPasscode.set(false);
+  const { statuses } = startAppLock('locked', services);
+  await flushPromises();
+  expect(statuses).toEqual(['locked', 'unlocked']);
+});
+
+describe.each([
+  ['authenticator', 'authenticateUser'],
+  ['documentPicker', 'pickDocument'],
+  ['documentPicker', 'saveDocument'],
+  ['notificationScheduler', 'requestPermission'],
+  ['photoPicker', 'pickFromLibrary'],
+  ['photoPicker', 'requestCameraPermission'],
+  ['shareSheet', 'shareFile'],
+])('while %s.%s is pending', (service, method) => {
+  test.each([
+    [SYSTEM_DIALOG_TIMEOUT_MS, 'unlocked'],
+    [SYSTEM_DIALOG_TIMEOUT_MS + 1, 'locked'],
+  ])('a return after %d ms leaves the app %s', async (elapsedMs, expectedStatus) => {
+    const { services, context, statuses, setLifecycleStates } = startAppLock('unlocked');
+    services.authenticator.shouldSucceed.set(false);
+    jest.spyOn(services[service], method).mockReturnValueOnce(new Promise(() => undefined));
+    void context[service][method]();
+    await setLifecycleStates('background');
+    context.clock.advanceTime(elapsedMs);
+    await setLifecycleStates('active');
+    expect(statuses).toEqual(['unlocked', 'suspended', expectedStatus]);
+  });
+});

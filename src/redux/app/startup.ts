@@ -1,0 +1,26 @@
+import { removeOrphanedPhotos } from '../../api/logging/photo/removeOrphanedPhotos';
+import { openJournal } from '../../api/app/openJournal';
+import type { Unsubscribe } from '../../utils/device/types';
+import { settingsApi } from '../settings/settingsEndpoints';
+import { startMarkerSync } from '../backup/markerSync';
+import { startReminderSync } from '../treatment/reminderSync';
+import type { AppThunk } from '../store';
+import { startWatchSync } from '../watch/watchSync';
+
+/** Opens the journal and loads the settings, which then stay subscribed for the life of the store. */
+export function startJournal(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, context) => {
+    await openJournal(context);
+    await dispatch(settingsApi.endpoints.getSettings.initiate(undefined, { forceRefetch: true })).unwrap();
+  };
+}
+
+/** Starts the work that needs no screen and continues while the app is locked. */
+export function startBackgroundTasks(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, context) => {
+    // A failure leaves only unreferenced files, and the next launch repeats the removal.
+    removeOrphanedPhotos(context).catch(() => undefined);
+    const unsubscribers = [dispatch(startWatchSync()), dispatch(startReminderSync()), dispatch(startMarkerSync())];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}

@@ -1,0 +1,32 @@
+import { createBackup, createFullExport, type JournalArchive } from '../../api/backup/createArchives';
+import type { TaskOptions } from '../../utils/task/task';
+import { settingsApi } from '../settings/settingsEndpoints';
+import type { AppThunk } from '../store';
+
+export type DeliveryMethod = 'save' | 'share';
+
+export function runBackup(recoveryCode: string, task: TaskOptions): AppThunk<Promise<JournalArchive>> {
+  return (_dispatch, _getState, context) => createBackup(context, recoveryCode, task);
+}
+
+export function runFullExport(task: TaskOptions): AppThunk<Promise<JournalArchive>> {
+  return (_dispatch, _getState, context) => createFullExport(context, task);
+}
+
+/** Resolves to false if the user cancels. */
+export function deliverArchive({ path, mimeType }: JournalArchive, method: DeliveryMethod): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { documentPicker, shareSheet }) => {
+    const file = { path, mimeType };
+    return (await (method === 'save' ? documentPicker.saveDocument(file) : shareSheet.shareFile(file))) === 'completed';
+  };
+}
+
+/** A file counts as the last backup only once it has left the cache directory. */
+export function deliverBackup(backup: JournalArchive, method: DeliveryMethod): AppThunk<Promise<boolean>> {
+  return async dispatch => {
+    const isDelivered = await dispatch(deliverArchive(backup, method));
+    // The file is delivered even if this write fails, so its error is not rethrown.
+    if (isDelivered) await dispatch(settingsApi.endpoints.updateSettings.initiate({ lastBackupAt: backup.createdAt }));
+    return isDelivered;
+  };
+}

@@ -1,0 +1,21 @@
+import { createAppLock, type AppLock, type AppLockStatus } from '../../api/settings/appLock/createAppLock';
+import { verifyOwner } from '../../api/settings/appLock/verifyOwner';
+import { settingsApi } from './settingsEndpoints';
+import type { AppThunk } from '../store';
+
+export function connectAppLock(
+  initialStatus: AppLockStatus,
+  onStatusChange: (status: AppLockStatus) => void,
+): AppThunk<AppLock> {
+  return (_dispatch, _getState, context) => createAppLock(context, initialStatus, onStatusChange);
+}
+
+/** Both directions need the owner, so that someone who is handed the open app cannot remove the lock. */
+export function setAppLockEnabled(isEnabled: boolean): AppThunk<Promise<'changed' | 'cancelled' | 'no-passcode'>> {
+  return async (dispatch, _getState, { authenticator }) => {
+    if (isEnabled && !(await authenticator.isDeviceSecure())) return 'no-passcode';
+    if (!(await verifyOwner(authenticator, isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return 'cancelled';
+    await dispatch(settingsApi.endpoints.updateSettings.initiate({ isAppLockEnabled: isEnabled })).unwrap();
+    return 'changed';
+  };
+}

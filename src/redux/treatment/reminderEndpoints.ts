@@ -1,0 +1,48 @@
+import type { NotificationPermission } from '../../api/platform/NotificationScheduler';
+import { loadReminderState, type ReminderState } from '../../api/treatment/reminders/loadReminderState';
+import { updateReminderSettings } from '../../api/treatment/reminders/reminderSettingsStore';
+import type { Unsubscribe } from '../../utils/device/types';
+import { parseReminderKind, type ReminderKind } from '../../utils/treatment/reminders/reminderKinds';
+import type { ReminderSettings } from '../../utils/treatment/reminders/reminderSettings';
+import { createQueryFn, journalApi } from '../journalApi';
+import type { AppThunk } from '../store';
+
+export const reminderApi = journalApi.injectEndpoints({
+  endpoints: build => ({
+    getReminderState: build.query<ReminderState, void>({
+      queryFn: createQueryFn(loadReminderState),
+      providesTags: ['Reminders', 'Entry', 'SymptomFreeDay', 'Fss', 'Medication', 'Intake', 'Course', 'Dose'],
+    }),
+    updateReminderSettings: build.mutation<void, Partial<ReminderSettings>>({
+      queryFn: createQueryFn(({ keyValueStore }, changes) => updateReminderSettings(keyValueStore, changes)),
+      invalidatesTags: ['Reminders'],
+    }),
+  }),
+});
+
+export const { useGetReminderStateQuery, useUpdateReminderSettingsMutation } = reminderApi;
+
+/** A thunk, because a pending mutation would delay every cache invalidation while the system prompt is open. */
+export function requestNotificationPermission(): AppThunk<Promise<NotificationPermission>> {
+  return async (dispatch, _getState, { notificationScheduler }) => {
+    const permission = await notificationScheduler.requestPermission();
+    dispatch(journalApi.util.invalidateTags(['Reminders']));
+    return permission;
+  };
+}
+
+/** Requests the permission instead if it was never requested, since iOS lists no notification settings until then. */
+export function openNotificationSettings(): AppThunk<Promise<unknown>> {
+  return async (dispatch, _getState, { notificationScheduler }) =>
+    (await notificationScheduler.getPermission()) === 'undetermined'
+      ? dispatch(requestNotificationPermission())
+      : notificationScheduler.openNotificationSettings();
+}
+
+export function subscribeToReminderTaps(listener: (kind: ReminderKind) => void): AppThunk<Unsubscribe> {
+  return (_dispatch, _getState, { notificationScheduler }) =>
+    notificationScheduler.subscribeToTaps(notificationId => {
+      const kind = parseReminderKind(notificationId);
+      if (kind) listener(kind);
+    });
+}

@@ -1,0 +1,48 @@
+import type { Unsubscribe } from '../../utils/device/types';
+import type { Reminder } from '../../utils/treatment/reminders/buildReminderSchedule';
+import { reminderApi } from './reminderEndpoints';
+import type { AppThunk, RootState } from '../store';
+import { subscribeToValue } from '../subscribeToValue';
+
+const RETRY_DELAY_MS = 10_000;
+
+const { getReminderState } = reminderApi.endpoints;
+const selectReminderQuery = getReminderState.select();
+
+/** Undefined during a reload, so that every reload notifies subscribers, even one with an equal result. */
+function selectLoadedSchedule(state: RootState): Reminder[] | undefined {
+  const query = selectReminderQuery(state);
+  return query.isSuccess ? query.data.schedule : undefined;
+}
+
+/** Keeps the system's pending notifications equal to the reminder schedule. */
+export function startReminderSync(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { device, notificationScheduler }) => {
+    let appliedSchedule: Reminder[] | undefined;
+    let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+    function forceReschedule(): void {
+      appliedSchedule = undefined;
+      dispatch(reminderApi.util.invalidateTags(['Reminders']));
+    }
+
+    function applySchedule(schedule: Reminder[] | undefined): void {
+      // RTK Query keeps the reference of a result that has not changed.
+      if (!schedule || schedule === appliedSchedule) return;
+      appliedSchedule = schedule;
+      notificationScheduler.replaceSchedule(schedule).catch(() => {
+        clearTimeout(retryTimeout);
+        retryTimeout = setTimeout(forceReschedule, RETRY_DELAY_MS);
+      });
+    }
+
+    const unsubscribers = [
+      dispatch(subscribeToValue(selectLoadedSchedule, applySchedule)),
+      dispatch(getReminderState.initiate(undefined, { forceRefetch: true })).unsubscribe,
+      // While the app is inactive, the time zone or the permission can change, and Android can drop its alarms.
+      device.subscribeToLifecycle(state => state === 'active' && forceReschedule()),
+      () => clearTimeout(retryTimeout),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}

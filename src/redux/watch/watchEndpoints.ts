@@ -1,0 +1,42 @@
+import { getProperty } from '../../api/database/propertyRepository';
+import { listRecentSymptoms, symptomRepository } from '../../api/logging/catalog/symptomRepository';
+import { countRejectedMessages } from '../../api/watch/watchRepository';
+import type { WatchContext, WatchStatus } from '../../api/platform/WatchTransport';
+import { toRecordTime } from '../../utils/date/recordTime';
+import type { RecordTime } from '../../utils/date/types';
+import { selectWatchSymptoms, WATCH_SYMPTOM_COUNT } from '../../utils/watch/selectWatchSymptoms';
+import { createQueryFn, journalApi } from '../journalApi';
+
+export interface WatchSummary {
+  status: WatchStatus;
+  lastSyncTime: RecordTime | null;
+  rejectedMessageCount: number;
+}
+
+export const watchApi = journalApi.injectEndpoints({
+  endpoints: build => ({
+    getWatchSummary: build.query<WatchSummary, void>({
+      queryFn: createQueryFn(async ({ clock, database, watchTransport }) => {
+        const lastSyncAt = Number(await getProperty(database, 'watch-last-sync-at'));
+        return {
+          status: await watchTransport.getStatus(),
+          lastSyncTime: lastSyncAt > 0 ? toRecordTime(lastSyncAt, clock) : null,
+          rejectedMessageCount: await countRejectedMessages(database),
+        };
+      }),
+      providesTags: ['Watch', 'Property'],
+    }),
+    getWatchContext: build.query<WatchContext, void>({
+      queryFn: createQueryFn(async ({ database }) => {
+        const symptoms = selectWatchSymptoms(
+          await listRecentSymptoms(database, WATCH_SYMPTOM_COUNT),
+          await symptomRepository.listItems(database),
+        );
+        return { recentSymptoms: symptoms.map(({ id, name }) => ({ id, name })) };
+      }),
+      providesTags: ['Entry', 'Symptom'],
+    }),
+  }),
+});
+
+export const { useGetWatchSummaryQuery } = watchApi;

@@ -1,0 +1,43 @@
+import { isStopped } from '../treatment/dose/regimen';
+import { toPrednisoneEquivalent } from '../treatment/dose/steroidDrugs';
+import type { DoseRun } from '../treatment/dose/types';
+import type { Milestones } from './types';
+
+/** `items` are in chronological order. Returns null if there are none. */
+export function findMilestones<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Milestones<Item> | null {
+  const [first] = items;
+  if (first === undefined) return null;
+  const highest = items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best));
+  return { first, highest, latest: items.at(-1) ?? first };
+}
+
+export interface DoseMilestones extends Milestones<DoseRun> {
+  /** The drugs that were taken but cannot be compared with `highest`, for lack of a conversion factor. */
+  incomparableDrugs: string[];
+}
+
+function getPeakMg({ doseMg, alternateDoseMg, dayCount }: DoseRun): number {
+  return dayCount > 1 ? Math.max(doseMg, alternateDoseMg ?? 0) : doseMg;
+}
+
+function hasFactor(run: DoseRun): boolean {
+  return toPrednisoneEquivalent(run.drug, 1) !== null;
+}
+
+/**
+ * Returns the milestones of the confirmed `runs`. Doses are compared as prednisone-equivalents. If no drug taken has a
+ * factor, only the doses of the last one are compared.
+ */
+export function findDoseMilestones(runs: readonly DoseRun[]): DoseMilestones | null {
+  const confirmedRuns = runs.filter(run => !run.isUnconfirmed);
+  const takenRuns = confirmedRuns.filter(run => !isStopped(run));
+  const isComparable = takenRuns.some(hasFactor) ? hasFactor : (run: DoseRun) => run.drug === takenRuns.at(-1)?.drug;
+  const milestones = findMilestones(confirmedRuns, run =>
+    isComparable(run) && !isStopped(run) ? (toPrednisoneEquivalent(run.drug, getPeakMg(run)) ?? getPeakMg(run)) : 0,
+  );
+  const incomparableDrugs = [...new Set(takenRuns.filter(run => !isComparable(run)).map(run => run.drug))];
+  return milestones && { ...milestones, incomparableDrugs };
+}

@@ -1,0 +1,37 @@
+import { SPECIALTIES } from '../care/visit/specialties';
+import type { Visit } from '../care/visit/types';
+
+export type SectionGroup = 'firstPage' | 'laterPages' | 'appendices';
+
+/** The parts of the PDF that the user can switch off, in print order. */
+export const REPORT_SECTIONS = {
+  symptoms: { label: 'Symptoms', group: 'firstPage' },
+  fss: { label: 'Fatigue (FSS)', group: 'firstPage' },
+  mmrc: { label: 'Breathlessness (mMRC)', group: 'firstPage' },
+  dose: { label: 'Steroid dose', group: 'firstPage' },
+  questions: { label: 'Questions', group: 'firstPage' },
+  organs: { label: 'Organ involvement', group: 'laterPages' },
+  timeline: { label: 'Whole-body timeline', group: 'laterPages' },
+  triggers: { label: 'Triggers', group: 'laterPages' },
+  sleep: { label: 'Sleep', group: 'laterPages' },
+  steroidHistory: { label: 'Steroid history', group: 'laterPages' },
+  taperPlan: { label: 'Taper plan', group: 'laterPages' },
+  medications: { label: 'Medications', group: 'laterPages' },
+  courses: { label: 'Treatment courses', group: 'laterPages' },
+  testResults: { label: 'Test results', group: 'laterPages' },
+  fatigueRatings: { label: 'Fatigue ratings', group: 'laterPages' },
+  notes: { label: 'Entry notes', group: 'appendices' },
+  photos: { label: 'Photos', group: 'appendices' },
+} as const satisfies Record<string, { label: string; group: SectionGroup }>;
+
+export type SectionId = keyof typeof REPORT_SECTIONS;
+
+export const SECTION_IDS = Object.keys(REPORT_SECTIONS) as SectionId[];
+
+/** Appendices start switched off, except the photos of a specialty that asks for them. */
+export function listDefaultSections(visit: Visit | null): SectionId[] {
+  const shouldIncludePhotos = visit && SPECIALTIES[visit.specialty].shouldIncludePhotos;
+  return SECTION_IDS.filter(
+    id => REPORT_SECTIONS[id].group !== 'appendices' || (id === 'photos' && shouldIncludePhotos),
+  );
+}

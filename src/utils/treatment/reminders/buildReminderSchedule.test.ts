@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+
+import { buildMedication } from '../../../../test/builders';
+import { buildIntake, buildSeries } from '../../../../test/medicationBuilders';
+import { createFakeClock } from '../../../../test/platform/fakeClock';
+import { addDays } from '../../date/localDate';
+import { buildReminderSchedule, MAX_REMINDER_COUNT } from './buildReminderSchedule';
+import { parseReminderKind } from './reminderKinds';
+import { DEFAULT_REMINDER_SETTINGS } from './reminderSettings';
+
+const IOS_PENDING_LIMIT = 60;
+const EMPTY_SOURCES = {
+  loggedDates: [],
+  lastCheckInDate: null,
+  medicationSeries: [],
+  taperChangeDates: [],
+  steroidDoseDates: [],
+};
+const ALL_ENABLED = { isLogEnabled: true, isCheckInEnabled: true, isDueEnabled: true, isPlanEnabled: true };
+
+function buildSchedule(settings, sources = {}, clock = createFakeClock('2027-01-07T14:32Z', 'Europe/London')) {
+  return buildReminderSchedule({ ...DEFAULT_REMINDER_SETTINGS, ...settings }, { ...EMPTY_SOURCES, ...sources }, clock);
+}
+
+const listUtcTimes = schedule => schedule.map(({ deliverAt }) => new Date(deliverAt).toISOString().slice(0, 16));
+const buildDaily = (times, overrides = {}) =>
+  buildMedication('2026-01-01', { schedule: { kind: 'daily', times }, ...overrides });
+
+test('nothing is scheduled by default', () => {
+  expect(
+    buildSchedule({}, { medicationSeries: [buildSeries([buildDaily(['20:00'])])], taperChangeDates: ['2027-01-09'] }),
+  ).toEqual([]);
+});
+
+test('the daily log skips a logged day', () => {
+  expect(listUtcTimes(buildSchedule({ isLogEnabled: true }))[0]).toBe('2027-01-07T20:00');
+  expect(listUtcTimes(buildSchedule({ isLogEnabled: true }, { loggedDates: ['2027-01-07'] }))[0]).toBe(
+    '2027-01-08T20:00',
+  );
+});
+
+test.each([
+  [null, '2027-01-10T18:00'],
+  ['2027-01-06', '2027-01-10T18:00'],
+  ['2027-01-07', '2027-01-17T18:00'],
+])('with the last check-in on %s, the next Sunday reminder is at %s', (lastCheckInDate, expectedTime) => {
+  expect(listUtcTimes(buildSchedule({ isCheckInEnabled: true }, { lastCheckInDate }))[0]).toBe(expectedTime);
+});
+
+test('a taper change is skipped once its day has a dose record', () => {
+  const sources = { taperChangeDates: ['2027-01-07', '2027-01-21'], steroidDoseDates: ['2027-01-07'] };
+  expect(listUtcTimes(buildSchedule({ isPlanEnabled: true, planTime: '15:00' }, sources))).toEqual([
+    '2027-01-21T15:00',
+  ]);
+});
+
+test('medications share a reminder, skip what is recorded and end on their stop date', () => {
+  const twiceDaily = buildDaily(['08:00', '20:00'], { stopDate: '2027-01-08' });
+  const medicationSeries = [
+    buildSeries([twiceDaily], [buildIntake(twiceDaily, '2027-01-07', { scheduledTime: '20:00', status: 'skipped' })]),
+    buildSeries([buildDaily(['08:00'], { stopDate: '2027-01-09' })]),
+  ];
+  expect(listUtcTimes(buildSchedule({ isDueEnabled: true }, { medicationSeries }))).toEqual([
+    '2027-01-08T08:00',
+    '2027-01-08T20:00',
+    '2027-01-09T08:00',
+  ]);
+});
+
+test.each([
+  ['skipped', '2027-03-13T00:00-05:00', '02:30', ['2027-03-13T07:30', '2027-03-14T07:30', '2027-03-15T06:30']],
+  ['repeated', '2027-11-06T00:00-04:00', '01:30', ['2027-11-06T05:30', '2027-11-07T05:30', '2027-11-08T06:30']],
+])(
+  'a time that is %s by daylight saving is delivered once and returns the next day',
+  (_title, now, logTime, expectedTimes) => {
+    const schedule = buildSchedule({ isLogEnabled: true, logTime }, {}, createFakeClock(now, 'America/New_York'));
+    expect(listUtcTimes(schedule).slice(0, 3)).toEqual(expectedTimes);
+  },
+);
+
+test('an open-ended schedule prompts for renewal, then ends in a weekly notice', () => {
+  const schedule = buildSchedule({ isLogEnabled: true });
+  expect(schedule[0].body).not.toContain('Open Firn');
+  expect(schedule.at(-2)).toMatchObject({
+    title: 'Daily log',
+    body: expect.stringContaining('Open Firn'),
+    repeat: 'none',
+  });
+  expect(schedule.at(-1)).toMatchObject({ title: 'Your reminders are paused', repeat: 'weekly' });
+});
+
+test('no id or text names a drug, dose or symptom', () => {
+  const sources = { medicationSeries: [buildSeries([buildDaily(['08:00'])])], taperChangeDates: ['2027-01-09'] };
+  const schedule = buildSchedule(ALL_ENABLED, sources);
+  expect(new Set(schedule.map(({ id }) => parseReminderKind(id))).size).toBe(5);
+  expect(JSON.stringify(schedule)).not.toMatch(/methotrexate|\bmg\b|steroid|taper|fatigue|fss|symptom|sarcoid/i);
+  expect(JSON.stringify(schedule)).not.toContain(sources.medicationSeries[0].id);
+});
+
+test('in any time zone, the schedule is the start of a day-by-day list of wall-clock times, within the iOS limit', () => {
+  // No time here lies in a daylight-saving transition of these zones.
+  const times = ['04:00', '08:00', '12:30', '20:00', '22:45'];
+  const scenario = fc.record({
+    timeZone: fc.constantFrom(
+      'Europe/London',
+      'America/Los_Angeles',
+      'Australia/Lord_Howe',
+      'Asia/Kathmandu',
+      'Pacific/Kiritimati',
+    ),
+    now: fc.noBias(fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2027-12-31') })),
+    logTime: fc.option(fc.constantFrom(...times), { freq: 2 }),
+    dueTimes: fc.subarray(times, { minLength: 1 }),
+    remainingDays: fc.nat(70),
+  });
+  fc.assert(
+    fc.property(scenario, ({ timeZone, now, logTime, dueTimes, remainingDays }) => {
+      const wallClockFormat = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+      const wallClockNow = wallClockFormat.format(now);
+      const today = wallClockNow.slice(0, 10);
+      const allTimes = Array.from({ length: 80 }, (_, dayOffset) =>
+        [logTime, ...(dayOffset <= remainingDays ? dueTimes : [])]
+          .filter(Boolean)
+          .map(time => `${addDays(today, dayOffset)} ${time}`),
+      );
+      const expectedTimes = allTimes
+        .flat()
+        .filter(time => time > wallClockNow)
+        .sort();
+
+      const schedule = buildSchedule(
+        { isLogEnabled: logTime !== null, logTime, isDueEnabled: true },
+        { medicationSeries: [buildSeries([buildDaily(dueTimes, { stopDate: addDays(today, remainingDays) })])] },
+        createFakeClock(now, timeZone),
+      );
+
+      expect(schedule.map(({ deliverAt }) => wallClockFormat.format(deliverAt))).toEqual(
+        expectedTimes.slice(0, MAX_REMINDER_COUNT + 1),
+      );
+      expect(schedule.some(({ id }) => parseReminderKind(id) === 'paused')).toBe(
+        expectedTimes.length > MAX_REMINDER_COUNT,
+      );
+      expect(new Set(schedule.map(({ id }) => id)).size).toBe(schedule.length);
+      expect(schedule.length).toBeLessThan(IOS_PENDING_LIMIT);
+    }),
+    { seed: 63, numRuns: 150 },
+  );
+});

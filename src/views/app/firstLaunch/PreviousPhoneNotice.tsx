@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../../component/feedback/Notice';
+import { Button } from '../../../component/form/Button';
+import {
+  useDismissPreviousPhoneNoticeMutation,
+  useGetIsJournalOnPreviousPhoneQuery,
+} from '../../../redux/backup/backupEndpoints';
+import { useAction } from '../../hooks/useAction';
+
+const MESSAGE =
+  'Your journal is still on your old phone. Before you erase that phone, open Firn on it and make a backup in More, “Backup & restore”. Then restore it here.';
+
+export function PreviousPhoneNotice({ hasActions = false }: { hasActions?: boolean }): ReactNode {
+  const { navigate } = useNavigation();
+  const runAction = useAction();
+  const { data: isOnPreviousPhone } = useGetIsJournalOnPreviousPhoneQuery();
+  const [dismissNotice] = useDismissPreviousPhoneNoticeMutation();
+  if (!isOnPreviousPhone) return null;
+  return (
+    <Notice icon={Smartphone} message={MESSAGE}>
+      {hasActions && (
+        <>
+          <Button variant="text" isCompact label="Restore a backup" onPress={() => navigate('Restore')} />
+          <Button variant="text" isCompact label="Dismiss" onPress={() => runAction(() => dismissNotice().unwrap())} />
+        </>
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { HistoryScreen } from '../../history/HistoryScreen';
+import { MoreScreen } from '../more/MoreScreen';
+import { useReminderNavigation } from '../../treatment/reminders/useReminderNavigation';
+import { TodayScreen } from '../../today/TodayScreen';
+import { createLazyScreen } from './createLazyScreen';
+import type { TabParams } from '../../routes/routeParams';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const InsightsScreen = createLazyScreen(async () => (await import('../../insights/InsightsScreen')).InsightsScreen);
+
+export function TabNavigator(): ReactNode {
+  useReminderNavigation();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tabs.Screen name="Insights" component={InsightsScreen} />
+      <Tabs.Screen name="More" getComponent={() => MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+
+import { Notice } from '../../../component/feedback/Notice';
+import { Button } from '../../../component/form/Button';
+import { MessageScreen } from '../../../component/layout/MessageScreen';
+import { Text } from '../../../component/theme/Text';
+import { useAppDispatch } from '../../../redux/hooks';
+import { classifyStartupError, shareJournalFiles, type StartupProblem } from '../../../redux/app/journalRecovery';
+
+const PROBLEM_TEXTS: Record<StartupProblem, { title: string; message: string }> = {
+  'newer-schema': {
+    title: 'This journal needs a newer Firn',
+    message: 'It was last opened by a newer version. Nothing has been changed. Update Firn, then open it again.',
+  },
+  'incomplete-deletion': {
+    title: 'Deleting has not finished',
+    message: 'Some of your data is still on this phone. Try again. If that fails, restart the phone and open Firn.',
+  },
+  unreadable: {
+    title: 'Your journal could not be opened',
+    message:
+      'Nothing has been deleted. Check that the phone has free space, restart it and try again. Removing Firn erases the journal, so keep a copy of the file first.',
+  },
+};
+
+export function JournalUnavailableScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const [shareStatus, setShareStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const problem = classifyStartupError(error);
+  const isSharing = shareStatus === 'pending';
+
+  function shareFiles(): void {
+    setShareStatus('pending');
+    dispatch(shareJournalFiles()).then(
+      () => setShareStatus('idle'),
+      () => setShareStatus('failed'),
+    );
+  }
+
+  return (
+    <MessageScreen icon={CircleAlert} {...PROBLEM_TEXTS[problem]}>
+      {shareStatus === 'failed' && (
+        <Notice isError message="Could not share the file. Check that the phone has free space, then try again." />
+      )}
+      <Button label="Try again" isDisabled={isSharing} onPress={onRetry} />
+      {problem !== 'incomplete-deletion' && (
+        <>
+          <Button
+            variant="secondary"
+            label={isSharing ? 'Preparing the file…' : 'Share journal file'}
+            icon={Share}
+            isDisabled={isSharing}
+            onPress={shareFiles}
+          />
+          <Text variant="secondary" align="center">
+            The file holds your whole journal and is not encrypted.
+          </Text>
+        </>
+      )}
+    </MessageScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
+
+import { Text } from '../../../component/theme/Text';
+import { summarizeDraft } from '../../../utils/logging/entry/entryDraft';
+import { useDraftSelector } from './EntryFormProvider';
+
+const MAX_HEIGHT_FRACTION = 0.3;
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
+/** Lists prefilled values beside Save. It is capped, and absent while typing, so that it never displaces the fields. */
+export function DraftSummary(): ReactNode {
+  const summary = useDraftSelector(summarizeDraft);
+  const { height } = useWindowDimensions();
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
+      <Text variant="secondary" weight="semibold" color="text" align="center">
+        {summary}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Notice } from '../../../component/feedback/Notice';
+import { Button } from '../../../component/form/Button';
+import { DeferredMount } from '../../../component/layout/DeferredMount';
+import { Screen } from '../../../component/layout/Screen';
+import { finishDraft } from '../../../redux/logging/entryDraftThunks';
+import { useAppDispatch } from '../../../redux/hooks';
+import type { SymptomEntry } from '../../../utils/logging/entry/types';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
+import { DeleteButton } from '../../recordForm/RecordFormScreen';
+import { ConditionalFields } from './ConditionalFields';
+import { DraftSummary } from './DraftSummary';
+import { useDraftSelector, useEntryForm } from './EntryFormProvider';
+import { NotesField } from './NotesField';
+import { OrgansField } from './OrgansField';
+import { PhotosField } from './PhotosField';
+import { SeverityField } from './SeverityField';
+import { SleepField } from './SleepField';
+import { SteroidRow } from './SteroidRow';
+import { SymptomAndTimeFields } from './SymptomAndTimeFields';
+import { TriggersField } from './TriggersField';
+import { useEntrySubmit } from './useEntrySubmit';
+
+interface EntryFormProps {
+  title: string;
+  isRepeat: boolean;
+  onAddAnother(savedEntry: SymptomEntry): void;
+}
+
+function DeleteEntryButton(): ReactNode {
+  const { formId, initialDraft, closeForm } = useEntryForm();
+  const dispatch = useAppDispatch();
+  const deletion = useRecordDeletion()('entry', initialDraft.id);
+  return (
+    <DeleteButton
+      deletion={{ ...deletion, deleteRecord: () => dispatch(finishDraft(formId, deletion.deleteRecord)) }}
+      onDeleted={closeForm}
+    />
+  );
+}
+
+export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): ReactNode {
+  const { goBack } = useNavigation();
+  const { isStoredEntry, isResumed, closeForm } = useEntryForm();
+  const { invalidSubmitCount, errors, submitEntry } = useEntrySubmit();
+  const time = useDraftSelector(draft => draft.time);
+  const scrollRef = useRef<ScrollView>(null);
+  const footer = (
+    <>
+      {(isRepeat || isResumed) && <DraftSummary />}
+      <Button label="Save" onPress={() => submitEntry(() => closeForm())} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      footer={footer}
+      invalidSubmitCount={invalidSubmitCount}
+      scrollRef={scrollRef}
+      onCancel={goBack}
+    >
+      {isResumed && <Notice message="This is where you left off. These changes have not been saved yet." />}
+      <SymptomAndTimeFields symptomError={errors.symptom} timeError={errors.time} />
+      <SeverityField />
+      <OrgansField error={errors.organIds} />
+      <ConditionalFields mmrcError={errors.mmrc} />
+      <SteroidRow time={time} />
+      <DeferredMount>
+        <TriggersField />
+        <SleepField />
+        <PhotosField />
+        <NotesField scrollRef={scrollRef} />
+        {isStoredEntry ? (
+          <DeleteEntryButton />
+        ) : (
+          <Button
+            variant="secondary"
+            label="Save and add another"
+            icon={ListPlus}
+            onPress={() => submitEntry(onAddAnother)}
+          />
+        )}
+      </DeferredMount>
+    </Screen>
+  );
+}

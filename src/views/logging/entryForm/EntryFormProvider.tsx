@@ -1,0 +1,65 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import type { EntryFormData } from '../../../api/logging/entry/loadEntryForm';
+import { createRequiredContext } from '../../../component/platform/createRequiredContext';
+import { useDiscardDraftMutation } from '../../../redux/logging/entryEndpoints';
+import {
+  formClosed,
+  formOpened,
+  selectHasChanges,
+  selectIsAddingPhotos,
+  selectOpenForm,
+} from '../../../redux/logging/entryDraftSlice';
+import { changeDraft, finishDraft } from '../../../redux/logging/entryDraftThunks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
+
+interface EntryFormContext extends EntryFormData {
+  formId: string;
+  /** Closes the screen without asking about changes. */
+  closeForm(): void;
+}
+
+const [FormContext, useEntryForm] = createRequiredContext<EntryFormContext>('EntryFormProvider');
+
+export { useEntryForm };
+
+/** Re-renders the caller only when the result of `selectValue` changes by shallow comparison. */
+export function useDraftSelector<Value>(selectValue: (draft: EntryDraft) => Value): Value {
+  const { formId, initialDraft } = useEntryForm();
+  // The first render precedes `formOpened`.
+  return useAppSelector(state => selectValue(selectOpenForm(state, formId)?.draft ?? initialDraft), shallowEqual);
+}
+
+export function useDraftField<Name extends keyof EntryDraft>(
+  name: Name,
+): [EntryDraft[Name], (value: EntryDraft[Name]) => void] {
+  const { formId } = useEntryForm();
+  const dispatch = useAppDispatch();
+  return [useDraftSelector(draft => draft[name]), value => void dispatch(changeDraft(formId, { [name]: value }))];
+}
+
+/** Owns the lifetime of one draft. The values live in the store, so that each field subscribes to its own. */
+export function EntryFormProvider({
+  formId,
+  data,
+  children,
+}: PropsWithChildren<{ formId: string; data: EntryFormData }>): ReactNode {
+  const dispatch = useAppDispatch();
+  const [discardDraft] = useDiscardDraftMutation();
+  const hasChanges = useAppSelector(state => selectHasChanges(state, formId) || selectIsAddingPhotos(state, formId));
+  // If the discard fails, Today offers the draft again.
+  const closeForm = useCloseGuard(hasChanges, () => {
+    void dispatch(finishDraft(formId, () => discardDraft(data.initialDraft.id)));
+  });
+
+  useEffect(() => {
+    dispatch(formOpened({ formId, draft: data.initialDraft, isResumed: data.isResumed }));
+    return () => void dispatch(formClosed({ formId }));
+  }, [data, dispatch, formId]);
+
+  const context = useMemo(() => ({ ...data, formId, closeForm }), [closeForm, data, formId]);
+  return <FormContext value={context}>{children}</FormContext>;
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+
+import type { EntryFormRequest } from '../../../api/logging/entry/loadEntryForm';
+import { useLoadEntryFormQuery } from '../../../redux/logging/entryEndpoints';
+import { createId } from '../../../utils/record/createId';
+import type { RootScreenProps } from '../../routes/routeParams';
+import { FormLoader } from '../../recordForm/FormLoader';
+import { EntryForm } from './EntryForm';
+import { EntryFormProvider } from './EntryFormProvider';
+
+export function EntryFormScreen({ route }: RootScreenProps<'EntryForm'>): ReactNode {
+  const [request, setRequest] = useState<EntryFormRequest & { formId: string }>(() => ({
+    ...route.params,
+    formId: createId(),
+  }));
+  const query = useLoadEntryFormQuery(request);
+  const title = (query.data?.isStoredEntry ?? request.entryId) ? 'Edit entry' : 'Log symptom';
+  return (
+    <FormLoader key={request.formId} title={title} query={query}>
+      {data =>
+        data && (
+          <EntryFormProvider formId={request.formId} data={data}>
+            <EntryForm
+              title={title}
+              isRepeat={request.repeatSymptomId !== undefined}
+              onAddAnother={previousEntry => setRequest({ previousEntry, formId: createId() })}
+            />
+          </EntryFormProvider>
+        )
+      }
+    </FormLoader>
+  );
+}

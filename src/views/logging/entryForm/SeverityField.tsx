@@ -1,0 +1,99 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+
+import { IconButton } from '../../../component/form/Button';
+import { Field } from '../../../component/form/Field';
+import { Card } from '../../../component/layout/Card';
+import { Fill } from '../../../component/layout/Flex';
+import { usePlatform } from '../../../component/platform/PlatformProvider';
+import { Text } from '../../../component/theme/Text';
+import { MAX_SEVERITY } from '../../../utils/logging/entry/types';
+import { MIN_TARGET_SIZE } from '../../../utils/tokens/metrics';
+import { useDraftField } from './EntryFormProvider';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const Controls = styled(Card)`
+  padding: 8px;
+  flex-direction: row;
+  align-items: center;
+`;
+
+export function SeverityField(): ReactNode {
+  const { colors } = useTheme();
+  const { device } = usePlatform();
+  const [severity, setSeverity] = useDraftField('severity');
+
+  function changeSeverity(value: number): void {
+    if (value === severity || value < 0 || value > MAX_SEVERITY) return;
+    device.triggerHaptic('selection');
+    setSeverity(value);
+  }
+
+  const readout = (
+    <Text variant="figure" aria-live="polite">
+      {severity}
+      <Text variant="control" style={styles.unit}>{` of ${MAX_SEVERITY}`}</Text>
+    </Text>
+  );
+  return (
+    <Field label="Severity" accessory={readout}>
+      <Controls>
+        <IconButton
+          isRepeatable
+          variant="secondary"
+          label="Decrease severity"
+          icon={Minus}
+          isDisabled={severity === 0}
+          onPress={() => changeSeverity(severity - 1)}
+        />
+        {/* Screen readers use this wrapper, because they announce the native slider's value as a percentage. */}
+        <Fill
+          accessible
+          accessibilityRole="adjustable"
+          accessibilityActions={ADJUST_ACTIONS}
+          aria-label="Severity"
+          aria-valuemin={0}
+          aria-valuemax={MAX_SEVERITY}
+          aria-valuenow={severity}
+          aria-valuetext={`${severity} of ${MAX_SEVERITY}`}
+          onAccessibilityAction={event =>
+            changeSeverity(severity + (event.nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+        >
+          <View aria-hidden>
+            <Slider
+              value={severity}
+              maximumValue={MAX_SEVERITY}
+              step={1}
+              tapToSeek
+              minimumTrackTintColor={colors.primary}
+              maximumTrackTintColor={colors.divider}
+              thumbTintColor={colors.primary}
+              style={styles.slider}
+              onValueChange={value => changeSeverity(Math.round(value))}
+            />
+          </View>
+        </Fill>
+        <IconButton
+          isRepeatable
+          variant="secondary"
+          label="Increase severity"
+          icon={Plus}
+          isDisabled={severity === MAX_SEVERITY}
+          onPress={() => changeSeverity(severity + 1)}
+        />
+      </Controls>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a row, the slider's touch area stretches to the full height.
+  slider: { height: MIN_TARGET_SIZE, flexDirection: 'row' },
+  unit: { lineHeight: undefined },
+});

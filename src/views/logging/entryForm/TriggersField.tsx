@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { Chip } from '../../../component/form/Chip';
+import { CheckboxChips } from '../../../component/form/ChipGroup';
+import { Field } from '../../../component/form/Field';
+import { NameDialog } from '../../../component/form/NameDialog';
+import { useAddTriggerMutation } from '../../../redux/logging/catalogEndpoints';
+import { createCustomItem } from '../../../utils/record/catalogNames';
+import { useAction } from '../../hooks/useAction';
+import { useDraftField, useEntryForm } from './EntryFormProvider';
+import { OptionalLabel } from './OptionalChoiceField';
+import { toItemOptions, useOfferedItems } from './useOfferedItems';
+
+export function TriggersField(): ReactNode {
+  const [triggers, offerTrigger] = useOfferedItems(useEntryForm().triggers);
+  const [triggerIds, setTriggerIds] = useDraftField('triggerIds');
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [addTrigger] = useAddTriggerMutation();
+  const runAction = useAction();
+
+  async function addAndSelectTrigger(name: string): Promise<void> {
+    const trigger = await addTrigger(createCustomItem(name)).unwrap();
+    offerTrigger(trigger);
+    if (!triggerIds.includes(trigger.id)) setTriggerIds([...triggerIds, trigger.id]);
+    setIsDialogOpen(false);
+  }
+
+  return (
+    <Field label="Triggers" accessory={<OptionalLabel />}>
+      <CheckboxChips label="Triggers" options={toItemOptions(triggers)} values={triggerIds} onChange={setTriggerIds}>
+        <Chip label="New trigger" icon={Plus} onPress={() => setIsDialogOpen(true)} />
+      </CheckboxChips>
+      {isDialogOpen && (
+        <NameDialog
+          title="New trigger"
+          saveLabel="Add trigger"
+          onSave={name => runAction(() => addAndSelectTrigger(name))}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,64 @@
+import { useFeedback } from '../../../component/feedback/FeedbackProvider';
+import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
+import { entryApi } from '../../../redux/logging/entryEndpoints';
+import { selectIsAddingPhotos, selectOpenForm } from '../../../redux/logging/entryDraftSlice';
+import { finishDraft } from '../../../redux/logging/entryDraftThunks';
+import { useAppStore } from '../../../redux/hooks';
+import { getToday } from '../../../utils/date/recordTime';
+import type { SymptomEntry } from '../../../utils/logging/entry/types';
+import { validateEntryDraft, type ValidatedEntryField } from '../../../utils/logging/entry/validateEntryDraft';
+import type { FieldErrors } from '../../../utils/form/validation';
+import { useAction } from '../../hooks/useAction';
+import { useInvalidSubmit } from '../../recordForm/useInvalidSubmit';
+import { useDraftSelector, useEntryForm } from './EntryFormProvider';
+
+const PENDING_PHOTOS_QUESTION = {
+  title: 'Photos are still being added',
+  message: 'Any that are not ready will be left out if you save now.',
+  confirmLabel: 'Save now',
+  cancelLabel: 'Wait',
+};
+
+interface EntrySubmit {
+  invalidSubmitCount: number;
+  /** Empty until the first invalid submit, and from then on updated with each change. */
+  errors: FieldErrors<ValidatedEntryField>;
+  /** Calls `onSaved` at most once per form. */
+  submitEntry(onSaved: (entry: SymptomEntry) => void): Promise<void>;
+}
+
+export function useEntrySubmit(): EntrySubmit {
+  const { formId, isStoredEntry } = useEntryForm();
+  const { formatDate } = useDateFormatter();
+  const { clock } = usePlatform();
+  const { requestConfirmation } = useFeedback();
+  const store = useAppStore();
+  const runAction = useAction();
+  const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
+  const errors = useDraftSelector(draft => {
+    const result = invalidSubmitCount > 0 ? validateEntryDraft(draft, clock.getNow()) : null;
+    return result?.isValid === false ? result.errors : {};
+  });
+
+  async function submitEntry(onSaved: (entry: SymptomEntry) => void): Promise<void> {
+    const isAddingPhotos = selectIsAddingPhotos(store.getState(), formId);
+    if (isAddingPhotos && !(await requestConfirmation(PENDING_PHOTOS_QUESTION))) return;
+
+    const form = selectOpenForm(store.getState(), formId);
+    if (!form || form.isLocked) return;
+    const result = validateEntryDraft(form.draft, clock.getNow());
+    if (!result.isValid) return reportInvalidSubmit();
+
+    // Today does not list an entry of another day, which could otherwise seem lost.
+    const { localDate } = result.value.time;
+    const today = getToday(clock);
+    const successMessage =
+      isStoredEntry || localDate === today ? 'Entry saved' : `Entry saved for ${formatDate(localDate, today)}`;
+    // The mutation's hook would re-render the whole form when the save starts and again when it ends.
+    const saveEntry = entryApi.endpoints.saveEntry.initiate(result.value, { track: false });
+    const saveThunk = finishDraft(formId, () => store.dispatch(saveEntry).unwrap());
+    if (await runAction(() => store.dispatch(saveThunk), { successMessage })) onSaved(result.value);
+  }
+
+  return { invalidSubmitCount, errors, submitEntry };
+}

@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+import type { Option } from '../../../component/form/options';
+import type { CatalogItem } from '../../../utils/record/types';
+
+export function toItemOptions(items: readonly CatalogItem[]): Option<string>[] {
+  return items.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+/** Returns the distinct items to show as chips, and a function that appends one without moving the others. */
+export function useOfferedItems<Item extends CatalogItem>(
+  initialItems: readonly Item[],
+): [Item[], (item: Item) => void] {
+  const [itemsById, setItemsById] = useState(() => new Map(initialItems.map(item => [item.id, item])));
+  return [[...itemsById.values()], item => setItemsById(previous => new Map(previous).set(item.id, item))];
+}

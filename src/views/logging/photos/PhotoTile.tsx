@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+
+import { Touchable } from '../../../component/form/Touchable';
+import { Icon } from '../../../component/theme/Icon';
+import type { TimelinePhoto } from '../../../utils/logging/photo/timeline';
+import { PhotoCaption, usePhotoLabel } from './PhotoCaption';
+import { PhotoThumbnail } from './StoredPhoto';
+
+export const TILE_PADDING = 6;
+
+interface PhotoTileProps {
+  item: TimelinePhoto;
+  /** Undefined unless the user is choosing photos to compare. */
+  isSelected: boolean | undefined;
+  onPress(item: TimelinePhoto): void;
+}
+
+const Frame = styled(Touchable)`
+  padding: ${TILE_PADDING}px ${TILE_PADDING}px 12px;
+  gap: 6px;
+`;
+
+const SelectionMark = styled.View<{ $isSelected: boolean }>`
+  position: absolute;
+  top: 14px;
+  right: 14px;
+  width: 32px;
+  height: 32px;
+  align-items: center;
+  justify-content: center;
+  border-radius: 16px;
+  border: 2px solid ${({ theme }) => theme.colors.onHeader};
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'scrim']};
+`;
+
+export function PhotoTile({ item, isSelected, onPress }: PhotoTileProps): ReactNode {
+  const isSelectable = isSelected !== undefined;
+  return (
+    <Frame
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-label={usePhotoLabel(item)}
+      aria-checked={isSelected}
+      onPress={() => onPress(item)}
+    >
+      <PhotoThumbnail photo={item.photo} />
+      <PhotoCaption item={item} />
+      {isSelectable && (
+        <SelectionMark $isSelected={isSelected}>
+          {isSelected && <Icon glyph={Check} color="onPrimary" size={18} />}
+        </SelectionMark>
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,9 @@
+import { useGetSettingsQuery } from '../../redux/settings/settingsEndpoints';
+import type { Settings } from '../../utils/settings/settings';
+
+/** Returns the settings, which `StartupGate` loads before any screen renders. */
+export function useSettings(): Settings {
+  const { data: settings } = useGetSettingsQuery();
+  if (!settings) throw new Error('useSettings must be called inside StartupGate');
+  return settings;
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useState, type ReactNode } from 'react';
+
+import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
+import { EmptyState } from '../../../component/feedback/EmptyState';
+import { Button } from '../../../component/form/Button';
+import { ListCard } from '../../../component/layout/Card';
+import { ListRow } from '../../../component/layout/ListRow';
+import { Section } from '../../../component/layout/Section';
+import { useToday } from '../../../component/platform/PlatformProvider';
+import { useListUnrecordedDaysQuery } from '../../../redux/treatment/courseEndpoints';
+import { isInRange } from '../../../utils/date/dateRange';
+import { formatCount } from '../../../utils/text/format';
+import { HoldStepDialog } from './HoldStepDialog';
+import { PlanChart } from './PlanChart';
+import { StepList } from './StepList';
+
+export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const [heldIndex, setHeldIndex] = useState<number | null>(null);
+  const { steps } = detail;
+  const courseId = detail.course.id;
+  const unrecordedDayCount = useListUnrecordedDaysQuery({ courseId, today }).data?.length ?? 0;
+  const currentIndex = steps.findIndex(step => isInRange(today, step));
+  const editPlan = (): void => navigate('TaperPlan', { courseId });
+
+  if (steps.length === 0) {
+    return (
+      <EmptyState
+        icon={TrendingDown}
+        title="No taper plan"
+        message="Enter the steroid plan from your prescriber, and Today shows each day’s planned dose and the next change."
+      >
+        <Button label="Add taper plan" icon={Plus} onPress={editPlan} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Section title="Taper plan">
+        <PlanChart steps={steps} />
+        <ListCard>
+          {unrecordedDayCount > 0 && (
+            <ListRow
+              icon={ListChecks}
+              title="Review days with no record"
+              subtitle={formatCount(unrecordedDayCount, 'day')}
+              onPress={() => navigate('UnrecordedDoses', { courseId })}
+            />
+          )}
+          {currentIndex >= 0 && (
+            <ListRow
+              icon={Pause}
+              title="Hold this step"
+              subtitle="Postpones the later steps"
+              onPress={() => setHeldIndex(currentIndex)}
+            />
+          )}
+          <ListRow
+            icon={CalendarSync}
+            title="Replace plan from this date"
+            subtitle="For a new prescription"
+            onPress={() => navigate('TaperPlan', { courseId, replaceFromDate: today })}
+          />
+          <ListRow icon={Pencil} title="Edit plan" subtitle="Correct, add or remove steps" onPress={editPlan} />
+        </ListCard>
+      </Section>
+      <StepList steps={steps} onSelectStep={setHeldIndex} />
+      {heldIndex !== null && (
+        <HoldStepDialog detail={detail} stepIndex={heldIndex} onClose={() => setHeldIndex(null)} />
+      )}
+    </>
+  );
+}

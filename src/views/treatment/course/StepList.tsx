@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { Tag } from '../../../component/layout/Badge';
+import { Row } from '../../../component/layout/Flex';
+import { ListRow } from '../../../component/layout/ListRow';
+import { PagedListCard } from '../../../component/layout/PagedListCard';
+import { Section } from '../../../component/layout/Section';
+import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
+import { countDays, isInRange } from '../../../utils/date/dateRange';
+import { formatConversion, formatRegimen } from '../../../utils/treatment/dose/formatDose';
+import type { TaperStep } from '../../../utils/treatment/dose/types';
+import { formatCount, joinDetails } from '../../../utils/text/format';
+
+interface StepListProps {
+  steps: readonly TaperStep[];
+  onSelectStep?(index: number): void;
+}
+
+export function StepList({ steps, onSelectStep }: StepListProps): ReactNode {
+  const { formatRange } = useDateFormatter();
+  const today = useToday();
+  return (
+    <Section title={formatCount(steps.length, 'step')}>
+      <PagedListCard
+        items={steps}
+        pluralNoun="steps"
+        renderItem={(step, index) => (
+          <ListRow
+            key={step.startDate}
+            title={formatRegimen(step)}
+            subtitle={joinDetails([formatRange(step), formatCount(countDays(step), 'day'), formatConversion(step)])}
+            trailing={
+              isInRange(today, step) ? (
+                <Row>
+                  <Tag label="Now" />
+                </Row>
+              ) : null
+            }
+            onPress={onSelectStep && (() => onSelectStep(index))}
+          />
+        )}
+      />
+    </Section>
+  );
+}

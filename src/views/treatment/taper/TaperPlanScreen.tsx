@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
+import { Button } from '../../../component/form/Button';
+import { DateField } from '../../../component/form/DateTimeFields';
+import { Field } from '../../../component/form/Field';
+import { useDateFormatter } from '../../../component/platform/PlatformProvider';
+import { Text } from '../../../component/theme/Text';
+import { useGetCourseDetailQuery, useSaveTaperPlanMutation } from '../../../redux/treatment/courseEndpoints';
+import type { LocalDate } from '../../../utils/date/types';
+import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
+import type { TaperStep } from '../../../utils/treatment/dose/types';
+import { createBlankPhaseValues } from '../../../utils/treatment/taper/phaseForm';
+import { createReplacementValues, getPhaseErrors, toPlanValues, validatePlanForm } from '../../../utils/treatment/taper/planForm';
+import type { RootScreenProps } from '../../routes/routeParams';
+import { FormLoader } from '../../recordForm/FormLoader';
+import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
+import { useRecordForm } from '../../recordForm/useRecordForm';
+import { PhaseFields } from './PhaseFields';
+import { PlanPreviewDialog } from './PlanPreviewDialog';
+
+interface PlanFormProps {
+  title: string;
+  detail: CourseDetail;
+  replaceFromDate: LocalDate | undefined;
+}
+
+function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode {
+  const navigation = useNavigation();
+  const [saveTaperPlan] = useSaveTaperPlanMutation();
+  const [previewSteps, setPreviewSteps] = useState<TaperStep[] | null>(null);
+  const { course, steps: storedSteps, otherSteps, defaultDrug } = detail;
+  const constraints = { otherSteps, formatRange: useDateFormatter().formatRange };
+  const saveSteps = (steps: TaperStep[]): Promise<void> => saveTaperPlan({ course, steps }).unwrap();
+
+  const form = useRecordForm({
+    getInitialValues: () =>
+      (replaceFromDate ? null : toPlanValues(storedSteps)) ??
+      createReplacementValues(storedSteps, replaceFromDate ?? course.startDate, defaultDrug),
+    validateValues: planValues => validatePlanForm(planValues, constraints),
+    saveRecord: saveSteps,
+    successMessage: 'Plan saved',
+    navigateAfterSave: () => {
+      setPreviewSteps(null);
+      navigation.goBack();
+    },
+  });
+  const { values, errors, updateValues } = form;
+  const { phases } = values;
+
+  async function previewPlan(): Promise<void> {
+    const result = validatePlanForm(values, constraints);
+    // Submitting an invalid form stores nothing and shows its errors.
+    if (!result.isValid) return form.submitForm();
+    Keyboard.dismiss();
+    setPreviewSteps(result.value);
+  }
+
+  function addPhase(): void {
+    const blankPhases = phases.slice(-1).map(last => createBlankPhaseValues(getChosenDrug(last), last.kind));
+    updateValues({ phases: [...phases, ...blankPhases] });
+  }
+
+  const deletion = {
+    recordName: 'taper plan',
+    message: 'The course and your recorded doses stay. This cannot be undone.',
+    deleteRecord: () => saveSteps([]),
+  };
+
+  return (
+    <RecordFormScreen
+      title={title}
+      form={{ ...form, submitForm: previewPlan }}
+      saveLabel="Preview plan"
+      deletion={storedSteps.length > 0 && !replaceFromDate ? deletion : null}
+    >
+      <Text variant="control" color="textSecondary">
+        Copy the plan from your prescriber, with each dose as the total for the day. Firn never suggests a dose.
+      </Text>
+      <DateField
+        label={replaceFromDate ? 'Replace from' : 'First day'}
+        hint={replaceFromDate && 'The plan before this day stays, and so does every recorded dose.'}
+        value={values.startDate}
+        error={errors.startDate}
+        onChange={startDate => updateValues({ startDate })}
+      />
+      <Field label="Phases, in order" error={errors.phases}>
+        {phases.map((phase, index) => (
+          <PhaseFields
+            key={phase.id}
+            title={`Phase ${index + 1}`}
+            values={phase}
+            errors={getPhaseErrors(errors, phase.id)}
+            onChange={changes =>
+              updateValues({ phases: phases.map(other => (other === phase ? { ...phase, ...changes } : other)) })
+            }
+            onRemove={
+              phases.length > 1 ? () => updateValues({ phases: phases.filter(other => other !== phase) }) : undefined
+            }
+          />
+        ))}
+        <Button variant="secondary" label="Add phase" icon={Plus} onPress={addPhase} />
+      </Field>
+      {previewSteps && (
+        <PlanPreviewDialog
+          course={course}
+          steps={previewSteps}
+          startDate={values.startDate}
+          onSave={form.submitForm}
+          onClose={() => setPreviewSteps(null)}
+        />
+      )}
+    </RecordFormScreen>
+  );
+}
+
+export function TaperPlanScreen({ route }: RootScreenProps<'TaperPlan'>): ReactNode {
+  const { courseId, replaceFromDate } = route.params;
+  const title = replaceFromDate ? 'Replace plan' : 'Taper plan';
+  return (
+    <FormLoader title={title} query={useGetCourseDetailQuery(courseId)}>
+      {detail => detail && <PlanForm title={title} detail={detail} replaceFromDate={replaceFromDate} />}
+    </FormLoader>
+  );
+}
