@@ -7,7 +7,7 @@ import { loadBrowserSample } from './loadBrowserSample';
 import { DevPanel } from './panel/DevPanel';
 import { getNumericParameter, getQueryParameter, setQueryParameter } from './queryParameters';
 import { acquireLock } from './services/acquireLock';
-import { createBrowserServices, type BrowserServices } from './services/createBrowserServices';
+import { type BrowserServices, createBrowserServices } from './services/createBrowserServices';
 
 /** After a reload, the previous page can hold the lock for a moment. */
 const SECOND_TAB_NOTICE_DELAY_MS = 500;

@@ -6,7 +6,13 @@ import { DATABASE_FILE_NAME, getJournalPath } from '../src/api/files/paths';
 import { createJournalContext } from '../src/api/JournalContext';
 import { createBackupBytes } from '../test/backup/archiveFiles';
 import { fillJournal } from '../test/backup/fillJournal';
-import { BACKUP_FILE_NAME, CURRENT_FORMAT_NAME, FORMATS_DIRECTORY } from '../test/fixtures/formats/fixturePaths';
+import {
+  BACKUP_FILE_NAME,
+  CURRENT_FORMAT_NAME,
+  FORMATS_DIRECTORY,
+  STORED_VALUES_FILE_NAME,
+} from '../test/fixtures/formats/fixturePaths';
+import { createStoredValues } from '../test/fixtures/formats/storedValues';
 import { createTestServices } from '../test/platform/createTestServices';
 
 async function generateFixtures(outputDirectory: string): Promise<void> {
@@ -16,6 +22,11 @@ async function generateFixtures(outputDirectory: string): Promise<void> {
   fs.writeFileSync(join(outputDirectory, BACKUP_FILE_NAME), await createBackupBytes(context));
   await context.database.close();
   fs.copyFileSync(getJournalPath(context.fileStore, DATABASE_FILE_NAME), join(outputDirectory, DATABASE_FILE_NAME));
+  fs.writeFileSync(
+    join(outputDirectory, STORED_VALUES_FILE_NAME),
+    JSON.stringify(await createStoredValues(context), null, 2),
+  );
+  await context.database.close();
   fs.rmSync(context.rootDirectory, { recursive: true });
   console.log(`Wrote ${outputDirectory}`);
 }

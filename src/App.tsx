@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -10,10 +10,10 @@ import { FeedbackProvider } from './component/feedback/FeedbackProvider';
 import type { PlatformComponents } from './component/platform/PlatformComponents';
 import { PlatformProvider } from './component/platform/PlatformProvider';
 import { AppThemeProvider } from './component/theme/AppThemeProvider';
-import { AppLockGate } from './views/settings/appLock/AppLockGate';
 import { RootNavigator } from './views/app/navigation/RootNavigator';
 import { RestartableStoreProvider } from './views/app/startup/RestartableStoreProvider';
 import { StartupGate } from './views/app/startup/StartupGate';
+import { AppLockGate } from './views/settings/appLock/AppLockGate';
 
 interface AppProps {
   services: PlatformServices;
@@ -22,14 +22,29 @@ interface AppProps {
 
 export function App({ services, components }: AppProps): ReactNode {
   const [context] = useState(() => createJournalContext(services));
-  const { clock, device } = services;
+  const { clock, device, errorReporter } = context;
+
+  useEffect(
+    () =>
+      device.subscribeToUncaughtErrors(error => {
+        errorReporter.reportError(error);
+        return errorReporter.listEntries();
+      }),
+    [device, errorReporter],
+  );
+
+  function handleRenderError(error: unknown): void {
+    errorReporter.reportError(error);
+    void device.hideSplashScreen();
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RestartableStoreProvider context={context}>
           <PlatformProvider clock={clock} device={device} components={components}>
             <AppThemeProvider>
-              <ErrorBoundary onError={() => void device.hideSplashScreen()}>
+              <ErrorBoundary onError={handleRenderError}>
                 <StartupGate>
                   <AppLockGate>
                     <DoubleTapGuard>

@@ -1,14 +1,14 @@
 import type { RecordRepository } from '../src/api/database/recordRepository';
-import { insertEntries } from '../src/api/logging/entry/entryRepository';
 import type { JournalContext } from '../src/api/JournalContext';
+import { insertEntries } from '../src/api/logging/entry/entryRepository';
 import { createRecordTime } from '../src/utils/date/recordTime';
 import type { RecordTime } from '../src/utils/date/types';
-import type { SteroidDose } from '../src/utils/treatment/dose/types';
 import { createEmptyDetails } from '../src/utils/logging/entry/createEmptyDetails';
 import type { SymptomEntry } from '../src/utils/logging/entry/types';
-import type { Medication } from '../src/utils/treatment/medication/types';
-import { createId } from '../src/utils/record/createId';
 import type { FssCheckIn } from '../src/utils/logging/scales/types';
+import { createId } from '../src/utils/record/createId';
+import type { SteroidDose } from '../src/utils/treatment/dose/types';
+import type { Medication } from '../src/utils/treatment/medication/types';
 
 /** Accepts `2027-01-07`, `2027-01-07T08:05` or `2027-01-07T08:05-05:00`. The defaults are noon and UTC. */
 export function buildTime(text: string): RecordTime {

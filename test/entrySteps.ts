@@ -1,5 +1,5 @@
-import { selectEntries } from '../src/api/logging/entry/entryRepository';
 import { OLDEST_FIRST } from '../src/api/database/timeColumns';
+import { selectEntries } from '../src/api/logging/entry/entryRepository';
 import type { SymptomEntry } from '../src/utils/logging/entry/types';
 import { storeEntries } from './builders';
 import { createTestContext, type TestContext } from './createTestContext';

@@ -1,5 +1,5 @@
-import type { Medication, MedicationIntake, MedicationSeries } from '../src/utils/treatment/medication/types';
 import { createId } from '../src/utils/record/createId';
+import type { Medication, MedicationIntake, MedicationSeries } from '../src/utils/treatment/medication/types';
 import { buildTime } from './builders';
 
 export function buildIntake(

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import type { DateTimeInputProps } from '../../src/component/platform/PlatformComponents';

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { CameraProps } from '../../src/component/platform/PlatformComponents';
 import { writeTemporaryImage } from '../services/writeTemporaryImage';

@@ -23,6 +23,7 @@ export function createFakeDevice(initialPreferences: DevicePreferences): FakeDev
     getLifecycleState: lifecycleState.get,
     setLifecycleState: lifecycleState.set,
     subscribeToLifecycle: lifecycleState.subscribe,
+    subscribeToUncaughtErrors: () => () => undefined,
     triggerHaptic: kind => void device.haptics.push(kind),
     async openSettings() {
       device.openSettingsCount += 1;

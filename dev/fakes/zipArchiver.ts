@@ -1,6 +1,6 @@
-import { BlobReader, ERR_ENCRYPTED, ERR_INVALID_PASSWORD, ZipReader, ZipWriter, type Entry } from '@zip.js/zip.js';
+import { BlobReader, type Entry, ERR_ENCRYPTED, ERR_INVALID_PASSWORD, ZipReader, ZipWriter } from '@zip.js/zip.js';
 
-import { ArchiverError, type Archiver } from '../../src/api/platform/Archiver';
+import { type Archiver, ArchiverError } from '../../src/api/platform/Archiver';
 import type { FileStore } from '../../src/api/platform/FileStore';
 import { throwIfAborted } from '../../src/utils/task/task';
 

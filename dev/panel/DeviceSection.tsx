@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 
 import { setQueryParameter } from '../queryParameters';
 import type { BrowserServices } from '../services/createBrowserServices';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { setQueryParameter } from '../queryParameters';
 import { PanelSection } from './PanelSection';

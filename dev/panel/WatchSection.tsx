@@ -1,6 +1,6 @@
 import './watch.css';
 
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { WatchStatus } from '../../src/api/platform/WatchTransport';
 import { MAX_SEVERITY } from '../../src/utils/logging/entry/types';

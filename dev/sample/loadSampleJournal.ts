@@ -1,6 +1,6 @@
-import { insertEntries } from '../../src/api/logging/entry/entryRepository';
-import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import type { JournalContext } from '../../src/api/JournalContext';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { insertEntries } from '../../src/api/logging/entry/entryRepository';
 import { insertSampleCheckIns } from './sampleCheckIns';
 import { createSampleEntries } from './sampleEntries';
 import { insertSampleMedications } from './sampleMedications';

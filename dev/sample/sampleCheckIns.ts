@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
-import { fatigueRatingRepository } from '../../src/api/watch/fatigueRatingRepository';
-import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { fatigueRatingRepository } from '../../src/api/watch/fatigueRatingRepository';
 import type { Instant } from '../../src/utils/date/types';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
 import type { FatigueRating } from '../../src/utils/logging/scales/types';

@@ -1,10 +1,10 @@
-import type { SqlExecutor } from '../../src/api/database/Database';
 import { testResultRepository } from '../../src/api/care/testResult/testResultRepository';
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
-import { addDays } from '../../src/utils/date/localDate';
-import type { Instant } from '../../src/utils/date/types';
+import type { SqlExecutor } from '../../src/api/database/Database';
 import type { TestResult } from '../../src/utils/care/testResult/types';
 import type { Visit } from '../../src/utils/care/visit/types';
+import { addDays } from '../../src/utils/date/localDate';
+import type { Instant } from '../../src/utils/date/types';
 import type { SampleDay, Timeline } from './timeline';
 
 type VisitContent = Pick<Visit, 'specialty' | 'questions' | 'notes'>;

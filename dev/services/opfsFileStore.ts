@@ -1,4 +1,4 @@
-import { InvalidEncodingError, type DirectoryEntry, type FileStore } from '../../src/api/platform/FileStore';
+import { type DirectoryEntry, type FileStore, InvalidEncodingError } from '../../src/api/platform/FileStore';
 import { createFileUrl, getDirectoryHandle, getFileHandle, openFile, splitPath, writeFile } from './opfs';
 
 const DOCUMENT_DIRECTORY = '/documents';

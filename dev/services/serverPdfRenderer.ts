@@ -1,4 +1,4 @@
-import { PdfRendererUnavailableError, type PdfRenderer } from '../../src/api/platform/PdfRenderer';
+import { type PdfRenderer, PdfRendererUnavailableError } from '../../src/api/platform/PdfRenderer';
 import { consumeFlag, createObservable, type Observable } from '../fakes/observable';
 import { writeFile } from './opfs';
 

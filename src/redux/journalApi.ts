@@ -1,58 +1,69 @@
-import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
-import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import { miniSerializeError, type SerializedError, type UnknownAction } from '@reduxjs/toolkit';
+import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { SqlExecutor } from '../api/database/Database';
 import type { JournalContext } from '../api/JournalContext';
 import type { Instant } from '../utils/date/types';
 
-/** The tags of the records that History lists and the charts draw. */
-export const RECORD_TAGS = ['Entry', 'SymptomFreeDay', 'Fss', 'FatigueRating', 'Dose', 'Intake', 'TestResult'] as const;
+/** Every query provides this one tag and every write invalidates it, so no endpoint lists what it affects. */
+const TAGS = ['Journal'] as const;
 
-/** Every tag of data that is stored in the journal. Restore and import invalidate them all. */
-export const JOURNAL_TAGS = [
-  ...RECORD_TAGS,
-  'Symptom',
-  'Trigger',
-  'Draft',
-  'Course',
-  'Medication',
-  'Visit',
-  'TestMeasure',
-  'Property',
-] as const;
-
-/** The cache of what is on screen. Each resource injects its endpoints from its own file in `endpoints/`. */
+/** The cache of what is on screen. Each feature injects its endpoints from its own directory. */
 export const journalApi = createApi({
   reducerPath: 'journalApi',
   baseQuery: fakeBaseQuery<SerializedError>(),
-  tagTypes: [...JOURNAL_TAGS, 'Settings', 'Reminders', 'Watch', 'Backup'],
+  tagTypes: TAGS,
   endpoints: () => ({}),
 });
 
-type QueryFn<Argument, Result> = (
-  argument: Argument,
-  api: BaseQueryApi,
-) => Promise<{ data: Result } | { error: SerializedError }>;
+type Operation<Argument, Result> = (context: JournalContext, argument: Argument) => Promise<Result>;
 
-/** Adapts `operation` to a `queryFn`. A rejection becomes a serialized error that keeps its `name` and `code`. */
-export function createQueryFn<Argument, Result>(
-  operation: (context: JournalContext, argument: Argument) => Promise<Result>,
-): QueryFn<Argument, Result> {
-  return async (argument, { extra }) => {
-    try {
-      // RTK Query rejects `data: undefined`, so a void operation yields null.
-      return { data: ((await operation(extra as JournalContext, argument)) ?? null) as Result };
-    } catch (error) {
-      return { error: miniSerializeError(error) };
-    }
+interface Endpoint<Argument, Result> {
+  queryFn(argument: Argument, api: BaseQueryApi): Promise<{ data: Result } | { error: SerializedError }>;
+}
+
+type QueryEndpoint<Argument, Result> = Endpoint<Argument, Result> & { providesTags: typeof TAGS };
+type MutationEndpoint<Argument, Result> = Endpoint<Argument, Result> & { invalidatesTags: typeof TAGS };
+
+/** Reloads every subscribed query. A thunk that writes without a mutation dispatches it. */
+export function invalidateQueries(): UnknownAction {
+  return journalApi.util.invalidateTags([...TAGS]);
+}
+
+/** Defines a query that no write reloads. A rejection becomes a serialized error that keeps its `name` and `code`. */
+export function defineStaticQuery<Argument, Result>(
+  operation: Operation<Argument, Result>,
+): Endpoint<Argument, Result> {
+  return {
+    queryFn: async (argument, { extra }) => {
+      const context = extra as JournalContext;
+      try {
+        // RTK Query rejects `data: undefined`, so a void operation yields null.
+        return { data: ((await operation(context, argument)) ?? null) as Result };
+      } catch (error) {
+        const serializedError = miniSerializeError(error);
+        context.errorReporter.reportError(serializedError);
+        return { error: serializedError };
+      }
+    },
   };
 }
 
-/** Adapts `operation` to a `queryFn` that runs it in one transaction. */
-export function createTransactionFn<Argument, Result>(
+export function defineQuery<Argument, Result>(operation: Operation<Argument, Result>): QueryEndpoint<Argument, Result> {
+  return { ...defineStaticQuery(operation), providesTags: TAGS };
+}
+
+export function defineMutation<Argument, Result>(
+  operation: Operation<Argument, Result>,
+): MutationEndpoint<Argument, Result> {
+  return { ...defineStaticQuery(operation), invalidatesTags: TAGS };
+}
+
+/** Defines a mutation that runs `operation` in one transaction. */
+export function defineTransaction<Argument, Result>(
   operation: (transaction: SqlExecutor, argument: Argument, now: Instant) => Promise<Result>,
-): QueryFn<Argument, Result> {
-  return createQueryFn(({ database, clock }, argument: Argument) =>
+): MutationEndpoint<Argument, Result> {
+  return defineMutation(({ database, clock }, argument: Argument) =>
     database.runTransaction(transaction => operation(transaction, argument, clock.getNow())),
   );
 }

@@ -9,8 +9,8 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { JournalContext } from '../api/JournalContext';
-import { entryDraftSlice } from './logging/entryDraftSlice';
 import { journalApi } from './journalApi';
+import { entryDraftSlice } from './logging/entryDraftSlice';
 
 const rootReducer = combineSlices(journalApi, entryDraftSlice);
 

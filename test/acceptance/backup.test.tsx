@@ -2,8 +2,8 @@ import fs from 'node:fs';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
 import { getJournalPath } from '../../src/api/files/paths';
+import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
 import { createExportBytes } from '../backup/archiveFiles';
 import { listFiles } from '../backup/journalState';
 import { buildEntry, storeEntries } from '../builders';

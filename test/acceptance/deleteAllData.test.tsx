@@ -32,7 +32,7 @@ async function confirmDeletion() {
   await pressButton('Delete all data');
 }
 
-test('acceptance check 11: "Delete all data" empties every list and leaves a note in no byte of any file', async () => {
+test('"Delete all data" empties every list and leaves a note in no byte of any file', async () => {
   const createStore = jest.spyOn(storeModule, 'createStore');
   const serializeStore = () => JSON.stringify(createStore.mock.results.at(-1).value.getState());
   const context = await openDeletionScreen();

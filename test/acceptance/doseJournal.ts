@@ -1,6 +1,6 @@
+import { OLDEST_FIRST } from '../../src/api/database/timeColumns';
 import { saveTaperPlan } from '../../src/api/treatment/course/saveCourse';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
-import { OLDEST_FIRST } from '../../src/api/database/timeColumns';
 import { storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { renderApp } from '../renderApp';

@@ -76,7 +76,7 @@ test('a keystroke in Notes re-renders that field alone', async () => {
   }
 });
 
-test('edge case 20: when the keyboard opens for Notes, the form scrolls to it and the footer keeps only Save', async () => {
+test('when the keyboard opens for Notes, the form scrolls to it and the footer keeps only Save', async () => {
   await renderWithEntries([buildEntry('2027-01-06')]);
   await pressButton('Log again: Joint pain');
   const summary = screen.getByText('Joint pain · severity 5 · Joints');

@@ -14,7 +14,7 @@ function listOrganLabels() {
     .map(chip => chip.props.accessibilityLabel);
 }
 
-test('acceptance check 2: cough with the lungs shows mMRC and cough character, and requires a grade', async () => {
+test('cough with the lungs shows mMRC and cough character, and requires a grade', async () => {
   const context = await renderApp();
   await startEntry('Cough', 'Lungs');
   expect(listVisibleFields()).toEqual(['Breathlessness (mMRC)', 'Cough character']);
@@ -31,7 +31,7 @@ test('acceptance check 2: cough with the lungs shows mMRC and cough character, a
   expect(await screen.findByLabelText('Cough, severity 6, 14:32, Lungs · dry · mMRC 0')).toBeOnTheScreen();
 });
 
-test('acceptance check 3: replacing the lungs with the skin hides mMRC and stores it as null', async () => {
+test('replacing the lungs with the skin hides mMRC and stores it as null', async () => {
   const context = await renderApp();
   await startEntry('Fatigue', 'Lungs');
   await pressControl('radio', 'Grade 2');
@@ -46,7 +46,7 @@ test('acceptance check 3: replacing the lungs with the skin hides mMRC and store
   ]);
 });
 
-test('acceptance check 4: the organs start with the last used ones, until Settings resets the order', async () => {
+test('the organs start with the last used ones, until Settings resets the order', async () => {
   await renderApp();
   for (const organName of ['Eyes', 'Skin']) {
     await startEntry('Fatigue', organName);

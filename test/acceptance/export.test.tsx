@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
-import { fssRepository } from '../../src/api/logging/fss/fssRepository';
-import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
 import { listVisits, visitRepository } from '../../src/api/care/visit/visitRepository';
 import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
+import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
 import { buildDose, buildEntry, buildFssCheckIn, buildMedication, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { readCsvZip } from '../readCsvFiles';
@@ -43,7 +43,7 @@ async function shareFile(buttonName = 'Create and share') {
   return context.shareSheet.deliveredFiles.pop();
 }
 
-test('acceptance check 9: a 90-day CSV export shares a zip with one file per entity and only rows of that range', async () => {
+test('a 90-day CSV export shares a zip with one file per entity and only rows of that range', async () => {
   await storeEntries(context, [
     buildEntry('2026-10-09T23:59', { symptomId: 'rash' }),
     buildEntry('2026-10-10T00:00'),
@@ -104,7 +104,7 @@ test('a failed PDF offers Retry, which keeps the choices, and the name is rememb
 
   context.pdfRenderer.shouldFailNextRender.set(true);
   await pressButton('Create and share');
-  expect(await screen.findByText('Could not create the PDF.')).toBeOnTheScreen();
+  expect(await screen.findByText('Could not export the PDF.')).toBeOnTheScreen();
   expect(await shareFile('Retry')).toMatchObject({
     name: 'firn-report-2026-10-10-to-2027-01-07.pdf',
     mimeType: 'application/pdf',

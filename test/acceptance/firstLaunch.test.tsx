@@ -4,7 +4,7 @@ import { pressButton, pressControl, renderApp } from '../renderApp';
 
 const EMPTY_TEXT = 'No entries yet — log how you feel today.';
 
-test('acceptance check 1: the disclaimer must be accepted once, and Today is then empty', async () => {
+test('the disclaimer must be accepted once, and Today is then empty', async () => {
   const context = await renderApp({ isFirstLaunch: true });
   expect(screen.getByText('Firn is not a medical device')).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).toBeNull();

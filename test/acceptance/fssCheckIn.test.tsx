@@ -11,7 +11,7 @@ function rateStatement(index, rating) {
   fireEvent.press(within(group).getByLabelText(String(rating)));
 }
 
-test('acceptance check 6: nine answers of 4 total 36 with a mean of 4.00, and eight cannot be saved', async () => {
+test('nine answers of 4 total 36 with a mean of 4.00, and eight cannot be saved', async () => {
   const { database } = await renderApp();
   await pressButton('FSS check-in');
   for (const index of [0, 1, 2, 3, 5, 6, 7, 8]) rateStatement(index, 4);

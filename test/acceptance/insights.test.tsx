@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
-import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import * as seriesPaths from '../../src/utils/insights/seriesPaths';
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
@@ -54,7 +54,7 @@ function listTableRows(chartTitle) {
   );
 }
 
-test('acceptance check 7: the four charts show the points of three days, and the dose is a step line', async () => {
+test('the four charts show the points of three days, and the dose is a step line', async () => {
   await openInsights(await createThreeDayJournal());
   expect(screen.getByRole('radio', { name: '30 days' })).toBeChecked();
 

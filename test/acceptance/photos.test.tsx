@@ -24,7 +24,7 @@ async function removePhoto(label) {
   for (const name of [label, 'Remove photo', 'Remove']) await pressButton(name);
 }
 
-test('acceptance check 10: a denied camera shows a message with a settings link, and the entry saves', async () => {
+test('a denied camera shows a message with a settings link, and the entry saves', async () => {
   const context = await renderApp();
   context.photoPicker.isCameraDenied.set(true);
   await startEntry('Joint pain', 'Joints');
@@ -114,7 +114,7 @@ test('a replaced photo survives a cancelled edit, and goes with a saved edit or 
   expect(await listPhotoFiles(context)).toEqual([]);
 });
 
-test('edge case 9: after the storage directory moves, two photos show side by side, oldest first', async () => {
+test('after the storage directory moves, two photos show side by side, oldest first', async () => {
   const previousContext = createTestContext();
   const photos = await writePhotoFiles(previousContext, 2);
   await storeEntries(previousContext, [

@@ -13,7 +13,7 @@ async function selectOption(label, value) {
   await flushUpdates();
 }
 
-test('acceptance check 5: Confirm in a new entry stores the last dose again, as a confirmation', async () => {
+test('Confirm in a new entry stores the last dose again, as a confirmation', async () => {
   const context = await renderAppWithDoses([buildDose('2027-01-05', 10)]);
   await pressButton('Log symptom');
   await pressButton('Confirm');
@@ -45,7 +45,7 @@ test('edge cases 4 and 5: the first dose is typed, and neither bad input nor a f
   expect(await listStoredDoses(context)).toMatchObject([{ doseMg: 7.5, confirmedFromPrevious: false }]);
 });
 
-test('edge case 6: a back-dated entry offers the dose of its own day, and a future one stores none', async () => {
+test('a back-dated entry offers the dose of its own day, and a future one stores none', async () => {
   const doses = [buildDose('2026-06-01', 20), buildDose('2026-07-01', 10)];
   const context = await renderAppWithDoses(doses, { now: '2026-07-10T12:00:00Z' });
   await pressButton('Log symptom');
@@ -64,7 +64,7 @@ test('edge case 6: a back-dated entry offers the dose of its own day, and a futu
   expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 20, time: { localDate: '2026-06-15' } });
 });
 
-test('edge case 7: switching the dose unit changes the display and no record', async () => {
+test('switching the dose unit changes the display and no record', async () => {
   const doses = [buildDose('2027-01-06', 8, { drug: 'methylprednisolone' })];
   const context = await renderAppWithDoses(doses);
   const equivalentLabel = /^Methylprednisolone 8 mg, 10 mg prednisone-equivalent,/;

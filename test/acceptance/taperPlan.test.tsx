@@ -1,8 +1,9 @@
+// Preloads the chart library, whose first transform can exceed the timeout of the test that opens a course.
+import '../../src/views/treatment/course/CourseScreen';
+
 import { screen } from '@testing-library/react-native';
 
 import { loadCourseDetail } from '../../src/api/treatment/course/loadCourseDetail';
-// Preloads the chart library, whose first transform can exceed the timeout of the test that opens a course.
-import '../../src/views/treatment/course/CourseScreen';
 import { buildDose } from '../builders';
 import { enterText, pressButton, pressControl } from '../renderApp';
 import { listStoredDoses, renderAppWithDoses } from './doseJournal';

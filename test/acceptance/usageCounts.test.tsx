@@ -5,8 +5,8 @@ import { createBatchingAnalytics } from '../../src/api/settings/analytics/batchi
 import * as analyticsScreens from '../../src/views/routes/analyticsScreens';
 import { startAnalyticsServer } from '../analyticsServer';
 import { createTestContext } from '../createTestContext';
-import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 import { NAVIGATION_PATHS } from '../navigationPaths';
+import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));

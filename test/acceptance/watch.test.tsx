@@ -14,7 +14,7 @@ const listEntryNames = () =>
     .queryAllByRole('button', { name: /^[\w ]+, severity \d/ })
     .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
 
-test('check 8: two taps made while the phone is unreachable appear exactly once', async () => {
+test('two taps made while the phone is unreachable appear exactly once', async () => {
   const { watch, watchTransport, clock, database } = await renderAppWithWatch();
   watch.isPhoneReachable.set(false);
   watch.logSymptom('cough', 5);

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import JSZip from 'jszip';
 
-import { parseManifest, type Manifest } from '../../src/api/backup/archive/manifest';
+import { type Manifest, parseManifest } from '../../src/api/backup/archive/manifest';
 import { createBackup, createFullExport, type JournalArchive } from '../../src/api/backup/createArchives';
 import { openRestoreSession } from '../../src/api/backup/restore/openRestoreSession';
 import type { JournalContext } from '../../src/api/JournalContext';

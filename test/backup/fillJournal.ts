@@ -1,12 +1,12 @@
 import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
-import { setProperty } from '../../src/api/database/propertyRepository';
-import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
-import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import { testMeasureRepository } from '../../src/api/care/testResult/testResultRepository';
-import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
-import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
+import { setProperty } from '../../src/api/database/propertyRepository';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../src/api/files/paths';
 import type { JournalContext } from '../../src/api/JournalContext';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
+import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
+import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
 import { handleWatchMessages } from '../../src/api/watch/handleWatchMessages';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
 import type { Photo } from '../../src/utils/logging/photo/types';

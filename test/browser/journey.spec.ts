@@ -11,7 +11,7 @@ const DAYS = [
   { date: '2027-01-07', severity: 3, mmrc: 1, dose: '17,5', notes: '' },
 ];
 
-test('acceptance check 12: with no network, typed values survive a reload and reach the charts, the PDF and the CSV files', async ({
+test('with no network, typed values survive a reload and reach the charts, the PDF and the CSV files', async ({
   page,
   baseURL,
 }) => {

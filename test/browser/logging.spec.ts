@@ -81,9 +81,7 @@ test('Save scrolls to the first missing field, and a reload keeps the draft', as
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('After the stairs');
 });
 
-test('edge case 10: a rotated 4032×3024 JPEG with a GPS position is stored at 1200×1600 without EXIF', async ({
-  page,
-}) => {
+test('a rotated 4032×3024 JPEG with a GPS position is stored at 1200×1600 without EXIF', async ({ page }) => {
   const buffer = await sharp({ create: { width: 4032, height: 3024, channels: 3, background: 'tan' } })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
@@ -107,7 +105,7 @@ test('edge case 10: a rotated 4032×3024 JPEG with a GPS position is stored at 1
   expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined });
 });
 
-test('edge case 20: a long note and Save both fit in the height that a keyboard leaves', async ({ page }) => {
+test('a long note and Save both fit in the height that a keyboard leaves', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 340 });
   await openApp(page, { sample: 0 });
   await getButton(page, 'Log symptom').click();

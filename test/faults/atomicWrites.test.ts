@@ -1,9 +1,9 @@
-import { deleteAllData } from '../../src/api/settings/deletion/deleteAllData';
-import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
-import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { getJournalPath } from '../../src/api/files/paths';
 import type { JournalContext } from '../../src/api/JournalContext';
+import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
+import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { storePhotos } from '../../src/api/logging/photo/storePhotos';
+import { deleteAllData } from '../../src/api/settings/deletion/deleteAllData';
 import { updateReminderSettings } from '../../src/api/treatment/reminders/reminderSettingsStore';
 import { handleWatchMessages } from '../../src/api/watch/handleWatchMessages';
 import * as ids from '../../src/utils/record/createId';

@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 
+import { openJournal } from '../../src/api/app/openJournal';
 import { createJournalContext, type JournalContext } from '../../src/api/JournalContext';
 import { removeOrphanedPhotos } from '../../src/api/logging/photo/removeOrphanedPhotos';
-import { openJournal } from '../../src/api/app/openJournal';
-import { readJournalState, type JournalState } from '../backup/journalState';
+import { type JournalState, readJournalState } from '../backup/journalState';
 import type { TestContext } from '../createTestContext';
 import { createTestServices } from '../platform/createTestServices';
-import { injectFaults, type FaultMode } from './injectFaults';
+import { type FaultMode, injectFaults } from './injectFaults';
 
 interface AtomicOperation {
   /** Each run starts from a copy of its files and settings. */

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { selectEntries } from '../../src/api/logging/entry/entryRepository';
 import { getJournalPath } from '../../src/api/files/paths';
+import { selectEntries } from '../../src/api/logging/entry/entryRepository';
 import { createTestContext } from '../createTestContext';
 import { restartJournal } from './expectAtomic';
 import { listExpectedEntries } from './writeSteps';

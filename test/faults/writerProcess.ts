@@ -1,9 +1,9 @@
 /** Writes to the journal in the directory `process.argv[2]` until it is killed, and prints each committed step. */
 import fs from 'node:fs';
 
+import { createJournalContext } from '../../src/api/JournalContext';
 import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
 import { saveEntry } from '../../src/api/logging/entry/saveEntry';
-import { createJournalContext } from '../../src/api/JournalContext';
 import { storePhotos } from '../../src/api/logging/photo/storePhotos';
 import { buildEntry } from '../builders';
 import { createTestServices } from '../platform/createTestServices';

@@ -22,6 +22,7 @@ function mockDeferredLibrary(name: string): never {
 
 jest.mock('d3-shape', () => mockDeferredLibrary('d3-shape'));
 jest.mock('jszip', () => mockDeferredLibrary('jszip'));
+jest.mock('papaparse', () => mockDeferredLibrary('papaparse'));
 jest.mock('react-dom/server.edge', () => mockDeferredLibrary('react-dom/server.edge'));
 jest.mock('react-native-html-to-pdf', () => mockDeferredLibrary('react-native-html-to-pdf'));
 jest.mock('react-native-nitro-image', () => mockDeferredLibrary('react-native-nitro-image'));

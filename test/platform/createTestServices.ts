@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { createInMemoryServices, type InMemoryServices } from '../../dev/fakes/createInMemoryServices';
 import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fakeDevice';
-import { injectWriteFailure, type FailableSqlDatabase } from '../../dev/fakes/injectWriteFailure';
+import { type FailableSqlDatabase, injectWriteFailure } from '../../dev/fakes/injectWriteFailure';
 import { createZipArchiver } from '../../dev/fakes/zipArchiver';
 import type { PlatformServices } from '../../src/api/platform/PlatformServices';
 import type { Instant } from '../../src/utils/date/types';

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
 import type { FileStreams } from '../../dev/fakes/zipArchiver';
-import { InvalidEncodingError, type FileStore } from '../../src/api/platform/FileStore';
+import { type FileStore, InvalidEncodingError } from '../../src/api/platform/FileStore';
 
 export const nodeFileStreams: FileStreams = {
   openBlob: async path => (await fs.openAsBlob(path)) as Blob,

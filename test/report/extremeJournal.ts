@@ -1,9 +1,9 @@
 import { createRandom } from '../../dev/sample/random';
-import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
-import { fssRepository } from '../../src/api/logging/fss/fssRepository';
-import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
-import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
+import { fssRepository } from '../../src/api/logging/fss/fssRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { addDays } from '../../src/utils/date/localDate';
 import { LESION_TYPES } from '../../src/utils/logging/entry/characteristics';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';

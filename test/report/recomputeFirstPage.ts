@@ -27,7 +27,7 @@ function formatDate(date, month = 'short', year = 'numeric') {
   });
 }
 
-function formatMilestones(items, getValue, formatItem) {
+function formatSeriesSummary(items, getValue, formatItem) {
   const highestValue = Math.max(...items.map(getValue));
   const highest = items.find(item => getValue(item) === highestValue);
   return `First ${formatItem(items[0])} Highest ${formatItem(highest)} Latest ${formatItem(items.at(-1), true)}`;
@@ -63,7 +63,7 @@ function recomputeDose(days, formatCompactDate) {
   const { record } = days.at(-1);
   const latestAmounts = listAmounts(record);
   return [
-    formatMilestones(confirmedDays, day => Math.max(...listEquivalents(day)), formatDay),
+    formatSeriesSummary(confirmedDays, day => Math.max(...listEquivalents(day)), formatDay),
     `Cumulative dose: ${roundMg(totalMg)} mg prednisone-equivalent`,
     `${formatDays(recordedCount)} recorded, ${formatDays(confirmedDays.length - recordedCount)} carried over, ${formatDays(days.length - confirmedDays.length)} unconfirmed`,
     `${latestAmounts.join(' and ')} mg${latestAmounts.length > 1 ? ' on alternate days' : ''}, ${formatDate(record.localDate)}`,
@@ -119,12 +119,12 @@ export function recomputeFirstPage(files, { startDate, endDate }, { isPulmonolog
     phrases: [
       `${formatDate(startDate, 'long')} to ${formatDate(endDate, 'long')} · ${loggedDayCount} of ${dayCount} days logged`,
       ...(symptomFreeCount > 0 ? [`, ${symptomFreeCount} marked`] : []),
-      formatMilestones(
+      formatSeriesSummary(
         listRows('fss_check_ins.csv'),
         getFssMean,
         row => `${getFssMean(row).toFixed(2)} ${formatCompactDate(row.localDate)}`,
       ),
-      formatMilestones(
+      formatSeriesSummary(
         entries.filter(entry => entry.mmrc !== ''),
         entry => Number(entry.mmrc),
         entry => `${entry.mmrc} ${formatCompactDate(entry.localDate)}`,

@@ -1,19 +1,19 @@
 import fs from 'node:fs';
 
 import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
+import { testMeasureRepository, testResultRepository } from '../../src/api/care/testResult/testResultRepository';
+import { loadExportOverview } from '../../src/api/export/loadExportOverview';
+import { getJournalPath, getTemporaryRoot } from '../../src/api/files/paths';
+import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
+import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
 import { courseRepository } from '../../src/api/treatment/course/courseRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
 import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
-import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
-import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
-import { testMeasureRepository, testResultRepository } from '../../src/api/care/testResult/testResultRepository';
-import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
-import { loadExportOverview } from '../../src/api/export/loadExportOverview';
-import { getJournalPath, getTemporaryRoot } from '../../src/api/files/paths';
-import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
-import { REPORT_SECTIONS, SECTION_IDS } from '../../src/utils/export/sections';
 import { SPECIALTIES } from '../../src/utils/care/visit/specialties';
+import { REPORT_SECTIONS, SECTION_IDS } from '../../src/utils/export/sections';
+import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
 import { buildDose, buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { createReportHtml, readReportText } from './createReportHtml';
@@ -62,7 +62,7 @@ test('a day is present above severity 0, and a symptom-free day is logged unless
   expect((await createReportText({ chartedSymptomIds: [] })).firstPage).not.toContain('Symptom severity');
 });
 
-test('edge case 11: a watch entry without an organ counts, and leads its specialty’s report', async () => {
+test('a watch entry without an organ counts, and leads its specialty’s report', async () => {
   await storeEntries(context, [
     buildEntry('2026-06-10', { organIds: [], source: 'watch', severity: 7 }),
     ...['2026-06-11', '2026-06-12'].map(date => buildEntry(date, { symptomId: 'rash', organIds: ['skin'] })),

@@ -1,11 +1,14 @@
-import { finishInterruptedDeletion } from '../settings/deletion/deleteAllData';
 import { getTemporaryRoot } from '../files/paths';
 import type { JournalContext } from '../JournalContext';
+import { finishInterruptedDeletion } from '../settings/deletion/deleteAllData';
 
 /** Makes the journal ready for the first screen. It rejects without changing a database that cannot be opened. */
 export async function openJournal(context: JournalContext): Promise<void> {
-  const { database, fileStore } = context;
+  const { database, errorReporter, fileStore } = context;
   await finishInterruptedDeletion(context);
   // A failed removal must not block the journal. The next launch repeats it.
-  await Promise.all([database.open(), fileStore.removePath(getTemporaryRoot(fileStore)).catch(() => undefined)]);
+  await Promise.all([
+    database.open(),
+    fileStore.removePath(getTemporaryRoot(fileStore)).catch(errorReporter.reportError),
+  ]);
 }

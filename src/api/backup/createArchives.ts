@@ -2,7 +2,7 @@ import type { Instant } from '../../utils/date/types';
 import { createSubtask, type TaskOptions } from '../../utils/task/task';
 import type { JournalContext } from '../JournalContext';
 import type { ArchiveOptions } from '../platform/Archiver';
-import { packDirectory, type ArchiveFile } from './archive/packDirectory';
+import { type ArchiveFile, packDirectory } from './archive/packDirectory';
 import { stageJournal } from './archive/stageJournal';
 import { inspectArchive, unpackArchive } from './archive/unpackArchive';
 

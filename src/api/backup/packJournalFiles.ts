@@ -1,6 +1,6 @@
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../files/paths';
 import type { JournalContext } from '../JournalContext';
-import { packDirectory, type ArchiveFile } from './archive/packDirectory';
+import { type ArchiveFile, packDirectory } from './archive/packDirectory';
 import { listPhotoFiles } from './photoFiles';
 
 /** Zips the database files and photos byte for byte, for a journal that cannot be opened. */

@@ -1,6 +1,6 @@
 import type { DateRange, Instant } from '../../utils/date/types';
 import type { SqlExecutor } from '../database/Database';
-import { RECORD_TABLES } from '../database/tableRegistry';
+import { RECORD_TABLES, TIMED_TABLES } from '../database/tableRegistry';
 
 export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
   const selects = RECORD_TABLES.map(({ name }) => `SELECT 1 FROM ${name}`);
@@ -9,7 +9,7 @@ export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
 
 /** Returns whether anything that happened after `instant` is dated in `range`. It reads only the time indexes. */
 export async function hasRecordsAfter(executor: SqlExecutor, instant: Instant, range: DateRange): Promise<boolean> {
-  const selects = RECORD_TABLES.filter(table => table.isTimed).map(
+  const selects = TIMED_TABLES.map(
     ({ name }) => `SELECT 1 FROM ${name} WHERE local_date BETWEEN ? AND ? AND occurred_at > ?`,
   );
   const parameters = selects.flatMap(() => [range.startDate, range.endDate, instant]);

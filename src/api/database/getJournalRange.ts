@@ -1,21 +1,14 @@
 import type { DateRange } from '../../utils/date/types';
 import type { SqlExecutor } from './Database';
-
-const DATED_TABLES = [
-  'symptom_entry',
-  'symptom_free_day',
-  'fss_check_in',
-  'fatigue_rating',
-  'steroid_dose',
-  'medication_intake',
-  'test_result',
-];
+import { RECORD_TABLES } from './tableRegistry';
 
 // SQLite answers min() or max() with one index seek only when it is alone in its SELECT.
-const BOUNDARY_DATES = DATED_TABLES.flatMap(table => [
-  `SELECT min(local_date) AS local_date FROM ${table}`,
-  `SELECT max(local_date) FROM ${table}`,
-]).join(' UNION ALL ');
+const BOUNDARY_DATES = RECORD_TABLES.filter(table => !table.isPlannable)
+  .flatMap(({ name, dateColumn }) => [
+    `SELECT min(${dateColumn}) AS local_date FROM ${name}`,
+    `SELECT max(${dateColumn}) FROM ${name}`,
+  ])
+  .join(' UNION ALL ');
 
 /** Returns the first and last day on which anything was recorded, or null for an empty journal. Plans do not count. */
 export function getJournalRange(executor: SqlExecutor): Promise<DateRange | null> {

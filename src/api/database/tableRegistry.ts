@@ -1,45 +1,56 @@
-import type { RecordKind } from '../../utils/record/recordKinds';
+import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
+
+interface Timing {
+  /** A timed row has an instant and a date, a dated row only a date, and an interval row a start and an end. */
+  timing: 'timed' | 'dated' | 'interval';
+  dateColumn: 'local_date' | 'start_date';
+}
 
 /** A table of editable rows with `id` and `updated_at`. Restore keeps the newer version of each. */
-export interface RecordTable {
+interface TableDefinition extends Timing {
   name: string;
-  kind: RecordKind;
-  dateColumn: 'local_date' | 'start_date';
-  /** Whether the rows have `occurred_at`, and an index that starts with `local_date`. */
-  isTimed?: boolean;
+  /** Whether a row can be dated in the future. Such rows do not extend the journal's range. */
+  isPlannable: boolean;
   /** The column, or the reference to a catalog, that gives a row its name. */
   nameColumn?: string;
   /** The tables whose rows are part of a record, and are replaced with it. */
   children?: readonly { name: string; parentColumn: string }[];
 }
 
-const TIMED = { dateColumn: 'local_date', isTimed: true } as const;
+export type RecordTable = TableDefinition & { kind: RecordKind };
 
-/** A table follows the tables that it references. */
-export const RECORD_TABLES: readonly RecordTable[] = [
-  {
+const TIMED = { timing: 'timed', dateColumn: 'local_date', isPlannable: false } as const;
+const DATED: Timing = { timing: 'dated', dateColumn: 'local_date' };
+const INTERVAL: Timing = { timing: 'interval', dateColumn: 'start_date' };
+
+export const TABLES_BY_KIND: Record<RecordKind, TableDefinition> = {
+  entry: {
     name: 'symptom_entry',
-    kind: 'entries',
     ...TIMED,
     nameColumn: 'symptom_id',
     children: ['entry_organ', 'entry_trigger', 'photo'].map(name => ({ name, parentColumn: 'entry_id' })),
   },
-  { name: 'symptom_free_day', kind: 'symptomFreeDays', ...TIMED },
-  { name: 'fss_check_in', kind: 'fssCheckIns', ...TIMED },
-  { name: 'fatigue_rating', kind: 'fatigueRatings', ...TIMED },
-  { name: 'steroid_dose', kind: 'steroidDoses', ...TIMED, nameColumn: 'drug' },
-  {
+  'symptom-free-day': { name: 'symptom_free_day', ...TIMED },
+  fss: { name: 'fss_check_in', ...TIMED },
+  'fatigue-rating': { name: 'fatigue_rating', ...TIMED },
+  dose: { name: 'steroid_dose', ...TIMED, nameColumn: 'drug' },
+  course: {
     name: 'treatment_course',
-    kind: 'treatmentCourses',
-    dateColumn: 'start_date',
+    ...INTERVAL,
+    isPlannable: true,
     nameColumn: 'name',
     children: [{ name: 'taper_step', parentColumn: 'course_id' }],
   },
-  { name: 'medication', kind: 'medications', dateColumn: 'start_date', nameColumn: 'name' },
-  { name: 'medication_intake', kind: 'medicationIntakes', ...TIMED, nameColumn: 'medication_id' },
-  { name: 'visit', kind: 'visits', dateColumn: 'local_date' },
-  { name: 'test_result', kind: 'testResults', dateColumn: 'local_date', nameColumn: 'measure_id' },
-];
+  medication: { name: 'medication', ...INTERVAL, isPlannable: true, nameColumn: 'name' },
+  intake: { name: 'medication_intake', ...TIMED, nameColumn: 'medication_id' },
+  visit: { name: 'visit', ...DATED, isPlannable: true },
+  'test-result': { name: 'test_result', ...DATED, isPlannable: false, nameColumn: 'measure_id' },
+};
+
+/** A table follows the tables that it references. */
+export const RECORD_TABLES: readonly RecordTable[] = RECORD_KINDS.map(kind => ({ kind, ...TABLES_BY_KIND[kind] }));
+
+export const TIMED_TABLES = RECORD_TABLES.filter(table => table.timing === 'timed');
 
 /** Tables of names. Restore matches their rows by id, then by `name_key`. */
 export const CATALOG_TABLES: readonly string[] = ['symptom', 'symptom_trigger', 'test_measure'];

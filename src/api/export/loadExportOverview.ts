@@ -1,10 +1,11 @@
+import { listQuestions } from '../../utils/care/visit/listQuestions';
+import type { Visit } from '../../utils/care/visit/types';
 import { getToday } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
 import type { AppendixSizes } from '../../utils/export/appendixLimits';
-import { SECTION_IDS, type SectionId } from '../../utils/export/sections';
+import { SECTION_IDS, type SectionId, SECTIONS_BY_KIND } from '../../utils/export/sections';
 import type { SymptomSummary } from '../../utils/export/types';
-import { listQuestions } from '../../utils/care/visit/listQuestions';
-import type { Visit } from '../../utils/care/visit/types';
+import { RECORD_TABLES } from '../database/tableRegistry';
 import type { JournalContext } from '../JournalContext';
 import { listNonEmptyTables } from './csv/csvQueries';
 import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';
@@ -35,6 +36,8 @@ export async function loadExportOverview(
     [range.startDate, range.endDate],
   );
   const isFuture = range.startDate > getToday(clock);
+  const hasRecords = (sectionId: SectionId): boolean =>
+    RECORD_TABLES.some(({ kind, name }) => SECTIONS_BY_KIND[kind] === sectionId && tables.includes(name));
   const availability: Record<SectionId, boolean> = {
     symptoms: true,
     fss: true,
@@ -46,10 +49,10 @@ export async function loadExportOverview(
     steroidHistory:
       (await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate])) !== null,
     taperPlan: tables.includes('taper_step'),
-    medications: tables.includes('medication'),
-    courses: tables.includes('treatment_course'),
-    testResults: tables.includes('test_result'),
-    fatigueRatings: tables.includes('fatigue_rating'),
+    medications: hasRecords('medications'),
+    courses: hasRecords('courses'),
+    testResults: hasRecords('testResults'),
+    fatigueRatings: hasRecords('fatigueRatings'),
     sleep: sleepRow !== null,
     triggers: tables.includes('symptom_trigger'),
     notes: appendixSizes.noteCount > 0,

@@ -1,9 +1,9 @@
-import type { DateRange, LocalDate } from '../../utils/date/types';
 import type { Visit } from '../../utils/care/visit/types';
+import type { DateRange, LocalDate } from '../../utils/date/types';
+import { getPreviousVisitDate, visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import { getJournalRange } from '../database/getJournalRange';
 import { getProperty } from '../database/propertyRepository';
-import { getPreviousVisitDate, visitRepository } from '../care/visit/visitRepository';
 
 /** What the Export screen derives its initial choices from. */
 export interface ExportSetup {

@@ -1,35 +1,29 @@
-import { HISTORY_KINDS } from '../../utils/history/historyKinds';
-import type { HistoryCursor, HistoryFilter, HistoryKind, HistoryPageRequest } from '../../utils/history/types';
+import type { HistoryCursor, HistoryFilter, HistoryPageRequest } from '../../utils/history/types';
+import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
 import type { SqlExecutor } from '../database/Database';
+import { TABLES_BY_KIND } from '../database/tableRegistry';
 import { createSearchConditions, type SqlFragment } from './searchConditions';
 
-export const HISTORY_TABLES: Record<HistoryKind, string> = {
-  entry: 'symptom_entry',
-  'symptom-free-day': 'symptom_free_day',
-  fss: 'fss_check_in',
-  'fatigue-rating': 'fatigue_rating',
-  dose: 'steroid_dose',
-  intake: 'medication_intake',
-  'test-result': 'test_result',
-};
-
-export type HistoryKey = HistoryCursor & { kind: HistoryKind };
+export type HistoryKey = HistoryCursor & { kind: RecordKind };
 
 interface KeySource {
   /** A FROM clause in which `source` is the table whose index gives the order. */
   tables: string;
+  dateColumn: string;
   instantColumn: string;
   idColumn: string;
   conditions: SqlFragment[];
 }
 
-function getKeySource(kind: HistoryKind, { organ, symptomId, searchText = '' }: HistoryFilter): KeySource | null {
+function getKeySource(kind: RecordKind, { organ, symptomId, searchText = '' }: HistoryFilter): KeySource | null {
   const conditions = createSearchConditions('notes', searchText);
   if (symptomId) conditions.unshift(['symptom_id = ?', symptomId]);
+  const { name, timing, dateColumn } = TABLES_BY_KIND[kind];
   const source = {
-    tables: `${HISTORY_TABLES[kind]} AS source`,
-    // A test result has no time, so it sorts at the start of its day.
-    instantColumn: kind === 'test-result' ? '0' : 'source.occurred_at',
+    tables: `${name} AS source`,
+    dateColumn: `source.${dateColumn}`,
+    // A record without a time sorts at the start of its first day.
+    instantColumn: timing === 'timed' ? 'source.occurred_at' : '0',
     idColumn: 'source.id',
     conditions,
   };
@@ -57,15 +51,15 @@ export async function listHistoryKeys(
   const startDate = cursor && !isOlder ? cursor.localDate : filter.range?.startDate;
   const endDate = cursor && isOlder ? cursor.localDate : filter.range?.endDate;
 
-  const selects = (filter.kinds ?? HISTORY_KINDS).flatMap((kind): SqlFragment[] => {
+  const selects = (filter.kinds ?? RECORD_KINDS).flatMap((kind): SqlFragment[] => {
     const source = getKeySource(kind, filter);
     if (!source) return [];
-    const { tables, instantColumn, idColumn, conditions } = source;
-    if (startDate) conditions.push(['source.local_date >= ?', startDate]);
-    if (endDate) conditions.push(['source.local_date <= ?', endDate]);
+    const { tables, dateColumn, instantColumn, idColumn, conditions } = source;
+    if (startDate) conditions.push([`${dateColumn} >= ?`, startDate]);
+    if (endDate) conditions.push([`${dateColumn} <= ?`, endDate]);
     if (cursor) {
       conditions.push([
-        `(source.local_date, ${instantColumn}, ${idColumn}) ${isOlder ? '<' : '>'} (?, ?, ?)`,
+        `(${dateColumn}, ${instantColumn}, ${idColumn}) ${isOlder ? '<' : '>'} (?, ?, ?)`,
         cursor.localDate,
         cursor.instant,
         cursor.id,
@@ -73,7 +67,7 @@ export async function listHistoryKeys(
     }
     const [condition, ...parameters] = joinFragments(conditions, ' AND ');
     const sql = `SELECT * FROM (
-      SELECT source.local_date AS localDate, ${instantColumn} AS instant, ${idColumn} AS id, '${kind}' AS kind
+      SELECT ${dateColumn} AS localDate, ${instantColumn} AS instant, ${idColumn} AS id, '${kind}' AS kind
       FROM ${tables} WHERE ${condition || 'TRUE'} ${ordering})`;
     return [[sql, ...parameters]];
   });

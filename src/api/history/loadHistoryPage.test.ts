@@ -1,12 +1,14 @@
 import { loadSampleJournal } from '../../../dev/sample/loadSampleJournal';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
-import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
 import { NEWEST_PAGE } from '../../utils/history/types';
-import { doseRepository } from '../treatment/dose/doseRepository';
+import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
+import { RECORD_KINDS } from '../../utils/record/recordKinds';
+import { RECORD_TABLES } from '../database/tableRegistry';
 import { selectEntries } from '../logging/entry/entryRepository';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
-import { HISTORY_TABLES, listHistoryKeys } from './listHistoryKeys';
+import { doseRepository } from '../treatment/dose/doseRepository';
+import { listHistoryKeys } from './listHistoryKeys';
 import { loadHistoryPage } from './loadHistoryPage';
 
 async function loadAllPages(database, filter) {
@@ -26,16 +28,15 @@ test('paging lists every record of every kind once, in order, in both directions
     context,
     Array.from({ length: 120 }, () => buildEntry('2026-12-01')),
   );
-  const selects = Object.values(HISTORY_TABLES).map(
-    table => `SELECT local_date, ${table === 'test_result' ? 0 : 'occurred_at'}, id FROM ${table}`,
+  const selects = RECORD_TABLES.map(
+    ({ name, dateColumn, timing }) =>
+      `SELECT ${dateColumn}, ${timing === 'timed' ? 'occurred_at' : 0}, id FROM ${name}`,
   );
   const expectedRows = await database.queryRows(`${selects.join(' UNION ALL ')} ORDER BY 1 DESC, 2 DESC, 3 DESC`);
 
   const pages = await loadAllPages(database, {});
   expect(listIds(pages)).toEqual(expectedRows.map(row => row.id));
-  expect(new Set(pages.flatMap(page => page.items.map(item => item.kind)))).toEqual(
-    new Set(Object.keys(HISTORY_TABLES)),
-  );
+  expect(new Set(pages.flatMap(page => page.items.map(item => item.kind)))).toEqual(new Set(RECORD_KINDS));
   for (let index = 1; index < pages.length; index++) {
     expect(await loadHistoryPage(database, {}, pages[index].newerPage)).toEqual(pages[index - 1]);
   }

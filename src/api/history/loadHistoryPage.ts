@@ -1,19 +1,17 @@
-import type {
-  HistoryFilter,
-  HistoryItem,
-  HistoryKind,
-  HistoryPage,
-  HistoryPageRequest,
-} from '../../utils/history/types';
+import type { HistoryFilter, HistoryItem, HistoryPage, HistoryPageRequest } from '../../utils/history/types';
+import type { RecordKind } from '../../utils/record/recordKinds';
+import { testResultRepository } from '../care/testResult/testResultRepository';
+import { visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import type { RecordMapping } from '../database/recordRepository';
-import { doseRepository } from '../treatment/dose/doseRepository';
 import { selectEntries } from '../logging/entry/entryRepository';
-import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
-import { fssRepository } from '../logging/fss/fssRepository';
-import { intakeRepository } from '../treatment/medication/intakeRepository';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
-import { testResultRepository } from '../care/testResult/testResultRepository';
+import { fssRepository } from '../logging/fss/fssRepository';
+import { courseRepository } from '../treatment/course/courseRepository';
+import { doseRepository } from '../treatment/dose/doseRepository';
+import { intakeRepository } from '../treatment/medication/intakeRepository';
+import { medicationRepository } from '../treatment/medication/medicationRepository';
+import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
 import { listHistoryKeys } from './listHistoryKeys';
 
 const HISTORY_PAGE_SIZE = 50;
@@ -37,7 +35,7 @@ function createLoader<Value, Row>(
   };
 }
 
-const ITEM_LOADERS: Record<HistoryKind, ItemLoader> = {
+const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
   entry: async (executor, idsJson) =>
     (await selectEntries(executor, WHERE_ID_IS_LISTED, [idsJson])).map(record => ({ kind: 'entry', record })),
   'symptom-free-day': createLoader(
@@ -53,6 +51,8 @@ const ITEM_LOADERS: Record<HistoryKind, ItemLoader> = {
     `EXISTS (SELECT 1 FROM steroid_dose
       WHERE local_date = record.local_date AND (occurred_at, id) > (record.occurred_at, record.id))`,
   ),
+  course: createLoader(courseRepository, record => ({ kind: 'course', record })),
+  medication: createLoader(medicationRepository, record => ({ kind: 'medication', record })),
   intake: createLoader(
     intakeRepository,
     (record, medicationJson) => {
@@ -61,6 +61,7 @@ const ITEM_LOADERS: Record<HistoryKind, ItemLoader> = {
     },
     '(SELECT json_array(name, dose) FROM medication WHERE id = record.medication_id)',
   ),
+  visit: createLoader(visitRepository, record => ({ kind: 'visit', record })),
   'test-result': createLoader(
     testResultRepository,
     (record, measureName) => ({ kind: 'test-result', record, measureName }),

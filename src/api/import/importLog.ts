@@ -4,8 +4,8 @@ import type { Instant } from '../../utils/date/types';
 import type { LatestImport } from '../../utils/import/types';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
-import { NEVER_EDITED } from '../database/recordRepository';
 import { deleteProperty, getProperty, setProperty } from '../database/propertyRepository';
+import { NEVER_EDITED } from '../database/recordRepository';
 
 const importLogSchema = z.object({
   fileName: z.string(),

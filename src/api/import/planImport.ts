@@ -16,19 +16,19 @@ import { createSubtask, type TaskOptions } from '../../utils/task/task';
 import type { SqlExecutor } from '../database/Database';
 import type { JournalContext } from '../JournalContext';
 
-interface RecordKind<Value> {
+interface ImportTarget<Value> {
   table: string;
   contentColumns: string;
   getContent(record: Value): RowContent;
 }
 
-const ENTRY_KIND: RecordKind<ParsedEntry> = {
+const ENTRY_TARGET: ImportTarget<ParsedEntry> = {
   table: 'symptom_entry',
   contentColumns: 'severity AS value, notes',
   getContent: ({ severity, notes }) => ({ value: severity, notes }),
 };
 
-const DOSE_KIND: RecordKind<ParsedDose> = {
+const DOSE_TARGET: ImportTarget<ParsedDose> = {
   table: 'steroid_dose',
   contentColumns: `dose_mg AS value, '' AS notes`,
   getContent: ({ doseMg }) => ({ value: doseMg, notes: '' }),
@@ -43,7 +43,7 @@ const SKIP_REASONS = {
 /** Returns the records and tombstones whose id starts with one of `prefixes`. An undone import's are left out. */
 function listStoredOccurrences(
   executor: SqlExecutor,
-  { table, contentColumns }: RecordKind<never>,
+  { table, contentColumns }: ImportTarget<never>,
   prefixes: string[],
 ): Promise<StoredOccurrence[]> {
   const hasPrefix = `stored.id BETWEEN prefix.value AND prefix.value || 'g'`;
@@ -67,7 +67,7 @@ export async function excludeStoredRecords(
   let existingRecordCount = 0;
 
   async function selectNewRecords<Value extends ParsedRecord>(
-    kind: RecordKind<Value>,
+    kind: ImportTarget<Value>,
     records: Value[],
     subtask: TaskOptions,
   ): Promise<Value[]> {
@@ -94,8 +94,8 @@ export async function excludeStoredRecords(
     return newRecords;
   }
 
-  const entries = await selectNewRecords(ENTRY_KIND, diary.entries, createSubtask(task, 0, 0.9));
-  const newDoses = await selectNewRecords(DOSE_KIND, diary.doses, createSubtask(task, 0.9, 1));
+  const entries = await selectNewRecords(ENTRY_TARGET, diary.entries, createSubtask(task, 0, 0.9));
+  const newDoses = await selectNewRecords(DOSE_TARGET, diary.doses, createSubtask(task, 0.9, 1));
   const doseDays = await executor.queryRows<{ local_date: string }>('SELECT DISTINCT local_date FROM steroid_dose');
   const datesWithDose = new Set(doseDays.map(row => row.local_date));
   for (const { lineNumber, time } of newDoses) {

@@ -1,14 +1,14 @@
-import type { Symptom } from '../../utils/logging/entry/types';
 import { assertCountWithinLimit, ImportRefusedError, MAX_IMPORT_MEGABYTES } from '../../utils/import/importLimits';
 import { parseTable } from '../../utils/import/parseTable';
 import { proposeMapping } from '../../utils/import/proposeMapping';
 import type { ImportMapping, ImportTable } from '../../utils/import/types';
+import type { Symptom } from '../../utils/logging/entry/types';
 import type { TaskOptions } from '../../utils/task/task';
-import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { createTemporaryDirectory } from '../files/paths';
 import type { JournalContext } from '../JournalContext';
+import { symptomRepository } from '../logging/catalog/symptomRepository';
 import type { PickedDocument } from '../platform/DocumentPicker';
-import { InvalidEncodingError, type FileStore } from '../platform/FileStore';
+import { type FileStore, InvalidEncodingError } from '../platform/FileStore';
 
 const NOT_CSV_MESSAGE =
   'This file is a workbook, or its text is not UTF-8. Open it in your spreadsheet app, choose Save As or Export, pick “CSV UTF-8”, and import that file.';

@@ -2,10 +2,10 @@ import { createExportBytes, restoreBytes } from '../../../test/backup/archiveFil
 import { buildDose, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { FLAREDOWN_CSV, LONG_CSV, WIDE_CSV } from '../../../test/fixtures/importFiles';
-import { doseRepository } from '../treatment/dose/doseRepository';
-import { selectEntries, upsertEntry } from '../logging/entry/entryRepository';
-import { deleteEntry } from '../logging/entry/deleteEntry';
 import { getTemporaryRoot } from '../files/paths';
+import { deleteEntry } from '../logging/entry/deleteEntry';
+import { selectEntries, upsertEntry } from '../logging/entry/entryRepository';
+import { doseRepository } from '../treatment/dose/doseRepository';
 import { getLatestImport, undoLatestImport } from './importLog';
 import { planImport } from './planImport';
 import { readImportFile } from './readImportFile';

@@ -1,6 +1,6 @@
 import type { DateRange } from '../../utils/date/types';
-import { getFssMean } from '../../utils/logging/scales/fss';
 import type { SeriesPoint } from '../../utils/insights/types';
+import { getFssMean } from '../../utils/logging/scales/fss';
 import type { SqlExecutor } from '../database/Database';
 import { OLDEST_FIRST } from '../database/timeColumns';
 import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';

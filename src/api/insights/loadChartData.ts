@@ -1,7 +1,7 @@
 import type { DateRange } from '../../utils/date/types';
 import type { ChartData } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
-import { loadDoseTimeline, type DoseTimeline } from '../treatment/dose/loadDoseTimeline';
+import { type DoseTimeline, loadDoseTimeline } from '../treatment/dose/loadDoseTimeline';
 import { listFssPoints, listMmrcPoints } from './dailySeries';
 import { listSeveritySeries } from './severitySeries';
 

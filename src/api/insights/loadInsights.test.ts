@@ -2,14 +2,14 @@ import { buildDose, buildEntry, buildFssCheckIn, buildTime, storeEntries, storeR
 import { createTestContext } from '../../../test/createTestContext';
 import { fromDayNumber, toDayNumber } from '../../utils/date/localDate';
 import { resolveRecordTime } from '../../utils/date/recordTime';
-import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
 import { defineMainCharts } from '../../utils/insights/chartDefinitions';
 import { createTimeScale } from '../../utils/insights/chartLayout';
 import { describeDay } from '../../utils/insights/chartValues';
 import { createSeriesPaths } from '../../utils/insights/seriesPaths';
-import { doseRepository } from '../treatment/dose/doseRepository';
-import { fssRepository } from '../logging/fss/fssRepository';
+import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
+import { fssRepository } from '../logging/fss/fssRepository';
+import { doseRepository } from '../treatment/dose/doseRepository';
 import { loadInsights } from './loadInsights';
 
 let context;
@@ -45,7 +45,7 @@ test('there are no insights until two days are logged, in any range', async () =
   expect(await requestInsights()).toMatchObject({ severitySeries: [] });
 });
 
-test('edge case 1: entries around midnight after the clocks go back are two days', async () => {
+test('entries around midnight after the clocks go back are two days', async () => {
   context.clock.setTimeZone('America/New_York');
   await storeEntries(context, [
     buildEntry('2026-11-01', { time: resolveRecordTime('2026-11-01', '23:30', context.clock), severity: 8 }),
@@ -55,7 +55,7 @@ test('edge case 1: entries around midnight after the clocks go back are two days
   expect(listSegments(severity.series[0])).toEqual([['2026-11-01 8', '2026-11-02 3']]);
 });
 
-test('edge case 11: a watch entry without an organ is on the severity chart', async () => {
+test('a watch entry without an organ is on the severity chart', async () => {
   await storeEntries(context, [
     buildEntry('2027-01-05'),
     buildEntry('2027-01-06', { source: 'watch', organIds: [], severity: 7 }),
@@ -63,7 +63,7 @@ test('edge case 11: a watch entry without an organ is on the severity chart', as
   expect(listSegments((await loadCharts()).severity.series[0])).toEqual([['2027-01-05 5', '2027-01-06 7']]);
 });
 
-test('edge case 13: days 1, 2 and 29 are spaced by time, and a severity of 0 is drawn', async () => {
+test('days 1, 2 and 29 are spaced by time, and a severity of 0 is drawn', async () => {
   await storeEntries(context, [
     buildEntry('2026-12-09', { severity: 4 }),
     buildEntry('2026-12-10', { severity: 6 }),
@@ -74,7 +74,7 @@ test('edge case 13: days 1, 2 and 29 are spaced by time, and a severity of 0 is 
   expect(line).toBe('M35,4L45,6M315,0Z');
 });
 
-test('edge case 14: a dose recorded 40 days ago and confirmed today is a flat line across the range', async () => {
+test('a dose recorded 40 days ago and confirmed today is a flat line across the range', async () => {
   await storeRecords(context, doseRepository, [
     buildDose('2026-11-28', 10),
     buildDose('2027-01-07', 10, { confirmedFromPrevious: true }),

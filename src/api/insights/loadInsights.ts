@@ -1,4 +1,4 @@
-import { countDays, resolveRangePreset, type RangePreset } from '../../utils/date/dateRange';
+import { countDays, type RangePreset, resolveRangePreset } from '../../utils/date/dateRange';
 import type { LocalDate } from '../../utils/date/types';
 import { listFrequentSymptomIds } from '../../utils/insights/symptomSelection';
 import type { SymptomFrequency } from '../../utils/insights/types';

@@ -1,6 +1,6 @@
 import type { DateRange } from '../../utils/date/types';
-import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import { getPeriodUnit, listPeriods, type OrganTimeline } from '../../utils/insights/organTimeline';
+import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import type { SqlExecutor } from '../database/Database';
 import { EFFECTIVE_SYMPTOM_FREE_DAYS } from './severitySeries';
 

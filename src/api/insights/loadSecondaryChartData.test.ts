@@ -1,9 +1,9 @@
 import { buildEntry, buildTime, storeEntries, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
-import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
-import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { testResultRepository } from '../care/testResult/testResultRepository';
+import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
+import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
 import { loadSecondaryChartData } from './loadSecondaryChartData';
 
 let context;

@@ -1,6 +1,6 @@
 import { systemClock } from '../../utils/date/systemClock';
-import { createBatchingAnalytics } from '../settings/analytics/batchingAnalytics';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { createBatchingAnalytics } from '../settings/analytics/batchingAnalytics';
 import { archiver } from './archiver';
 import { authenticator } from './authenticator';
 import { device } from './device';

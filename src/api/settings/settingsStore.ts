@@ -1,6 +1,6 @@
 import { v4 as createRandomUuid } from 'uuid';
 
-import { settingsSchema, type Settings } from '../../utils/settings/settings';
+import { type Settings, settingsSchema } from '../../utils/settings/settings';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { KeyValueStore } from '../platform/KeyValueStore';
 import { readStoredJson } from './readStoredJson';

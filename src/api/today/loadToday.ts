@@ -1,13 +1,30 @@
 import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
-import type { SteroidDose } from '../../utils/treatment/dose/types';
-import { NEWEST_PAGE, type HistoryPage } from '../../utils/history/types';
+import { type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
+import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
+import type { SteroidDose } from '../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../database/Database';
-import { getLatestDose } from '../treatment/dose/doseRepository';
-import { fssRepository } from '../logging/fss/fssRepository';
 import { NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
+import { fssRepository } from '../logging/fss/fssRepository';
+import { getLatestDose } from '../treatment/dose/doseRepository';
+
+/** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
+const IS_KIND_LISTED: Record<RecordKind, boolean> = {
+  entry: true,
+  'symptom-free-day': true,
+  fss: false,
+  'fatigue-rating': true,
+  dose: false,
+  course: false,
+  medication: false,
+  intake: false,
+  visit: false,
+  'test-result': false,
+};
+
+const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);
 
 export interface TodaySummary {
   entryPage: HistoryPage;
@@ -20,10 +37,6 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
   const latestDose = await getLatestDose(executor);
   // After westward travel, an entry can be dated later than today.
   const range = { startDate: today, endDate: MAX_LOCAL_DATE };
-  const entryPage = await loadHistoryPage(
-    executor,
-    { range, kinds: ['entry', 'symptom-free-day', 'fatigue-rating'] },
-    NEWEST_PAGE,
-  );
+  const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
   return { entryPage, latestFss, latestDose };
 }

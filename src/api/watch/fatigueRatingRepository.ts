@@ -1,7 +1,7 @@
-import type { RecordSource } from '../../utils/record/types';
 import type { FatigueRating } from '../../utils/logging/scales/types';
+import type { RecordSource } from '../../utils/record/types';
 import { createRecordRepository } from '../database/recordRepository';
-import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../database/timeColumns';
+import { fromTimeColumns, type TimeColumns, toTimeColumns } from '../database/timeColumns';
 
 type FatigueRatingRow = TimeColumns & { id: string; rating: number; source: RecordSource };
 

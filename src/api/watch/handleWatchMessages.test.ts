@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { setProperty } from '../database/propertyRepository';
 import { selectEntries } from '../logging/entry/entryRepository';
 import { fatigueRatingRepository } from './fatigueRatingRepository';
-import { setProperty } from '../database/propertyRepository';
-import { insertRejectedMessages, listRejectedMessages } from './watchRepository';
 import { handleWatchMessages, recoverRejectedMessages } from './handleWatchMessages';
+import { insertRejectedMessages, listRejectedMessages } from './watchRepository';
 
 const NOW = Date.parse('2027-01-07T14:32:00Z');
 

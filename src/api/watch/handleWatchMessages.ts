@@ -1,16 +1,12 @@
-import { toRecordTime, getCurrentRecordTime, isBeyondFutureLimit } from '../../utils/date/recordTime';
+import { getCurrentRecordTime, isBeyondFutureLimit, toRecordTime } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
 import { parseJson } from '../../utils/text/parseJson';
-import { readMessageField, watchQuickEntrySchema, type WatchQuickEntry } from '../../utils/watch/watchQuickEntry';
+import { readMessageField, type WatchQuickEntry, watchQuickEntrySchema } from '../../utils/watch/watchQuickEntry';
 import type { SqlExecutor } from '../database/Database';
 import { getProperty, setProperty } from '../database/propertyRepository';
-import {
-  deleteRejectedMessage,
-  insertRejectedMessages,
-  listRejectedMessages,
-} from './watchRepository';
 import type { JournalContext } from '../JournalContext';
 import { insertQuickEntries } from './insertQuickEntries';
+import { deleteRejectedMessage, insertRejectedMessages, listRejectedMessages } from './watchRepository';
 
 /** Returns `messages` without the taps that were made before the latest "Delete all data". */
 async function excludeErasedMessages(

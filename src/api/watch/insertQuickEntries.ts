@@ -6,9 +6,9 @@ import { getWatchRecordId, getWatchRecordTime, type WatchQuickEntry } from '../.
 import type { SqlExecutor } from '../database/Database';
 import { insertRows } from '../database/insertRows';
 import { NEVER_EDITED } from '../database/recordRepository';
+import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { insertEntries } from '../logging/entry/entryRepository';
 import { fatigueRatingRepository } from './fatigueRatingRepository';
-import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { insertReceipts } from './watchRepository';
 
 /** It takes the id that the watch sent, so that restoring the previous phone's backup gives it its real name. */

@@ -22,7 +22,8 @@ export function startWatchReceiver(context: JournalContext, onHandled: (storedCo
     let storedCount = 0;
     while (pendingMessages.length > 0) {
       // A failed batch is not acknowledged, so the watch sends it again.
-      storedCount += await handleWatchMessages(context, pendingMessages.splice(0, MAX_BATCH_SIZE)).catch(() => 0);
+      const batch = pendingMessages.splice(0, MAX_BATCH_SIZE);
+      storedCount += (await handleWatchMessages(context, batch).catch(context.errorReporter.reportError)) ?? 0;
       if (isStopped) return;
     }
     intervalTimer = setTimeout(drainMessages, BATCH_INTERVAL_MS);

@@ -1,5 +1,5 @@
 import Table from 'lucide-react-native/icons/table';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 

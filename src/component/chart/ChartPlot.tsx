@@ -5,10 +5,10 @@ import Svg from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
 import {
+  type ChartLayout,
   createTimeScale,
   getPlotPadding,
   getTimeAxisHeight,
-  type ChartLayout,
   type HorizontalLayout,
   type TimeScale,
 } from '../../utils/insights/chartLayout';

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { toDayNumber } from '../../utils/date/localDate';
 import type { DateRange } from '../../utils/date/types';

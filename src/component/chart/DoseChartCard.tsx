@@ -1,10 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { toDayNumber } from '../../utils/date/localDate';
 import type { DateRange } from '../../utils/date/types';
-import type { DoseUnit } from '../../utils/treatment/dose/doseUnits';
 import { defineDoseChart } from '../../utils/insights/doseChart';
 import type { ChartedDoses } from '../../utils/insights/types';
+import type { DoseUnit } from '../../utils/treatment/dose/doseUnits';
 import { useToday } from '../platform/PlatformProvider';
 import { ChartCard } from './ChartCard';
 import { DayCursorProvider } from './DayCursorProvider';

@@ -8,7 +8,6 @@ import { styled } from 'styled-components/native';
 import { isInRange } from '../../utils/date/dateRange';
 import { fromDayNumber } from '../../utils/date/localDate';
 import type { DateRange } from '../../utils/date/types';
-import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import { createTimeScale, getPlotPadding, type HorizontalLayout } from '../../utils/insights/chartLayout';
 import {
   describeOmittedOrgans,
@@ -16,6 +15,7 @@ import {
   type TimelineCell,
   type TimelineRow,
 } from '../../utils/insights/organTimeline';
+import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Touchable } from '../form/Touchable';
 import { Card } from '../layout/Card';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import type { ChartDefinition } from '../../utils/insights/types';
-import { toDateRange, type DaySpan } from '../../utils/insights/valueTable';
+import { type DaySpan, toDateRange } from '../../utils/insights/valueTable';
 import { ListCard } from '../layout/Card';
 import { SplitRow } from '../layout/Flex';
 import { Section } from '../layout/Section';

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import type { ChartDefinition } from '../../utils/insights/types';
 import { listValuePages, listValueRows, toDateRange } from '../../utils/insights/valueTable';

@@ -4,11 +4,11 @@ import { renderToStaticMarkup } from 'react-dom/server.edge';
 import { VictoryAxis } from 'victory-axis';
 
 import type { DateFormatter } from '../../utils/date/dateFormatter';
-import { ORGAN_FILTER_NAMES } from '../../utils/logging/entry/organs';
-import { createTimeScale, getPlotPadding, type ChartLayout } from '../../utils/insights/chartLayout';
+import { type ChartLayout, createTimeScale, getPlotPadding } from '../../utils/insights/chartLayout';
 import { hasValues } from '../../utils/insights/chartValues';
 import { describeOmittedOrgans, type OrganTimeline } from '../../utils/insights/organTimeline';
 import type { ChartDefinition, RenderedChart } from '../../utils/insights/types';
+import { ORGAN_FILTER_NAMES } from '../../utils/logging/entry/organs';
 import { LIGHT_CHART_COLORS } from '../../utils/tokens/chartColors';
 import { LIGHT_PALETTE } from '../../utils/tokens/colors';
 import { TimeAxis } from './graphic/ChartAxes';

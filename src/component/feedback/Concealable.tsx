@@ -1,4 +1,4 @@
-import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Fill } from '../layout/Flex';

@@ -9,15 +9,15 @@ interface ErrorBoundaryState {
 }
 
 /** Shows a recovery screen after a render error. Retrying mounts `children` afresh. */
-export class ErrorBoundary extends Component<PropsWithChildren<{ onError(): void }>, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: unknown): void }>, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
   }
 
-  override componentDidCatch(): void {
-    this.props.onError();
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {

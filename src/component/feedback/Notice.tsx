@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
 import { CONTROL_RADIUS } from '../../utils/tokens/metrics';

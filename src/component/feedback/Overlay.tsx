@@ -1,4 +1,4 @@
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { Modal } from 'react-native';
 
 import { Concealable, CoverContext } from './Concealable';

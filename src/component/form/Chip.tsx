@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -6,7 +7,6 @@ import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 import { Touchable } from './Touchable';
-import Check from 'lucide-react-native/icons/check';
 
 interface ChipProps {
   label: string;

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 
 import { validateDateRange } from '../../utils/date/dateRange';
 import type { DateRange } from '../../utils/date/types';

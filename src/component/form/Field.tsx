@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { announceMessage } from '../feedback/announceMessage';

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { validateCatalogName } from '../../utils/record/catalogNames';
 import type { CatalogItem } from '../../utils/record/types';

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
-import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import CalendarPicker from 'react-native-calendar-picker';
 import { styled, useTheme } from 'styled-components/native';

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useRef, useState, type RefObject } from 'react';
+import { createContext, type RefObject, useEffect, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 const SCROLL_MARGIN = 12;

@@ -1,14 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pill from 'lucide-react-native/icons/pill';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sun from 'lucide-react-native/icons/sun';
 import Tablets from 'lucide-react-native/icons/tablets';
 import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactNode } from 'react';
 
 import { describeHistoryItem, getItemTime } from '../../utils/history/describeHistoryItem';
-import type { HistoryItem, HistoryKind } from '../../utils/history/types';
+import type { HistoryItem } from '../../utils/history/types';
+import type { RecordKind } from '../../utils/record/recordKinds';
 import { SeverityBadge } from '../layout/Badge';
 import { ListRow } from '../layout/ListRow';
 import { useDateFormatter } from '../platform/PlatformProvider';
@@ -16,12 +20,17 @@ import { Text } from '../theme/Text';
 
 const NOTE_PREVIEW_LENGTH = 160;
 
-const ICONS_BY_KIND: Partial<Record<HistoryKind, LucideIcon>> = {
+/** An entry shows its severity instead. */
+const ICONS_BY_KIND: Record<RecordKind, LucideIcon | undefined> = {
+  entry: undefined,
   'symptom-free-day': Sun,
   fss: BatteryLow,
   'fatigue-rating': Watch,
   dose: Pill,
+  course: CalendarRange,
+  medication: PillBottle,
   intake: Tablets,
+  visit: Stethoscope,
   'test-result': FlaskConical,
 };
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '../form/Button';
 import { ListCard } from './Card';

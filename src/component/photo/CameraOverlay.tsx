@@ -1,7 +1,7 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import { useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import type { TemporaryImage } from '../../utils/logging/photo/types';
 import { EmptyState } from '../feedback/EmptyState';
@@ -16,9 +16,10 @@ interface CameraOverlayProps {
   /** Takes ownership of the file. The overlay closes once it resolves, and offers another try if it rejects. */
   onCapture(image: TemporaryImage): Promise<void>;
   onClose(): void;
+  onError(error: unknown): void;
 }
 
-export function CameraOverlay({ onCapture, onClose }: CameraOverlayProps): ReactNode {
+export function CameraOverlay({ onCapture, onClose, onError }: CameraOverlayProps): ReactNode {
   const { Camera } = usePlatform().components;
   const cameraRef = useRef<CameraHandle>(null);
   const [facing, setFacing] = useState<CameraProps['facing']>('back');
@@ -30,7 +31,8 @@ export function CameraOverlay({ onCapture, onClose }: CameraOverlayProps): React
     try {
       await onCapture(await cameraRef.current.capturePhoto());
       onClose();
-    } catch {
+    } catch (error) {
+      onError(error);
       setStatus('failed');
     }
   }

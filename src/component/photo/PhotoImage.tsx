@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { styled } from 'styled-components/native';
 

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, ThemeProvider, useTheme } from 'styled-components/native';

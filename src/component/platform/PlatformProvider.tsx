@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { createDateFormatter, type DateFormatter } from '../../utils/date/dateFormatter';

@@ -1,4 +1,4 @@
-import { createContext, useContext, type Context } from 'react';
+import { type Context, createContext, useContext } from 'react';
 
 /** Returns a context and a hook that throws if it is called outside the provider named `providerName`. */
 export function createRequiredContext<Value>(providerName: string): [Context<Value | null>, () => Value] {

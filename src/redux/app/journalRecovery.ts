@@ -1,12 +1,12 @@
-import { verifyOwner } from '../../api/settings/appLock/verifyOwner';
 import { packJournalFiles } from '../../api/backup/packJournalFiles';
 import { NewerSchemaError } from '../../api/database/migrations/migrateDatabase';
+import { verifyOwner } from '../../api/settings/appLock/verifyOwner';
 import { IncompleteDeletionError } from '../../api/settings/deletion/deleteAllData';
 import type { AppThunk } from '../store';
 
-export type StartupProblem = 'newer-schema' | 'incomplete-deletion' | 'unreadable';
+export type StartupErrorCode = 'newer-schema' | 'incomplete-deletion' | 'unreadable';
 
-export function classifyStartupError(error: unknown): StartupProblem {
+export function classifyStartupError(error: unknown): StartupErrorCode {
   if (error instanceof NewerSchemaError) return 'newer-schema';
   return error instanceof IncompleteDeletionError ? 'incomplete-deletion' : 'unreadable';
 }

@@ -1,10 +1,10 @@
-import { removeOrphanedPhotos } from '../../api/logging/photo/removeOrphanedPhotos';
 import { openJournal } from '../../api/app/openJournal';
+import { removeOrphanedPhotos } from '../../api/logging/photo/removeOrphanedPhotos';
 import type { Unsubscribe } from '../../utils/device/types';
-import { settingsApi } from '../settings/settingsEndpoints';
 import { startMarkerSync } from '../backup/markerSync';
-import { startReminderSync } from '../treatment/reminderSync';
+import { settingsApi } from '../settings/settingsEndpoints';
 import type { AppThunk } from '../store';
+import { startReminderSync } from '../treatment/reminderSync';
 import { startWatchSync } from '../watch/watchSync';
 
 /** Opens the journal and loads the settings, which then stay subscribed for the life of the store. */
@@ -19,7 +19,7 @@ export function startJournal(): AppThunk<Promise<void>> {
 export function startBackgroundTasks(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, context) => {
     // A failure leaves only unreferenced files, and the next launch repeats the removal.
-    removeOrphanedPhotos(context).catch(() => undefined);
+    removeOrphanedPhotos(context).catch(context.errorReporter.reportError);
     const unsubscribers = [dispatch(startWatchSync()), dispatch(startReminderSync()), dispatch(startMarkerSync())];
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   };

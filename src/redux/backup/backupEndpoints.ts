@@ -3,7 +3,7 @@ import { hasRecordsAfter } from '../../api/backup/recordQueries';
 import { confirmRecoveryCode, loadRecoveryCode, loadUnconfirmedCode } from '../../api/backup/recoveryCodeStore';
 import { getOverdueRange } from '../../utils/backup/backupReminder';
 import type { LocalDate } from '../../utils/date/types';
-import { createQueryFn, journalApi, RECORD_TAGS } from '../journalApi';
+import { defineMutation, defineQuery, journalApi } from '../journalApi';
 
 export interface RecoveryCodeState {
   code: string;
@@ -12,34 +12,29 @@ export interface RecoveryCodeState {
 
 const backupApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getIsBackupOverdue: build.query<boolean, LocalDate>({
-      queryFn: createQueryFn(async ({ clock, database, settingsStore }, today) => {
+    getIsBackupOverdue: build.query<boolean, LocalDate>(
+      defineQuery(async ({ clock, database, settingsStore }, today) => {
         const settings = await settingsStore.loadSettings();
         const range = getOverdueRange(settings, today, clock);
         return range !== null && hasRecordsAfter(database, settings.lastBackupAt ?? 0, range);
       }),
-      providesTags: ['Settings', ...RECORD_TAGS],
-    }),
-    getIsJournalOnPreviousPhone: build.query<boolean, void>({
-      queryFn: createQueryFn(({ fileStore }) => isJournalOnPreviousPhone(fileStore)),
-      providesTags: ['Backup'],
-    }),
-    dismissPreviousPhoneNotice: build.mutation<void, void>({
-      queryFn: createQueryFn(({ fileStore }) => writeLocalMarker(fileStore)),
-      invalidatesTags: ['Backup'],
-    }),
+    ),
+    getIsJournalOnPreviousPhone: build.query<boolean, void>(
+      defineQuery(({ fileStore }) => isJournalOnPreviousPhone(fileStore)),
+    ),
+    dismissPreviousPhoneNotice: build.mutation<void, void>(
+      defineMutation(({ fileStore }) => writeLocalMarker(fileStore)),
+    ),
     getRecoveryCode: build.query<RecoveryCodeState, void>({
-      queryFn: createQueryFn(async ({ fileStore }) => {
+      ...defineQuery(async ({ fileStore }) => {
         const code = await loadRecoveryCode(fileStore);
         return { code: code ?? (await loadUnconfirmedCode(fileStore)), isConfirmed: code !== null };
       }),
-      providesTags: ['Backup'],
       keepUnusedDataFor: 0,
     }),
-    confirmRecoveryCode: build.mutation<void, string>({
-      queryFn: createQueryFn(({ fileStore }, code) => confirmRecoveryCode(fileStore, code)),
-      invalidatesTags: ['Backup'],
-    }),
+    confirmRecoveryCode: build.mutation<void, string>(
+      defineMutation(({ fileStore }, code) => confirmRecoveryCode(fileStore, code)),
+    ),
   }),
 });
 

@@ -6,7 +6,7 @@ import type { AppThunk } from '../store';
 export function startMarkerSync(): AppThunk<Unsubscribe> {
   return (_dispatch, _getState, context) => {
     // The next lifecycle change repeats a failed write.
-    const syncMarkers = (): void => void updateMarkers(context).catch(() => undefined);
+    const syncMarkers = (): void => void updateMarkers(context).catch(context.errorReporter.reportError);
     syncMarkers();
     return context.device.subscribeToLifecycle(syncMarkers);
   };

@@ -1,12 +1,24 @@
-import { openRestoreSession, type OpenedFile, type RestoreSession } from '../../api/backup/restore/openRestoreSession';
+import { type OpenedFile, openRestoreSession, type RestoreSession } from '../../api/backup/restore/openRestoreSession';
 import type { PickedDocument } from '../../api/platform/DocumentPicker';
-import type { RestoreOptions, RestoreResult } from '../../utils/backup/types';
+import type { RestoreOptions, RestorePreview, RestoreResult } from '../../utils/backup/types';
 import type { TaskOptions } from '../../utils/task/task';
-import { JOURNAL_TAGS, journalApi } from '../journalApi';
+import { invalidateQueries } from '../journalApi';
 import type { AppThunk } from '../store';
 
 export function openBackupFile(pickedDocument: PickedDocument, task: TaskOptions): AppThunk<Promise<OpenedFile>> {
   return (_dispatch, _getState, context) => openRestoreSession(context, pickedDocument, task);
+}
+
+export function unlockBackupFile(
+  session: RestoreSession,
+  recoveryCode: string,
+  task: TaskOptions,
+): AppThunk<Promise<RestorePreview>> {
+  return () => session.loadPreview(recoveryCode, task);
+}
+
+export function closeBackupFile(session: RestoreSession): AppThunk<Promise<void>> {
+  return () => session.dispose();
 }
 
 export function runRestore(
@@ -16,7 +28,7 @@ export function runRestore(
 ): AppThunk<Promise<RestoreResult>> {
   return async dispatch => {
     const result = await session.restoreJournal(options, task);
-    dispatch(journalApi.util.invalidateTags([...JOURNAL_TAGS, 'Settings', 'Reminders', 'Watch', 'Backup']));
+    dispatch(invalidateQueries());
     return result;
   };
 }

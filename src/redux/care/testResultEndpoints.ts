@@ -1,17 +1,17 @@
 import {
+  loadMeasureHistory,
+  type MeasureHistory,
+  type MeasureHistoryRequest,
+} from '../../api/care/testResult/loadMeasureHistory';
+import {
   listLatestResults,
   listMeasuresWithUnits,
   saveMeasuredResult,
   testMeasureRepository,
   testResultRepository,
 } from '../../api/care/testResult/testResultRepository';
-import {
-  loadMeasureHistory,
-  type MeasureHistory,
-  type MeasureHistoryRequest,
-} from '../../api/care/testResult/loadMeasureHistory';
 import type { MeasuredResult, MeasureWithUnits, TestMeasure, TestResult } from '../../utils/care/testResult/types';
-import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 export interface TestResultFormData {
   measures: MeasureWithUnits[];
@@ -20,35 +20,23 @@ export interface TestResultFormData {
 
 const testResultApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    listLatestTestResults: build.query<MeasuredResult[], void>({
-      queryFn: createQueryFn(({ database }) => database.runExclusive(listLatestResults)),
-      providesTags: ['TestResult', 'TestMeasure'],
-    }),
-    listTestMeasures: build.query<TestMeasure[], void>({
-      queryFn: createQueryFn(({ database }) => testMeasureRepository.listItems(database)),
-      providesTags: ['TestMeasure'],
-    }),
-    getMeasureHistory: build.query<MeasureHistory, MeasureHistoryRequest>({
-      queryFn: createQueryFn(({ database }, request) =>
-        database.runExclusive(executor => loadMeasureHistory(executor, request)),
-      ),
-      providesTags: ['TestResult', 'TestMeasure', 'Dose', 'Course'],
-    }),
-    getTestResultFormData: build.query<TestResultFormData, string | null>({
-      queryFn: createQueryFn(async ({ database }, resultId) => ({
+    listLatestTestResults: build.query<MeasuredResult[], void>(
+      defineQuery(({ database }) => database.runExclusive(listLatestResults)),
+    ),
+    listTestMeasures: build.query<TestMeasure[], void>(
+      defineQuery(({ database }) => testMeasureRepository.listItems(database)),
+    ),
+    getMeasureHistory: build.query<MeasureHistory, MeasureHistoryRequest>(
+      defineQuery(({ database }, request) => database.runExclusive(executor => loadMeasureHistory(executor, request))),
+    ),
+    getTestResultFormData: build.query<TestResultFormData, string | null>(
+      defineQuery(async ({ database }, resultId) => ({
         measures: await listMeasuresWithUnits(database),
         storedResult: resultId === null ? null : await testResultRepository.getById(database, resultId),
       })),
-      providesTags: ['TestResult', 'TestMeasure'],
-    }),
-    saveTestResult: build.mutation<void, MeasuredResult>({
-      queryFn: createTransactionFn(saveMeasuredResult),
-      invalidatesTags: ['TestResult', 'TestMeasure'],
-    }),
-    saveTestMeasure: build.mutation<void, TestMeasure>({
-      queryFn: createTransactionFn(testMeasureRepository.saveRecord),
-      invalidatesTags: ['TestMeasure'],
-    }),
+    ),
+    saveTestResult: build.mutation<void, MeasuredResult>(defineTransaction(saveMeasuredResult)),
+    saveTestMeasure: build.mutation<void, TestMeasure>(defineTransaction(testMeasureRepository.saveRecord)),
   }),
 });
 

@@ -1,37 +1,19 @@
 import { getNextVisit, listVisits, visitRepository } from '../../api/care/visit/visitRepository';
-import type { LocalDate } from '../../utils/date/types';
 import type { Visit } from '../../utils/care/visit/types';
-import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
+import type { LocalDate } from '../../utils/date/types';
+import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const visitApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    listVisits: build.query<Visit[], void>({
-      queryFn: createQueryFn(({ database }) => listVisits(database)),
-      providesTags: ['Visit'],
-    }),
-    getVisit: build.query<Visit | null, string>({
-      queryFn: createQueryFn(({ database }, id) => visitRepository.getById(database, id)),
-      providesTags: ['Visit'],
-    }),
-    getNextVisit: build.query<Visit | null, LocalDate>({
-      queryFn: createQueryFn(({ database }, today) => getNextVisit(database, today)),
-      providesTags: ['Visit'],
-    }),
-    saveVisit: build.mutation<void, Visit>({
-      queryFn: createTransactionFn(visitRepository.saveRecord),
-      invalidatesTags: ['Visit'],
-    }),
-    deleteVisit: build.mutation<void, string>({
-      queryFn: createTransactionFn(visitRepository.deleteById),
-      invalidatesTags: ['Visit'],
-    }),
+    listVisits: build.query<Visit[], void>(defineQuery(({ database }) => listVisits(database))),
+    getVisit: build.query<Visit | null, string>(
+      defineQuery(({ database }, id) => visitRepository.getById(database, id)),
+    ),
+    getNextVisit: build.query<Visit | null, LocalDate>(
+      defineQuery(({ database }, today) => getNextVisit(database, today)),
+    ),
+    saveVisit: build.mutation<void, Visit>(defineTransaction(visitRepository.saveRecord)),
   }),
 });
 
-export const {
-  useListVisitsQuery,
-  useGetVisitQuery,
-  useGetNextVisitQuery,
-  useSaveVisitMutation,
-  useDeleteVisitMutation,
-} = visitApi;
+export const { useListVisitsQuery, useGetVisitQuery, useGetNextVisitQuery, useSaveVisitMutation } = visitApi;

@@ -1,10 +1,10 @@
 import { planImport } from '../../api/import/planImport';
-import { readImportFile, type ImportFile } from '../../api/import/readImportFile';
-import { storeImport, type ImportRequest } from '../../api/import/storeImport';
+import { type ImportFile, readImportFile } from '../../api/import/readImportFile';
+import { type ImportRequest, storeImport } from '../../api/import/storeImport';
 import type { PickedDocument } from '../../api/platform/DocumentPicker';
 import type { ImportMapping, ImportPlan, ImportTable } from '../../utils/import/types';
 import type { TaskOptions } from '../../utils/task/task';
-import { JOURNAL_TAGS, journalApi } from '../journalApi';
+import { invalidateQueries } from '../journalApi';
 import type { AppThunk } from '../store';
 
 // A parsed file can hold 500,000 rows, so these thunks return it to the screen and keep it out of the store.
@@ -24,7 +24,7 @@ export function previewImport(
 export function confirmImport(request: ImportRequest, task: TaskOptions): AppThunk<Promise<ImportPlan>> {
   return async (dispatch, _getState, context) => {
     const storedPlan = await storeImport(context, request, task);
-    dispatch(journalApi.util.invalidateTags([...JOURNAL_TAGS]));
+    dispatch(invalidateQueries());
     return storedPlan;
   };
 }

@@ -2,9 +2,9 @@ import { removeUnreferencedPhotos } from '../../api/logging/photo/removeUnrefere
 import { storePhotos } from '../../api/logging/photo/storePhotos';
 import type { PhotoPickResult } from '../../api/platform/PhotoPicker';
 import { MAX_PHOTOS_PER_ENTRY, type Photo, type TemporaryImage } from '../../utils/logging/photo/types';
+import type { AppThunk, RootState } from '../store';
 import { selectOpenForm, statusChanged } from './entryDraftSlice';
 import { changeDraft } from './entryDraftThunks';
-import type { AppThunk, RootState } from '../store';
 
 function selectPhotos(state: RootState, formId: string): Photo[] {
   return selectOpenForm(state, formId)?.draft.photos ?? [];

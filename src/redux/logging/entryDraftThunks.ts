@@ -1,14 +1,14 @@
 import { deleteDraft, upsertDraft } from '../../api/logging/entry/draftRepository';
 import type { EntryDraft } from '../../utils/logging/entry/entryDraft';
-import { draftChanged, selectHasChanges, selectOpenForm, statusChanged } from './entryDraftSlice';
 import type { AppThunk } from '../store';
+import { draftChanged, selectHasChanges, selectOpenForm, statusChanged } from './entryDraftSlice';
 
 /**
  * Applies `changes` to an open, unlocked form and stores its draft. There is no debounce, because the app can be
  * killed at any moment. A write that a newer change supersedes while it waits for the connection is skipped.
  */
 export function changeDraft(formId: string, changes: Partial<EntryDraft>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { clock, database }) => {
+  return async (dispatch, getState, { clock, database, errorReporter }) => {
     if (selectOpenForm(getState(), formId)?.isLocked) return;
     dispatch(draftChanged({ formId, changes }));
     const draft = selectOpenForm(getState(), formId)?.draft;
@@ -21,7 +21,7 @@ export function changeDraft(formId: string, changes: Partial<EntryDraft>): AppTh
         await (hasChanges ? upsertDraft(executor, draft, clock.getNow()) : deleteDraft(executor, draft.id));
       })
       // The values remain in the form, and Save reports the failure if it persists.
-      .catch(() => undefined);
+      .catch(errorReporter.reportError);
   };
 }
 

@@ -1,5 +1,5 @@
-import type { AnalyticsEvent, AnalyticsScreen } from '../../utils/settings/analyticsEvents';
 import type { Analytics } from '../../api/platform/Analytics';
+import type { AnalyticsEvent, AnalyticsScreen } from '../../utils/settings/analyticsEvents';
 import type { Settings } from '../../utils/settings/settings';
 import type { AppThunk } from '../store';
 

@@ -1,7 +1,7 @@
-import { createAppLock, type AppLock, type AppLockStatus } from '../../api/settings/appLock/createAppLock';
+import { type AppLock, type AppLockStatus, createAppLock } from '../../api/settings/appLock/createAppLock';
 import { verifyOwner } from '../../api/settings/appLock/verifyOwner';
-import { settingsApi } from './settingsEndpoints';
 import type { AppThunk } from '../store';
+import { settingsApi } from './settingsEndpoints';
 
 export function connectAppLock(
   initialStatus: AppLockStatus,

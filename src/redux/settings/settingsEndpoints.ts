@@ -1,21 +1,19 @@
 import type { Settings } from '../../utils/settings/settings';
+import { defineMutation, defineQuery, journalApi } from '../journalApi';
 import { applyAnalyticsConsent } from './analytics';
-import { createQueryFn, journalApi } from '../journalApi';
 
 export const settingsApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getSettings: build.query<Settings, void>({
-      queryFn: createQueryFn(async ({ analytics, settingsStore }) => {
+    getSettings: build.query<Settings, void>(
+      defineQuery(async ({ analytics, settingsStore }) => {
         const settings = await settingsStore.loadSettings();
         await applyAnalyticsConsent(analytics, settings);
         return settings;
       }),
-      providesTags: ['Settings'],
-    }),
-    updateSettings: build.mutation<Settings, Partial<Settings>>({
-      queryFn: createQueryFn(({ settingsStore }, changes) => settingsStore.updateSettings(changes)),
-      invalidatesTags: ['Settings'],
-    }),
+    ),
+    updateSettings: build.mutation<Settings, Partial<Settings>>(
+      defineMutation(({ settingsStore }, changes) => settingsStore.updateSettings(changes)),
+    ),
   }),
 });
 

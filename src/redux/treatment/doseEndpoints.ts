@@ -1,5 +1,5 @@
-import { saveDoses, type DoseLookup } from '../../api/treatment/dose/doseRepository';
-import { loadDoseEditReview, loadDoseFormValues, type DoseFormRequest } from '../../api/treatment/dose/doseEditing';
+import { type DoseFormRequest, loadDoseEditReview, loadDoseFormValues } from '../../api/treatment/dose/doseEditing';
+import { type DoseLookup, saveDoses } from '../../api/treatment/dose/doseRepository';
 import { loadDoseContext } from '../../api/treatment/dose/loadDoseContext';
 import { loadDoseTimeline } from '../../api/treatment/dose/loadDoseTimeline';
 import { loadStaleDose, type StaleDose } from '../../api/treatment/dose/loadStaleDose';
@@ -8,32 +8,25 @@ import type { DoseContext } from '../../utils/treatment/dose/doseContext';
 import type { DoseFormValues } from '../../utils/treatment/dose/doseForm';
 import type { DoseEditReview } from '../../utils/treatment/dose/reviewDoseEdit';
 import type { DailyDose, SteroidDose, TimedRegimen } from '../../utils/treatment/dose/types';
-import { createQueryFn, createTransactionFn, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
 const doseApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getDoseContext: build.query<DoseContext, DoseLookup>({
-      queryFn: createQueryFn(({ database }, lookup) => loadDoseContext(database, lookup)),
-      providesTags: ['Dose', 'Course'],
-    }),
-    getStaleDose: build.query<StaleDose | null, LocalDate>({
-      queryFn: createQueryFn(({ database }, today) => loadStaleDose(database, today)),
-      providesTags: ['Dose', 'Course'],
-    }),
+    getDoseContext: build.query<DoseContext, DoseLookup>(
+      defineQuery(({ database }, lookup) => loadDoseContext(database, lookup)),
+    ),
+    getStaleDose: build.query<StaleDose | null, LocalDate>(
+      defineQuery(({ database }, today) => loadStaleDose(database, today)),
+    ),
     getDoseFormValues: build.query<DoseFormValues, DoseFormRequest>({
-      queryFn: createQueryFn(({ database }, request) => loadDoseFormValues(database, request)),
-      providesTags: ['Dose'],
+      ...defineQuery(({ database }, request) => loadDoseFormValues(database, request)),
       keepUnusedDataFor: 0,
     }),
-    listDailyDoses: build.query<DailyDose[], DateRange>({
-      queryFn: createQueryFn(async ({ database }, range) => (await loadDoseTimeline(database, range)).dailyDoses),
-      providesTags: ['Dose'],
-    }),
-    saveDoses: build.mutation<void, SteroidDose[]>({
-      queryFn: createTransactionFn(saveDoses),
-      invalidatesTags: ['Dose'],
-    }),
+    listDailyDoses: build.query<DailyDose[], DateRange>(
+      defineQuery(async ({ database }, range) => (await loadDoseTimeline(database, range)).dailyDoses),
+    ),
+    saveDoses: build.mutation<void, SteroidDose[]>(defineTransaction(saveDoses)),
   }),
 });
 

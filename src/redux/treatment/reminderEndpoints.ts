@@ -4,19 +4,15 @@ import { updateReminderSettings } from '../../api/treatment/reminders/reminderSe
 import type { Unsubscribe } from '../../utils/device/types';
 import { parseReminderKind, type ReminderKind } from '../../utils/treatment/reminders/reminderKinds';
 import type { ReminderSettings } from '../../utils/treatment/reminders/reminderSettings';
-import { createQueryFn, journalApi } from '../journalApi';
+import { defineMutation, defineQuery, invalidateQueries, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
 export const reminderApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getReminderState: build.query<ReminderState, void>({
-      queryFn: createQueryFn(loadReminderState),
-      providesTags: ['Reminders', 'Entry', 'SymptomFreeDay', 'Fss', 'Medication', 'Intake', 'Course', 'Dose'],
-    }),
-    updateReminderSettings: build.mutation<void, Partial<ReminderSettings>>({
-      queryFn: createQueryFn(({ keyValueStore }, changes) => updateReminderSettings(keyValueStore, changes)),
-      invalidatesTags: ['Reminders'],
-    }),
+    getReminderState: build.query<ReminderState, void>(defineQuery(loadReminderState)),
+    updateReminderSettings: build.mutation<void, Partial<ReminderSettings>>(
+      defineMutation(({ keyValueStore }, changes) => updateReminderSettings(keyValueStore, changes)),
+    ),
   }),
 });
 
@@ -26,7 +22,7 @@ export const { useGetReminderStateQuery, useUpdateReminderSettingsMutation } = r
 export function requestNotificationPermission(): AppThunk<Promise<NotificationPermission>> {
   return async (dispatch, _getState, { notificationScheduler }) => {
     const permission = await notificationScheduler.requestPermission();
-    dispatch(journalApi.util.invalidateTags(['Reminders']));
+    dispatch(invalidateQueries());
     return permission;
   };
 }

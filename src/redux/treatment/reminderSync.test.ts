@@ -5,9 +5,9 @@ import {
   updateReminderSettings,
 } from '../../api/treatment/reminders/reminderSettingsStore';
 import { DEFAULT_REMINDER_SETTINGS } from '../../utils/treatment/reminders/reminderSettings';
-import { journalApi } from '../journalApi';
-import { startReminderSync } from './reminderSync';
+import { invalidateQueries } from '../journalApi';
 import { createStore } from '../store';
+import { startReminderSync } from './reminderSync';
 
 let context, store, replaceSchedule, stopSync;
 
@@ -45,7 +45,7 @@ test('activation after travel restores the local clock time', async () => {
 });
 
 test('an equal schedule is applied again on activation, but not after a journal change', async () => {
-  store.dispatch(journalApi.util.invalidateTags(['Dose']));
+  store.dispatch(invalidateQueries());
   await flushTimers();
   expect(replaceSchedule).toHaveBeenCalledTimes(1);
   await reactivateApp();

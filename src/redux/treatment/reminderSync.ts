@@ -1,8 +1,9 @@
 import type { Unsubscribe } from '../../utils/device/types';
 import type { Reminder } from '../../utils/treatment/reminders/buildReminderSchedule';
-import { reminderApi } from './reminderEndpoints';
+import { invalidateQueries } from '../journalApi';
 import type { AppThunk, RootState } from '../store';
 import { subscribeToValue } from '../subscribeToValue';
+import { reminderApi } from './reminderEndpoints';
 
 const RETRY_DELAY_MS = 10_000;
 
@@ -17,20 +18,21 @@ function selectLoadedSchedule(state: RootState): Reminder[] | undefined {
 
 /** Keeps the system's pending notifications equal to the reminder schedule. */
 export function startReminderSync(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { device, notificationScheduler }) => {
+  return (dispatch, _getState, { device, errorReporter, notificationScheduler }) => {
     let appliedSchedule: Reminder[] | undefined;
     let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
     function forceReschedule(): void {
       appliedSchedule = undefined;
-      dispatch(reminderApi.util.invalidateTags(['Reminders']));
+      dispatch(invalidateQueries());
     }
 
     function applySchedule(schedule: Reminder[] | undefined): void {
       // RTK Query keeps the reference of a result that has not changed.
       if (!schedule || schedule === appliedSchedule) return;
       appliedSchedule = schedule;
-      notificationScheduler.replaceSchedule(schedule).catch(() => {
+      notificationScheduler.replaceSchedule(schedule).catch((error: unknown) => {
+        errorReporter.reportError(error);
         clearTimeout(retryTimeout);
         retryTimeout = setTimeout(forceReschedule, RETRY_DELAY_MS);
       });

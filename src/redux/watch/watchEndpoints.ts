@@ -1,11 +1,11 @@
 import { getProperty } from '../../api/database/propertyRepository';
 import { listRecentSymptoms, symptomRepository } from '../../api/logging/catalog/symptomRepository';
-import { countRejectedMessages } from '../../api/watch/watchRepository';
 import type { WatchContext, WatchStatus } from '../../api/platform/WatchTransport';
+import { countRejectedMessages } from '../../api/watch/watchRepository';
 import { toRecordTime } from '../../utils/date/recordTime';
 import type { RecordTime } from '../../utils/date/types';
 import { selectWatchSymptoms, WATCH_SYMPTOM_COUNT } from '../../utils/watch/selectWatchSymptoms';
-import { createQueryFn, journalApi } from '../journalApi';
+import { defineQuery, journalApi } from '../journalApi';
 
 export interface WatchSummary {
   status: WatchStatus;
@@ -15,8 +15,8 @@ export interface WatchSummary {
 
 export const watchApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getWatchSummary: build.query<WatchSummary, void>({
-      queryFn: createQueryFn(async ({ clock, database, watchTransport }) => {
+    getWatchSummary: build.query<WatchSummary, void>(
+      defineQuery(async ({ clock, database, watchTransport }) => {
         const lastSyncAt = Number(await getProperty(database, 'watch-last-sync-at'));
         return {
           status: await watchTransport.getStatus(),
@@ -24,18 +24,16 @@ export const watchApi = journalApi.injectEndpoints({
           rejectedMessageCount: await countRejectedMessages(database),
         };
       }),
-      providesTags: ['Watch', 'Property'],
-    }),
-    getWatchContext: build.query<WatchContext, void>({
-      queryFn: createQueryFn(async ({ database }) => {
+    ),
+    getWatchContext: build.query<WatchContext, void>(
+      defineQuery(async ({ database }) => {
         const symptoms = selectWatchSymptoms(
           await listRecentSymptoms(database, WATCH_SYMPTOM_COUNT),
           await symptomRepository.listItems(database),
         );
         return { recentSymptoms: symptoms.map(({ id, name }) => ({ id, name })) };
       }),
-      providesTags: ['Entry', 'Symptom'],
-    }),
+    ),
   }),
 });
 

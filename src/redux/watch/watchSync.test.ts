@@ -2,7 +2,7 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 import { createSimulatedWatch } from '../../../dev/fakes/simulatedWatch';
 import { createTestContext } from '../../../test/createTestContext';
-import { createQueryFn, journalApi } from '../journalApi';
+import { defineQuery, journalApi } from '../journalApi';
 import { createStore } from '../store';
 import { startWatchSync } from './watchSync';
 
@@ -47,12 +47,11 @@ test('stores a backlog of 1,000 entries in five transactions and refreshes queri
   const observedRows: unknown[] = [];
   const { endpoints } = journalApi.injectEndpoints({
     endpoints: build => ({
-      countEntries: build.query<number, void>({
-        queryFn: createQueryFn(async ({ database }) =>
+      countEntries: build.query<number, void>(
+        defineQuery(async ({ database }) =>
           observedRows.push(await database.queryRow('SELECT count(*) AS entryCount FROM symptom_entry')),
         ),
-        providesTags: ['Entry'],
-      }),
+      ),
     }),
   });
   await dispatch(endpoints.countEntries.initiate());

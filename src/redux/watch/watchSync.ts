@@ -1,9 +1,10 @@
 import { recoverRejectedMessages } from '../../api/watch/handleWatchMessages';
 import { startWatchReceiver } from '../../api/watch/startWatchReceiver';
 import type { Unsubscribe } from '../../utils/device/types';
-import { watchApi } from './watchEndpoints';
+import { invalidateQueries } from '../journalApi';
 import type { AppThunk } from '../store';
 import { subscribeToValue } from '../subscribeToValue';
+import { watchApi } from './watchEndpoints';
 
 /** Keeps the context query subscribed and publishes each result that differs from the previous one. */
 function startContextPublisher(): AppThunk<Unsubscribe> {
@@ -26,19 +27,18 @@ function startContextPublisher(): AppThunk<Unsubscribe> {
 
 export function startWatchSync(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, context) => {
-    function refreshQueries(storedCount: number): void {
-      dispatch(
-        watchApi.util.invalidateTags(storedCount > 0 ? ['Watch', 'Entry', 'FatigueRating', 'Symptom'] : ['Watch']),
-      );
-    }
+    const refreshQueries = (): void => void dispatch(invalidateQueries());
 
     const unsubscribers = [
       startWatchReceiver(context, refreshQueries),
-      context.watchTransport.subscribeToStatus(() => refreshQueries(0)),
+      context.watchTransport.subscribeToStatus(refreshQueries),
       dispatch(startContextPublisher()),
     ];
     // After a failure the messages stay stored, and the next launch tries again.
-    recoverRejectedMessages(context).then(refreshQueries, () => undefined);
+    recoverRejectedMessages(context).then(
+      storedCount => storedCount > 0 && refreshQueries(),
+      context.errorReporter.reportError,
+    );
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   };
 }

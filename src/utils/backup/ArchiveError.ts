@@ -1,11 +1,11 @@
-export type ArchiveProblem =
-  'wrong-code' | 'unreadable' | 'damaged' | 'foreign' | 'newer-format' | 'unexpected-entries' | 'too-large';
+export type ArchiveErrorCode =
+  'wrong-code' | 'unreadable' | 'damaged' | 'unrecognized-format' | 'newer-format' | 'unexpected-entries' | 'too-large';
 
 export class ArchiveError extends Error {
   override name = 'ArchiveError';
-  readonly code: ArchiveProblem;
+  readonly code: ArchiveErrorCode;
 
-  constructor(code: ArchiveProblem, message: string) {
+  constructor(code: ArchiveErrorCode, message: string) {
     super(message);
     this.code = code;
   }

@@ -1,15 +1,16 @@
 import { formatCount } from '../text/format';
-import { ArchiveError, InsufficientSpaceError, type ArchiveProblem } from './ArchiveError';
+import { ArchiveError, type ArchiveErrorCode, InsufficientSpaceError } from './ArchiveError';
 import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_FILE_COUNT } from './archiveLimits';
 import { formatByteSize } from './formatByteSize';
 
 const LIMITS = `${formatByteSize(MAX_ARCHIVE_BYTES)} and ${formatCount(MAX_ARCHIVE_FILE_COUNT, 'file')}`;
 
-const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
+const MESSAGES_BY_ERROR_CODE: Record<ArchiveErrorCode, string> = {
   'wrong-code': 'This code does not open the backup. Check it against your copy.',
   unreadable: 'This file is incomplete, or is not a zip file. Copy or download the backup again.',
   damaged: 'This file has been damaged or changed since Firn made it. Try another copy or an earlier backup.',
-  foreign: 'This zip file is not a Firn backup. Choose a file made with “Back up now” or “Export everything”.',
+  'unrecognized-format':
+    'This zip file is not a Firn backup. Choose a file made with “Back up now” or “Export everything”.',
   'newer-format': 'This file was made by a newer version of Firn. Update Firn, then try again.',
   'unexpected-entries':
     'This zip holds files that do not belong in a Firn backup. Choose the file exactly as Firn saved it, and check that Firn is up to date.',
@@ -22,7 +23,7 @@ function describeMissingSpace({ missingBytes }: InsufficientSpaceError): string 
 
 export function describeRestoreFailure(error: unknown): string {
   if (error instanceof InsufficientSpaceError) return describeMissingSpace(error);
-  if (error instanceof ArchiveError) return PROBLEM_MESSAGES[error.code];
+  if (error instanceof ArchiveError) return MESSAGES_BY_ERROR_CODE[error.code];
   return 'Could not restore from this file. Your journal has not been changed, so you can try again.';
 }
 

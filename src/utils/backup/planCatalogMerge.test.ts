@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { planCatalogMerge, type CatalogVersion } from './planCatalogMerge';
+import { type CatalogVersion, planCatalogMerge } from './planCatalogMerge';
 
 const buildItem = (id: string, nameKey: string, updatedAt = 1): CatalogVersion => ({ id, nameKey, updatedAt });
 

@@ -1,4 +1,4 @@
-import { isInRange, resolveRangePreset, type RangePreset } from '../date/dateRange';
+import { isInRange, type RangePreset, resolveRangePreset } from '../date/dateRange';
 import { MAX_LOCAL_DATE } from '../date/localDate';
 import type { DateRange, LocalDate } from '../date/types';
 

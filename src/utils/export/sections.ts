@@ -1,5 +1,6 @@
 import { SPECIALTIES } from '../care/visit/specialties';
 import type { Visit } from '../care/visit/types';
+import type { RecordKind } from '../record/recordKinds';
 
 export type SectionGroup = 'firstPage' | 'laterPages' | 'appendices';
 
@@ -27,6 +28,20 @@ export const REPORT_SECTIONS = {
 export type SectionId = keyof typeof REPORT_SECTIONS;
 
 export const SECTION_IDS = Object.keys(REPORT_SECTIONS) as SectionId[];
+
+/** The section that prints each kind of record. */
+export const SECTIONS_BY_KIND: Record<RecordKind, SectionId> = {
+  entry: 'symptoms',
+  'symptom-free-day': 'symptoms',
+  fss: 'fss',
+  'fatigue-rating': 'fatigueRatings',
+  dose: 'dose',
+  course: 'courses',
+  medication: 'medications',
+  intake: 'medications',
+  visit: 'questions',
+  'test-result': 'testResults',
+};
 
 /** Appendices start switched off, except the photos of a specialty that asks for them. */
 export function listDefaultSections(visit: Visit | null): SectionId[] {

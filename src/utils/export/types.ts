@@ -1,17 +1,23 @@
-import type { TreatmentCourse } from '../treatment/course/types';
+import type { Characteristic } from '../care/visit/specialties';
+import type { Visit } from '../care/visit/types';
 import type { DateFormatter } from '../date/dateFormatter';
 import type { DateRange, LocalDate } from '../date/types';
+import type { OrganTimeline } from '../insights/organTimeline';
+import type {
+  ChartData,
+  ChartDefinition,
+  RenderedChart,
+  SecondaryChartData,
+  SymptomFrequency,
+} from '../insights/types';
+import type { OrganFilter } from '../logging/entry/organs';
+import type { NamedSymptomEntry } from '../logging/entry/types';
+import type { TreatmentCourse } from '../treatment/course/types';
 import type { CumulativeDose } from '../treatment/dose/cumulativeDose';
 import type { DoseUnit } from '../treatment/dose/doseUnits';
 import type { DoseRun } from '../treatment/dose/types';
-import type { OrganFilter } from '../logging/entry/organs';
-import type { NamedSymptomEntry } from '../logging/entry/types';
 import type { IntakeCounts, Medication } from '../treatment/medication/types';
-import type { OrganTimeline } from '../insights/organTimeline';
-import type { ChartData, ChartDefinition, RenderedChart, SecondaryChartData, SymptomFrequency } from '../insights/types';
 import type { CourseTaperStep } from '../treatment/taper/types';
-import type { Characteristic } from '../care/visit/specialties';
-import type { Visit } from '../care/visit/types';
 import type { PaperSize } from './paper';
 import type { SectionId } from './sections';
 
@@ -53,7 +59,7 @@ export interface CharacteristicCount {
   presentDayCount: number;
 }
 
-export interface Milestones<Item> {
+export interface SeriesSummary<Item> {
   first: Item;
   /** The earliest of the highest. */
   highest: Item;
@@ -82,7 +88,7 @@ export interface ReportData {
   /** By days present. */
   organs: OrganSummary[];
   characteristics: Record<Characteristic, CharacteristicCount[]>;
-  mmrcMilestones: Milestones<DatedValue> | null;
+  mmrcSummary: SeriesSummary<DatedValue> | null;
   doseRuns: DoseRun[];
   cumulativeDose: CumulativeDose | null;
   chartData: ChartData;

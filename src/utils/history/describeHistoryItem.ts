@@ -1,18 +1,20 @@
+import { formatTestValue } from '../care/testResult/measureUnits';
+import { SPECIALTIES } from '../care/visit/specialties';
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
-import { formatRegimen } from '../treatment/dose/formatDose';
 import { listEntryDetails } from '../logging/entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../logging/entry/types';
-import type { RecordSource } from '../record/types';
 import { formatFssMean, getFssTotal } from '../logging/scales/fss';
-import { formatTestValue } from '../care/testResult/measureUnits';
+import type { RecordSource } from '../record/types';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../text/format';
+import { formatRegimen } from '../treatment/dose/formatDose';
 import type { HistoryItem } from './types';
 
 const SOURCE_LABELS: Record<RecordSource, string | null> = { phone: null, watch: 'From watch', import: 'Imported' };
 
 export function getItemDate({ record }: HistoryItem): LocalDate {
-  return 'time' in record ? record.time.localDate : record.localDate;
+  if ('time' in record) return record.time.localDate;
+  return 'localDate' in record ? record.localDate : record.startDate;
 }
 
 export function getItemTime({ record }: HistoryItem): LocalTime | null {
@@ -52,11 +54,17 @@ export function describeHistoryItem(item: HistoryItem): { title: string; details
           item.isReplaced && 'replaced by a later record on this day',
         ]),
       };
+    case 'course':
+      return { title: item.record.name, details: 'Course start' };
+    case 'medication':
+      return { title: item.record.name, details: joinDetails(['Dose start', item.record.dose]) };
     case 'intake':
       return {
         title: item.medicationName,
         details: joinDetails([capitalizeFirstLetter(item.record.status), item.medicationDose]),
       };
+    case 'visit':
+      return { title: SPECIALTIES[item.record.specialty].label, details: 'Visit' };
     case 'test-result':
       return { title: item.measureName, details: formatTestValue(item.record) };
   }

@@ -1,29 +1,37 @@
+import type { TestResult } from '../care/testResult/types';
+import type { Visit } from '../care/visit/types';
 import type { DateRange, Instant, LocalDate } from '../date/types';
-import type { SteroidDose } from '../treatment/dose/types';
 import type { OrganFilter } from '../logging/entry/organs';
 import type { NamedSymptomEntry, SymptomFreeDay } from '../logging/entry/types';
-import type { MedicationIntake } from '../treatment/medication/types';
 import type { FatigueRating, FssCheckIn } from '../logging/scales/types';
-import type { TestResult } from '../care/testResult/types';
+import type { RecordKind } from '../record/recordKinds';
+import type { TreatmentCourse } from '../treatment/course/types';
+import type { SteroidDose } from '../treatment/dose/types';
+import type { Medication, MedicationIntake } from '../treatment/medication/types';
 
 export interface HistoryFilter {
-  kinds?: HistoryKind[];
+  kinds?: RecordKind[];
   organ?: OrganFilter;
   symptomId?: string;
   range?: DateRange;
   searchText?: string;
 }
 
-export type HistoryItem =
-  | { kind: 'entry'; record: NamedSymptomEntry }
-  | { kind: 'symptom-free-day'; record: SymptomFreeDay; isOverridden: boolean }
-  | { kind: 'fss'; record: FssCheckIn }
-  | { kind: 'fatigue-rating'; record: FatigueRating }
-  | { kind: 'dose'; record: SteroidDose; isReplaced: boolean }
-  | { kind: 'intake'; record: MedicationIntake; medicationName: string; medicationDose: string }
-  | { kind: 'test-result'; record: TestResult; measureName: string };
+/** What a row of each kind shows. */
+interface HistoryContents {
+  entry: { record: NamedSymptomEntry };
+  'symptom-free-day': { record: SymptomFreeDay; isOverridden: boolean };
+  fss: { record: FssCheckIn };
+  'fatigue-rating': { record: FatigueRating };
+  dose: { record: SteroidDose; isReplaced: boolean };
+  course: { record: TreatmentCourse };
+  medication: { record: Medication };
+  intake: { record: MedicationIntake; medicationName: string; medicationDose: string };
+  visit: { record: Visit };
+  'test-result': { record: TestResult; measureName: string };
+}
 
-export type HistoryKind = HistoryItem['kind'];
+export type HistoryItem = { [Kind in RecordKind]: { kind: Kind } & HistoryContents[Kind] }[RecordKind];
 
 /** The sort key of a History item. Items are listed in descending key order. */
 export interface HistoryCursor {

@@ -1,5 +1,5 @@
-import { findSteroidDrug } from '../treatment/dose/steroidDrugs';
 import { normalizeName } from '../text/names';
+import { findSteroidDrug } from '../treatment/dose/steroidDrugs';
 import { toKeyword } from './cellText';
 import { HEADER_SCALE_PATTERN } from './headerScales';
 

@@ -1,6 +1,6 @@
 import { getCurrentRecordTime, isBeyondFutureLimit, resolveRecordTime } from '../date/recordTime';
 import type { Clock, LocalTime, RecordTime } from '../date/types';
-import { memoizeParser, quoteCell, type CellResult } from './cellText';
+import { type CellResult, memoizeParser, quoteCell } from './cellText';
 import { isSerialDate, parseDateText, splitDateCell } from './parseDateCell';
 import { convertSerialTime, parseTimeCell } from './parseTimeCell';
 import type { DateOrder } from './types';

@@ -22,10 +22,12 @@ export function assertCountWithinLimit(
   count: number,
   limit: number,
   pluralNoun: string,
-  remedy = 'Split it into smaller files and import them one by one.',
+  instructionText = 'Split it into smaller files and import them one by one.',
 ): void {
   if (count > limit) {
-    throw new ImportRefusedError(`This file has more than ${formatCount(limit, pluralNoun, pluralNoun)}. ${remedy}`);
+    throw new ImportRefusedError(
+      `This file has more than ${formatCount(limit, pluralNoun, pluralNoun)}. ${instructionText}`,
+    );
   }
 }
 

@@ -1,14 +1,14 @@
 import type { Clock } from '../date/types';
 import { processInBatches } from '../task/processInBatches';
 import type { TaskOptions } from '../task/task';
-import { cleanText, memoizeParser, quoteCell, splitList, toKeyword, type CellResult } from './cellText';
+import { type CellResult, cleanText, memoizeParser, quoteCell, splitList, toKeyword } from './cellText';
 import { isDateHeader } from './columnRoles';
 import { createTimeReader, type RowTime } from './createTimeReader';
 import { createImportIdFactory } from './importIds';
 import { assertCountWithinLimit, ImportRefusedError, MAX_IMPORT_ENTRIES } from './importLimits';
 import { inferDateOrder } from './inferDateOrder';
 import { resolveColumns } from './resolveColumns';
-import { selectDailyDoses, type DoseCandidate } from './selectDailyDoses';
+import { type DoseCandidate, selectDailyDoses } from './selectDailyDoses';
 import type { ImportMapping, ImportRow, ImportTable, ParsedDiary, ParsedEntry, SkippedRow } from './types';
 import { createNameReader, readDoseMg, readOrganId } from './valueReaders';
 

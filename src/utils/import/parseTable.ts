@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { normalizeName } from '../text/names';
 import { reportProgress, type TaskOptions } from '../task/task';
+import { normalizeName } from '../text/names';
 import {
   assertCountWithinLimit,
   ImportRefusedError,
@@ -16,7 +16,7 @@ import type { ImportRow, ImportTable } from './types';
 
 const CHUNK_CHARACTER_COUNT = 128 * 1024;
 
-const QUOTE_ADVICE = 'a quotation mark (") that is misplaced or never closed. Correct it and save the file again.';
+const QUOTE_ERROR_TEXT = 'a quotation mark (") that is misplaced or never closed. Correct it and save the file again.';
 
 /** Returns whether `cell` holds a row of the table, as it does between two ditto marks. */
 function containsRow(cell: string, delimiter: string): boolean {
@@ -92,7 +92,7 @@ export async function parseTable(fileText: string, task: TaskOptions = {}): Prom
           indexInChunk === malformedIndex ||
           (isMultiline && cells.some(cell => containsRow(cell, header.delimiter)))
         ) {
-          throw new ImportRefusedError(`Line ${lineNumber} has ${QUOTE_ADVICE}`);
+          throw new ImportRefusedError(`Line ${lineNumber} has ${QUOTE_ERROR_TEXT}`);
         }
         if (rowIndex === header.rowIndex) headers = cells.map(normalizeName);
         else if (rowIndex > header.rowIndex && rowText.trim()) rows.push({ lineNumber, cells });
@@ -104,7 +104,7 @@ export async function parseTable(fileText: string, task: TaskOptions = {}): Prom
       // papaparse parses an unfinished row again with each chunk, which takes quadratic time.
       chunkCount += 1;
       if (chunkCount * CHUNK_CHARACTER_COUNT - meta.cursor > MAX_IMPORT_ROW_LENGTH + CHUNK_CHARACTER_COUNT) {
-        throw new ImportRefusedError(`Line ${lineNumber} is too long, or has ${QUOTE_ADVICE}`);
+        throw new ImportRefusedError(`Line ${lineNumber} is too long, or has ${QUOTE_ERROR_TEXT}`);
       }
     },
   );

@@ -1,13 +1,13 @@
 import type { Symptom } from '../logging/entry/types';
-import { MEDICATION_NAMES } from '../treatment/medication/completeMedicationName';
 import { findItemByName } from '../record/catalogNames';
+import { MEDICATION_NAMES } from '../treatment/medication/completeMedicationName';
 import { parseCellNumber, toKeyword } from './cellText';
 import {
+  type ColumnRole,
   getColumnDrug,
   getColumnSymptomName,
   getHeaderName,
   HEADER_NAMES_BY_ROLE,
-  type ColumnRole,
 } from './columnRoles';
 import { getSharedScale } from './headerScales';
 import { ImportRefusedError } from './importLimits';
@@ -21,7 +21,7 @@ const SAMPLE_SIZE = 30;
 const OTHER_QUANTITY_PATTERN =
   /^#|%|\b(?:id|no|nr|row|index|day|week|month|year|total|sum|average|count|\d*mgs?|mcg|ml|kg|km|mmol|dose|taken|uses|tablets?|pills?|puffs?|drops?|cream|hours?|hrs|minutes|steps|exercise|naps|sleep|mood|energy|wellbeing|water|coffee|alcohol|calcium|crp|mmrc|fss|fvc|fev1)\b|^(?:severity|rating|score) ?\d/;
 /** Words that make a symptom of such a quantity, as in `Low energy`. */
-const COMPLAINT_PATTERN = /^(?:low|poor|no(?! of)) |problem|sweats|retention/;
+const SYMPTOM_QUALIFIER_PATTERN = /^(?:low|poor|no(?! of)) |problem|sweats|retention/;
 const DRUG_PATTERN = new RegExp(
   ['pred', 'steroid', 'cortis', 'medrol', 'methason', ...MEDICATION_NAMES].join('|'),
   'i',
@@ -71,7 +71,9 @@ function findNamedRoles(table: ImportTable, headerNames: string[], layout: Impor
 
 function mayNameSymptom(header: string): boolean {
   const keyword = toKeyword(header).replaceAll('_', ' ');
-  return !DRUG_PATTERN.test(keyword) && (COMPLAINT_PATTERN.test(keyword) || !OTHER_QUANTITY_PATTERN.test(keyword));
+  return (
+    !DRUG_PATTERN.test(keyword) && (SYMPTOM_QUALIFIER_PATTERN.test(keyword) || !OTHER_QUANTITY_PATTERN.test(keyword))
+  );
 }
 
 function isRatingCell(cell: string): boolean {

@@ -1,7 +1,7 @@
 import { groupBy } from '../collection/groupBy';
 import { compareByName } from '../text/names';
-import { memoizeParser, type CellResult } from './cellText';
-import { getColumnDrug, getColumnSymptomName, type ColumnRole } from './columnRoles';
+import { type CellResult, memoizeParser } from './cellText';
+import { type ColumnRole, getColumnDrug, getColumnSymptomName } from './columnRoles';
 import { getHeaderScale, getSharedScale } from './headerScales';
 import { ImportRefusedError } from './importLimits';
 import type { ImportMapping, ImportRow } from './types';

@@ -1,10 +1,10 @@
-import { parseDose } from '../treatment/dose/parseDose';
 import { ORGAN_IDS, ORGAN_NAMES, type OrganId } from '../logging/entry/organs';
 import { validateCatalogName } from '../record/catalogNames';
 import { getNameKey, normalizeName } from '../text/names';
-import { cleanText, memoizeParser, parseCellNumber, quoteCell, toKeyword, type CellResult } from './cellText';
+import { parseDose } from '../treatment/dose/parseDose';
+import { type CellResult, cleanText, memoizeParser, parseCellNumber, quoteCell, toKeyword } from './cellText';
 import { assertCountWithinLimit, MAX_IMPORT_NAMES } from './importLimits';
-import { formatScale, RATING_SCALES, toSeverity, type RatingScale } from './ratingScales';
+import { formatScale, RATING_SCALES, type RatingScale, toSeverity } from './ratingScales';
 
 /** Accepts `6`, `6,0` and, on a scale that ends at 10, `6/10`. */
 export function readSeverity(cell: string, scale: RatingScale): CellResult<number> {

@@ -1,4 +1,4 @@
-import { estimateTextWidth, getPlotPadding, type ChartLayout, type TimeScale } from './chartLayout';
+import { type ChartLayout, estimateTextWidth, getPlotPadding, type TimeScale } from './chartLayout';
 import type { ChartDefinition } from './types';
 
 const LINE_COUNT = 3;

@@ -1,7 +1,7 @@
-import type { DoseUnit } from '../treatment/dose/doseUnits';
 import type { ChartColorName } from '../tokens/chartColors';
+import type { DoseUnit } from '../treatment/dose/doseUnits';
 import { defineDoseChart } from './doseChart';
-import { defineDailyMaximumChart, defineLineChart, MAX_DAILY_GAP_DAYS, type Line } from './lineChart';
+import { defineDailyMaximumChart, defineLineChart, type Line, MAX_DAILY_GAP_DAYS } from './lineChart';
 import type { ChartData, ChartDefinition, SecondaryChartData, SeriesPoint, SeriesStyle } from './types';
 import { getValueTicks } from './valueTicks';
 

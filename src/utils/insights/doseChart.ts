@@ -1,9 +1,9 @@
 import { toDayNumber } from '../date/localDate';
 import type { DateRange } from '../date/types';
+import { capitalizeFirstLetter, formatDecimal } from '../text/format';
 import { DOSE_UNIT_LABELS, type DoseUnit } from '../treatment/dose/doseUnits';
 import { formatDoseMg } from '../treatment/dose/formatDose';
 import type { DailyAmount } from '../treatment/dose/types';
-import { capitalizeFirstLetter, formatDecimal } from '../text/format';
 import { listDayPoints, splitSegments } from './points';
 import type { ChartDefinition, ChartedDoses, ChartSeries, SeriesPoint, StepVariant } from './types';
 import { getValueTicks } from './valueTicks';

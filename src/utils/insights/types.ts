@@ -1,6 +1,6 @@
 import type { DateRange } from '../date/types';
-import type { DailyAmount, DailyDose } from '../treatment/dose/types';
 import type { ChartColorName } from '../tokens/chartColors';
+import type { DailyAmount, DailyDose } from '../treatment/dose/types';
 import type { OrganTimeline } from './organTimeline';
 
 /** Every list of points is sorted by `dayNumber`. FSS check-ins and test results can have several on one day. */

@@ -1,22 +1,39 @@
 import { formatCount } from '../text/format';
 
-/** The singular and plural name of each kind of record that an archive holds, in display order. */
-export const RECORD_KIND_NAMES = {
-  entries: ['symptom entry', 'symptom entries'],
-  symptomFreeDays: ['symptom-free day', 'symptom-free days'],
-  fssCheckIns: ['FSS check-in', 'FSS check-ins'],
-  fatigueRatings: ['fatigue rating', 'fatigue ratings'],
-  steroidDoses: ['steroid dose', 'steroid doses'],
-  treatmentCourses: ['treatment course', 'treatment courses'],
-  medications: ['medication', 'medications'],
-  medicationIntakes: ['medication record', 'medication records'],
-  visits: ['visit', 'visits'],
-  testResults: ['test result', 'test results'],
-} as const;
+/** Every kind of record, in display order. A kind follows the kinds that it refers to. */
+export const RECORD_KINDS = [
+  'entry',
+  'symptom-free-day',
+  'fss',
+  'fatigue-rating',
+  'dose',
+  'course',
+  'medication',
+  'intake',
+  'visit',
+  'test-result',
+] as const;
 
-export type RecordKind = keyof typeof RECORD_KIND_NAMES;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+export interface RecordReference {
+  kind: RecordKind;
+  id: string;
+}
+
+export const RECORD_KIND_NAMES: Record<RecordKind, [singular: string, plural: string]> = {
+  entry: ['symptom entry', 'symptom entries'],
+  'symptom-free-day': ['symptom-free day', 'symptom-free days'],
+  fss: ['FSS check-in', 'FSS check-ins'],
+  'fatigue-rating': ['fatigue rating', 'fatigue ratings'],
+  dose: ['steroid dose', 'steroid doses'],
+  course: ['treatment course', 'treatment courses'],
+  medication: ['medication', 'medications'],
+  intake: ['medication record', 'medication records'],
+  visit: ['visit', 'visits'],
+  'test-result': ['test result', 'test results'],
+};
 
 export function formatRecordCount(kind: RecordKind, count: number): string {
-  const [singular, plural] = RECORD_KIND_NAMES[kind];
-  return formatCount(count, singular, plural);
+  return formatCount(count, ...RECORD_KIND_NAMES[kind]);
 }

@@ -1,4 +1,4 @@
-import { throwIfAborted, type TaskOptions } from './task';
+import { type TaskOptions, throwIfAborted } from './task';
 
 /** Runs `operation` on one item at a time. It adds no timer, because awaiting native I/O already yields to the UI. */
 export async function forEachWithProgress<Item>(

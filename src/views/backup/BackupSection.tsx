@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { JournalArchive } from '../../api/backup/createArchives';
 import { EmptyState } from '../../component/feedback/EmptyState';
@@ -8,7 +8,7 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Card } from '../../component/layout/Card';
 import { runBackup } from '../../redux/backup/archiveTasks';
-import { useConfirmRecoveryCodeMutation, type RecoveryCodeState } from '../../redux/backup/backupEndpoints';
+import { type RecoveryCodeState, useConfirmRecoveryCodeMutation } from '../../redux/backup/backupEndpoints';
 import { useAppDispatch } from '../../redux/hooks';
 import { describeArchivingFailure } from '../../utils/backup/failureMessages';
 import { useAction } from '../hooks/useAction';
@@ -21,21 +21,17 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
   const dispatch = useAppDispatch();
   const runAction = useAction();
   const lastBackupText = useLastBackupText();
-  const { progressDialog, runTask } = useTask();
+  const { progressDialog, failureMessage, runTask } = useTask(error => describeArchivingFailure(error, 'backup'));
   const [confirmCode] = useConfirmRecoveryCodeMutation();
   const [isCodeShown, setIsCodeShown] = useState(false);
   const [backup, setBackup] = useState<JournalArchive>();
-  const [failureMessage, setFailureMessage] = useState<string>();
   const showCode = (): void => setIsCodeShown(true);
   const hideCode = (): void => setIsCodeShown(false);
 
-  async function startBackup(): Promise<void> {
-    setFailureMessage(undefined);
-    try {
-      setBackup(await runTask('Backing up', task => dispatch(runBackup(code, task))));
-    } catch (error) {
-      setFailureMessage(describeArchivingFailure(error, 'backup'));
-    }
+  function startBackup(): Promise<unknown> {
+    return runTask(async runWithProgress =>
+      setBackup(await runWithProgress('Backing up', task => dispatch(runBackup(code, task)))),
+    );
   }
 
   async function confirmCodeAndBackUp(): Promise<void> {

@@ -1,5 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
@@ -16,23 +16,18 @@ import { useTask } from '../hooks/useTask';
 export function ExportEverythingSection(): ReactNode {
   const dispatch = useAppDispatch();
   const runAction = useAction();
-  const { progressDialog, runTask } = useTask();
-  const [failureMessage, setFailureMessage] = useState<string>();
+  const { progressDialog, failureMessage, runTask } = useTask(error => describeArchivingFailure(error, 'export'));
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
 
-  async function exportEverything(): Promise<void> {
-    setFailureMessage(undefined);
-    try {
-      const archive = await runTask('Exporting everything', task => dispatch(runFullExport(task)));
-      if (!archive) return;
+  function exportEverything(): Promise<unknown> {
+    return runTask(async runWithProgress => {
+      const archive = await runWithProgress('Exporting everything', task => dispatch(runFullExport(task)));
       setMissingPhotoCount(archive.missingPhotoCount);
       await runAction(() => dispatch(deliverArchive(archive, 'share')), {
         failureMessage: 'Could not share the export. Try again.',
         event: 'shared',
       });
-    } catch (error) {
-      setFailureMessage(describeArchivingFailure(error, 'export'));
-    }
+    });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ExportSetup } from '../../api/export/loadExportSetup';
 import { Notice } from '../../component/feedback/Notice';
@@ -16,12 +16,12 @@ import { getDefaultPaperSize } from '../../utils/export/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
 import { listDefaultSections } from '../../utils/export/sections';
 import { normalizeName } from '../../utils/text/names';
-import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
+import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
-import { useExportTask, type ReportType } from './useExportTask';
+import { type ReportType, useExportTask } from './useExportTask';
 import { VisitNotice } from './VisitNotice';
 
 const REPORT_TYPE_OPTIONS = createOptions<ReportType>({ pdf: 'PDF', csv: 'CSV' });
@@ -48,7 +48,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
   }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const [savePatientName] = useSavePatientNameMutation();
-  const { progressDialog, createAndShare } = useExportTask();
+  const { progressDialog, exportFile } = useExportTask(reportType);
 
   const range = resolveRangeSelection(selection, today, journalRange);
   const overviewQuery = useGetExportOverviewQuery({ range, visit });
@@ -61,7 +61,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
     if (patientName !== setup.patientName) void savePatientName(patientName);
-    void createAndShare(reportType, { ...pdfOptions, patientName, range, visit });
+    void exportFile({ ...pdfOptions, patientName, range, visit });
   }
 
   return (

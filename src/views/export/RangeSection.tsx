@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DateRangeDialog } from '../../component/form/DateRangeDialog';
 import { SegmentedControl } from '../../component/form/SegmentedControl';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ExportOverview } from '../../api/export/loadExportOverview';
 import { Button } from '../../component/form/Button';

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import type { LocalDate } from '../../utils/date/types';
-import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
 import { getVisitTitle, SPECIALTIES } from '../../utils/care/visit/specialties';
 import type { Visit } from '../../utils/care/visit/types';
+import type { LocalDate } from '../../utils/date/types';
+import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
 
 export function VisitNotice({
   visit,

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { ExportRequest } from '../../api/export/createExportFile';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
-import { trackEvent } from '../../redux/settings/analytics';
 import { runExport, shareExport } from '../../redux/export/exportTasks';
 import { useAppDispatch } from '../../redux/hooks';
+import { trackEvent } from '../../redux/settings/analytics';
 import type { ReportOptions } from '../../utils/export/types';
 import { useTask } from '../hooks/useTask';
 
 export type ReportType = ExportRequest['type'];
 
-const FILE_DESCRIPTIONS: Record<ReportType, string> = { pdf: 'the PDF', csv: 'the CSV files' };
+const TASK_TEXTS: Record<ReportType, { title: string; failure: string }> = {
+  pdf: { title: 'Creating the PDF', failure: 'Could not export the PDF.' },
+  csv: { title: 'Creating the CSV files', failure: 'Could not export the CSV files.' },
+};
 
 /** The errors whose `message` is written for the user. */
 const USER_FACING_ERROR_NAMES = ['PdfRendererUnavailableError', 'AppendixLimitError'];
@@ -24,32 +26,26 @@ async function createRequest(type: ReportType, options: ReportOptions): Promise<
 
 interface ExportTask {
   progressDialog: ReactNode;
-  createAndShare(type: ReportType, options: ReportOptions): Promise<void>;
+  exportFile(options: ReportOptions): Promise<void>;
 }
 
-export function useExportTask(): ExportTask {
+export function useExportTask(type: ReportType): ExportTask {
   const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
-  const { progressDialog, runTask } = useTask();
+  const { progressDialog, runTask } = useTask(error =>
+    error instanceof Error && USER_FACING_ERROR_NAMES.includes(error.name) ? error.message : TASK_TEXTS[type].failure,
+  );
 
-  async function createAndShare(type: ReportType, options: ReportOptions): Promise<void> {
-    Keyboard.dismiss();
-    let file;
-    try {
-      file = await runTask(`Creating ${FILE_DESCRIPTIONS[type]}`, async task =>
+  async function exportFile(options: ReportOptions): Promise<void> {
+    const message = await runTask(async runWithProgress => {
+      const file = await runWithProgress(TASK_TEXTS[type].title, async task =>
         dispatch(runExport(await createRequest(type, options), task)),
       );
-      if (file && (await dispatch(shareExport(file))) === 'completed') dispatch(trackEvent('export', 'shared'));
-    } catch (error) {
-      dispatch(trackEvent('export', 'failed'));
-      const isUserFacing = error instanceof Error && USER_FACING_ERROR_NAMES.includes(error.name);
-      showToast({
-        message: isUserFacing ? error.message : `Could not ${file ? 'share' : 'create'} ${FILE_DESCRIPTIONS[type]}.`,
-        isError: true,
-        action: { label: 'Retry', onPress: () => void createAndShare(type, options) },
-      });
-    }
+      if ((await dispatch(shareExport(file))) === 'completed') dispatch(trackEvent('export', 'shared'));
+    });
+    if (message)
+      showToast({ message, isError: true, action: { label: 'Retry', onPress: () => void exportFile(options) } });
   }
 
-  return { progressDialog, createAndShare };
+  return { progressDialog, exportFile };
 }

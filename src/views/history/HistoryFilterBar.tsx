@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Dialog } from '../../component/feedback/Dialog';
@@ -10,14 +10,25 @@ import { RadioList } from '../../component/form/RadioList';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { useListFilterSymptomsQuery } from '../../redux/history/historyEndpoints';
 import { resolveRangePreset } from '../../utils/date/dateRange';
-import { ORGAN_FILTER_NAMES } from '../../utils/logging/entry/organs';
-import { HISTORY_KIND_NAMES, HISTORY_KINDS } from '../../utils/history/historyKinds';
 import type { HistoryFilter } from '../../utils/history/types';
+import { ORGAN_FILTER_NAMES } from '../../utils/logging/entry/organs';
+import type { RecordKind } from '../../utils/record/recordKinds';
 import { SCREEN_MARGIN } from '../../utils/tokens/metrics';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 
 const ORGAN_OPTIONS = createOptions(ORGAN_FILTER_NAMES);
-const KIND_OPTIONS = HISTORY_KINDS.map(value => ({ value, label: HISTORY_KIND_NAMES[value].filterLabel }));
+const KIND_OPTIONS = createOptions<RecordKind>({
+  entry: 'Symptom entries',
+  'symptom-free-day': 'Symptom-free days',
+  fss: 'FSS check-ins',
+  'fatigue-rating': 'Fatigue ratings',
+  dose: 'Steroid doses',
+  course: 'Treatment courses',
+  medication: 'Medication changes',
+  intake: 'Medications',
+  visit: 'Visits',
+  'test-result': 'Test results',
+});
 
 interface FilterChipProps {
   name: string;

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Swipeable } from 'react-native-gesture-handler';
 import { styled, useTheme } from 'styled-components/native';
 

@@ -32,11 +32,18 @@ export function useHistoryActions(): HistoryActions {
           return navigate('FatigueRating', { ratingId: id });
         case 'dose':
           return navigate('DoseEditor', { doseId: id });
+        case 'course':
+          return navigate('Course', { courseId: id });
+        case 'medication':
+          return navigate('Medication', { seriesId: item.record.seriesId });
         case 'intake':
           return navigate('IntakeForm', { intakeId: id });
+        case 'visit':
+          return navigate('VisitForm', { visitId: id });
         case 'test-result':
           return navigate('TestResultForm', { resultId: id });
       }
+      return item satisfies never;
     }
 
     return { openItem, deleteItem };

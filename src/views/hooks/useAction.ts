@@ -4,10 +4,11 @@ import { Keyboard } from 'react-native';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { trackEvent } from '../../redux/settings/analytics';
 import { useAppDispatch } from '../../redux/hooks';
+import { trackEvent } from '../../redux/settings/analytics';
 import type { AnalyticsEvent } from '../../utils/settings/analyticsEvents';
 import { getAnalyticsScreen } from '../routes/analyticsScreens';
+import { useErrorReporter } from './useErrorReporter';
 
 const SAVE_FAILURE_MESSAGE = 'Could not save. Nothing was changed, so you can try again.';
 
@@ -29,6 +30,7 @@ export function useAction(): ActionRunner {
   const { device } = usePlatform();
   const dispatch = useAppDispatch();
   const screen = getAnalyticsScreen(useRoute().name);
+  const reportError = useErrorReporter();
   const isRunningRef = useRef(false);
 
   return useCallback<ActionRunner>(
@@ -52,14 +54,14 @@ export function useAction(): ActionRunner {
           showToast({ message: successMessage, action: undoAction });
         }
         return true;
-      } catch {
-        dispatch(trackEvent(screen, 'failed'));
+      } catch (error) {
+        reportError(error);
         showToast({ message: failureMessage, isError: true });
         return false;
       } finally {
         isRunningRef.current = false;
       }
     },
-    [device, dispatch, screen, showToast],
+    [device, dispatch, reportError, screen, showToast],
   );
 }

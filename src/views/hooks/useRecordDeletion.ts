@@ -1,24 +1,35 @@
 import { useCallback } from 'react';
 
-import { useDeleteRecordMutation } from '../../redux/history/historyEndpoints';
-import { HISTORY_KIND_NAMES } from '../../utils/history/historyKinds';
-import type { HistoryKind } from '../../utils/history/types';
+import { useDeleteRecordMutation } from '../../redux/record/recordEndpoints';
+import type { RecordKind } from '../../utils/record/recordKinds';
+import { SERIES_DELETION_TEXT } from '../../utils/treatment/medication/deletionTexts';
 import type { Deletion } from './useDeletion';
 
-const MESSAGES_BY_KIND: Partial<Record<HistoryKind, string>> = {
-  entry: 'Its notes and photos are deleted with it. This cannot be undone.',
-  dose: 'Later confirmations of this dose stay. To correct them too, edit this record instead. This cannot be undone.',
+const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
+  entry: { recordName: 'entry', message: 'Its notes and photos are deleted with it. This cannot be undone.' },
+  'symptom-free-day': { recordName: 'symptom-free day' },
+  fss: { recordName: 'check-in' },
+  'fatigue-rating': { recordName: 'fatigue rating' },
+  dose: {
+    recordName: 'dose record',
+    message:
+      'Later confirmations of this dose stay. To correct them too, edit this record instead. This cannot be undone.',
+  },
+  course: {
+    recordName: 'course',
+    message: 'Its notes and taper plan are deleted with it. Recorded doses stay. This cannot be undone.',
+  },
+  medication: SERIES_DELETION_TEXT,
+  intake: { recordName: 'medication record' },
+  visit: { recordName: 'visit' },
+  'test-result': { recordName: 'test result' },
 };
 
-/** Returns a function that describes the deletion of a record that History lists. Editors and swipes share it. */
-export function useRecordDeletion(): (kind: HistoryKind, id: string) => Deletion {
+/** Returns a function that describes the deletion of a record. Editors, swipes and Undo share it. */
+export function useRecordDeletion(): (kind: RecordKind, id: string) => Deletion {
   const [deleteRecord] = useDeleteRecordMutation();
   return useCallback(
-    (kind, id) => ({
-      recordName: HISTORY_KIND_NAMES[kind].singular,
-      message: MESSAGES_BY_KIND[kind],
-      deleteRecord: () => deleteRecord({ kind, id }).unwrap(),
-    }),
+    (kind, id) => ({ ...TEXTS_BY_KIND[kind], deleteRecord: () => deleteRecord({ kind, id }).unwrap() }),
     [deleteRecord],
   );
 }

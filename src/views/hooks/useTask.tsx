@@ -1,51 +1,76 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ProgressDialog } from '../../component/feedback/ProgressDialog';
 import { isAbortError, type TaskOptions } from '../../utils/task/task';
+import { useErrorReporter } from './useErrorReporter';
+
+/** Shows the progress dialog while `operation` runs. It rejects with AbortError if the user cancels. */
+type ProgressRunner = <Result>(title: string, operation: (options: TaskOptions) => Promise<Result>) => Promise<Result>;
 
 interface TaskRunner {
   /** Render this in the screen. It is the progress dialog while a task runs. */
   progressDialog: ReactNode;
-  /** Resolves to undefined if the user cancels or another task is running. Any other error is rethrown. */
-  runTask<Result>(title: string, task: (options: TaskOptions) => Promise<Result>): Promise<Result | undefined>;
+  /** Describes the last task's failure, until the next task starts. */
+  failureMessage: string | undefined;
+  setFailureMessage(message: string | undefined): void;
+  /** Resolves to the failure message, if any. It does nothing while another task is running. */
+  runTask(task: (runWithProgress: ProgressRunner) => Promise<unknown>): Promise<string | undefined>;
 }
 
-/** Runs one long operation at a time, with progress and Cancel. Unmounting cancels it. */
-export function useTask(): TaskRunner {
+/** Runs one long task at a time, with progress and Cancel, and logs and describes its failure. Unmounting cancels it. */
+export function useTask(describeFailure: (error: unknown) => string): TaskRunner {
+  const reportError = useErrorReporter();
   const [runningTitle, setRunningTitle] = useState<string | null>(null);
   const [percent, setPercent] = useState(0);
+  const [failureMessage, setFailureMessage] = useState<string>();
   const controllerRef = useRef<AbortController | null>(null);
   const [pendingClose, setPendingClose] = useState<{ resolve(): void }>();
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   // iOS presents a share sheet on the topmost modal, and would then dismiss the sheet in place of the dialog.
-  // A task therefore settles only after the commit that removes its dialog.
+  // An operation therefore settles only after the commit that removes its dialog.
   useEffect(() => {
     if (pendingClose) setTimeout(pendingClose.resolve, 0);
   }, [pendingClose]);
+
+  const runWithProgress: ProgressRunner = async (title, operation) => {
+    Keyboard.dismiss();
+    setPercent(0);
+    setRunningTitle(title);
+    try {
+      return await operation({
+        signal: controllerRef.current?.signal,
+        onProgress: fraction => setPercent(Math.floor(fraction * 100)),
+      });
+    } finally {
+      setRunningTitle(null);
+      await new Promise<void>(resolve => setPendingClose({ resolve }));
+    }
+  };
 
   return {
     progressDialog: runningTitle !== null && (
       <ProgressDialog title={runningTitle} fraction={percent / 100} onCancel={() => controllerRef.current?.abort()} />
     ),
-    runTask: async (title, task) => {
+    failureMessage,
+    setFailureMessage,
+    runTask: async task => {
       if (controllerRef.current) return undefined;
       controllerRef.current = new AbortController();
-      setPercent(0);
-      setRunningTitle(title);
+      setFailureMessage(undefined);
       try {
-        return await task({
-          signal: controllerRef.current.signal,
-          onProgress: fraction => setPercent(Math.floor(fraction * 100)),
-        });
+        await task(runWithProgress);
+        return undefined;
       } catch (error) {
         if (isAbortError(error)) return undefined;
-        throw error;
+        reportError(error);
+        const message = describeFailure(error);
+        setFailureMessage(message);
+        return message;
       } finally {
         controllerRef.current = null;
-        setRunningTitle(null);
-        await new Promise<void>(resolve => setPendingClose({ resolve }));
       }
     },
   };

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { createOptions } from '../../component/form/options';
@@ -6,7 +6,7 @@ import { RadioList } from '../../component/form/RadioList';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
-import { assignColumnRole, COLUMN_ROLE_LABELS, getColumnTitle, type ColumnRole } from '../../utils/import/columnRoles';
+import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole, getColumnTitle } from '../../utils/import/columnRoles';
 
 interface ColumnsSectionProps {
   headers: string[];

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ImportFile } from '../../api/import/readImportFile';
 import { Notice } from '../../component/feedback/Notice';
@@ -6,14 +6,14 @@ import { ProgressBar } from '../../component/feedback/ProgressDialog';
 import { Button } from '../../component/form/Button';
 import { RadioChips } from '../../component/form/ChipGroup';
 import { Field } from '../../component/form/Field';
-import { RadioList, type DescribedOption } from '../../component/form/RadioList';
+import { type DescribedOption, RadioList } from '../../component/form/RadioList';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
 import { confirmImport } from '../../redux/import/importTasks';
+import { trackEvent } from '../../redux/settings/analytics';
 import { AmbiguousDateOrderError, describeImportError } from '../../utils/import/importLimits';
 import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/ratingScales';
 import type { DateOrder, ImportPlan, SymptomMatches } from '../../utils/import/types';
-import { useAction } from '../hooks/useAction';
 import { useCloseGuard } from '../hooks/useCloseGuard';
 import { useTask } from '../hooks/useTask';
 import { ColumnsSection } from './ColumnsSection';
@@ -38,8 +38,9 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps): ReactNode {
   const dispatch = useAppDispatch();
-  const runAction = useAction();
-  const { progressDialog, runTask } = useTask();
+  const { progressDialog, failureMessage, runTask } = useTask(
+    () => 'Could not import. Nothing was added, so you can try again.',
+  );
   const [mapping, setMapping] = useState(file.proposedMapping);
   const [matches, setMatches] = useState<SymptomMatches>(new Map());
   const { plan, error, fraction } = useImportPlan(file.table, mapping);
@@ -48,14 +49,12 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
   const readyPlan = fraction === null && plan && plan.entries.length + plan.doses.length > 0 ? plan : null;
   useCloseGuard(mapping !== file.proposedMapping || matches.size > 0);
 
-  async function importPlan(): Promise<boolean> {
-    const storedPlan =
-      readyPlan &&
-      (await runTask('Importing', task =>
-        dispatch(confirmImport({ fileName: file.name, plan: readyPlan, matches }, task)),
-      ));
-    if (storedPlan) onImported(storedPlan);
-    return Boolean(storedPlan);
+  function importPlan(confirmedPlan: ImportPlan): Promise<unknown> {
+    return runTask(async runWithProgress => {
+      const request = { fileName: file.name, plan: confirmedPlan, matches };
+      onImported(await runWithProgress('Importing', task => dispatch(confirmImport(request, task))));
+      dispatch(trackEvent('import', 'saved'));
+    });
   }
 
   return (
@@ -65,13 +64,8 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
       footer={
         <>
           {fraction !== null && <ProgressBar label="Checking the rows" fraction={fraction} />}
-          <Button
-            label="Import"
-            isDisabled={!readyPlan}
-            onPress={() =>
-              runAction(importPlan, { failureMessage: 'Could not import. Nothing was added, so you can try again.' })
-            }
-          />
+          {failureMessage && <Notice isError message={failureMessage} />}
+          <Button label="Import" isDisabled={!readyPlan} onPress={() => readyPlan && importPlan(readyPlan)} />
         </>
       }
     >

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileInput from 'lucide-react-native/icons/file-input';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ImportFile } from '../../api/import/readImportFile';
 import { EmptyState } from '../../component/feedback/EmptyState';
@@ -8,8 +8,8 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { pickDocument } from '../../redux/pickDocument';
 import { openImportFile } from '../../redux/import/importTasks';
+import { pickDocument } from '../../redux/pickDocument';
 import { describeImportError } from '../../utils/import/importLimits';
 import { describeRecordCounts } from '../../utils/import/summarizePlan';
 import type { ImportPlan } from '../../utils/import/types';
@@ -20,24 +20,21 @@ import { ImportPreview } from './ImportPreview';
 import { LatestImportSection } from './LatestImportSection';
 import { SkippedRowsSection } from './SkippedRowsSection';
 
-type ImportStep =
-  { name: 'choose'; error?: string } | { name: 'preview'; file: ImportFile } | { name: 'result'; plan: ImportPlan };
+type ImportStep = { name: 'choose' } | { name: 'preview'; file: ImportFile } | { name: 'result'; plan: ImportPlan };
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNode {
   const dispatch = useAppDispatch();
-  const { progressDialog, runTask } = useTask();
+  const { progressDialog, failureMessage, runTask } = useTask(describeImportError);
   const [step, setStep] = useState<ImportStep>({ name: 'choose' });
   const resetStep = (): void => setStep({ name: 'choose' });
 
-  async function chooseFile(): Promise<void> {
-    try {
+  function chooseFile(): Promise<unknown> {
+    return runTask(async runWithProgress => {
       const pickedDocument = await dispatch(pickDocument());
-      const file =
-        pickedDocument && (await runTask('Reading the file', task => dispatch(openImportFile(pickedDocument, task))));
-      if (file) setStep({ name: 'preview', file });
-    } catch (error) {
-      setStep({ name: 'choose', error: describeImportError(error) });
-    }
+      if (!pickedDocument) return;
+      const file = await runWithProgress('Reading the file', task => dispatch(openImportFile(pickedDocument, task)));
+      setStep({ name: 'preview', file });
+    });
   }
 
   if (step.name === 'preview') {
@@ -69,7 +66,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
       onBack={navigation.goBack}
       footer={<Button label="Choose a CSV file" onPress={chooseFile} />}
     >
-      {step.error ? <Notice isError message={step.error} /> : null}
+      {failureMessage && <Notice isError message={failureMessage} />}
       <EmptyState
         icon={FileInput}
         title="Bring your diary along"

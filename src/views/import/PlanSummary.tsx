@@ -1,10 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import type { ImportFile } from '../../api/import/readImportFile';
 import { Card } from '../../component/layout/Card';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { getColumnTitle, type ColumnRole } from '../../utils/import/columnRoles';
+import { type ColumnRole, getColumnTitle } from '../../utils/import/columnRoles';
 import { describeRecordCounts, getDiaryRange } from '../../utils/import/summarizePlan';
 import type { ImportLayout, ImportPlan } from '../../utils/import/types';
 import { formatCount, joinDetails } from '../../utils/text/format';

@@ -1,12 +1,12 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
+import { groupBy } from '../../utils/collection/groupBy';
 import type { SkippedRow } from '../../utils/import/types';
 import { formatCount } from '../../utils/text/format';
-import { groupBy } from '../../utils/collection/groupBy';
 
 const LINES_PER_ROW = 8;
 

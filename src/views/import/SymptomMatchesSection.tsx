@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
@@ -9,10 +9,10 @@ import { SelectField } from '../../component/form/SelectField';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
-import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
-import type { Symptom } from '../../utils/logging/entry/types';
 import { countEntriesBySymptom, getSymptomMatch } from '../../utils/import/summarizePlan';
 import type { ImportPlan, SymptomMatch, SymptomMatches } from '../../utils/import/types';
+import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
+import type { Symptom } from '../../utils/logging/entry/types';
 import { formatCount, joinDetails } from '../../utils/text/format';
 
 interface MatchProps {

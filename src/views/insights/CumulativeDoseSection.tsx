@@ -5,7 +5,7 @@ import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import type { DateRange } from '../../utils/date/types';
-import { describeCumulativeDose, type CumulativeDose } from '../../utils/treatment/dose/cumulativeDose';
+import { type CumulativeDose, describeCumulativeDose } from '../../utils/treatment/dose/cumulativeDose';
 
 interface CumulativeDoseSectionProps {
   cumulativeDose: CumulativeDose;

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
 import type { LoadedChartData } from '../../api/insights/loadChartData';
 import { ChartCard } from '../../component/chart/ChartCard';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { QueryResult } from '../../component/feedback/QueryResult';

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { ChartCard } from '../../component/chart/ChartCard';
 import { QueryResult } from '../../component/feedback/QueryResult';

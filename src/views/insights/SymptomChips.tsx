@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { OrganTimelineCard } from '../../component/chart/OrganTimelineCard';
 import { Dialog } from '../../component/feedback/Dialog';
@@ -9,9 +9,9 @@ import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
-import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import type { HistoryFilter } from '../../utils/history/types';
 import type { OrganTimeline, TimelineCell } from '../../utils/insights/organTimeline';
+import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 
 export const TimelineSection = memo(function TimelineSection({ timeline }: { timeline: OrganTimeline }): ReactNode {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { LoadError, Spinner, type QueryState } from '../../component/feedback/QueryResult';
+import { LoadError, type QueryState, Spinner } from '../../component/feedback/QueryResult';
 import { Screen } from '../../component/layout/Screen';
 
 interface FormLoaderProps<Data> {

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
-import { useDeletion, type Deletion } from '../hooks/useDeletion';
+import { type Deletion, useDeletion } from '../hooks/useDeletion';
 import type { RecordFormControls } from './useRecordForm';
 
 interface RecordFormScreenProps {

@@ -36,6 +36,7 @@ export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, Ana
   CustomLists: 'settings',
   Disclaimer: 'settings',
   Credits: 'settings',
+  ErrorLog: 'settings',
   DeleteAllData: 'settings',
 };
 

@@ -48,6 +48,7 @@ export type RootParams = {
   CustomLists: undefined;
   Disclaimer: undefined;
   Credits: undefined;
+  ErrorLog: undefined;
   DeleteAllData: undefined;
 };
 

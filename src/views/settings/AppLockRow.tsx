@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { SwitchRow } from '../../component/form/SwitchRow';
-import { setAppLockEnabled } from '../../redux/settings/appLock';
 import { useAppDispatch } from '../../redux/hooks';
+import { setAppLockEnabled } from '../../redux/settings/appLock';
 import { useAction } from '../hooks/useAction';
 import { useSettings } from './useSettings';
 

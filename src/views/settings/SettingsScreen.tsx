@@ -38,6 +38,7 @@ export function SettingsScreen({ navigation: { goBack, navigate } }: RootScreenP
         <ListCard>
           <ListRow title="Disclaimer" onPress={() => navigate('Disclaimer')} />
           <ListRow title="Credits and licences" onPress={() => navigate('Credits')} />
+          <ListRow title="Error log" onPress={() => navigate('ErrorLog')} />
         </ListCard>
       </Section>
       <Button variant="destructive" label="Delete all data" icon={Trash} onPress={() => navigate('DeleteAllData')} />

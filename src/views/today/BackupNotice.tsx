@@ -6,8 +6,8 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { useGetIsBackupOverdueQuery } from '../../redux/backup/backupEndpoints';
-import { useLastBackupText } from '../backup/useLastBackupText';
 import { PreviousPhoneNotice } from '../app/firstLaunch/PreviousPhoneNotice';
+import { useLastBackupText } from '../backup/useLastBackupText';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
 

@@ -7,8 +7,8 @@ import { Button } from '../../component/form/Button';
 import { useDiscardDraftMutation, useListDraftsQuery } from '../../redux/logging/entryEndpoints';
 import type { EntryDraft } from '../../utils/logging/entry/entryDraft';
 import { joinDetails } from '../../utils/text/format';
-import { useRecordTimeLabel } from '../logging/entryForm/useRecordTimeLabel';
 import { useDeletion } from '../hooks/useDeletion';
+import { useRecordTimeLabel } from '../logging/entryForm/useRecordTimeLabel';
 
 function LatestDraftNotice({ draft, draftCount }: { draft: EntryDraft; draftCount: number }): ReactNode {
   const { navigate } = useNavigation();

@@ -7,9 +7,9 @@ import { Touchable } from '../../component/form/Touchable';
 import { WrappingRow } from '../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import type { DueIntake, IntakeStatus } from '../../utils/treatment/medication/types';
 import { capitalizeFirstLetter, joinDetails } from '../../utils/text/format';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
+import type { DueIntake, IntakeStatus } from '../../utils/treatment/medication/types';
 import type { IntakeRecorder } from '../treatment/medication/useIntakeRecorder';
 
 const Frame = styled(WrappingRow)`

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';

@@ -9,13 +9,13 @@ import { Section } from '../../component/layout/Section';
 import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
 import { useGetTaperStatusQuery } from '../../redux/treatment/courseEndpoints';
 import type { LocalDate } from '../../utils/date/types';
+import { formatCount, joinDetails } from '../../utils/text/format';
 import { createDose, getDefaultDoseTime } from '../../utils/treatment/dose/createDose';
 import { getDifferingPlan } from '../../utils/treatment/dose/doseContext';
 import { formatDayRegimen, formatRegimen } from '../../utils/treatment/dose/formatDose';
 import { getCarriedRegimen } from '../../utils/treatment/dose/regimen';
 import type { DoseRegimen } from '../../utils/treatment/dose/types';
 import { getPlannedRegimen } from '../../utils/treatment/taper/plannedDoses';
-import { formatCount, joinDetails } from '../../utils/text/format';
 import { useDoseRecording } from '../treatment/dose/useDoseRecording';
 
 function TaperCard({ status, today }: { status: TaperStatus; today: LocalDate }): ReactNode {

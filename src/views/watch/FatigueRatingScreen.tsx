@@ -10,10 +10,10 @@ import { toValidationResult } from '../../utils/form/validation';
 import type { FatigueRating } from '../../utils/logging/scales/types';
 import { FATIGUE_RATINGS } from '../../utils/watch/fatigueRating';
 import { useRecordDeletion } from '../hooks/useRecordDeletion';
-import type { RootScreenProps } from '../routes/routeParams';
 import { FormLoader } from '../recordForm/FormLoader';
 import { RecordFormScreen } from '../recordForm/RecordFormScreen';
 import { useRecordForm } from '../recordForm/useRecordForm';
+import type { RootScreenProps } from '../routes/routeParams';
 
 const TITLE = 'Fatigue rating';
 

@@ -35,7 +35,10 @@ export function validateArchiveEntries(entries: readonly ArchiveEntry[]): Archiv
   const manifest = files.find(file => file.path === MANIFEST_FILE_NAME);
   const database = files.find(file => file.path === DATABASE_FILE_NAME);
   if (!manifest || !database) {
-    throw new ArchiveError('foreign', `entries must include ${MANIFEST_FILE_NAME} and ${DATABASE_FILE_NAME}`);
+    throw new ArchiveError(
+      'unrecognized-format',
+      `entries must include ${MANIFEST_FILE_NAME} and ${DATABASE_FILE_NAME}`,
+    );
   }
 
   const totalBytes = files.reduce((sum, file) => sum + Math.abs(file.uncompressedBytes), 0);

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
-import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/treatment/reminders/reminderSettings';
 import { settingsSchema } from '../../../utils/settings/settings';
 import { parseJson } from '../../../utils/text/parseJson';
+import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/treatment/reminders/reminderSettings';
 
 export const ARCHIVE_FORMAT_NAME = 'firn-archive';
 /** The version of the archive's layout and manifest. The database has its own, in `user_version`. */
@@ -30,16 +30,21 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export function parseManifest(text: string): Manifest {
   const value = parseJson(text, z.unknown());
-  if (value === null) throw new ArchiveError('damaged', 'The manifest is not JSON');
+  if (value === null)
+    throw new ArchiveError('damaged', `text must be JSON, received ${JSON.stringify(text.slice(0, 80))}`);
   const { data: header } = headerSchema.safeParse(value);
-  if (!header) throw new ArchiveError('foreign', `format must be ${ARCHIVE_FORMAT_NAME}, with a formatVersion`);
+  if (!header)
+    throw new ArchiveError(
+      'unrecognized-format',
+      `format must be ${ARCHIVE_FORMAT_NAME}, with a formatVersion, received ${text.slice(0, 80)}`,
+    );
   if (header.formatVersion > ARCHIVE_FORMAT_VERSION) {
     throw new ArchiveError(
       'newer-format',
       `formatVersion must be at most ${ARCHIVE_FORMAT_VERSION}, received ${header.formatVersion}`,
     );
   }
-  const { data: manifest } = manifestSchema.safeParse(value);
-  if (!manifest) throw new ArchiveError('damaged', 'The manifest does not match its schema');
+  const { data: manifest, error } = manifestSchema.safeParse(value);
+  if (!manifest) throw new ArchiveError('damaged', `The manifest must match its schema: ${error?.message}`);
   return manifest;
 }

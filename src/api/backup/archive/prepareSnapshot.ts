@@ -18,8 +18,9 @@ const SNAPSHOT_PRAGMAS = [
 /** Outside these bounds, an instant has no four-digit year and cannot be formatted. */
 const INSTANT_BOUNDS = `${Date.parse('0001-01-01')} AND ${Date.parse('9999-01-01')}`;
 
-async function assertNoRows(snapshot: SqlExecutor, source: string, message: string): Promise<void> {
-  if (await snapshot.queryRow(`SELECT 1 FROM ${source} LIMIT 1`)) throw new Error(message);
+async function assertNoRows(snapshot: SqlExecutor, source: string, constraint: string): Promise<void> {
+  const row = await snapshot.queryRow(`SELECT * FROM ${source} LIMIT 1`);
+  if (row) throw new Error(`${constraint}, received ${JSON.stringify(row)}`);
 }
 
 interface SchemaColumn {
@@ -36,12 +37,20 @@ function listSchemaColumns(executor: SqlExecutor): Promise<SchemaColumn[]> {
   );
 }
 
+function assertEqualColumns(columns: readonly SchemaColumn[], expectedColumns: readonly SchemaColumn[]): void {
+  for (let index = 0; index < Math.max(columns.length, expectedColumns.length); index++) {
+    const [actual, expected] = [columns, expectedColumns].map(list => JSON.stringify(list[index] ?? null));
+    if (actual !== expected) throw new Error(`Schema column ${index} must be ${expected}, received ${actual}`);
+  }
+}
+
 async function validateTimes(snapshot: SqlExecutor, columns: readonly SchemaColumn[]): Promise<void> {
   const selects = columns.flatMap(({ table_name: table, name }) => {
-    if (name.endsWith('_at')) return `SELECT 1 FROM ${table} WHERE ${name} NOT BETWEEN ${INSTANT_BOUNDS}`;
-    return name.endsWith('_date') ? `SELECT 1 FROM ${table} WHERE ${name} IS NOT date(${name})` : [];
+    const select = `SELECT '${table}.${name}' AS column_name, ${name} AS value FROM ${table}`;
+    if (name.endsWith('_at')) return `${select} WHERE ${name} NOT BETWEEN ${INSTANT_BOUNDS}`;
+    return name.endsWith('_date') ? `${select} WHERE ${name} IS NOT date(${name})` : [];
   });
-  await assertNoRows(snapshot, `(${selects.join(' UNION ALL ')})`, 'The database has an invalid instant or date');
+  await assertNoRows(snapshot, `(${selects.join(' UNION ALL ')})`, 'Every instant and date must be valid');
 }
 
 async function validateAndMigrate(snapshot: SqlExecutor, journal: SqlExecutor, task: TaskOptions): Promise<void> {
@@ -54,21 +63,19 @@ async function validateAndMigrate(snapshot: SqlExecutor, journal: SqlExecutor, t
   await assertNoRows(
     snapshot,
     `sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0) OR name LIKE 'pragma%'`,
-    'The schema must have only tables and indexes',
+    'sqlite_schema must list only tables and indexes',
   );
   await migrateDatabase(snapshot);
 
   const columns = await listSchemaColumns(journal);
-  if (JSON.stringify(await listSchemaColumns(snapshot)) !== JSON.stringify(columns)) {
-    throw new Error('The tables and columns differ from those of the journal');
-  }
+  assertEqualColumns(await listSchemaColumns(snapshot), columns);
   await assertNoRows(
     snapshot,
     `pragma_integrity_check WHERE integrity_check <> 'ok'`,
-    'The database failed integrity_check',
+    'integrity_check must return ok',
   );
   await reportProgress(task, 0.6);
-  await assertNoRows(snapshot, 'pragma_foreign_key_check', 'The database failed foreign_key_check');
+  await assertNoRows(snapshot, 'pragma_foreign_key_check', 'foreign_key_check must return no row');
   await validateTimes(snapshot, columns);
   await validateSchedules(snapshot);
   await reportProgress(task, 1);

@@ -3,10 +3,10 @@ import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { createTemporaryDirectory, DATABASE_FILE_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
-import { ArchiverError, type ArchiveOptions, type Archiver } from '../../platform/Archiver';
-import { InvalidEncodingError, type FileStore } from '../../platform/FileStore';
-import { MANIFEST_FILE_NAME, validateArchiveEntries, type ArchiveLayout } from './archiveEntries';
-import { parseManifest, type Manifest } from './manifest';
+import { type ArchiveOptions, type Archiver, ArchiverError } from '../../platform/Archiver';
+import { type FileStore, InvalidEncodingError } from '../../platform/FileStore';
+import { type ArchiveLayout, MANIFEST_FILE_NAME, validateArchiveEntries } from './archiveEntries';
+import { type Manifest, parseManifest } from './manifest';
 import { prepareSnapshot } from './prepareSnapshot';
 
 export interface InspectedArchive extends ArchiveLayout {

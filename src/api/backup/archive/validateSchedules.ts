@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
 import { isLocalTime } from '../../../utils/date/recordTime';
-import type { MedicationSchedule } from '../../../utils/treatment/medication/types';
 import { parseJson } from '../../../utils/text/parseJson';
+import type { MedicationSchedule } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 
 const time = z.string().check(z.refine(isLocalTime));

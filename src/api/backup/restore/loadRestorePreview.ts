@@ -2,7 +2,7 @@ import type { DeletedRecord, RestorePreview } from '../../../utils/backup/types'
 import type { DateRange } from '../../../utils/date/types';
 import type { Database, SqlExecutor } from '../../database/Database';
 import { listReferences } from '../../database/schemaInfo';
-import { RECORD_TABLES } from '../../database/tableRegistry';
+import { RECORD_TABLES, TIMED_TABLES } from '../../database/tableRegistry';
 import type { UnpackedArchive } from '../archive/unpackArchive';
 import { compareWithArchive, countChanges, selectChangedIds } from './compareWithArchive';
 
@@ -14,9 +14,7 @@ async function countArchiveRows(executor: SqlExecutor, table: string): Promise<n
 }
 
 function getArchiveRange(executor: SqlExecutor): Promise<DateRange | null> {
-  const selects = RECORD_TABLES.filter(table => table.isTimed).map(
-    ({ name }) => `SELECT local_date FROM archive.${name}`,
-  );
+  const selects = TIMED_TABLES.map(({ name }) => `SELECT local_date FROM archive.${name}`);
   return executor.queryRow<DateRange>(
     `SELECT min(local_date) AS startDate, max(local_date) AS endDate FROM (${selects.join(' UNION ALL ')})
      HAVING startDate IS NOT NULL`,

@@ -10,16 +10,16 @@ import { buildCatalogItem, DISTINCTIVE_TEXT, fillJournal, writePhoto } from '../
 import { listFiles, readJournalState } from '../../../../test/backup/journalState';
 import { buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { createIntake } from '../../../utils/treatment/medication/createIntake';
 import { createId } from '../../../utils/record/createId';
 import { AbortError } from '../../../utils/task/task';
-import { getEntryById, upsertEntry } from '../../logging/entry/entryRepository';
-import { intakeRepository } from '../../treatment/medication/intakeRepository';
-import { medicationRepository } from '../../treatment/medication/medicationRepository';
+import { createIntake } from '../../../utils/treatment/medication/createIntake';
+import { getJournalPath } from '../../files/paths';
 import { symptomRepository } from '../../logging/catalog/symptomRepository';
 import { triggerRepository } from '../../logging/catalog/triggerRepository';
 import { deleteEntry } from '../../logging/entry/deleteEntry';
-import { getJournalPath } from '../../files/paths';
+import { getEntryById, upsertEntry } from '../../logging/entry/entryRepository';
+import { intakeRepository } from '../../treatment/medication/intakeRepository';
+import { medicationRepository } from '../../treatment/medication/medicationRepository';
 import { deleteMedicationRow, saveMedication } from '../../treatment/medication/updateMedication';
 import { loadReminderSettings, updateReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
 import { handleWatchMessages } from '../../watch/handleWatchMessages';
@@ -63,7 +63,7 @@ test('a fresh install receives every table and photo, but for the state of the o
   const properties = [{ key: 'report-name', value: DISTINCTIVE_TEXT }];
   expect(state).toEqual({ photoHashes, tables: { ...tables, journal_property: properties } });
   expect(preview).toMatchObject({ range: { startDate: '2026-03-01', endDate: '2027-01-07' }, photoCount: 2 });
-  expect(preview.recordCounts[0]).toEqual({ kind: 'entries', count: 91 });
+  expect(preview.recordCounts[0]).toEqual({ kind: 'entry', count: 91 });
   expect(listFiles(target.fileStore.cacheDirectory)).toEqual([]);
 });
 
@@ -106,7 +106,7 @@ describe('a record on both phones', () => {
     await deleteEntry(target, entry.id);
     const { preview, state } = await restoreTwice();
     expect(preview.changeCounts).toEqual({ missing: 0, newer: 0, deleted: 1 });
-    expect(preview.deletedRecords).toEqual([{ id: entry.id, kind: 'entries', date: '2027-01-01', name: 'Joint pain' }]);
+    expect(preview.deletedRecords).toEqual([{ id: entry.id, kind: 'entry', date: '2027-01-01', name: 'Joint pain' }]);
     expect([state.tables.symptom_entry, state.photoHashes]).toEqual([[], {}]);
 
     expect((await restoreTwice({ shouldRestoreDeleted: true })).state).toEqual(await readJournalState(source));
@@ -241,7 +241,7 @@ describe('settings', () => {
   });
 });
 
-test('edge case 17: a restore that fails or is cancelled half-way leaves the journal as it was', async () => {
+test('a restore that fails or is cancelled half-way leaves the journal as it was', async () => {
   await fillJournal(source, 10);
   await storeEntries(target, [buildEntry('2027-01-02', { photos: [await writePhoto(target)] })]);
   const bytes = await createExportBytes(source);

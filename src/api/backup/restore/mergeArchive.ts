@@ -1,5 +1,5 @@
-import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import type { RestoreOptions, RestoreResult } from '../../../utils/backup/types';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { runInTransaction } from '../../database/Database';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../files/paths';

@@ -1,5 +1,5 @@
+import { type CatalogVersion, planCatalogMerge } from '../../../utils/backup/planCatalogMerge';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
-import { planCatalogMerge, type CatalogVersion } from '../../../utils/backup/planCatalogMerge';
 import type { TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';

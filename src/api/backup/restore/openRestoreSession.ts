@@ -8,7 +8,7 @@ import type { JournalContext } from '../../JournalContext';
 import type { PickedDocument } from '../../platform/DocumentPicker';
 import { assertWithinLimit } from '../archive/archiveEntries';
 import { assertFreeSpace } from '../archive/assertFreeSpace';
-import { inspectArchive, unpackArchive, type InspectedArchive, type UnpackedArchive } from '../archive/unpackArchive';
+import { inspectArchive, type InspectedArchive, unpackArchive, type UnpackedArchive } from '../archive/unpackArchive';
 import { hasRecords } from '../recordQueries';
 import { loadRecoveryCode } from '../recoveryCodeStore';
 import { loadRestorePreview } from './loadRestorePreview';

@@ -1,12 +1,12 @@
+import type { TestResult } from '../../../utils/care/testResult/types';
 import { resolveRangePreset } from '../../../utils/date/dateRange';
 import type { DateRange, LocalDate } from '../../../utils/date/types';
 import type { ChartedDoses, TestSeries } from '../../../utils/insights/types';
-import type { TestResult } from '../../../utils/care/testResult/types';
 import type { SqlExecutor } from '../../database/Database';
 import { getJournalRange } from '../../database/getJournalRange';
-import { listMeasureResults } from './testResultRepository';
-import { loadDoseTimeline } from '../../treatment/dose/loadDoseTimeline';
 import { listTestSeries } from '../../insights/listTestSeries';
+import { loadDoseTimeline } from '../../treatment/dose/loadDoseTimeline';
+import { listMeasureResults } from './testResultRepository';
 
 export interface MeasureHistoryRequest {
   measureId: string;

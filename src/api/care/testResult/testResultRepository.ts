@@ -1,6 +1,11 @@
-import type { Instant } from '../../../utils/date/types';
 import type { MeasuredResult, MeasureWithUnits, TestMeasure, TestResult } from '../../../utils/care/testResult/types';
-import { createCatalogRepository, fromCatalogRow, toCatalogRow, type CatalogRow } from '../../database/catalogRepository';
+import type { Instant } from '../../../utils/date/types';
+import {
+  type CatalogRow,
+  createCatalogRepository,
+  fromCatalogRow,
+  toCatalogRow,
+} from '../../database/catalogRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
 

@@ -1,5 +1,5 @@
-import type { LocalDate } from '../../../utils/date/types';
 import type { Specialty, Visit } from '../../../utils/care/visit/types';
+import type { LocalDate } from '../../../utils/date/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
 

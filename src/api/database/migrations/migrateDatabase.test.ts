@@ -4,8 +4,8 @@ import { executeUnchecked } from '../../../../test/backup/archiveFiles';
 import { fillJournal } from '../../../../test/backup/fillJournal';
 import { readJournalState } from '../../../../test/backup/journalState';
 import { createTestContext } from '../../../../test/createTestContext';
-import { DATABASE_FILE_NAME, getJournalPath } from '../../files/paths';
 import { openJournal } from '../../app/openJournal';
+import { DATABASE_FILE_NAME, getJournalPath } from '../../files/paths';
 import { getSchemaVersion } from '../schemaInfo';
 import { migrateDatabase, NewerSchemaError } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
@@ -37,7 +37,7 @@ test.each([
   ['fails', 'SELECT missing_column FROM visit', 'no such column'],
   ['loses rows', 'DELETE FROM photo', 'reduced table photo from 2 to 0 rows'],
   ['breaks a reference', `UPDATE symptom_entry SET symptom_id = 'missing'`, 'foreign key of table symptom_entry'],
-])('edge case 17: a migration that %s half-way leaves the journal as it was', async (_name, statement, message) => {
+])('a migration that %s half-way leaves the journal as it was', async (_name, statement, message) => {
   const { context, applyStep, stateBefore } = await createFilledContext();
   const step = ['ALTER TABLE visit ADD COLUMN clinic TEXT', `UPDATE symptom_entry SET notes = ''`, statement];
   await expect(applyStep(step)).rejects.toThrow(message);

@@ -1,6 +1,6 @@
 import { runInTransaction, type SqlExecutor } from '../Database';
 import { countRowsByTable, getSchemaVersion } from '../schemaInfo';
-import { MIGRATIONS, type Migration } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 
 export class NewerSchemaError extends Error {
   override name = 'NewerSchemaError';

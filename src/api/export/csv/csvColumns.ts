@@ -1,3 +1,4 @@
+import { NEVER_EDITED } from '../../database/recordRepository';
 import type { SqlValue } from '../../platform/SqlDatabase';
 
 /** An SQL expression, or one whose value `formatValue` converts. */
@@ -28,3 +29,7 @@ export function selectEntryList(column: string, source: string): string {
 export function selectName(table: string, idColumn: string): string {
   return `(SELECT name FROM ${table} WHERE ${table}.id = ${idColumn})`;
 }
+
+export const occurredAt = selectOffsetTime('occurred_at');
+export const updatedAt = selectUtcTime(`nullif(updated_at, ${NEVER_EDITED})`);
+export const CATALOG_FLAG_COLUMNS = { isCustom: selectBoolean('is_custom'), isHidden: selectBoolean('is_hidden') };

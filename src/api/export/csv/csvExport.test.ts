@@ -11,9 +11,9 @@ import {
 } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { exportCsvFiles, exportCsvText, readCsvZip } from '../../../../test/readCsvFiles';
+import { fssRepository } from '../../logging/fss/fssRepository';
 import { courseRepository } from '../../treatment/course/courseRepository';
 import { doseRepository } from '../../treatment/dose/doseRepository';
-import { fssRepository } from '../../logging/fss/fssRepository';
 import { medicationRepository } from '../../treatment/medication/medicationRepository';
 import { CSV_DEFINITIONS } from './csvDefinitions';
 import { CSV_PAGE_SIZE, listNonEmptyTables } from './csvQueries';
@@ -77,7 +77,7 @@ test('an entry has its offset time, and names beside ids', async () => {
   ]);
 });
 
-test('edge case 3: the range includes both end days by local date, and lookups hold only what it refers to', async () => {
+test('the range includes both end days by local date, and lookups hold only what it refers to', async () => {
   const files = await exportEntries([
     buildEntry('2026-05-31T23:59-08:00', { symptomId: 'rash', organIds: ['skin'], triggerIds: ['sun'] }),
     buildEntry('2026-06-01T00:00+13:00', { triggerIds: ['heat'] }),
@@ -93,7 +93,7 @@ test('edge case 3: the range includes both end days by local date, and lookups h
   expect(getColumn(files['triggers.csv'], 'name')).toEqual(['Heat']);
 });
 
-test('edge case 8: a note with a comma, a quote, line breaks, an umlaut and an emoji is one unchanged cell', async () => {
+test('a note with a comma, a quote, line breaks, an umlaut and an emoji is one unchanged cell', async () => {
   const notes = 'Löfgren, "again"\nsecond line\r\nthird 😮‍💨 ';
   const files = await exportEntries([buildEntry('2026-06-10', { notes })]);
   expect(getColumn(files['symptom_entries.csv'], 'notes')).toEqual([notes]);
@@ -105,7 +105,7 @@ test('text that a spreadsheet would evaluate gets a leading apostrophe', async (
   expect(getColumn(files['symptom_entries.csv'], 'notes')).toEqual(formulas.map(formula => `'${formula}`));
 });
 
-test('edge case 11: a watch entry without an organ is exported with empty organ cells', async () => {
+test('a watch entry without an organ is exported with empty organ cells', async () => {
   const files = await exportEntries([buildEntry('2026-06-10', { organIds: [], source: 'watch' })]);
   expect(files['symptom_entries.csv']).toMatchObject([{ source: 'watch', organIds: '', organNames: '', mmrc: '' }]);
   expect(files['organs.csv']).toEqual([]);

@@ -27,6 +27,8 @@ export function createDatedScope(...tieBreakColumns: string[]): ScopeFactory {
   });
 }
 
+export const getTimedScope = createDatedScope('occurred_at', 'id');
+
 /** Scopes the rows that match any of `conditions`, each of which binds the range's start and then its end. */
 export function createFilteredScope(keyColumns: string[], ...conditions: string[]): ScopeFactory {
   return range => ({

@@ -1,6 +1,6 @@
+import { SPECIALTIES } from '../../../utils/care/visit/specialties';
+import type { Specialty } from '../../../utils/care/visit/types';
 import type { DateRange } from '../../../utils/date/types';
-import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
-import { ORGAN_FILTER_NAMES } from '../../../utils/logging/entry/organs';
 import type {
   CharacteristicCount,
   DatedValue,
@@ -8,8 +8,8 @@ import type {
   ReportData,
   SymptomSummary,
 } from '../../../utils/export/types';
-import { SPECIALTIES } from '../../../utils/care/visit/specialties';
-import type { Specialty } from '../../../utils/care/visit/types';
+import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
+import { ORGAN_FILTER_NAMES } from '../../../utils/logging/entry/organs';
 import type { SqlExecutor } from '../../database/Database';
 import { NEWEST_FIRST, OLDEST_FIRST } from '../../database/timeColumns';
 import { EFFECTIVE_SYMPTOM_FREE_DAYS } from '../../insights/severitySeries';
@@ -119,10 +119,10 @@ export async function countLoggedDays(
   return { loggedDayCount: entryDayCount + symptomFreeDayCount, symptomFreeDayCount };
 }
 
-export async function loadMmrcMilestones(
+export async function loadMmrcSummary(
   executor: SqlExecutor,
   { startDate, endDate }: DateRange,
-): Promise<ReportData['mmrcMilestones']> {
+): Promise<ReportData['mmrcSummary']> {
   const findGrade = (order: string): Promise<DatedValue | null> =>
     executor.queryRow<DatedValue>(
       `SELECT local_date AS localDate, mmrc AS value FROM symptom_entry

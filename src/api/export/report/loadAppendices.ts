@@ -1,16 +1,16 @@
 import type { DateRange } from '../../../utils/date/types';
 import {
   AppendixLimitError,
+  type AppendixSizes,
   MAX_REPORT_PHOTO_COUNT,
   validateAppendixSizes,
-  type AppendixSizes,
 } from '../../../utils/export/appendixLimits';
 import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
-import { selectEntries } from '../../logging/entry/entryRepository';
 import { OLDEST_FIRST } from '../../database/timeColumns';
 import { getJournalPath } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
+import { selectEntries } from '../../logging/entry/entryRepository';
 import type { FileStore } from '../../platform/FileStore';
 
 const NOTED_ENTRIES = `WHERE local_date BETWEEN ? AND ? AND notes <> ''`;

@@ -1,24 +1,24 @@
 import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
-import { resolveChartedSymptomIds } from '../../../utils/export/leadSymptoms';
+import { resolveChartedSymptomIds } from '../../../utils/export/prioritySymptoms';
 import type { ReportData, ReportOptions } from '../../../utils/export/types';
-import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
+import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
 import type { SqlExecutor } from '../../database/Database';
-import { listCourses } from '../../treatment/course/courseRepository';
-import { countIntakes } from '../../treatment/medication/intakeRepository';
-import { listMedications } from '../../treatment/medication/medicationRepository';
-import { listTaperSteps } from '../../treatment/course/taperStepRepository';
-import type { JournalContext } from '../../JournalContext';
 import { loadChartData } from '../../insights/loadChartData';
 import { loadSecondaryChartData } from '../../insights/loadSecondaryChartData';
+import type { JournalContext } from '../../JournalContext';
+import { listCourses } from '../../treatment/course/courseRepository';
+import { listTaperSteps } from '../../treatment/course/taperStepRepository';
+import { countIntakes } from '../../treatment/medication/intakeRepository';
+import { listMedications } from '../../treatment/medication/medicationRepository';
 import {
   countCharacteristics,
   countLoggedDays,
   listOrganSummaries,
   listSymptomSummaries,
-  loadMmrcMilestones,
+  loadMmrcSummary,
 } from './entrySummaries';
 import { loadAppendices } from './loadAppendices';
 
@@ -53,7 +53,7 @@ export async function loadReportData(
     symptoms,
     organs: await listOrganSummaries(database, range),
     characteristics: await countCharacteristics(database, range),
-    mmrcMilestones: await loadMmrcMilestones(database, range),
+    mmrcSummary: await loadMmrcSummary(database, range),
     doseRuns: chartData.doseTimeline.runs,
     cumulativeDose: chartData.doseTimeline.cumulativeDose,
     chartData,

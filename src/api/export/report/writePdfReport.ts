@@ -3,7 +3,7 @@ import { PAGE_MARGIN_POINTS, PAPER_SIZES } from '../../../utils/export/paper';
 import { buildReportHtml } from '../../../utils/export/template/buildReportHtml';
 import { createReportContext } from '../../../utils/export/template/reportContext';
 import type { ReportOptions, StaticChartRenderer } from '../../../utils/export/types';
-import { createSubtask, reportProgress, throwIfAborted, type TaskOptions } from '../../../utils/task/task';
+import { createSubtask, reportProgress, type TaskOptions, throwIfAborted } from '../../../utils/task/task';
 import type { JournalContext } from '../../JournalContext';
 import { loadReportData } from './loadReportData';
 

@@ -1,5 +1,10 @@
 import type { Symptom } from '../../../utils/logging/entry/types';
-import { createCatalogRepository, fromCatalogRow, toCatalogRow, type CatalogRow } from '../../database/catalogRepository';
+import {
+  type CatalogRow,
+  createCatalogRepository,
+  fromCatalogRow,
+  toCatalogRow,
+} from '../../database/catalogRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { NEWEST_FIRST } from '../../database/timeColumns';
 

@@ -1,5 +1,10 @@
 import type { Trigger } from '../../../utils/logging/entry/types';
-import { createCatalogRepository, fromCatalogRow, toCatalogRow, type CatalogRow } from '../../database/catalogRepository';
+import {
+  type CatalogRow,
+  createCatalogRepository,
+  fromCatalogRow,
+  toCatalogRow,
+} from '../../database/catalogRepository';
 
 export const triggerRepository = createCatalogRepository<Trigger, CatalogRow>({
   table: 'symptom_trigger',

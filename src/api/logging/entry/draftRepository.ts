@@ -3,32 +3,39 @@ import * as z from 'zod/mini';
 import type { Instant } from '../../../utils/date/types';
 import {
   COUGH_CHARACTERS,
-  LESION_TYPES,
   type CoughCharacter,
+  LESION_TYPES,
   type LesionType,
 } from '../../../utils/logging/entry/characteristics';
+import { createEmptyDetails } from '../../../utils/logging/entry/createEmptyDetails';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { ORGAN_IDS } from '../../../utils/logging/entry/organs';
 import { parseJson } from '../../../utils/text/parseJson';
-import type { SqlValue } from '../../platform/SqlDatabase';
 import type { SqlExecutor } from '../../database/Database';
+import type { SqlValue } from '../../platform/SqlDatabase';
 import { symptomRepository } from '../catalog/symptomRepository';
 
-const contentSchema = z.object({
+/** A draft of an earlier release lacks the keys that were added since, so each detail is optional. */
+const detailsSchema = z.partial(
+  z.object({
+    organIds: z.array(z.enum(ORGAN_IDS)),
+    mmrc: z.nullable(z.int()),
+    coughCharacter: z.nullable(z.enum(Object.keys(COUGH_CHARACTERS) as CoughCharacter[])),
+    lesionType: z.nullable(z.enum(Object.keys(LESION_TYPES) as LesionType[])),
+    sleepQuality: z.nullable(z.int()),
+    triggerIds: z.array(z.string()),
+    photos: z.array(
+      z.object({ id: z.string(), relativePath: z.string(), width: z.int(), height: z.int(), takenAt: z.int() }),
+    ),
+    notes: z.string(),
+  } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, z.ZodMiniType>),
+);
+
+const contentSchema = z.extend(detailsSchema, {
   id: z.string(),
   time: z.object({ instant: z.int(), utcOffsetMinutes: z.int(), localDate: z.iso.date() }),
-  symptomId: z.nullable(z.string()),
+  symptomId: z.nullish(z.string()),
   severity: z.int(),
-  organIds: z.array(z.enum(ORGAN_IDS)),
-  mmrc: z.nullable(z.int()),
-  coughCharacter: z.nullable(z.enum(Object.keys(COUGH_CHARACTERS) as CoughCharacter[])),
-  lesionType: z.nullable(z.enum(Object.keys(LESION_TYPES) as LesionType[])),
-  sleepQuality: z.nullable(z.int()),
-  triggerIds: z.array(z.string()),
-  photos: z.array(
-    z.object({ id: z.string(), relativePath: z.string(), width: z.int(), height: z.int(), takenAt: z.int() }),
-  ),
-  notes: z.string(),
   source: z.enum(['phone', 'watch', 'import']),
 });
 
@@ -37,7 +44,11 @@ async function selectDrafts(executor: SqlExecutor, clauses: string, parameters?:
   const rows = await executor.queryRows<{ content: string }>(`SELECT content FROM entry_draft ${clauses}`, parameters);
   const drafts: EntryDraft[] = [];
   for (const { symptomId, ...values } of rows.flatMap(row => parseJson(row.content, contentSchema) ?? [])) {
-    drafts.push({ ...values, symptom: symptomId ? await symptomRepository.getById(executor, symptomId) : null });
+    drafts.push({
+      ...createEmptyDetails(),
+      ...values,
+      symptom: symptomId ? await symptomRepository.getById(executor, symptomId) : null,
+    });
   }
   return drafts;
 }

@@ -4,11 +4,11 @@ import type { OrganId } from '../../../utils/logging/entry/organs';
 import type { NamedSymptomEntry, SymptomEntry } from '../../../utils/logging/entry/types';
 import type { Photo } from '../../../utils/logging/photo/types';
 import type { RecordSource } from '../../../utils/record/types';
-import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import { addInitialVersion, upsertRow } from '../../database/recordRepository';
-import { fromTimeColumns, NEWEST_FIRST, toTimeColumns, type TimeColumns } from '../../database/timeColumns';
+import { fromTimeColumns, NEWEST_FIRST, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
+import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 
 type EntryRow = TimeColumns & {
   id: string;

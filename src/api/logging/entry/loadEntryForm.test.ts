@@ -3,9 +3,9 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { createEmptyDraft } from '../../../utils/logging/entry/entryDraft';
 import { groupSymptoms } from '../../../utils/logging/entry/symptomChoices';
 import { createCustomItem } from '../../../utils/record/catalogNames';
-import { listDrafts, upsertDraft } from './draftRepository';
 import { symptomRepository } from '../catalog/symptomRepository';
 import { triggerRepository } from '../catalog/triggerRepository';
+import { listDrafts, upsertDraft } from './draftRepository';
 import { loadEntryForm } from './loadEntryForm';
 import { saveEntry } from './saveEntry';
 

@@ -11,11 +11,11 @@ import type { OrganId } from '../../../utils/logging/entry/organs';
 import { RECENT_SYMPTOM_COUNT, suggestSymptoms } from '../../../utils/logging/entry/symptomChoices';
 import type { NamedSymptomEntry, Symptom, SymptomEntry, Trigger } from '../../../utils/logging/entry/types';
 import type { SqlExecutor } from '../../database/Database';
-import { getDraft } from './draftRepository';
-import { getEntryById, getLastCompleteEntry, getLastMmrc } from './entryRepository';
 import { listUsedOrganIds } from '../catalog/organRepository';
 import { listRecentSymptoms, symptomRepository } from '../catalog/symptomRepository';
 import { triggerRepository } from '../catalog/triggerRepository';
+import { getDraft } from './draftRepository';
+import { getEntryById, getLastCompleteEntry, getLastMmrc } from './entryRepository';
 
 /** Selects the initial values. With no property, the form starts empty. */
 export interface EntryFormRequest {

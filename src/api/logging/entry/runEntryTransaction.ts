@@ -1,8 +1,8 @@
 import type { SqlOperation } from '../../database/Database';
-import { deleteDraft } from './draftRepository';
-import { listEntryPhotoPaths } from '../photo/photoRepository';
 import type { JournalContext } from '../../JournalContext';
+import { listEntryPhotoPaths } from '../photo/photoRepository';
 import { removeUnreferencedPhotos } from '../photo/removeUnreferencedPhotos';
+import { deleteDraft } from './draftRepository';
 
 /**
  * Deletes the draft of `entryId` and runs `operation` in one transaction. After the commit, it removes the files of

@@ -1,7 +1,7 @@
 import type { SymptomEntry } from '../../../utils/logging/entry/types';
-import { upsertEntry } from './entryRepository';
-import { markOrgansUsed } from '../catalog/organRepository';
 import type { JournalContext } from '../../JournalContext';
+import { markOrgansUsed } from '../catalog/organRepository';
+import { upsertEntry } from './entryRepository';
 import { runEntryTransaction } from './runEntryTransaction';
 
 export function saveEntry(context: JournalContext, entry: SymptomEntry): Promise<void> {

@@ -1,6 +1,6 @@
 import type { SymptomFreeDay } from '../../../utils/logging/entry/types';
 import { createRecordRepository } from '../../database/recordRepository';
-import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../../database/timeColumns';
+import { fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
 
 export const symptomFreeDayRepository = createRecordRepository<SymptomFreeDay, TimeColumns & { id: string }>({
   table: 'symptom_free_day',

@@ -1,7 +1,7 @@
 import { getFssTotal } from '../../../utils/logging/scales/fss';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
 import { createRecordRepository } from '../../database/recordRepository';
-import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../../database/timeColumns';
+import { fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
 
 type FssRow = TimeColumns & { id: string; items: string; total: number };
 

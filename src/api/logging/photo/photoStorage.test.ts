@@ -2,10 +2,10 @@ import { buildEntry, buildTime, storeEntries } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { listPhotoFiles, writePhotoFiles, writeTemporaryImages } from '../../../../test/photoFiles';
 import { createEmptyDraft } from '../../../utils/logging/entry/entryDraft';
-import { upsertDraft } from '../entry/draftRepository';
-import { listPhotoOrgans, loadPhotoPage } from './photoRepository';
 import { deleteEntry } from '../entry/deleteEntry';
+import { upsertDraft } from '../entry/draftRepository';
 import { saveEntry } from '../entry/saveEntry';
+import { listPhotoOrgans, loadPhotoPage } from './photoRepository';
 import { removeOrphanedPhotos } from './removeOrphanedPhotos';
 import { storePhotos } from './storePhotos';
 

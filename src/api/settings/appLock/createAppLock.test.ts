@@ -1,6 +1,6 @@
 import { createTestContext } from '../../../../test/createTestContext';
 import { createJournalContext } from '../../JournalContext';
-import { createAppLock, SYSTEM_DIALOG_TIMEOUT_MS, type AppLockStatus } from './createAppLock';
+import { type AppLockStatus, createAppLock, SYSTEM_DIALOG_TIMEOUT_MS } from './createAppLock';
 
 const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 

@@ -3,11 +3,11 @@ import { DISTINCTIVE_TEXT, fillJournal } from '../../../../test/backup/fillJourn
 import { findFilesContaining, listFiles, readJournalState } from '../../../../test/backup/journalState';
 import { buildEntry, storeEntries } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
+import { openJournal } from '../../app/openJournal';
 import { createFullExport } from '../../backup/createArchives';
 import { updateMarkers } from '../../backup/journalMarker';
 import { confirmRecoveryCode } from '../../backup/recoveryCodeStore';
 import { updateReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
-import { openJournal } from '../../app/openJournal';
 import { deleteAllData } from './deleteAllData';
 
 test('every table returns to its installed state, but for watch receipts and the time of deletion', async () => {

@@ -25,9 +25,11 @@ async function removeFiles(fileStore: FileStore): Promise<void> {
 
 /** Every step is idempotent. Files go before the database, whose reset needs free space for its write-ahead log. */
 async function clearStores(context: JournalContext, deletedAt: number): Promise<void> {
-  const { analytics, database, fileStore, keyValueStore, notificationScheduler, settingsStore } = context;
+  const { analytics, database, errorReporter, fileStore, keyValueStore, notificationScheduler, settingsStore } =
+    context;
   try {
     await analytics.disableTracking();
+    await errorReporter.clearEntries();
     await removeFiles(fileStore);
     await resetDatabase(database, deletedAt);
     for (const key of await keyValueStore.getAllKeys()) {
@@ -37,6 +39,7 @@ async function clearStores(context: JournalContext, deletedAt: number): Promise<
     await notificationScheduler.replaceSchedule([]);
     await keyValueStore.removeItem(DELETION_MARKER_KEY);
   } catch (error) {
+    errorReporter.reportError(error);
     throw new IncompleteDeletionError(`The deletion failed after its marker was written: ${String(error)}`);
   }
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '../../../utils/date/types';
-import { runInTransaction, type Database, type SqlExecutor } from '../../database/Database';
+import { type Database, runInTransaction, type SqlExecutor } from '../../database/Database';
 import { MIGRATIONS } from '../../database/migrations/migrations';
 import { setProperty } from '../../database/propertyRepository';
 import { listTableNames } from '../../database/schemaInfo';

@@ -1,5 +1,5 @@
-import type { TreatmentCourse } from '../../../utils/treatment/course/types';
 import type { DateRange } from '../../../utils/date/types';
+import type { TreatmentCourse } from '../../../utils/treatment/course/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
 
@@ -22,6 +22,11 @@ export const courseRepository = createRecordRepository<TreatmentCourse, CourseRo
     taperNotes: row.taper_notes,
   }),
 });
+
+/** Returns every course, latest start first. */
+export function listAllCourses(executor: SqlExecutor): Promise<TreatmentCourse[]> {
+  return courseRepository.selectRecords(executor, 'ORDER BY start_date DESC, id DESC');
+}
 
 /** Returns the courses that overlap `range`, ordered by start date. */
 export function listCourses(executor: SqlExecutor, range: DateRange): Promise<TreatmentCourse[]> {

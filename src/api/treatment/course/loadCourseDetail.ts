@@ -1,11 +1,11 @@
-import type { TreatmentCourse } from '../../../utils/treatment/course/types';
 import { MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '../../../utils/date/localDate';
+import type { TreatmentCourse } from '../../../utils/treatment/course/types';
 import { DEFAULT_STEROID_DRUG } from '../../../utils/treatment/dose/steroidDrugs';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
 import type { SqlExecutor } from '../../database/Database';
-import { courseRepository } from './courseRepository';
 import { getDoseInEffect } from '../dose/doseRepository';
+import { courseRepository } from './courseRepository';
 import { listTaperSteps } from './taperStepRepository';
 
 export interface CourseDetail {

@@ -5,9 +5,9 @@ import { listPlanChanges } from '../../../utils/treatment/taper/plannedDoses';
 import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
 import { isCarriedAsPlanned } from '../../../utils/treatment/taper/unrecordedDays';
 import type { SqlExecutor } from '../../database/Database';
-import { listTaperSteps } from './taperStepRepository';
 import { loadDoseContext } from '../dose/loadDoseContext';
 import { loadUnrecordedDays } from './loadUnrecordedDays';
+import { listTaperSteps } from './taperStepRepository';
 
 export interface TaperStatus extends DoseContext {
   /** The course of today's step, or else of the next change. */

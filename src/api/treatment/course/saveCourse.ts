@@ -1,6 +1,6 @@
+import type { Instant } from '../../../utils/date/types';
 import { extendCourseToPlan } from '../../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';
-import type { Instant } from '../../../utils/date/types';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import { truncatePlan } from '../../../utils/treatment/taper/planEdits';
 import type { SqlExecutor } from '../../database/Database';

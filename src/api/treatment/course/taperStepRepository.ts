@@ -1,9 +1,9 @@
 import type { DateRange } from '../../../utils/date/types';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
-import type { SqlValue } from '../../platform/SqlDatabase';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
+import type { SqlValue } from '../../platform/SqlDatabase';
 import { REGIMEN_FIELDS, toRegimenColumns } from '../dose/doseRepository';
 
 function selectSteps(executor: SqlExecutor, condition: string, parameters: SqlValue[]): Promise<CourseTaperStep[]> {

@@ -1,7 +1,7 @@
 import { buildDose, buildTime, storeRecords } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
-import { doseRepository } from './doseRepository';
 import { loadDoseEditReview } from './doseEditing';
+import { doseRepository } from './doseRepository';
 
 const buildConfirmation = (time, doseMg, overrides) =>
   buildDose(time, doseMg, { confirmedFromPrevious: true, ...overrides });

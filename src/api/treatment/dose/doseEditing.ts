@@ -1,6 +1,6 @@
 import type { RecordTime } from '../../../utils/date/types';
-import { createDoseFormValues, toDoseFormValues, type DoseFormValues } from '../../../utils/treatment/dose/doseForm';
-import { reviewDoseEdit, type DoseEditReview } from '../../../utils/treatment/dose/reviewDoseEdit';
+import { createDoseFormValues, type DoseFormValues, toDoseFormValues } from '../../../utils/treatment/dose/doseForm';
+import { type DoseEditReview, reviewDoseEdit } from '../../../utils/treatment/dose/reviewDoseEdit';
 import type { TimedRegimen } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
 import { doseRepository, getDoseInEffect, listLaterConfirmations } from './doseRepository';

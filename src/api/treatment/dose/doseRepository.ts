@@ -1,10 +1,16 @@
 import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import type { DateRange, Instant, LocalDate } from '../../../utils/date/types';
-import type { DatedRegimen, DoseRegimen, SteroidDose } from '../../../utils/treatment/dose/types';
 import type { RecordSource, TimedRecord } from '../../../utils/record/types';
+import type { DatedRegimen, DoseRegimen, SteroidDose } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
-import { fromTimeColumns, NEWEST_FIRST, OLDEST_FIRST, toTimeColumns, type TimeColumns } from '../../database/timeColumns';
+import {
+  fromTimeColumns,
+  NEWEST_FIRST,
+  OLDEST_FIRST,
+  type TimeColumns,
+  toTimeColumns,
+} from '../../database/timeColumns';
 
 type RegimenColumns = { drug: string; dose_mg: number; alternate_dose_mg: number | null };
 

@@ -1,7 +1,7 @@
 import type { DoseContext } from '../../../utils/treatment/dose/doseContext';
 import type { SqlExecutor } from '../../database/Database';
-import { getDoseInEffect, type DoseLookup } from './doseRepository';
 import { listTaperSteps } from '../course/taperStepRepository';
+import { type DoseLookup, getDoseInEffect } from './doseRepository';
 
 export async function loadDoseContext(executor: SqlExecutor, lookup: DoseLookup): Promise<DoseContext> {
   const { localDate, instant, excludedId } = lookup;

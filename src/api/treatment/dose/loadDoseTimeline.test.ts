@@ -40,7 +40,7 @@ test('thirty days of 10 and 0 mg are 150 mg and one run, also when confirmed on 
   expect(runs).toMatchObject([{ doseMg: 10, alternateDoseMg: 0, dayCount: 30, lastRecordDate: '2026-06-08' }]);
 });
 
-test('edge case 14: 10 mg recorded 40 days ago and confirmed today is flat across the last 30 days', async () => {
+test('10 mg recorded 40 days ago and confirmed today is flat across the last 30 days', async () => {
   const { dailyDoses, runs } = await loadTimeline(
     [buildDose('2026-11-28', 10), buildDose('2027-01-07', 10, { confirmedFromPrevious: true })],
     '2026-12-09',

@@ -1,11 +1,11 @@
 import type { DateRange } from '../../../utils/date/types';
 import { carryOverDoses } from '../../../utils/treatment/dose/carryOver';
-import { sumDailyDoses, type CumulativeDose } from '../../../utils/treatment/dose/cumulativeDose';
+import { type CumulativeDose, sumDailyDoses } from '../../../utils/treatment/dose/cumulativeDose';
 import type { DailyAmount, DailyDose, DoseRun } from '../../../utils/treatment/dose/types';
 import { listPlannedDoses } from '../../../utils/treatment/taper/plannedDoses';
 import type { SqlExecutor } from '../../database/Database';
-import { listRegimensAround } from './doseRepository';
 import { listTaperSteps } from '../course/taperStepRepository';
+import { listRegimensAround } from './doseRepository';
 
 export interface DoseTimeline {
   /** Consecutive days, from the start of the range or the first record, whichever is later, to its end. */

@@ -2,8 +2,8 @@ import type { LocalDate } from '../../../utils/date/types';
 import { isDoseStale } from '../../../utils/treatment/dose/doseContext';
 import type { SteroidDose } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
-import { getLatestDose } from './doseRepository';
 import { listTaperSteps } from '../course/taperStepRepository';
+import { getLatestDose } from './doseRepository';
 
 export interface StaleDose {
   latestDose: SteroidDose;

@@ -2,7 +2,7 @@ import type { DateRange } from '../../../utils/date/types';
 import type { IntakeCounts, IntakeStatus, MedicationIntake } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
-import { fromTimeColumns, toTimeColumns, type TimeColumns } from '../../database/timeColumns';
+import { fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
 
 type IntakeRow = TimeColumns & {
   id: string;

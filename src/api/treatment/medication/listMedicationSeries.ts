@@ -1,11 +1,11 @@
 import { addDays } from '../../../utils/date/localDate';
 import type { LocalDate } from '../../../utils/date/types';
-import type { IntakeStatus, MedicationSeries } from '../../../utils/treatment/medication/types';
 import { compareByName } from '../../../utils/text/names';
+import type { IntakeStatus, MedicationSeries } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
+import { OLDEST_FIRST } from '../../database/timeColumns';
 import { intakeRepository } from './intakeRepository';
 import { medicationRepository } from './medicationRepository';
-import { OLDEST_FIRST } from '../../database/timeColumns';
 
 /** The subquery is one index lookup per medication row, however many intakes it has. */
 function selectLastDate(status: IntakeStatus): string {

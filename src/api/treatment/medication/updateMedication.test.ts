@@ -7,8 +7,8 @@ import { addDays } from '../../../utils/date/localDate';
 import { toMedicationValues, validateMedication } from '../../../utils/treatment/medication/medicationForm';
 import { getRowForDate } from '../../../utils/treatment/medication/seriesRows';
 import { countIntakes, intakeRepository } from './intakeRepository';
-import { listMedications, medicationRepository } from './medicationRepository';
 import { listMedicationSeries } from './listMedicationSeries';
+import { listMedications, medicationRepository } from './medicationRepository';
 import { deleteMedicationRow, deleteMedicationSeries, saveMedication, stopMedication } from './updateMedication';
 
 const JUNE = { startDate: '2026-06-01', endDate: '2026-06-30' };
@@ -38,7 +38,7 @@ beforeEach(() => {
   return storeBackdatedDoseChange();
 });
 
-test('edge case 12: after a dose change in July, June has the June dose and its own intakes', async () => {
+test('after a dose change in July, June has the June dose and its own intakes', async () => {
   const { database } = context;
   expect(await listMedications(database, JUNE)).toEqual([{ ...juneRow, stopDate: '2026-06-30' }]);
   expect(await countIntakes(database, JUNE)).toEqual([{ medicationId: juneRow.id, takenCount: 1, skippedCount: 1 }]);

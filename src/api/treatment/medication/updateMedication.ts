@@ -1,6 +1,11 @@
 import { MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '../../../utils/date/localDate';
 import type { Instant, LocalDate } from '../../../utils/date/types';
-import { findReplacedRow, removeSeriesRow, stopSeriesRows, upsertSeriesRow } from '../../../utils/treatment/medication/seriesRows';
+import {
+  findReplacedRow,
+  removeSeriesRow,
+  stopSeriesRows,
+  upsertSeriesRow,
+} from '../../../utils/treatment/medication/seriesRows';
 import type { Medication, MedicationIntake } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { deleteRows } from '../../database/recordRepository';

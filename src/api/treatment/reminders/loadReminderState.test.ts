@@ -1,8 +1,8 @@
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
+import { fssRepository } from '../../logging/fss/fssRepository';
 import { courseRepository } from '../course/courseRepository';
 import { doseRepository } from '../dose/doseRepository';
-import { fssRepository } from '../../logging/fss/fssRepository';
 import { loadReminderState } from './loadReminderState';
 import { updateReminderSettings } from './reminderSettingsStore';
 

@@ -7,8 +7,8 @@ import {
 } from '../../../utils/treatment/reminders/buildReminderSchedule';
 import { hasEnabledReminder, type ReminderSettings } from '../../../utils/treatment/reminders/reminderSettings';
 import type { SqlExecutor } from '../../database/Database';
-import { listTaperChanges } from '../dose/listTaperChanges';
 import type { JournalContext } from '../../JournalContext';
+import { listTaperChanges } from '../dose/listTaperChanges';
 import { listMedicationSeries } from '../medication/listMedicationSeries';
 import { loadReminderSettings } from './reminderSettingsStore';
 

@@ -1,10 +1,10 @@
+import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import {
   DEFAULT_REMINDER_SETTINGS,
   hasEnabledReminder,
-  reminderSettingsSchema,
   type ReminderSettings,
+  reminderSettingsSchema,
 } from '../../../utils/treatment/reminders/reminderSettings';
-import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import type { KeyValueStore } from '../../platform/KeyValueStore';
 import { readStoredJson } from '../../settings/readStoredJson';
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { DateFormatter } from '../../../utils/date/dateFormatter';
 import type { DateRange } from '../../../utils/date/types';
 import {
+  type ChartLayout,
   createTimeScale,
   estimateTextWidth,
   getPlotPadding,
-  type ChartLayout,
 } from '../../../utils/insights/chartLayout';
 import { listTimeTicks } from '../../../utils/insights/timeTicks';
 import type { ValueTicks } from '../../../utils/insights/types';

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { DateFormatter } from '../../../utils/date/dateFormatter';
 import { positionAnnotations } from '../../../utils/insights/annotationLayout';
-import { createTimeScale, createValueScale, getPlotPadding, type ChartLayout } from '../../../utils/insights/chartLayout';
+import {
+  type ChartLayout,
+  createTimeScale,
+  createValueScale,
+  getPlotPadding,
+} from '../../../utils/insights/chartLayout';
 import { isStepChart } from '../../../utils/insights/chartValues';
 import { createSeriesPaths } from '../../../utils/insights/seriesPaths';
 import type { ChartDefinition } from '../../../utils/insights/types';

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../date/types';
 import type { ValidationResult } from '../../form/validation';
 import { getNameKey, normalizeName } from '../../text/names';
-import { parseDecimal, type DecimalParseError } from '../../text/parseDecimal';
+import { type DecimalParseError, parseDecimal } from '../../text/parseDecimal';
 import { listKnownUnits } from './measureUnits';
 import type { MeasuredResult, MeasureWithUnits } from './types';
 

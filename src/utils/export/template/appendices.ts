@@ -3,7 +3,7 @@ import { listEntryDetails } from '../../logging/entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../../logging/entry/types';
 import { joinDetails } from '../../text/format';
 import type { ReportPhoto } from '../types';
-import { joinMarkup, markup, type Markup } from './markup';
+import { joinMarkup, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable } from './table';
 

@@ -1,4 +1,4 @@
-import { markup, type Markup } from './markup';
+import { type Markup, markup } from './markup';
 import { BODY_FONT, SMALL_FONT } from './styles';
 import { estimateLineCount } from './textMetrics';
 

@@ -3,7 +3,7 @@ import { joinDetails } from '../../text/format';
 import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
 import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
 import { buildFirstPage, type FirstPage } from './firstPage';
-import { markup, type Markup } from './markup';
+import { type Markup, markup } from './markup';
 import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerCounts } from './measurementSections';
 import { buildOrganTable, buildTimeline } from './organSections';
 import { REPORT_TITLE } from './pageFrame';
@@ -13,8 +13,13 @@ import { buildStyleSheet } from './styles';
 import { buildSymptomTable } from './symptomSummary';
 import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaperPlans } from './treatmentSections';
 
-/** Each returns null if it has nothing to print. */
-const LATER_SECTION_BUILDERS: Partial<Record<SectionId, (context: ReportContext) => Markup | null>> = {
+/** Each returns null if it has nothing to print. The sections of page 1 have none. */
+const LATER_SECTION_BUILDERS: Record<SectionId, ((context: ReportContext) => Markup | null) | null> = {
+  symptoms: null,
+  fss: null,
+  mmrc: null,
+  dose: null,
+  questions: null,
   organs: buildOrganTable,
   timeline: buildTimeline,
   triggers: buildTriggerCounts,

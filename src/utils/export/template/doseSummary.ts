@@ -1,7 +1,7 @@
 import { describeCumulativeDose } from '../../treatment/dose/cumulativeDose';
 import { formatRegimen } from '../../treatment/dose/formatDose';
-import { findDoseMilestones } from '../milestones';
-import { buildParagraph, buildSmallPrint, stackBlocks, type OptionalBlock } from './blocks';
+import { summarizeDoseSeries } from '../seriesSummary';
+import { buildParagraph, buildSmallPrint, type OptionalBlock, stackBlocks } from './blocks';
 import type { ReportContext } from './reportContext';
 
 /** The latest dose as taken, and the cumulative dose with its qualifications. */
@@ -14,7 +14,7 @@ export function buildDoseSummary({
   const latestRun = runs.at(-1);
   if (!latestRun || !cumulativeDose) return null;
   const { total, notes } = describeCumulativeDose(cumulativeDose);
-  const incomparableDrugs = findDoseMilestones(runs)?.incomparableDrugs ?? [];
+  const incomparableDrugs = summarizeDoseSeries(runs)?.incomparableDrugs ?? [];
   const highestNotes =
     incomparableDrugs.length > 0 ? [`The highest dose leaves out ${incomparableDrugs.join(', ')}.`] : [];
   const latestRecord = `${formatRegimen(latestRun)}, ${dateFormatter.formatMediumDate(latestRun.lastRecordDate)}`;

@@ -1,5 +1,5 @@
 import type { ChartDefinition, RenderedChart } from '../../insights/types';
-import { markup, trustMarkup, type Markup } from './markup';
+import { type Markup, markup, trustMarkup } from './markup';
 import type { ReportContext } from './reportContext';
 import { BODY_FONT, LEGEND_SWATCH_WIDTH, MAX_LEGEND_ITEM_WIDTH, SMALL_FONT } from './styles';
 import { BOLD_WIDTH_FACTOR, countWrappedLines, estimateTextWidth } from './textMetrics';

@@ -1,10 +1,10 @@
 import { listQuestions } from '../../care/visit/listQuestions';
-import { listLeadSymptoms } from '../leadSymptoms';
+import { listPrioritySymptoms } from '../prioritySymptoms';
 import type { SymptomSummary } from '../types';
-import { buildParagraph, sumHeights, type OptionalBlock } from './blocks';
+import { buildParagraph, type OptionalBlock, sumHeights } from './blocks';
 import { buildDoseSummary } from './doseSummary';
 import { createChartStack } from './mainCharts';
-import { markup, type Markup } from './markup';
+import { type Markup, markup } from './markup';
 import { buildFocusSummary } from './organSections';
 import { buildFooter, buildHeader } from './pageFrame';
 import { buildQuestionBlock } from './questionList';
@@ -99,7 +99,7 @@ export function buildFirstPage(context: ReportContext): FirstPage {
   }
 
   const allocation = allocateSpace(
-    { rowCount: listLeadSymptoms(symptoms).length, briefLineCount: Infinity, questionCount: questions.length },
+    { rowCount: listPrioritySymptoms(symptoms).length, briefLineCount: Infinity, questionCount: questions.length },
     candidate => layOutText(candidate).chartHeight - charts.minHeight,
   );
   const { aboveCharts, belowCharts, chartHeight, hasOverflow } = layOutText(allocation);

@@ -2,7 +2,7 @@ import { fromDayNumber } from '../../date/localDate';
 import { defineFatigueRatingChart, defineSleepChart, defineTestResultCharts } from '../../insights/chartDefinitions';
 import type { ChartDefinition } from '../../insights/types';
 import { buildFigure, renderReportChart } from './figure';
-import { markup, type Markup } from './markup';
+import { type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 
 const CHART_HEIGHT = 88;

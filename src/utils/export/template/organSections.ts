@@ -1,10 +1,10 @@
+import type { Characteristic } from '../../care/visit/specialties';
 import { ORGAN_FILTER_NAMES } from '../../logging/entry/organs';
 import { formatCount } from '../../text/format';
-import type { Characteristic } from '../../care/visit/specialties';
-import { buildParagraph, stackBlocks, type OptionalBlock } from './blocks';
+import { buildParagraph, type OptionalBlock, stackBlocks } from './blocks';
 import { buildFigure } from './figure';
-import { markup, type Markup } from './markup';
-import { sortFocusOrgansFirst, type ReportContext } from './reportContext';
+import { type Markup, markup } from './markup';
+import { type ReportContext, sortFocusOrgansFirst } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH } from './table';
 
 const CHARACTERISTIC_LABELS: Record<Characteristic, string> = {

@@ -1,7 +1,7 @@
+import { getVisitTitle } from '../../care/visit/specialties';
 import { countDays } from '../../date/dateRange';
 import { FSS_WORDING, MMRC_WORDING } from '../../logging/scales/scaleWording';
-import { getVisitTitle } from '../../care/visit/specialties';
-import { buildParagraph, buildSmallPrint, stackBlocks, type OptionalBlock } from './blocks';
+import { buildParagraph, buildSmallPrint, type OptionalBlock, stackBlocks } from './blocks';
 import { markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { TITLE_HEIGHT } from './styles';

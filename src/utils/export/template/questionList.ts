@@ -1,4 +1,4 @@
-import { buildParagraph, stackBlocks, type Block, type OptionalBlock } from './blocks';
+import { type Block, buildParagraph, type OptionalBlock, stackBlocks } from './blocks';
 import { markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { BODY_FONT, LIST_INDENT } from './styles';

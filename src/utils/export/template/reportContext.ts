@@ -1,9 +1,9 @@
+import { SPECIALTIES, type SpecialtyProfile } from '../../care/visit/specialties';
 import type { DateFormatter } from '../../date/dateFormatter';
 import { getDayDifference } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
-import type { OrganFilter } from '../../logging/entry/organs';
 import { defineMainCharts } from '../../insights/chartDefinitions';
-import { SPECIALTIES, type SpecialtyProfile } from '../../care/visit/specialties';
+import type { OrganFilter } from '../../logging/entry/organs';
 import { getPrintableArea, type PrintableArea } from '../paper';
 import type { SectionId } from '../sections';
 import type { ReportData, ReportOptions, StaticChartRenderer } from '../types';

@@ -1,12 +1,12 @@
 import { fromDayNumber } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
+import { capitalizeFirstLetter, formatDecimal } from '../../text/format';
 import { DOSE_UNIT_LABELS } from '../../treatment/dose/doseUnits';
 import { formatDoseMg } from '../../treatment/dose/formatDose';
 import { toPrednisoneEquivalent } from '../../treatment/dose/steroidDrugs';
 import type { DoseRun } from '../../treatment/dose/types';
-import { capitalizeFirstLetter, formatDecimal } from '../../text/format';
-import { findDoseMilestones, findMilestones } from '../milestones';
-import type { Milestones } from '../types';
+import { summarizeDoseSeries, summarizeSeries } from '../seriesSummary';
+import type { SeriesSummary } from '../types';
 import type { Block, OptionalBlock } from './blocks';
 import { markup } from './markup';
 import type { ReportContext } from './reportContext';
@@ -23,21 +23,24 @@ interface CardValue {
 
 interface Card<Item> {
   title: string;
-  milestones: Milestones<Item> | null;
-  describeItem(item: Item, key: keyof Milestones<Item>): CardValue;
+  seriesSummary: SeriesSummary<Item> | null;
+  describeItem(item: Item, key: keyof SeriesSummary<Item>): CardValue;
   emptyMessage: string;
 }
 
-function buildCard<Item>(context: ReportContext, { title, milestones, describeItem, emptyMessage }: Card<Item>): Block {
-  const values = milestones
-    ? MILESTONE_KEYS.map(key => ({ key, captions: [], ...describeItem(milestones[key], key) }))
+function buildCard<Item>(
+  context: ReportContext,
+  { title, seriesSummary, describeItem, emptyMessage }: Card<Item>,
+): Block {
+  const values = seriesSummary
+    ? MILESTONE_KEYS.map(key => ({ key, captions: [], ...describeItem(seriesSummary[key], key) }))
     : [];
   const columns = values.map(({ key, text, localDate, captions }) => {
     const details = [context.formatCompactDate(localDate), ...captions].map(line => markup`<small>${line}</small>`);
     const value = markup`<b class="${text.length > MAX_LARGE_VALUE_LENGTH && 'long'}">${text}</b>`;
     return markup`<div><dt><small>${capitalizeFirstLetter(key)}</small></dt><dd>${value}${details}</dd></div>`;
   });
-  const body = milestones ? markup`<dl>${columns}</dl>` : markup`<small>${emptyMessage}</small>`;
+  const body = seriesSummary ? markup`<dl>${columns}</dl>` : markup`<small>${emptyMessage}</small>`;
   const captionCount = Math.max(0, ...values.map(({ captions }) => captions.length));
   return {
     ...markup`<div class="card ${captionCount > 0 && 'wide'}"><h3>${title}</h3>${body}</div>`,
@@ -57,8 +60,8 @@ function formatCardAmounts({ drug, doseMg, alternateDoseMg }: DoseRun, isEquival
 
 function buildDoseCard(context: ReportContext): Block {
   const runs = context.doseRuns;
-  const milestones = findDoseMilestones(runs);
-  const drugs = [...new Set(MILESTONE_KEYS.flatMap(key => milestones?.[key].drug ?? []))];
+  const seriesSummary = summarizeDoseSeries(runs);
+  const drugs = [...new Set(MILESTONE_KEYS.flatMap(key => seriesSummary?.[key].drug ?? []))];
   const factors = drugs.map(drug => toPrednisoneEquivalent(drug, 1));
   const isEquivalent = context.doseUnit === 'prednisone-equivalent' && !factors.includes(null);
   const titleDrug = drugs.length === 1 && (!isEquivalent || factors[0] === 1) ? drugs[0] : undefined;
@@ -66,8 +69,8 @@ function buildDoseCard(context: ReportContext): Block {
   const title = titleDrug ? `${capitalizeFirstLetter(titleDrug)}, mg a day` : `Steroid, ${unit}`;
 
   return buildCard<DoseRun>(context, {
-    title: milestones ? title : 'Steroid dose',
-    milestones,
+    title: seriesSummary ? title : 'Steroid dose',
+    seriesSummary,
     describeItem: (run, key) => ({
       text: formatCardAmounts(run, isEquivalent),
       localDate: key === 'latest' ? run.lastRecordDate : run.startDate,
@@ -83,7 +86,7 @@ function buildDoseCard(context: ReportContext): Block {
 function buildFssCard(context: ReportContext): Block {
   return buildCard(context, {
     title: 'Fatigue, FSS mean (1–7)',
-    milestones: findMilestones(context.chartData.fssPoints, point => point.value),
+    seriesSummary: summarizeSeries(context.chartData.fssPoints, point => point.value),
     describeItem: ({ dayNumber, value }) => ({ text: value.toFixed(2), localDate: fromDayNumber(dayNumber) }),
     emptyMessage: context.mainCharts.fss.emptyMessage,
   });
@@ -92,7 +95,7 @@ function buildFssCard(context: ReportContext): Block {
 function buildMmrcCard(context: ReportContext): Block {
   return buildCard(context, {
     title: 'Breathlessness, mMRC (0–4)',
-    milestones: context.mmrcMilestones,
+    seriesSummary: context.mmrcSummary,
     describeItem: ({ localDate, value }) => ({ text: String(value), localDate }),
     emptyMessage: context.mainCharts.mmrc.emptyMessage,
   });

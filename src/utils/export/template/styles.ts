@@ -1,6 +1,6 @@
 import { LIGHT_PALETTE } from '../../tokens/colors';
 import { PAGE_MARGIN_POINTS } from '../paper';
-import { trustMarkup, type Markup } from './markup';
+import { type Markup, trustMarkup } from './markup';
 
 /** The lengths, in CSS pixels, that the style sheet and the layout of page 1 share. */
 export const BODY_FONT = { size: 12, lineHeight: 16 };

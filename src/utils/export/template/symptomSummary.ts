@@ -1,6 +1,6 @@
 import { formatDecimal } from '../../text/format';
 import type { SymptomSummary } from '../types';
-import { buildParagraph, type Block } from './blocks';
+import { type Block, buildParagraph } from './blocks';
 import type { ReportContext } from './reportContext';
 import { BODY_FONT, CELL_GAP, ROW_SPACING } from './styles';
 import { buildTable, NO_VALUE, type TableColumn } from './table';

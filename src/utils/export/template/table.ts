@@ -1,4 +1,4 @@
-import { markup, type Content, type Markup } from './markup';
+import { type Content, type Markup, markup } from './markup';
 
 export const NO_VALUE = '–';
 export const DATE_COLUMN_WIDTH = 78;

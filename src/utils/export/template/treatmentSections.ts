@@ -1,14 +1,14 @@
-import type { TreatmentCourse } from '../../treatment/course/types';
 import { countDays } from '../../date/dateRange';
 import type { DateRange, LocalDate } from '../../date/types';
+import { splitSegments } from '../../insights/points';
+import { capitalizeFirstLetter } from '../../text/format';
+import type { TreatmentCourse } from '../../treatment/course/types';
 import { MAX_CARRY_OVER_DAYS } from '../../treatment/dose/carryOver';
 import { formatAmounts, formatEquivalent } from '../../treatment/dose/formatDose';
 import type { DoseRegimen, DoseRun } from '../../treatment/dose/types';
 import { describeSchedule } from '../../treatment/medication/describeSchedule';
 import type { Medication } from '../../treatment/medication/types';
-import { splitSegments } from '../../insights/points';
-import { capitalizeFirstLetter } from '../../text/format';
-import { joinMarkup, markup, type Content, type Markup } from './markup';
+import { type Content, joinMarkup, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH, NO_VALUE, type TableColumn } from './table';
 

@@ -1,5 +1,5 @@
-import type { Photo } from '../photo/types';
 import type { CatalogItem, RecordSource, TimedRecord } from '../../record/types';
+import type { Photo } from '../photo/types';
 import type { CoughCharacter, LesionType } from './characteristics';
 import type { OrganId } from './organs';
 

@@ -1,7 +1,7 @@
 import type { RecordTime } from '../../date/types';
+import { joinDetails } from '../../text/format';
 import { listEntryDetails } from '../entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../entry/types';
-import { joinDetails } from '../../text/format';
 import type { Photo } from './types';
 
 export interface TimelinePhoto {

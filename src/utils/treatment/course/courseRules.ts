@@ -1,11 +1,11 @@
 import type { DateFormatter } from '../../date/dateFormatter';
 import { countDays, isInRange } from '../../date/dateRange';
 import type { LocalDate } from '../../date/types';
-import type { TaperStep } from '../dose/types';
 import { toValidationResult, type ValidationResult } from '../../form/validation';
-import { getPlanRange } from '../taper/planEdits';
 import { formatCount, joinDetails } from '../../text/format';
 import { normalizeName } from '../../text/names';
+import type { TaperStep } from '../dose/types';
+import { getPlanRange } from '../taper/planEdits';
 import type { TreatmentCourse } from './types';
 
 export function isCourseActive({ startDate, endDate }: TreatmentCourse, today: LocalDate): boolean {

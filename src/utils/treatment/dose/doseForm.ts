@@ -7,10 +7,10 @@ import type { DoseContext } from './doseContext';
 import { getCarriedRegimen, isStopped } from './regimen';
 import {
   createBlankRegimenValues,
-  toRegimenValues,
-  validateRegimen,
   type RegimenField,
   type RegimenValues,
+  toRegimenValues,
+  validateRegimen,
 } from './regimenForm';
 import { DEFAULT_STEROID_DRUG } from './steroidDrugs';
 import type { TimedRegimen } from './types';

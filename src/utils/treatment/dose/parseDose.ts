@@ -1,4 +1,4 @@
-import { parseDecimal, type DecimalParseError } from '../../text/parseDecimal';
+import { type DecimalParseError, parseDecimal } from '../../text/parseDecimal';
 import { DOSE_FRACTION_DIGITS, MAX_DOSE_MG } from './types';
 
 export type DoseParseResult = { value: number; error?: undefined } | { value?: undefined; error: string };

@@ -1,15 +1,15 @@
 import type { DateFormatter } from '../../date/dateFormatter';
 import { addDays } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
-import { findSteroidDrug } from '../dose/steroidDrugs';
-import { toValidationResult, type FieldErrors, type ValidationResult } from '../../form/validation';
+import { type FieldErrors, toValidationResult, type ValidationResult } from '../../form/validation';
 import { normalizeName } from '../../text/names';
+import { findSteroidDrug } from '../dose/steroidDrugs';
 import {
   getScheduleErrors,
-  toSchedule,
-  toScheduleValues,
   type ScheduleField,
   type ScheduleValues,
+  toSchedule,
+  toScheduleValues,
 } from './scheduleForm';
 import { getAdjacentRows, getLastRow } from './seriesRows';
 import { isSeriesStopped } from './seriesStatus';

@@ -2,18 +2,22 @@ import * as z from 'zod/mini';
 
 import { isLocalTime } from '../../date/recordTime';
 
+const isEnabled = z.catch(z.boolean(), false);
 const localTime = z.string().check(z.refine(isLocalTime));
 
-/** Stored outside the journal directory, so no key or value may reveal a symptom or treatment. */
+/**
+ * Stored outside the journal directory, so no key or value may reveal a symptom or treatment.
+ * Each key has its own default, so that the settings of an earlier release stay valid.
+ */
 export const reminderSettingsSchema = z.object({
-  isLogEnabled: z.boolean(),
-  logTime: localTime,
-  isCheckInEnabled: z.boolean(),
-  checkInIsoWeekday: z.int().check(z.gte(1), z.lte(7)),
-  checkInTime: localTime,
-  isDueEnabled: z.boolean(),
-  isPlanEnabled: z.boolean(),
-  planTime: localTime,
+  isLogEnabled: isEnabled,
+  logTime: z.catch(localTime, '20:00'),
+  isCheckInEnabled: isEnabled,
+  checkInIsoWeekday: z.catch(z.int().check(z.gte(1), z.lte(7)), 7),
+  checkInTime: z.catch(localTime, '18:00'),
+  isDueEnabled: isEnabled,
+  isPlanEnabled: isEnabled,
+  planTime: z.catch(localTime, '07:30'),
 });
 
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
@@ -25,13 +29,7 @@ export const DISABLED_REMINDERS = {
   isPlanEnabled: false,
 };
 
-export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
-  ...DISABLED_REMINDERS,
-  logTime: '20:00',
-  checkInIsoWeekday: 7,
-  checkInTime: '18:00',
-  planTime: '07:30',
-};
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = reminderSettingsSchema.parse({});
 
 export function hasEnabledReminder(settings: Partial<ReminderSettings>): boolean {
   return [settings.isLogEnabled, settings.isCheckInEnabled, settings.isDueEnabled, settings.isPlanEnabled].includes(

@@ -1,14 +1,14 @@
+import { toValidationResult, type ValidationResult } from '../../form/validation';
+import { createId } from '../../record/createId';
 import { formatDoseMg } from '../dose/formatDose';
 import { parseDose } from '../dose/parseDose';
 import {
   createBlankRegimenValues,
-  toRegimenValues,
-  validateRegimen,
   type RegimenField,
   type RegimenValues,
+  toRegimenValues,
+  validateRegimen,
 } from '../dose/regimenForm';
-import { toValidationResult, type ValidationResult } from '../../form/validation';
-import { createId } from '../../record/createId';
 import type { TaperPhase } from './types';
 import { parseDayCount } from './validatePlan';
 

@@ -1,13 +1,13 @@
 import { addDays } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
-import type { TaperStep } from '../dose/types';
 import type { FieldErrors, ValidationResult } from '../../form/validation';
 import { formatCount } from '../../text/format';
-import { createBlankPhaseValues, toPhaseValues, validatePhase, type PhaseField, type PhaseValues } from './phaseForm';
+import type { TaperStep } from '../dose/types';
+import { createBlankPhaseValues, type PhaseField, type PhaseValues, toPhaseValues, validatePhase } from './phaseForm';
 import { expandPhases, groupIntoPhases, listPhaseAmounts } from './phases';
 import { splitAtLastGap, truncatePlan } from './planEdits';
 import { MAX_PLAN_STEPS, type TaperPhase } from './types';
-import { validatePlanDates, type PlanConstraints } from './validatePlan';
+import { type PlanConstraints, validatePlanDates } from './validatePlan';
 
 export interface PlanValues {
   /** Stored steps that the form does not edit. Their days before `startDate` stay in the plan. */

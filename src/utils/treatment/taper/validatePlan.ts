@@ -1,10 +1,10 @@
 import type { DateFormatter } from '../../date/dateFormatter';
 import { countDays } from '../../date/dateRange';
 import { MAX_LOCAL_DATE } from '../../date/localDate';
-import type { TaperStep } from '../dose/types';
 import type { ValidationResult } from '../../form/validation';
+import type { TaperStep } from '../dose/types';
 import { getPlanRange, holdStep } from './planEdits';
-import { MAX_PLAN_YEARS, type CourseTaperStep } from './types';
+import { type CourseTaperStep, MAX_PLAN_YEARS } from './types';
 
 const MAX_STEP_DAYS = 3650;
 const DAYS_PER_YEAR = 365.25;

@@ -8,12 +8,12 @@ import { GradientScreen } from '../../../component/layout/GradientScreen';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Logo } from '../../../component/theme/Logo';
 import { Text } from '../../../component/theme/Text';
-import { DisclaimerCard } from '../../settings/disclaimer/DisclaimerCard';
-import { useSettings } from '../../settings/useSettings';
-import { useSettingsUpdate } from '../../settings/useSettingsUpdate';
 import type { RootScreenProps } from '../../routes/routeParams';
+import { DisclaimerCard } from '../../settings/disclaimer/DisclaimerCard';
 import { DoseUnitField } from '../../settings/DoseUnitField';
 import { UsageCountsRow } from '../../settings/UsageCountsRow';
+import { useSettings } from '../../settings/useSettings';
+import { useSettingsUpdate } from '../../settings/useSettingsUpdate';
 import { PreviousPhoneNotice } from './PreviousPhoneNotice';
 
 function WelcomeHeader({ title, message }: { title: string; message: string }): ReactNode {

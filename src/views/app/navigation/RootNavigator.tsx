@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTheme } from 'styled-components/native';
 
-import { trackEvent } from '../../../redux/settings/analytics';
 import { useAppDispatch } from '../../../redux/hooks';
+import { trackEvent } from '../../../redux/settings/analytics';
 import { getAnalyticsScreen } from '../../routes/analyticsScreens';
 import { RootStack } from './RootStack';
 

@@ -1,38 +1,41 @@
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useIsMotionReduced } from '../../../component/theme/useIsMotionReduced';
-import { CourseFormScreen } from '../../treatment/course/CourseFormScreen';
-import { CreditsScreen } from '../../settings/credits/CreditsScreen';
+import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
+import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
+import { VisitsScreen } from '../../care/visit/VisitsScreen';
 import { CustomListsScreen } from '../../logging/customLists/CustomListsScreen';
-import { DeleteAllDataScreen } from '../../settings/deletion/DeleteAllDataScreen';
-import { DisclaimerScreen } from '../../settings/disclaimer/DisclaimerScreen';
-import { DoseEditorScreen } from '../../treatment/dose/DoseEditorScreen';
 import { EntryFormScreen } from '../../logging/entryForm/EntryFormScreen';
-import { FirstLaunchScreen } from '../firstLaunch/FirstLaunchScreen';
 import { FssCheckInScreen } from '../../logging/fssCheckIn/FssCheckInScreen';
+import { PhotosScreen } from '../../logging/photos/PhotosScreen';
+import type { RootParams } from '../../routes/routeParams';
+import { CreditsScreen } from '../../settings/credits/CreditsScreen';
+import { DeleteAllDataScreen } from '../../settings/deletion/DeleteAllDataScreen';
+import { ErrorLogScreen } from '../../settings/diagnostics/ErrorLogScreen';
+import { DisclaimerScreen } from '../../settings/disclaimer/DisclaimerScreen';
+import { SettingsScreen } from '../../settings/SettingsScreen';
 import { useSettings } from '../../settings/useSettings';
+import { CourseFormScreen } from '../../treatment/course/CourseFormScreen';
+import { DoseEditorScreen } from '../../treatment/dose/DoseEditorScreen';
+import { UnrecordedDosesScreen } from '../../treatment/doseReview/UnrecordedDosesScreen';
 import { IntakeFormScreen } from '../../treatment/medication/IntakeFormScreen';
 import { MedicationScreen } from '../../treatment/medication/MedicationScreen';
 import { MedicationFormScreen } from '../../treatment/medicationForm/MedicationFormScreen';
-import { PhotosScreen } from '../../logging/photos/PhotosScreen';
-import { RemindersScreen } from '../../treatment/reminders/RemindersScreen';
-import { SettingsScreen } from '../../settings/SettingsScreen';
-import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
 import { TreatmentsScreen } from '../../treatment/overview/TreatmentsScreen';
-import { UnrecordedDosesScreen } from '../../treatment/doseReview/UnrecordedDosesScreen';
-import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
-import { VisitsScreen } from '../../care/visit/VisitsScreen';
+import { RemindersScreen } from '../../treatment/reminders/RemindersScreen';
 import { FatigueRatingScreen } from '../../watch/FatigueRatingScreen';
+import { FirstLaunchScreen } from '../firstLaunch/FirstLaunchScreen';
 import { createLazyScreen } from './createLazyScreen';
-import type { RootParams } from '../../routes/routeParams';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootParams>();
 
 // These screens import the chart, PDF, CSV or zip libraries, which must not be evaluated at launch.
-const TaperPlanScreen = createLazyScreen(async () => (await import('../../treatment/taper/TaperPlanScreen')).TaperPlanScreen);
+const TaperPlanScreen = createLazyScreen(
+  async () => (await import('../../treatment/taper/TaperPlanScreen')).TaperPlanScreen,
+);
 const CourseScreen = createLazyScreen(async () => (await import('../../treatment/course/CourseScreen')).CourseScreen);
 const TestResultsScreen = createLazyScreen(
   async () => (await import('../../care/testResult/TestResultsScreen')).TestResultsScreen,
@@ -80,6 +83,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="CustomLists" getComponent={() => CustomListsScreen} />
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+          <Stack.Screen name="ErrorLog" getComponent={() => ErrorLogScreen} />
           <Stack.Screen name="DeleteAllData" getComponent={() => DeleteAllDataScreen} />
           <Stack.Group
             screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}

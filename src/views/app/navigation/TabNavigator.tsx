@@ -2,11 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { HistoryScreen } from '../../history/HistoryScreen';
-import { MoreScreen } from '../more/MoreScreen';
-import { useReminderNavigation } from '../../treatment/reminders/useReminderNavigation';
-import { TodayScreen } from '../../today/TodayScreen';
-import { createLazyScreen } from './createLazyScreen';
 import type { TabParams } from '../../routes/routeParams';
+import { TodayScreen } from '../../today/TodayScreen';
+import { useReminderNavigation } from '../../treatment/reminders/useReminderNavigation';
+import { MoreScreen } from '../more/MoreScreen';
+import { createLazyScreen } from './createLazyScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();

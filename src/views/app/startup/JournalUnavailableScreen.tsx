@@ -1,15 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
 import { MessageScreen } from '../../../component/layout/MessageScreen';
 import { Text } from '../../../component/theme/Text';
+import { classifyStartupError, shareJournalFiles, type StartupErrorCode } from '../../../redux/app/journalRecovery';
 import { useAppDispatch } from '../../../redux/hooks';
-import { classifyStartupError, shareJournalFiles, type StartupProblem } from '../../../redux/app/journalRecovery';
 
-const PROBLEM_TEXTS: Record<StartupProblem, { title: string; message: string }> = {
+const TEXTS_BY_ERROR_CODE: Record<StartupErrorCode, { title: string; message: string }> = {
   'newer-schema': {
     title: 'This journal needs a newer Firn',
     message: 'It was last opened by a newer version. Nothing has been changed. Update Firn, then open it again.',
@@ -28,7 +28,7 @@ const PROBLEM_TEXTS: Record<StartupProblem, { title: string; message: string }> 
 export function JournalUnavailableScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const dispatch = useAppDispatch();
   const [shareStatus, setShareStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
-  const problem = classifyStartupError(error);
+  const errorCode = classifyStartupError(error);
   const isSharing = shareStatus === 'pending';
 
   function shareFiles(): void {
@@ -40,12 +40,12 @@ export function JournalUnavailableScreen({ error, onRetry }: { error: unknown; o
   }
 
   return (
-    <MessageScreen icon={CircleAlert} {...PROBLEM_TEXTS[problem]}>
+    <MessageScreen icon={CircleAlert} {...TEXTS_BY_ERROR_CODE[errorCode]}>
       {shareStatus === 'failed' && (
         <Notice isError message="Could not share the file. Check that the phone has free space, then try again." />
       )}
       <Button label="Try again" isDisabled={isSharing} onPress={onRetry} />
-      {problem !== 'incomplete-deletion' && (
+      {errorCode !== 'incomplete-deletion' && (
         <>
           <Button
             variant="secondary"

@@ -1,4 +1,4 @@
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
 import type { JournalContext } from '../../../api/JournalContext';

@@ -1,8 +1,9 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import { usePlatform } from '../../../component/platform/PlatformProvider';
-import { useAppDispatch } from '../../../redux/hooks';
 import { startBackgroundTasks, startJournal } from '../../../redux/app/startup';
+import { useAppDispatch } from '../../../redux/hooks';
+import { reportError } from '../../../redux/settings/diagnostics';
 import { JournalUnavailableScreen } from './JournalUnavailableScreen';
 
 type StartupState = { status: 'starting' | 'ready' } | { status: 'failed'; error: unknown };
@@ -18,7 +19,10 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
     if (status === 'starting') {
       dispatch(startJournal()).then(
         () => setState({ status: 'ready' }),
-        (error: unknown) => setState({ status: 'failed', error }),
+        (error: unknown) => {
+          dispatch(reportError(error));
+          setState({ status: 'failed', error });
+        },
       );
     } else {
       void device.hideSplashScreen();

@@ -7,8 +7,8 @@ import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { RECORD_KIND_NAMES } from '../../../utils/record/recordKinds';
 import type { DeletedRecord } from '../../../utils/backup/types';
+import { RECORD_KIND_NAMES } from '../../../utils/record/recordKinds';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../../../utils/text/format';
 
 interface DeletedRecordsSectionProps {

@@ -1,5 +1,5 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';

@@ -1,5 +1,5 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Card, ListCard } from '../../../component/layout/Card';
@@ -8,9 +8,9 @@ import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { describePlannedChanges } from '../../../utils/backup/describeRestore';
-import { formatRecordCount } from '../../../utils/record/recordKinds';
 import type { RestoreOptions, RestorePreview } from '../../../utils/backup/types';
 import { getLocalDate } from '../../../utils/date/recordTime';
+import { formatRecordCount } from '../../../utils/record/recordKinds';
 import { formatCount } from '../../../utils/text/format';
 import { DeletedRecordsSection } from './DeletedRecordsSection';
 import { RestoreStep, type RestoreStepProps } from './RestoreStep';

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { announceMessage } from '../../../component/feedback/announceMessage';
 import { EmptyState } from '../../../component/feedback/EmptyState';

@@ -1,10 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { OpenedFile, RestoreSession } from '../../../api/backup/restore/openRestoreSession';
+import { closeBackupFile, openBackupFile, runRestore, unlockBackupFile } from '../../../redux/backup/restoreTasks';
 import { useAppDispatch } from '../../../redux/hooks';
 import { pickDocument } from '../../../redux/pickDocument';
-import { openBackupFile, runRestore } from '../../../redux/backup/restoreTasks';
 import { describeRestoreFailure } from '../../../utils/backup/failureMessages';
 import { parseRecoveryCode } from '../../../utils/backup/recoveryCode';
 import type { RestoreOptions, RestoreResult } from '../../../utils/backup/types';
@@ -24,22 +23,12 @@ interface RestoreFlow {
 /** Holds the steps of a restore. A session's decrypted files are removed as soon as it is closed or unmounted. */
 export function useRestoreFlow(): RestoreFlow {
   const dispatch = useAppDispatch();
-  const { progressDialog, runTask } = useTask();
+  const { progressDialog, failureMessage, setFailureMessage, runTask } = useTask(describeRestoreFailure);
   const [file, setFile] = useState<OpenedFile>();
   const [result, setResult] = useState<RestoreResult>();
-  const [failureMessage, setFailureMessage] = useState<string>();
-  const isRunningRef = useRef(false);
 
   const openSession = file?.session;
-  useEffect(() => () => void openSession?.dispose(), [openSession]);
-
-  async function runStep(step: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setFailureMessage(undefined);
-    await step().catch((error: unknown) => setFailureMessage(describeRestoreFailure(error)));
-    isRunningRef.current = false;
-  }
+  useEffect(() => openSession && (() => void dispatch(closeBackupFile(openSession))), [dispatch, openSession]);
 
   return {
     file,
@@ -47,23 +36,23 @@ export function useRestoreFlow(): RestoreFlow {
     failureMessage,
     progressDialog,
     chooseFile: () =>
-      runStep(async () => {
+      runTask(async runWithProgress => {
         const picked = await dispatch(pickDocument());
-        if (picked) setFile(await runTask('Checking the file', task => dispatch(openBackupFile(picked, task))));
+        if (picked) setFile(await runWithProgress('Checking the file', task => dispatch(openBackupFile(picked, task))));
       }),
-    closeFile: () => runStep(async () => setFile(undefined)),
+    closeFile: () => runTask(async () => setFile(undefined)),
     submitCode: (session, text) =>
-      runStep(async () => {
+      runTask(async runWithProgress => {
         const { code, error } = parseRecoveryCode(text);
         if (!code) return setFailureMessage(error);
-        Keyboard.dismiss();
-        const preview = await runTask('Opening the backup', task => session.loadPreview(code, task));
-        if (preview) setFile({ session, preview });
+        const preview = await runWithProgress('Opening the backup', task =>
+          dispatch(unlockBackupFile(session, code, task)),
+        );
+        setFile({ session, preview });
       }),
     restoreJournal: (session, options) =>
-      runStep(async () => {
-        const outcome = await runTask('Restoring', task => dispatch(runRestore(session, options, task)));
-        if (!outcome) return;
+      runTask(async runWithProgress => {
+        const outcome = await runWithProgress('Restoring', task => dispatch(runRestore(session, options, task)));
         setResult(outcome);
         setFile(undefined);
       }),

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
 import { RadioChips } from '../../../component/form/ChipGroup';
 import { Field } from '../../../component/form/Field';
 import { NameDialog } from '../../../component/form/NameDialog';
+import type { MeasureWithUnits } from '../../../utils/care/testResult/types';
 import { findItemByName } from '../../../utils/record/catalogNames';
 import { createId } from '../../../utils/record/createId';
-import type { MeasureWithUnits } from '../../../utils/care/testResult/types';
 
 interface MeasureFieldProps {
   measures: MeasureWithUnits[];

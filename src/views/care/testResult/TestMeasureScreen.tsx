@@ -14,12 +14,12 @@ import { Screen } from '../../../component/layout/Screen';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { useGetMeasureHistoryQuery, useListTestMeasuresQuery } from '../../../redux/care/testResultEndpoints';
+import { formatTestValue } from '../../../utils/care/testResult/measureUnits';
 import { defineTestResultCharts } from '../../../utils/insights/chartDefinitions';
 import { findLastDay, hasValues } from '../../../utils/insights/chartValues';
 import { defineDoseChart } from '../../../utils/insights/doseChart';
-import { formatTestValue } from '../../../utils/care/testResult/measureUnits';
-import { useSettings } from '../../settings/useSettings';
 import type { RootScreenProps } from '../../routes/routeParams';
+import { useSettings } from '../../settings/useSettings';
 import { RenameMeasureButton } from './RenameMeasureButton';
 
 const MeasureCharts = memo(function MeasureCharts({ history }: { history: MeasureHistory }): ReactNode {

@@ -4,18 +4,22 @@ import { DateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import {
+  type TestResultFormData,
   useGetTestResultFormDataQuery,
   useSaveTestResultMutation,
-  type TestResultFormData,
 } from '../../../redux/care/testResultEndpoints';
-import { createId } from '../../../utils/record/createId';
 import { getDefaultUnit, listKnownUnits } from '../../../utils/care/testResult/measureUnits';
-import { formatValueInput, validateTestResult, type TestResultValues } from '../../../utils/care/testResult/validateTestResult';
+import {
+  formatValueInput,
+  type TestResultValues,
+  validateTestResult,
+} from '../../../utils/care/testResult/validateTestResult';
+import { createId } from '../../../utils/record/createId';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { MeasureField } from './MeasureField';
 import { UnitField } from './UnitField';
 

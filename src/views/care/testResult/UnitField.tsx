@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
 import { RadioChips } from '../../../component/form/ChipGroup';

@@ -10,10 +10,10 @@ import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { formatCount, joinDetails } from '../../../utils/text/format';
 import { listQuestions } from '../../../utils/care/visit/listQuestions';
 import { SPECIALTIES } from '../../../utils/care/visit/specialties';
 import type { Visit } from '../../../utils/care/visit/types';
+import { formatCount, joinDetails } from '../../../utils/text/format';
 
 const ButtonSlot = styled.View`
   padding: 0 16px 14px;

@@ -6,15 +6,16 @@ import { DateField } from '../../../component/form/DateTimeFields';
 import { Field } from '../../../component/form/Field';
 import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useDeleteVisitMutation, useGetVisitQuery, useSaveVisitMutation } from '../../../redux/care/visitEndpoints';
-import { createId } from '../../../utils/record/createId';
+import { useGetVisitQuery, useSaveVisitMutation } from '../../../redux/care/visitEndpoints';
 import { SPECIALTIES } from '../../../utils/care/visit/specialties';
 import type { Specialty, Visit } from '../../../utils/care/visit/types';
 import { validateVisit, type VisitDraft } from '../../../utils/care/visit/validateVisit';
-import type { RootScreenProps } from '../../routes/routeParams';
+import { createId } from '../../../utils/record/createId';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 
 const SPECIALTY_OPTIONS = Object.entries(SPECIALTIES).map(([value, { label }]) => ({
   value: value as Specialty,
@@ -24,7 +25,7 @@ const SPECIALTY_OPTIONS = Object.entries(SPECIALTIES).map(([value, { label }]) =
 function VisitForm({ title, visit }: { title: string; visit: Visit | null | undefined }): ReactNode {
   const today = useToday();
   const [saveVisit] = useSaveVisitMutation();
-  const [deleteVisit] = useDeleteVisitMutation();
+  const getDeletion = useRecordDeletion();
   const form = useRecordForm({
     getInitialValues: (): VisitDraft =>
       visit ?? { id: createId(), localDate: today, specialty: null, questions: '', notes: '' },
@@ -34,11 +35,7 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
   });
   const { values, errors, updateValues } = form;
   return (
-    <RecordFormScreen
-      title={title}
-      form={form}
-      deletion={visit && { recordName: 'visit', deleteRecord: () => deleteVisit(visit.id).unwrap() }}
-    >
+    <RecordFormScreen title={title} form={form} deletion={visit && getDeletion('visit', visit.id)}>
       <DateField label="Date" value={values.localDate} onChange={localDate => updateValues({ localDate })} />
       <Field label="Specialty" error={errors.specialty}>
         <RadioChips

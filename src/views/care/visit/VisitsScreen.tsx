@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
 import { QueryResult } from '../../../component/feedback/QueryResult';

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { QueryResult, type QueryState } from '../../../component/feedback/QueryResult';
 import { Button } from '../../../component/form/Button';

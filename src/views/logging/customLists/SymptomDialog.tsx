@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { NameDialog, type NameDialogProps } from '../../../component/form/NameDialog';
 import { SwitchRow } from '../../../component/form/SwitchRow';

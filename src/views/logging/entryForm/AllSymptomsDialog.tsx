@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../../component/feedback/Dialog';
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -12,8 +12,8 @@ import { useAddSymptomMutation, useListSymptomsQuery } from '../../../redux/logg
 import { groupSymptoms } from '../../../utils/logging/entry/symptomChoices';
 import type { Symptom } from '../../../utils/logging/entry/types';
 import { createCustomItem } from '../../../utils/record/catalogNames';
-import { SymptomDialog } from '../customLists/SymptomDialog';
 import { useAction } from '../../hooks/useAction';
+import { SymptomDialog } from '../customLists/SymptomDialog';
 import { SymptomChips } from './SymptomChips';
 
 interface AllSymptomsDialogProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Field } from '../../../component/form/Field';
-import { RadioList, type DescribedOption } from '../../../component/form/RadioList';
+import { type DescribedOption, RadioList } from '../../../component/form/RadioList';
 import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
 import { getVisibleFields } from '../../../utils/logging/entry/visibleFields';
 import { MMRC_WORDING } from '../../../utils/logging/scales/scaleWording';

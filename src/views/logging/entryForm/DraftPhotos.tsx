@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Touchable } from '../../../component/form/Touchable';
 import { WrappingRow } from '../../../component/layout/Flex';
-import { removeDraftPhoto } from '../../../redux/logging/draftPhotoThunks';
 import { useAppDispatch } from '../../../redux/hooks';
+import { removeDraftPhoto } from '../../../redux/logging/draftPhotoThunks';
 import type { Photo } from '../../../utils/logging/photo/types';
 import { PhotoThumbnail } from '../photos/StoredPhoto';
 import { DraftPhotoViewer } from './DraftPhotoViewer';

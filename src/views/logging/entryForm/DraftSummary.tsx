@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 
 import { Text } from '../../../component/theme/Text';

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
 import { DeferredMount } from '../../../component/layout/DeferredMount';
 import { Screen } from '../../../component/layout/Screen';
-import { finishDraft } from '../../../redux/logging/entryDraftThunks';
 import { useAppDispatch } from '../../../redux/hooks';
+import { finishDraft } from '../../../redux/logging/entryDraftThunks';
 import type { SymptomEntry } from '../../../utils/logging/entry/types';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { DeleteButton } from '../../recordForm/RecordFormScreen';

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { EntryFormData } from '../../../api/logging/entry/loadEntryForm';
 import { createRequiredContext } from '../../../component/platform/createRequiredContext';
-import { useDiscardDraftMutation } from '../../../redux/logging/entryEndpoints';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import {
   formClosed,
   formOpened,
@@ -12,7 +12,7 @@ import {
   selectOpenForm,
 } from '../../../redux/logging/entryDraftSlice';
 import { changeDraft, finishDraft } from '../../../redux/logging/entryDraftThunks';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useDiscardDraftMutation } from '../../../redux/logging/entryEndpoints';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
 

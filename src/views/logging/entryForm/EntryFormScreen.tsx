@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { EntryFormRequest } from '../../../api/logging/entry/loadEntryForm';
 import { useLoadEntryFormQuery } from '../../../redux/logging/entryEndpoints';
 import { createId } from '../../../utils/record/createId';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { EntryForm } from './EntryForm';
 import { EntryFormProvider } from './EntryFormProvider';
 

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, View } from 'react-native';
 
 import { TextField } from '../../../component/form/TextField';
 import { useDraftField } from './EntryFormProvider';

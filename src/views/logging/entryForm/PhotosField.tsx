@@ -10,10 +10,11 @@ import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { CameraOverlay } from '../../../component/photo/CameraOverlay';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { addDraftPhotos } from '../../../redux/logging/draftPhotoThunks';
 import { selectIsAddingPhotos } from '../../../redux/logging/entryDraftSlice';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { MAX_PHOTOS_PER_ENTRY } from '../../../utils/logging/photo/types';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { DraftPhotos } from './DraftPhotos';
 import { useDraftSelector, useEntryForm } from './EntryFormProvider';
 import { OptionalLabel } from './OptionalChoiceField';
@@ -23,6 +24,7 @@ export function PhotosField(): ReactNode {
   const { formId } = useEntryForm();
   const { device } = usePlatform();
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter();
   const photos = useDraftSelector(draft => draft.photos);
   const isAdding = useAppSelector(state => selectIsAddingPhotos(state, formId));
   const { error, isCameraOpen, openCamera, closeCamera, openLibrary } = usePhotoSources(formId);
@@ -49,7 +51,11 @@ export function PhotosField(): ReactNode {
         <Button {...buttonProps} label="From library" icon={Images} onPress={openLibrary} />
       </EqualColumns>
       {isCameraOpen && (
-        <CameraOverlay onCapture={image => dispatch(addDraftPhotos(formId, [image]))} onClose={closeCamera} />
+        <CameraOverlay
+          onCapture={image => dispatch(addDraftPhotos(formId, [image]))}
+          onClose={closeCamera}
+          onError={reportError}
+        />
       )}
     </Field>
   );

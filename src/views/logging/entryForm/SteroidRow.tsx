@@ -15,13 +15,13 @@ import { Text } from '../../../component/theme/Text';
 import { useGetDoseContextQuery } from '../../../redux/treatment/doseEndpoints';
 import { validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
+import { joinDetails } from '../../../utils/text/format';
 import { createConfirmation, createDose } from '../../../utils/treatment/dose/createDose';
 import { describeRecordTime } from '../../../utils/treatment/dose/describeDose';
-import { getDifferingPlan, type DoseContext } from '../../../utils/treatment/dose/doseContext';
+import { type DoseContext, getDifferingPlan } from '../../../utils/treatment/dose/doseContext';
 import { formatConversion, formatDayRegimen } from '../../../utils/treatment/dose/formatDose';
 import { getCarriedRegimen, isSameRegimen } from '../../../utils/treatment/dose/regimen';
 import type { SteroidDose } from '../../../utils/treatment/dose/types';
-import { joinDetails } from '../../../utils/text/format';
 import { LaterDoseNotice } from '../../treatment/dose/LaterDoseNotice';
 import { useDoseRecording } from '../../treatment/dose/useDoseRecording';
 

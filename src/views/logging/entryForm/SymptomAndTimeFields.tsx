@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
 import { Chip } from '../../../component/form/Chip';

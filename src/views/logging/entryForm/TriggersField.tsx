@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
 import { CheckboxChips } from '../../../component/form/ChipGroup';

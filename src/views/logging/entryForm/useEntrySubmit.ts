@@ -1,13 +1,13 @@
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
-import { entryApi } from '../../../redux/logging/entryEndpoints';
+import { useAppStore } from '../../../redux/hooks';
 import { selectIsAddingPhotos, selectOpenForm } from '../../../redux/logging/entryDraftSlice';
 import { finishDraft } from '../../../redux/logging/entryDraftThunks';
-import { useAppStore } from '../../../redux/hooks';
+import { entryApi } from '../../../redux/logging/entryEndpoints';
 import { getToday } from '../../../utils/date/recordTime';
-import type { SymptomEntry } from '../../../utils/logging/entry/types';
-import { validateEntryDraft, type ValidatedEntryField } from '../../../utils/logging/entry/validateEntryDraft';
 import type { FieldErrors } from '../../../utils/form/validation';
+import type { SymptomEntry } from '../../../utils/logging/entry/types';
+import { type ValidatedEntryField, validateEntryDraft } from '../../../utils/logging/entry/validateEntryDraft';
 import { useAction } from '../../hooks/useAction';
 import { useInvalidSubmit } from '../../recordForm/useInvalidSubmit';
 import { useDraftSelector, useEntryForm } from './EntryFormProvider';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { pickDraftPhotos, requestCameraPermission } from '../../../redux/logging/draftPhotoThunks';
 import { useAppDispatch } from '../../../redux/hooks';
+import { pickDraftPhotos, requestCameraPermission } from '../../../redux/logging/draftPhotoThunks';
 import { formatCount } from '../../../utils/text/format';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 
 interface PhotoError {
   message: string;
@@ -27,6 +28,7 @@ function createPermissionError(sourceName: string): PhotoError {
 /** Opens the camera or the library for the form `formId`, and holds the user-facing error of the last attempt. */
 export function usePhotoSources(formId: string): PhotoSources {
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter();
   const [error, setError] = useState<PhotoError | null>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
@@ -35,7 +37,8 @@ export function usePhotoSources(formId: string): PhotoSources {
     try {
       if (await dispatch(requestCameraPermission())) setIsCameraOpen(true);
       else setError(createPermissionError('camera'));
-    } catch {
+    } catch (cause) {
+      reportError(cause);
       setError({ message: 'The camera could not be opened. Try again, or choose from the library.' });
     }
   }
@@ -49,7 +52,8 @@ export function usePhotoSources(formId: string): PhotoSources {
         const fileCount = formatCount(result.unusableCount, 'file');
         setError({ message: `${fileCount} could not be read as a photo. Choose a JPEG, PNG or HEIC image.` });
       }
-    } catch {
+    } catch (cause) {
+      reportError(cause);
       setError({ message: 'The photos could not be added. Check that your phone has free space, then try again.' });
     }
   }

@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useGetFssCheckInQuery } from '../../../redux/logging/fssEndpoints';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { FssForm } from './FssForm';
 import { FssResult } from './FssResult';
 

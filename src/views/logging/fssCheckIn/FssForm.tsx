@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '../../../component/form/Button';
@@ -10,7 +10,7 @@ import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { useSaveFssCheckInMutation } from '../../../redux/logging/fssEndpoints';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { createEmptyFssAnswers, validateFssAnswers, type FssAnswers } from '../../../utils/logging/scales/fssAnswers';
+import { createEmptyFssAnswers, type FssAnswers, validateFssAnswers } from '../../../utils/logging/scales/fssAnswers';
 import { FSS_WORDING } from '../../../utils/logging/scales/scaleWording';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';

@@ -7,7 +7,13 @@ import { Card } from '../../../component/layout/Card';
 import { Screen } from '../../../component/layout/Screen';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { formatFssMean, FSS_ITEM_COUNT, getFssTotal, isAtFssReference, MAX_FSS_RATING } from '../../../utils/logging/scales/fss';
+import {
+  formatFssMean,
+  FSS_ITEM_COUNT,
+  getFssTotal,
+  isAtFssReference,
+  MAX_FSS_RATING,
+} from '../../../utils/logging/scales/fss';
 import { FSS_WORDING } from '../../../utils/logging/scales/scaleWording';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
 

@@ -1,5 +1,5 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { memo, type ReactNode, type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { RatingScale } from '../../../component/form/RatingScale';

@@ -1,6 +1,6 @@
 import Columns from 'lucide-react-native/icons/columns-2';
 import Images from 'lucide-react-native/icons/images';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
 import { QueryResult } from '../../../component/feedback/QueryResult';

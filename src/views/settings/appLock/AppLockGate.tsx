@@ -1,10 +1,10 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { AppLockStatus } from '../../../api/settings/appLock/createAppLock';
 import { Concealable, CoverContext } from '../../../component/feedback/Concealable';
-import { connectAppLock } from '../../../redux/settings/appLock';
 import { useAppDispatch } from '../../../redux/hooks';
+import { connectAppLock } from '../../../redux/settings/appLock';
 import { useSettings } from '../useSettings';
 import { LockScreen } from './LockScreen';
 

@@ -1,5 +1,5 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { BackHandler, StatusBar } from 'react-native';
 import { styled } from 'styled-components/native';
 

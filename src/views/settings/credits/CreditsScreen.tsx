@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../../component/feedback/Dialog';
 import { Card } from '../../../component/layout/Card';

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
@@ -12,10 +12,11 @@ import { Card } from '../../../component/layout/Card';
 import { MessageScreen } from '../../../component/layout/MessageScreen';
 import { Screen } from '../../../component/layout/Screen';
 import { Text } from '../../../component/theme/Text';
-import { requestDataDeletion } from '../../../redux/settings/dataDeletion';
 import { useAppDispatch } from '../../../redux/hooks';
-import type { RootScreenProps } from '../../routes/routeParams';
+import { requestDataDeletion } from '../../../redux/settings/dataDeletion';
 import { useRestart } from '../../app/startup/RestartableStoreProvider';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
+import type { RootScreenProps } from '../../routes/routeParams';
 
 const CONFIRMATION_WORD = 'DELETE';
 const PROGRESS_TITLE = 'Deleting all data';
@@ -24,6 +25,7 @@ export function DeleteAllDataScreen({ navigation }: RootScreenProps<'DeleteAllDa
   const dispatch = useAppDispatch();
   const restartApp = useRestart();
   const { showToast } = useFeedback();
+  const reportError = useErrorReporter();
   const [typedWord, setTypedWord] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -33,7 +35,8 @@ export function DeleteAllDataScreen({ navigation }: RootScreenProps<'DeleteAllDa
     try {
       await dispatch(requestDataDeletion());
       restartApp();
-    } catch {
+    } catch (error) {
+      reportError(error);
       setIsDeleting(false);
       showToast({ message: 'Could not delete your data. Nothing was changed, so you can try again.', isError: true });
     }

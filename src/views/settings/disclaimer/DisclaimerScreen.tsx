@@ -4,8 +4,8 @@ import { Screen } from '../../../component/layout/Screen';
 import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { getLocalDate } from '../../../utils/date/recordTime';
-import { useSettings } from '../useSettings';
 import type { RootScreenProps } from '../../routes/routeParams';
+import { useSettings } from '../useSettings';
 import { DisclaimerCard } from './DisclaimerCard';
 
 export function DisclaimerScreen({ navigation }: RootScreenProps<'Disclaimer'>): ReactNode {

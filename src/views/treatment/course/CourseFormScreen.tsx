@@ -7,13 +7,13 @@ import { DateField, OptionalDateField } from '../../../component/form/DateTimeFi
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { useGetCourseDetailQuery, useSaveCourseMutation } from '../../../redux/treatment/courseEndpoints';
+import { createId } from '../../../utils/record/createId';
 import { validateCourse } from '../../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';
-import { createId } from '../../../utils/record/createId';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 
 interface CourseFormProps {
   title: string;

@@ -8,11 +8,12 @@ import { Card } from '../../../component/layout/Card';
 import { Screen } from '../../../component/layout/Screen';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useDeleteCourseMutation, useGetCourseDetailQuery } from '../../../redux/treatment/courseEndpoints';
+import { useGetCourseDetailQuery } from '../../../redux/treatment/courseEndpoints';
 import { describeCourseProgress } from '../../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';
-import type { RootScreenProps } from '../../routes/routeParams';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { DeleteButton } from '../../recordForm/RecordFormScreen';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { PlanSection } from './PlanSection';
 
 function CourseSummary({ course, onEdit }: { course: TreatmentCourse; onEdit(): void }): ReactNode {
@@ -38,12 +39,7 @@ function CourseSummary({ course, onEdit }: { course: TreatmentCourse; onEdit(): 
 
 export function CourseScreen({ route, navigation }: RootScreenProps<'Course'>): ReactNode {
   const { courseId } = route.params;
-  const [deleteCourse] = useDeleteCourseMutation();
-  const deletion = {
-    recordName: 'course',
-    message: 'Its notes and taper plan are deleted with it. Recorded doses stay. This cannot be undone.',
-    deleteRecord: () => deleteCourse(courseId).unwrap(),
-  };
+  const deletion = useRecordDeletion()('course', courseId);
   return (
     <Screen title="Course" onBack={navigation.goBack}>
       <QueryResult query={useGetCourseDetailQuery(courseId)}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
 import { Dialog } from '../../../component/feedback/Dialog';

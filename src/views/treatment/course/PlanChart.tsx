@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { DoseChartCard } from '../../../component/chart/DoseChartCard';
 import { useToday } from '../../../component/platform/PlatformProvider';

@@ -5,7 +5,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
 import { EmptyState } from '../../../component/feedback/EmptyState';

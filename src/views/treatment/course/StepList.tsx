@@ -7,9 +7,9 @@ import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { countDays, isInRange } from '../../../utils/date/dateRange';
+import { formatCount, joinDetails } from '../../../utils/text/format';
 import { formatConversion, formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
-import { formatCount, joinDetails } from '../../../utils/text/format';
 
 interface StepListProps {
   steps: readonly TaperStep[];

@@ -1,17 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { RecordTimeField } from '../../../component/form/DateTimeFields';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { useGetDoseContextQuery, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
 import { addDays } from '../../../utils/date/localDate';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { validateDoseForm, type DoseFormValues } from '../../../utils/treatment/dose/doseForm';
+import { type DoseFormValues, validateDoseForm } from '../../../utils/treatment/dose/doseForm';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { LaterDoseNotice } from './LaterDoseNotice';
 import { AlternateDayFields, AmountField, DrugFields } from './RegimenFields';
 import { useDoseSaving } from './useDoseSaving';

@@ -5,13 +5,18 @@ import { SelectField } from '../../../component/form/SelectField';
 import { SwitchRow } from '../../../component/form/SwitchRow';
 import { TextField } from '../../../component/form/TextField';
 import { ListCard } from '../../../component/layout/Card';
+import type { FieldErrors } from '../../../utils/form/validation';
+import { capitalizeFirstLetter } from '../../../utils/text/format';
 import { formatConversion } from '../../../utils/treatment/dose/formatDose';
 import { parseDose } from '../../../utils/treatment/dose/parseDose';
 import { createRegimen } from '../../../utils/treatment/dose/regimen';
-import { getChosenDrug, OTHER_DRUG_OPTION, type RegimenField, type RegimenValues } from '../../../utils/treatment/dose/regimenForm';
+import {
+  getChosenDrug,
+  OTHER_DRUG_OPTION,
+  type RegimenField,
+  type RegimenValues,
+} from '../../../utils/treatment/dose/regimenForm';
 import { STEROID_DRUGS, toPrednisoneEquivalent } from '../../../utils/treatment/dose/steroidDrugs';
-import type { FieldErrors } from '../../../utils/form/validation';
-import { capitalizeFirstLetter } from '../../../utils/text/format';
 
 const DRUG_OPTIONS = [...STEROID_DRUGS, OTHER_DRUG_OPTION].map(value => ({
   value,

@@ -2,13 +2,13 @@ import { useRef } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
-import { requestDoseEditReview, useSaveDosesMutation } from '../../../redux/treatment/doseEndpoints';
 import { useAppDispatch } from '../../../redux/hooks';
+import { requestDoseEditReview, useSaveDosesMutation } from '../../../redux/treatment/doseEndpoints';
+import { formatCount } from '../../../utils/text/format';
 import { formatAmounts } from '../../../utils/treatment/dose/formatDose';
 import { LARGE_CHANGE_FACTOR } from '../../../utils/treatment/dose/largeChange';
 import type { DoseEditReview } from '../../../utils/treatment/dose/reviewDoseEdit';
 import type { SteroidDose, TimedRegimen } from '../../../utils/treatment/dose/types';
-import { formatCount } from '../../../utils/text/format';
 
 /** Returns a function that asks the questions that an edit raises, then stores it. It resolves to false on Cancel. */
 export function useDoseSaving(): (edit: TimedRegimen) => Promise<boolean> {

@@ -7,9 +7,9 @@ import { Touchable } from '../../../component/form/Touchable';
 import { Fill } from '../../../component/layout/Flex';
 import { Icon } from '../../../component/theme/Icon';
 import { Text } from '../../../component/theme/Text';
+import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../../utils/tokens/metrics';
 import { formatAmounts, formatDoseMg, formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { DoseRegimen } from '../../../utils/treatment/dose/types';
-import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../../utils/tokens/metrics';
 
 interface DoseOptionProps {
   caption: string;

@@ -6,9 +6,9 @@ import { Column, SplitRow } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import type { LocalDate } from '../../../utils/date/types';
-import type { DoseRegimen } from '../../../utils/treatment/dose/types';
-import { isCarriedAsPlanned, type DoseChoice, type UnrecordedDay } from '../../../utils/treatment/taper/unrecordedDays';
 import { capitalizeFirstLetter } from '../../../utils/text/format';
+import type { DoseRegimen } from '../../../utils/treatment/dose/types';
+import { type DoseChoice, isCarriedAsPlanned, type UnrecordedDay } from '../../../utils/treatment/taper/unrecordedDays';
 import { DoseOption } from './DoseOption';
 
 interface UnrecordedDayRowProps {

@@ -1,5 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
 import { Button } from '../../../component/form/Button';
@@ -13,6 +13,7 @@ import { Text } from '../../../component/theme/Text';
 import { useListUnrecordedDaysQuery } from '../../../redux/treatment/courseEndpoints';
 import { useSaveDosesMutation } from '../../../redux/treatment/doseEndpoints';
 import type { LocalDate } from '../../../utils/date/types';
+import { formatCount } from '../../../utils/text/format';
 import {
   chooseForAllDays,
   createChosenDoses,
@@ -20,11 +21,10 @@ import {
   type DoseChoices,
   type UnrecordedDay,
 } from '../../../utils/treatment/taper/unrecordedDays';
-import { formatCount } from '../../../utils/text/format';
 import { useAction } from '../../hooks/useAction';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { UnrecordedDayRow } from './UnrecordedDayRow';
 
 const TITLE = 'Days with no record';

@@ -7,9 +7,9 @@ import { Section } from '../../../component/layout/Section';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { useCountSeriesIntakesQuery } from '../../../redux/treatment/medicationEndpoints';
+import { joinDetails } from '../../../utils/text/format';
 import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
 import type { IntakeCounts, Medication, MedicationSeries } from '../../../utils/treatment/medication/types';
-import { joinDetails } from '../../../utils/text/format';
 
 function DoseRow({ row, counts }: { row: Medication; counts: IntakeCounts | undefined }): ReactNode {
   const { navigate } = useNavigation();

@@ -16,10 +16,10 @@ import { validateIntake } from '../../../utils/treatment/medication/intakeForm';
 import { getRowForDate } from '../../../utils/treatment/medication/seriesRows';
 import type { IntakeStatus } from '../../../utils/treatment/medication/types';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 
 const TITLE = 'Medication record';
 const STATUS_OPTIONS = createOptions<IntakeStatus>({ taken: 'Taken', skipped: 'Skipped' });

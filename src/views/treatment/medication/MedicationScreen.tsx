@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Screen } from '../../../component/layout/Screen';
@@ -9,8 +9,8 @@ import {
   useListMedicationSeriesQuery,
 } from '../../../redux/treatment/medicationEndpoints';
 import { SERIES_DELETION_TEXT } from '../../../utils/treatment/medication/deletionTexts';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { DeleteButton } from '../../recordForm/RecordFormScreen';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { DoseHistorySection } from './DoseHistorySection';
 import { IntakeSection } from './IntakeSection';
 import { MedicationSummary } from './MedicationSummary';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
 import { Card } from '../../../component/layout/Card';
@@ -7,9 +7,9 @@ import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
+import { joinDetails } from '../../../utils/text/format';
 import { describeSeriesStatus, getCurrentRow, isSeriesStopped } from '../../../utils/treatment/medication/seriesStatus';
 import type { MedicationSeries } from '../../../utils/treatment/medication/types';
-import { joinDetails } from '../../../utils/text/format';
 import { StopMedicationDialog } from './StopMedicationDialog';
 
 export function MedicationSummary({ series }: { series: MedicationSeries }): ReactNode {

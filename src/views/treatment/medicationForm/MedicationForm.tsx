@@ -7,7 +7,11 @@ import { Button } from '../../../component/form/Button';
 import { DateField, OptionalDateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
-import { useDeleteMedicationRowMutation, useSaveMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
+import {
+  useDeleteMedicationRowMutation,
+  useSaveMedicationMutation,
+} from '../../../redux/treatment/medicationEndpoints';
+import { createId } from '../../../utils/record/createId';
 import { getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
 import { getRowDeletionText } from '../../../utils/treatment/medication/deletionTexts';
 import {
@@ -20,7 +24,6 @@ import {
 import { getLastRow } from '../../../utils/treatment/medication/seriesRows';
 import { isSeriesStopped } from '../../../utils/treatment/medication/seriesStatus';
 import type { Medication, MedicationSeries } from '../../../utils/treatment/medication/types';
-import { createId } from '../../../utils/record/createId';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
 import { MedicationNameField } from './MedicationNameField';

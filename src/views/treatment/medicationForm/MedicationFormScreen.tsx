@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useToday } from '../../../component/platform/PlatformProvider';
 import { useListMedicationSeriesQuery } from '../../../redux/treatment/medicationEndpoints';
-import type { RootScreenProps } from '../../routes/routeParams';
 import { FormLoader } from '../../recordForm/FormLoader';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { MedicationForm } from './MedicationForm';
 
 export function MedicationFormScreen({ route: { params } }: RootScreenProps<'MedicationForm'>): ReactNode {

@@ -10,10 +10,10 @@ import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
+import { joinDetails } from '../../../utils/text/format';
 import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
 import { describeSeriesStatus, getCurrentRow } from '../../../utils/treatment/medication/seriesStatus';
 import type { MedicationSeries } from '../../../utils/treatment/medication/types';
-import { joinDetails } from '../../../utils/text/format';
 
 interface SeriesListProps {
   seriesList: readonly MedicationSeries[];

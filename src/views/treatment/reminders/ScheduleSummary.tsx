@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { toRecordTime, getLocalDate, getLocalTime } from '../../../utils/date/recordTime';
+import { getLocalDate, getLocalTime, toRecordTime } from '../../../utils/date/recordTime';
 import type { Reminder } from '../../../utils/treatment/reminders/buildReminderSchedule';
 import { parseReminderKind } from '../../../utils/treatment/reminders/reminderKinds';
 

@@ -3,8 +3,8 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 import { useEffect } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
-import { subscribeToReminderTaps } from '../../../redux/treatment/reminderEndpoints';
 import { useAppDispatch } from '../../../redux/hooks';
+import { subscribeToReminderTaps } from '../../../redux/treatment/reminderEndpoints';
 import { REMINDER_TEXTS, type ReminderKind } from '../../../utils/treatment/reminders/reminderKinds';
 import type { RootParams, RouteName } from '../../routes/routeParams';
 

@@ -1,19 +1,21 @@
+import { useAppDispatch } from '../../../redux/hooks';
 import {
   requestNotificationPermission,
   useUpdateReminderSettingsMutation,
 } from '../../../redux/treatment/reminderEndpoints';
-import { useAppDispatch } from '../../../redux/hooks';
 import { hasEnabledReminder, type ReminderSettings } from '../../../utils/treatment/reminders/reminderSettings';
 import { useAction } from '../../hooks/useAction';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 
 /** Returns a function that stores `changes`, after requesting the permission if they enable a reminder. */
 export function useReminderSettingsUpdate(): (changes: Partial<ReminderSettings>) => Promise<void> {
   const [updateSettings] = useUpdateReminderSettingsMutation();
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter();
   const runAction = useAction();
   return async changes => {
     // After a failed request the permission is still missing, which BlockedRemindersNotice shows.
-    if (hasEnabledReminder(changes)) await dispatch(requestNotificationPermission()).catch(() => undefined);
+    if (hasEnabledReminder(changes)) await dispatch(requestNotificationPermission()).catch(reportError);
     await runAction(() => updateSettings(changes).unwrap());
   };
 }

@@ -8,10 +8,10 @@ import { TextField } from '../../../component/form/TextField';
 import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { Column, SplitRow } from '../../../component/layout/Flex';
 import { Text } from '../../../component/theme/Text';
-import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import type { FieldErrors } from '../../../utils/form/validation';
-import type { PhaseField, PhaseValues } from '../../../utils/treatment/taper/phaseForm';
 import { CARD_RADIUS } from '../../../utils/tokens/metrics';
+import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
+import type { PhaseField, PhaseValues } from '../../../utils/treatment/taper/phaseForm';
 import { AlternateDayFields, AmountField, DrugFields } from '../dose/RegimenFields';
 
 const KIND_OPTIONS = createOptions<PhaseValues['kind']>({ decreasing: 'Step down', single: 'One step' });

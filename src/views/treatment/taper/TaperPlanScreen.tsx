@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
@@ -14,11 +14,16 @@ import type { LocalDate } from '../../../utils/date/types';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import { createBlankPhaseValues } from '../../../utils/treatment/taper/phaseForm';
-import { createReplacementValues, getPhaseErrors, toPlanValues, validatePlanForm } from '../../../utils/treatment/taper/planForm';
-import type { RootScreenProps } from '../../routes/routeParams';
+import {
+  createReplacementValues,
+  getPhaseErrors,
+  toPlanValues,
+  validatePlanForm,
+} from '../../../utils/treatment/taper/planForm';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
+import type { RootScreenProps } from '../../routes/routeParams';
 import { PhaseFields } from './PhaseFields';
 import { PlanPreviewDialog } from './PlanPreviewDialog';
 

@@ -1,20 +1,20 @@
 import { isStopped } from '../treatment/dose/regimen';
 import { toPrednisoneEquivalent } from '../treatment/dose/steroidDrugs';
 import type { DoseRun } from '../treatment/dose/types';
-import type { Milestones } from './types';
+import type { SeriesSummary } from './types';
 
 /** `items` are in chronological order. Returns null if there are none. */
-export function findMilestones<Item>(
+export function summarizeSeries<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,
-): Milestones<Item> | null {
+): SeriesSummary<Item> | null {
   const [first] = items;
   if (first === undefined) return null;
   const highest = items.reduce((best, item) => (getValue(item) > getValue(best) ? item : best));
   return { first, highest, latest: items.at(-1) ?? first };
 }
 
-export interface DoseMilestones extends Milestones<DoseRun> {
+export interface DoseSeriesSummary extends SeriesSummary<DoseRun> {
   /** The drugs that were taken but cannot be compared with `highest`, for lack of a conversion factor. */
   incomparableDrugs: string[];
 }
@@ -28,16 +28,16 @@ function hasFactor(run: DoseRun): boolean {
 }
 
 /**
- * Returns the milestones of the confirmed `runs`. Doses are compared as prednisone-equivalents. If no drug taken has a
+ * Returns the seriesSummary of the confirmed `runs`. Doses are compared as prednisone-equivalents. If no drug taken has a
  * factor, only the doses of the last one are compared.
  */
-export function findDoseMilestones(runs: readonly DoseRun[]): DoseMilestones | null {
+export function summarizeDoseSeries(runs: readonly DoseRun[]): DoseSeriesSummary | null {
   const confirmedRuns = runs.filter(run => !run.isUnconfirmed);
   const takenRuns = confirmedRuns.filter(run => !isStopped(run));
   const isComparable = takenRuns.some(hasFactor) ? hasFactor : (run: DoseRun) => run.drug === takenRuns.at(-1)?.drug;
-  const milestones = findMilestones(confirmedRuns, run =>
+  const seriesSummary = summarizeSeries(confirmedRuns, run =>
     isComparable(run) && !isStopped(run) ? (toPrednisoneEquivalent(run.drug, getPeakMg(run)) ?? getPeakMg(run)) : 0,
   );
   const incomparableDrugs = [...new Set(takenRuns.filter(run => !isComparable(run)).map(run => run.drug))];
-  return milestones && { ...milestones, incomparableDrugs };
+  return seriesSummary && { ...seriesSummary, incomparableDrugs };
 }

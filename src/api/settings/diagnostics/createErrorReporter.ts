@@ -1,0 +1,47 @@
+import { version as appVersion } from '../../../../package.json';
+import { formatLogEntry } from '../../../utils/settings/diagnostics/errorLog';
+import { createSerialQueue } from '../../../utils/task/createSerialQueue';
+import { getJournalPath } from '../../files/paths';
+import type { PlatformServices } from '../../platform/PlatformServices';
+
+export const ERROR_LOG_FILE_NAME = 'firn-error-log.txt';
+export const ENTRY_SEPARATOR = '\n\n';
+export const MAX_ENTRY_COUNT = 50;
+
+/** Keeps a small local log of caught and uncaught errors. It holds no message, and so no health value. */
+export interface ErrorReporter {
+  /** Never throws. An error object that several layers catch is logged once. */
+  reportError(error: unknown): void;
+  /** Waits for pending writes, and returns the entries, newest first. */
+  listEntries(): Promise<string[]>;
+  clearEntries(): Promise<void>;
+}
+
+export function createErrorReporter({ clock, fileStore }: PlatformServices): ErrorReporter {
+  const path = getJournalPath(fileStore, ERROR_LOG_FILE_NAME);
+  const enqueue = createSerialQueue();
+  const reportedErrors = new WeakSet<object>();
+
+  async function readEntries(): Promise<string[]> {
+    return (await fileStore.getFileSize(path)) ? (await fileStore.readText(path)).split(ENTRY_SEPARATOR) : [];
+  }
+
+  async function prependEntry(entry: string): Promise<void> {
+    const entries = [entry, ...(await readEntries())].slice(0, MAX_ENTRY_COUNT);
+    await fileStore.createDirectory(getJournalPath(fileStore, ''));
+    await fileStore.writeText(path, entries.join(ENTRY_SEPARATOR));
+  }
+
+  return {
+    reportError(error) {
+      const errorObject = Object(error) as object;
+      if (reportedErrors.has(errorObject)) return;
+      reportedErrors.add(errorObject);
+      const entry = formatLogEntry(error, clock.getNow(), appVersion);
+      // A failure to write the log has no other destination.
+      enqueue(() => prependEntry(entry)).catch(() => undefined);
+    },
+    listEntries: () => enqueue(readEntries),
+    clearEntries: () => enqueue(() => fileStore.removePath(path)),
+  };
+}

@@ -1,0 +1,24 @@
+import { activate, DISCARD_FORM, OPEN_MORE, press, visitDialog, visitForm, visitScreen } from './steps';
+
+export const TREATMENT_PATH = [
+  { ...OPEN_MORE, view: 'more' },
+  ...visitScreen(
+    'Meds & courses',
+    'treatments',
+    press('Add medication'),
+    activate('radio', 'Certain days', 'medication form'),
+    ...DISCARD_FORM,
+    ...visitScreen('Methotrexate', 'medication', ...visitDialog('Stop', 'stop medication')),
+    ...visitForm('Add course', 'course form'),
+    ...visitScreen(
+      /^Prednisone taper, Since/,
+      'course',
+      ...visitDialog('Hold this step', 'hold step'),
+      ...visitForm('Review days with no record', 'unrecorded doses'),
+      press('Edit plan', 'taper plan'),
+      ...visitDialog('Preview plan', 'plan preview'),
+      press('Cancel'),
+    ),
+  ),
+  ...visitScreen('Reminders', undefined, activate('switch', 'Weekly FSS check-in', 'reminders')),
+];
