@@ -13,10 +13,11 @@ export interface JournalContext extends PlatformServices, SystemDialogTracker {
 }
 
 export function createJournalContext<Services extends PlatformServices>(services: Services): Services & JournalContext {
+  const { clock, sqlDatabase } = services;
   return {
     ...services,
     ...trackSystemDialogs(services),
-    database: createDatabase(async () => prepareConnection(await services.sqlDatabase.openJournal())),
+    database: createDatabase(async () => prepareConnection(await sqlDatabase.openJournal(), clock), clock),
     errorReporter: createErrorReporter(services),
     settingsStore: createSettingsStore(services.keyValueStore),
   };

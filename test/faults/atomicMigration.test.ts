@@ -14,9 +14,9 @@ const NEXT_MIGRATION = [
 ];
 
 /** Reads the file through a raw connection, which applies no migration. */
-async function readUnmigratedState({ fileStore, sqlDatabase }: TestContext) {
+async function readUnmigratedState({ clock, fileStore, sqlDatabase }: TestContext) {
   const connection = await sqlDatabase.openJournal();
-  const database = createExecutor(connection);
+  const database = createExecutor(connection, clock);
   const state = { version: await getSchemaVersion(database), ...(await readJournalState({ database, fileStore })) };
   await connection.close();
   return state;
@@ -35,7 +35,7 @@ describe.each(['error', 'crash'] as const)('with fault mode %s at each operation
     // Each failed attempt is followed by another on the same file, as at the next launch.
     for (let operationIndex = 0; ; operationIndex++) {
       const injector = injectFaults(context);
-      const executor = createExecutor(await injector.services.sqlDatabase.openJournal());
+      const executor = createExecutor(await injector.services.sqlDatabase.openJournal(), injector.services.clock);
       injector.scheduleFault(operationIndex, mode);
       const [{ status }] = await Promise.allSettled([migrateDatabase(executor, migrations)]);
       await injector.closeConnections();

@@ -1,8 +1,11 @@
+import type { Clock } from '../../utils/date/types';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { SqlConnection, SqlValue } from '../platform/SqlDatabase';
 
 /** Runs statements, either on the database or inside one of its transactions. */
 export interface SqlExecutor {
+  /** Decides which rows are future-dated. */
+  clock: Clock;
   queryRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
   /** Returns the first row, or null if there is none. */
   queryRow<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row | null>;
@@ -26,10 +29,11 @@ export interface Database extends SqlExecutor {
   close(): Promise<void>;
 }
 
-export function createExecutor(connection: SqlConnection): SqlExecutor {
+export function createExecutor(connection: SqlConnection, clock: Clock): SqlExecutor {
   const queryRows = async <Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> =>
     (await connection.execute(sql, parameters)).rows as Row[];
   return {
+    clock,
     queryRows,
     queryRow: async <Row>(sql: string, parameters?: readonly SqlValue[]) =>
       (await queryRows<Row>(sql, parameters))[0] ?? null,
@@ -54,7 +58,7 @@ export async function runInTransaction<Result>(
   }
 }
 
-export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+export function createDatabase(openConnection: () => Promise<SqlConnection>, clock: Clock): Database {
   const enqueue = createSerialQueue();
   let connection: SqlConnection | null = null;
 
@@ -62,7 +66,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     enqueue(async () => operation((connection ??= await openConnection())));
 
   const runExclusive: Database['runExclusive'] = operation =>
-    runOnConnection(opened => operation(createExecutor(opened)));
+    runOnConnection(opened => operation(createExecutor(opened, clock)));
 
   const queuedConnection: SqlConnection = {
     execute: (sql, parameters) => runOnConnection(opened => opened.execute(sql, parameters)),
@@ -76,7 +80,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   return {
     ...queuedConnection,
-    ...createExecutor(queuedConnection),
+    ...createExecutor(queuedConnection, clock),
     runExclusive,
     runTransaction: operation => runExclusive(executor => runInTransaction(executor, operation)),
     open: () => runOnConnection(() => Promise.resolve()),

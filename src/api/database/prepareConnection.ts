@@ -1,3 +1,4 @@
+import type { Clock } from '../../utils/date/types';
 import type { SqlConnection } from '../platform/SqlDatabase';
 import { createExecutor } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
@@ -14,8 +15,8 @@ const CONNECTION_PRAGMAS = [
 ];
 
 /** Configures and migrates `connection`. On failure it closes the connection and keeps the stored data. */
-export async function prepareConnection(connection: SqlConnection): Promise<SqlConnection> {
-  const executor = createExecutor(connection);
+export async function prepareConnection(connection: SqlConnection, clock: Clock): Promise<SqlConnection> {
+  const executor = createExecutor(connection, clock);
   try {
     for (const pragma of CONNECTION_PRAGMAS) await executor.execute(`PRAGMA ${pragma}`);
     await migrateDatabase(executor);

@@ -1,4 +1,6 @@
+import { getFutureLimit } from '../../utils/date/recordTime';
 import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { SqlExecutor } from './Database';
 
 export type TimeColumns = {
   occurred_at: number;
@@ -16,4 +18,9 @@ export function toTimeColumns(time: RecordTime): TimeColumns {
 
 export function fromTimeColumns(row: TimeColumns): RecordTime {
   return { instant: row.occurred_at, utcOffsetMinutes: row.utc_offset_minutes, localDate: row.local_date };
+}
+
+/** Returns the SQL condition that omits future-dated rows, which count in no range, total, due list or reminder. */
+export function excludeFutureDated({ clock }: SqlExecutor, instantColumn = 'occurred_at'): string {
+  return `${instantColumn} <= ${getFutureLimit(clock.getNow())}`;
 }

@@ -60,8 +60,13 @@ export function isLocalTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
+/** Returns the latest instant that a record of a past event can have. */
+export function getFutureLimit(now: Instant): Instant {
+  return moment.utc(now).add(FUTURE_LIMIT_MINUTES, 'minutes').valueOf();
+}
+
 export function isBeyondFutureLimit(instant: Instant, now: Instant): boolean {
-  return moment.utc(now).add(FUTURE_LIMIT_MINUTES, 'minutes').isBefore(instant);
+  return instant > getFutureLimit(now);
 }
 
 /** Returns the user-facing error for the `time` of a past event, or undefined if it is valid. */

@@ -93,7 +93,9 @@ export async function prepareSnapshot(
   let snapshot: SqlSnapshot | undefined;
   try {
     snapshot = await sqlDatabase.openSnapshot(path);
-    await validateAndMigrate(createExecutor(snapshot.connection), database, task).finally(snapshot.connection.close);
+    await validateAndMigrate(createExecutor(snapshot.connection, database.clock), database, task).finally(
+      snapshot.connection.close,
+    );
     return snapshot;
   } catch (error) {
     await snapshot?.dispose();

@@ -22,13 +22,13 @@ async function estimateRequiredBytes({ database, fileStore }: JournalContext): P
 
 /** Reads the snapshot in `directory`, never the live journal, to which a watch entry can be added meanwhile. */
 async function exportSnapshotContent(
-  { fileStore, sqlDatabase }: JournalContext,
+  { clock, fileStore, sqlDatabase }: JournalContext,
   directory: string,
   task: TaskOptions,
 ): Promise<{ counts: Manifest['counts']; photoPaths: string[] }> {
   const snapshot = await sqlDatabase.openSnapshot(`${directory}/${DATABASE_FILE_NAME}`);
   try {
-    const executor = createExecutor(snapshot.connection);
+    const executor = createExecutor(snapshot.connection, clock);
     await executor.execute('PRAGMA temp_store = MEMORY');
     await writeCsvFiles(executor, fileStore, `${directory}/${CSV_DIRECTORY_NAME}`, null, task);
     return { counts: await countRowsByTable(executor), photoPaths: await listReferencedPhotoPaths(executor) };

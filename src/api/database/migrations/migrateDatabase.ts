@@ -12,9 +12,13 @@ export function assertSupportedVersion(version: number, latestVersion = MIGRATIO
   }
 }
 
-async function applyMigration(executor: SqlExecutor, statements: Migration, version: number): Promise<void> {
+export async function runMigrationSteps(executor: SqlExecutor, steps: Migration): Promise<void> {
+  for (const step of steps) await (typeof step === 'string' ? executor.execute(step) : step(executor));
+}
+
+async function applyMigration(executor: SqlExecutor, steps: Migration, version: number): Promise<void> {
   const countsBefore = await countRowsByTable(executor);
-  for (const statement of statements) await executor.execute(statement);
+  await runMigrationSteps(executor, steps);
   const countsAfter = await countRowsByTable(executor);
   for (const [table, countBefore] of Object.entries(countsBefore)) {
     const countAfter = countsAfter[table] ?? 0;
@@ -34,10 +38,10 @@ export async function migrateDatabase(
 ): Promise<void> {
   const storedVersion = await getSchemaVersion(executor);
   assertSupportedVersion(storedVersion, migrations.length);
-  for (const [index, statements] of migrations.entries()) {
+  for (const [index, steps] of migrations.entries()) {
     if (index < storedVersion) continue;
     // With foreign keys on, rebuilding a parent table cascades to its children and deletes them.
     await executor.execute('PRAGMA foreign_keys = OFF');
-    await runInTransaction(executor, transaction => applyMigration(transaction, statements, index + 1));
+    await runInTransaction(executor, transaction => applyMigration(transaction, steps, index + 1));
   }
 }

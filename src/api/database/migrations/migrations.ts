@@ -1,3 +1,4 @@
+import type { SqlOperation } from '../Database';
 import { CATALOG_SCHEMA } from './version1/catalogSchema';
 import { DOSE_SCHEMA } from './version1/doseSchema';
 import { ENTRY_SCHEMA } from './version1/entrySchema';
@@ -9,8 +10,8 @@ import { TEST_RESULT_SCHEMA } from './version1/testResultSchema';
 import { VISIT_SCHEMA } from './version1/visitSchema';
 import { WATCH_SCHEMA } from './version1/watchSchema';
 
-/** SQL statements, one per string. */
-export type Migration = readonly string[];
+/** SQL statements, one per string, and operations for what SQL cannot compute. */
+export type Migration = readonly (string | SqlOperation<void>)[];
 
 /** The step at index N upgrades `user_version` N to N + 1. A released step never changes; append a new one. */
 export const MIGRATIONS: readonly Migration[] = [

@@ -1,5 +1,6 @@
 import type { Instant } from '../../../utils/date/types';
 import { type Database, runInTransaction, type SqlExecutor } from '../../database/Database';
+import { runMigrationSteps } from '../../database/migrations/migrateDatabase';
 import { MIGRATIONS } from '../../database/migrations/migrations';
 import { setProperty } from '../../database/propertyRepository';
 import { listTableNames } from '../../database/schemaInfo';
@@ -10,7 +11,7 @@ async function recreateTables(transaction: SqlExecutor): Promise<void> {
     await transaction.execute(`CREATE TEMP TABLE retained_${table} AS SELECT * FROM ${table}`);
   }
   for (const table of await listTableNames(transaction)) await transaction.execute(`DROP TABLE ${table}`);
-  for (const statement of MIGRATIONS.flat()) await transaction.execute(statement);
+  await runMigrationSteps(transaction, MIGRATIONS.flat());
   for (const table of RETAINED_TABLES) {
     await transaction.execute(`INSERT INTO ${table} SELECT * FROM retained_${table}`);
     await transaction.execute(`DROP TABLE retained_${table}`);
