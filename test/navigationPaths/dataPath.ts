@@ -1,5 +1,5 @@
-import { BEARABLE_CSV } from '../fixtures/importFiles';
-import { OPEN_MORE, press, visitDialog, visitScreen } from './steps';
+import { IMPORT_STEPS } from './importSteps';
+import { OPEN_MORE, visitDialog, visitScreen } from './steps';
 
 export const DATA_PATH = [
   OPEN_MORE,
@@ -9,17 +9,7 @@ export const DATA_PATH = [
     ...visitDialog('Back up now', 'recovery code'),
     ...visitScreen('Restore a backup', 'restore'),
   ),
-  ...visitScreen(
-    'Import',
-    'import',
-    { ...press('Choose a CSV file'), csvText: BEARABLE_CSV },
-    ...visitDialog(/^Cramp/, 'import symptom'),
-    press('weekday', 'import column'),
-    press('Close', 'import preview'),
-    press(/^Import$/),
-    press('Undo import'),
-    press('Cancel', 'import result'),
-  ),
+  ...IMPORT_STEPS,
   ...visitScreen(
     'Settings',
     'settings',
