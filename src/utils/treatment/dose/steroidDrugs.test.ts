@@ -1,4 +1,4 @@
-import { findSteroidDrug, toPrednisoneEquivalent } from './steroidDrugs';
+import { findSteroidDrug, isGenericSteroidName, toPrednisoneEquivalent } from './steroidDrugs';
 
 test.each([
   ['prednisone', 5],
@@ -8,13 +8,16 @@ test.each([
   ['dexamethasone', 0.75],
   ['hydrocortisone', 20],
   ['cortisone', 25],
-])('%s %d mg equals 5 mg of prednisone', (drug, doseMg) => {
+])('toPrednisoneEquivalent(%s, %d) is 5', (drug, doseMg) => {
   expect(toPrednisoneEquivalent(drug, doseMg)).toBeCloseTo(5, 10);
 });
 
-test.each(['betamethasone', 'deflazacort', 'Budesonide', 'constructor'])('%s has no conversion factor', drug => {
-  expect(toPrednisoneEquivalent(drug, 6)).toBeNull();
-});
+test.each(['betamethasone', 'deflazacort', 'Budesonide', 'constructor'])(
+  'toPrednisoneEquivalent(%s, 6) is null',
+  drug => {
+    expect(toPrednisoneEquivalent(drug, 6)).toBeNull();
+  },
+);
 
 test.each([
   [' PREDNISONE ', 'prednisone'],
@@ -22,6 +25,26 @@ test.each([
   ['Methylprednisolone', 'methylprednisolone'],
   ['methyl-prednisolone', 'methylprednisolone'],
   ['Hydro cortisone', 'hydrocortisone'],
+  ['Prednison', 'prednisone'],
+  ['Prednisona 5 mg', 'prednisone'],
+  ['Deltasone', 'prednisone'],
+  ['Cortancyl', 'prednisone'],
+  ['Prednisolon', 'prednisolone'],
+  ['Prednisolona', 'prednisolone'],
+  ['Solupred', 'prednisolone'],
+  ['Cortisone (Solupred)', 'prednisolone'],
+  ['Methylprednisolon', 'methylprednisolone'],
+  ['Méthylprednisolone', 'methylprednisolone'],
+  ['Metilprednisolona', 'methylprednisolone'],
+  ['Médrol', 'methylprednisolone'],
+  ['Urbason', 'methylprednisolone'],
+  ['Dexamethason', 'dexamethasone'],
+  ['Decadron', 'dexamethasone'],
+  ['Hydrocortison', 'hydrocortisone'],
+  ['Cortef', 'hydrocortisone'],
+  ['Solu-Medrol', null],
+  ['Depo Medrol', null],
+  ['Pred', null],
   ['Fludrocortisone', null],
   ['Methotrexate', null],
   ['Prednisolone eye drops', null],
@@ -30,4 +53,17 @@ test.each([
   ['Methylprednisolone IV', null],
 ])('findSteroidDrug(%j) is %j', (text, expected) => {
   expect(findSteroidDrug(text)).toBe(expected);
+});
+
+test.each([
+  ['Pred (mg)', true],
+  ['Steroids', true],
+  ['Kortison', true],
+  ['Cortisone', true],
+  ['Corticoïdes', true],
+  ['Steroid (Medrol)', false],
+  ['Steroid inhaler', false],
+  ['Predicted', false],
+])('isGenericSteroidName(%j) is %j', (text, expected) => {
+  expect(isGenericSteroidName(text)).toBe(expected);
 });
