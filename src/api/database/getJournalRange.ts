@@ -1,18 +1,24 @@
+import { createRecordTime } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
 import type { SqlExecutor } from './Database';
 import { RECORD_TABLES } from './tableRegistry';
+import { excludeFutureDated } from './timeColumns';
 
-// SQLite answers min() or max() with one index seek only when it is alone in its SELECT.
-const BOUNDARY_DATES = RECORD_TABLES.filter(table => !table.isPlannable)
-  .flatMap(({ name, dateColumn }) => [
-    `SELECT min(${dateColumn}) AS local_date FROM ${name}`,
-    `SELECT max(${dateColumn}) FROM ${name}`,
-  ])
-  .join(' UNION ALL ');
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-/** Returns the first and last day on which anything was recorded, or null for an empty journal. Plans do not count. */
+/**
+ * Returns the first and last day on which anything was recorded, or null for an empty journal. Plans and future-dated
+ * records do not count. A record without an instant is future-dated if its date has begun in no time zone.
+ */
 export function getJournalRange(executor: SqlExecutor): Promise<DateRange | null> {
+  const latestDate = createRecordTime(executor.clock.getNow(), MAX_UTC_OFFSET_MINUTES).localDate;
+  const boundaryDates = RECORD_TABLES.filter(table => !table.isPlannable).flatMap(({ name, dateColumn, timing }) => {
+    const rows = `FROM ${name} WHERE ${timing === 'timed' ? excludeFutureDated(executor) : `${dateColumn} <= '${latestDate}'`}`;
+    // SQLite answers min() or max() from the end of an index only when it is alone in its SELECT.
+    return [`SELECT min(${dateColumn}) AS local_date ${rows}`, `SELECT max(${dateColumn}) ${rows}`];
+  });
   return executor.queryRow<DateRange>(
-    `SELECT min(local_date) AS startDate, max(local_date) AS endDate FROM (${BOUNDARY_DATES}) HAVING startDate IS NOT NULL`,
+    `SELECT min(local_date) AS startDate, max(local_date) AS endDate FROM (${boundaryDates.join(' UNION ALL ')})
+     HAVING startDate IS NOT NULL`,
   );
 }

@@ -39,6 +39,11 @@ export async function loadExportOverview(
   const hasRecords = (sectionId: SectionId): boolean =>
     RECORD_TABLES.some(({ kind, name }) => SECTIONS_BY_KIND[kind] === sectionId && tables.includes(name));
   const availability: Record<SectionId, boolean> = {
+    diagnosis: false,
+    events: false,
+    byDose: false,
+    ability: false,
+    eventNotes: false,
     symptoms: true,
     fss: true,
     mmrc: true,

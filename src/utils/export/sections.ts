@@ -6,11 +6,15 @@ export type SectionGroup = 'firstPage' | 'laterPages' | 'appendices';
 
 /** The parts of the PDF that the user can switch off, in print order. */
 export const REPORT_SECTIONS = {
+  diagnosis: { label: 'Diagnosis line', group: 'firstPage' },
+  events: { label: 'Events', group: 'firstPage' },
   symptoms: { label: 'Symptoms', group: 'firstPage' },
   fss: { label: 'Fatigue (FSS)', group: 'firstPage' },
   mmrc: { label: 'Breathlessness (mMRC)', group: 'firstPage' },
   dose: { label: 'Steroid dose', group: 'firstPage' },
   questions: { label: 'Questions', group: 'firstPage' },
+  byDose: { label: 'By dose', group: 'laterPages' },
+  ability: { label: 'What you could do', group: 'laterPages' },
   organs: { label: 'Organ involvement', group: 'laterPages' },
   timeline: { label: 'Whole-body timeline', group: 'laterPages' },
   triggers: { label: 'Triggers', group: 'laterPages' },
@@ -21,6 +25,7 @@ export const REPORT_SECTIONS = {
   courses: { label: 'Treatment courses', group: 'laterPages' },
   testResults: { label: 'Test results', group: 'laterPages' },
   fatigueRatings: { label: 'Fatigue ratings', group: 'laterPages' },
+  eventNotes: { label: 'Event notes', group: 'appendices' },
   notes: { label: 'Entry notes', group: 'appendices' },
   photos: { label: 'Photos', group: 'appendices' },
 } as const satisfies Record<string, { label: string; group: SectionGroup }>;

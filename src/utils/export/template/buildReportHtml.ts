@@ -15,6 +15,11 @@ import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaper
 
 /** Each returns null if it has nothing to print. The sections of page 1 have none. */
 const LATER_SECTION_BUILDERS: Record<SectionId, ((context: ReportContext) => Markup | null) | null> = {
+  diagnosis: null,
+  events: null,
+  byDose: null,
+  ability: null,
+  eventNotes: null,
   symptoms: null,
   fss: null,
   mmrc: null,
