@@ -3,6 +3,7 @@ import { symptomRepository } from '../../src/api/logging/catalog/symptomReposito
 import { insertEntries } from '../../src/api/logging/entry/entryRepository';
 import { insertSampleCheckIns } from './sampleCheckIns';
 import { createSampleEntries } from './sampleEntries';
+import { insertSampleEvents } from './sampleEvents';
 import { insertSampleMedications } from './sampleMedications';
 import { attachSamplePhotos, type CreateSampleImage } from './samplePhotos';
 import { insertSampleTapers } from './sampleTapers';
@@ -53,7 +54,13 @@ async function insertSampleRecords(
     await transaction.execute(
       'UPDATE organ SET last_used_at = (SELECT max(occurred_at) FROM entry_organ WHERE organ_id = organ.id)',
     );
-    for (const insert of [insertSampleCheckIns, insertSampleTapers, insertSampleMedications, insertSampleVisits]) {
+    for (const insert of [
+      insertSampleCheckIns,
+      insertSampleTapers,
+      insertSampleMedications,
+      insertSampleVisits,
+      insertSampleEvents,
+    ]) {
       await insert(transaction, timeline, now);
     }
   });

@@ -7,11 +7,13 @@ import { addDays } from '../../src/utils/date/localDate';
 import type { Instant } from '../../src/utils/date/types';
 import type { SampleDay, Timeline } from './timeline';
 
-type VisitContent = Pick<Visit, 'specialty' | 'questions' | 'notes'>;
+type VisitContent = Omit<Visit, 'id' | 'localDate'>;
 
 const NEXT_VISIT_IN_DAYS = 6;
 const NEXT_VISIT: VisitContent = {
+  localTime: '10:30',
   specialty: 'pulmonology',
+  clinician: 'Sarcoidosis clinic',
   questions: 'How long do I stay on 10 mg?\nCould the ankle pain be part of this?\nWhen is the next breathing test?',
   notes: '',
 };
@@ -19,6 +21,8 @@ const NEXT_VISIT: VisitContent = {
 const RECURRING_VISITS: (VisitContent & { latestDaysAgo: number; intervalDays: number })[] = [
   {
     specialty: 'pulmonology',
+    localTime: '09:15',
+    clinician: 'Sarcoidosis clinic',
     latestDaysAgo: 69,
     intervalDays: 182,
     questions: 'What did the scan show?\nIs it safe to fly?',
@@ -26,6 +30,8 @@ const RECURRING_VISITS: (VisitContent & { latestDaysAgo: number; intervalDays: n
   },
   {
     specialty: 'ophthalmology',
+    localTime: null,
+    clinician: 'Eye clinic',
     latestDaysAgo: 37,
     intervalDays: 364,
     questions: 'Which drops can I use every day?',
@@ -46,7 +52,14 @@ const MEASURES = [
 function createTestResults({ random, createId }: Timeline, { localDate, activity }: SampleDay): TestResult[] {
   return MEASURES.map(({ measureId, unit, remissionValue, peakValue, fractionDigits }) => {
     const value = remissionValue + (peakValue - remissionValue) * (activity + 0.15 * random.nextFloat());
-    return { id: createId(localDate), localDate, measureId, unit, value: Number(value.toFixed(fractionDigits)) };
+    return {
+      id: createId(localDate),
+      localDate,
+      measureId,
+      unit,
+      qualifier: null,
+      value: Number(value.toFixed(fractionDigits)),
+    };
   });
 }
 

@@ -135,7 +135,15 @@ test('an appendix over its limit is refused beside its switch', async () => {
 });
 
 test('a visit shows on Today, and its report starts at the last visit of that specialty', async () => {
-  const buildVisit = (localDate, specialty) => ({ id: localDate, localDate, specialty, questions: '', notes: '' });
+  const buildVisit = (localDate, specialty) => ({
+    id: localDate,
+    localDate,
+    localTime: null,
+    specialty,
+    clinician: '',
+    questions: '',
+    notes: '',
+  });
   await storeRecords(context, visitRepository, [
     buildVisit('2026-02-01', 'pulmonology'),
     buildVisit('2026-08-15', 'pulmonology'),

@@ -1,6 +1,6 @@
 import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
+import { saveProfile } from '../../src/api/care/profile/profileRepository';
 import { testMeasureRepository } from '../../src/api/care/testResult/testResultRepository';
-import { setProperty } from '../../src/api/database/propertyRepository';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../src/api/files/paths';
 import type { JournalContext } from '../../src/api/JournalContext';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
@@ -48,7 +48,7 @@ export async function fillJournal(context: JournalContext, entryCount = 90): Pro
   await storeEntries(context, [entry, deletedEntry]);
   await deleteEntry(context, deletedEntry.id);
 
-  await setProperty(context.database, 'report-name', DISTINCTIVE_TEXT);
+  await saveProfile(context.database, { name: DISTINCTIVE_TEXT }, context.clock.getNow());
   await handleWatchMessages(context, [
     { uuid: createId(), kind: 'fatigue', value: 3, at: '2026-03-04T09:00:00+01:00' },
     { uuid: createId(), kind: DISTINCTIVE_TEXT },

@@ -75,7 +75,9 @@ export async function loadExtremeJournal(context) {
   const visit = {
     id: createId(),
     localDate: '2027-01-20',
+    localTime: null,
     specialty: 'pulmonology',
+    clinician: '',
     questions: EXTREME_QUESTIONS.join('\n'),
     notes: '',
   };

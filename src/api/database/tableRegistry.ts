@@ -9,7 +9,7 @@ interface Timing {
 /** A table of editable rows with `id` and `updated_at`. Restore keeps the newer version of each. */
 interface TableDefinition extends Timing {
   name: string;
-  /** Whether a row can be dated in the future. Such rows do not extend the journal's range. */
+  /** Whether a row can be dated in the future, or years before the journal. Such rows do not extend the journal's range. */
   isPlannable: boolean;
   /** The column, or the reference to a catalog, that gives a row its name. */
   nameColumn?: string;
@@ -45,6 +45,7 @@ export const TABLES_BY_KIND: Record<RecordKind, TableDefinition> = {
   intake: { name: 'medication_intake', ...TIMED, nameColumn: 'medication_id' },
   visit: { name: 'visit', ...DATED, isPlannable: true },
   'test-result': { name: 'test_result', ...DATED, isPlannable: false, nameColumn: 'measure_id' },
+  event: { name: 'health_event', ...INTERVAL, isPlannable: true, nameColumn: 'title' },
 };
 
 /** A table follows the tables that it references. */
@@ -58,6 +59,8 @@ export const CATALOG_TABLES: readonly string[] = ['symptom', 'symptom_trigger', 
 /** Tables that restore merges with one statement each, in `mergeMetadata.ts`. */
 export const METADATA_TABLES = [
   'organ',
+  // It precedes `tombstone`, because only this phone's tombstones keep an item from returning.
+  'profile_item',
   'tombstone',
   'journal_property',
   'watch_receipt',

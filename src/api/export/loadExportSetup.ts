@@ -1,9 +1,9 @@
 import type { Visit } from '../../utils/care/visit/types';
 import type { DateRange, LocalDate } from '../../utils/date/types';
+import { loadProfile } from '../care/profile/profileRepository';
 import { getPreviousVisitDate, visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import { getJournalRange } from '../database/getJournalRange';
-import { getProperty } from '../database/propertyRepository';
 
 /** What the Export screen derives its initial choices from. */
 export interface ExportSetup {
@@ -17,7 +17,7 @@ export async function loadExportSetup(executor: SqlExecutor, today: LocalDate, v
   const visit = visitId ? await visitRepository.getById(executor, visitId) : null;
   return {
     journalRange: await getJournalRange(executor),
-    patientName: (await getProperty(executor, 'report-name')) ?? '',
+    patientName: (await loadProfile(executor)).name,
     visit,
     previousVisitDate: visit && (await getPreviousVisitDate(executor, visit, today)),
   };

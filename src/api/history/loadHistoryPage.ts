@@ -1,5 +1,6 @@
 import type { HistoryFilter, HistoryItem, HistoryPage, HistoryPageRequest } from '../../utils/history/types';
 import type { RecordKind } from '../../utils/record/recordKinds';
+import { eventRepository } from '../care/event/eventRepository';
 import { testResultRepository } from '../care/testResult/testResultRepository';
 import { visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
@@ -67,6 +68,7 @@ const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
     (record, measureName) => ({ kind: 'test-result', record, measureName }),
     '(SELECT name FROM test_measure WHERE id = record.measure_id)',
   ),
+  event: createLoader(eventRepository, record => ({ kind: 'event', record })),
 };
 
 export async function loadHistoryPage(

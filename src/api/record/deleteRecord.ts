@@ -1,5 +1,6 @@
 import type { Instant } from '../../utils/date/types';
 import type { RecordKind, RecordReference } from '../../utils/record/recordKinds';
+import { eventRepository } from '../care/event/eventRepository';
 import { testResultRepository } from '../care/testResult/testResultRepository';
 import { visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
@@ -37,6 +38,7 @@ const DELETERS_BY_KIND: Record<RecordKind, RecordDeleter> = {
   intake: createDeleter(intakeRepository.deleteById),
   visit: createDeleter(visitRepository.deleteById),
   'test-result': createDeleter(testResultRepository.deleteById),
+  event: createDeleter(eventRepository.deleteById),
 };
 
 /** Deletes one record, with the rows and files that depend on it. */

@@ -22,6 +22,7 @@ const IS_KIND_LISTED: Record<RecordKind, boolean> = {
   intake: false,
   visit: false,
   'test-result': false,
+  event: false,
 };
 
 const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);

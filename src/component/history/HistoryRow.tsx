@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Flag from 'lucide-react-native/icons/flag';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pill from 'lucide-react-native/icons/pill';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
@@ -32,6 +33,7 @@ const ICONS_BY_KIND: Record<RecordKind, LucideIcon | undefined> = {
   intake: Tablets,
   visit: Stethoscope,
   'test-result': FlaskConical,
+  event: Flag,
 };
 
 interface HistoryRowProps {
@@ -45,10 +47,10 @@ function arePropsEqual(previous: HistoryRowProps, next: HistoryRowProps): boolea
 }
 
 export const HistoryRow = memo(function HistoryRow({ item, onPress }: HistoryRowProps): ReactNode {
-  const { formatTime } = useDateFormatter();
-  const { title, details } = describeHistoryItem(item);
+  const dateFormatter = useDateFormatter();
+  const { title, details } = describeHistoryItem(item, dateFormatter);
   const localTime = getItemTime(item);
-  const timeText = localTime && formatTime(localTime);
+  const timeText = localTime && dateFormatter.formatTime(localTime);
   const entry = item.kind === 'entry' ? item.record : null;
   const prompt = entry?.source === 'watch' && entry.organIds.length === 0 ? 'Add details' : null;
   const notePreview = entry?.notes.slice(0, NOTE_PREVIEW_LENGTH).replace(/\s+/g, ' ');

@@ -46,6 +46,7 @@ export const SECTIONS_BY_KIND: Record<RecordKind, SectionId> = {
   intake: 'medications',
   visit: 'questions',
   'test-result': 'testResults',
+  event: 'timeline',
 };
 
 /** Appendices start switched off, except the photos of a specialty that asks for them. */

@@ -1,5 +1,7 @@
+import { formatEventDates, getEventName } from '../care/event/describeEvent';
 import { formatTestValue } from '../care/testResult/measureUnits';
 import { SPECIALTIES } from '../care/visit/specialties';
+import type { DateFormatter } from '../date/dateFormatter';
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
 import { listEntryDetails } from '../logging/entry/listEntryDetails';
@@ -18,7 +20,8 @@ export function getItemDate({ record }: HistoryItem): LocalDate {
 }
 
 export function getItemTime({ record }: HistoryItem): LocalTime | null {
-  return 'time' in record ? getLocalTime(record.time) : null;
+  if ('time' in record) return getLocalTime(record.time);
+  return 'localTime' in record ? record.localTime : null;
 }
 
 function describeEntry(entry: NamedSymptomEntry): string {
@@ -31,7 +34,10 @@ function describeEntry(entry: NamedSymptomEntry): string {
   ]);
 }
 
-export function describeHistoryItem(item: HistoryItem): { title: string; details: string } {
+export function describeHistoryItem(
+  item: HistoryItem,
+  dateFormatter: DateFormatter,
+): { title: string; details: string } {
   switch (item.kind) {
     case 'entry':
       return { title: item.record.symptomName, details: describeEntry(item.record) };
@@ -64,8 +70,13 @@ export function describeHistoryItem(item: HistoryItem): { title: string; details
         details: joinDetails([capitalizeFirstLetter(item.record.status), item.medicationDose]),
       };
     case 'visit':
-      return { title: SPECIALTIES[item.record.specialty].label, details: 'Visit' };
+      return {
+        title: SPECIALTIES[item.record.specialty].label,
+        details: joinDetails(['Visit', item.record.clinician]),
+      };
     case 'test-result':
       return { title: item.measureName, details: formatTestValue(item.record) };
+    case 'event':
+      return { title: getEventName(item.record), details: formatEventDates(item.record, dateFormatter) };
   }
 }

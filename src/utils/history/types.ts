@@ -1,3 +1,4 @@
+import type { HealthEvent } from '../care/event/types';
 import type { TestResult } from '../care/testResult/types';
 import type { Visit } from '../care/visit/types';
 import type { DateRange, Instant, LocalDate } from '../date/types';
@@ -29,6 +30,7 @@ interface HistoryContents {
   intake: { record: MedicationIntake; medicationName: string; medicationDose: string };
   visit: { record: Visit };
   'test-result': { record: TestResult; measureName: string };
+  event: { record: HealthEvent };
 }
 
 export type HistoryItem = { [Kind in RecordKind]: { kind: Kind } & HistoryContents[Kind] }[RecordKind];

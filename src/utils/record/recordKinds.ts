@@ -12,6 +12,7 @@ export const RECORD_KINDS = [
   'intake',
   'visit',
   'test-result',
+  'event',
 ] as const;
 
 export type RecordKind = (typeof RECORD_KINDS)[number];
@@ -32,6 +33,7 @@ export const RECORD_KIND_NAMES: Record<RecordKind, [singular: string, plural: st
   intake: ['medication record', 'medication records'],
   visit: ['visit', 'visits'],
   'test-result': ['test result', 'test results'],
+  event: ['event', 'events'],
 };
 
 export function formatRecordCount(kind: RecordKind, count: number): string {

@@ -10,7 +10,8 @@ import { createOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
 import { Screen } from '../../component/layout/Screen';
 import { useDevicePreferences, useToday } from '../../component/platform/PlatformProvider';
-import { useGetExportOverviewQuery, useSavePatientNameMutation } from '../../redux/export/exportEndpoints';
+import { useSaveProfileMutation } from '../../redux/care/profileEndpoints';
+import { useGetExportOverviewQuery } from '../../redux/export/exportEndpoints';
 import { validateAppendixSizes } from '../../utils/export/appendixLimits';
 import { getDefaultPaperSize } from '../../utils/export/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
@@ -47,7 +48,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     paperSize: getDefaultPaperSize(locale),
   }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
-  const [savePatientName] = useSavePatientNameMutation();
+  const [saveProfile] = useSaveProfileMutation();
   const { progressDialog, exportFile } = useExportTask(reportType);
 
   const range = resolveRangeSelection(selection, today, journalRange);
@@ -60,7 +61,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     if (limitError) return reportInvalidSubmit();
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
-    if (patientName !== setup.patientName) void savePatientName(patientName);
+    if (patientName !== setup.patientName) void saveProfile({ name: patientName });
     void exportFile({ ...pdfOptions, patientName, range, visit });
   }
 

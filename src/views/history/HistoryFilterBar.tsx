@@ -28,6 +28,7 @@ const KIND_OPTIONS = createOptions<RecordKind>({
   intake: 'Medications',
   visit: 'Visits',
   'test-result': 'Test results',
+  event: 'Events',
 });
 
 interface FilterChipProps {

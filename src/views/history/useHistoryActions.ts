@@ -42,6 +42,8 @@ export function useHistoryActions(): HistoryActions {
           return navigate('VisitForm', { visitId: id });
         case 'test-result':
           return navigate('TestResultForm', { resultId: id });
+        case 'event':
+          return navigate('EventForm', { eventId: id });
       }
       return item satisfies never;
     }

@@ -23,6 +23,7 @@ const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
   intake: { recordName: 'medication record' },
   visit: { recordName: 'visit' },
   'test-result': { recordName: 'test result' },
+  event: { recordName: 'event' },
 };
 
 /** Returns a function that describes the deletion of a record. Editors, swipes and Undo share it. */

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
 
 export type TabParams = {
@@ -39,7 +40,12 @@ export type RootParams = {
   TestResults: undefined;
   TestMeasure: { measureId: string };
   TestResultForm: { resultId?: string; measureId?: string } | undefined;
+  Events: undefined;
+  EventForm: { eventId: string } | undefined;
+  MedicalSummary: undefined;
+  ProfileForm: undefined;
   Export: { visitId: string } | undefined;
+  ReportPreview: { options: ReportOptions };
 
   Backup: undefined;
   Restore: undefined;

@@ -6,7 +6,7 @@ import {
   RECOVERY_CODE,
   restoreBytes,
 } from '../../../../test/backup/archiveFiles';
-import { buildCatalogItem, DISTINCTIVE_TEXT, fillJournal, writePhoto } from '../../../../test/backup/fillJournal';
+import { buildCatalogItem, fillJournal, writePhoto } from '../../../../test/backup/fillJournal';
 import { listFiles, readJournalState } from '../../../../test/backup/journalState';
 import { buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
@@ -60,8 +60,7 @@ test('a fresh install receives every table and photo, but for the state of the o
 
   const { state, preview } = await restoreTwice();
 
-  const properties = [{ key: 'report-name', value: DISTINCTIVE_TEXT }];
-  expect(state).toEqual({ photoHashes, tables: { ...tables, journal_property: properties } });
+  expect(state).toEqual({ photoHashes, tables: { ...tables, journal_property: [] } });
   expect(preview).toMatchObject({ range: { startDate: '2026-03-01', endDate: '2027-01-07' }, photoCount: 2 });
   expect(preview.recordCounts[0]).toEqual({ kind: 'entry', count: 91 });
   expect(listFiles(target.fileStore.cacheDirectory)).toEqual([]);

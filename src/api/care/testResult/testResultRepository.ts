@@ -11,7 +11,14 @@ import { createRecordRepository } from '../../database/recordRepository';
 
 const NEWEST_FIRST = 'local_date DESC, id DESC';
 
-type TestResultRow = { id: string; local_date: string; measure_id: string; value: number; unit: string };
+type TestResultRow = {
+  id: string;
+  local_date: string;
+  measure_id: string;
+  qualifier: TestResult['qualifier'];
+  value: number;
+  unit: string;
+};
 
 export const testMeasureRepository = createCatalogRepository<TestMeasure, CatalogRow>({
   table: 'test_measure',
@@ -21,17 +28,19 @@ export const testMeasureRepository = createCatalogRepository<TestMeasure, Catalo
 
 export const testResultRepository = createRecordRepository<TestResult, TestResultRow>({
   table: 'test_result',
-  toRow: ({ id, localDate, measureId, value, unit }) => ({
+  toRow: ({ id, localDate, measureId, qualifier, value, unit }) => ({
     id,
     local_date: localDate,
     measure_id: measureId,
+    qualifier,
     value,
     unit,
   }),
-  fromRow: ({ id, local_date, measure_id, value, unit }) => ({
+  fromRow: ({ id, local_date, measure_id, qualifier, value, unit }) => ({
     id,
     localDate: local_date,
     measureId: measure_id,
+    qualifier,
     value,
     unit,
   }),

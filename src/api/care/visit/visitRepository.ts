@@ -3,21 +3,33 @@ import type { LocalDate } from '../../../utils/date/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
 
-type VisitRow = { id: string; local_date: string; specialty: Specialty; questions: string; notes: string };
+type VisitRow = {
+  id: string;
+  local_date: string;
+  local_time: string | null;
+  specialty: Specialty;
+  clinician: string;
+  questions: string;
+  notes: string;
+};
 
 export const visitRepository = createRecordRepository<Visit, VisitRow>({
   table: 'visit',
-  toRow: ({ id, localDate, specialty, questions, notes }) => ({
+  toRow: ({ id, localDate, localTime, specialty, clinician, questions, notes }) => ({
     id,
     local_date: localDate,
+    local_time: localTime,
     specialty,
+    clinician,
     questions,
     notes,
   }),
-  fromRow: ({ id, local_date, specialty, questions, notes }) => ({
+  fromRow: ({ id, local_date, local_time, specialty, clinician, questions, notes }) => ({
     id,
     localDate: local_date,
+    localTime: local_time,
     specialty,
+    clinician,
     questions,
     notes,
   }),
@@ -25,12 +37,12 @@ export const visitRepository = createRecordRepository<Visit, VisitRow>({
 
 /** Returns every visit, earliest first. */
 export function listVisits(executor: SqlExecutor): Promise<Visit[]> {
-  return visitRepository.selectRecords(executor, 'ORDER BY local_date, id');
+  return visitRepository.selectRecords(executor, 'ORDER BY local_date, local_time, id');
 }
 
 /** Returns the earliest visit on or after `today`. */
 export async function getNextVisit(executor: SqlExecutor, today: LocalDate): Promise<Visit | null> {
-  const clauses = 'WHERE local_date >= ? ORDER BY local_date, id LIMIT 1';
+  const clauses = 'WHERE local_date >= ? ORDER BY local_date, local_time, id LIMIT 1';
   return (await visitRepository.selectRecords(executor, clauses, [today]))[0] ?? null;
 }
 

@@ -9,6 +9,7 @@ import { METADATA_SCHEMA } from './version1/metadataSchema';
 import { TEST_RESULT_SCHEMA } from './version1/testResultSchema';
 import { VISIT_SCHEMA } from './version1/visitSchema';
 import { WATCH_SCHEMA } from './version1/watchSchema';
+import { CARE_SCHEMA } from './version2/careSchema';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
 export type Migration = readonly (string | SqlOperation<void>)[];
@@ -27,4 +28,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ...WATCH_SCHEMA,
     ...IMPORT_SCHEMA,
   ],
+  [...CARE_SCHEMA],
 ];

@@ -1,4 +1,4 @@
-import type { MeasureWithUnits, TestResult } from './types';
+import type { MeasureWithUnits, TestResult, ValueQualifier } from './types';
 
 const BUILT_IN_UNITS: Record<string, string[]> = {
   fvc: ['% predicted'],
@@ -23,6 +23,14 @@ export function getDefaultUnit(measure: MeasureWithUnits): string | null {
   return measure.usedUnits[0] ?? (units.length > 1 ? null : (units[0] ?? ''));
 }
 
-export function formatTestValue({ value, unit }: Pick<TestResult, 'value' | 'unit'>): string {
-  return `${value} ${unit}`.trim();
+export const QUALIFIER_SIGNS: Record<ValueQualifier, string> = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
+
+/** Returns `62` or `<5`. */
+export function formatTestNumber({ qualifier, value }: Pick<TestResult, 'qualifier' | 'value'>): string {
+  return `${qualifier ? QUALIFIER_SIGNS[qualifier] : ''}${value}`;
+}
+
+/** Returns `62 U/L` or `<5 U/L`. */
+export function formatTestValue(result: Pick<TestResult, 'qualifier' | 'value' | 'unit'>): string {
+  return `${formatTestNumber(result)} ${result.unit}`.trim();
 }

@@ -3,10 +3,14 @@ import type { CatalogItem } from '../../record/types';
 
 export type TestMeasure = CatalogItem;
 
+/** Marks a value as a laboratory's limit, as in `<5`. */
+export type ValueQualifier = '<' | '<=' | '>' | '>=';
+
 export interface TestResult {
   id: string;
   localDate: LocalDate;
   measureId: string;
+  qualifier: ValueQualifier | null;
   value: number;
   /** Empty for a measure that has no unit, such as a ratio. */
   unit: string;

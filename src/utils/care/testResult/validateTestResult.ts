@@ -71,6 +71,6 @@ export function validateTestResult(
   if (!measure || value === undefined || unit === null || Object.values(errors).some(Boolean)) {
     return { isValid: false, errors };
   }
-  const result = { id, localDate, measureId: measure.id, value, unit: resolveUnit(unit, measure) };
+  const result = { id, localDate, measureId: measure.id, qualifier: null, value, unit: resolveUnit(unit, measure) };
   return { isValid: true, value: { measure, result } };
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../date/types';
+import type { LocalDate, LocalTime } from '../../date/types';
 
 export type Specialty =
   | 'pulmonology'
@@ -13,7 +13,10 @@ export type Specialty =
 export interface Visit {
   id: string;
   localDate: LocalDate;
+  localTime: LocalTime | null;
   specialty: Specialty;
+  /** Empty if not entered. */
+  clinician: string;
   /** One question per line. */
   questions: string;
   notes: string;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import FileInput from 'lucide-react-native/icons/file-input';
+import Flag from 'lucide-react-native/icons/flag';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Images from 'lucide-react-native/icons/images';
 import Pill from 'lucide-react-native/icons/pill';
@@ -36,6 +37,12 @@ export function MoreScreen(): ReactNode {
           title="Test results"
           subtitle="Lung function, blood tests, weight"
           onPress={() => navigate('TestResults')}
+        />
+        <ListRow
+          icon={Flag}
+          title="Events"
+          subtitle="Flares, hospital stays, procedures"
+          onPress={() => navigate('Events')}
         />
         <ListRow
           icon={Images}

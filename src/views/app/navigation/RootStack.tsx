@@ -3,6 +3,8 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useIsMotionReduced } from '../../../component/theme/useIsMotionReduced';
+import { EventFormScreen } from '../../care/event/EventFormScreen';
+import { EventsScreen } from '../../care/event/EventsScreen';
 import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
 import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
 import { VisitsScreen } from '../../care/visit/VisitsScreen';
@@ -76,6 +78,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Visits" getComponent={() => VisitsScreen} />
           <Stack.Screen name="TestResults" component={TestResultsScreen} />
           <Stack.Screen name="TestMeasure" component={TestMeasureScreen} />
+          <Stack.Screen name="Events" getComponent={() => EventsScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
@@ -100,6 +103,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="IntakeForm" getComponent={() => IntakeFormScreen} />
             <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
             <Stack.Screen name="TestResultForm" getComponent={() => TestResultFormScreen} />
+            <Stack.Screen name="EventForm" getComponent={() => EventFormScreen} />
           </Stack.Group>
         </>
       )}

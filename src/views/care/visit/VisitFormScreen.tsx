@@ -28,7 +28,15 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
   const getDeletion = useRecordDeletion();
   const form = useRecordForm({
     getInitialValues: (): VisitDraft =>
-      visit ?? { id: createId(), localDate: today, specialty: null, questions: '', notes: '' },
+      visit ?? {
+        id: createId(),
+        localDate: today,
+        localTime: null,
+        specialty: null,
+        clinician: '',
+        questions: '',
+        notes: '',
+      },
     validateValues: validateVisit,
     saveRecord: record => saveVisit(record).unwrap(),
     successMessage: 'Visit saved',

@@ -1,6 +1,6 @@
 import { CATALOG_FLAG_COLUMNS, selectName, updatedAt } from '../csvColumns';
 import type { CsvDefinition } from '../csvDefinitions';
-import { createDatedScope, createFilteredScope, matchReference } from '../csvScopes';
+import { createDatedScope, createFilteredScope, matchOverlap, matchReference } from '../csvScopes';
 
 export const CARE_DEFINITIONS: readonly CsvDefinition[] = [
   {
@@ -15,6 +15,7 @@ export const CARE_DEFINITIONS: readonly CsvDefinition[] = [
       value: 'value',
       unit: 'unit',
       updatedAt,
+      qualifier: 'qualifier',
     },
   },
   {
@@ -34,6 +35,33 @@ export const CARE_DEFINITIONS: readonly CsvDefinition[] = [
       questions: 'questions',
       notes: 'notes',
       updatedAt,
+      localTime: 'local_time',
+      clinician: 'clinician',
     },
+  },
+  {
+    fileName: 'events.csv',
+    table: 'health_event',
+    getScope: createFilteredScope(['start_date', 'id'], matchOverlap('end_date')),
+    columns: {
+      id: 'id',
+      kind: 'kind',
+      title: 'title',
+      startDate: 'start_date',
+      endDate: 'end_date',
+      datePrecision: 'date_precision',
+      note: 'note',
+      updatedAt,
+    },
+  },
+  {
+    fileName: 'profile.csv',
+    table: 'profile_item',
+    // The profile has no date, so it belongs to no range.
+    getScope: range => ({
+      ...createFilteredScope(['field', 'sort_index', 'id'])(null),
+      condition: range ? 'FALSE' : 'TRUE',
+    }),
+    columns: { id: 'id', field: 'field', value: 'value', updatedAt },
   },
 ];

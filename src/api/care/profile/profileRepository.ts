@@ -1,0 +1,72 @@
+import {
+  type Profile,
+  PROFILE_LIST_FIELDS,
+  PROFILE_TEXT_FIELDS,
+  type ProfileField,
+} from '../../../utils/care/profile/types';
+import type { Instant } from '../../../utils/date/types';
+import { ORGAN_IDS } from '../../../utils/logging/entry/organs';
+import { createId } from '../../../utils/record/createId';
+import type { SqlExecutor } from '../../database/Database';
+import { deleteRows, NEVER_EDITED, upsertRow } from '../../database/recordRepository';
+
+/**
+ * The profile has one row per text field and one per list item, so that restore merges it item by item:
+ * an allergy typed on a new phone joins those of the backup. A text field has the same id on every phone.
+ */
+type ProfileRow = { id: string; field: ProfileField; sort_index: number; value: string };
+
+/** The condition on `incoming`, a row of `archive.profile_item`, under which restore stores it. */
+export const IS_PROFILE_ITEM_RESTORED = `
+  NOT EXISTS (SELECT 1 FROM main.tombstone WHERE id = incoming.id AND deleted_at >= incoming.updated_at)
+  AND NOT EXISTS (SELECT 1 FROM main.profile_item AS local
+    WHERE (local.id = incoming.id AND local.updated_at >= incoming.updated_at)
+      OR (local.field = incoming.field AND local.value = incoming.value COLLATE NOCASE))`;
+
+function listProfileRows(executor: SqlExecutor): Promise<ProfileRow[]> {
+  return executor.queryRows('SELECT id, field, sort_index, value FROM profile_item ORDER BY sort_index, id');
+}
+
+export async function loadProfile(executor: SqlExecutor): Promise<Profile> {
+  const rows = await listProfileRows(executor);
+  const listValues = (field: ProfileField): string[] => rows.filter(row => row.field === field).map(row => row.value);
+  return Object.fromEntries([
+    ...PROFILE_TEXT_FIELDS.map(field => [field, listValues(field)[0] ?? '']),
+    ...PROFILE_LIST_FIELDS.map(field => [field, listValues(field)]),
+    ['organIds', listValues('organIds').filter(value => ORGAN_IDS.some(id => id === value))],
+  ]) as Profile;
+}
+
+/** Returns when a value of the profile was last saved, or null if none was. */
+export async function getProfileEditedAt(executor: SqlExecutor): Promise<Instant | null> {
+  const row = await executor.queryRow<{ editedAt: Instant | null }>(
+    `SELECT nullif(max(updated_at), ${NEVER_EDITED}) AS editedAt FROM profile_item`,
+  );
+  return row?.editedAt ?? null;
+}
+
+/** Stores the fields in `changes`. An unchanged value keeps its `updated_at`. */
+export async function saveProfile(
+  transaction: SqlExecutor,
+  changes: Partial<Profile>,
+  now: Instant,
+  createItemId = createId,
+): Promise<void> {
+  const storedRows = (await listProfileRows(transaction)).filter(row => row.field in changes);
+  const rows = (Object.entries(changes) as [ProfileField, string | string[]][]).flatMap(([field, content]) => {
+    const getId = (value: string): string =>
+      typeof content === 'string'
+        ? `profile-${field}`
+        : (storedRows.find(row => row.field === field && row.value === value)?.id ?? createItemId());
+    const values = [content].flat().filter(Boolean);
+    return values.map((value, index): ProfileRow => ({ id: getId(value), field, sort_index: index, value }));
+  });
+  for (const { id } of storedRows) {
+    if (!rows.some(row => row.id === id)) await deleteRows(transaction, 'profile_item', 'id = ?', [id], now);
+  }
+  for (const row of rows) {
+    const storedRow = storedRows.find(({ id }) => id === row.id);
+    if (storedRow?.value === row.value && storedRow.sort_index === row.sort_index) continue;
+    await upsertRow(transaction, 'profile_item', row, now);
+  }
+}

@@ -1,0 +1,12 @@
+import { loadProfile, saveProfile } from '../../api/care/profile/profileRepository';
+import type { Profile } from '../../utils/care/profile/types';
+import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+
+const profileApi = journalApi.injectEndpoints({
+  endpoints: build => ({
+    getProfile: build.query<Profile, void>(defineQuery(({ database }) => loadProfile(database))),
+    saveProfile: build.mutation<void, Partial<Profile>>(defineTransaction(saveProfile)),
+  }),
+});
+
+export const { useGetProfileQuery, useSaveProfileMutation } = profileApi;
