@@ -27,6 +27,15 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-zip-archive',
 ];
 
+const LOCAL_TIME_SELECTORS = [
+  'CallExpression > MemberExpression.callee[property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|set(FullYear|Month|Date|Hours|Minutes)|to(Locale)?(Date|Time)String)$/]',
+  'NewExpression[callee.name="Date"][arguments.length!=1]',
+  'CallExpression[callee.name=/^(moment|Date)$/]',
+  'CallExpression[callee.property.name="local"]',
+  'CallExpression[callee.object.name="moment"][callee.property.name="unix"]',
+  'ImportDeclaration[source.value=/^date-fns/]',
+];
+
 /** Returns the config that limits the imports of `files` to the layers below them. */
 function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isNativeAdapter = false }) {
   const matchLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
@@ -91,6 +100,22 @@ export default defineConfig(
     rules: {
       // A log line could hold a health value.
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...LOCAL_TIME_SELECTORS.map(selector => ({
+          selector,
+          message: 'Hermes keeps a stale UTC offset after travel. Use the injected Clock, moment.utc or getUTC*.',
+        })),
+        {
+          selector: 'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name="Modal"]',
+          message: 'A Modal can freeze iOS. Use Dialog or Overlay.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name!="Text"] > JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS has no live regions. Put aria-live on a Text, or call announceMessage.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['TextDecoder', 'crypto', 'structuredClone', 'Buffer', 'window', 'document'].map(name => ({

@@ -1,11 +1,11 @@
 import fs from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 
+import { systemClock } from '../dev/services/systemClock';
 import { planImport } from '../src/api/import/planImport';
 import { readImportFile } from '../src/api/import/readImportFile';
 import { createJournalContext } from '../src/api/JournalContext';
 import { getLocalTime } from '../src/utils/date/recordTime';
-import { systemClock } from '../src/utils/date/systemClock';
 import { memoizeParser } from '../src/utils/import/cellText';
 import { getSymptomMatch } from '../src/utils/import/summarizePlan';
 import { createTestServices } from '../test/platform/createTestServices';

@@ -1,7 +1,7 @@
-import { systemClock } from '../../src/utils/date/systemClock';
 import type { FakeWatchTransport } from '../fakes/fakeWatchTransport';
 import { createSimulatedWatch, type SimulatedWatch } from '../fakes/simulatedWatch';
 import { persistObservable } from './localStorage';
+import { systemClock } from './systemClock';
 
 /** Returns a watch whose outbox survives a reload and is sent again once the app has started. */
 export function createBrowserWatch(transport: FakeWatchTransport): SimulatedWatch {

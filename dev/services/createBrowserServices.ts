@@ -1,5 +1,4 @@
 import type { PlatformServices } from '../../src/api/platform/PlatformServices';
-import { systemClock } from '../../src/utils/date/systemClock';
 import { createInMemoryServices, type InMemoryServices } from '../fakes/createInMemoryServices';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { type FailableSqlDatabase, injectWriteFailure } from '../fakes/injectWriteFailure';
@@ -13,6 +12,7 @@ import { localKeyValueStore, persistObservable } from './localStorage';
 import { openFile, openWritable } from './opfs';
 import { createOpfsFileStore } from './opfsFileStore';
 import { createServerPdfRenderer, type ServerPdfRenderer } from './serverPdfRenderer';
+import { systemClock } from './systemClock';
 import { createWasmSqlDatabase } from './wasmSqlDatabase';
 
 export interface BrowserServices extends Omit<PlatformServices, keyof InMemoryServices>, InMemoryServices {

@@ -96,7 +96,7 @@ export function checkXcodeProject(): void {
   ]);
   checkBuildSettings(project, phoneTarget, {
     INFOPLIST_FILE: 'Firn/Info.plist',
-    IPHONEOS_DEPLOYMENT_TARGET: Number(/^platform :ios, '(.+)'/m.exec(readProjectFile('ios/Podfile'))?.[1]),
+    IPHONEOS_DEPLOYMENT_TARGET: Number(/^deployment_target = '(.+)'/m.exec(readProjectFile('ios/Podfile'))?.[1]),
     MARKETING_VERSION: version,
     PRODUCT_BUNDLE_IDENTIFIER: applicationId,
   });

@@ -2,10 +2,10 @@ import { render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
+import { systemClock } from '../../dev/services/systemClock';
 import { FeedbackProvider } from '../../src/component/feedback/FeedbackProvider';
 import { PlatformProvider } from '../../src/component/platform/PlatformProvider';
 import { AppThemeProvider } from '../../src/component/theme/AppThemeProvider';
-import { systemClock } from '../../src/utils/date/systemClock';
 import { testComponents } from '../testComponents';
 
 export function renderWithProviders(element: ReactElement): void {

@@ -10,6 +10,8 @@ const CONNECTION_PRAGMAS = [
   // With WAL, a durable commit costs one fsync.
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On Apple's systems, fsync leaves the data in the drive's cache. This selects F_FULLFSYNC.
+  'fullfsync = ON',
   // A restore or import grows the log to the size of the journal, and by default it never shrinks.
   'journal_size_limit = 4194304',
 ];

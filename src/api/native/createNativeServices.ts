@@ -1,9 +1,9 @@
-import { systemClock } from '../../utils/date/systemClock';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { createBatchingAnalytics } from '../settings/analytics/batchingAnalytics';
 import { archiver } from './archiver';
 import { authenticator } from './authenticator';
 import { device } from './device';
+import { deviceClock } from './deviceClock';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { keyValueStore } from './keyValueStore';
@@ -20,7 +20,7 @@ export function createNativeServices(analyticsEndpointUrl: string | null): Platf
     analytics: createBatchingAnalytics({ endpointUrl: analyticsEndpointUrl, keyValueStore }),
     archiver,
     authenticator,
-    clock: systemClock,
+    clock: deviceClock,
     device,
     documentPicker,
     fileStore,

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createId } from '../../utils/record/createId';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { PdfRenderer, PdfRequest } from '../platform/PdfRenderer';
@@ -6,6 +8,12 @@ import { removeLibraryTemporaryFiles } from './libraryTemporaryFiles';
 
 /** On iOS the library's promise never settles if the web view fails to load. */
 const RENDER_TIMEOUT_MS = 60_000;
+
+/**
+ * Android takes the margin from the document's @page rule. iOS takes it from `padding`, and only its newer versions
+ * add that of the rule, so there the rule is overridden.
+ */
+const PAGE_STYLE_OVERRIDE = Platform.OS === 'ios' ? '<style>@page { margin: 0 }</style>' : '';
 
 /** With overlapping calls, Android rejects the second and iOS never settles the first. */
 const enqueue = createSerialQueue();
@@ -22,11 +30,10 @@ async function writePdf({ html, pageWidth, pageHeight, pageMargin, targetPath }:
   const { generatePDF } = await import('react-native-html-to-pdf');
   const { filePath } = await rejectAfterTimeout(
     generatePDF({
-      html,
+      html: html.replace('</head>', `${PAGE_STYLE_OVERRIDE}</head>`),
       fileName: createId(),
       width: pageWidth,
       height: pageHeight,
-      // Only iOS reads `padding`. Android applies the document's @page rule.
       padding: pageMargin,
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,

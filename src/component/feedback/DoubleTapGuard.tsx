@@ -34,7 +34,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Covers the last tap. A native modal lies above the root view, so each overlay renders its own. */
+/** Covers the last tap. An overlay lies above the root view, so each renders its own. */
 export function DoubleTapBlocker(): ReactNode {
   const lastTap = useContext(LastTapContext);
   const layerRef = useRef<View>(null);

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useId, useMemo, useState } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode, useEffect, useId, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,11 @@ interface ConfirmationRequest extends Omit<ChoiceRequest<true>, 'choices'> {
 interface Feedback {
   showToast(toast: ToastContent): void;
   dismissToast(): void;
+  /**
+   * Shows the result of `renderDialog` until it calls `closeDialog`, and resolves to that value.
+   * Build the content from `Overlay` and `Sheet`: a `Dialog` has an outlet, which would render it again.
+   */
+  requestDialog<Value>(renderDialog: (closeDialog: (value: Value | null) => void) => ReactNode): Promise<Value | null>;
   /** Resolves to the chosen value, or null if the user cancels. */
   requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null>;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
@@ -62,10 +67,7 @@ export function useToastInset(height: number): void {
   useRegistration(useControls().updateInsets, height || null);
 }
 
-/**
- * Renders the current toast and choice dialog if it is the topmost outlet. Each overlay has its own outlet,
- * because a native modal covers the root view and iOS presents a second modal only from inside the first.
- */
+/** Renders the current toast and choice dialog if it is the topmost outlet. A dialog covers the root's, so it has its own. */
 export function FeedbackOutlet({ isInOverlay = false }: { isInOverlay?: boolean }): ReactNode {
   const { updateOutlets, dismissToast } = useControls();
   const { toast, dialog, topOutletId, toastInset } = useFeedbackState();
@@ -105,21 +107,22 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
   }, [toast]);
 
   const controls = useMemo((): FeedbackControls => {
+    let dialogCount = 0;
+    const requestDialog: Feedback['requestDialog'] = renderDialog =>
+      new Promise(resolve => {
+        const content = renderDialog(value => {
+          setDialog(null);
+          resolve(value);
+        });
+        // The key keeps a dialog that directly follows another from inheriting its state.
+        setDialog(<Fragment key={++dialogCount}>{content}</Fragment>);
+      });
     const requestChoice: Feedback['requestChoice'] = request =>
-      new Promise(resolve =>
-        setDialog(
-          <ChoiceDialog
-            {...request}
-            onChoose={value => {
-              setDialog(null);
-              resolve(value);
-            }}
-          />,
-        ),
-      );
+      requestDialog(closeDialog => <ChoiceDialog {...request} onChoose={closeDialog} />);
     return {
       showToast: setToast,
       dismissToast: () => setToast(null),
+      requestDialog,
       requestChoice,
       requestConfirmation: async ({ confirmLabel, isDestructive, ...request }) =>
         (await requestChoice({ ...request, choices: [{ value: true, label: confirmLabel, isDestructive }] })) === true,

@@ -13,6 +13,8 @@ import { announceMessage } from './announceMessage';
 interface NoticeProps {
   message: string;
   isError?: boolean;
+  /** Set it if the notice appears in response to an action. An error is always announced. */
+  isAnnounced?: boolean;
   icon?: LucideIcon;
 }
 
@@ -30,14 +32,20 @@ const Actions = styled(WrappingRow)`
   column-gap: 20px;
 `;
 
-/** An inline message. `children` are its text buttons. An error is announced to screen readers. */
-export function Notice({ message, isError = false, icon, children }: PropsWithChildren<NoticeProps>): ReactNode {
+/** An inline message. `children` are its text buttons. */
+export function Notice({
+  message,
+  isError = false,
+  isAnnounced = isError,
+  icon,
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
   const { isLargeText } = useTheme();
   useEffect(() => {
-    if (isError) announceMessage(message);
-  }, [isError, message]);
+    if (isAnnounced) announceMessage(message);
+  }, [isAnnounced, message]);
   return (
-    <Frame role={isError ? 'alert' : undefined} $isError={isError}>
+    <Frame role={isAnnounced ? 'alert' : undefined} $isError={isError}>
       {!isLargeText && (
         <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={isError ? 'error' : 'primary'} size={20} />
       )}

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { IconButton } from '../form/Button';
+import { FormScrollView } from '../form/FormScrollView';
 import { ContentColumn, Fill, Row } from '../layout/Flex';
 import { Text } from '../theme/Text';
 
@@ -74,11 +75,7 @@ export function Sheet({
   return (
     <Scrim behavior="padding">
       {dismissal !== 'none' && <Backdrop onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />}
-      <Panel
-        $isTall={isTall}
-        onAccessibilityEscape={onClose}
-        style={{ marginTop: insets.top + 16, paddingBottom: Math.max(insets.bottom, 16) }}
-      >
+      <Panel $isTall={isTall} style={{ marginTop: insets.top + 16, paddingBottom: Math.max(insets.bottom, 16) }}>
         <ContentColumn>
           <TitleRow>
             <Fill>
@@ -87,9 +84,9 @@ export function Sheet({
             {dismissal === 'button' && <IconButton label="Close" icon={X} onPress={onClose} />}
           </TitleRow>
         </ContentColumn>
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <FormScrollView>
           <Body>{children}</Body>
-        </ScrollView>
+        </FormScrollView>
         {footer && <Footer>{footer}</Footer>}
       </Panel>
     </Scrim>

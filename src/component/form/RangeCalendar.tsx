@@ -30,10 +30,10 @@ const ArrowTarget = styled.View`
   justify-content: center;
 `;
 
-/** The library represents a day as its local noon. */
-function toCalendarDate(date: LocalDate): Date {
-  return moment(date).hour(12).toDate();
-}
+/* eslint-disable no-restricted-syntax -- The library's days are local noons, and a stale offset cancels out. */
+const toCalendarDate = (date: LocalDate): Date => moment(date).hour(12).toDate();
+const fromCalendarDate = (date: Date): LocalDate => moment(date).format('YYYY-MM-DD');
+/* eslint-enable no-restricted-syntax */
 
 /** A month grid in which the first tap sets the start of the range and the second its end. */
 export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNode {
@@ -44,7 +44,7 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNod
 
   function selectDate(date: Date | null, boundary: 'START_DATE' | 'END_DATE'): void {
     if (!date) return;
-    const localDate = moment(date).format('YYYY-MM-DD');
+    const localDate = fromCalendarDate(date);
     const isStart = boundary === 'START_DATE';
     setIsAwaitingEnd(isStart);
     onChange(previous => ({ startDate: isStart ? localDate : previous.startDate, endDate: localDate }));

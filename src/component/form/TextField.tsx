@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, useContext, useRef, useState } from 'react';
+import { TextInput, type TextInputProps, type View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
@@ -10,7 +10,11 @@ import { Icon } from '../theme/Icon';
 import { getFontStyle, Text } from '../theme/Text';
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
+import { FocusTrackerContext } from './FormScrollView';
 import { InputFrame } from './InputFrame';
+
+/** Longer text scrolls inside a multiline field, so that the caret stays above the keyboard. */
+const VISIBLE_LINE_COUNT = 4;
 
 interface TextBoxProps extends Omit<TextInputProps, 'onChange' | 'style'> {
   label: string;
@@ -44,10 +48,18 @@ const UnitSlot = styled.View`
 function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
   const { colors, fontScale, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const focusTracker = useContext(FocusTrackerContext);
+  const frameRef = useRef<View>(null);
+  const revealField = (): void => focusTracker?.revealField(frameRef.current);
   // A line height misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getFontStyle('body', fontScale);
   return (
-    <InputFrame $hasError={hasError} $isFocused={isFocused}>
+    <InputFrame
+      ref={frameRef}
+      onLayout={isFocused ? revealField : undefined}
+      $hasError={hasError}
+      $isFocused={isFocused}
+    >
       <Row $gap={0}>
         {leading && <LeadingSlot>{leading}</LeadingSlot>}
         <Input
@@ -55,16 +67,19 @@ function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur
           allowFontScaling={false}
           autoComplete="off"
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          numberOfLines={props.multiline ? VISIBLE_LINE_COUNT : undefined}
           placeholderTextColor={colors.textSecondary}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           style={{ fontFamily, fontSize }}
           onChangeText={onChange}
           onFocus={event => {
             setIsFocused(true);
+            revealField();
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            focusTracker?.releaseField(frameRef.current);
             onBlur?.(event);
           }}
           {...props}

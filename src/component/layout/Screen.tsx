@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { FormScrollView } from '../form/FormScrollView';
 import { ErrorScrollContext, InvalidSubmitCountContext, useErrorScroll } from '../form/useErrorScroll';
 import { ContentColumn, Fill } from './Flex';
 import { ScreenFooter } from './ScreenFooter';
@@ -55,7 +56,7 @@ export function Screen({
   const errorScroll = useErrorScroll(invalidSubmitCount, scrollRef);
   return (
     <FixedScreen {...props}>
-      <ScrollView ref={errorScroll.scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <FormScrollView scrollRef={errorScroll.scrollRef}>
         <View ref={errorScroll.contentRef} collapsable={false}>
           <ErrorScrollContext value={errorScroll.invalidFields}>
             <InvalidSubmitCountContext value={invalidSubmitCount}>
@@ -63,7 +64,7 @@ export function Screen({
             </InvalidSubmitCountContext>
           </ErrorScrollContext>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </FixedScreen>
   );
 }

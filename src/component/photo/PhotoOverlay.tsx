@@ -36,7 +36,6 @@ export function PhotoOverlay({ title, footer, onClose, children }: PropsWithChil
       <ThemeProvider theme={darkTheme}>
         <StatusBar barStyle="light-content" />
         <Background
-          onAccessibilityEscape={onClose}
           style={{ paddingTop: top + 8, paddingRight: right, paddingBottom: Math.max(bottom, 16), paddingLeft: left }}
         >
           <ContentColumn>

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../utils/tokens/colors';
 import { FONT_FAMILIES, type FontWeight } from '../../utils/tokens/metrics';
+import { LiveText } from '../feedback/LiveText';
 
 /** `maxSize` caps the scaled size, so that text that is already large still fits a word on a 320 dp screen. */
 const TEXT_VARIANTS = {
@@ -20,6 +21,8 @@ const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export interface TextProps extends NativeTextProps {
+  /** `polite` text is spoken when it changes, and `assertive` text also when it appears. */
+  'aria-live'?: 'polite' | 'assertive';
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
@@ -36,11 +39,10 @@ export function getFontStyle(variant: TextVariant, fontScale: number, weight?: F
 export function Text({ variant = 'body', weight, color, align, style, ...props }: TextProps): ReactNode {
   const { colors, fontScale } = useTheme();
   const colorName = color ?? (variant === 'secondary' ? 'textSecondary' : 'text');
+  const Component = props['aria-live'] ? LiveText : NativeText;
   return (
-    <NativeText
+    <Component
       allowFontScaling={false}
-      // Unlike View, the native Text does not read `aria-live`.
-      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       style={[
         getFontStyle(variant, fontScale, weight),

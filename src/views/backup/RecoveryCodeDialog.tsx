@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Dialog } from '../../component/feedback/Dialog';
@@ -34,7 +33,7 @@ function CopyCheck({ code }: { code: string }): ReactNode {
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parseRecoveryCode(text);
-  if (parsed.code === code) return <Notice icon={CircleCheck} message="Your copy is correct." />;
+  if (parsed.code === code) return <Notice isAnnounced icon={CircleCheck} message="Your copy is correct." />;
   const parseError = isSubmitted && text !== '' ? parsed.error : undefined;
   return (
     <RecoveryCodeField
@@ -62,9 +61,7 @@ export function RecoveryCodeDialog({ code, confirmLabel, onConfirm, onClose }: R
         Write it down or put it in a password manager, away from this phone. It opens all your backups. Without it,
         nobody can open them.
       </Text>
-      <View aria-live="polite">
-        <CopyCheck code={code} />
-      </View>
+      <CopyCheck code={code} />
     </Dialog>
   );
 }

@@ -25,15 +25,8 @@ export function useTask(describeFailure: (error: unknown) => string): TaskRunner
   const [percent, setPercent] = useState(0);
   const [failureMessage, setFailureMessage] = useState<string>();
   const controllerRef = useRef<AbortController | null>(null);
-  const [pendingClose, setPendingClose] = useState<{ resolve(): void }>();
 
   useEffect(() => () => controllerRef.current?.abort(), []);
-
-  // iOS presents a share sheet on the topmost modal, and would then dismiss the sheet in place of the dialog.
-  // An operation therefore settles only after the commit that removes its dialog.
-  useEffect(() => {
-    if (pendingClose) setTimeout(pendingClose.resolve, 0);
-  }, [pendingClose]);
 
   const runWithProgress: ProgressRunner = async (title, operation) => {
     Keyboard.dismiss();
@@ -46,7 +39,6 @@ export function useTask(describeFailure: (error: unknown) => string): TaskRunner
       });
     } finally {
       setRunningTitle(null);
-      await new Promise<void>(resolve => setPendingClose({ resolve }));
     }
   };
 

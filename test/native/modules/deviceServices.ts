@@ -20,6 +20,7 @@ registerNativeModule('RNHapticFeedback', { trigger: jest.fn() });
 
 export const localizeModule = registerNativeModule('RNLocalize', {
   getCountry: jest.fn(() => 'GB'),
+  getTimeZone: () => 'UTC',
   uses24HourClock: jest.fn(() => true),
 });
 

@@ -30,7 +30,7 @@ export function DraftPhotoViewer({
   const [isConfirming, setIsConfirming] = useState(false);
   const footer = isConfirming ? (
     <Column>
-      <Text variant="label" aria-live="polite">
+      <Text variant="label" aria-live="assertive">
         Remove this photo?
       </Text>
       <Button variant="destructive" label="Remove" onPress={onRemove} />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { type ReactNode, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
@@ -48,7 +47,6 @@ export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): Re
   const { isStoredEntry, isResumed, closeForm } = useEntryForm();
   const { invalidSubmitCount, errors, submitEntry } = useEntrySubmit();
   const time = useDraftSelector(draft => draft.time);
-  const scrollRef = useRef<ScrollView>(null);
   const footer = (
     <>
       {(isRepeat || isResumed) && <DraftSummary />}
@@ -56,13 +54,7 @@ export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): Re
     </>
   );
   return (
-    <Screen
-      title={title}
-      footer={footer}
-      invalidSubmitCount={invalidSubmitCount}
-      scrollRef={scrollRef}
-      onCancel={goBack}
-    >
+    <Screen title={title} footer={footer} invalidSubmitCount={invalidSubmitCount} onCancel={goBack}>
       {isResumed && <Notice message="This is where you left off. These changes have not been saved yet." />}
       <SymptomAndTimeFields symptomError={errors.symptom} timeError={errors.time} />
       <SeverityField />
@@ -73,7 +65,7 @@ export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): Re
         <TriggersField />
         <SleepField />
         <PhotosField />
-        <NotesField scrollRef={scrollRef} />
+        <NotesField />
         {isStoredEntry ? (
           <DeleteEntryButton />
         ) : (

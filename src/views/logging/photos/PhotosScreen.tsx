@@ -33,7 +33,7 @@ function PhotoTimeline({ organs, onBack }: { organs: readonly OrganFilter[]; onB
 
   const footer = selection ? (
     <SplitRow>
-      <Text variant="control" weight="semibold" aria-live="polite">
+      <Text variant="control" weight="semibold" aria-live="assertive">
         {selection.length === 0 ? 'Choose two photos' : 'Choose one more'}
       </Text>
       <Button variant="secondary" label="Cancel" onPress={() => setSelection(null)} />

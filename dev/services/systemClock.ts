@@ -1,4 +1,4 @@
-import type { Clock } from './types';
+import type { Clock } from '../../src/utils/date/types';
 
 export const systemClock: Clock = {
   getNow: () => Date.now(),
