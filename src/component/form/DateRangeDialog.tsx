@@ -1,4 +1,4 @@
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { lazy, type PropsWithChildren, type ReactNode, Suspense, useState } from 'react';
 
 import { validateDateRange } from '../../utils/date/dateRange';
 import type { DateRange } from '../../utils/date/types';
@@ -19,7 +19,7 @@ interface DateRangeDialogProps {
   onClose(): void;
 }
 
-export function DateRangeDialog({ initialRange, onApply, onClear, onClose }: DateRangeDialogProps): ReactNode {
+export function DateRangeDialog({ initialRange, onApply, onClear, onClose, children }: PropsWithChildren<DateRangeDialogProps>): ReactNode {
   const [range, setRange] = useState(initialRange);
   const error = validateDateRange(range);
   return (
@@ -34,6 +34,7 @@ export function DateRangeDialog({ initialRange, onApply, onClear, onClose }: Dat
         </EqualColumns>
       }
     >
+      {children}
       <EqualColumns>
         <DateField label="From" value={range.startDate} onChange={startDate => setRange({ ...range, startDate })} />
         <DateField label="To" value={range.endDate} onChange={endDate => setRange({ ...range, endDate })} />

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
-import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import CalendarPicker from 'react-native-calendar-picker';
 import { styled, useTheme } from 'styled-components/native';
@@ -15,7 +15,7 @@ const MAX_CALENDAR_WIDTH = 420;
 
 interface RangeCalendarProps {
   range: DateRange;
-  onChange: Dispatch<SetStateAction<DateRange>>;
+  onChange(range: DateRange): void;
 }
 
 const FullWidth = styled.View`
@@ -35,19 +35,25 @@ const toCalendarDate = (date: LocalDate): Date => moment(date).hour(12).toDate()
 const fromCalendarDate = (date: Date): LocalDate => moment(date).format('YYYY-MM-DD');
 /* eslint-enable no-restricted-syntax */
 
-/** A month grid in which the first tap sets the start of the range and the second its end. */
+/** A month grid in which two taps, in either order, set the ends of the range. */
 export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNode {
   const { colors } = useTheme();
   const { locale } = useDevicePreferences();
   const { width, height } = useWindowDimensions();
-  const [isAwaitingEnd, setIsAwaitingEnd] = useState(false);
+  const [isAwaitingSecondTap, setIsAwaitingSecondTap] = useState(false);
 
-  function selectDate(date: Date | null, boundary: 'START_DATE' | 'END_DATE'): void {
+  // The library ignores a second tap that is not after the first. Given a complete range, it reports every tap.
+  function selectDate(date: Date | null): void {
     if (!date) return;
-    const localDate = fromCalendarDate(date);
-    const isStart = boundary === 'START_DATE';
-    setIsAwaitingEnd(isStart);
-    onChange(previous => ({ startDate: isStart ? localDate : previous.startDate, endDate: localDate }));
+    const tappedDate = fromCalendarDate(date);
+    const isSecondTap = isAwaitingSecondTap && range.startDate === range.endDate;
+    const otherDate = isSecondTap ? range.startDate : tappedDate;
+    setIsAwaitingSecondTap(!isSecondTap);
+    onChange(
+      tappedDate < otherDate
+        ? { startDate: tappedDate, endDate: otherDate }
+        : { startDate: otherDate, endDate: tappedDate },
+    );
   }
 
   return (
@@ -59,7 +65,7 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNod
         height={height}
         initialDate={toCalendarDate(range.endDate)}
         selectedStartDate={toCalendarDate(range.startDate)}
-        selectedEndDate={isAwaitingEnd && range.startDate === range.endDate ? undefined : toCalendarDate(range.endDate)}
+        selectedEndDate={toCalendarDate(range.endDate)}
         onDateChange={selectDate}
         textStyle={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16, color: colors.text }}
         selectedDayColor={colors.primary}
