@@ -34,6 +34,7 @@ export async function fillJournal(context: JournalContext, entryCount = 90): Pro
   await loadSampleJournal(context, { entryCount });
   const [symptom, trigger] = [buildCatalogItem('Ear ache'), buildCatalogItem(DISTINCTIVE_TEXT)];
   await storeRecords(context, symptomRepository, [symptom]);
+  await context.database.execute(`INSERT INTO catalog_alias VALUES ('symptom', ?, 'nausea', 1)`, [createId()]);
   await storeRecords(context, triggerRepository, [trigger]);
   await storeRecords(context, testMeasureRepository, [buildCatalogItem('Vitamin D')]);
   await storeRecords(context, symptomFreeDayRepository, [createSymptomFreeDay(buildTime('2026-03-02'))]);

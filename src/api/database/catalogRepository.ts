@@ -11,6 +11,8 @@ export interface CatalogRepository<Item, Row> extends RecordRepository<Item, Row
   listItems(executor: SqlExecutor): Promise<Item[]>;
   /** Matches `name` by `getNameKey`. */
   findByName(executor: SqlExecutor, name: string): Promise<Item | null>;
+  /** Returns the current id for the id of every item, and for every id that was merged into an item. */
+  mapCurrentIds(executor: SqlExecutor): Promise<Map<string, string>>;
   /** Inserts and returns `item`. If an item of the same name exists, makes that one visible and returns it instead. */
   addItem(transaction: SqlExecutor, item: Item, now: Instant): Promise<Item>;
 }
@@ -39,6 +41,14 @@ export function createCatalogRepository<Item extends CatalogItem, Row extends Ca
     ...repository,
     listItems: executor => repository.selectRecords(executor, 'ORDER BY name_key'),
     findByName,
+    mapCurrentIds: async executor => {
+      const rows = await executor.queryRows<{ id: string; item_id: string }>(
+        `SELECT id, item_id FROM catalog_alias WHERE table_name = ? AND item_id IN (SELECT id FROM ${mapping.table})
+         UNION ALL SELECT id, id FROM ${mapping.table}`,
+        [mapping.table],
+      );
+      return new Map(rows.map(row => [row.id, row.item_id]));
+    },
     addItem: async (transaction, item, now) => {
       const existingItem = await findByName(transaction, item.name);
       if (existingItem && !existingItem.isHidden) return existingItem;

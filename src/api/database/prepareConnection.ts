@@ -2,6 +2,7 @@ import type { Clock } from '../../utils/date/types';
 import type { SqlConnection } from '../platform/SqlDatabase';
 import { createExecutor } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
+import { syncBuiltInNames } from './syncBuiltInNames';
 
 const CONNECTION_PRAGMAS = [
   'secure_delete = ON',
@@ -22,6 +23,7 @@ export async function prepareConnection(connection: SqlConnection, clock: Clock)
   try {
     for (const pragma of CONNECTION_PRAGMAS) await executor.execute(`PRAGMA ${pragma}`);
     await migrateDatabase(executor);
+    await syncBuiltInNames(executor);
     await executor.execute('PRAGMA foreign_keys = ON');
     return connection;
   } catch (error) {

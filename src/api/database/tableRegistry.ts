@@ -53,7 +53,7 @@ export const RECORD_TABLES: readonly RecordTable[] = RECORD_KINDS.map(kind => ({
 
 export const TIMED_TABLES = RECORD_TABLES.filter(table => table.timing === 'timed');
 
-/** Tables of names. Restore matches their rows by id, then by `name_key`. */
+/** Tables of names. Restore matches their rows by id, by `catalog_alias`, then by `name_key`. */
 export const CATALOG_TABLES: readonly string[] = ['symptom', 'symptom_trigger', 'test_measure'];
 
 /** Tables that restore merges with one statement each, in `mergeMetadata.ts`. */
@@ -74,6 +74,7 @@ const DEVICE_LOCAL_TABLES = ['entry_draft', 'imported_record'];
 export const JOURNAL_TABLES: readonly string[] = [
   ...METADATA_TABLES,
   ...CATALOG_TABLES,
+  'catalog_alias',
   ...RECORD_TABLES.flatMap(({ name, children = [] }) => [name, ...children.map(child => child.name)]),
   ...DEVICE_LOCAL_TABLES,
 ];

@@ -33,7 +33,7 @@ export async function insertQuickEntries(
   const newIds = await insertReceipts(transaction, quickEntries.map(getWatchRecordId));
   if (newIds.size === 0) return 0;
 
-  const symptomIds = new Set((await symptomRepository.listItems(transaction)).map(symptom => symptom.id));
+  const currentIds = await symptomRepository.mapCurrentIds(transaction);
   const entries: SymptomEntry[] = [];
   const ratings: FatigueRating[] = [];
   for (const quickEntry of quickEntries) {
@@ -44,9 +44,10 @@ export async function insertQuickEntries(
     if (kind === 'fatigue') {
       ratings.push({ ...record, rating: value });
     } else if (symptomId) {
-      if (!symptomIds.has(symptomId)) await insertUnknownSymptom(transaction, symptomId);
-      symptomIds.add(symptomId);
-      entries.push({ ...record, symptomId, severity: value, ...createEmptyDetails() });
+      if (!currentIds.has(symptomId)) await insertUnknownSymptom(transaction, symptomId);
+      const currentId = currentIds.get(symptomId) ?? symptomId;
+      currentIds.set(symptomId, currentId);
+      entries.push({ ...record, symptomId: currentId, severity: value, ...createEmptyDetails() });
     }
   }
   await insertEntries(transaction, entries, now);

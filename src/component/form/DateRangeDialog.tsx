@@ -19,7 +19,13 @@ interface DateRangeDialogProps {
   onClose(): void;
 }
 
-export function DateRangeDialog({ initialRange, onApply, onClear, onClose, children }: PropsWithChildren<DateRangeDialogProps>): ReactNode {
+export function DateRangeDialog({
+  initialRange,
+  onApply,
+  onClear,
+  onClose,
+  children,
+}: PropsWithChildren<DateRangeDialogProps>): ReactNode {
   const [range, setRange] = useState(initialRange);
   const error = validateDateRange(range);
   return (

@@ -6,7 +6,7 @@ export interface CatalogVersion {
   updatedAt: Instant;
 }
 
-interface CatalogMergePlan {
+export interface CatalogMergePlan {
   /** The ids of the incoming items to insert, or to write over the local item with the same id. */
   acceptedIds: string[];
   /** The local id that replaces each incoming id whose name the journal already has. */

@@ -9,7 +9,7 @@ export function createCustomItem(name: string): CatalogItem {
 }
 
 /** Returns the item whose name equals `name`, ignoring case, whitespace and Unicode normalization form. */
-export function findItemByName<Item extends CatalogItem>(items: readonly Item[], name: string): Item | undefined {
+export function findItemByName<Item extends { name: string }>(items: readonly Item[], name: string): Item | undefined {
   const nameKey = getNameKey(name);
   return items.find(item => getNameKey(item.name) === nameKey);
 }

@@ -16,7 +16,9 @@ test.each([
 });
 
 test.each(
-  'arab arabext nkoo deva beng guru gujr orya tamldec telu knda mlym sinh thai laoo tibt mymr mymrshan khmr mong olck mtei fullwide'.split(' '),
+  'arab arabext nkoo deva beng guru gujr orya tamldec telu knda mlym sinh thai laoo tibt mymr mymrshan khmr mong olck mtei fullwide'.split(
+    ' ',
+  ),
 )('parseDecimal reads 1234567890.5 as Intl writes it in the %s numbering system', numberingSystem => {
   const text = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false }).format(1234567890.5);
   expect(text).not.toMatch(/\d/);

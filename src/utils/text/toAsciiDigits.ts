@@ -8,7 +8,9 @@ const ZERO_CODES = [
 ];
 
 const ASCII_DIGITS = new Map(
-  ZERO_CODES.flatMap(zeroCode => [...'0123456789'].map((digit, value) => [String.fromCharCode(zeroCode + value), digit])),
+  ZERO_CODES.flatMap(zeroCode =>
+    [...'0123456789'].map((digit, value) => [String.fromCharCode(zeroCode + value), digit]),
+  ),
 );
 const DIGIT_PATTERN = new RegExp(`[${[...ASCII_DIGITS.keys()].join('')}]`, 'g');
 

@@ -10,6 +10,7 @@ import { TEST_RESULT_SCHEMA } from './version1/testResultSchema';
 import { VISIT_SCHEMA } from './version1/visitSchema';
 import { WATCH_SCHEMA } from './version1/watchSchema';
 import { CARE_SCHEMA } from './version2/careSchema';
+import { CATALOG_CHANGES } from './version2/catalogSchema';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
 export type Migration = readonly (string | SqlOperation<void>)[];
@@ -28,5 +29,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ...WATCH_SCHEMA,
     ...IMPORT_SCHEMA,
   ],
-  [...CARE_SCHEMA],
+  [...CATALOG_CHANGES, ...CARE_SCHEMA],
 ];

@@ -5,6 +5,7 @@ import { CSV_DEFINITIONS } from './csvDefinitions';
 
 /** Bookkeeping, an unsaved form and preferences: none is a record of the journal. */
 const UNEXPORTED_TABLES = [
+  'catalog_alias',
   'entry_draft',
   'imported_record',
   'journal_property',

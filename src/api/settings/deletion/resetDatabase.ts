@@ -4,6 +4,7 @@ import { runMigrationSteps } from '../../database/migrations/migrateDatabase';
 import { MIGRATIONS } from '../../database/migrations/migrations';
 import { setProperty } from '../../database/propertyRepository';
 import { listTableNames } from '../../database/schemaInfo';
+import { syncBuiltInNames } from '../../database/syncBuiltInNames';
 import { RETAINED_TABLES } from '../../database/tableRegistry';
 
 async function recreateTables(transaction: SqlExecutor): Promise<void> {
@@ -12,6 +13,7 @@ async function recreateTables(transaction: SqlExecutor): Promise<void> {
   }
   for (const table of await listTableNames(transaction)) await transaction.execute(`DROP TABLE ${table}`);
   await runMigrationSteps(transaction, MIGRATIONS.flat());
+  await syncBuiltInNames(transaction);
   for (const table of RETAINED_TABLES) {
     await transaction.execute(`INSERT INTO ${table} SELECT * FROM retained_${table}`);
     await transaction.execute(`DROP TABLE retained_${table}`);

@@ -26,7 +26,7 @@ export const SPECIALTIES: Record<Specialty, SpecialtyProfile> = {
   rheumatology: {
     label: 'Rheumatology',
     organIds: ['joints', 'muscles'],
-    symptomIds: ['joint-pain', 'joint-swelling', 'muscle-pain', 'muscle-weakness'],
+    symptomIds: ['joint-pain', 'joint-swelling', 'stiffness', 'muscle-pain', 'muscle-weakness'],
   },
   dermatology: {
     label: 'Dermatology',
@@ -43,7 +43,7 @@ export const SPECIALTIES: Record<Specialty, SpecialtyProfile> = {
   cardiology: {
     label: 'Cardiology',
     organIds: ['heart'],
-    symptomIds: ['palpitations', 'chest-pain', 'dizziness-or-fainting', 'swollen-legs'],
+    symptomIds: ['palpitations', 'chest-pain', 'dizziness', 'fainting', 'dizziness-or-fainting', 'swollen-legs'],
   },
   neurology: {
     label: 'Neurology',

@@ -1,4 +1,5 @@
-import { getNameKey } from '../../text/names';
+import { searchItems } from '../../record/builtInItems';
+import { BUILT_IN_SYMPTOMS, BUILT_IN_SYMPTOMS_BY_GROUP } from '../catalog/builtInSymptoms';
 import type { Symptom } from './types';
 
 export const RECENT_SYMPTOM_COUNT = 4;
@@ -7,19 +8,6 @@ const MIN_SUGGESTION_COUNT = 6;
 const RESPIRATORY_IDS = ['cough', 'breathlessness', 'wheezing', 'chest-tightness'];
 const COMMON_IDS = ['fatigue', 'joint-pain'];
 const CUSTOM_GROUP_TITLE = 'Added by you';
-
-const BUILT_IN_IDS_BY_GROUP: Record<string, readonly string[]> = {
-  Breathing: RESPIRATORY_IDS,
-  General: ['fatigue', 'fever', 'night-sweats', 'weight-loss', 'swollen-lymph-nodes', 'brain-fog'],
-  Skin: ['rash', 'skin-lumps', 'skin-sores'],
-  Eyes: ['red-or-painful-eyes', 'dry-eyes', 'blurred-vision', 'floaters', 'light-sensitivity'],
-  Heart: ['palpitations', 'chest-pain', 'dizziness-or-fainting', 'swollen-legs'],
-  'Joints and muscles': ['joint-pain', 'joint-swelling', 'muscle-pain', 'muscle-weakness'],
-  Nerves: ['headache', 'numbness-or-tingling', 'burning-pain', 'facial-weakness'],
-  Nose: ['blocked-nose', 'nosebleeds', 'loss-of-smell'],
-  'Abdomen and kidneys': ['abdominal-pain', 'itching', 'flank-pain', 'thirst'],
-  Other: ['trouble-sleeping', 'mood-changes', 'increased-appetite', 'heartburn', 'bruising'],
-};
 
 interface SymptomGroup {
   title: string;
@@ -40,19 +28,14 @@ export function suggestSymptoms(symptoms: readonly Symptom[], recentSymptoms: re
   return pickSymptoms(symptoms, [...ids]);
 }
 
-/** Groups the visible `symptoms` whose name or group title contains every word of `searchText`. */
+/** Groups the visible `symptoms` that `searchText` finds. */
 export function groupSymptoms(symptoms: readonly Symptom[], searchText: string): SymptomGroup[] {
-  const searchWords = getNameKey(searchText).split(' ');
-  const createGroup = (title: string, members: Symptom[]): SymptomGroup => ({
-    title,
-    symptoms: members.filter(({ name, isCustom, isHidden }) => {
-      const searchKey = getNameKey(isCustom ? name : `${name} ${title}`);
-      return !isHidden && searchWords.every(word => searchKey.includes(word));
-    }),
-  });
-  const customSymptoms = symptoms.filter(symptom => symptom.isCustom);
+  const matches = searchItems(symptoms, BUILT_IN_SYMPTOMS, searchText).filter(symptom => !symptom.isHidden);
   return [
-    createGroup(CUSTOM_GROUP_TITLE, customSymptoms),
-    ...Object.entries(BUILT_IN_IDS_BY_GROUP).map(([title, ids]) => createGroup(title, pickSymptoms(symptoms, ids))),
+    { title: CUSTOM_GROUP_TITLE, symptoms: matches.filter(symptom => symptom.isCustom) },
+    ...Object.entries(BUILT_IN_SYMPTOMS_BY_GROUP).map(([title, members]) => ({
+      title,
+      symptoms: pickSymptoms(matches, Object.keys(members)),
+    })),
   ].filter(group => group.symptoms.length > 0);
 }

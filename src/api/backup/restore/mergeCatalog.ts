@@ -1,0 +1,54 @@
+import { type Catalog, type CatalogAlias, planAliasMerge } from '../../../utils/backup/planAliasMerge';
+import type { SqlExecutor } from '../../database/Database';
+import { insertRows } from '../../database/insertRows';
+import { listReferences } from '../../database/schemaInfo';
+import { JOURNAL_TABLES } from '../../database/tableRegistry';
+import { copyArchiveRows } from './copyArchiveRows';
+
+async function loadCatalog(executor: SqlExecutor, schema: string, table: string): Promise<Catalog> {
+  return {
+    items: await executor.queryRows(`SELECT id, name_key AS nameKey, updated_at AS updatedAt FROM ${schema}.${table}`),
+    aliases: await executor.queryRows(
+      `SELECT id, item_id AS itemId, updated_at AS updatedAt FROM ${schema}.catalog_alias
+       WHERE table_name = '${table}' AND item_id IN (SELECT id FROM ${schema}.${table})`,
+    ),
+  };
+}
+
+/** Points the records and drafts of the item `id` at `itemId`, and deletes the item. */
+async function replaceItem(transaction: SqlExecutor, catalog: string, { id, itemId }: CatalogAlias): Promise<void> {
+  for (const table of JOURNAL_TABLES) {
+    for (const [column, referencedTable] of await listReferences(transaction, table)) {
+      if (referencedTable !== catalog) continue;
+      // OR REPLACE, because one entry can have both triggers.
+      await transaction.execute(`UPDATE OR REPLACE main.${table} SET ${column} = ? WHERE ${column} = ?`, [itemId, id]);
+    }
+  }
+  await transaction.execute('UPDATE main.entry_draft SET content = replace(content, json_quote(?), json_quote(?))', [
+    id,
+    itemId,
+  ]);
+  await transaction.execute(`DELETE FROM main.${catalog} WHERE id = ?`, [id]);
+}
+
+/** Merges the catalog `table` and its aliases, and lists in `work.alias` the ids that incoming records must change. */
+export async function mergeCatalog(transaction: SqlExecutor, table: string): Promise<void> {
+  const local = await loadCatalog(transaction, 'main', table);
+  const plan = planAliasMerge(local, await loadCatalog(transaction, 'archive', table));
+
+  const isAccepted = 'id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(plan.acceptedIds)];
+  // UNIQUE is checked row by row, so two items that swap names first release them. No real key starts with a space.
+  await transaction.execute(`UPDATE main.${table} SET name_key = ' ' || id WHERE ${isAccepted}`, parameters);
+  await copyArchiveRows(transaction, table, isAccepted, parameters);
+
+  for (const alias of plan.newAliases) {
+    if (local.items.some(item => item.id === alias.id)) await replaceItem(transaction, table, alias);
+    await transaction.execute(
+      'INSERT OR REPLACE INTO main.catalog_alias (table_name, id, item_id, updated_at) VALUES (?, ?, ?, ?)',
+      [table, alias.id, alias.itemId, alias.updatedAt],
+    );
+  }
+  const rows = [...plan.localIdsByIncomingId].map(([id, localId]) => ({ table_name: table, id, local_id: localId }));
+  await insertRows(transaction, 'work.alias', rows);
+}

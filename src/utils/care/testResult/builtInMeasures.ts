@@ -1,0 +1,13 @@
+import type { BuiltInItems } from '../../record/builtInItems';
+
+export const BUILT_IN_MEASURES: BuiltInItems = {
+  fvc: { name: 'FVC', synonyms: ['forced vital capacity'], keywords: 'spirometry, lung function, PFT' },
+  fev1: { name: 'FEV1', synonyms: ['forced expiratory volume'], keywords: 'spirometry, lung function, PFT' },
+  dlco: { name: 'DLCO', synonyms: ['TLCO', 'diffusing capacity', 'transfer factor'], keywords: 'lung function, PFT' },
+  ace: { name: 'ACE', synonyms: ['angiotensin-converting enzyme'] },
+  'soluble-il-2-receptor': { name: 'Soluble IL-2 receptor', synonyms: ['sIL-2R'], keywords: 'interleukin' },
+  calcium: { name: 'Calcium' },
+  weight: { name: 'Weight', synonyms: ['body weight'] },
+  '6-minute-walk-distance': { name: '6-minute walk distance', synonyms: ['6MWD', '6MWT', 'six-minute walk'] },
+  'oxygen-saturation': { name: 'Oxygen saturation', synonyms: ['SpO2', 'O2 saturation'], keywords: 'pulse oximeter' },
+};
