@@ -1,10 +1,11 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { isLocalDate } from '../../utils/date/localDate';
 import { getLocalTime, isLocalTime, resolveRecordTime } from '../../utils/date/recordTime';
-import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { LocalDate, LocalTime, RecordTime } from '../../utils/date/types';
 import { EqualColumns } from '../layout/EqualColumns';
 import { Fill, Row } from '../layout/Flex';
 import type { DateTimeInputProps } from '../platform/PlatformComponents';
@@ -54,32 +55,43 @@ export function DateField({ value, onChange, ...fieldProps }: FieldProps & Value
   );
 }
 
-export function OptionalDateField({
+type OptionalFieldProps = FieldProps & ValueProps<string | null>;
+
+function OptionalField({
+  mode,
   value,
-  defaultDate,
+  defaultValue,
   onChange,
   ...fieldProps
-}: FieldProps & ValueProps<LocalDate | null> & { defaultDate: LocalDate }): ReactNode {
+}: OptionalFieldProps & Pick<DateTimeBoxProps, 'mode'> & { defaultValue: string }): ReactNode {
   const { label, error } = fieldProps;
   return (
     <Field {...fieldProps}>
       {value === null ? (
         <Button
           variant="secondary"
-          icon={CalendarPlus}
+          icon={mode === 'date' ? CalendarPlus : Clock}
           label={`Add ${label.toLowerCase()}`}
-          onPress={() => onChange(defaultDate)}
+          onPress={() => onChange(defaultValue)}
         />
       ) : (
         <Row>
           <Fill>
-            <DateTimeBox mode="date" label={label} hasError={Boolean(error)} value={value} onChange={onChange} />
+            <DateTimeBox mode={mode} label={label} hasError={Boolean(error)} value={value} onChange={onChange} />
           </Fill>
           <IconButton label={`Remove ${label.toLowerCase()}`} icon={X} onPress={() => onChange(null)} />
         </Row>
       )}
     </Field>
   );
+}
+
+export function OptionalDateField({ defaultDate, ...props }: OptionalFieldProps & { defaultDate: LocalDate }): ReactNode {
+  return <OptionalField mode="date" defaultValue={defaultDate} {...props} />;
+}
+
+export function OptionalTimeField(props: OptionalFieldProps & { defaultValue: LocalTime }): ReactNode {
+  return <OptionalField mode="time" {...props} />;
 }
 
 /** The "Date" and "Time" of a record. `value` keeps its original offset until the user changes either. */

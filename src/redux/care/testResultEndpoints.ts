@@ -4,14 +4,16 @@ import {
   type MeasureHistoryRequest,
 } from '../../api/care/testResult/loadMeasureHistory';
 import {
-  listLatestResults,
+  listRecentResults,
   listMeasuresWithUnits,
-  saveMeasuredResult,
+  saveMeasuredResults,
   testMeasureRepository,
   testResultRepository,
 } from '../../api/care/testResult/testResultRepository';
-import type { MeasuredResult, MeasureWithUnits, TestMeasure, TestResult } from '../../utils/care/testResult/types';
+import type { MeasuredResult, MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../utils/care/testResult/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+
+const SPARKLINE_RESULT_COUNT = 12;
 
 export interface TestResultFormData {
   measures: MeasureWithUnits[];
@@ -20,8 +22,8 @@ export interface TestResultFormData {
 
 const testResultApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    listLatestTestResults: build.query<MeasuredResult[], void>(
-      defineQuery(({ database }) => database.runExclusive(listLatestResults)),
+    listRecentTestResults: build.query<RecentResults[], void>(
+      defineQuery(({ database }) => database.runExclusive(executor => listRecentResults(executor, SPARKLINE_RESULT_COUNT))),
     ),
     listTestMeasures: build.query<TestMeasure[], void>(
       defineQuery(({ database }) => testMeasureRepository.listItems(database)),
@@ -35,16 +37,16 @@ const testResultApi = journalApi.injectEndpoints({
         storedResult: resultId === null ? null : await testResultRepository.getById(database, resultId),
       })),
     ),
-    saveTestResult: build.mutation<void, MeasuredResult>(defineTransaction(saveMeasuredResult)),
+    saveTestResults: build.mutation<void, MeasuredResult[]>(defineTransaction(saveMeasuredResults)),
     saveTestMeasure: build.mutation<void, TestMeasure>(defineTransaction(testMeasureRepository.saveRecord)),
   }),
 });
 
 export const {
-  useListLatestTestResultsQuery,
+  useListRecentTestResultsQuery,
   useListTestMeasuresQuery,
   useGetMeasureHistoryQuery,
   useGetTestResultFormDataQuery,
-  useSaveTestResultMutation,
+  useSaveTestResultsMutation,
   useSaveTestMeasureMutation,
 } = testResultApi;

@@ -1,4 +1,4 @@
-import type { MeasuredResult, MeasureWithUnits, TestMeasure, TestResult } from '../../../utils/care/testResult/types';
+import type { MeasuredResult, MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../../utils/care/testResult/types';
 import type { Instant } from '../../../utils/date/types';
 import {
   type CatalogRow,
@@ -56,17 +56,20 @@ export async function listMeasuresWithUnits(executor: SqlExecutor): Promise<Meas
   }));
 }
 
-/** Returns the latest result of each measure that has one, in alphabetical order of the measures. */
-export async function listLatestResults(executor: SqlExecutor): Promise<MeasuredResult[]> {
+/** Returns the last `resultCount` results of each measure that has one, in alphabetical order of the measures. */
+export async function listRecentResults(executor: SqlExecutor, resultCount: number): Promise<RecentResults[]> {
   const results = await testResultRepository.selectRecords(
     executor,
     `WHERE id IN (
-       SELECT (SELECT id FROM test_result WHERE measure_id = test_measure.id ORDER BY ${NEWEST_FIRST} LIMIT 1)
-       FROM test_measure)`,
+       SELECT recent.id FROM test_measure CROSS JOIN test_result AS recent
+       ON recent.id IN (SELECT id FROM test_result WHERE measure_id = test_measure.id ORDER BY ${NEWEST_FIRST} LIMIT ?))
+     ORDER BY ${NEWEST_FIRST}`,
+    [resultCount],
   );
-  return (await testMeasureRepository.listItems(executor)).flatMap(measure =>
-    results.filter(result => result.measureId === measure.id).map(result => ({ measure, result })),
-  );
+  return (await testMeasureRepository.listItems(executor)).flatMap((measure): RecentResults[] => {
+    const [latest, ...earlier] = results.filter(result => result.measureId === measure.id);
+    return latest ? [{ measure, results: [latest, ...earlier] }] : [];
+  });
 }
 
 /** Returns the results of `measureId`, newest first. */
@@ -74,14 +77,16 @@ export function listMeasureResults(executor: SqlExecutor, measureId: string): Pr
   return testResultRepository.selectRecords(executor, `WHERE measure_id = ? ORDER BY ${NEWEST_FIRST}`, [measureId]);
 }
 
-/** Inserts or updates `result`, and inserts `measure` if it is new. */
-export async function saveMeasuredResult(
+/** Inserts or updates each result, and inserts its measure if that is new. */
+export async function saveMeasuredResults(
   transaction: SqlExecutor,
-  { measure, result }: MeasuredResult,
+  measuredResults: readonly MeasuredResult[],
   now: Instant,
 ): Promise<void> {
-  if (!(await testMeasureRepository.getById(transaction, measure.id))) {
-    await testMeasureRepository.saveRecord(transaction, measure, now);
+  for (const { measure, result } of measuredResults) {
+    if (!(await testMeasureRepository.getById(transaction, measure.id))) {
+      await testMeasureRepository.saveRecord(transaction, measure, now);
+    }
+    await testResultRepository.saveRecord(transaction, result, now);
   }
-  await testResultRepository.saveRecord(transaction, result, now);
 }

@@ -21,6 +21,12 @@ export interface MeasureWithUnits extends TestMeasure {
   usedUnits: string[];
 }
 
+export interface RecentResults {
+  measure: TestMeasure;
+  /** Newest first. */
+  results: [TestResult, ...TestResult[]];
+}
+
 /** A result with its measure, which can be a custom one that is not stored yet. */
 export interface MeasuredResult {
   measure: TestMeasure;

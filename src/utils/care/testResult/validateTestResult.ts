@@ -1,26 +1,21 @@
 import type { LocalDate } from '../../date/types';
 import type { ValidationResult } from '../../form/validation';
-import { getNameKey, normalizeName } from '../../text/names';
+import { normalizeName } from '../../text/names';
 import { type DecimalParseError, parseDecimal } from '../../text/parseDecimal';
-import { listKnownUnits } from './measureUnits';
+import { findUnit, formatTestValue, isPossibleValue, resolveUnit } from './measureUnits';
+import { isDraftBlank, type ResultDraft, splitQualifier } from './resultDraft';
 import type { MeasuredResult, MeasureWithUnits } from './types';
 
 const MAX_UNIT_LENGTH = 20;
 const MAX_FRACTION_DIGITS = 6;
 
-export interface TestResultValues {
-  id: string;
-  measure: MeasureWithUnits | null;
-  valueText: string;
-  /** Null until one is chosen. */
-  unit: string | null;
-  localDate: LocalDate;
-}
+export type ResultField = 'measure' | 'value' | 'unit';
 
-/** Returns `value` as text that the form accepts: `1.125` would be refused as ambiguous, so it becomes `1.1250`. */
-export function formatValueInput(value: number): string {
-  const text = String(value);
-  return parseDecimal(text).error === 'ambiguous' ? `${text}0` : text;
+export interface ResultFormValues {
+  localDate: LocalDate;
+  /** The results set aside with "Add another result". Each is valid. */
+  completedDrafts: ResultDraft[];
+  openDraft: ResultDraft;
 }
 
 function describeParseError(error: DecimalParseError, text: string): string {
@@ -32,45 +27,64 @@ function describeParseError(error: DecimalParseError, text: string): string {
     case 'ambiguous':
       return `The value ${text} can be read two ways. Enter ${text.replace(/[.,]/, '')} for a whole number, or ${text}0 for a decimal.`;
     case 'malformed':
-      return 'Enter the value as a number, such as 78 or 2.45.';
+      return /^\d+\s*\/\s*\d+$/.test(text)
+        ? 'Enter one number here, and the other with “Add another result”.'
+        : 'Enter the value as a number, such as 78, 2.45 or <5.';
   }
 }
 
-function validateValue(text: string): string | undefined {
-  const { value, error } = parseDecimal(text);
-  if (error) return describeParseError(error, text.trim());
+/** Parses `text`, which can end with a spelling of `unit`. */
+function parseValue(text: string, unit: string | null): { value?: number; error?: string } {
+  const [, numberText = text, typedUnit = ''] = /^(.*\d)\s*([a-zµμ%°][^\d]*)$/i.exec(text) ?? [];
+  const { value, error } = parseDecimal(numberText);
+  if (error) return { error: describeParseError(error, numberText) };
+  if (typedUnit && !findUnit([unit ?? ''], typedUnit)) {
+    return { error: `Enter only the number here, and choose “${typedUnit}” under Unit.` };
+  }
   return Number(value.toFixed(MAX_FRACTION_DIGITS)) === value
-    ? undefined
-    : `The value can have up to ${MAX_FRACTION_DIGITS} decimal places.`;
+    ? { value }
+    : { error: `The value can have up to ${MAX_FRACTION_DIGITS} decimal places.` };
 }
 
 function validateUnit(unit: string | null, measure: MeasureWithUnits): string | undefined {
   if (unit === null) return 'Choose a unit.';
   const { length } = normalizeName(unit);
-  if (length === 0 && !measure.isCustom) return 'Enter the unit.';
+  if (length === 0 && !measure.isCustom && !measure.usedUnits.includes('')) return 'Enter the unit.';
   return length > MAX_UNIT_LENGTH ? `Shorten the unit to ${MAX_UNIT_LENGTH} characters or fewer.` : undefined;
 }
 
-/** Returns the known spelling of `unit`, so that `mmol/l` does not start a second chart beside `mmol/L`. */
-function resolveUnit(unit: string, measure: MeasureWithUnits): string {
-  return listKnownUnits(measure).find(known => getNameKey(known) === getNameKey(unit)) ?? normalizeName(unit);
-}
-
-/** A date after `maxDate` is refused as being in the future. */
-export function validateTestResult(
-  { id, measure, valueText, unit, localDate }: TestResultValues,
-  maxDate: LocalDate,
-): ValidationResult<MeasuredResult, 'measure' | 'value' | 'unit' | 'date'> {
+export function validateResultDraft(
+  { id, measure, valueText, unit }: ResultDraft,
+  localDate: LocalDate,
+): ValidationResult<MeasuredResult, ResultField> {
+  const { qualifier, numberText } = splitQualifier(valueText);
+  const { value, error } = parseValue(numberText, unit);
   const errors = {
     measure: measure ? undefined : 'Choose a test.',
-    value: validateValue(valueText),
+    value: error,
     unit: measure ? validateUnit(unit, measure) : undefined,
-    date: localDate > maxDate ? 'The date cannot be in the future.' : undefined,
   };
-  const { value } = parseDecimal(valueText);
-  if (!measure || value === undefined || unit === null || Object.values(errors).some(Boolean)) {
-    return { isValid: false, errors };
+  if (!measure || value === undefined || unit === null || errors.unit) return { isValid: false, errors };
+  const result = { id, localDate, measureId: measure.id, qualifier, value, unit: resolveUnit(unit, measure) };
+  if (isPossibleValue(result)) return { isValid: true, value: { measure, result } };
+  return {
+    isValid: false,
+    errors: { value: `${measure.name} cannot be ${formatTestValue(result)}. Check the value and the unit.` },
+  };
+}
+
+/** A blank `openDraft` after other results is ignored. A date after `maxDate` is refused as being in the future. */
+export function validateTestResults(
+  { localDate, completedDrafts, openDraft }: ResultFormValues,
+  maxDate: LocalDate,
+): ValidationResult<MeasuredResult[], ResultField | 'date'> {
+  const drafts = completedDrafts.length > 0 && isDraftBlank(openDraft) ? completedDrafts : [...completedDrafts, openDraft];
+  const date = localDate > maxDate ? 'The date cannot be in the future.' : undefined;
+  const results: MeasuredResult[] = [];
+  for (const draft of drafts) {
+    const validation = validateResultDraft(draft, localDate);
+    if (!validation.isValid) return { isValid: false, errors: { date, ...validation.errors } };
+    results.push(validation.value);
   }
-  const result = { id, localDate, measureId: measure.id, qualifier: null, value, unit: resolveUnit(unit, measure) };
-  return { isValid: true, value: { measure, result } };
+  return date ? { isValid: false, errors: { date } } : { isValid: true, value: results };
 }

@@ -1,27 +1,27 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
 
+import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
-import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import {
   type TestResultFormData,
   useGetTestResultFormDataQuery,
-  useSaveTestResultMutation,
+  useSaveTestResultsMutation,
 } from '../../../redux/care/testResultEndpoints';
-import { getDefaultUnit, listKnownUnits } from '../../../utils/care/testResult/measureUnits';
+import { createResultDraft, isDraftBlank, type ResultDraft, toResultDraft } from '../../../utils/care/testResult/resultDraft';
 import {
-  formatValueInput,
-  type TestResultValues,
-  validateTestResult,
+  type ResultFormValues,
+  validateResultDraft,
+  validateTestResults,
 } from '../../../utils/care/testResult/validateTestResult';
-import { createId } from '../../../utils/record/createId';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
 import type { RootScreenProps } from '../../routes/routeParams';
-import { MeasureField } from './MeasureField';
-import { UnitField } from './UnitField';
+import { CompletedResults } from './CompletedResults';
+import { ResultFields } from './ResultFields';
 
 interface TestResultFormProps extends TestResultFormData {
   title: string;
@@ -30,26 +30,39 @@ interface TestResultFormProps extends TestResultFormData {
 
 function TestResultForm({ title, measures, storedResult, presetMeasureId }: TestResultFormProps): ReactNode {
   const today = useToday();
-  const [saveTestResult] = useSaveTestResultMutation();
+  const [saveTestResults] = useSaveTestResultsMutation();
   const describeDeletion = useRecordDeletion();
+  // `form.invalidSubmitCount` when the user last moved to another result, which shows no error before the next one.
+  const [acknowledgedSubmitCount, setAcknowledgedSubmitCount] = useState<number | null>(null);
   // After westward travel a stored date can be later than today.
   const maxDate = storedResult && storedResult.localDate > today ? storedResult.localDate : today;
   const form = useRecordForm({
-    getInitialValues: (): TestResultValues => {
+    getInitialValues: (): ResultFormValues => {
       const measure = measures.find(({ id }) => id === (storedResult?.measureId ?? presetMeasureId)) ?? null;
       return {
-        id: storedResult?.id ?? createId(),
-        measure,
-        valueText: storedResult ? formatValueInput(storedResult.value) : '',
-        unit: storedResult?.unit ?? (measure && getDefaultUnit(measure)),
         localDate: storedResult?.localDate ?? today,
+        completedDrafts: [],
+        openDraft: storedResult ? toResultDraft(storedResult, measure) : createResultDraft(measure),
       };
     },
-    validateValues: values => validateTestResult(values, maxDate),
-    saveRecord: record => saveTestResult(record).unwrap(),
-    successMessage: 'Test result saved',
+    validateValues: values => validateTestResults(values, maxDate),
+    saveRecord: results => saveTestResults(results).unwrap(),
+    successMessage: acknowledgedSubmitCount === null ? 'Test result saved' : 'Test results saved',
   });
   const { values, errors, updateValues } = form;
+  const { localDate, completedDrafts, openDraft } = values;
+  const omitDraft = ({ id }: ResultDraft): ResultDraft[] => completedDrafts.filter(draft => draft.id !== id);
+
+  function switchToDraft(nextDraft: ResultDraft): void {
+    const isOpenDraftDropped = isDraftBlank(openDraft) && !isDraftBlank(nextDraft);
+    // Submitting an invalid form only shows its errors.
+    if (!isOpenDraftDropped && !validateResultDraft(openDraft, localDate).isValid) return void form.submitForm();
+    setAcknowledgedSubmitCount(form.invalidSubmitCount);
+    updateValues({
+      completedDrafts: isOpenDraftDropped ? omitDraft(nextDraft) : [...omitDraft(nextDraft), openDraft],
+      openDraft: nextDraft,
+    });
+  }
 
   return (
     <RecordFormScreen
@@ -57,35 +70,27 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
       form={form}
       deletion={storedResult && describeDeletion('test-result', storedResult.id)}
     >
-      <MeasureField
-        measures={measures}
-        value={values.measure}
-        error={errors.measure}
-        onChange={measure => updateValues({ measure, unit: getDefaultUnit(measure) })}
-      />
-      <TextField
-        label="Value"
-        inputMode="decimal"
-        unit={values.unit ?? undefined}
-        value={values.valueText}
-        error={errors.value}
-        onChange={valueText => updateValues({ valueText })}
-      />
-      {values.measure && (
-        <UnitField
-          key={values.measure.id}
-          knownUnits={listKnownUnits(values.measure)}
-          value={values.unit}
-          error={errors.unit}
-          onChange={unit => updateValues({ unit })}
-        />
-      )}
       <DateField
         label="Date"
-        value={values.localDate}
+        value={localDate}
         error={errors.date}
-        onChange={localDate => updateValues({ localDate })}
+        onChange={newDate => updateValues({ localDate: newDate })}
       />
+      <CompletedResults
+        values={values}
+        onEdit={switchToDraft}
+        onRemove={draft => updateValues({ completedDrafts: omitDraft(draft) })}
+      />
+      <ResultFields
+        key={openDraft.id}
+        measures={[...new Set([...measures, ...completedDrafts.flatMap(draft => draft.measure ?? [])])]}
+        draft={openDraft}
+        errors={form.invalidSubmitCount === acknowledgedSubmitCount ? {} : errors}
+        onChange={draft => updateValues({ openDraft: draft })}
+      />
+      {!storedResult && (
+        <Button variant="secondary" icon={Plus} label="Add another result" onPress={() => switchToDraft(createResultDraft())} />
+      )}
     </RecordFormScreen>
   );
 }

@@ -15,7 +15,7 @@ interface UnitFieldProps {
 
 /** Offers `knownUnits`, and becomes a text field for any other unit. */
 export function UnitField({ knownUnits, value, error, onChange }: UnitFieldProps): ReactNode {
-  const [isOtherUnit, setIsOtherUnit] = useState(false);
+  const [isOtherUnit, setIsOtherUnit] = useState(value !== null && value !== '' && !knownUnits.includes(value));
   if (isOtherUnit || knownUnits.length === 0) {
     return (
       <TextField
@@ -23,7 +23,7 @@ export function UnitField({ knownUnits, value, error, onChange }: UnitFieldProps
         hint="As written on your result. Each unit has its own chart."
         error={error}
         value={value ?? ''}
-        autoFocus={isOtherUnit}
+        autoFocus={isOtherUnit && value === ''}
         autoCapitalize="none"
         autoCorrect={false}
         onChange={onChange}

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 
 import { RadioChips } from '../../../component/form/ChipGroup';
-import { DateField } from '../../../component/form/DateTimeFields';
+import { DateField, OptionalTimeField } from '../../../component/form/DateTimeFields';
 import { Field } from '../../../component/form/Field';
 import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
@@ -16,6 +16,8 @@ import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
 import type { RootScreenProps } from '../../routes/routeParams';
+
+const DEFAULT_TIME = '09:00';
 
 const SPECIALTY_OPTIONS = Object.entries(SPECIALTIES).map(([value, { label }]) => ({
   value: value as Specialty,
@@ -45,6 +47,7 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
   return (
     <RecordFormScreen title={title} form={form} deletion={visit && getDeletion('visit', visit.id)}>
       <DateField label="Date" value={values.localDate} onChange={localDate => updateValues({ localDate })} />
+      <OptionalTimeField label="Time" value={values.localTime} defaultValue={DEFAULT_TIME} onChange={localTime => updateValues({ localTime })} />
       <Field label="Specialty" error={errors.specialty}>
         <RadioChips
           label="Specialty"
@@ -53,6 +56,7 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
           onChange={specialty => updateValues({ specialty })}
         />
       </Field>
+      <TextField label="Clinician" hint="Optional. The name of the doctor, nurse or clinic." autoCapitalize="words" value={values.clinician} error={errors.clinician} onChange={clinician => updateValues({ clinician })} />
       <TextField
         label="Questions"
         hint="One on each line. They go on page 1 of the report."
