@@ -9,5 +9,6 @@ export const testComponents: PlatformComponents = {
     return <View />;
   },
   DateTimeInput: ({ label, value, onChange }) => <TextInput aria-label={label} value={value} onChangeText={onChange} />,
+  DocumentView: ({ title, ...props }) => <View aria-label={title} {...props} />,
   GradientFill: () => null,
 };

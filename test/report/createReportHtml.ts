@@ -16,6 +16,7 @@ export async function createReportHtml(
     visit: null,
     sectionIds: listDefaultSections(options.visit ?? null),
     chartedSymptomIds: null,
+    photoIds: null,
     patientName: '',
     paperSize: 'A4',
   };

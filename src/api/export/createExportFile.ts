@@ -1,35 +1,35 @@
 import type { DateRange } from '../../utils/date/types';
 import type { ReportOptions, StaticChartRenderer } from '../../utils/export/types';
-import type { TaskOptions } from '../../utils/task/task';
-import { createTemporaryDirectory } from '../files/paths';
+import { createSubtask, reportProgress, type TaskOptions } from '../../utils/task/task';
 import type { JournalContext } from '../JournalContext';
 import type { OutgoingFile } from '../platform/ShareSheet';
+import { createOutgoingFile } from './createOutgoingFile';
 import { writeCsvZip } from './csv/writeCsvZip';
-import { writePdfReport } from './report/writePdfReport';
+import { createReportHtml } from './report/createReportHtml';
+import { writePdf } from './writePdf';
 
-const FILE_TYPES = {
-  pdf: { baseName: 'firn-report', extension: 'pdf', mimeType: 'application/pdf' },
-  csv: { baseName: 'firn-csv', extension: 'zip', mimeType: 'application/zip' },
-} as const;
+export type ReportRequest = { type: 'pdf'; chartRenderer: StaticChartRenderer } & ReportOptions;
 
 export type ExportRequest =
-  { type: 'csv'; range: DateRange } | ({ type: 'pdf'; chartRenderer: StaticChartRenderer } & ReportOptions);
+  | ReportRequest
+  /** With `isWholeJournal`, `range` only names the file, which also has the profile and what is still to come. */
+  | { type: 'csv'; range: DateRange; isWholeJournal?: boolean };
 
 /** Writes the file to the cache directory. Its name holds only dates, since share targets display and log it. */
-export async function createExportFile(
+export function createExportFile(
   context: JournalContext,
   request: ExportRequest,
   task: TaskOptions,
 ): Promise<OutgoingFile> {
-  const { baseName, extension, mimeType } = FILE_TYPES[request.type];
-  const directory = await createTemporaryDirectory(context.fileStore);
-  const path = `${directory}/${baseName}-${request.range.startDate}-to-${request.range.endDate}.${extension}`;
-  try {
-    if (request.type === 'csv') await writeCsvZip(context, request.range, path, task);
-    else await writePdfReport(context, request, request.chartRenderer, path, task);
-    return { path, mimeType };
-  } catch (error) {
-    await context.fileStore.removePath(directory);
-    throw error;
+  const dates = `${request.range.startDate}-to-${request.range.endDate}`;
+  if (request.type === 'csv') {
+    return createOutgoingFile(context.fileStore, `firn-csv-${dates}`, 'zip', path =>
+      writeCsvZip(context, request.isWholeJournal ? null : request.range, path, task),
+    );
   }
+  return createOutgoingFile(context.fileStore, `firn-report-${dates}`, 'pdf', async targetPath => {
+    const html = await createReportHtml(context, request, request.chartRenderer, createSubtask(task, 0, 0.7));
+    await reportProgress(task, 0.7);
+    await writePdf(context.pdfRenderer, { html, paperSize: request.paperSize, targetPath }, task);
+  });
 }

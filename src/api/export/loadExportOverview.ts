@@ -1,49 +1,67 @@
+import { formatDiagnosisLine } from '../../utils/care/profile/describeProfile';
 import { listQuestions } from '../../utils/care/visit/listQuestions';
 import type { Visit } from '../../utils/care/visit/types';
+import { resolveRangePreset } from '../../utils/date/dateRange';
 import { getToday } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
 import type { AppendixSizes } from '../../utils/export/appendixLimits';
 import { SECTION_IDS, type SectionId, SECTIONS_BY_KIND } from '../../utils/export/sections';
 import type { SymptomSummary } from '../../utils/export/types';
+import { listEvents } from '../care/event/eventRepository';
+import { loadProfile } from '../care/profile/profileRepository';
+import { getJournalRange } from '../database/getJournalRange';
 import { RECORD_TABLES } from '../database/tableRegistry';
 import type { JournalContext } from '../JournalContext';
 import { listNonEmptyTables } from './csv/csvQueries';
+import { listRangePhotos } from './photoSelection';
 import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';
 import { measureAppendices } from './report/loadAppendices';
 
-const PLAN_TABLES = ['medication', 'treatment_course', 'taper_step'];
-
 /** What an export of one range would hold. */
 export interface ExportOverview {
-  hasData: boolean;
+  hasReportData: boolean;
+  hasCsvData: boolean;
   loggedDayCount: number;
   symptoms: SymptomSummary[];
   /** The sections that would print something. The scores of page 1 always do, if only to say that they have no data. */
   availableSectionIds: SectionId[];
   appendixSizes: AppendixSizes;
+  diagnosisLine: string;
+  eventNoteCount: number;
+  /** Newest first. */
+  photoIds: string[];
+  chosenPhotoIds: string[];
 }
 
 export async function loadExportOverview(
   context: JournalContext,
   range: DateRange,
   visit: Visit | null,
+  photoIds: readonly string[] | null = null,
 ): Promise<ExportOverview> {
   const { database, clock } = context;
   const tables = await listNonEmptyTables(database, range);
-  const appendixSizes = await measureAppendices(context, range);
+  const photos = await listRangePhotos(database, { range, visit, photoIds });
+  const chosenPhotos = photos.filter(photo => photo.isChosen);
+  const appendixSizes = await measureAppendices(context, range, chosenPhotos);
+  const diagnosisLine = formatDiagnosisLine(await loadProfile(database));
+  const events = await listEvents(database, range);
+  const eventNoteCount = events.filter(event => event.note).length;
+  const doseRow = await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate]);
   const sleepRow = await database.queryRow(
     'SELECT 1 FROM symptom_entry WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? LIMIT 1',
     [range.startDate, range.endDate],
   );
-  const isFuture = range.startDate > getToday(clock);
+  const isFuture =
+    range.startDate > resolveRangePreset('all', getToday(clock), await getJournalRange(database)).endDate;
   const hasRecords = (sectionId: SectionId): boolean =>
     RECORD_TABLES.some(({ kind, name }) => SECTIONS_BY_KIND[kind] === sectionId && tables.includes(name));
   const availability: Record<SectionId, boolean> = {
-    diagnosis: false,
-    events: false,
-    byDose: false,
-    ability: false,
-    eventNotes: false,
+    diagnosis: diagnosisLine !== '',
+    events: events.length > 0,
+    byDose: doseRow !== null,
+    ability: tables.includes('day_log'),
+    eventNotes: eventNoteCount > 0,
     symptoms: true,
     fss: true,
     mmrc: true,
@@ -51,8 +69,7 @@ export async function loadExportOverview(
     questions: visit !== null && listQuestions(visit.questions).length > 0,
     organs: tables.includes('symptom_entry'),
     timeline: tables.includes('symptom_entry'),
-    steroidHistory:
-      (await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate])) !== null,
+    steroidHistory: doseRow !== null,
     taperPlan: tables.includes('taper_step'),
     medications: hasRecords('medications'),
     courses: hasRecords('courses'),
@@ -61,14 +78,19 @@ export async function loadExportOverview(
     sleep: sleepRow !== null,
     triggers: tables.includes('symptom_trigger'),
     notes: appendixSizes.noteCount > 0,
-    photos: appendixSizes.photoCount > 0,
+    photos: photos.length > 0,
   };
   return {
-    // A visit alone has nothing to report, and a range in the future holds only plans.
-    hasData: tables.some(table => table !== 'visit' && !(isFuture && PLAN_TABLES.includes(table))),
+    // A visit prints only its questions, and a range in the future holds only plans.
+    hasReportData: availability.questions || (!isFuture && tables.some(table => table !== 'visit')),
+    hasCsvData: tables.length > 0,
     loggedDayCount: (await countLoggedDays(database, range)).loggedDayCount,
     symptoms: await listSymptomSummaries(database, range, visit?.specialty),
     availableSectionIds: SECTION_IDS.filter(id => availability[id]),
     appendixSizes,
+    diagnosisLine,
+    eventNoteCount,
+    photoIds: photos.map(photo => photo.id),
+    chosenPhotoIds: chosenPhotos.map(photo => photo.id),
   };
 }

@@ -19,13 +19,24 @@ function createScale(values: number[], minSpan: number, size: number): (value: n
 export function Sparkline({ points }: { points: readonly { x: number; y: number }[] }): ReactNode {
   const color = useTheme().colors.primary;
   const yValues = points.map(point => point.y);
-  const scaleX = createScale(points.map(point => point.x), 0, WIDTH);
+  const scaleX = createScale(
+    points.map(point => point.x),
+    0,
+    WIDTH,
+  );
   const scaleY = createScale(yValues, Math.max(...yValues) * MIN_SPAN_FRACTION, HEIGHT);
   const positions = points.map(({ x, y }) => [scaleX(x).toFixed(1), (HEIGHT - scaleY(y)).toFixed(1)]);
   const [markerX, markerY] = positions[0] ?? [];
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Path d={`M${positions.join('L')}`} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round" />
+      <Path
+        d={`M${positions.join('L')}`}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
       <Circle cx={markerX} cy={markerY} r={MARKER_RADIUS} fill={color} />
     </Svg>
   );

@@ -86,7 +86,10 @@ function OptionalField({
   );
 }
 
-export function OptionalDateField({ defaultDate, ...props }: OptionalFieldProps & { defaultDate: LocalDate }): ReactNode {
+export function OptionalDateField({
+  defaultDate,
+  ...props
+}: OptionalFieldProps & { defaultDate: LocalDate }): ReactNode {
   return <OptionalField mode="date" defaultValue={defaultDate} {...props} />;
 }
 

@@ -7,6 +7,7 @@ import { NativeGradientFill } from './NativeGradientFill';
 
 // Evaluating the camera library enumerates the devices, which must not happen at launch.
 const LazyCamera = lazy(async () => ({ default: (await import('./NativeCamera')).NativeCamera }));
+const LazyDocumentView = lazy(async () => ({ default: (await import('./NativeDocumentView')).NativeDocumentView }));
 
 export function createNativeComponents(saveImage: SaveImage): PlatformComponents {
   return {
@@ -16,6 +17,11 @@ export function createNativeComponents(saveImage: SaveImage): PlatformComponents
       </Suspense>
     ),
     DateTimeInput: NativeDateTimeInput,
+    DocumentView: props => (
+      <Suspense>
+        <LazyDocumentView {...props} />
+      </Suspense>
+    ),
     GradientFill: NativeGradientFill,
   };
 }

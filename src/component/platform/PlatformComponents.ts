@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PreviewDocument } from '../../utils/export/previewDocument';
 import type { TemporaryImage } from '../../utils/logging/photo/types';
 
 export interface CameraHandle {
@@ -32,9 +33,19 @@ export interface GradientFillProps {
   colors: readonly [string, string];
 }
 
+/**
+ * Shows `html`, fitted to the width of its parent, which it fills. It runs no script, stores nothing and follows no
+ * link. The content security policy of `html` must block every request.
+ */
+export interface DocumentViewProps extends PreviewDocument {
+  title: string;
+  onError(error: Error): void;
+}
+
 /** The views that exist only natively. The entry point passes an implementation to `App`. */
 export interface PlatformComponents {
   Camera: ComponentType<CameraProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  DocumentView: ComponentType<DocumentViewProps>;
   GradientFill: ComponentType<GradientFillProps>;
 }

@@ -4,13 +4,19 @@ import {
   type MeasureHistoryRequest,
 } from '../../api/care/testResult/loadMeasureHistory';
 import {
-  listRecentResults,
   listMeasuresWithUnits,
+  listRecentResults,
   saveMeasuredResults,
   testMeasureRepository,
   testResultRepository,
 } from '../../api/care/testResult/testResultRepository';
-import type { MeasuredResult, MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../utils/care/testResult/types';
+import type {
+  MeasuredResult,
+  MeasureWithUnits,
+  RecentResults,
+  TestMeasure,
+  TestResult,
+} from '../../utils/care/testResult/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const SPARKLINE_RESULT_COUNT = 12;
@@ -23,7 +29,9 @@ export interface TestResultFormData {
 const testResultApi = journalApi.injectEndpoints({
   endpoints: build => ({
     listRecentTestResults: build.query<RecentResults[], void>(
-      defineQuery(({ database }) => database.runExclusive(executor => listRecentResults(executor, SPARKLINE_RESULT_COUNT))),
+      defineQuery(({ database }) =>
+        database.runExclusive(executor => listRecentResults(executor, SPARKLINE_RESULT_COUNT)),
+      ),
     ),
     listTestMeasures: build.query<TestMeasure[], void>(
       defineQuery(({ database }) => testMeasureRepository.listItems(database)),

@@ -1,7 +1,8 @@
 import { type ExportOverview, loadExportOverview } from '../../api/export/loadExportOverview';
 import { type ExportSetup, loadExportSetup } from '../../api/export/loadExportSetup';
-import type { Visit } from '../../utils/care/visit/types';
-import type { DateRange, LocalDate } from '../../utils/date/types';
+import { listCaptionedPhotos, type PhotoScope } from '../../api/export/photoSelection';
+import type { LocalDate } from '../../utils/date/types';
+import type { TimelinePhoto } from '../../utils/logging/photo/timeline';
 import { defineQuery, journalApi } from '../journalApi';
 
 const exportApi = journalApi.injectEndpoints({
@@ -9,10 +10,13 @@ const exportApi = journalApi.injectEndpoints({
     getExportSetup: build.query<ExportSetup, { today: LocalDate; visitId?: string }>(
       defineQuery(({ database }, { today, visitId }) => loadExportSetup(database, today, visitId)),
     ),
-    getExportOverview: build.query<ExportOverview, { range: DateRange; visit: Visit | null }>(
-      defineQuery((context, { range, visit }) => loadExportOverview(context, range, visit)),
+    getExportOverview: build.query<ExportOverview, PhotoScope>(
+      defineQuery((context, { range, visit, photoIds }) => loadExportOverview(context, range, visit, photoIds)),
+    ),
+    listCaptionedPhotos: build.query<TimelinePhoto[], string[]>(
+      defineQuery(({ database }, photoIds) => listCaptionedPhotos(database, photoIds)),
     ),
   }),
 });
 
-export const { useGetExportSetupQuery, useGetExportOverviewQuery } = exportApi;
+export const { useGetExportSetupQuery, useGetExportOverviewQuery, useListCaptionedPhotosQuery } = exportApi;

@@ -1,5 +1,7 @@
-import { createExportFile, type ExportRequest } from '../../api/export/createExportFile';
-import type { DeliveryOutcome, OutgoingFile } from '../../api/platform/ShareSheet';
+import { createExportFile, type ExportRequest, type ReportRequest } from '../../api/export/createExportFile';
+import { createReportHtml } from '../../api/export/report/createReportHtml';
+import type { OutgoingFile } from '../../api/platform/ShareSheet';
+import { createPreviewDocument, type PreviewDocument } from '../../utils/export/previewDocument';
 import type { TaskOptions } from '../../utils/task/task';
 import type { AppThunk } from '../store';
 
@@ -7,6 +9,7 @@ export function runExport(request: ExportRequest, task: TaskOptions): AppThunk<P
   return (_dispatch, _getState, context) => createExportFile(context, request, task);
 }
 
-export function shareExport(file: OutgoingFile): AppThunk<Promise<DeliveryOutcome>> {
-  return (_dispatch, _getState, { shareSheet }) => shareSheet.shareFile(file);
+export function loadReportPreview(request: ReportRequest, task: TaskOptions): AppThunk<Promise<PreviewDocument>> {
+  return async (_dispatch, _getState, context) =>
+    createPreviewDocument(await createReportHtml(context, request, request.chartRenderer, task), request.paperSize);
 }

@@ -11,6 +11,7 @@ const MAX_REPORT_NOTE_CHARACTERS = 300_000;
 export interface AppendixSizes {
   noteCount: number;
   noteCharacterCount: number;
+  /** Of the chosen photos. */
   photoCount: number;
   /** Of the first MAX_REPORT_PHOTO_COUNT photos. */
   photoBytes: number;
@@ -62,8 +63,12 @@ export function validateAppendixSizes(sizes: AppendixSizes, sectionIds: readonly
   );
   if (!limit) return undefined;
   const { sectionId, sizeKey, maximum, formatSize } = limit;
-  return (
-    `These dates have ${formatSize(sizes[sizeKey])}, and a report holds up to ${formatSize(maximum)}. ` +
-    `Choose fewer days or switch off “${REPORT_SECTIONS[sectionId].label}”.`
-  );
+  const [sizeText, maximumText] = [sizes[sizeKey], maximum].map(formatSize);
+  return sectionId === 'photos'
+    ? `You chose ${sizeText}, and a report holds up to ${maximumText}. Choose fewer photos or switch off “Photos”.`
+    : `These dates have ${sizeText}, and a report holds up to ${maximumText}. Choose fewer days or switch off “${REPORT_SECTIONS[sectionId].label}”.`;
+}
+
+export function describePhotoChoice(chosenCount: number, totalCount: number): string {
+  return `${chosenCount} of ${formatCount(totalCount, 'photo')}`;
 }

@@ -28,6 +28,8 @@ export interface ReportOptions {
   sectionIds: readonly SectionId[];
   /** Null charts the default symptoms. */
   chartedSymptomIds: readonly string[] | null;
+  /** Null includes the default photos. An id outside `range` is ignored. */
+  photoIds: readonly string[] | null;
   /** Empty for no name line. */
   patientName: string;
   paperSize: PaperSize;

@@ -1,28 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 
 import type { ExportSetup } from '../../api/export/loadExportSetup';
 import { Notice } from '../../component/feedback/Notice';
 import { QueryResult } from '../../component/feedback/QueryResult';
-import { Button } from '../../component/form/Button';
 import { createOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
 import { Screen } from '../../component/layout/Screen';
 import { useDevicePreferences, useToday } from '../../component/platform/PlatformProvider';
 import { useSaveProfileMutation } from '../../redux/care/profileEndpoints';
 import { useGetExportOverviewQuery } from '../../redux/export/exportEndpoints';
+import { runExport } from '../../redux/export/exportTasks';
+import { useAppDispatch } from '../../redux/hooks';
 import { validateAppendixSizes } from '../../utils/export/appendixLimits';
 import { getDefaultPaperSize } from '../../utils/export/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
 import { listDefaultSections } from '../../utils/export/sections';
+import type { ReportOptions } from '../../utils/export/types';
 import { normalizeName } from '../../utils/text/names';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
+import { createReportRequest } from './createReportRequest';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
-import { type ReportType, useExportTask } from './useExportTask';
+import { ShareButtons } from './ShareButtons';
+import { type ReportType, useShareTask } from './useShareTask';
 import { VisitNotice } from './VisitNotice';
 
 const REPORT_TYPE_OPTIONS = createOptions<ReportType>({ pdf: 'PDF', csv: 'CSV' });
@@ -32,9 +35,13 @@ const REPORT_TYPE_HINTS: Record<ReportType, string> = {
   csv: 'A zip of spreadsheet files, one for each kind of record. It includes your notes.',
 };
 
+const WHOLE_JOURNAL_HINT =
+  'A zip of spreadsheet files, one for each kind of record. It includes your notes, your profile, and visits and plans that are still to come.';
+
 export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
-  const { visit, previousVisitDate, journalRange } = setup;
+  const { visit, previousVisitDate, recordRange } = setup;
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const today = useToday();
   const { locale } = useDevicePreferences();
   const [selection, setSelection] = useState(() =>
@@ -44,25 +51,42 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
   const [pdfOptions, setPdfOptions] = useState<PdfOptions>(() => ({
     sectionIds: listDefaultSections(visit),
     chartedSymptomIds: null,
+    photoIds: null,
     patientName: setup.patientName,
     paperSize: getDefaultPaperSize(locale),
   }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const [saveProfile] = useSaveProfileMutation();
-  const { progressDialog, exportFile } = useExportTask(reportType);
 
-  const range = resolveRangeSelection(selection, today, journalRange);
-  const overviewQuery = useGetExportOverviewQuery({ range, visit });
+  const range = resolveRangeSelection(selection, today, recordRange);
+  const overviewQuery = useGetExportOverviewQuery({ range, visit, photoIds: pdfOptions.photoIds });
   const overview = overviewQuery.currentData;
+  const isPdf = reportType === 'pdf';
+  const isWholeJournal = !isPdf && selection === 'all';
+  const hasData = isWholeJournal ? recordRange !== null : overview?.[isPdf ? 'hasReportData' : 'hasCsvData'];
 
-  function submitExport(): void {
-    const limitError =
-      reportType === 'pdf' && overview && validateAppendixSizes(overview.appendixSizes, pdfOptions.sectionIds);
-    if (limitError) return reportInvalidSubmit();
+  /** Returns null, and shows why, if the report cannot be created. */
+  function submitReportOptions(): ReportOptions | null {
+    if (!overview || validateAppendixSizes(overview.appendixSizes, pdfOptions.sectionIds)) {
+      reportInvalidSubmit();
+      return null;
+    }
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
-    if (patientName !== setup.patientName) void saveProfile({ name: patientName });
-    void exportFile({ ...pdfOptions, patientName, range, visit });
+    if (patientName && patientName !== setup.patientName) void saveProfile({ name: patientName });
+    return { ...pdfOptions, patientName, range, visit };
+  }
+
+  const { progressDialog, shareFile } = useShareTask(reportType, () => {
+    if (!hasData) return null;
+    if (!isPdf) return task => dispatch(runExport({ type: 'csv', range, isWholeJournal }, task));
+    const options = submitReportOptions();
+    return options && (async task => dispatch(runExport(await createReportRequest(options), task)));
+  });
+
+  function openPreview(): void {
+    const options = submitReportOptions();
+    if (options) navigation.navigate('ReportPreview', { options });
   }
 
   return (
@@ -70,7 +94,14 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
       title="Export"
       onBack={navigation.goBack}
       invalidSubmitCount={invalidSubmitCount}
-      footer={<Button label="Create and share" icon={Share} isDisabled={!overview?.hasData} onPress={submitExport} />}
+      footer={
+        <ShareButtons
+          label="Create and share"
+          secondaryAction={isPdf ? { label: 'Preview', onPress: openPreview } : null}
+          isDisabled={!hasData}
+          onShare={shareFile}
+        />
+      }
     >
       {visit && <VisitNotice visit={visit} previousVisitDate={previousVisitDate} />}
       <StaleDosePrompt />
@@ -80,20 +111,20 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
         loggedDayCount={overview?.loggedDayCount}
         onChange={setSelection}
       />
-      {overview?.hasData === false && (
+      {hasData === false && (
         <Notice message="No data in this range, so there is nothing to export. Choose other dates, or log something first." />
       )}
       <SelectField<ReportType>
         label="Report type"
-        hint={REPORT_TYPE_HINTS[reportType]}
+        hint={isWholeJournal ? WHOLE_JOURNAL_HINT : REPORT_TYPE_HINTS[reportType]}
         options={REPORT_TYPE_OPTIONS}
         value={reportType}
         onChange={setReportType}
       />
       <QueryResult query={overviewQuery}>
         {latestOverview =>
-          reportType === 'pdf' &&
-          latestOverview.hasData && (
+          isPdf &&
+          latestOverview.hasReportData && (
             <PdfOptionFields
               overview={latestOverview}
               options={pdfOptions}

@@ -40,11 +40,11 @@ export function PdfOptionFields({ overview, options, isForVisit, onChange }: Pdf
         overview={overview}
         sectionIds={options.sectionIds}
         isInitiallyExpanded={isForVisit}
-        onChange={sectionIds => onChange({ sectionIds })}
+        onChange={onChange}
       />
       <TextField
         label="Name on the report"
-        hint="Optional. Firn remembers it on this phone."
+        hint="Optional. Firn keeps it in your profile. Clear it to leave it off this report."
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         value={options.patientName}

@@ -5,17 +5,20 @@ import { Button } from '../../component/form/Button';
 import { Field } from '../../component/form/Field';
 import { SwitchRow } from '../../component/form/SwitchRow';
 import { Card, ListCard } from '../../component/layout/Card';
+import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import { validateAppendixSizes } from '../../utils/export/appendixLimits';
+import { describePhotoChoice, validateAppendixSizes } from '../../utils/export/appendixLimits';
 import { REPORT_SECTIONS, type SectionGroup, type SectionId } from '../../utils/export/sections';
+import type { ReportOptions } from '../../utils/export/types';
 import { formatCount } from '../../utils/text/format';
+import { PhotoChoiceDialog } from './PhotoChoiceDialog';
 
 interface SectionSwitchesProps {
   overview: ExportOverview;
   sectionIds: readonly SectionId[];
   isInitiallyExpanded: boolean;
-  onChange(sectionIds: SectionId[]): void;
+  onChange(changes: Partial<Pick<ReportOptions, 'sectionIds' | 'photoIds'>>): void;
 }
 
 /** Offers only the sections that have something to print. */
@@ -26,10 +29,13 @@ export function SectionSwitches({
   onChange,
 }: SectionSwitchesProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const { availableSectionIds, appendixSizes } = overview;
+  const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
+  const { availableSectionIds, appendixSizes, photoIds, chosenPhotoIds } = overview;
   const descriptions: Partial<Record<SectionId, string>> = {
     notes: `${formatCount(appendixSizes.noteCount, 'note')}, word for word`,
-    photos: formatCount(appendixSizes.photoCount, 'photo'),
+    eventNotes: `${formatCount(overview.eventNoteCount, 'note')}, word for word`,
+    photos: describePhotoChoice(chosenPhotoIds.length, photoIds.length),
+    diagnosis: overview.diagnosisLine,
   };
 
   function renderGroup(title: string, group: SectionGroup): ReactNode {
@@ -50,9 +56,14 @@ export function SectionSwitches({
               label={REPORT_SECTIONS[id].label}
               description={descriptions[id]}
               isOn={sectionIds.includes(id)}
-              onChange={isOn => onChange(isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id))}
+              onChange={isOn =>
+                onChange({ sectionIds: isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id) })
+              }
             />
           ))}
+          {ids.includes('photos') && sectionIds.includes('photos') && (
+            <ListRow title="Choose photos" onPress={() => setIsChoosingPhotos(true)} />
+          )}
         </ListCard>
       </Field>
     );
@@ -77,6 +88,16 @@ export function SectionSwitches({
         </Section>
       )}
       {renderGroup('At the end', 'appendices')}
+      {isChoosingPhotos && (
+        <PhotoChoiceDialog
+          photoIds={photoIds}
+          initialChosenIds={chosenPhotoIds}
+          onClose={chosenIds => {
+            onChange({ photoIds: chosenIds });
+            setIsChoosingPhotos(false);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,10 @@
-import type { MeasuredResult, MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../../utils/care/testResult/types';
+import type {
+  MeasuredResult,
+  MeasureWithUnits,
+  RecentResults,
+  TestMeasure,
+  TestResult,
+} from '../../../utils/care/testResult/types';
 import type { Instant } from '../../../utils/date/types';
 import {
   type CatalogRow,

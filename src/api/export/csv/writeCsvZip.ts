@@ -39,10 +39,10 @@ async function generateZipBytes(zip: JSZip, inputBytes: number, task: TaskOption
   return result;
 }
 
-/** Writes the CSV files of `range` to a zip at `targetPath`. Entries are stored, as deflate is too slow without a JIT. */
+/** Writes the CSV files of `range`, or of every row, to a zip. Entries are stored: deflate is too slow without a JIT. */
 export async function writeCsvZip(
   { database, fileStore, clock }: JournalContext,
-  range: DateRange,
+  range: DateRange | null,
   targetPath: string,
   task: TaskOptions,
 ): Promise<void> {

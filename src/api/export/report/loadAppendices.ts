@@ -7,35 +7,37 @@ import {
 } from '../../../utils/export/appendixLimits';
 import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
-import { OLDEST_FIRST } from '../../database/timeColumns';
+import type { SqlExecutor } from '../../database/Database';
+import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
 import { getJournalPath } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import { selectEntries } from '../../logging/entry/entryRepository';
 import type { FileStore } from '../../platform/FileStore';
+import { listPhotoEntries, listRangePhotos } from '../photoSelection';
 
-const NOTED_ENTRIES = `WHERE local_date BETWEEN ? AND ? AND notes <> ''`;
+function matchNotedEntries(executor: SqlExecutor): string {
+  return `WHERE local_date BETWEEN ? AND ? AND notes <> '' AND ${excludeFutureDated(executor)}`;
+}
 
 export async function measureAppendices(
   { database, fileStore }: JournalContext,
   { startDate, endDate }: DateRange,
+  chosenPhotos: readonly { relativePath: string }[],
 ): Promise<AppendixSizes> {
   const notes = await database.queryRow<Pick<AppendixSizes, 'noteCount' | 'noteCharacterCount'>>(
-    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM symptom_entry ${NOTED_ENTRIES}`,
+    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM symptom_entry ${matchNotedEntries(database)}`,
     [startDate, endDate],
   );
-  const photos = await database.queryRows<{ relativePath: string; photoCount: number }>(
-    `SELECT relative_path AS relativePath, count(*) OVER () AS photoCount
-     FROM photo CROSS JOIN symptom_entry ON symptom_entry.id = entry_id WHERE local_date BETWEEN ? AND ? LIMIT ?`,
-    [startDate, endDate, MAX_REPORT_PHOTO_COUNT],
-  );
   const fileSizes = await Promise.all(
-    photos.map(photo => fileStore.getFileSize(getJournalPath(fileStore, photo.relativePath))),
+    chosenPhotos
+      .slice(0, MAX_REPORT_PHOTO_COUNT)
+      .map(photo => fileStore.getFileSize(getJournalPath(fileStore, photo.relativePath))),
   );
   return {
     noteCount: 0,
     noteCharacterCount: 0,
     ...notes,
-    photoCount: photos[0]?.photoCount ?? 0,
+    photoCount: chosenPhotos.length,
     photoBytes: fileSizes.reduce((total: number, size) => total + (size ?? 0), 0),
   };
 }
@@ -49,24 +51,30 @@ async function readDataUri(fileStore: FileStore, relativePath: string): Promise<
 /** Loads the appendices in `sectionIds`. Rejects with AppendixLimitError, before loading either, if one is too large. */
 export async function loadAppendices(
   context: JournalContext,
-  { range, sectionIds }: ReportOptions,
+  options: ReportOptions,
   task: TaskOptions,
 ): Promise<Pick<ReportData, 'notedEntries' | 'photos'>> {
-  const limitMessage = validateAppendixSizes(await measureAppendices(context, range), sectionIds);
+  const { database, fileStore } = context;
+  const { range, sectionIds } = options;
+  if (!sectionIds.includes('notes') && !sectionIds.includes('photos')) return { notedEntries: [], photos: [] };
+  const rangePhotos = sectionIds.includes('photos') ? await listRangePhotos(database, options) : [];
+  const chosenPhotos = rangePhotos.filter(photo => photo.isChosen);
+  const limitMessage = validateAppendixSizes(await measureAppendices(context, range, chosenPhotos), sectionIds);
   if (limitMessage) throw new AppendixLimitError(limitMessage);
 
-  const listEntries = (clauses: string): ReturnType<typeof selectEntries> =>
-    selectEntries(context.database, `${clauses} ORDER BY ${OLDEST_FIRST}`, [range.startDate, range.endDate]);
-  const notedEntries = sectionIds.includes('notes') ? await listEntries(NOTED_ENTRIES) : [];
-  const photoEntries = sectionIds.includes('photos')
-    ? await listEntries('WHERE local_date BETWEEN ? AND ? AND id IN (SELECT entry_id FROM photo)')
+  const notedEntries = sectionIds.includes('notes')
+    ? await selectEntries(database, `${matchNotedEntries(database)} ORDER BY ${OLDEST_FIRST}`, [
+        range.startDate,
+        range.endDate,
+      ])
     : [];
-
+  const chosenIds = chosenPhotos.map(photo => photo.id);
   const photos: ReportPhoto[] = [];
-  for (const [index, entry] of photoEntries.entries()) {
-    await reportProgress(task, index / photoEntries.length);
-    for (const { relativePath } of entry.photos)
-      photos.push({ entry, dataUri: await readDataUri(context.fileStore, relativePath) });
+  for (const entry of await listPhotoEntries(database, chosenIds)) {
+    await reportProgress(task, photos.length / chosenIds.length);
+    for (const { id, relativePath } of entry.photos) {
+      if (chosenIds.includes(id)) photos.push({ entry, dataUri: await readDataUri(fileStore, relativePath) });
+    }
   }
   return { notedEntries, photos };
 }

@@ -10,4 +10,17 @@ export const BUILT_IN_MEASURES: BuiltInItems = {
   weight: { name: 'Weight', synonyms: ['body weight'] },
   '6-minute-walk-distance': { name: '6-minute walk distance', synonyms: ['6MWD', '6MWT', 'six-minute walk'] },
   'oxygen-saturation': { name: 'Oxygen saturation', synonyms: ['SpO2', 'O2 saturation'], keywords: 'pulse oximeter' },
+  temperature: { name: 'Temperature', synonyms: ['body temperature', 'temp'], keywords: 'fever' },
+  'systolic-pressure': { name: 'Systolic pressure', synonyms: ['systolic', 'systolic blood pressure'], keywords: 'BP' },
+  'diastolic-pressure': {
+    name: 'Diastolic pressure',
+    synonyms: ['diastolic', 'diastolic blood pressure'],
+    keywords: 'BP',
+  },
+  'eye-pressure': { name: 'Eye pressure', synonyms: ['intraocular pressure', 'IOP'] },
+  alt: { name: 'ALT', synonyms: ['alanine aminotransferase', 'ALAT', 'SGPT'], keywords: 'liver' },
+  creatinine: { name: 'Creatinine', keywords: 'kidney' },
+  'white-cell-count': { name: 'White cell count', synonyms: ['white blood cell count', 'WBC', 'WCC', 'leukocytes'] },
+  glucose: { name: 'Glucose', synonyms: ['blood glucose', 'blood sugar'] },
+  'ejection-fraction': { name: 'Ejection fraction', synonyms: ['EF', 'LVEF'], keywords: 'heart, echo' },
 };

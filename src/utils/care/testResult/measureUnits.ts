@@ -44,7 +44,10 @@ const UNIT_SPELLINGS: [pattern: RegExp, replacement: string][] = [
 ];
 
 function getUnitKey(unit: string): string {
-  return UNIT_SPELLINGS.reduce((key, spelling) => key.replace(...spelling), unit.normalize('NFKC').trim().toLowerCase());
+  return UNIT_SPELLINGS.reduce(
+    (key, spelling) => key.replace(...spelling),
+    unit.normalize('NFKC').trim().toLowerCase(),
+  );
 }
 
 /** Returns the built-in units of `measure`, followed by the others that the user has entered for it. */

@@ -24,7 +24,10 @@ export function createResultDraft(measure: MeasureWithUnits | null = null): Resu
   return { id: createId(), measure, valueText: '', unit: measure && getDefaultUnit(measure) };
 }
 
-export function toResultDraft({ id, qualifier, value, unit }: TestResult, measure: MeasureWithUnits | null): ResultDraft {
+export function toResultDraft(
+  { id, qualifier, value, unit }: TestResult,
+  measure: MeasureWithUnits | null,
+): ResultDraft {
   // `1.125` would be refused as ambiguous, so it becomes `1.1250`.
   const numberText = parseDecimal(String(value)).error === 'ambiguous' ? `${value}0` : value;
   return { id, measure, valueText: `${qualifier ? QUALIFIER_SIGNS[qualifier] : ''}${numberText}`, unit };

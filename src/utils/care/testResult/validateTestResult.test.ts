@@ -94,7 +94,9 @@ test('validateTestResults ignores a blank last draft, and refuses a half-filled 
   const validateAfterCalcium = openDraft =>
     validateTestResults({ localDate: TODAY, completedDrafts: [CALCIUM_DRAFT], openDraft }, TODAY);
   expect(validateAfterCalcium(createResultDraft()).value).toHaveLength(1);
-  expect(validateAfterCalcium({ ...createResultDraft(), valueText: '5' }).errors).toEqual({ measure: 'Choose a test.' });
+  expect(validateAfterCalcium({ ...createResultDraft(), valueText: '5' }).errors).toEqual({
+    measure: 'Choose a test.',
+  });
 });
 
 test.each([

@@ -78,7 +78,8 @@ export function validateTestResults(
   { localDate, completedDrafts, openDraft }: ResultFormValues,
   maxDate: LocalDate,
 ): ValidationResult<MeasuredResult[], ResultField | 'date'> {
-  const drafts = completedDrafts.length > 0 && isDraftBlank(openDraft) ? completedDrafts : [...completedDrafts, openDraft];
+  const drafts =
+    completedDrafts.length > 0 && isDraftBlank(openDraft) ? completedDrafts : [...completedDrafts, openDraft];
   const date = localDate > maxDate ? 'The date cannot be in the future.' : undefined;
   const results: MeasuredResult[] = [];
   for (const draft of drafts) {

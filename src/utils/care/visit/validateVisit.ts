@@ -13,7 +13,9 @@ export function validateVisit({ specialty, ...draft }: VisitDraft): ValidationRe
   const errors = {
     specialty: specialty ? undefined : 'Choose a specialty.',
     clinician:
-      clinician.length > MAX_CLINICIAN_LENGTH ? `Shorten the name to ${MAX_CLINICIAN_LENGTH} characters or fewer.` : undefined,
+      clinician.length > MAX_CLINICIAN_LENGTH
+        ? `Shorten the name to ${MAX_CLINICIAN_LENGTH} characters or fewer.`
+        : undefined,
   };
   if (!specialty || errors.clinician) return { isValid: false, errors };
   return {

@@ -46,6 +46,9 @@ const TestMeasureScreen = createLazyScreen(
   async () => (await import('../../care/testResult/TestMeasureScreen')).TestMeasureScreen,
 );
 const ExportScreen = createLazyScreen(async () => (await import('../../export/ExportScreen')).ExportScreen);
+const ReportPreviewScreen = createLazyScreen(
+  async () => (await import('../../export/ReportPreviewScreen')).ReportPreviewScreen,
+);
 const BackupScreen = createLazyScreen(async () => (await import('../../backup/BackupScreen')).BackupScreen);
 const ImportScreen = createLazyScreen(async () => (await import('../../import/ImportScreen')).ImportScreen);
 const RestoreScreen = createLazyScreen(async () => (await import('../../backup/restore/RestoreScreen')).RestoreScreen);
@@ -80,6 +83,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="TestMeasure" component={TestMeasureScreen} />
           <Stack.Screen name="Events" getComponent={() => EventsScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -5,8 +5,9 @@ import { Chip } from '../../../component/form/Chip';
 import { RadioChips } from '../../../component/form/ChipGroup';
 import { Field } from '../../../component/form/Field';
 import { NameDialog } from '../../../component/form/NameDialog';
+import { BUILT_IN_MEASURES } from '../../../utils/care/testResult/builtInMeasures';
 import type { MeasureWithUnits } from '../../../utils/care/testResult/types';
-import { findItemByName } from '../../../utils/record/catalogNames';
+import { findItemBySynonym } from '../../../utils/record/builtInItems';
 import { createId } from '../../../utils/record/createId';
 
 interface MeasureFieldProps {
@@ -24,7 +25,7 @@ export function MeasureField({ measures, value, error, onChange }: MeasureFieldP
   if (value && !offeredMeasures.includes(value)) offeredMeasures.push(value);
 
   function selectByName(name: string): void {
-    const measure = findItemByName([...offeredMeasures, ...measures], name);
+    const measure = findItemBySynonym([...new Set([...offeredMeasures, ...measures])], BUILT_IN_MEASURES, name);
     if (measure !== value)
       onChange(measure ?? { id: createId(), name, isCustom: true, isHidden: false, usedUnits: [] });
     setIsDialogOpen(false);

@@ -9,7 +9,12 @@ import {
   useGetTestResultFormDataQuery,
   useSaveTestResultsMutation,
 } from '../../../redux/care/testResultEndpoints';
-import { createResultDraft, isDraftBlank, type ResultDraft, toResultDraft } from '../../../utils/care/testResult/resultDraft';
+import {
+  createResultDraft,
+  isDraftBlank,
+  type ResultDraft,
+  toResultDraft,
+} from '../../../utils/care/testResult/resultDraft';
 import {
   type ResultFormValues,
   validateResultDraft,
@@ -89,7 +94,12 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
         onChange={draft => updateValues({ openDraft: draft })}
       />
       {!storedResult && (
-        <Button variant="secondary" icon={Plus} label="Add another result" onPress={() => switchToDraft(createResultDraft())} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add another result"
+          onPress={() => switchToDraft(createResultDraft())}
+        />
       )}
     </RecordFormScreen>
   );

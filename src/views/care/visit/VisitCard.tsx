@@ -29,7 +29,12 @@ export function VisitCard({ visit }: { visit: Visit }): ReactNode {
   return (
     <ActionCard
       row={
-        <ListRow icon={Stethoscope} title={label} subtitle={subtitle} onPress={() => navigate('VisitForm', { visitId: visit.id })}>
+        <ListRow
+          icon={Stethoscope}
+          title={label}
+          subtitle={subtitle}
+          onPress={() => navigate('VisitForm', { visitId: visit.id })}
+        >
           {visit.notes ? (
             <Text variant="secondary" color="text" numberOfLines={2}>
               {visit.notes}

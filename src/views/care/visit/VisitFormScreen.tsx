@@ -47,7 +47,12 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
   return (
     <RecordFormScreen title={title} form={form} deletion={visit && getDeletion('visit', visit.id)}>
       <DateField label="Date" value={values.localDate} onChange={localDate => updateValues({ localDate })} />
-      <OptionalTimeField label="Time" value={values.localTime} defaultValue={DEFAULT_TIME} onChange={localTime => updateValues({ localTime })} />
+      <OptionalTimeField
+        label="Time"
+        value={values.localTime}
+        defaultValue={DEFAULT_TIME}
+        onChange={localTime => updateValues({ localTime })}
+      />
       <Field label="Specialty" error={errors.specialty}>
         <RadioChips
           label="Specialty"
@@ -56,7 +61,14 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
           onChange={specialty => updateValues({ specialty })}
         />
       </Field>
-      <TextField label="Clinician" hint="Optional. The name of the doctor, nurse or clinic." autoCapitalize="words" value={values.clinician} error={errors.clinician} onChange={clinician => updateValues({ clinician })} />
+      <TextField
+        label="Clinician"
+        hint="Optional. The name of the doctor, nurse or clinic."
+        autoCapitalize="words"
+        value={values.clinician}
+        error={errors.clinician}
+        onChange={clinician => updateValues({ clinician })}
+      />
       <TextField
         label="Questions"
         hint="One on each line. They go on page 1 of the report."

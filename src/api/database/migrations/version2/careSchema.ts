@@ -1,4 +1,5 @@
 import { defineDateColumn, RECORD_COLUMNS } from '../version1/columns';
+import { createBuiltInStatements } from './catalogSchema';
 
 export const CARE_SCHEMA = [
   `CREATE TABLE health_event (
@@ -24,6 +25,17 @@ export const CARE_SCHEMA = [
   // A migration cannot remove a row, so the former copy of the name is blanked.
   `UPDATE journal_property SET value = '' WHERE key = 'report-name'`,
 
+  ...createBuiltInStatements('test_measure', {
+    temperature: 'Temperature',
+    'systolic-pressure': 'Systolic pressure',
+    'diastolic-pressure': 'Diastolic pressure',
+    'eye-pressure': 'Eye pressure',
+    alt: 'ALT',
+    creatinine: 'Creatinine',
+    'white-cell-count': 'White cell count',
+    glucose: 'Glucose',
+    'ejection-fraction': 'Ejection fraction',
+  }),
   `ALTER TABLE test_result ADD COLUMN qualifier TEXT CHECK (qualifier IN ('<', '<=', '>', '>='))`,
   `ALTER TABLE visit ADD COLUMN local_time TEXT CHECK (local_time GLOB '[0-2][0-9]:[0-5][0-9]' AND local_time < '24')`,
   `ALTER TABLE visit ADD COLUMN clinician TEXT NOT NULL DEFAULT ''`,
