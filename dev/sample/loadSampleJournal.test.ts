@@ -22,6 +22,8 @@ test('500 entries come with every other kind of record', async () => {
     `symptom_entry WHERE source = 'watch'`,
     'steroid_dose WHERE alternate_dose_mg IS NOT NULL',
     'taper_step',
+    `day_log WHERE activity_level = 'in-bed'`,
+    'symptom_entry WHERE day_log_id IS NOT NULL GROUP BY day_log_id HAVING count(*) = 6',
     'fss_check_in',
     'fatigue_rating',
     'symptom_free_day',

@@ -1,7 +1,9 @@
 import type { JournalContext } from '../../src/api/JournalContext';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
+import { dayLogRepository } from '../../src/api/logging/dayLog/dayLogRepository';
 import { insertEntries } from '../../src/api/logging/entry/entryRepository';
 import { insertSampleCheckIns } from './sampleCheckIns';
+import { createSampleDayLogs } from './sampleDayLogs';
 import { createSampleEntries } from './sampleEntries';
 import { insertSampleEvents } from './sampleEvents';
 import { insertSampleMedications } from './sampleMedications';
@@ -42,7 +44,11 @@ async function insertSampleRecords(
   const now = clock.getNow();
   const timeline = createTimeline(clock, seed, Math.min(MAX_DAY_COUNT, Math.ceil(entryCount / ENTRIES_PER_DAY)));
   const { profiles, customSymptoms } = createSymptomProfiles(timeline, symptomCount);
-  const entries = createSampleEntries(timeline, profiles, entryCount);
+  const { dayLogs, entries: ratings } = createSampleDayLogs(timeline, profiles, entryCount);
+  const firstLogDate = dayLogs[0]?.time.localDate ?? timeline.today;
+  const entries = ratings
+    .concat(createSampleEntries(timeline, profiles, entryCount - ratings.length, firstLogDate))
+    .sort((left, right) => left.time.instant - right.time.instant);
   if (noteLength !== undefined) {
     for (const entry of entries) entry.notes = entry.notes.slice(0, noteLength).padStart(noteLength, NOTE_PADDING);
   }
@@ -50,6 +56,7 @@ async function insertSampleRecords(
 
   await database.runTransaction(async transaction => {
     await symptomRepository.insertRecords(transaction, customSymptoms, now);
+    await dayLogRepository.insertRecords(transaction, dayLogs, now);
     await insertEntries(transaction, entries, now);
     await transaction.execute(
       'UPDATE organ SET last_used_at = (SELECT max(occurred_at) FROM entry_organ WHERE organ_id = organ.id)',

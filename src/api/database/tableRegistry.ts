@@ -24,6 +24,7 @@ const DATED: Timing = { timing: 'dated', dateColumn: 'local_date' };
 const INTERVAL: Timing = { timing: 'interval', dateColumn: 'start_date' };
 
 export const TABLES_BY_KIND: Record<RecordKind, TableDefinition> = {
+  'day-log': { name: 'day_log', ...TIMED },
   entry: {
     name: 'symptom_entry',
     ...TIMED,
@@ -68,7 +69,7 @@ export const METADATA_TABLES = [
 ] as const;
 
 /** Tables of work in progress on one phone, which restore leaves alone. */
-const DEVICE_LOCAL_TABLES = ['entry_draft', 'imported_record'];
+const DEVICE_LOCAL_TABLES = ['entry_draft', 'form_draft', 'imported_record'];
 
 /** Every table of the schema. A test fails if a migration adds one that is not listed in this file. */
 export const JOURNAL_TABLES: readonly string[] = [

@@ -5,6 +5,7 @@ import { testResultRepository } from '../care/testResult/testResultRepository';
 import { visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import type { RecordMapping } from '../database/recordRepository';
+import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRepository';
 import { selectEntries } from '../logging/entry/entryRepository';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { fssRepository } from '../logging/fss/fssRepository';
@@ -37,6 +38,18 @@ function createLoader<Value, Row>(
 }
 
 const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
+  'day-log': async (executor, idsJson) => {
+    const records = await dayLogRepository.selectRecords(executor, WHERE_ID_IS_LISTED, [idsJson]);
+    const entries = await listDayLogEntries(
+      executor,
+      records.map(record => record.id),
+    );
+    return records.map(record => ({
+      kind: 'day-log',
+      record,
+      entries: entries.filter(entry => entry.dayLogId === record.id),
+    }));
+  },
   entry: async (executor, idsJson) =>
     (await selectEntries(executor, WHERE_ID_IS_LISTED, [idsJson])).map(record => ({ kind: 'entry', record })),
   'symptom-free-day': createLoader(

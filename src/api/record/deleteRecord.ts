@@ -5,6 +5,7 @@ import { testResultRepository } from '../care/testResult/testResultRepository';
 import { visitRepository } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import type { JournalContext } from '../JournalContext';
+import { deleteDayLog } from '../logging/dayLog/deleteDayLog';
 import { deleteEntry } from '../logging/entry/deleteEntry';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { fssRepository } from '../logging/fss/fssRepository';
@@ -25,6 +26,7 @@ function createDeleter(
 }
 
 const DELETERS_BY_KIND: Record<RecordKind, RecordDeleter> = {
+  'day-log': deleteDayLog,
   entry: deleteEntry,
   'symptom-free-day': createDeleter(symptomFreeDayRepository.deleteById),
   fss: createDeleter(fssRepository.deleteById),

@@ -12,6 +12,7 @@ import { getLatestDose } from '../treatment/dose/doseRepository';
 
 /** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
 const IS_KIND_LISTED: Record<RecordKind, boolean> = {
+  'day-log': false,
   entry: true,
   'symptom-free-day': true,
   fss: false,

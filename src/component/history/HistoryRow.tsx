@@ -3,6 +3,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Flag from 'lucide-react-native/icons/flag';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pill from 'lucide-react-native/icons/pill';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -23,6 +24,7 @@ const NOTE_PREVIEW_LENGTH = 160;
 
 /** An entry shows its severity instead. */
 const ICONS_BY_KIND: Record<RecordKind, LucideIcon | undefined> = {
+  'day-log': ListChecks,
   entry: undefined,
   'symptom-free-day': Sun,
   fss: BatteryLow,

@@ -36,6 +36,7 @@ export const SECTION_IDS = Object.keys(REPORT_SECTIONS) as SectionId[];
 
 /** The section that prints each kind of record. */
 export const SECTIONS_BY_KIND: Record<RecordKind, SectionId> = {
+  'day-log': 'ability',
   entry: 'symptoms',
   'symptom-free-day': 'symptoms',
   fss: 'fss',

@@ -4,6 +4,7 @@ import { SPECIALTIES } from '../care/visit/specialties';
 import type { DateFormatter } from '../date/dateFormatter';
 import { getLocalTime } from '../date/recordTime';
 import type { LocalDate, LocalTime } from '../date/types';
+import { summarizeDayLog } from '../logging/dayLog/summarizeDayLog';
 import { listEntryDetails } from '../logging/entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../logging/entry/types';
 import { formatFssMean, getFssTotal } from '../logging/scales/fss';
@@ -39,6 +40,8 @@ export function describeHistoryItem(
   dateFormatter: DateFormatter,
 ): { title: string; details: string } {
   switch (item.kind) {
+    case 'day-log':
+      return { title: 'Day log', details: summarizeDayLog(item.record, item.entries) };
     case 'entry':
       return { title: item.record.symptomName, details: describeEntry(item.record) };
     case 'symptom-free-day':

@@ -2,6 +2,7 @@ import type { HealthEvent } from '../care/event/types';
 import type { TestResult } from '../care/testResult/types';
 import type { Visit } from '../care/visit/types';
 import type { DateRange, Instant, LocalDate } from '../date/types';
+import type { DayLog } from '../logging/dayLog/types';
 import type { OrganFilter } from '../logging/entry/organs';
 import type { NamedSymptomEntry, SymptomFreeDay } from '../logging/entry/types';
 import type { FatigueRating, FssCheckIn } from '../logging/scales/types';
@@ -20,6 +21,7 @@ export interface HistoryFilter {
 
 /** What a row of each kind shows. */
 interface HistoryContents {
+  'day-log': { record: DayLog; entries: NamedSymptomEntry[] };
   entry: { record: NamedSymptomEntry };
   'symptom-free-day': { record: SymptomFreeDay; isOverridden: boolean };
   fss: { record: FssCheckIn };

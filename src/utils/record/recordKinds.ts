@@ -2,6 +2,7 @@ import { formatCount } from '../text/format';
 
 /** Every kind of record, in display order. A kind follows the kinds that it refers to. */
 export const RECORD_KINDS = [
+  'day-log',
   'entry',
   'symptom-free-day',
   'fss',
@@ -23,6 +24,7 @@ export interface RecordReference {
 }
 
 export const RECORD_KIND_NAMES: Record<RecordKind, [singular: string, plural: string]> = {
+  'day-log': ['day log', 'day logs'],
   entry: ['symptom entry', 'symptom entries'],
   'symptom-free-day': ['symptom-free day', 'symptom-free days'],
   fss: ['FSS check-in', 'FSS check-ins'],

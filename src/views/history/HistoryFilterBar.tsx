@@ -18,6 +18,7 @@ import { useIsTabSelected } from '../hooks/useIsTabSelected';
 
 const ORGAN_OPTIONS = createOptions(ORGAN_FILTER_NAMES);
 const KIND_OPTIONS = createOptions<RecordKind>({
+  'day-log': 'Day logs',
   entry: 'Symptom entries',
   'symptom-free-day': 'Symptom-free days',
   fss: 'FSS check-ins',

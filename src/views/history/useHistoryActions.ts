@@ -21,6 +21,8 @@ export function useHistoryActions(): HistoryActions {
     function openItem(item: HistoryItem): void {
       const { id } = item.record;
       switch (item.kind) {
+        case 'day-log':
+          return navigate('DayLog', { date: item.record.time.localDate });
         case 'entry':
           return navigate('EntryForm', { entryId: id });
         case 'symptom-free-day':

@@ -6,6 +6,11 @@ import { SERIES_DELETION_TEXT } from '../../utils/treatment/medication/deletionT
 import type { Deletion } from './useDeletion';
 
 const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
+  'day-log': {
+    recordName: 'day log',
+    message:
+      'Its ratings are deleted with it, with their notes and photos. Entries that you logged separately stay. This cannot be undone.',
+  },
   entry: { recordName: 'entry', message: 'Its notes and photos are deleted with it. This cannot be undone.' },
   'symptom-free-day': { recordName: 'symptom-free day' },
   fss: { recordName: 'check-in' },

@@ -9,6 +9,7 @@ export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, Ana
   History: 'list',
   Insights: 'charts',
   More: 'menu',
+  DayLog: 'form',
   EntryForm: 'form',
   FssCheckIn: 'form',
   FatigueRating: 'form',

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { EntryFormRequest } from '../../api/logging/entry/loadEntryForm';
 import type { LocalDate, RecordTime } from '../../utils/date/types';
 import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
@@ -16,7 +17,9 @@ export type RootParams = {
   FirstLaunch: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  EntryForm: { entryId?: string; repeatSymptomId?: string } | undefined;
+  /** Without `date` it opens today, or yesterday before 04:00. */
+  DayLog: { date?: LocalDate } | undefined;
+  EntryForm: EntryFormRequest | undefined;
   FssCheckIn: { checkInId: string } | undefined;
   FatigueRating: { ratingId: string };
   Photos: undefined;

@@ -56,7 +56,7 @@ test('a fresh install receives every table and photo, but for the state of the o
   const { tables, photoHashes } = await readJournalState(source);
   const { tables: installedTables } = await readJournalState(target);
   const isUntouched = name => JSON.stringify(tables[name]) === JSON.stringify(installedTables[name]);
-  expect(Object.keys(tables).filter(isUntouched)).toEqual(['entry_draft', 'imported_record']);
+  expect(Object.keys(tables).filter(isUntouched)).toEqual(['entry_draft', 'form_draft', 'imported_record']);
 
   const { state, preview } = await restoreTwice();
 

@@ -11,6 +11,7 @@ import { VISIT_SCHEMA } from './version1/visitSchema';
 import { WATCH_SCHEMA } from './version1/watchSchema';
 import { CARE_SCHEMA } from './version2/careSchema';
 import { CATALOG_CHANGES } from './version2/catalogSchema';
+import { DAY_LOG_SCHEMA } from './version2/dayLogSchema';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
 export type Migration = readonly (string | SqlOperation<void>)[];
@@ -29,5 +30,5 @@ export const MIGRATIONS: readonly Migration[] = [
     ...WATCH_SCHEMA,
     ...IMPORT_SCHEMA,
   ],
-  [...CATALOG_CHANGES, ...CARE_SCHEMA],
+  [...CATALOG_CHANGES, ...CARE_SCHEMA, ...DAY_LOG_SCHEMA],
 ];

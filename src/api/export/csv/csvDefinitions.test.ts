@@ -7,6 +7,7 @@ import { CSV_DEFINITIONS } from './csvDefinitions';
 const UNEXPORTED_TABLES = [
   'catalog_alias',
   'entry_draft',
+  'form_draft',
   'imported_record',
   'journal_property',
   'rejected_watch_message',

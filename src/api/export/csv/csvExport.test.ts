@@ -53,6 +53,8 @@ test('an entry has its offset time, and names beside ids', async () => {
   expect(files['symptom_entries.csv']).toEqual([
     {
       id: entry.id,
+      dayLogId: '',
+      mmrcChosenDate: '',
       occurredAt: '2026-06-10T08:05:00-03:30',
       localDate: '2026-06-10',
       symptomId: 'cough',
@@ -154,7 +156,7 @@ test('each page of a dated table seeks to its key and needs no sort', async () =
   const queryRows = jest.fn(database.queryRows);
   await exportCsvText({ database: { ...database, queryRows } }, JUNE);
   const pageQueries = queryRows.mock.calls.filter(([sql]) => sql.includes('ORDER BY local_date, occurred_at'));
-  expect(pageQueries).toHaveLength(6);
+  expect(pageQueries).toHaveLength(7);
   for (const [sql, parameters] of pageQueries) {
     const plan = getColumn(await database.queryRows(`EXPLAIN QUERY PLAN ${sql}`, parameters), 'detail').join('\n');
     expect(plan).toContain('(local_date,occurred_at,id)>(?,?,?)');

@@ -20,6 +20,7 @@ const detailsSchema = z.partial(
   z.object({
     organIds: z.array(z.enum(ORGAN_IDS)),
     mmrc: z.nullable(z.int()),
+    mmrcChosenDate: z.nullable(z.iso.date()),
     coughCharacter: z.nullable(z.enum(Object.keys(COUGH_CHARACTERS) as CoughCharacter[])),
     lesionType: z.nullable(z.enum(Object.keys(LESION_TYPES) as LesionType[])),
     sleepQuality: z.nullable(z.int()),
@@ -28,6 +29,7 @@ const detailsSchema = z.partial(
       z.object({ id: z.string(), relativePath: z.string(), width: z.int(), height: z.int(), takenAt: z.int() }),
     ),
     notes: z.string(),
+    dayLogId: z.nullable(z.string()),
   } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, z.ZodMiniType>),
 );
 

@@ -1,4 +1,4 @@
-import type { Instant, RecordTime } from '../../../utils/date/types';
+import type { Instant, LocalDate, RecordTime } from '../../../utils/date/types';
 import type { CoughCharacter, LesionType } from '../../../utils/logging/entry/characteristics';
 import type { OrganId } from '../../../utils/logging/entry/organs';
 import type { NamedSymptomEntry, SymptomEntry } from '../../../utils/logging/entry/types';
@@ -15,11 +15,13 @@ type EntryRow = TimeColumns & {
   symptom_id: string;
   severity: number;
   mmrc: number | null;
+  mmrc_chosen_date: LocalDate | null;
   cough_character: CoughCharacter | null;
   lesion_type: LesionType | null;
   sleep_quality: number | null;
   notes: string;
   source: RecordSource;
+  day_log_id: string | null;
   created_at: Instant;
 };
 
@@ -42,11 +44,13 @@ function toEntryRow(entry: SymptomEntry, now: Instant): EntryRow {
     symptom_id: entry.symptomId,
     severity: entry.severity,
     mmrc: entry.mmrc,
+    mmrc_chosen_date: entry.mmrc === null ? null : entry.mmrcChosenDate,
     cough_character: entry.coughCharacter,
     lesion_type: entry.lesionType,
     sleep_quality: entry.sleepQuality,
     notes: entry.notes,
     source: entry.source,
+    day_log_id: entry.dayLogId,
     created_at: now,
   };
 }
@@ -61,6 +65,7 @@ function fromNamedEntryRow(row: NamedEntryRow): NamedSymptomEntry {
     severity: row.severity,
     organIds: (row.organ_ids?.split(',') ?? []) as OrganId[],
     mmrc: row.mmrc,
+    mmrcChosenDate: row.mmrc_chosen_date,
     coughCharacter: row.cough_character,
     lesionType: row.lesion_type,
     sleepQuality: row.sleep_quality,
@@ -69,6 +74,7 @@ function fromNamedEntryRow(row: NamedEntryRow): NamedSymptomEntry {
     photos: JSON.parse(row.photos) as Photo[],
     notes: row.notes,
     source: row.source,
+    dayLogId: row.day_log_id,
   };
 }
 

@@ -43,7 +43,7 @@ test('every built-in symptom is in exactly one group, and a search matches names
   const listSortedIds = items => items.map(item => item.id).sort();
   expect(listSortedIds(searchSymptoms(''))).toEqual(listSortedIds(symptoms.filter(symptom => !symptom.isHidden)));
   expect(joinIds(searchSymptoms(' PAIN  chest'))).toBe('chest-pain');
-  expect(joinIds(searchSymptoms('skin'))).toBe('rash skin-lumps skin-sores');
+  expect(joinIds(searchSymptoms('skin'))).toBe('rash skin-lumps skin-sores itching bruising');
 });
 
 test('the last mMRC grade of an edited entry is the one that precedes it', async () => {

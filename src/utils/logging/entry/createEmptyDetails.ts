@@ -5,11 +5,13 @@ export function createEmptyDetails(): Omit<SymptomEntry, 'id' | 'time' | 'sympto
   return {
     organIds: [],
     mmrc: null,
+    mmrcChosenDate: null,
     coughCharacter: null,
     lesionType: null,
     sleepQuality: null,
     triggerIds: [],
     photos: [],
     notes: '',
+    dayLogId: null,
   };
 }

@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../date/types';
 import type { CatalogItem, RecordSource, TimedRecord } from '../../record/types';
 import type { Photo } from '../photo/types';
 import type { CoughCharacter, LesionType } from './characteristics';
@@ -19,6 +20,8 @@ export interface SymptomEntry extends TimedRecord {
   organIds: OrganId[];
   /** Integer in [0, 4]. */
   mmrc: number | null;
+  /** If `mmrc` was copied from an earlier entry, the day on which the user chose it. Otherwise null. */
+  mmrcChosenDate: LocalDate | null;
   coughCharacter: CoughCharacter | null;
   lesionType: LesionType | null;
   /** Integer in [1, 5]. */
@@ -27,6 +30,8 @@ export interface SymptomEntry extends TimedRecord {
   photos: Photo[];
   notes: string;
   source: RecordSource;
+  /** The day log that the entry is a rating of, or null for a single entry. */
+  dayLogId: string | null;
 }
 
 /** An entry together with the current names of its symptom and triggers. */

@@ -50,6 +50,22 @@ export const LOGGING_DEFINITIONS: readonly CsvDefinition[] = [
       source: 'source',
       createdAt: selectUtcTime('created_at'),
       updatedAt,
+      dayLogId: 'day_log_id',
+      mmrcChosenDate: 'mmrc_chosen_date',
+    },
+  },
+  {
+    fileName: 'day_logs.csv',
+    table: 'day_log',
+    getScope: getTimedScope,
+    columns: {
+      id: 'id',
+      loggedAt: occurredAt,
+      localDate: 'local_date',
+      activityLevel: 'activity_level',
+      sleepQuality: 'sleep_quality',
+      notes: 'notes',
+      updatedAt,
     },
   },
   {
