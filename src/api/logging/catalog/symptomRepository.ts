@@ -8,6 +8,7 @@ import {
 } from '../../database/catalogRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../../database/timeColumns';
+import { getSymptomOrder } from '../entry/symptomOrder';
 
 type SymptomRow = CatalogRow & { is_respiratory: number };
 
@@ -30,15 +31,15 @@ async function listSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
 
 export const symptomRepository: typeof catalogRepository = { ...catalogRepository, listItems: listSymptoms };
 
-/** Returns up to `limit` visible symptoms, most recently logged first. It costs one index seek per symptom. */
+/** Returns up to `limit` visible symptoms, most recently present first. It costs one index seek per symptom. */
 export async function listRecentSymptoms(executor: SqlExecutor, limit: number): Promise<Symptom[]> {
   const rows = await executor.queryRows<SymptomRow>(
     `SELECT symptom.* FROM symptom
      CROSS JOIN symptom_entry AS latest ON latest.rowid =
-       (SELECT rowid FROM symptom_entry WHERE symptom_id = symptom.id AND ${excludeFutureDated(executor)}
+       (SELECT rowid FROM symptom_entry WHERE symptom_id = symptom.id AND severity > 0 AND ${excludeFutureDated(executor)}
         ORDER BY ${NEWEST_FIRST} LIMIT 1)
      WHERE NOT is_hidden
-     ORDER BY latest.local_date DESC, latest.occurred_at DESC, latest.id DESC LIMIT ?`,
+     ORDER BY latest.local_date DESC, latest.occurred_at DESC, ${getSymptomOrder('symptom.id')} LIMIT ?`,
     [limit],
   );
   return rows.map(symptomRepository.fromRow);
