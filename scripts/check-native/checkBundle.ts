@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import os from 'node:os';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { devDependencies } from '../../package.json';
+import { getBundlePath, listBundledModules } from './bundleFiles';
 import { PROJECT_ROOT } from './projectFiles';
 import { runReactNativeCli } from './reactNativeCli';
 
@@ -24,8 +24,8 @@ function isDevelopmentModule(modulePath: string): boolean {
   );
 }
 
-/** Returns the paths of the bundled modules, relative to the project root. */
-function createReleaseBundle(platform: string, bundlePath: string): string[] {
+function createReleaseBundle(platform: string, bundlePath: string): void {
+  mkdirSync(path.dirname(bundlePath), { recursive: true });
   runReactNativeCli([
     'bundle',
     '--entry-file=index.js',
@@ -35,26 +35,21 @@ function createReleaseBundle(platform: string, bundlePath: string): string[] {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sources.map(source => path.relative(PROJECT_ROOT, source).split(path.sep).join('/'));
 }
 
+/** Leaves the bundle in place for `npm run test:bundle`. */
 export function checkBundle(platform: 'ios' | 'android'): void {
-  const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'firn-bundle-'));
-  try {
-    const bundlePath = path.join(outputDirectory, 'index.bundle');
-    const modulePaths = createReleaseBundle(platform, bundlePath);
-    assert.ok(modulePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
-    assert.deepEqual(modulePaths.filter(isDevelopmentModule), []);
-    assert.ok(
-      !modulePaths.some(modulePath => modulePath.includes('/node_modules/victory-core/')),
-      'victory-core is bundled more than once; align the victory-* versions in the overrides of package.json',
-    );
+  const bundlePath = getBundlePath(platform);
+  createReleaseBundle(platform, bundlePath);
+  const modulePaths = listBundledModules(bundlePath);
+  assert.ok(modulePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
+  assert.deepEqual(modulePaths.filter(isDevelopmentModule), []);
+  assert.ok(
+    !modulePaths.some(modulePath => modulePath.includes('/node_modules/victory-core/')),
+    'victory-core is bundled more than once; align the victory-* versions in the overrides of package.json',
+  );
 
-    const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-    // The bytecode is discarded, so -O0 skips the slow optimization passes.
-    execFileSync(hermescPath, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
-  } finally {
-    rmSync(outputDirectory, { recursive: true });
-  }
+  const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
+  // The bytecode is discarded, so -O0 skips the slow optimization passes.
+  execFileSync(hermescPath, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
 }

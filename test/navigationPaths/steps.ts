@@ -10,15 +10,25 @@ export interface NavigationStep {
 }
 
 /** A string matches a whole accessible name, or its part before a comma. */
-export function activate(role, name, view?): NavigationStep {
+type Name = string | RegExp;
+
+export function activate(role: NavigationStep['role'], name: Name, view?: string): NavigationStep {
   return { role, name: typeof name === 'string' ? new RegExp(`^${name}(,|$)`) : name, view };
 }
 
-export const press = (name, view?) => activate('button', name, view);
-export const enterText = (name, text) => ({ ...activate('textbox', name), text });
-export const visitDialog = (name, view) => [press(name, view), press('Close')];
-export const visitForm = (name, view) => [press(name, view), press('Cancel')];
-export const visitScreen = (name, view, ...steps) => [press(name, view), ...steps, press('Back')];
-export const visitRecord = (kind, name, view) => [press(/^Type/), activate('radio', kind), ...visitForm(name, view)];
+export const press = (name: Name, view?: string) => activate('button', name, view);
+export const enterText = (name: Name, text: string) => ({ ...activate('textbox', name), text });
+export const visitDialog = (name: Name, view?: string) => [press(name, view), press('Close')];
+export const visitForm = (name: Name, view?: string) => [press(name, view), press('Cancel')];
+export const visitScreen = (name: Name, view?: string, ...steps: NavigationStep[]) => [
+  press(name, view),
+  ...steps,
+  press('Back'),
+];
+export const visitRecord = (kind: Name, name: Name, view?: string) => [
+  press(/^Type/),
+  activate('radio', kind),
+  ...visitForm(name, view),
+];
 export const DISCARD_FORM = [press('Cancel'), press('Discard')];
 export const OPEN_MORE = activate('tab', 'More');
