@@ -16,6 +16,7 @@ export function FaultSection({ services }: { services: BrowserServices }): React
         onChange={isDenied => permission.set(isDenied ? 'denied' : 'granted')}
       />
       <FlagSwitch label="Fail the next write" flag={services.sqlDatabase.shouldFailNextWrite} />
+      <FlagSwitch label="Report damage at the next write" flag={services.sqlDatabase.shouldCorruptNextWrite} />
       <FlagSwitch label="Fail the next PDF" flag={services.pdfRenderer.shouldFailNextRender} />
     </PanelSection>
   );

@@ -73,5 +73,6 @@ export function createWasmSqlDatabase(): SqlDatabase {
     async copyJournalFiles(targetDirectory) {
       for (const name of [JOURNAL_NAME, `${JOURNAL_NAME}-wal`]) await copyPoolFile(name, targetDirectory + name);
     },
+    removeJournalFiles: () => callWorker('removeFilesWithPrefix', JOURNAL_NAME),
   };
 }

@@ -1,3 +1,5 @@
+import { assertNoEarlierJournal } from './backup/repair/assertNoEarlierJournal';
+import { createRepairStore, type RepairStore } from './backup/repair/repairStore';
 import { createDatabase, type Database } from './database/Database';
 import { prepareConnection } from './database/prepareConnection';
 import type { PlatformServices } from './platform/PlatformServices';
@@ -9,16 +11,24 @@ import { createSettingsStore, type SettingsStore } from './settings/settingsStor
 export interface JournalContext extends PlatformServices, SystemDialogTracker {
   database: Database;
   errorReporter: ErrorReporter;
+  repairStore: RepairStore;
   settingsStore: SettingsStore;
 }
 
 export function createJournalContext<Services extends PlatformServices>(services: Services): Services & JournalContext {
-  const { clock, sqlDatabase } = services;
+  const { clock, fileStore, sqlDatabase } = services;
+  const errorReporter = createErrorReporter(services);
+  const repairStore = createRepairStore(fileStore);
   return {
     ...services,
     ...trackSystemDialogs(services),
-    database: createDatabase(async () => prepareConnection(await sqlDatabase.openJournal(), clock), clock),
-    errorReporter: createErrorReporter(services),
+    database: createDatabase(
+      async () => prepareConnection(await sqlDatabase.openJournal(), clock, () => assertNoEarlierJournal(fileStore)),
+      clock,
+      () => repairStore.markDamaged().catch(errorReporter.reportError),
+    ),
+    errorReporter,
+    repairStore,
     settingsStore: createSettingsStore(services.keyValueStore),
   };
 }

@@ -12,7 +12,7 @@ import { pressButton, renderApp } from '../renderApp';
 
 test.each([
   ['This journal needs a newer Firn', path => executeUnchecked(path, 'PRAGMA user_version = 99')],
-  ['Your journal could not be opened', path => fs.writeFileSync(path, 'corrupt', { flag: 'r+' })],
+  ['Your journal could not be opened', path => executeUnchecked(path, 'PRAGMA user_version = -1')],
 ])('"%s" shares the untouched files with the owner only, and can be retried', async (title, alterFile) => {
   const context = createTestContext();
   const { authenticator, database, fileStore, settingsStore, shareSheet } = context;

@@ -8,12 +8,13 @@ import { DATABASE_FILE_NAME, getJournalPath } from '../../src/api/files/paths';
 import type { FileStore } from '../../src/api/platform/FileStore';
 import type { SqlConnection, SqlDatabase, SqlRow } from '../../src/api/platform/SqlDatabase';
 
-const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm'];
+const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 function openConnection(path: string): SqlConnection {
   const sqlite = new Sqlite(path);
-  // Unlike SQLite's own default, better-sqlite3 starts with foreign keys on.
+  // Unlike SQLite's own default, better-sqlite3 starts with foreign keys and defensive mode on.
   sqlite.pragma('foreign_keys = OFF');
+  sqlite.unsafeMode(true);
 
   const execute: SqlConnection['execute'] = async (sql, parameters) => {
     try {
@@ -50,6 +51,9 @@ export function createNodeSqlDatabase(fileStore: FileStore): SqlDatabase {
           for (const suffix of DATABASE_FILE_SUFFIXES) fs.rmSync(attachName + suffix, { force: true });
         },
       };
+    },
+    async removeJournalFiles() {
+      for (const suffix of DATABASE_FILE_SUFFIXES) fs.rmSync(journalPath + suffix, { force: true });
     },
     async copyJournalFiles(targetDirectory) {
       for (const suffix of DATABASE_FILE_SUFFIXES) {

@@ -20,9 +20,13 @@ async function hasPortableMarker(fileStore: FileStore): Promise<boolean> {
   return (await fileStore.getFileSize(getPortableMarkerPath(fileStore))) !== null;
 }
 
+export async function hasLocalMarker(fileStore: FileStore): Promise<boolean> {
+  return (await fileStore.getFileSize(getLocalMarkerPath(fileStore))) !== null;
+}
+
 /** Returns whether this phone was set up from the system backup of one whose journal has not been restored here. */
 export async function isJournalOnPreviousPhone(fileStore: FileStore): Promise<boolean> {
-  return (await hasPortableMarker(fileStore)) && (await fileStore.getFileSize(getLocalMarkerPath(fileStore))) === null;
+  return (await hasPortableMarker(fileStore)) && !(await hasLocalMarker(fileStore));
 }
 
 /** Makes `isJournalOnPreviousPhone` false. */

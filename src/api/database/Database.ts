@@ -1,6 +1,7 @@
 import type { Clock } from '../../utils/date/types';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { SqlConnection, SqlValue } from '../platform/SqlDatabase';
+import { isCorruptionError } from './corruption';
 
 /** Runs statements, either on the database or inside one of its transactions. */
 export interface SqlExecutor {
@@ -58,12 +59,24 @@ export async function runInTransaction<Result>(
   }
 }
 
-export function createDatabase(openConnection: () => Promise<SqlConnection>, clock: Clock): Database {
+/** Any operation that meets corruption awaits `onCorruption` before it rejects. */
+export function createDatabase(
+  openConnection: () => Promise<SqlConnection>,
+  clock: Clock,
+  onCorruption: () => Promise<void>,
+): Database {
   const enqueue = createSerialQueue();
   let connection: SqlConnection | null = null;
 
   const runOnConnection = <Result>(operation: (openedConnection: SqlConnection) => Promise<Result>): Promise<Result> =>
-    enqueue(async () => operation((connection ??= await openConnection())));
+    enqueue(async () => {
+      try {
+        return await operation((connection ??= await openConnection()));
+      } catch (error) {
+        if (isCorruptionError(error)) await onCorruption();
+        throw error;
+      }
+    });
 
   const runExclusive: Database['runExclusive'] = operation =>
     runOnConnection(opened => operation(createExecutor(opened, clock)));

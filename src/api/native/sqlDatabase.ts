@@ -16,6 +16,13 @@ function getRelativePath(baseDirectory: string, targetPath: string): string {
   return `../${getRelativePath(baseDirectory.slice(0, baseDirectory.lastIndexOf('/')), targetPath)}`;
 }
 
+async function listJournalFileNames(): Promise<string[]> {
+  // The prefix also matches the -wal, -shm and -journal files.
+  return (await fileStore.listDirectory(journalDirectory))
+    .map(({ name }) => name)
+    .filter(name => name.startsWith(DATABASE_FILE_NAME));
+}
+
 export const sqlDatabase: SqlDatabase = {
   async openJournal() {
     // When Android recreates the activity, App mounts again in the same JavaScript runtime.
@@ -43,10 +50,12 @@ export const sqlDatabase: SqlDatabase = {
   },
 
   async copyJournalFiles(targetDirectory) {
-    const entries = await fileStore.listDirectory(journalDirectory);
-    // The prefix also matches the -wal, -shm and -journal files.
-    for (const { name } of entries.filter(entry => entry.name.startsWith(DATABASE_FILE_NAME))) {
+    for (const name of await listJournalFileNames()) {
       await fileStore.copyFile(getJournalPath(fileStore, name), `${targetDirectory}/${name}`);
     }
+  },
+
+  async removeJournalFiles() {
+    for (const name of await listJournalFileNames()) await fileStore.removePath(getJournalPath(fileStore, name));
   },
 };

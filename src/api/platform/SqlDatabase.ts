@@ -31,4 +31,6 @@ export interface SqlDatabase {
   openSnapshot(sourcePath: string): Promise<SqlSnapshot>;
   /** Copies the closed journal's files byte for byte into the existing `targetDirectory`, without opening them. */
   copyJournalFiles(targetDirectory: string): Promise<void>;
+  /** Deletes the closed journal's files, its write-ahead log included. */
+  removeJournalFiles(): Promise<void>;
 }

@@ -9,6 +9,7 @@ import { Text } from '../../component/theme/Text';
 import { useGetRecoveryCodeQuery } from '../../redux/backup/backupEndpoints';
 import type { RootScreenProps } from '../routes/routeParams';
 import { BackupSection } from './BackupSection';
+import { DamagedCopySection } from './repair/DamagedCopySection';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
   const recoveryCodeQuery = useGetRecoveryCodeQuery();
@@ -28,6 +29,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
         You do not need Firn to read a backup. On a computer, open it in 7-Zip or Keka with your recovery code, typed
         exactly as shown.
       </Text>
+      <DamagedCopySection />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
+import { assertIntegrity } from '../../database/corruption';
 import { createExecutor } from '../../database/Database';
 import { countRowsByTable } from '../../database/schemaInfo';
 import { writeCsvFiles } from '../../export/csv/writeCsvFiles';
@@ -40,6 +41,7 @@ async function exportSnapshotContent(
 /** Writes the files of an archive into `directory`. Returns the number of photos whose file is missing. */
 export async function stageJournal(context: JournalContext, directory: string, task: TaskOptions): Promise<number> {
   const { clock, database, fileStore, keyValueStore, settingsStore } = context;
+  await database.runExclusive(assertIntegrity);
   await assertFreeSpace(fileStore, await estimateRequiredBytes(context));
   const createdAt = new Date(clock.getNow()).toISOString();
   await database.exportSnapshot(`${directory}/${DATABASE_FILE_NAME}`);

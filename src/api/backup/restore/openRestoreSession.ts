@@ -3,6 +3,7 @@ import { MAX_ARCHIVE_BYTES } from '../../../utils/backup/archiveLimits';
 import type { RestoreOptions, RestorePreview, RestoreResult } from '../../../utils/backup/types';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
+import { assertIntegrity } from '../../database/corruption';
 import { createTemporaryDirectory } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import type { PickedDocument } from '../../platform/DocumentPicker';
@@ -11,6 +12,7 @@ import { assertFreeSpace } from '../archive/assertFreeSpace';
 import { inspectArchive, type InspectedArchive, unpackArchive, type UnpackedArchive } from '../archive/unpackArchive';
 import { hasRecords } from '../recordQueries';
 import { loadRecoveryCode } from '../recoveryCodeStore';
+import { finishRepair } from '../repair/repairJournal';
 import { loadRestorePreview } from './loadRestorePreview';
 import { mergeArchive } from './mergeArchive';
 import { restoreSettings } from './restoreSettings';
@@ -57,6 +59,7 @@ function createSession(
         const isNewJournal = !(await hasRecords(context.database));
         const result = await mergeArchive(context, content, options, task);
         await restoreSettings(context, { manifest: content.manifest, recoveryCode, isNewJournal });
+        await finishRepair(context).catch(context.errorReporter.reportError);
         return result;
       }),
     dispose: () =>
@@ -91,6 +94,7 @@ export async function openRestoreSession(
   const sizeBytes = pickedDocument.sizeBytes ?? 0;
   assertWithinLimit('sizeBytes', sizeBytes, MAX_ARCHIVE_BYTES);
   await assertFreeSpace(fileStore, sizeBytes);
+  await context.database.runExclusive(assertIntegrity);
 
   const directory = await createTemporaryDirectory(fileStore);
   let session: RestoreSession | undefined;

@@ -1,7 +1,8 @@
 import { createId } from '../../../utils/record/createId';
+import { assertIntegrity } from '../../database/corruption';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
-import { removeUnreferencedPhotos } from './removeUnreferencedPhotos';
+import { filterRemovablePaths, removeUnreferencedPhotos } from './removeUnreferencedPhotos';
 
 /** Removes the photo files that earlier launches left without an entry or a draft. Call it before any user input. */
 export async function removeOrphanedPhotos(context: JournalContext): Promise<void> {
@@ -11,8 +12,12 @@ export async function removeOrphanedPhotos(context: JournalContext): Promise<voi
   const startId = createId();
   const files = await fileStore.listDirectory(getJournalPath(fileStore, PHOTO_DIRECTORY_NAME));
   const endId = createId();
-  await removeUnreferencedPhotos(
+  const paths = await filterRemovablePaths(
     context,
     files.filter(({ name }) => name < startId || name > endId).map(({ name }) => `${PHOTO_DIRECTORY_NAME}/${name}`),
   );
+  if (paths.length === 0) return;
+  // A damaged index can hide a photo's row without an error.
+  await context.database.runExclusive(assertIntegrity);
+  await removeUnreferencedPhotos(context, paths);
 }

@@ -1,4 +1,5 @@
 import { removePortableMarker } from '../../backup/journalMarker';
+import { isCorruptionError } from '../../database/corruption';
 import { DATABASE_FILE_NAME, getJournalPath, getTemporaryRoot } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import type { FileStore } from '../../platform/FileStore';
@@ -23,15 +24,27 @@ async function removeFiles(fileStore: FileStore): Promise<void> {
   await Promise.allSettled(cacheEntries.map(({ name }) => fileStore.removePath(`${fileStore.cacheDirectory}/${name}`)));
 }
 
+/** A damaged database cannot drop its tables, so its files are replaced. Its watch receipts are lost with them. */
+async function clearDatabase({ database, repairStore, sqlDatabase }: JournalContext, deletedAt: number): Promise<void> {
+  try {
+    await resetDatabase(database, deletedAt);
+  } catch (error) {
+    if (!isCorruptionError(error)) throw error;
+    await database.close();
+    await sqlDatabase.removeJournalFiles();
+    await resetDatabase(database, deletedAt);
+    await repairStore.clearState();
+  }
+}
+
 /** Every step is idempotent. Files go before the database, whose reset needs free space for its write-ahead log. */
 async function clearStores(context: JournalContext, deletedAt: number): Promise<void> {
-  const { analytics, database, errorReporter, fileStore, keyValueStore, notificationScheduler, settingsStore } =
-    context;
+  const { analytics, errorReporter, fileStore, keyValueStore, notificationScheduler, settingsStore } = context;
   try {
     await analytics.disableTracking();
     await errorReporter.clearEntries();
     await removeFiles(fileStore);
-    await resetDatabase(database, deletedAt);
+    await clearDatabase(context, deletedAt);
     for (const key of await keyValueStore.getAllKeys()) {
       if (key !== SETTINGS_KEY && key !== DELETION_MARKER_KEY) await keyValueStore.removeItem(key);
     }

@@ -6,10 +6,13 @@ import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
 import { MessageScreen } from '../../../component/layout/MessageScreen';
 import { Text } from '../../../component/theme/Text';
-import { classifyStartupError, shareJournalFiles, type StartupErrorCode } from '../../../redux/app/journalRecovery';
+import { shareJournalFiles, type StartupErrorCode } from '../../../redux/app/journalRecovery';
 import { useAppDispatch } from '../../../redux/hooks';
+import { reportError } from '../../../redux/settings/diagnostics';
 
-const TEXTS_BY_ERROR_CODE: Record<StartupErrorCode, { title: string; message: string }> = {
+type UnavailabilityCode = Exclude<StartupErrorCode, 'damaged'>;
+
+const TEXTS_BY_ERROR_CODE: Record<UnavailabilityCode, { title: string; message: string }> = {
   'newer-schema': {
     title: 'This journal needs a newer Firn',
     message: 'It was last opened by a newer version. Nothing has been changed. Update Firn, then open it again.',
@@ -25,17 +28,25 @@ const TEXTS_BY_ERROR_CODE: Record<StartupErrorCode, { title: string; message: st
   },
 };
 
-export function JournalUnavailableScreen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+export function JournalUnavailableScreen({
+  errorCode,
+  onRetry,
+}: {
+  errorCode: UnavailabilityCode;
+  onRetry(): void;
+}): ReactNode {
   const dispatch = useAppDispatch();
   const [shareStatus, setShareStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
-  const errorCode = classifyStartupError(error);
   const isSharing = shareStatus === 'pending';
 
   function shareFiles(): void {
     setShareStatus('pending');
     dispatch(shareJournalFiles()).then(
       () => setShareStatus('idle'),
-      () => setShareStatus('failed'),
+      (error: unknown) => {
+        dispatch(reportError(error));
+        setShareStatus('failed');
+      },
     );
   }
 

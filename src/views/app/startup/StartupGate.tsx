@@ -1,14 +1,17 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import { usePlatform } from '../../../component/platform/PlatformProvider';
+import { classifyStartupError, type StartupErrorCode } from '../../../redux/app/journalRecovery';
 import { startBackgroundTasks, startJournal } from '../../../redux/app/startup';
+import { subscribeToDamage } from '../../../redux/backup/repairEndpoints';
 import { useAppDispatch } from '../../../redux/hooks';
 import { reportError } from '../../../redux/settings/diagnostics';
+import { DamagedJournalScreen } from '../../backup/repair/DamagedJournalScreen';
 import { JournalUnavailableScreen } from './JournalUnavailableScreen';
 
-type StartupState = { status: 'starting' | 'ready' } | { status: 'failed'; error: unknown };
+type StartupState = { status: 'starting' | 'ready' } | { status: 'failed'; errorCode: StartupErrorCode };
 
-/** Renders `children` once the journal is open. Until then the native splash screen stays up. */
+/** Renders `children` while the journal is open and undamaged. Until it opens, the native splash screen stays up. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
   const { device } = usePlatform();
@@ -21,7 +24,7 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
         () => setState({ status: 'ready' }),
         (error: unknown) => {
           dispatch(reportError(error));
-          setState({ status: 'failed', error });
+          setState({ status: 'failed', errorCode: classifyStartupError(error) });
         },
       );
     } else {
@@ -30,8 +33,11 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
     return status === 'ready' ? dispatch(startBackgroundTasks()) : undefined;
   }, [device, dispatch, status]);
 
+  useEffect(() => dispatch(subscribeToDamage(() => setState({ status: 'failed', errorCode: 'damaged' }))), [dispatch]);
+
   if (state.status === 'failed') {
-    return <JournalUnavailableScreen error={state.error} onRetry={() => setState({ status: 'starting' })} />;
+    if (state.errorCode === 'damaged') return <DamagedJournalScreen />;
+    return <JournalUnavailableScreen errorCode={state.errorCode} onRetry={() => setState({ status: 'starting' })} />;
   }
   return status === 'ready' && children;
 }

@@ -1,0 +1,54 @@
+import * as z from 'zod/mini';
+
+import type { RepairReport } from '../../../utils/backup/repairReport';
+import type { Unsubscribe } from '../../../utils/device/types';
+import { parseJson } from '../../../utils/text/parseJson';
+import { getJournalPath } from '../../files/paths';
+import type { FileStore } from '../../platform/FileStore';
+
+export type RepairState =
+  | { status: 'damaged' }
+  /** The damaged files are in `copyDirectory`, so the journal's own can be replaced. */
+  | { status: 'copied'; copyDirectory: string }
+  /** The journal is usable, and waits for the user to restore a backup or decline. */
+  | { status: 'repaired'; copyDirectory: string; report: RepairReport; isReportShown: boolean };
+
+/** The progress of a repair. It is a file, because the database cannot hold it. */
+export interface RepairStore {
+  /** Resolves to null unless a repair is needed or unfinished. */
+  loadState(): Promise<RepairState | null>;
+  saveState(state: RepairState): Promise<void>;
+  clearState(): Promise<void>;
+  markDamaged(): Promise<void>;
+  subscribeToDamage(listener: () => void): Unsubscribe;
+}
+
+export function createRepairStore(fileStore: FileStore): RepairStore {
+  const path = getJournalPath(fileStore, 'repair-state.json');
+  const listeners = new Set<() => void>();
+
+  const loadState: RepairStore['loadState'] = async () => {
+    if ((await fileStore.getFileSize(path)) === null) return null;
+    // After an interrupted write the repair starts again, which loses nothing at any stage.
+    return parseJson(await fileStore.readText(path), z.custom<RepairState>()) ?? { status: 'damaged' };
+  };
+
+  const saveState: RepairStore['saveState'] = async state => {
+    await fileStore.createDirectory(getJournalPath(fileStore, ''));
+    await fileStore.writeText(path, JSON.stringify(state));
+  };
+
+  return {
+    loadState,
+    saveState,
+    clearState: () => fileStore.removePath(path),
+    async markDamaged() {
+      listeners.forEach(listener => listener());
+      if ((await loadState())?.status !== 'copied') await saveState({ status: 'damaged' });
+    },
+    subscribeToDamage(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { isCorruptionError } from '../../database/corruption';
+import type { SqlExecutor } from '../../database/Database';
+import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
+
+const BATCH_SIZE = 512;
+
+/** The number of consecutive unreadable rowids after which a table counts as ended. An interior page spans fewer. */
+const MAX_ROWID_GAP = 20_000;
+
+type RowConsumer = (rows: SqlRow[]) => Promise<void>;
+
+export interface ScannedTable {
+  name: string;
+  /** The primary key of a WITHOUT ROWID table, or null. */
+  keyColumns: string[] | null;
+}
+
+/** Resolves to null if the statement meets damage. A table whose schema row is lost does not exist. */
+export async function queryReadableRows<Row = SqlRow>(
+  source: SqlExecutor,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Row[] | null> {
+  try {
+    return await source.queryRows<Row>(sql, parameters);
+  } catch (error) {
+    if (isCorruptionError(error) || String(error).includes('no such table')) return null;
+    throw error;
+  }
+}
+
+/** Reads in key order from beyond `startKey`, until the table ends or the next row is unreadable. */
+async function scanUntilDamage(
+  source: SqlExecutor,
+  { name, keyColumns }: ScannedTable,
+  { order, startKey }: { order: 'ASC' | 'DESC'; startKey?: SqlValue[] },
+  consumeRows: RowConsumer,
+): Promise<{ isComplete: boolean; lastKey?: SqlValue[] }> {
+  const columns = keyColumns ?? ['rowid'];
+  const condition = `WHERE (${columns.join()}) ${order === 'ASC' ? '>' : '<'} (${columns.map(() => '?').join()})`;
+  const ordering = columns.map(column => `${column} ${order}`).join();
+  let lastKey = startKey;
+  // A failed statement returns none of its rows, so the limit shrinks until it fits before the damage.
+  for (let limit = 1; limit >= 1;) {
+    const rows = await queryReadableRows(
+      source,
+      `SELECT ${keyColumns ? '*' : 'rowid, *'} FROM ${name} NOT INDEXED ${lastKey ? condition : ''} ORDER BY ${ordering} LIMIT ${limit}`,
+      lastKey,
+    );
+    if (rows?.length === 0) return { isComplete: true, lastKey };
+    if (rows) {
+      lastKey = columns.map(column => rows.at(-1)?.[column] ?? null);
+      await consumeRows(rows.map(({ rowid, ...row }) => row));
+    }
+    limit = rows ? Math.min(2 * limit, BATCH_SIZE) : limit / 2;
+  }
+  return { isComplete: false, lastKey };
+}
+
+/** Passes every row of `table` that can be reached to `consumeRows`, some twice. Resolves to whether it met no damage. */
+export async function scanReadableRows(
+  source: SqlExecutor,
+  table: ScannedTable,
+  consumeRows: RowConsumer,
+): Promise<boolean> {
+  const head = await scanUntilDamage(source, table, { order: 'ASC' }, consumeRows);
+  if (head.isComplete) return true;
+  const tail = await scanUntilDamage(source, table, { order: 'DESC' }, consumeRows);
+  // A text key cannot be guessed, and with neither end readable the root page is lost.
+  if (table.keyColumns || !(head.lastKey ?? tail.lastKey)) return false;
+
+  // Between two damaged pages lie readable ones, which a seek by rowid reaches.
+  const endRowid = Number(tail.lastKey?.[0] ?? Infinity);
+  let lastReadRowid = Number(head.lastKey?.[0] ?? 0);
+  for (let rowid = lastReadRowid + 1; rowid + 1 < Math.min(endRowid, lastReadRowid + MAX_ROWID_GAP); rowid++) {
+    const { lastKey } = await scanUntilDamage(source, table, { order: 'ASC', startKey: [rowid] }, consumeRows);
+    if (lastKey) rowid = lastReadRowid = Number(lastKey[0]);
+  }
+  return false;
+}
