@@ -55,7 +55,7 @@ export async function restoreBytes(
 
 /** Runs `sql` on the database file at `path`, with no constraint enforced. */
 export function executeUnchecked(path: string, sql: string): void {
-  const sqlite = new Sqlite(path);
+  const sqlite = new Sqlite(path).unsafeMode(true);
   sqlite.exec(`PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON; ${sql}`);
   sqlite.close();
 }

@@ -21,7 +21,9 @@ export function buildCatalogItem(name: string): CatalogItem & { isRespiratory: b
 }
 
 /** Writes a photo file with unique text as its content, and returns its record. */
-export async function writePhoto({ fileStore }: JournalContext): Promise<Photo> {
+export async function writePhoto({ database, fileStore }: JournalContext): Promise<Photo> {
+  // A photo beside an empty database would count as damage.
+  await database.open();
   const id = createId();
   const relativePath = `${PHOTO_DIRECTORY_NAME}/${id}.jpg`;
   await fileStore.createDirectory(getJournalPath(fileStore, PHOTO_DIRECTORY_NAME));

@@ -11,12 +11,14 @@ import type { SqlConnection, SqlDatabase, SqlRow } from '../../src/api/platform/
 const DATABASE_FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 function openConnection(path: string): SqlConnection {
-  const sqlite = new Sqlite(path);
+  const sqlite = new Sqlite(path, { nativeBinding: process.env.FIRN_SQLITE_ADDON });
   // Unlike SQLite's own default, better-sqlite3 starts with foreign keys and defensive mode on.
   sqlite.pragma('foreign_keys = OFF');
   sqlite.unsafeMode(true);
 
-  const execute: SqlConnection['execute'] = async (sql, parameters) => {
+  const execute: SqlConnection['execute'] = async (sql, values) => {
+    // better-sqlite3 binds every number as REAL. The phone binds a whole number as INTEGER.
+    const parameters = values.map(value => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
     try {
       const statement = sqlite.prepare<unknown[], SqlRow>(sql);
       if (!statement.reader) return { rows: [], changedRowCount: statement.run(parameters).changes };

@@ -2,6 +2,7 @@ import type { Clock } from '../../utils/date/types';
 import type { SqlConnection } from '../platform/SqlDatabase';
 import { createExecutor } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
+import { getSchemaVersion } from './schemaInfo';
 import { syncBuiltInNames } from './syncBuiltInNames';
 
 const CONNECTION_PRAGMAS = [
@@ -17,10 +18,18 @@ const CONNECTION_PRAGMAS = [
   'journal_size_limit = 4194304',
 ];
 
-/** Configures and migrates `connection`. On failure it closes the connection and keeps the stored data. */
-export async function prepareConnection(connection: SqlConnection, clock: Clock): Promise<SqlConnection> {
+/**
+ * Configures and migrates `connection`. On failure it closes the connection and keeps the stored data.
+ * `assertNewJournal` runs before anything is written to a database that has no schema.
+ */
+export async function prepareConnection(
+  connection: SqlConnection,
+  clock: Clock,
+  assertNewJournal: () => Promise<void>,
+): Promise<SqlConnection> {
   const executor = createExecutor(connection, clock);
   try {
+    if ((await getSchemaVersion(executor)) === 0) await assertNewJournal();
     for (const pragma of CONNECTION_PRAGMAS) await executor.execute(`PRAGMA ${pragma}`);
     await migrateDatabase(executor);
     await syncBuiltInNames(executor);

@@ -37,6 +37,7 @@ export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, Ana
   Import: 'import',
   Backup: 'backup',
   Restore: 'backup',
+  RepairResult: 'backup',
   Reminders: 'settings',
   Settings: 'settings',
   CustomLists: 'settings',

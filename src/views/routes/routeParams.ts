@@ -52,6 +52,7 @@ export type RootParams = {
 
   Backup: undefined;
   Restore: undefined;
+  RepairResult: undefined;
   Import: undefined;
   Settings: undefined;
   CustomLists: undefined;

@@ -118,7 +118,11 @@ test.each([
 test.each([
   ['a trigger', 'CREATE TRIGGER erase AFTER INSERT ON visit BEGIN DELETE FROM symptom_entry; END'],
   ['a view in place of a table', 'ALTER TABLE visit RENAME TO other; CREATE VIEW visit AS SELECT * FROM other'],
-  ['a virtual table', 'CREATE VIRTUAL TABLE search USING fts5(notes)'],
+  [
+    'a virtual table',
+    `PRAGMA writable_schema = ON;
+     INSERT INTO sqlite_schema VALUES ('table', 'search', 'search', 0, 'CREATE VIRTUAL TABLE search USING fts5(notes)')`,
+  ],
   ['a table named after a pragma function', 'CREATE TABLE pragma_foreign_key_check (id)'],
   ['a missing table', 'DROP TABLE visit'],
   ['an extra column', 'ALTER TABLE visit ADD COLUMN clinic TEXT'],

@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useIsMotionReduced } from '../../../component/theme/useIsMotionReduced';
+import { RepairResultScreen } from '../../backup/repair/RepairResultScreen';
 import { EventFormScreen } from '../../care/event/EventFormScreen';
 import { EventsScreen } from '../../care/event/EventsScreen';
 import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
@@ -85,6 +86,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="RepairResult" getComponent={() => RepairResultScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="CustomLists" getComponent={() => CustomListsScreen} />
