@@ -17,6 +17,8 @@ export function writeTemporaryImages({ fileStore }: TestContext, count: number):
 
 /** Writes `count` files to the photo directory, without rows. */
 export async function writePhotoFiles(context: TestContext, count: number): Promise<Photo[]> {
+  // A photo beside an empty database would count as damage.
+  await context.database.open();
   return storePhotos(context, await writeTemporaryImages(context, count));
 }
 

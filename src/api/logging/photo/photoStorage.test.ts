@@ -34,7 +34,7 @@ test('the startup cleanup removes nothing if the references cannot be read', asy
   const context = createTestContext();
   const photos = await writePhotoFiles(context, 1);
   jest.spyOn(context.database, 'queryRows').mockRejectedValue(new Error('SQLITE_IOERR'));
-  await removeOrphanedPhotos(context);
+  await expect(removeOrphanedPhotos(context)).rejects.toThrow('SQLITE_IOERR');
   expect(await listPhotoFiles(context)).toEqual(listPaths(photos));
 });
 
