@@ -52,8 +52,9 @@ export class OperatingSystem {
   emitEvent(name: string, payload?: unknown): void {
     const { runtime } = this;
     runtime?.scheduleTask(() => {
-      const emitter = runtime.realm.__rctDeviceEventEmitter as { emit(name: string, payload: unknown): void };
-      emitter.emit(name, convertValue(runtime, payload));
+      const emitter = runtime.realm.__rctDeviceEventEmitter as
+        { emit(name: string, payload: unknown): void } | undefined;
+      emitter?.emit(name, convertValue(runtime, payload));
     });
   }
 
