@@ -8,7 +8,6 @@ import type { SymptomEntry } from '../src/utils/logging/entry/types';
 import type { FssCheckIn } from '../src/utils/logging/scales/types';
 import { createId } from '../src/utils/record/createId';
 import type { SteroidDose } from '../src/utils/treatment/dose/types';
-import type { Medication } from '../src/utils/treatment/medication/types';
 
 /** Accepts `2027-01-07`, `2027-01-07T08:05` or `2027-01-07T08:05-05:00`. The defaults are noon and UTC. */
 export function buildTime(text: string): RecordTime {
@@ -45,21 +44,6 @@ export function buildDose(time: string, doseMg: number, overrides: Partial<Stero
 
 export function buildFssCheckIn(time: string, itemValue: number): FssCheckIn {
   return { id: createId(), time: buildTime(time), items: Array(9).fill(itemValue) };
-}
-
-export function buildMedication(startDate: string, overrides: Partial<Medication> = {}): Medication {
-  const id = createId();
-  return {
-    id,
-    seriesId: id,
-    name: 'Methotrexate',
-    dose: '15 mg',
-    frequency: 'Weekly',
-    schedule: null,
-    startDate,
-    stopDate: null,
-    ...overrides,
-  };
 }
 
 export function storeEntries({ database, clock }: JournalContext, entries: SymptomEntry[]): Promise<void> {

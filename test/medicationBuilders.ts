@@ -1,40 +1,54 @@
+import type { JournalContext } from '../src/api/JournalContext';
+import { saveMedication } from '../src/api/treatment/medication/medicationRepository';
 import { createId } from '../src/utils/record/createId';
-import type { Medication, MedicationIntake, MedicationSeries } from '../src/utils/treatment/medication/types';
+import { createIntake } from '../src/utils/treatment/medication/intakes';
+import { getLastPeriod, NO_END, upsertPeriod } from '../src/utils/treatment/medication/periods';
+import type { Medication, MedicationIntake, MedicationPeriod } from '../src/utils/treatment/medication/types';
 import { buildTime } from './builders';
+
+function getEnd({ endDate }: Partial<MedicationPeriod>) {
+  return { ...NO_END, ...(endDate && { endKind: 'stopped' as const }) };
+}
+
+/** Returns a medication with one period. An `endDate` is a stop. */
+export function buildMedication(
+  startDate: string,
+  { name = 'Methotrexate', ...overrides }: Partial<MedicationPeriod> & { name?: string } = {},
+): Medication {
+  const defaults = { id: createId(), dose: '15 mg', frequency: 'Weekly', schedule: null, startDate, dueDate: null };
+  return { id: createId(), name, periods: [{ ...defaults, ...getEnd(overrides), ...overrides }] };
+}
+
+/** Returns `medication` with a dose change or, if it was stopped before `startDate`, a restart. */
+export function appendPeriod(
+  medication: Medication,
+  startDate: string,
+  overrides: Partial<MedicationPeriod> = {},
+): Medication {
+  const period = {
+    ...getLastPeriod(medication),
+    id: createId(),
+    startDate,
+    dueDate: null,
+    ...getEnd(overrides),
+    ...overrides,
+  };
+  return upsertPeriod(medication, period, medication.periods.length);
+}
 
 export function buildIntake(
   medication: Medication,
   time: string,
   overrides: Partial<MedicationIntake> = {},
 ): MedicationIntake {
-  return {
-    id: createId(),
-    time: buildTime(time),
-    medicationId: medication.id,
-    status: 'taken',
-    scheduledTime: null,
-    ...overrides,
-  };
+  return { ...createIntake(medication.id, overrides.slot ?? null, 'taken', buildTime(time)), ...overrides };
 }
 
-/** Returns the row that follows `previous` in its series. */
-export function buildNextRow(previous: Medication, startDate: string, overrides: Partial<Medication> = {}): Medication {
-  return { ...previous, id: createId(), startDate, stopDate: null, ...overrides };
-}
-
-export function buildSeries(rows: Medication[], intakes: MedicationIntake[] = []): MedicationSeries {
-  const findLastDate = status =>
-    intakes
-      .filter(intake => intake.status === status)
-      .map(intake => intake.time.localDate)
-      .sort()
-      .at(-1) ?? null;
-  return {
-    id: rows[0].seriesId,
-    name: rows[0].name,
-    rows: rows as MedicationSeries['rows'],
-    lastTakenDate: findLastDate('taken'),
-    lastSkippedDate: findLastDate('skipped'),
-    recentIntakes: intakes,
-  };
+export function storeMedications(
+  { database, clock }: JournalContext,
+  medications: readonly Medication[],
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    for (const medication of medications) await saveMedication(transaction, medication, clock.getNow());
+  });
 }

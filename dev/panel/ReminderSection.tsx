@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { REMINDER_ACTION_LABELS } from '../../src/utils/treatment/reminders/reminderKinds';
 import type { FakeNotificationScheduler } from '../fakes/fakeNotificationScheduler';
 import { PanelSection } from './PanelSection';
 import { useObservable } from './useObservable';
@@ -7,12 +8,12 @@ import { useObservable } from './useObservable';
 const deliveryFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
 
 export function ReminderSection({ scheduler }: { scheduler: FakeNotificationScheduler }): ReactNode {
-  const notifications = useObservable(scheduler.schedule).toSorted((left, right) => left.deliverAt - right.deliverAt);
+  const notifications = useObservable(scheduler.schedule);
   return (
     <PanelSection title="Scheduled reminders">
       <p>{notifications.length === 0 ? 'None scheduled.' : 'Choose one to tap its notification.'}</p>
       <ul>
-        {notifications.map(({ id, title, body, deliverAt, repeat }) => (
+        {notifications.map(({ id, title, body, deliverAt, repeat, hasActions }) => (
           <li key={id}>
             <button className="notification" onClick={() => scheduler.tapNotification(id)}>
               <strong>{title}</strong>
@@ -22,6 +23,12 @@ export function ReminderSection({ scheduler }: { scheduler: FakeNotificationSche
                 {repeat !== 'none' && `, then ${repeat}`}
               </small>
             </button>
+            {hasActions &&
+              (['all-taken', 'snooze'] as const).map(action => (
+                <button key={action} onClick={() => scheduler.tapNotification(id, action)}>
+                  {REMINDER_ACTION_LABELS[action]}
+                </button>
+              ))}
           </li>
         ))}
       </ul>

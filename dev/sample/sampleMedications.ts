@@ -1,59 +1,100 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
 import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
-import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
+import { saveMedication } from '../../src/api/treatment/medication/medicationRepository';
 import { addDays, getIsoWeekday } from '../../src/utils/date/localDate';
-import type { Instant, LocalDate, LocalTime } from '../../src/utils/date/types';
-import type { Medication, MedicationIntake, MedicationSchedule } from '../../src/utils/treatment/medication/types';
+import type { Instant, LocalTime } from '../../src/utils/date/types';
+import { NO_END, upsertPeriod } from '../../src/utils/treatment/medication/periods';
+import { listSlots } from '../../src/utils/treatment/medication/slots';
+import type {
+  Medication,
+  MedicationIntake,
+  MedicationPeriod,
+  MedicationSchedule,
+} from '../../src/utils/treatment/medication/types';
 import type { Timeline } from './timeline';
 
 const INTAKE_DAY_COUNT = 120;
 
-function createMedications({ today, createId }: Timeline): Medication[] {
-  function createMedication(
-    name: string,
-    dose: string,
-    frequency: string,
-    startDaysAgo: number,
-    schedule: MedicationSchedule | null,
-  ): Medication {
+interface PeriodContent {
+  dose: string;
+  schedule: MedicationSchedule;
+  startDaysAgo: number;
+  stop?: [daysAgo: number, reason: string];
+}
+
+function createDailySchedule(...times: LocalTime[]): MedicationSchedule {
+  return { kind: 'daily', times };
+}
+
+/** Seven current medications and three stopped ones. Most changes follow the latest flare. */
+function listContents({
+  today,
+  flarePeaks: [peak = 0],
+}: Timeline): Record<string, [PeriodContent, ...PeriodContent[]]> {
+  const mornings = createDailySchedule('08:00');
+  const weekly: MedicationSchedule = { kind: 'weekdays', isoWeekdays: [getIsoWeekday(today)], times: ['19:00'] };
+  const infusions: MedicationSchedule = { kind: 'every-n-weeks', weekCount: 6, time: '10:00' };
+  return {
+    Methotrexate: [
+      { dose: '10 mg', schedule: weekly, startDaysAgo: 420 },
+      { dose: '20 mg', schedule: weekly, startDaysAgo: peak - 12 },
+    ],
+    Infliximab: [{ dose: '5 mg/kg', schedule: infusions, startDaysAgo: peak - 20 }],
+    Amiodarone: [{ dose: '200 mg', schedule: mornings, startDaysAgo: peak - 2 }],
+    Bisoprolol: [{ dose: '5 mg', schedule: mornings, startDaysAgo: 1750 }],
+    'Folic acid': [{ dose: '1 mg', schedule: mornings, startDaysAgo: 420 }],
+    Omeprazole: [{ dose: '20 mg', schedule: createDailySchedule('22:00'), startDaysAgo: 900 }],
+    'Salbutamol inhaler': [{ dose: '2 puffs', schedule: { kind: 'as-needed' }, startDaysAgo: 600 }],
+    'Methylprednisolone infusion': [
+      {
+        dose: '1000 mg',
+        schedule: createDailySchedule('10:00'),
+        startDaysAgo: peak + 3,
+        stop: [peak + 1, 'Course finished'],
+      },
+    ],
+    Azathioprine: [{ dose: '100 mg', schedule: mornings, startDaysAgo: 2550, stop: [2450, 'Liver tests'] }],
+    Hydroxychloroquine: [{ dose: '200 mg', schedule: mornings, startDaysAgo: 2430, stop: [1790, 'Did not help'] }],
+  };
+}
+
+function createMedications(timeline: Timeline): Medication[] {
+  const { today, createId } = timeline;
+  function createPeriod({ dose, schedule, startDaysAgo, stop }: PeriodContent): MedicationPeriod {
     const startDate = addDays(today, -startDaysAgo);
-    const id = createId(startDate);
-    return { id, seriesId: id, name, dose, frequency, schedule, startDate, stopDate: null };
+    const period = { id: createId(startDate), dose, frequency: '', schedule, startDate, dueDate: null, ...NO_END };
+    return stop ? { ...period, endDate: addDays(today, -stop[0]), endKind: 'stopped', endReason: stop[1] } : period;
   }
-
-  const mondays: MedicationSchedule = { kind: 'weekdays', isoWeekdays: [1], times: ['19:00'] };
-  const initialMethotrexate = createMedication('Methotrexate', '10 mg', 'Once a week', 61, mondays);
-  return [
-    { ...initialMethotrexate, stopDate: addDays(today, -34) },
-    { ...createMedication('Methotrexate', '15 mg', 'Once a week', 33, mondays), seriesId: initialMethotrexate.id },
-    createMedication('Folic acid', '5 mg', 'Once a week', 61, { kind: 'weekdays', isoWeekdays: [4], times: ['08:00'] }),
-    createMedication('Hydroxychloroquine', '200 mg', 'Once a day', 420, { kind: 'daily', times: ['08:00'] }),
-    createMedication('Salbutamol inhaler', '2 puffs', 'As needed', 300, { kind: 'as-needed' }),
-    { ...createMedication('Omeprazole', '20 mg', 'Once a day', 68, null), stopDate: addDays(today, -20) },
-  ];
+  return Object.entries(listContents(timeline)).map(([name, [first, ...others]]) =>
+    others.reduce<Medication>(
+      (medication, content, index) => upsertPeriod(medication, createPeriod(content), index + 1),
+      {
+        id: createId(addDays(today, -first.startDaysAgo)),
+        name,
+        periods: [createPeriod(first)],
+      },
+    ),
+  );
 }
 
-function getScheduledTimes({ schedule, startDate, stopDate }: Medication, date: LocalDate): LocalTime[] {
-  if (date < startDate || date > (stopDate ?? date)) return [];
-  if (schedule?.kind === 'weekdays') return schedule.isoWeekdays.includes(getIsoWeekday(date)) ? schedule.times : [];
-  return schedule?.kind === 'daily' ? schedule.times : [];
-}
-
-/** Today's intakes are left open. */
+/** Today's slots are left open. Tablets are sometimes skipped or not recorded, and infusions never. */
 function createIntakes(timeline: Timeline, medication: Medication): MedicationIntake[] {
-  return timeline.days
-    .filter(day => day.kind !== 'gap' && day.daysAgo > 0 && day.daysAgo <= INTAKE_DAY_COUNT)
-    .flatMap(day =>
-      getScheduledTimes(medication, day.localDate).map(scheduledTime => {
-        const hour = Number(scheduledTime.slice(0, 2));
-        return {
-          ...timeline.createTimedRecord(day, hour, hour + 1),
-          medicationId: medication.id,
-          status: timeline.random.nextBoolean(0.95) ? 'taken' : 'skipped',
-          scheduledTime,
-        };
-      }),
-    );
+  const { today, days, random } = timeline;
+  const range = { startDate: addDays(today, -INTAKE_DAY_COUNT), endDate: addDays(today, -1) };
+  const daysByDate = new Map(days.slice(-INTAKE_DAY_COUNT - 1).map(day => [day.localDate, day]));
+  const isInfusion = /infusion|Infliximab/.test(medication.name);
+  return listSlots({ medication, intakes: [] }, range).flatMap(({ date, time }) => {
+    const day = daysByDate.get(date);
+    if (!day || (day.kind === 'gap' && !isInfusion)) return [];
+    const hour = Number(time.slice(0, 2));
+    return {
+      ...timeline.createTimedRecord(day, hour, hour + 1),
+      medicationId: medication.id,
+      status: isInfusion || random.nextBoolean(0.95) ? 'taken' : 'skipped',
+      slot: { date, time },
+      isExtra: false,
+    };
+  });
 }
 
 export async function insertSampleMedications(
@@ -61,8 +102,8 @@ export async function insertSampleMedications(
   timeline: Timeline,
   now: Instant,
 ): Promise<void> {
-  const medications = createMedications(timeline);
-  const intakes = medications.flatMap(medication => createIntakes(timeline, medication));
-  await medicationRepository.insertRecords(transaction, medications, now);
-  await intakeRepository.insertRecords(transaction, intakes, now);
+  for (const medication of createMedications(timeline)) {
+    await saveMedication(transaction, medication, now);
+    await intakeRepository.insertRecords(transaction, createIntakes(timeline, medication), now);
+  }
 }

@@ -4,9 +4,9 @@ import { listVisits, visitRepository } from '../../src/api/care/visit/visitRepos
 import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
 import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
-import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
-import { buildDose, buildEntry, buildFssCheckIn, buildMedication, storeEntries, storeRecords } from '../builders';
+import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
+import { buildMedication, storeMedications } from '../medicationBuilders';
 import { readCsvZip } from '../readCsvFiles';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 import { readReportText } from '../report/createReportHtml';
@@ -61,7 +61,7 @@ test('a 90-day CSV export shares a zip with one file per entity and only rows of
 
 test('a range without data disables export with a hint, until a custom range has some', async () => {
   await storeEntries(context, [buildEntry('2026-06-30T23:50')]);
-  await storeRecords(context, medicationRepository, [buildMedication('2027-02-01')]);
+  await storeMedications(context, [buildMedication('2027-02-01')]);
   await openExport();
   const applyRange = async (startDate, endDate) => {
     await pressControl('radio', 'Custom');

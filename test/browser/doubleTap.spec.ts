@@ -41,11 +41,11 @@ for (const viewport of [{ width: 390, height: 844 }, DESKTOP_VIEWPORT]) {
 test('a double tap records one medication, and rates one FSS statement', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { sample: 500 });
-  const takenButtons = page.getByRole('button', { name: /^Taken, / });
+  const checkbox = page.getByRole('checkbox', { name: 'Taken, Folic acid' });
   await expect(page.getByRole('heading', { name: /^(Log again|Taper plan|Today's entries)$/ })).toHaveCount(3);
-  await expect(takenButtons).toHaveCount(2);
-  await tapTwice(page, takenButtons.first(), page.getByText('Folic acid taken'));
-  await expect(takenButtons).toHaveCount(1);
+  await checkbox.scrollIntoViewIfNeeded();
+  await tapTwice(page, checkbox, page.getByText('Folic acid taken'));
+  await expect(checkbox).toBeChecked();
 
   await page.getByRole('button', { name: 'FSS check-in' }).click();
   const ratings = page.getByRole('radio', { name: '6' });

@@ -7,9 +7,7 @@ import { expect, test } from './support/fixtures';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
-test('edge cases 2 and 12: a scheduled medication keeps its start date, and June keeps the June dose', async ({
-  page,
-}) => {
+test('Export of June keeps the start date and the June dose of a medication that changed in July', async ({ page }) => {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
   const getInput = (label: string) => page.getByLabel(label, { exact: true }).last();
   const shareReport = () => readDownload(page, () => getButton('Create and share').click());
@@ -43,22 +41,25 @@ test('edge cases 2 and 12: a scheduled medication keeps its start date, and June
     await runInDevPanel(page, panel =>
       panel.getByRole('button', { name: /^Medication reminder.*29 Jun 2026, 19:00/ }).click(),
     );
-    await expect(getButton('Taken, Methotrexate, 19:00')).toBeVisible();
+    const checkbox = page.getByRole('checkbox', { name: 'Taken, Methotrexate, 19:00' });
+    await expect(checkbox).toBeVisible();
     await expectAccessible(page);
-    await getButton('Taken, Methotrexate, 19:00').click();
-    await expect(page.getByRole('heading', { name: 'Medications due' })).toBeHidden();
+    await checkbox.click();
+    await expect(checkbox).toBeChecked();
   });
 
   await test.step('change the dose in July', async () => {
     await setClock(page, '2026-07-06T18:30:00-07:00');
     await reloadApp(page);
+    await page.getByRole('tab', { name: 'More' }).click();
+    await getButton(/^Meds & courses/).click();
     await getButton(/^Methotrexate, 10 mg/).click();
     await getButton('Change dose').click();
     await getInput('Dose').fill('15 mg');
     await getButton('Save').click();
     await expect(getButton(/^10 mg.*1 Mar 2026 to 5 Jul 2026, 1 taken/)).toBeVisible();
     await expectAccessible(page);
-    await getButton('Back').click();
+    await reloadApp(page);
   });
 
   await test.step('export June', async () => {

@@ -7,8 +7,15 @@ export const TREATMENT_PATH = [
     'treatments',
     press('Add medication'),
     activate('radio', 'Certain days', 'medication form'),
+    activate('radio', 'Every few weeks', 'infusion form'),
     ...DISCARD_FORM,
-    ...visitScreen('Methotrexate', 'medication', ...visitDialog('Stop', 'stop medication')),
+    ...visitScreen(
+      'Methotrexate',
+      'medication',
+      ...visitDialog('Stop', 'stop medication'),
+      ...visitForm('Record earlier', 'earlier intake'),
+      ...visitForm('Change dose', 'dose change'),
+    ),
     ...visitForm('Add course', 'course form'),
     ...visitScreen(
       /^Prednisone taper, Since/,

@@ -10,12 +10,12 @@ import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFre
 import { courseRepository } from '../../src/api/treatment/course/courseRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
-import { medicationRepository } from '../../src/api/treatment/medication/medicationRepository';
 import { SPECIALTIES } from '../../src/utils/care/visit/specialties';
 import { REPORT_SECTIONS, SECTION_IDS } from '../../src/utils/export/sections';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
-import { buildDose, buildEntry, buildMedication, buildTime, storeEntries, storeRecords } from '../builders';
+import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
+import { buildMedication, storeMedications } from '../medicationBuilders';
 import { createReportHtml, readReportText } from './createReportHtml';
 
 const JUNE = { startDate: '2026-06-01', endDate: '2026-06-30' };
@@ -98,20 +98,23 @@ test('each specialty names only built-in symptoms', async () => {
 
 test('edge cases 2 and 12: a June report has the June medication dose, its start date and its June intakes', async () => {
   context.clock.setTimeZone('America/Los_Angeles');
-  const medication = buildMedication('2026-03-01', { stopDate: '2026-07-14' });
-  await storeRecords(context, medicationRepository, [medication, buildMedication('2026-07-15', { dose: '20 mg' })]);
+  const medication = buildMedication('2026-03-01', {
+    endDate: '2026-07-14',
+    schedule: { kind: 'weekdays', isoWeekdays: [1], times: ['19:00'] },
+  });
+  await storeMedications(context, [medication, buildMedication('2026-07-15', { dose: '20 mg' })]);
   const intakes = Object.entries({ '05-25': 'taken', '06-01': 'taken', '06-08': 'skipped', '06-15': 'taken' }).map(
     ([date, status]) => ({
       id: date,
       time: buildTime(`2026-${date}`),
       medicationId: medication.id,
       status,
-      scheduledTime: null,
+      slot: null,
     }),
   );
   await storeRecords(context, intakeRepository, intakes);
   const { laterPages } = await createReportText();
-  expect(laterPages).toContain('Methotrexate 15 mg Weekly 1 Mar 2026 14 Jul 2026 2 1');
+  expect(laterPages).toContain('Methotrexate 15 mg Mondays at 19:00 1 Mar 2026 14 Jul 2026 2 1');
   expect(laterPages).not.toContain('20 mg');
 });
 
@@ -167,9 +170,7 @@ test('user text stays text in the HTML, the style sheet and the SVG', async () =
     await storeRecords(context, repository, [item]);
   await storeEntries(context, [buildEntry('2026-06-10', { symptomId: 'custom', triggerIds: ['custom'], notes: text })]);
   await storeRecords(context, doseRepository, [buildDose('2026-06-01', 5, { drug: text }), buildDose('2026-06-28', 5)]);
-  await storeRecords(context, medicationRepository, [
-    buildMedication('2026-06-01', { name: text, dose: text, frequency: text }),
-  ]);
+  await storeMedications(context, [buildMedication('2026-06-01', { name: text, dose: text, frequency: text })]);
   await storeRecords(context, courseRepository, [{ id: 'course', name: text, ...JUNE, taperNotes: text }]);
   await storeRecords(context, testResultRepository, [
     { id: 'result', localDate: '2026-06-10', measureId: 'custom', value: 1, unit: text },

@@ -71,7 +71,7 @@ export async function loadExportOverview(
     timeline: tables.includes('symptom_entry'),
     steroidHistory: doseRow !== null,
     taperPlan: tables.includes('taper_step'),
-    medications: hasRecords('medications'),
+    medications: tables.includes('medication_period'),
     courses: hasRecords('courses'),
     testResults: hasRecords('testResults'),
     fatigueRatings: hasRecords('fatigueRatings'),

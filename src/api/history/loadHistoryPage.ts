@@ -11,8 +11,8 @@ import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayReposit
 import { fssRepository } from '../logging/fss/fssRepository';
 import { courseRepository } from '../treatment/course/courseRepository';
 import { doseRepository } from '../treatment/dose/doseRepository';
-import { intakeRepository } from '../treatment/medication/intakeRepository';
-import { medicationRepository } from '../treatment/medication/medicationRepository';
+import { intakeRepository, selectFromIntakePeriod } from '../treatment/medication/intakeRepository';
+import { listMedications } from '../treatment/medication/medicationRepository';
 import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
 import { listHistoryKeys } from './listHistoryKeys';
 
@@ -66,14 +66,14 @@ const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
       WHERE local_date = record.local_date AND (occurred_at, id) > (record.occurred_at, record.id))`,
   ),
   course: createLoader(courseRepository, record => ({ kind: 'course', record })),
-  medication: createLoader(medicationRepository, record => ({ kind: 'medication', record })),
+  medication: async executor => (await listMedications(executor)).map(record => ({ kind: 'medication', record })),
   intake: createLoader(
     intakeRepository,
     (record, medicationJson) => {
       const [medicationName, medicationDose] = JSON.parse(medicationJson) as [string, string];
       return { kind: 'intake', record, medicationName, medicationDose };
     },
-    '(SELECT json_array(name, dose) FROM medication WHERE id = record.medication_id)',
+    `(SELECT json_array(name, ${selectFromIntakePeriod('dose', 'record')}) FROM medication WHERE id = record.medication_id)`,
   ),
   visit: createLoader(visitRepository, record => ({ kind: 'visit', record })),
   'test-result': createLoader(

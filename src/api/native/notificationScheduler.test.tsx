@@ -20,14 +20,14 @@ function emitBackgroundEvent(type: EventType, id: string): Promise<void> {
 
 beforeAll(() => jest.useFakeTimers({ now: NOW }));
 
-test('schedules future notifications with inexact alarms and skips past ones', async () => {
+test('schedules future notifications with exact alarms and skips past ones', async () => {
   await createNotificationScheduler().replaceSchedule([
     createNotification('past', 0),
     createNotification('imminent', 1),
     { ...createNotification('weekly', 60_000), repeat: 'weekly' },
   ]);
 
-  const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
+  const alarmManager = { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE };
   expect([...notifyKitModule.pendingTriggers]).toMatchObject([
     ['imminent', { timestamp: NOW + 1000, repeatFrequency: RepeatFrequency.NONE, alarmManager }],
     ['weekly', { timestamp: NOW + 60_000, repeatFrequency: RepeatFrequency.WEEKLY, alarmManager }],
@@ -56,14 +56,14 @@ test.each([true, false])('delivers the launch tap once (also sent as an event: %
   if (isSentAsEvent) await emitBackgroundEvent(EventType.PRESS, 'launch');
 
   const listener = jest.fn();
-  scheduler.subscribeToTaps(listener);
+  scheduler.subscribeToResponses(response => listener(response.notificationId));
   await flushPromises();
   expect(listener.mock.calls).toEqual([['launch']]);
 });
 
 test('delivers foreground and background taps, and no other event type', async () => {
   const listener = jest.fn();
-  createNotificationScheduler().subscribeToTaps(listener);
+  createNotificationScheduler().subscribeToResponses(response => listener(response.notificationId));
 
   DeviceEventEmitter.emit('app.notifee.notification-event', {
     type: EventType.PRESS,

@@ -1,5 +1,6 @@
 import type { Instant } from '../../utils/date/types';
 import type { Unsubscribe } from '../../utils/device/types';
+import type { ReminderAction } from '../../utils/treatment/reminders/reminderKinds';
 
 export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
 
@@ -10,6 +11,13 @@ export interface ScheduledNotification {
   body: string;
   deliverAt: Instant;
   repeat: 'none' | 'weekly';
+  /** Adds the buttons of REMINDER_ACTION_LABELS. */
+  hasActions: boolean;
+}
+
+export interface NotificationResponse {
+  notificationId: string;
+  action: ReminderAction;
 }
 
 export interface NotificationScheduler {
@@ -17,8 +25,17 @@ export interface NotificationScheduler {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   openNotificationSettings(): Promise<void>;
-  /** Cancels every pending notification, then schedules those of `notifications` that are still in the future. */
-  replaceSchedule(notifications: readonly ScheduledNotification[]): Promise<void>;
-  /** Calls `listener` with the id of each tapped notification, including one that launched the app. */
-  subscribeToTaps(listener: (notificationId: string) => void): Unsubscribe;
+  /** Without this permission, Android can deliver a notification up to an hour late. iOS always grants it. */
+  getExactAlarmPermission(): Promise<'denied' | 'granted'>;
+  openExactAlarmSettings(): Promise<void>;
+  /**
+   * Cancels every pending notification, then schedules those of `notifications` that are still in the future.
+   * A snoozed notification stays pending only if its id is in `unansweredIds`.
+   */
+  replaceSchedule(notifications: readonly ScheduledNotification[], unansweredIds?: readonly string[]): Promise<void>;
+  /**
+   * Calls `listener` with each response that opened the app, including one that launched it. The scheduler itself
+   * delivers a snoozed notification again after SNOOZE_MS, since the app may not be running.
+   */
+  subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
 }

@@ -12,8 +12,7 @@ import { fssRepository } from '../logging/fss/fssRepository';
 import { courseRepository } from '../treatment/course/courseRepository';
 import { doseRepository } from '../treatment/dose/doseRepository';
 import { intakeRepository } from '../treatment/medication/intakeRepository';
-import { medicationRepository } from '../treatment/medication/medicationRepository';
-import { deleteMedicationSeries } from '../treatment/medication/updateMedication';
+import { deleteMedication } from '../treatment/medication/medicationRepository';
 import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
 
 type RecordDeleter = (context: JournalContext, id: string) => Promise<void>;
@@ -33,10 +32,7 @@ const DELETERS_BY_KIND: Record<RecordKind, RecordDeleter> = {
   'fatigue-rating': createDeleter(fatigueRatingRepository.deleteById),
   dose: createDeleter(doseRepository.deleteById),
   course: createDeleter(courseRepository.deleteById),
-  medication: createDeleter(async (transaction, id, now) => {
-    const medication = await medicationRepository.getById(transaction, id);
-    if (medication) await deleteMedicationSeries(transaction, medication.seriesId, now);
-  }),
+  medication: createDeleter(deleteMedication),
   intake: createDeleter(intakeRepository.deleteById),
   visit: createDeleter(visitRepository.deleteById),
   'test-result': createDeleter(testResultRepository.deleteById),

@@ -62,6 +62,11 @@ function useRegistration<Value>(updateRegistry: RegistryUpdater<Value>, value: V
   return id;
 }
 
+export function useIsDialogOpen(): boolean {
+  const { dialog, topOutletId } = useFeedbackState();
+  return dialog !== null || topOutletId !== undefined;
+}
+
 /** Keeps toasts above a footer of `height` dp. */
 export function useToastInset(height: number): void {
   useRegistration(useControls().updateInsets, height || null);

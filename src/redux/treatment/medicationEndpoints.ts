@@ -1,55 +1,72 @@
-import { countSeriesIntakes, intakeRepository } from '../../api/treatment/medication/intakeRepository';
-import { listMedicationSeries } from '../../api/treatment/medication/listMedicationSeries';
+import {
+  countRecordsByPeriod,
+  countTakenDoses,
+  getLastTakenDate,
+  type RecordCounts,
+} from '../../api/treatment/medication/intakeQueries';
+import { addIntake, updateIntake } from '../../api/treatment/medication/intakeRepository';
 import {
   type IntakeFormData,
   type IntakeFormRequest,
   loadIntakeForm,
+  loadNearbyLog,
+  type NearbyLogRequest,
 } from '../../api/treatment/medication/loadIntakeForm';
+import { loadCurrentLogs } from '../../api/treatment/medication/loadMedicationLogs';
+import { saveMedication } from '../../api/treatment/medication/medicationRepository';
 import {
-  deleteMedicationRow,
-  deleteMedicationSeries,
+  deletePeriod,
   type MedicationStop,
-  saveMedication,
+  type PeriodDeletion,
   stopMedication,
 } from '../../api/treatment/medication/updateMedication';
-import { getToday } from '../../utils/date/recordTime';
-import type { LocalDate } from '../../utils/date/types';
-import type {
-  IntakeCounts,
-  Medication,
-  MedicationIntake,
-  MedicationSeries,
-} from '../../utils/treatment/medication/types';
-import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
+import type { DateRange, LocalDate } from '../../utils/date/types';
+import type { Medication, MedicationIntake, MedicationLog } from '../../utils/treatment/medication/types';
+import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
 const medicationApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    listMedicationSeries: build.query<MedicationSeries[], LocalDate>(
-      defineQuery(({ database }, today) => database.runExclusive(executor => listMedicationSeries(executor, today))),
+    listCurrentLogs: build.query<MedicationLog[], LocalDate>(
+      defineQuery(({ database }, today) => database.runExclusive(executor => loadCurrentLogs(executor, today))),
     ),
-    countSeriesIntakes: build.query<IntakeCounts[], string>(
-      defineQuery(({ database }, seriesId) => countSeriesIntakes(database, seriesId)),
+    getLastTakenDate: build.query<LocalDate | null, string>(
+      defineQuery(({ database }, medicationId) => getLastTakenDate(database, medicationId, MAX_LOCAL_DATE)),
     ),
-    getIntakeForm: build.query<IntakeFormData, IntakeFormRequest>(
-      defineQuery(({ database, clock }, request) =>
-        database.runExclusive(executor => loadIntakeForm(executor, request, getToday(clock))),
+    countRecordsByPeriod: build.query<RecordCounts[], string>(
+      defineQuery(({ database }, medicationId) => countRecordsByPeriod(database, medicationId)),
+    ),
+    countTakenDoses: build.query<number, { medicationId: string; range: DateRange }>(
+      defineQuery(({ database }, { medicationId, range }) => countTakenDoses(database, medicationId, range)),
+    ),
+    getIntakeForm: build.query<IntakeFormData, IntakeFormRequest>({
+      ...defineStaticQuery(({ database }, request: IntakeFormRequest) =>
+        database.runExclusive(executor => loadIntakeForm(executor, request)),
       ),
+      keepUnusedDataFor: 0,
+    }),
+    getNearbyLog: build.query<MedicationLog, NearbyLogRequest>(
+      defineQuery(({ database }, request) => loadNearbyLog(database, request)),
     ),
     saveMedication: build.mutation<void, Medication>(defineTransaction(saveMedication)),
     stopMedication: build.mutation<void, MedicationStop>(defineTransaction(stopMedication)),
-    deleteMedicationRow: build.mutation<void, Medication>(defineTransaction(deleteMedicationRow)),
-    deleteMedicationSeries: build.mutation<void, string>(defineTransaction(deleteMedicationSeries)),
-    saveIntake: build.mutation<void, MedicationIntake>(defineTransaction(intakeRepository.saveRecord)),
+    deletePeriod: build.mutation<void, PeriodDeletion>(defineTransaction(deletePeriod)),
+    addIntake: build.mutation<string, MedicationIntake>(defineTransaction(addIntake)),
+    updateIntake: build.mutation<string, MedicationIntake>(defineTransaction(updateIntake)),
   }),
 });
 
 export const {
-  useListMedicationSeriesQuery,
-  useCountSeriesIntakesQuery,
+  useListCurrentLogsQuery,
+  useGetLastTakenDateQuery,
+  useCountRecordsByPeriodQuery,
+  useCountTakenDosesQuery,
   useGetIntakeFormQuery,
+  useGetNearbyLogQuery,
+  useLazyGetNearbyLogQuery,
   useSaveMedicationMutation,
   useStopMedicationMutation,
-  useDeleteMedicationRowMutation,
-  useDeleteMedicationSeriesMutation,
-  useSaveIntakeMutation,
+  useDeletePeriodMutation,
+  useAddIntakeMutation,
+  useUpdateIntakeMutation,
 } = medicationApi;

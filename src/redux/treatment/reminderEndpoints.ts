@@ -2,7 +2,7 @@ import type { NotificationPermission } from '../../api/platform/NotificationSche
 import { loadReminderState, type ReminderState } from '../../api/treatment/reminders/loadReminderState';
 import { updateReminderSettings } from '../../api/treatment/reminders/reminderSettingsStore';
 import type { Unsubscribe } from '../../utils/device/types';
-import { parseReminderKind, type ReminderKind } from '../../utils/treatment/reminders/reminderKinds';
+import { parseReminderId, type ReminderResponse } from '../../utils/treatment/reminders/reminderKinds';
 import type { ReminderSettings } from '../../utils/treatment/reminders/reminderSettings';
 import { defineMutation, defineQuery, invalidateQueries, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
@@ -35,10 +35,14 @@ export function openNotificationSettings(): AppThunk<Promise<unknown>> {
       : notificationScheduler.openNotificationSettings();
 }
 
-export function subscribeToReminderTaps(listener: (kind: ReminderKind) => void): AppThunk<Unsubscribe> {
+export function openExactAlarmSettings(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { notificationScheduler }) => notificationScheduler.openExactAlarmSettings();
+}
+
+export function subscribeToReminderResponses(listener: (response: ReminderResponse) => void): AppThunk<Unsubscribe> {
   return (_dispatch, _getState, { notificationScheduler }) =>
-    notificationScheduler.subscribeToTaps(notificationId => {
-      const kind = parseReminderKind(notificationId);
-      if (kind) listener(kind);
+    notificationScheduler.subscribeToResponses(({ notificationId, action }) => {
+      const occurrence = parseReminderId(notificationId);
+      if (occurrence) listener({ ...occurrence, action });
     });
 }

@@ -1,5 +1,5 @@
+import type { ReminderState } from '../../api/treatment/reminders/loadReminderState';
 import type { Unsubscribe } from '../../utils/device/types';
-import type { Reminder } from '../../utils/treatment/reminders/buildReminderSchedule';
 import { invalidateQueries } from '../journalApi';
 import type { AppThunk, RootState } from '../store';
 import { subscribeToValue } from '../subscribeToValue';
@@ -11,27 +11,27 @@ const { getReminderState } = reminderApi.endpoints;
 const selectReminderQuery = getReminderState.select();
 
 /** Undefined during a reload, so that every reload notifies subscribers, even one with an equal result. */
-function selectLoadedSchedule(state: RootState): Reminder[] | undefined {
+function selectLoadedState(state: RootState): ReminderState | undefined {
   const query = selectReminderQuery(state);
-  return query.isSuccess ? query.data.schedule : undefined;
+  return query.isSuccess ? query.data : undefined;
 }
 
 /** Keeps the system's pending notifications equal to the reminder schedule. */
 export function startReminderSync(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { device, errorReporter, notificationScheduler }) => {
-    let appliedSchedule: Reminder[] | undefined;
+    let appliedState: ReminderState | undefined;
     let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
     function forceReschedule(): void {
-      appliedSchedule = undefined;
+      appliedState = undefined;
       dispatch(invalidateQueries());
     }
 
-    function applySchedule(schedule: Reminder[] | undefined): void {
+    function applySchedule(state: ReminderState | undefined): void {
       // RTK Query keeps the reference of a result that has not changed.
-      if (!schedule || schedule === appliedSchedule) return;
-      appliedSchedule = schedule;
-      notificationScheduler.replaceSchedule(schedule).catch((error: unknown) => {
+      if (!state || state === appliedState) return;
+      appliedState = state;
+      notificationScheduler.replaceSchedule(state.schedule, state.unansweredIds).catch((error: unknown) => {
         errorReporter.reportError(error);
         clearTimeout(retryTimeout);
         retryTimeout = setTimeout(forceReschedule, RETRY_DELAY_MS);
@@ -39,7 +39,7 @@ export function startReminderSync(): AppThunk<Unsubscribe> {
     }
 
     const unsubscribers = [
-      dispatch(subscribeToValue(selectLoadedSchedule, applySchedule)),
+      dispatch(subscribeToValue(selectLoadedState, applySchedule)),
       dispatch(getReminderState.initiate(undefined, { forceRefetch: true })).unsubscribe,
       // While the app is inactive, the time zone or the permission can change, and Android can drop its alarms.
       device.subscribeToLifecycle(state => state === 'active' && forceReschedule()),

@@ -16,7 +16,7 @@ import type { TreatmentCourse } from '../treatment/course/types';
 import type { CumulativeDose } from '../treatment/dose/cumulativeDose';
 import type { DoseUnit } from '../treatment/dose/doseUnits';
 import type { DoseRun } from '../treatment/dose/types';
-import type { IntakeCounts, Medication } from '../treatment/medication/types';
+import type { MedicationSummary } from '../treatment/medication/types';
 import type { CourseTaperStep } from '../treatment/taper/types';
 import type { PaperSize } from './paper';
 import type { SectionId } from './sections';
@@ -96,8 +96,7 @@ export interface ReportData {
   chartData: ChartData;
   secondaryChartData: SecondaryChartData;
   taperSteps: CourseTaperStep[];
-  medications: Medication[];
-  intakeCounts: IntakeCounts[];
+  medications: MedicationSummary[];
   courses: TreatmentCourse[];
   notedEntries: NamedSymptomEntry[];
   photos: ReportPhoto[];

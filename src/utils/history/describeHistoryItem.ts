@@ -17,6 +17,7 @@ const SOURCE_LABELS: Record<RecordSource, string | null> = { phone: null, watch:
 
 export function getItemDate({ record }: HistoryItem): LocalDate {
   if ('time' in record) return record.time.localDate;
+  if ('periods' in record) return record.periods[0].startDate;
   return 'localDate' in record ? record.localDate : record.startDate;
 }
 
@@ -66,7 +67,7 @@ export function describeHistoryItem(
     case 'course':
       return { title: item.record.name, details: 'Course start' };
     case 'medication':
-      return { title: item.record.name, details: joinDetails(['Dose start', item.record.dose]) };
+      return { title: item.record.name, details: joinDetails(['Started', item.record.periods[0].dose]) };
     case 'intake':
       return {
         title: item.medicationName,

@@ -37,7 +37,7 @@ export function useHistoryActions(): HistoryActions {
         case 'course':
           return navigate('Course', { courseId: id });
         case 'medication':
-          return navigate('Medication', { seriesId: item.record.seriesId });
+          return navigate('Medication', { medicationId: id });
         case 'intake':
           return navigate('IntakeForm', { intakeId: id });
         case 'visit':

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useDeleteRecordMutation } from '../../redux/record/recordEndpoints';
 import type { RecordKind } from '../../utils/record/recordKinds';
-import { SERIES_DELETION_TEXT } from '../../utils/treatment/medication/deletionTexts';
+import { MEDICATION_DELETION_TEXT } from '../../utils/treatment/medication/deletionTexts';
 import type { Deletion } from './useDeletion';
 
 const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
@@ -24,7 +24,7 @@ const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
     recordName: 'course',
     message: 'Its notes and taper plan are deleted with it. Recorded doses stay. This cannot be undone.',
   },
-  medication: SERIES_DELETION_TEXT,
+  medication: MEDICATION_DELETION_TEXT,
   intake: { recordName: 'medication record' },
   visit: { recordName: 'visit' },
   'test-result': { recordName: 'test result' },

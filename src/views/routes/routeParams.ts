@@ -32,10 +32,10 @@ export type RootParams = {
   TaperPlan: { courseId: string; replaceFromDate?: LocalDate };
 
   Treatments: undefined;
-  Medication: { seriesId: string };
-  /** `seriesId` alone starts the next dose of that medication. With `medicationId`, the form edits that row. */
-  MedicationForm: { seriesId: string; medicationId?: string } | undefined;
-  IntakeForm: { intakeId: string; seriesId?: undefined } | { intakeId?: undefined; seriesId: string };
+  Medication: { medicationId: string };
+  /** `medicationId` alone starts the next dose of that medication. With `periodId`, the form edits that period. */
+  MedicationForm: { medicationId: string; periodId?: string } | undefined;
+  IntakeForm: { intakeId: string; medicationId?: undefined } | { intakeId?: undefined; medicationId: string };
   Reminders: undefined;
 
   Visits: undefined;

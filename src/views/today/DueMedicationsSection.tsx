@@ -1,25 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
-import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useListMedicationSeriesQuery } from '../../redux/treatment/medicationEndpoints';
-import { listCurrentDueIntakes } from '../../utils/treatment/medication/dueIntakes';
-import { useIntakeRecorder } from '../treatment/medication/useIntakeRecorder';
-import { useIsOvernight } from '../treatment/medication/useIsOvernight';
+import { useGetRoutineQuery } from '../../redux/treatment/routineEndpoints';
+import { getSlotKey } from '../../utils/treatment/medication/intakes';
+import { listLaterGroups, listRoutineGroups } from '../../utils/treatment/routine/routineGroups';
 import { BlockedRemindersNotice } from '../treatment/reminders/BlockedRemindersNotice';
-import { DueIntakeRow } from './DueIntakeRow';
+import { RoutineGroupCard } from '../treatment/routine/RoutineGroupCard';
+import { useEndOfHour } from '../treatment/routine/useEndOfHour';
+import { useRoutineActions } from '../treatment/routine/useRoutineActions';
 
-const COLLAPSED_ROW_COUNT = 3;
-
-function DueIntakeList(): ReactNode {
+function RoutineList(): ReactNode {
   const today = useToday();
-  const { currentData: allSeries = [], isError, refetch } = useListMedicationSeriesQuery(today);
-  const isOvernight = useIsOvernight();
-  const recordIntake = useIntakeRecorder();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const time = useEndOfHour();
+  const { currentData: routine, isError, refetch } = useGetRoutineQuery(today);
+  const actions = useRoutineActions();
   if (isError) {
     return (
       <Notice isError message="Your medications could not be loaded.">
@@ -28,30 +25,20 @@ function DueIntakeList(): ReactNode {
     );
   }
 
-  const dueIntakes = listCurrentDueIntakes(allSeries, today, isOvernight);
-  if (dueIntakes.length === 0) return null;
-
-  // The button takes the height of a row, so it never replaces a single one.
-  const isCollapsed = !isExpanded && dueIntakes.length > COLLAPSED_ROW_COUNT + 1;
+  const groups = routine ? listRoutineGroups(routine, today, time) : [];
+  if (!routine || groups.length === 0) return null;
+  const laterGroups = listLaterGroups(groups, today, time);
   return (
-    <Section title="Medications due">
-      <ListCard>
-        {dueIntakes.slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined).map(dueIntake => (
-          <DueIntakeRow
-            key={dueIntake.medication.id + dueIntake.scheduledTime}
-            dueIntake={dueIntake}
-            onRecord={recordIntake}
-          />
-        ))}
-        {isCollapsed && (
-          <Button
-            variant="text"
-            isCompact
-            label={`Show ${dueIntakes.length - COLLAPSED_ROW_COUNT} more`}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </ListCard>
+    <Section title="Medications">
+      {groups.map(group => (
+        <RoutineGroupCard
+          key={getSlotKey(group)}
+          routine={routine}
+          group={group}
+          isCollapsible={laterGroups.includes(group)}
+          actions={actions}
+        />
+      ))}
     </Section>
   );
 }
@@ -59,7 +46,7 @@ function DueIntakeList(): ReactNode {
 export function DueMedicationsSection(): ReactNode {
   return (
     <>
-      <DueIntakeList />
+      <RoutineList />
       <BlockedRemindersNotice />
     </>
   );

@@ -21,9 +21,9 @@ const scheduleSchema = z.union(Object.values(SCHEMAS_BY_KIND));
 /** The column's CHECK accepts any JSON, and a schedule of another shape would stop Today from rendering. */
 export async function validateSchedules(snapshot: SqlExecutor): Promise<void> {
   const rows = await snapshot.queryRows<{ schedule: string }>(
-    'SELECT DISTINCT schedule FROM medication WHERE schedule IS NOT NULL',
+    'SELECT DISTINCT schedule FROM medication_period WHERE schedule IS NOT NULL',
   );
   if (rows.some(row => parseJson(row.schedule, scheduleSchema) === null)) {
-    throw new Error('Column medication.schedule has a value that is not a MedicationSchedule');
+    throw new Error('Column medication_period.schedule has a value that is not a MedicationSchedule');
   }
 }

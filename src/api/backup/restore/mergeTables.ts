@@ -3,11 +3,11 @@ import type { TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
 import { syncBuiltInNames } from '../../database/syncBuiltInNames';
 import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
+import { releaseSurplusSlots } from '../../treatment/medication/intakeRepository';
 import { selectChangedIds } from './compareWithArchive';
 import { copyArchiveRows } from './copyArchiveRows';
 import { mergeCatalog } from './mergeCatalog';
 import { mergeMetadata } from './mergeMetadata';
-import { removeMedicationOverlaps } from './removeMedicationOverlaps';
 
 async function mergeRecords(transaction: SqlExecutor, { name: table, children = [] }: RecordTable): Promise<void> {
   for (const { name, parentColumn } of children) {
@@ -24,6 +24,6 @@ export async function mergeTables(transaction: SqlExecutor, task: TaskOptions): 
   for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
   await syncBuiltInNames(transaction);
   await forEachWithProgress(RECORD_TABLES, task, table => mergeRecords(transaction, table));
-  await removeMedicationOverlaps(transaction);
+  await releaseSurplusSlots(transaction);
   await mergeMetadata(transaction);
 }

@@ -130,7 +130,7 @@ test.each([
   ['a dangling reference', `UPDATE symptom_entry SET symptom_id = 'missing'`],
   ['a photo outside its directory', `UPDATE photo SET relative_path = 'photos/../../' || id`],
   ['an instant that no date can hold', 'UPDATE steroid_dose SET occurred_at = 9000000000000000'],
-  ['a malformed schedule', `UPDATE medication SET schedule = '{"kind":"daily"}'`],
+  ['a malformed schedule', `UPDATE medication_period SET schedule = '{"kind":"daily"}'`],
 ])('a database with %s is refused', async (_name, sql) =>
   expectRefusal(await editDatabase(path => executeUnchecked(path, sql)), DAMAGED),
 );

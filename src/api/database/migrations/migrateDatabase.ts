@@ -1,6 +1,6 @@
 import { runInTransaction, type SqlExecutor } from '../Database';
 import { countRowsByTable, getSchemaVersion } from '../schemaInfo';
-import { type Migration, MIGRATIONS } from './migrations';
+import { type Migration, MIGRATIONS, MOVED_TABLES } from './migrations';
 
 export class NewerSchemaError extends Error {
   override name = 'NewerSchemaError';
@@ -21,7 +21,7 @@ async function applyMigration(executor: SqlExecutor, steps: Migration, version: 
   await runMigrationSteps(executor, steps);
   const countsAfter = await countRowsByTable(executor);
   for (const [table, countBefore] of Object.entries(countsBefore)) {
-    const countAfter = countsAfter[table] ?? 0;
+    const countAfter = countsAfter[MOVED_TABLES[version]?.[table] ?? table] ?? 0;
     if (countAfter < countBefore) {
       throw new Error(`Migration ${version} reduced table ${table} from ${countBefore} to ${countAfter} rows`);
     }

@@ -12,6 +12,7 @@ import { WATCH_SCHEMA } from './version1/watchSchema';
 import { CARE_SCHEMA } from './version2/careSchema';
 import { CATALOG_CHANGES } from './version2/catalogSchema';
 import { DAY_LOG_SCHEMA } from './version2/dayLogSchema';
+import { MEDICATION_PERIOD_STEPS } from './version2/medicationPeriods';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
 export type Migration = readonly (string | SqlOperation<void>)[];
@@ -30,5 +31,8 @@ export const MIGRATIONS: readonly Migration[] = [
     ...WATCH_SCHEMA,
     ...IMPORT_SCHEMA,
   ],
-  [...CATALOG_CHANGES, ...CARE_SCHEMA, ...DAY_LOG_SCHEMA],
+  [...CATALOG_CHANGES, ...CARE_SCHEMA, ...DAY_LOG_SCHEMA, ...MEDICATION_PERIOD_STEPS],
 ];
+
+/** By version, the tables whose rows that migration moves, each with the table in which they must be counted after it. */
+export const MOVED_TABLES: Record<number, Record<string, string>> = { 2: { medication: 'medication_period' } };

@@ -1,20 +1,13 @@
 import fs from 'node:fs';
 
 import { loadSampleJournal } from '../../../../dev/sample/loadSampleJournal';
-import {
-  buildDose,
-  buildEntry,
-  buildFssCheckIn,
-  buildMedication,
-  storeEntries,
-  storeRecords,
-} from '../../../../test/builders';
+import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
+import { buildMedication, storeMedications } from '../../../../test/medicationBuilders';
 import { exportCsvFiles, exportCsvText, readCsvZip } from '../../../../test/readCsvFiles';
 import { fssRepository } from '../../logging/fss/fssRepository';
 import { courseRepository } from '../../treatment/course/courseRepository';
 import { doseRepository } from '../../treatment/dose/doseRepository';
-import { medicationRepository } from '../../treatment/medication/medicationRepository';
 import { CSV_DEFINITIONS } from './csvDefinitions';
 import { CSV_PAGE_SIZE, listNonEmptyTables } from './csvQueries';
 import { writeCsvFiles } from './writeCsvFiles';
@@ -116,9 +109,9 @@ test('a watch entry without an organ is exported with empty organ cells', async 
 test('edge cases 2 and 12: medications and courses that overlap the range keep their calendar dates', async () => {
   const context = createTestContext();
   context.clock.setTimeZone('America/Los_Angeles');
-  await storeRecords(context, medicationRepository, [
-    buildMedication('2026-01-01', { dose: '10 mg', stopDate: '2026-02-28' }),
-    buildMedication('2026-03-01', { dose: '15 mg', stopDate: '2026-06-30' }),
+  await storeMedications(context, [
+    buildMedication('2026-01-01', { dose: '10 mg', endDate: '2026-02-28' }),
+    buildMedication('2026-03-01', { dose: '15 mg', endDate: '2026-06-30' }),
     buildMedication('2026-07-01', { dose: '20 mg' }),
   ]);
   await storeRecords(context, courseRepository, [
@@ -128,7 +121,7 @@ test('edge cases 2 and 12: medications and courses that overlap the range keep t
   const files = await exportCsvFiles(context, JUNE);
   expect(files['medications.csv']).toMatchObject([{ dose: '15 mg', startDate: '2026-03-01', stopDate: '2026-06-30' }]);
   expect(files['treatment_courses.csv']).toMatchObject([{ name: 'Open', endDate: '' }]);
-  expect(await listNonEmptyTables(context.database, JUNE)).toEqual(['treatment_course', 'medication']);
+  expect(await listNonEmptyTables(context.database, JUNE)).toEqual(['treatment_course', 'medication_period']);
 });
 
 test('doses and check-ins come only from the range', async () => {

@@ -11,8 +11,7 @@ import { loadSecondaryChartData } from '../../insights/loadSecondaryChartData';
 import type { JournalContext } from '../../JournalContext';
 import { listCourses } from '../../treatment/course/courseRepository';
 import { listTaperSteps } from '../../treatment/course/taperStepRepository';
-import { countIntakes } from '../../treatment/medication/intakeRepository';
-import { listMedications } from '../../treatment/medication/medicationRepository';
+import { loadMedicationSummaries } from '../../treatment/medication/loadMedicationSummaries';
 import {
   countCharacteristics,
   countLoggedDays,
@@ -59,8 +58,7 @@ export async function loadReportData(
     chartData,
     secondaryChartData,
     taperSteps: await listCurrentTaperSteps(database, range),
-    medications: await listMedications(database, range),
-    intakeCounts: await countIntakes(database, range),
+    medications: await loadMedicationSummaries(database, range),
     courses: await listCourses(database, range),
     ...appendices,
   };

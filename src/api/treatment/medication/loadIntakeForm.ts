@@ -1,29 +1,45 @@
 import type { LocalDate } from '../../../utils/date/types';
-import type { MedicationIntake, MedicationSeries } from '../../../utils/treatment/medication/types';
+import { getAnswerableRange } from '../../../utils/treatment/medication/intakeForm';
+import type { Medication, MedicationIntake, MedicationLog } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { intakeRepository } from './intakeRepository';
-import { listMedicationSeries } from './listMedicationSeries';
+import { loadMedicationLog } from './loadMedicationLogs';
+import { getMedication } from './medicationRepository';
 
 export interface IntakeFormRequest {
   intakeId?: string;
-  seriesId?: string;
+  medicationId?: string;
 }
 
 export interface IntakeFormData {
-  series: MedicationSeries;
+  medication: Medication;
   storedIntake: MedicationIntake | null;
 }
 
-/** Loads the intake `intakeId` with its series or, for a new intake, the series `seriesId`. */
+export interface NearbyLogRequest {
+  medication: Medication;
+  date: LocalDate;
+  /** The intake being edited, whose own slot must appear open. */
+  excludedIntakeId: string | undefined;
+}
+
+/** Loads the intake `intakeId` with its medication or, for a new intake, the medication `medicationId`. */
 export async function loadIntakeForm(
   executor: SqlExecutor,
-  { intakeId, seriesId }: IntakeFormRequest,
-  today: LocalDate,
+  { intakeId, medicationId }: IntakeFormRequest,
 ): Promise<IntakeFormData> {
   const storedIntake = intakeId ? await intakeRepository.getById(executor, intakeId) : null;
-  const series = (await listMedicationSeries(executor, today)).find(
-    ({ id, rows }) => id === seriesId || rows.some(row => row.id === storedIntake?.medicationId),
-  );
-  if (!series) throw new Error(`No medication matches intakeId ${intakeId} or seriesId ${seriesId}`);
-  return { series, storedIntake };
+  const id = storedIntake?.medicationId ?? medicationId;
+  const medication = id && (await getMedication(executor, id));
+  if (!medication) throw new Error(`No medication matches intakeId ${intakeId} or medicationId ${medicationId}`);
+  return { medication, storedIntake };
+}
+
+/** Loads the intakes that decide which slots an intake on `date` can answer. */
+export async function loadNearbyLog(
+  executor: SqlExecutor,
+  { medication, date, excludedIntakeId }: NearbyLogRequest,
+): Promise<MedicationLog> {
+  const { intakes } = await loadMedicationLog(executor, medication, getAnswerableRange(medication, date));
+  return { medication, intakes: intakes.filter(({ id }) => id !== excludedIntakeId) };
 }

@@ -1,48 +1,112 @@
-import type { DateRange } from '../../../utils/date/types';
-import type { Medication, MedicationSchedule } from '../../../utils/treatment/medication/types';
+import { groupBy } from '../../../utils/collection/groupBy';
+import type { DateRange, Instant } from '../../../utils/date/types';
+import { compareByName } from '../../../utils/text/names';
+import { findOverlap } from '../../../utils/treatment/findOverlap';
+import { clipPeriod } from '../../../utils/treatment/medication/periods';
+import type { Medication, MedicationPeriod, MedicationSchedule } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
-import { createRecordRepository } from '../../database/recordRepository';
+import { insertRows } from '../../database/insertRows';
+import { deleteRows, upsertRow } from '../../database/recordRepository';
 
-type MedicationRow = {
+type PeriodRow = {
   id: string;
-  series_id: string;
-  name: string;
+  medication_id: string;
   dose: string;
   frequency: string;
   schedule: string | null;
   start_date: string;
-  stop_date: string | null;
+  end_date: string | null;
+  end_kind: MedicationPeriod['endKind'];
+  end_reason: string;
+  due_date: string | null;
 };
 
-export const medicationRepository = createRecordRepository<Medication, MedicationRow>({
-  table: 'medication',
-  toRow: ({ id, seriesId, name, dose, frequency, schedule, startDate, stopDate }) => ({
-    id,
-    series_id: seriesId,
-    name,
-    dose,
-    frequency,
-    schedule: schedule && JSON.stringify(schedule),
-    start_date: startDate,
-    stop_date: stopDate,
-  }),
-  fromRow: row => ({
+function toPeriodRow(medicationId: string, period: MedicationPeriod): PeriodRow {
+  return {
+    id: period.id,
+    medication_id: medicationId,
+    dose: period.dose,
+    frequency: period.frequency,
+    schedule: period.schedule && JSON.stringify(period.schedule),
+    start_date: period.startDate,
+    end_date: period.endDate,
+    end_kind: period.endKind,
+    end_reason: period.endReason,
+    due_date: period.dueDate,
+  };
+}
+
+function fromPeriodRow(row: PeriodRow): MedicationPeriod {
+  return {
     id: row.id,
-    seriesId: row.series_id,
-    name: row.name,
     dose: row.dose,
     frequency: row.frequency,
     schedule: row.schedule === null ? null : (JSON.parse(row.schedule) as MedicationSchedule),
     startDate: row.start_date,
-    stopDate: row.stop_date,
-  }),
-});
+    endDate: row.end_date,
+    endKind: row.end_kind,
+    endReason: row.end_reason,
+    dueDate: row.due_date,
+  };
+}
 
-/** Returns the medication rows that overlap `range`, ordered by name and then by start date. */
-export function listMedications(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<Medication[]> {
-  return medicationRepository.selectRecords(
-    executor,
-    'WHERE start_date <= ? AND (stop_date IS NULL OR stop_date >= ?) ORDER BY name COLLATE NOCASE, start_date, id',
-    [endDate, startDate],
+/** Returns the medications of the attached database `schema`, or only the one with `id`, in order of name. */
+export async function selectMedications(
+  executor: SqlExecutor,
+  schema: 'main' | 'archive',
+  id: string | null = null,
+): Promise<Medication[]> {
+  const rows = await executor.queryRows<PeriodRow & { name: string }>(
+    `SELECT period.*, name FROM ${schema}.medication_period AS period JOIN ${schema}.medication ON medication.id = medication_id
+     WHERE medication_id = ifnull(?, medication_id) ORDER BY period.start_date, period.id`,
+    [id],
   );
+  return [...groupBy(rows, row => row.medication_id).values()]
+    .map(([first, ...others]): Medication => ({
+      id: first.medication_id,
+      name: first.name,
+      periods: [fromPeriodRow(first), ...others.map(fromPeriodRow)],
+    }))
+    .sort(compareByName);
+}
+
+/** Returns the medications that have a day in `range`, or all, in order of name. Each has all its periods. */
+export async function listMedications(executor: SqlExecutor, range?: DateRange): Promise<Medication[]> {
+  const medications = await selectMedications(executor, 'main');
+  return medications.filter(({ periods }) => !range || periods.some(period => clipPeriod(period, range)));
+}
+
+export async function getMedication(executor: SqlExecutor, id: string): Promise<Medication | null> {
+  return (await selectMedications(executor, 'main', id))[0] ?? null;
+}
+
+/** Stores `medication` with exactly its periods. An unchanged period keeps its `updated_at`, which restore compares. */
+export async function saveMedication(transaction: SqlExecutor, medication: Medication, now: Instant): Promise<void> {
+  const { id, name, periods } = medication;
+  const overlap = findOverlap(periods);
+  if (overlap) throw new Error(`periods must not overlap, received ${overlap[0].id} and ${overlap[1].id}`);
+  const storedPeriods = (await getMedication(transaction, id))?.periods ?? [];
+  // Unlike upsertRow, this keeps a tombstone: a migrated medication shares its id with a period that may be deleted.
+  await insertRows(
+    transaction,
+    'medication',
+    [{ id, updated_at: now, name, start_date: periods[0].startDate }],
+    `ON CONFLICT (id) DO UPDATE SET name = excluded.name, start_date = excluded.start_date,
+       updated_at = max(excluded.updated_at, updated_at + 1)`,
+  );
+  const storedRows = new Set(storedPeriods.map(period => JSON.stringify(toPeriodRow(id, period))));
+  for (const row of periods.map(period => toPeriodRow(id, period))) {
+    if (!storedRows.has(JSON.stringify(row))) await upsertRow(transaction, 'medication_period', row, now);
+  }
+  for (const stored of storedPeriods) {
+    if (periods.some(period => period.id === stored.id)) continue;
+    await deleteRows(transaction, 'medication_period', 'id = ?', [stored.id], now);
+  }
+}
+
+/** Deletes the medication with its periods and intakes. */
+export async function deleteMedication(transaction: SqlExecutor, id: string, now: Instant): Promise<void> {
+  await deleteRows(transaction, 'medication_intake', 'medication_id = ?', [id], now);
+  await deleteRows(transaction, 'medication_period', 'medication_id = ?', [id], now);
+  await deleteRows(transaction, 'medication', 'id = ?', [id], now);
 }

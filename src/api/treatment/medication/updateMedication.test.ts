@@ -1,116 +1,107 @@
-import fc from 'fast-check';
-
-import { buildMedication, storeRecords } from '../../../../test/builders';
+import { storeRecords } from '../../../../test/builders';
 import { createTestContext } from '../../../../test/createTestContext';
-import { buildIntake, buildNextRow } from '../../../../test/medicationBuilders';
-import { addDays } from '../../../utils/date/localDate';
-import { toMedicationValues, validateMedication } from '../../../utils/treatment/medication/medicationForm';
-import { getRowForDate } from '../../../utils/treatment/medication/seriesRows';
-import { countIntakes, intakeRepository } from './intakeRepository';
-import { listMedicationSeries } from './listMedicationSeries';
-import { listMedications, medicationRepository } from './medicationRepository';
-import { deleteMedicationRow, deleteMedicationSeries, saveMedication, stopMedication } from './updateMedication';
+import { appendPeriod, buildIntake, buildMedication, storeMedications } from '../../../../test/medicationBuilders';
+import { findNextSlot } from '../../../utils/treatment/medication/slots';
+import { countRecordsByPeriod, listFutureIntakes } from './intakeQueries';
+import { addIntake, intakeRepository, releaseSurplusSlots, updateIntake } from './intakeRepository';
+import { loadCurrentLogs } from './loadMedicationLogs';
+import { loadMedicationSummaries } from './loadMedicationSummaries';
+import { listMedications } from './medicationRepository';
+import { deletePeriod, stopMedication } from './updateMedication';
 
-const JUNE = { startDate: '2026-06-01', endDate: '2026-06-30' };
-const JULY = { startDate: '2026-07-01', endDate: '2026-07-31' };
-const juneRow = buildMedication('2026-06-01', { dose: '10 mg' });
-const julyRow = buildNextRow(juneRow, '2026-07-01', { dose: '15 mg' });
-const intakes = [
-  buildIntake(juneRow, '2026-06-23', { status: 'skipped' }),
-  buildIntake(juneRow, '2026-06-30T23:50'),
-  buildIntake(juneRow, '2026-07-01T00:10'),
-];
+const TODAY = '2027-01-07';
+const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+const MORNING = { date: TODAY, time: '08:00' };
+
+const medication = appendPeriod(
+  buildMedication('2026-12-01', { schedule: { kind: 'daily', times: ['08:00', '20:00'] } }),
+  '2027-01-04',
+  { dose: '20 mg' },
+);
+const [firstPeriod, secondPeriod] = medication.periods;
 
 let context;
-const runUpdate = (update, argument) =>
-  context.database.runTransaction(transaction => update(transaction, argument, context.clock.getNow()));
-const loadRows = () => medicationRepository.selectRecords(context.database, 'ORDER BY start_date');
-const loadIntakes = () => intakeRepository.selectRecords(context.database, 'ORDER BY local_date');
+const runWrite = (operation, argument) =>
+  context.database.runTransaction(transaction => operation(transaction, argument, context.clock.getNow()));
+const loadIntakes = () => intakeRepository.selectRecords(context.database, 'ORDER BY occurred_at');
+const loadNextSlot = async () => findNextSlot((await loadCurrentLogs(context.database, TODAY))[0], TODAY);
 
-async function storeBackdatedDoseChange() {
-  await runUpdate(saveMedication, juneRow);
-  await storeRecords(context, intakeRepository, intakes);
-  await runUpdate(saveMedication, julyRow);
-}
-
-beforeEach(() => {
-  context = createTestContext();
-  return storeBackdatedDoseChange();
+beforeEach(async () => {
+  context = createTestContext({ now: `${TODAY}T14:32Z` });
+  await storeMedications(context, [medication]);
 });
 
-test('after a dose change in July, June has the June dose and its own intakes', async () => {
-  const { database } = context;
-  expect(await listMedications(database, JUNE)).toEqual([{ ...juneRow, stopDate: '2026-06-30' }]);
-  expect(await countIntakes(database, JUNE)).toEqual([{ medicationId: juneRow.id, takenCount: 1, skippedCount: 1 }]);
-  expect(await listMedications(database, JULY)).toEqual([julyRow]);
-  expect(await countIntakes(database, JULY)).toEqual([{ medicationId: julyRow.id, takenCount: 1, skippedCount: 0 }]);
+test('saveMedication rejects overlapping periods and stores nothing', async () => {
+  const periods = [{ ...firstPeriod, endDate: '2027-01-04' }, secondPeriod];
+  await expect(storeMedications(context, [{ ...medication, periods }])).rejects.toThrow('must not overlap');
+  expect(await listMedications(context.database)).toEqual([medication]);
 });
 
-test('a series has the last intake dates of all its rows', async () => {
-  expect(await listMedicationSeries(context.database, '2026-07-02')).toMatchObject([
-    { lastTakenDate: '2026-07-01', lastSkippedDate: '2026-06-23', recentIntakes: [{ id: intakes[2].id }] },
+test('deletePeriod of a dose change gives its intakes to the previous dose', async () => {
+  await runWrite(addIntake, buildIntake(medication, '2027-01-05'));
+  await runWrite(deletePeriod, { medication, period: secondPeriod });
+  expect(await countRecordsByPeriod(context.database, medication.id)).toEqual([
+    { periodId: firstPeriod.id, takenCount: 1, skippedCount: 0 },
+  ]);
+  expect(await context.database.queryRows('SELECT id FROM tombstone')).toEqual([{ id: secondPeriod.id }]);
+});
+
+test('loadMedicationSummaries counts the slots that have come due in each period', async () => {
+  await storeRecords(context, intakeRepository, [
+    buildIntake(medication, '2027-01-04T00:30', { slot: { date: '2027-01-03', time: '20:00' } }),
+    buildIntake(medication, '2027-01-05T08:00', { status: 'skipped' }),
+    buildIntake(medication, '2027-01-06T15:00', { isExtra: true }),
+  ]);
+  expect((await loadMedicationSummaries(context.database, JANUARY))[0].periodCounts).toMatchObject([
+    { scheduledCount: 6, takenCount: 1, skippedCount: 0, unansweredCount: 5, unscheduledCount: 0 },
+    { scheduledCount: 7, takenCount: 0, skippedCount: 1, unansweredCount: 6, unscheduledCount: 1 },
   ]);
 });
 
-test('a new name applies to every row, and a later change date extends the previous row', async () => {
-  await runUpdate(saveMedication, { ...julyRow, name: 'Metoject', startDate: '2026-07-05' });
-  expect(await loadRows()).toMatchObject([{ name: 'Metoject', stopDate: '2026-07-04' }, { name: 'Metoject' }]);
-  expect(await loadIntakes()).toEqual(intakes);
+test('stopMedication before an intake keeps it, and loadMedicationSummaries counts it apart', async () => {
+  await runWrite(addIntake, buildIntake(medication, '2027-01-05'));
+  await runWrite(stopMedication, { medication, stopDate: '2027-01-02', reason: 'Rash', skippedSlots: [] });
+  expect(await loadMedicationSummaries(context.database, JANUARY)).toMatchObject([
+    { periodCounts: [{ scheduledCount: 4, takenCount: 0, unscheduledCount: 0 }], outsideCount: 1 },
+  ]);
 });
 
-test('an edit leaves updated_at of the other rows unchanged', async () => {
-  context.clock.advanceTime(1000);
-  await runUpdate(saveMedication, { ...julyRow, dose: '20 mg' });
-  expect(
-    await context.database.queryRows('SELECT id FROM medication WHERE updated_at = ?', [context.clock.getNow()]),
-  ).toEqual([{ id: julyRow.id }]);
-});
-
-test('a stop date before a planned dose change cancels the change', async () => {
-  await runUpdate(stopMedication, { seriesId: juneRow.seriesId, stopDate: '2026-06-25', skippedIntakes: [] });
-  expect(await loadRows()).toEqual([{ ...juneRow, stopDate: '2026-06-25' }]);
-  expect(await loadIntakes()).toEqual(intakes);
-});
-
-test('deleting a dose change restores the previous row and keeps the intakes', async () => {
-  await runUpdate(deleteMedicationRow, julyRow);
-  expect(await loadRows()).toEqual([juneRow]);
-  expect(await loadIntakes()).toEqual(intakes);
-});
-
-test('deleting the first row deletes only its own intakes', async () => {
-  await runUpdate(deleteMedicationRow, juneRow);
-  expect(await loadRows()).toEqual([julyRow]);
-  expect(await loadIntakes()).toEqual([{ ...intakes[2], medicationId: julyRow.id }]);
-});
-
-test('deleting a series leaves a tombstone per row and intake, and keeps other series', async () => {
-  const otherRow = buildMedication('2026-06-01');
-  await runUpdate(saveMedication, otherRow);
-  await runUpdate(deleteMedicationSeries, juneRow.seriesId);
-  expect(await loadRows()).toEqual([otherRow]);
-  expect(await context.database.queryRows('SELECT id FROM tombstone')).toHaveLength(5);
-});
-
-test('after any valid edits, rows do not overlap and every intake refers to the row of its date', async () => {
-  const date = fc.nat(90).map(dayOffset => addDays('2026-05-20', dayOffset));
-  const edit = fc.record({ rowIndex: fc.nat(3), startDate: date, stopDate: fc.option(date, { freq: 2 }) });
-  await fc.assert(
-    fc.asyncProperty(fc.array(edit, { minLength: 10, maxLength: 20 }), async edits => {
-      await runUpdate(deleteMedicationSeries, juneRow.seriesId);
-      await storeBackdatedDoseChange();
-      for (const { rowIndex, ...dates } of edits) {
-        const storedRows = await loadRows();
-        const row = { ...(storedRows[rowIndex] ?? buildNextRow(juneRow, dates.startDate)), ...dates };
-        const result = validateMedication(toMedicationValues(row), storedRows, String);
-        if (result.isValid) await runUpdate(saveMedication, result.value);
-      }
-      const rows = await loadRows();
-      expect(rows.slice(1).filter((row, index) => !(rows[index].stopDate < row.startDate))).toEqual([]);
-      expect(await loadIntakes()).toEqual(
-        intakes.map(intake => ({ ...intake, medicationId: getRowForDate({ rows }, intake.time.localDate).id })),
-      );
-    }),
-    { seed: 62, numRuns: 40 },
+test('addIntake rejects a second intake of one slot', async () => {
+  const intake = buildIntake(medication, `${TODAY}T08:00`, { slot: MORNING });
+  await runWrite(addIntake, intake);
+  await expect(runWrite(addIntake, buildIntake(medication, `${TODAY}T08:01`, { slot: MORNING }))).rejects.toThrow(
+    'must be open',
   );
+  expect(await loadIntakes()).toEqual([intake]);
+});
+
+test('updateIntake to another slot frees the first slot and its id', async () => {
+  const intake = buildIntake(medication, `${TODAY}T01:00`, { slot: MORNING });
+  await runWrite(addIntake, intake);
+  await runWrite(updateIntake, { ...intake, slot: { date: '2027-01-06', time: '20:00' } });
+  expect(await runWrite(addIntake, buildIntake(medication, `${TODAY}T08:00`, { slot: MORNING }))).toBe(intake.id);
+  expect(await loadIntakes()).toHaveLength(2);
+});
+
+test('releaseSurplusSlots keeps both intakes of the morning and leaves the evening due', async () => {
+  await storeRecords(
+    context,
+    intakeRepository,
+    ['08:00', '08:05'].map(time => buildIntake(medication, `${TODAY}T${time}`, { id: time, slot: MORNING })),
+  );
+  await runWrite(releaseSurplusSlots);
+  expect(await loadIntakes()).toMatchObject([{ slot: MORNING }, { slot: null }]);
+  expect(await loadNextSlot()).toMatchObject({ date: TODAY, time: '20:00' });
+});
+
+test('a future-dated intake is in listFutureIntakes, but in no log or count, and addIntake takes its slot', async () => {
+  const futureIntake = buildIntake(medication, `${TODAY}T14:38`, { slot: MORNING });
+  await storeRecords(context, intakeRepository, [futureIntake]);
+  expect(await listFutureIntakes(context.database, TODAY)).toEqual([futureIntake]);
+  expect(await loadNextSlot()).toMatchObject(MORNING);
+  expect(await countRecordsByPeriod(context.database, medication.id)).toEqual([]);
+  expect((await loadMedicationSummaries(context.database, JANUARY))[0].lastTakenDate).toBeNull();
+
+  await runWrite(addIntake, buildIntake(medication, `${TODAY}T14:32`, { slot: MORNING }));
+  expect(await loadIntakes()).toMatchObject([{ slot: MORNING }, { id: futureIntake.id, slot: null }]);
 });

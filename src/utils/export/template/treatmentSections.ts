@@ -7,7 +7,7 @@ import { MAX_CARRY_OVER_DAYS } from '../../treatment/dose/carryOver';
 import { formatAmounts, formatEquivalent } from '../../treatment/dose/formatDose';
 import type { DoseRegimen, DoseRun } from '../../treatment/dose/types';
 import { describeSchedule } from '../../treatment/medication/describeSchedule';
-import type { Medication } from '../../treatment/medication/types';
+import type { MedicationPeriod } from '../../treatment/medication/types';
 import { type Content, joinMarkup, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH, NO_VALUE, type TableColumn } from './table';
@@ -58,34 +58,36 @@ export function buildTaperPlans(context: ReportContext): Markup | null {
   return joinMarkup(plans);
 }
 
-function buildFrequencyCell({ dateFormatter }: ReportContext, { frequency, schedule }: Medication): Content {
-  const scheduleText = schedule && describeSchedule(schedule, dateFormatter.formatTime);
-  if (!frequency || !scheduleText || frequency === scheduleText) return frequency || scheduleText;
-  return markup`${frequency}<small>${scheduleText}</small>`;
+function buildFrequencyCell({ dateFormatter }: ReportContext, { frequency, schedule }: MedicationPeriod): Content {
+  return schedule ? describeSchedule(schedule, dateFormatter.formatTime) : frequency;
 }
 
 export function buildMedicationTable(context: ReportContext): Markup | null {
-  const countsById = new Map(context.intakeCounts.map(counts => [counts.medicationId, counts]));
+  const rows = context.medications.flatMap(({ medication: { name, periods }, periodCounts }) =>
+    periods.flatMap(period =>
+      periodCounts.filter(counts => counts.periodId === period.id).map(counts => ({ name, ...period, ...counts })),
+    ),
+  );
   const table = buildTable(
     [
       { header: 'Medication', getCell: row => row.name },
       { header: 'Dose', width: 90, getCell: row => row.dose },
       { header: 'Frequency', getCell: row => buildFrequencyCell(context, row) },
-      ...definePeriodColumns<Medication>(context, row => row.stopDate),
+      ...definePeriodColumns<(typeof rows)[number]>(context, row => row.endDate),
       {
         header: 'Taken',
         width: 40,
         isRightAligned: true,
-        getCell: row => countsById.get(row.id)?.takenCount ?? NO_VALUE,
+        getCell: row => row.takenCount + row.unscheduledCount || NO_VALUE,
       },
       {
         header: 'Skipped',
         width: 52,
         isRightAligned: true,
-        getCell: row => countsById.get(row.id)?.skippedCount ?? NO_VALUE,
+        getCell: row => row.skippedCount || NO_VALUE,
       },
     ],
-    context.medications,
+    rows,
   );
   return (
     table &&

@@ -1,4 +1,4 @@
-import { findReplacedRow } from './seriesRows';
+import { findChangedPeriod } from './periods';
 import type { Medication } from './types';
 
 interface DeletionText {
@@ -6,17 +6,20 @@ interface DeletionText {
   message: string;
 }
 
-export const SERIES_DELETION_TEXT: DeletionText = {
+export const MEDICATION_DELETION_TEXT: DeletionText = {
   recordName: 'medication',
   message:
     'Its dose history and its taken and skipped records are deleted too. This cannot be undone. ' +
     'To keep them in your reports, stop the medication instead.',
 };
 
-/** Says what deleting the row `medicationId` of `rows` does. */
-export function getRowDeletionText(rows: readonly Medication[], medicationId: string): DeletionText {
-  if (rows.length === 1) return SERIES_DELETION_TEXT;
-  return findReplacedRow(rows, medicationId)
+/** Says what deleting the period `periodId` does. */
+export function getPeriodDeletionText(medication: Medication, periodId: string): DeletionText {
+  if (medication.periods.length === 1) return MEDICATION_DELETION_TEXT;
+  return findChangedPeriod(medication, periodId)
     ? { recordName: 'dose change', message: 'The previous dose takes over its days and its taken and skipped records.' }
-    : { recordName: 'dose', message: 'Its taken and skipped records are deleted too. The other doses stay.' };
+    : {
+        recordName: 'dose',
+        message: 'Nothing will be due on its days. The other doses and all taken and skipped records stay.',
+      };
 }

@@ -1,57 +1,112 @@
-import { buildMedication, buildTime } from '../../../../test/builders';
-import { buildIntake, buildNextRow, buildSeries } from '../../../../test/medicationBuilders';
+import { appendPeriod, buildIntake, buildMedication } from '../../../../test/medicationBuilders';
 import { completeMedicationName } from './completeMedicationName';
-import { describeSchedule } from './describeSchedule';
-import { validateIntake } from './intakeForm';
-import { createNextRow, findNewSteroidDrug, toMedicationValues, validateMedication } from './medicationForm';
+import { startNewMedication, startNextPeriod, startPeriodEdit } from './medicationEdit';
+import { findNewSteroidDrug, getNextDueDate, toMedicationValues, validateMedication } from './medicationForm';
+import { removePeriod, stopPeriods } from './periods';
+import { findNextSlot, listOpenSlots } from './slots';
+import { describeStopEffects, validateStopDate } from './stopForm';
 
 const TODAY = '2027-01-07';
-const firstRow = buildMedication('2026-03-01', { stopDate: '2026-06-30' });
-const secondRow = buildNextRow(firstRow, '2026-07-01');
+const MONDAYS = { kind: 'weekdays', isoWeekdays: [1], times: ['19:00'] };
 
-const validateEdit = (row, changes) =>
-  validateMedication({ ...toMedicationValues(row), ...changes }, [firstRow, secondRow], date => date);
+const toLog = (medication, intakes = []) => ({ medication, intakes });
+const submitForm = (edit, changes = {}) =>
+  validateMedication({ ...toMedicationValues(edit), ...changes }, edit, TODAY, String);
+const editPeriod = (medication, index, changes) =>
+  submitForm(startPeriodEdit(toLog(medication), medication.periods[index].id), changes);
 
-test.each([
-  [{ kind: 'daily', times: ['08:00', '14:00', '20:00'] }, 'Every day at 08:00, 14:00 and 20:00'],
-  [{ kind: 'weekdays', isoWeekdays: [1, 7], times: ['19:00'] }, 'Mondays and Sundays at 19:00'],
-  [{ kind: 'every-n-weeks', weekCount: 1, time: '10:00' }, 'Every week at 10:00'],
-  [{ kind: 'every-n-weeks', weekCount: 6, time: '10:00' }, 'Every 6 weeks at 10:00'],
-  [{ kind: 'as-needed' }, 'As needed'],
-])('schedule %j round-trips through the form and reads "%s"', (schedule, expectedText) => {
-  const row = { ...secondRow, schedule };
-  expect(validateEdit(row, {})).toEqual({ isValid: true, value: row });
-  expect(describeSchedule(schedule, time => time)).toBe(expectedText);
+describe('methotrexate stopped on 7 January and started again on the 8th', () => {
+  const stopped = stopPeriods(buildMedication('2026-03-01', { schedule: MONDAYS }), TODAY, 'Infection');
+  const restarted = submitForm(startNextPeriod(toLog(stopped), TODAY)).value;
+
+  test.each([
+    [
+      'validateMedication with the restart moved to the 25th',
+      () => editPeriod(restarted, 1, { startDate: '2027-01-25' }).value,
+    ],
+    ['removePeriod of the restart', () => removePeriod(restarted, restarted.periods[1])],
+  ])('%s keeps the stop and leaves nothing due in the pause', (_title, applyEdit) => {
+    expect(restarted.periods[1].startDate).toBe('2027-01-08');
+    expect(applyEdit().periods[0]).toEqual(stopped.periods[0]);
+    expect(listOpenSlots(toLog(applyEdit()), '2027-01-08', '2027-01-24')).toEqual([]);
+  });
+
+  test.each([
+    [1, { startDate: TODAY }, { startDate: 'The start date must be after 2027-01-07, when it was stopped.' }],
+    [0, { stopDate: null }, { stopDate: 'The stop date must be before 2027-01-08, when it starts again.' }],
+  ])('validateMedication of period %i with %j returns %j', (index, changes, expectedErrors) => {
+    expect(editPeriod(restarted, index, changes).errors).toEqual(expectedErrors);
+  });
 });
 
-test.each(
-  [
-    [secondRow, { name: '  ' }, 'name', 'Enter the name'],
-    [secondRow, { stopDate: '2026-06-30' }, 'stopDate', 'before the start date, 2026-07-01'],
-    [secondRow, { startDate: '2026-03-01' }, 'startDate', 'after 2026-03-01'],
-    [firstRow, { stopDate: '2026-07-01' }, 'stopDate', 'when the next dose starts'],
-    [firstRow, { stopDate: null }, 'stopDate', 'when the next dose starts'],
-    [secondRow, { scheduleKind: 'weekdays' }, 'isoWeekdays', 'at least one day'],
-    [secondRow, { scheduleKind: 'daily', times: ['08:00', '08:00'] }, 'times', 'the same'],
-    ...['', '0', '-1', '1.5', '1e1', '53'].map(weekCountText => [
-      secondRow,
-      { scheduleKind: 'every-n-weeks', weekCountText },
-      'weekCountText',
-      'interval must be',
-    ]),
-  ].map(([row, ...rest]) => [...rest, row]),
-)('%j is refused at %s', (changes, field, expectedMessage, row) => {
-  expect(validateEdit(row, changes).errors).toEqual({ [field]: expect.stringContaining(expectedMessage) });
+describe('15 mg from March, 20 mg from July and a stop planned for February', () => {
+  const medication = appendPeriod(buildMedication('2026-03-01', { schedule: MONDAYS }), '2026-07-01', {
+    dose: '20 mg',
+    endDate: '2027-02-28',
+    endReason: 'Surgery',
+  });
+  const PLANNED_STOP = { endDate: '2027-02-28', endKind: 'stopped', endReason: 'Surgery' };
+
+  test('validateMedication with the change moved to August moves the end of 15 mg', () => {
+    expect(editPeriod(medication, 1, { startDate: '2026-08-01', changeReason: ' Flare ' }).value.periods).toMatchObject(
+      [{ endDate: '2026-07-31', endKind: 'changed', endReason: 'Flare' }, PLANNED_STOP],
+    );
+  });
+
+  test('validateMedication of a dose change keeps the stop, and drops typed text that the schedule replaces', () => {
+    expect(submitForm(startNextPeriod(toLog(medication), TODAY), { dose: '25 mg' }).value.periods).toMatchObject([
+      { dose: '15 mg' },
+      { endDate: '2027-01-06', endKind: 'changed', endReason: '', frequency: 'Weekly' },
+      { dose: '25 mg', frequency: '', ...PLANNED_STOP },
+    ]);
+  });
+
+  test('validateMedication of an unchanged edit returns the medication as stored', () => {
+    expect([0, 1].map(index => editPeriod(medication, index).value)).toEqual([medication, medication]);
+  });
+
+  test('removePeriod of the change gives the stop to 15 mg', () => {
+    expect(removePeriod(medication, medication.periods[1]).periods).toMatchObject([{ dose: '15 mg', ...PLANNED_STOP }]);
+  });
+
+  test('stopPeriods in June deletes the change that describeStopEffects names, and keeps a later restart', () => {
+    const restarted = appendPeriod(medication, '2027-04-01');
+    const period = restarted.periods[1];
+    expect(validateStopDate(restarted, period, '2026-06-15', String)).toBeUndefined();
+    expect(describeStopEffects(restarted, period, '2026-06-15', String)).toEqual([
+      'The change to 20 mg from 2026-07-01 will be deleted.',
+      'It still starts again on 2027-04-01.',
+    ]);
+    expect(stopPeriods(restarted, '2026-06-15', '').periods).toMatchObject([
+      { endDate: '2026-06-15', endKind: 'stopped' },
+      { startDate: '2027-04-01' },
+    ]);
+  });
 });
 
-test.each([
-  ['today', {}, [], { startDate: TODAY, stopDate: null }],
-  ['tomorrow after an intake today', {}, [buildIntake(secondRow, TODAY)], { startDate: '2027-01-08' }],
-  ['tomorrow if the last row starts today', { startDate: TODAY }, [], { startDate: '2027-01-08' }],
-  ['with the planned stop date', { stopDate: '2027-02-01' }, [], { startDate: TODAY, stopDate: '2027-02-01' }],
-  ['open-ended after a stop', { stopDate: TODAY }, [], { startDate: '2027-01-08', stopDate: null }],
-])('the next row starts %s', (_title, overrides, intakes, expected) => {
-  expect(createNextRow(buildSeries([{ ...secondRow, ...overrides }], intakes), 'next', TODAY)).toMatchObject(expected);
+describe('a 6-weekly infusion', () => {
+  const medication = buildMedication('2026-11-05', {
+    schedule: { kind: 'every-n-weeks', weekCount: 6, time: '10:00' },
+  });
+  const intakes = [buildIntake(medication, '2026-12-17')];
+
+  test.each([
+    [{}, TODAY],
+    [{ startDate: '2025-03-01' }, TODAY],
+    [{ startDate: '2025-03-01', nextDueDate: '2027-01-20' }, '2027-01-20'],
+    [{ startDate: '2027-02-01' }, '2027-02-01'],
+  ])('validateMedication of a new one with %j makes it due on %s', (changes, expectedDate) => {
+    const values = { name: 'Infliximab', scheduleKind: 'every-n-weeks', weekCountText: '6', ...changes };
+    expect(findNextSlot(toLog(submitForm(startNewMedication(TODAY), values).value), TODAY).date).toBe(expectedDate);
+  });
+
+  test('getNextDueDate of a dose change returns the date to which the infusion was moved', () => {
+    const edit = startPeriodEdit(toLog(medication, intakes), medication.periods[0].id);
+    expect(getNextDueDate(toMedicationValues(edit), edit, TODAY)).toBe('2027-01-28');
+    const change = startNextPeriod(toLog(submitForm(edit, { nextDueDate: '2027-02-04' }).value, intakes), TODAY);
+    expect(getNextDueDate(toMedicationValues(change), change, TODAY)).toBe('2027-02-04');
+    expect(findNextSlot(toLog(submitForm(change).value, intakes), TODAY).date).toBe('2027-02-04');
+  });
 });
 
 test.each([
@@ -60,37 +115,14 @@ test.each([
   ['Hydrocortisone cream', '', '', null],
   ['Methylprednisolone', '500 mg', 'Monthly infusion', null],
   ['Omeprazole', '20 mg', 'With prednisolone', null],
-])('%s, %s, %s names the oral steroid %s', (name, dose, frequency, expectedDrug) => {
-  expect(findNewSteroidDrug({ name, dose, frequency }, undefined)).toBe(expectedDrug);
+])('findNewSteroidDrug of %s, %s, %s returns %s', (name, dose, frequency, expectedDrug) => {
+  expect(findNewSteroidDrug({ name, dose, frequency }, '')).toBe(expectedDrug);
 });
 
 test.each([
   ['m', []],
   [' METHO', ['Methotrexate']],
   ['Methotrexate', []],
-])('"%s" completes to %j', (text, expectedNames) => {
+])('completeMedicationName of "%s" returns %j', (text, expectedNames) => {
   expect(completeMedicationName(text)).toEqual(expectedNames);
-});
-
-describe('validateIntake', () => {
-  const series = buildSeries([firstRow, secondRow]);
-  const now = buildTime(TODAY).instant;
-
-  test('assigns the row in effect on the date', () => {
-    expect(validateIntake(buildIntake(secondRow, '2026-06-30'), null, series, now).value.medicationId).toBe(
-      firstRow.id,
-    );
-  });
-
-  test.each([
-    [`${TODAY}T12:06`, 'future'],
-    ['2026-02-28', 'outside the start and stop dates'],
-  ])('refuses %s', (time, expectedMessage) => {
-    expect(validateIntake(buildIntake(firstRow, time), null, series, now).errors.time).toContain(expectedMessage);
-  });
-
-  test('accepts a stored date that the medication no longer covers', () => {
-    const intake = buildIntake(firstRow, '2026-02-28');
-    expect(validateIntake({ ...intake, status: 'skipped' }, intake, series, now).isValid).toBe(true);
-  });
 });

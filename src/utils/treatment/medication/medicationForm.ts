@@ -1,9 +1,13 @@
 import type { DateFormatter } from '../../date/dateFormatter';
-import { addDays } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
 import { type FieldErrors, toValidationResult, type ValidationResult } from '../../form/validation';
-import { normalizeName } from '../../text/names';
+import { getNameKey, normalizeName } from '../../text/names';
 import { findSteroidDrug } from '../dose/steroidDrugs';
+import { findOverlap } from '../findOverlap';
+import { getDefaultDueDate, resolveDueDate } from './dueDate';
+import type { MedicationEdit } from './medicationEdit';
+import { isMedicationStopped } from './medicationStatus';
+import { findChangedPeriod, NO_END, updatePeriod, upsertPeriod } from './periods';
 import {
   getScheduleErrors,
   type ScheduleField,
@@ -11,85 +15,142 @@ import {
   toSchedule,
   toScheduleValues,
 } from './scheduleForm';
-import { getAdjacentRows, getLastRow } from './seriesRows';
-import { isSeriesStopped } from './seriesStatus';
-import type { Medication, MedicationSeries } from './types';
+import type { Medication, MedicationLog, MedicationPeriod, PeriodEnd } from './types';
 
-export type MedicationValues = Omit<Medication, 'schedule'> & ScheduleValues;
+export const MAX_MEDICATION_TEXT_LENGTH = 100;
 
-export type MedicationField = 'name' | ScheduleField | 'startDate' | 'stopDate';
-
-export function toMedicationValues({ schedule, ...fields }: Medication): MedicationValues {
-  return { ...fields, ...toScheduleValues(schedule) };
+export interface MedicationValues extends ScheduleValues {
+  name: string;
+  dose: string;
+  frequency: string;
+  startDate: LocalDate;
+  /** Null until the user changes the default. */
+  nextDueDate: LocalDate | null;
+  /** Why the previous period ended, if it ended as `changed`. */
+  changeReason: string;
+  stopDate: LocalDate | null;
+  stopReason: string;
 }
 
-export function createFirstRow(id: string, today: LocalDate): Medication {
-  return { id, seriesId: id, name: '', dose: '', frequency: '', schedule: null, startDate: today, stopDate: null };
+export type MedicationField = 'name' | ScheduleField | 'startDate' | 'nextDueDate' | 'stopDate';
+
+export function toMedicationValues({ log: { medication }, period }: MedicationEdit): MedicationValues {
+  const isStopped = period.endKind === 'stopped';
+  return {
+    name: medication.name,
+    dose: period.dose,
+    frequency: period.frequency,
+    ...toScheduleValues(period.schedule),
+    startDate: period.startDate,
+    nextDueDate: null,
+    changeReason: findChangedPeriod(medication, period.id)?.endReason ?? '',
+    stopDate: isStopped ? period.endDate : null,
+    stopReason: isStopped ? period.endReason : '',
+  };
 }
 
-/**
- * Returns a copy of the last row of `series` to follow it. It starts today, or else on the first day on which it
- * relabels no recorded intake and leaves the last row at least one day.
- */
-export function createNextRow(series: MedicationSeries, id: string, today: LocalDate): Medication {
-  const lastRow = getLastRow(series);
-  const isStopped = isSeriesStopped(series, today);
-  const startDate = [lastRow.startDate, series.lastTakenDate, isStopped ? lastRow.stopDate : null].reduce<LocalDate>(
-    (minDate, usedDate) => (usedDate && usedDate >= minDate ? addDays(usedDate, 1) : minDate),
-    today,
-  );
-  const stopDate = lastRow.stopDate && lastRow.stopDate >= startDate ? lastRow.stopDate : null;
-  return { ...lastRow, id, startDate, stopDate };
-}
-
-/** Returns the oral steroid that `values` describe, unless `series` is already stored under that name. */
+/** Returns the oral steroid that `values` describe, unless the medication is already stored under that name. */
 export function findNewSteroidDrug(
-  { name, dose, frequency }: Pick<Medication, 'name' | 'dose' | 'frequency'>,
-  series: MedicationSeries | undefined,
+  { name, dose, frequency }: Pick<MedicationValues, 'name' | 'dose' | 'frequency'>,
+  storedName: string,
 ): string | null {
   // Only `name` identifies the drug. The other fields can reveal a non-oral form, or merely mention a steroid.
-  return name !== series?.name && findSteroidDrug(name) ? findSteroidDrug(`${name} ${dose} ${frequency}`) : null;
+  return name !== storedName && findSteroidDrug(name) ? findSteroidDrug(`${name} ${dose} ${frequency}`) : null;
 }
 
-/** Returns the user-facing error of `stopDate`, or undefined if it is valid. */
-export function validateStopDate(
-  { startDate, stopDate }: Pick<Medication, 'startDate' | 'stopDate'>,
+/** Returns the medication named `name` that has not stopped. */
+export function findCurrentByName(
+  logs: readonly MedicationLog[],
+  name: string,
+  today: LocalDate,
+): MedicationLog | undefined {
+  return logs.find(log => getNameKey(log.medication.name) === getNameKey(name) && !isMedicationStopped(log, today));
+}
+
+/** `values` must have no schedule errors. */
+function toPeriod(values: MedicationValues, { kind, period }: MedicationEdit): MedicationPeriod {
+  const schedule = toSchedule(values);
+  const storedFrequency = kind === 'edit' ? period.frequency : '';
+  const end: PeriodEnd = values.stopDate
+    ? { endDate: values.stopDate, endKind: 'stopped', endReason: values.stopReason.trim() }
+    : NO_END;
+  return {
+    ...period,
+    ...((values.stopDate !== null || period.endKind !== 'changed') && end),
+    dose: values.dose.trim(),
+    frequency: schedule ? storedFrequency : values.frequency.trim(),
+    schedule,
+    startDate: values.startDate,
+  };
+}
+
+/** Returns the value of "Next dose due", or null if the form does not ask for it. */
+export function getNextDueDate(values: MedicationValues, edit: MedicationEdit, today: LocalDate): LocalDate | null {
+  if (values.scheduleKind !== 'every-n-weeks') return null;
+  const period = toPeriod(getScheduleErrors(values).weekCountText ? { ...values, weekCountText: '1' } : values, edit);
+  if (period.endDate !== null && period.endDate < today) return null;
+  return values.nextDueDate ?? getDefaultDueDate(edit, period, today);
+}
+
+function toMedication(values: MedicationValues, edit: MedicationEdit, today: LocalDate): Medication {
+  const period = toPeriod(values, edit);
+  const dueDate = resolveDueDate(edit, period, getNextDueDate(values, edit, today), today);
+  const medication = upsertPeriod(
+    { ...edit.log.medication, name: normalizeName(values.name) },
+    { ...period, dueDate },
+    edit.index,
+  );
+  const changedPeriod = findChangedPeriod(medication, period.id);
+  return changedPeriod
+    ? updatePeriod(medication, changedPeriod.id, { endReason: values.changeReason.trim() })
+    : medication;
+}
+
+function getDateErrors(
+  { startDate, stopDate }: MedicationValues,
+  { kind, log, period, index }: MedicationEdit,
   formatDate: DateFormatter['formatFullDate'],
-): string | undefined {
-  return stopDate !== null && stopDate < startDate
-    ? `The stop date is before the start date, ${formatDate(startDate)}.`
-    : undefined;
+): FieldErrors<MedicationField> {
+  const otherPeriods = log.medication.periods.filter(({ id }) => id !== period.id);
+  const [previous, next] = [otherPeriods[index - 1], otherPeriods[index]];
+  const endDate = stopDate ?? (period.endKind === 'changed' ? period.endDate : null);
+  const errors: FieldErrors<MedicationField> = {};
+  if (previous?.endKind === 'stopped' && previous.endDate) {
+    const stopText = formatDate(previous.endDate);
+    if (kind !== 'change' && startDate <= previous.endDate) {
+      errors.startDate = `The start date must be after ${stopText}, when it was stopped.`;
+    } else if (kind === 'change' && startDate > previous.endDate) {
+      errors.startDate = `It stops on ${stopText}. Choose an earlier start date, or edit the stop date first.`;
+    }
+  }
+  if (previous && startDate <= previous.startDate) {
+    errors.startDate ??= `The start date must be after ${formatDate(previous.startDate)}, when the previous dose started.`;
+  }
+  if (next && startDate >= next.startDate) {
+    errors.startDate = `The start date must be before ${formatDate(next.startDate)}, when the next dose starts.`;
+  } else if (stopDate !== null && stopDate < startDate) {
+    errors.stopDate = `The stop date is before the start date, ${formatDate(startDate)}.`;
+  } else if (next && findOverlap([{ startDate, endDate }, next])) {
+    errors.stopDate = `The stop date must be before ${formatDate(next.startDate)}, when it starts again.`;
+  }
+  return errors;
 }
 
-/** `rows` are the stored rows of the series, which the result must not overlap. */
 export function validateMedication(
   values: MedicationValues,
-  rows: readonly Medication[],
+  edit: MedicationEdit,
+  today: LocalDate,
   formatDate: DateFormatter['formatFullDate'],
 ): ValidationResult<Medication, MedicationField> {
-  const { id, seriesId, startDate, stopDate } = values;
-  const { previous, next } = getAdjacentRows(rows, id);
-  const name = normalizeName(values.name);
+  const { scheduleKind, nextDueDate, startDate } = values;
+  const isDueTooEarly = scheduleKind === 'every-n-weeks' && nextDueDate !== null && nextDueDate < startDate;
   const errors: FieldErrors<MedicationField> = {
-    name: name === '' ? 'Enter the name of the medication.' : undefined,
+    name: normalizeName(values.name) === '' ? 'Enter the name of the medication.' : undefined,
     ...getScheduleErrors(values),
+    nextDueDate: isDueTooEarly
+      ? `The next dose cannot be due before the start date, ${formatDate(startDate)}.`
+      : undefined,
+    ...getDateErrors(values, edit, formatDate),
   };
-  if (previous && startDate <= previous.startDate) {
-    errors.startDate = `The start date must be after ${formatDate(previous.startDate)}, when the previous dose started.`;
-  }
-  errors.stopDate =
-    next && (stopDate === null || stopDate >= next.startDate)
-      ? `The stop date must be before ${formatDate(next.startDate)}, when the next dose starts.`
-      : validateStopDate(values, formatDate);
-
-  return toValidationResult(errors, () => ({
-    id,
-    seriesId,
-    name,
-    dose: values.dose.trim(),
-    frequency: values.frequency.trim(),
-    schedule: toSchedule(values),
-    startDate,
-    stopDate,
-  }));
+  return toValidationResult(errors, () => toMedication(values, edit, today));
 }

@@ -1,12 +1,15 @@
 import type { LocalTime } from '../../date/types';
 import type { FieldErrors } from '../../form/validation';
+import { parseInteger } from '../../text/parseDecimal';
 import type { MedicationSchedule } from './types';
 
 const MAX_WEEK_COUNT = 52;
 const FIRST_TIME: LocalTime = '08:00';
 
-/** The initial values of successive time inputs. Their number is the limit of times per day. */
+/** The initial values of successive time inputs. */
 const INITIAL_TIMES: LocalTime[] = [FIRST_TIME, '20:00', '14:00', '22:00', '12:00', '18:00', '10:00', '16:00'];
+
+export const MAX_TIMES_PER_DAY = INITIAL_TIMES.length;
 
 /** Holds the inputs of every kind, so that switching between kinds loses nothing. */
 export interface ScheduleValues {
@@ -30,7 +33,7 @@ export function toScheduleValues(schedule: MedicationSchedule | null): ScheduleV
 
 /** Returns the initial value of one more time input, or undefined if `times` is at its limit. */
 export function getAdditionalTime(times: readonly LocalTime[]): LocalTime | undefined {
-  return times.length < INITIAL_TIMES.length ? INITIAL_TIMES.find(time => !times.includes(time)) : undefined;
+  return times.length < MAX_TIMES_PER_DAY ? INITIAL_TIMES.find(time => !times.includes(time)) : undefined;
 }
 
 export function getScheduleErrors(values: ScheduleValues): FieldErrors<ScheduleField> {
@@ -38,8 +41,8 @@ export function getScheduleErrors(values: ScheduleValues): FieldErrors<ScheduleF
   const errors: FieldErrors<ScheduleField> = {};
   if (scheduleKind === 'weekdays' && isoWeekdays.length === 0) errors.isoWeekdays = 'Choose at least one day.';
   if (scheduleKind === 'every-n-weeks') {
-    const weekCount = Number(weekCountText);
-    if (!/^\d+$/.test(weekCountText.trim()) || weekCount < 1 || weekCount > MAX_WEEK_COUNT) {
+    const weekCount = parseInteger(weekCountText) ?? 0;
+    if (weekCount < 1 || weekCount > MAX_WEEK_COUNT) {
       errors.weekCountText = `The interval must be a whole number of weeks from 1 to ${MAX_WEEK_COUNT}.`;
     }
   }
@@ -62,6 +65,6 @@ export function toSchedule(values: ScheduleValues): MedicationSchedule | null {
     case 'weekdays':
       return { kind, isoWeekdays: [...isoWeekdays].sort(), times: [...times].sort() };
     case 'every-n-weeks':
-      return { kind, weekCount: Number(weekCountText), time: times[0] ?? FIRST_TIME };
+      return { kind, weekCount: parseInteger(weekCountText) ?? 0, time: times[0] ?? FIRST_TIME };
   }
 }

@@ -7,17 +7,38 @@ export type MedicationSchedule =
   | { kind: 'every-n-weeks'; weekCount: number; time: LocalTime }
   | { kind: 'as-needed' };
 
-/** One medication at one dose, from `startDate` to `stopDate` inclusive. */
-export interface Medication {
+export interface PeriodEnd {
+  /** The last day, or null while the period continues. */
+  endDate: LocalDate | null;
+  /** Null exactly if `endDate` is. After `changed`, the next period starts on the following day. */
+  endKind: 'changed' | 'stopped' | null;
+  /** Free text, which may be empty. */
+  endReason: string;
+}
+
+/** The days on which a medication has one dose and one schedule. */
+export interface MedicationPeriod extends PeriodEnd {
   id: string;
-  /** Shared by the rows that "Change dose" creates from one another. */
-  seriesId: string;
-  name: string;
   dose: string;
+  /** Free text, shown only if `schedule` is null. */
   frequency: string;
   schedule: MedicationSchedule | null;
   startDate: LocalDate;
-  stopDate: LocalDate | null;
+  /** The due date from which an every-N-weeks schedule counts. If null, it follows the last dose or `startDate`. */
+  dueDate: LocalDate | null;
+}
+
+export interface Medication {
+  id: string;
+  name: string;
+  /** In order of `startDate`, without overlap. */
+  periods: [MedicationPeriod, ...MedicationPeriod[]];
+}
+
+/** One due date and time of one drug. */
+export interface Slot {
+  date: LocalDate;
+  time: LocalTime;
 }
 
 export type IntakeStatus = 'taken' | 'skipped';
@@ -25,32 +46,49 @@ export type IntakeStatus = 'taken' | 'skipped';
 export interface MedicationIntake extends TimedRecord {
   medicationId: string;
   status: IntakeStatus;
-  /** The schedule's time of day that this intake answers, or null for an unscheduled intake. */
-  scheduledTime: LocalTime | null;
+  /** The slot that it was recorded for. Without one, it answers any open slot of its date. */
+  slot: Slot | null;
+  /** An extra dose has no `slot` and answers none. */
+  isExtra: boolean;
+}
+
+/** A medication with the intakes that decide its slots in some range, oldest first. None is future-dated. */
+export interface MedicationLog {
+  medication: Medication;
+  intakes: MedicationIntake[];
+}
+
+export interface MedicationSlot extends Slot {
+  period: MedicationPeriod;
+  /** Null while the slot is open. */
+  intake: MedicationIntake | null;
+}
+
+/** `takenCount`, `skippedCount` and `unansweredCount` add up to `scheduledCount`. */
+export interface PeriodCounts {
+  periodId: string;
+  scheduledCount: number;
+  takenCount: number;
+  skippedCount: number;
+  unansweredCount: number;
+  /** The doses taken that answer no slot, as every dose of an as-needed medication. */
+  unscheduledCount: number;
 }
 
 export interface IntakeCounts {
-  medicationId: string;
-  takenCount: number;
-  skippedCount: number;
+  /** One item for each period that has a day in the range. */
+  periodCounts: PeriodCounts[];
+  /** The doses taken on a day that no period includes. */
+  outsideCount: number;
 }
 
-/** One medication across its dose changes. */
-export interface MedicationSeries {
-  id: string;
-  name: string;
-  /** In order of `startDate`. */
-  rows: [Medication, ...Medication[]];
-  lastTakenDate: LocalDate | null;
-  lastSkippedDate: LocalDate | null;
-  /** The intakes dated yesterday or later. */
-  recentIntakes: MedicationIntake[];
-}
-
-/** A scheduled intake that has been neither taken nor skipped. */
-export interface DueIntake {
+/** A medication in one range of dates. */
+export interface MedicationOverview {
   medication: Medication;
-  scheduledTime: LocalTime;
-  /** Earlier than the requested date if an every-N-weeks medication is overdue. */
-  dueDate: LocalDate;
+  /** The last dose up to the end of the range. It may precede the range. */
+  lastTakenDate: LocalDate | null;
+  /** Empty unless the medication has a weekly or rarer schedule. */
+  takenDates: LocalDate[];
 }
+
+export type MedicationSummary = MedicationOverview & IntakeCounts;

@@ -1,18 +1,17 @@
 import fc from 'fast-check';
 
-import { buildMedication } from '../../../../test/builders';
-import { buildIntake, buildSeries } from '../../../../test/medicationBuilders';
+import { buildIntake, buildMedication } from '../../../../test/medicationBuilders';
 import { createFakeClock } from '../../../../test/platform/fakeClock';
 import { addDays } from '../../date/localDate';
 import { buildReminderSchedule, MAX_REMINDER_COUNT } from './buildReminderSchedule';
-import { parseReminderKind } from './reminderKinds';
+import { parseReminderId } from './reminderKinds';
 import { DEFAULT_REMINDER_SETTINGS } from './reminderSettings';
 
 const IOS_PENDING_LIMIT = 60;
 const EMPTY_SOURCES = {
   loggedDates: [],
   lastCheckInDate: null,
-  medicationSeries: [],
+  logs: [],
   taperChangeDates: [],
   steroidDoseDates: [],
 };
@@ -23,16 +22,15 @@ function buildSchedule(settings, sources = {}, clock = createFakeClock('2027-01-
 }
 
 const listUtcTimes = schedule => schedule.map(({ deliverAt }) => new Date(deliverAt).toISOString().slice(0, 16));
+const buildLog = (medication, intakes = []) => ({ medication, intakes });
 const buildDaily = (times, overrides = {}) =>
   buildMedication('2026-01-01', { schedule: { kind: 'daily', times }, ...overrides });
 
-test('nothing is scheduled by default', () => {
-  expect(
-    buildSchedule({}, { medicationSeries: [buildSeries([buildDaily(['20:00'])])], taperChangeDates: ['2027-01-09'] }),
-  ).toEqual([]);
+test('buildReminderSchedule with the default settings returns nothing', () => {
+  expect(buildSchedule({}, { logs: [buildLog(buildDaily(['20:00']))], taperChangeDates: ['2027-01-09'] })).toEqual([]);
 });
 
-test('the daily log skips a logged day', () => {
+test('buildReminderSchedule omits the daily log of a logged day', () => {
   expect(listUtcTimes(buildSchedule({ isLogEnabled: true }))[0]).toBe('2027-01-07T20:00');
   expect(listUtcTimes(buildSchedule({ isLogEnabled: true }, { loggedDates: ['2027-01-07'] }))[0]).toBe(
     '2027-01-08T20:00',
@@ -43,24 +41,26 @@ test.each([
   [null, '2027-01-10T18:00'],
   ['2027-01-06', '2027-01-10T18:00'],
   ['2027-01-07', '2027-01-17T18:00'],
-])('with the last check-in on %s, the next Sunday reminder is at %s', (lastCheckInDate, expectedTime) => {
+])('buildReminderSchedule with the last check-in on %s starts on Sunday %s', (lastCheckInDate, expectedTime) => {
   expect(listUtcTimes(buildSchedule({ isCheckInEnabled: true }, { lastCheckInDate }))[0]).toBe(expectedTime);
 });
 
-test('a taper change is skipped once its day has a dose record', () => {
+test('buildReminderSchedule omits a taper change once its day has a dose record', () => {
   const sources = { taperChangeDates: ['2027-01-07', '2027-01-21'], steroidDoseDates: ['2027-01-07'] };
   expect(listUtcTimes(buildSchedule({ isPlanEnabled: true, planTime: '15:00' }, sources))).toEqual([
     '2027-01-21T15:00',
   ]);
 });
 
-test('medications share a reminder, skip what is recorded and end on their stop date', () => {
-  const twiceDaily = buildDaily(['08:00', '20:00'], { stopDate: '2027-01-08' });
-  const medicationSeries = [
-    buildSeries([twiceDaily], [buildIntake(twiceDaily, '2027-01-07', { scheduledTime: '20:00', status: 'skipped' })]),
-    buildSeries([buildDaily(['08:00'], { stopDate: '2027-01-09' })]),
+test('buildReminderSchedule merges medications by time, and omits answered slots and those after a stop', () => {
+  const twiceDaily = buildDaily(['08:00', '20:00'], { endDate: '2027-01-08' });
+  const logs = [
+    buildLog(twiceDaily, [
+      buildIntake(twiceDaily, '2027-01-07', { slot: { date: '2027-01-07', time: '20:00' }, status: 'skipped' }),
+    ]),
+    buildLog(buildDaily(['08:00'], { endDate: '2027-01-09' })),
   ];
-  expect(listUtcTimes(buildSchedule({ isDueEnabled: true }, { medicationSeries }))).toEqual([
+  expect(listUtcTimes(buildSchedule({ isDueEnabled: true }, { logs }))).toEqual([
     '2027-01-08T08:00',
     '2027-01-08T20:00',
     '2027-01-09T08:00',
@@ -71,14 +71,14 @@ test.each([
   ['skipped', '2027-03-13T00:00-05:00', '02:30', ['2027-03-13T07:30', '2027-03-14T07:30', '2027-03-15T06:30']],
   ['repeated', '2027-11-06T00:00-04:00', '01:30', ['2027-11-06T05:30', '2027-11-07T05:30', '2027-11-08T06:30']],
 ])(
-  'a time that is %s by daylight saving is delivered once and returns the next day',
+  'buildReminderSchedule delivers a time that is %s by daylight saving once',
   (_title, now, logTime, expectedTimes) => {
     const schedule = buildSchedule({ isLogEnabled: true, logTime }, {}, createFakeClock(now, 'America/New_York'));
     expect(listUtcTimes(schedule).slice(0, 3)).toEqual(expectedTimes);
   },
 );
 
-test('an open-ended schedule prompts for renewal, then ends in a weekly notice', () => {
+test('buildReminderSchedule of an open-ended schedule prompts for renewal, then ends in a weekly notice', () => {
   const schedule = buildSchedule({ isLogEnabled: true });
   expect(schedule[0].body).not.toContain('Open Firn');
   expect(schedule.at(-2)).toMatchObject({
@@ -89,15 +89,15 @@ test('an open-ended schedule prompts for renewal, then ends in a weekly notice',
   expect(schedule.at(-1)).toMatchObject({ title: 'Your reminders are paused', repeat: 'weekly' });
 });
 
-test('no id or text names a drug, dose or symptom', () => {
-  const sources = { medicationSeries: [buildSeries([buildDaily(['08:00'])])], taperChangeDates: ['2027-01-09'] };
+test('buildReminderSchedule names no drug, dose or symptom in an id or text', () => {
+  const sources = { logs: [buildLog(buildDaily(['08:00']))], taperChangeDates: ['2027-01-09'] };
   const schedule = buildSchedule(ALL_ENABLED, sources);
-  expect(new Set(schedule.map(({ id }) => parseReminderKind(id))).size).toBe(5);
+  expect(new Set(schedule.map(({ id }) => parseReminderId(id).kind)).size).toBe(5);
   expect(JSON.stringify(schedule)).not.toMatch(/methotrexate|\bmg\b|steroid|taper|fatigue|fss|symptom|sarcoid/i);
-  expect(JSON.stringify(schedule)).not.toContain(sources.medicationSeries[0].id);
+  expect(JSON.stringify(schedule)).not.toContain(sources.logs[0].medication.id);
 });
 
-test('in any time zone, the schedule is the start of a day-by-day list of wall-clock times, within the iOS limit', () => {
+test('buildReminderSchedule in any time zone returns the start of a day-by-day list of wall-clock times, within the iOS limit', () => {
   // No time here lies in a daylight-saving transition of these zones.
   const times = ['04:00', '08:00', '12:30', '20:00', '22:45'];
   const scenario = fc.record({
@@ -130,14 +130,14 @@ test('in any time zone, the schedule is the start of a day-by-day list of wall-c
 
       const schedule = buildSchedule(
         { isLogEnabled: logTime !== null, logTime, isDueEnabled: true },
-        { medicationSeries: [buildSeries([buildDaily(dueTimes, { stopDate: addDays(today, remainingDays) })])] },
+        { logs: [buildLog(buildDaily(dueTimes, { endDate: addDays(today, remainingDays) }))] },
         createFakeClock(now, timeZone),
       );
 
       expect(schedule.map(({ deliverAt }) => wallClockFormat.format(deliverAt))).toEqual(
         expectedTimes.slice(0, MAX_REMINDER_COUNT + 1),
       );
-      expect(schedule.some(({ id }) => parseReminderKind(id) === 'paused')).toBe(
+      expect(schedule.some(({ id }) => parseReminderId(id).kind === 'paused')).toBe(
         expectedTimes.length > MAX_REMINDER_COUNT,
       );
       expect(new Set(schedule.map(({ id }) => id)).size).toBe(schedule.length);

@@ -1,10 +1,13 @@
+import { groupBy } from '../../collection/groupBy';
 import { addDays } from '../../date/localDate';
-import { getToday, resolveRecordTime } from '../../date/recordTime';
-import type { Clock, Instant, LocalDate, LocalTime } from '../../date/types';
-import { listUpcomingIntakes } from '../medication/dueIntakes';
+import { getCurrentRecordTime, getToday, resolveRecordTime } from '../../date/recordTime';
+import type { Clock, Instant, LocalDate } from '../../date/types';
 import { getWeeklyRecurrence, listRecurrenceDates } from '../medication/recurrence';
-import type { MedicationSeries } from '../medication/types';
-import { createReminderId, REMINDER_TEXTS, type ReminderKind } from './reminderKinds';
+import { MAX_TIMES_PER_DAY } from '../medication/scheduleForm';
+import { listUpcomingSlots } from '../medication/slots';
+import type { TreatmentRecords } from '../routine/getTreatmentDay';
+import { listRemindableGroups } from '../routine/routineGroups';
+import { createReminderId, REMINDER_TEXTS, type ReminderOccurrence } from './reminderKinds';
 import type { ReminderSettings } from './reminderSettings';
 
 /** iOS holds 60 pending notifications. The other 6 are left for the weekly repeats of the `paused` notice. */
@@ -21,10 +24,9 @@ const SOURCE_DAY_COUNT = MAX_REMINDER_COUNT + 2;
 const EARLY_CHECK_IN_DAYS = 3;
 
 /** What the schedule needs from the journal. The date lists hold no date before today. */
-export interface ReminderSources {
+export interface ReminderSources extends TreatmentRecords {
   loggedDates: LocalDate[];
   lastCheckInDate: LocalDate | null;
-  medicationSeries: MedicationSeries[];
   taperChangeDates: LocalDate[];
   steroidDoseDates: LocalDate[];
 }
@@ -35,15 +37,18 @@ export interface Reminder {
   body: string;
   deliverAt: Instant;
   repeat: 'none' | 'weekly';
+  hasActions: boolean;
 }
 
-interface Occurrence {
-  kind: ReminderKind;
-  date: LocalDate;
-  time: LocalTime;
+interface ResolvedOccurrence extends ReminderOccurrence {
+  deliverAt: Instant;
 }
 
-type OccurrenceLister = (settings: ReminderSettings, sources: ReminderSources, today: LocalDate) => Occurrence[];
+type OccurrenceLister = (
+  settings: ReminderSettings,
+  sources: ReminderSources,
+  today: LocalDate,
+) => ReminderOccurrence[];
 
 const listLogOccurrences: OccurrenceLister = ({ logTime }, { loggedDates }, today) =>
   listRecurrenceDates({ firstDate: today, intervalDays: 1 }, SOURCE_DAY_COUNT + loggedDates.length)
@@ -56,33 +61,47 @@ const listCheckInOccurrences: OccurrenceLister = ({ checkInIsoWeekday, checkInTi
   return listRecurrenceDates(recurrence, SOURCE_DAY_COUNT).map(date => ({ kind: 'check-in', date, time: checkInTime }));
 };
 
-const listDueOccurrences: OccurrenceLister = (_settings, { medicationSeries }, today) =>
-  medicationSeries
-    .flatMap(series => listUpcomingIntakes(series, today, SOURCE_DAY_COUNT))
-    .map(({ dueDate, scheduledTime }) => ({ kind: 'due', date: dueDate, time: scheduledTime }));
+const listDueOccurrences: OccurrenceLister = (_settings, { logs }, today) =>
+  logs
+    .flatMap(log => listUpcomingSlots(log, today, SOURCE_DAY_COUNT + MAX_TIMES_PER_DAY))
+    .map(({ date, time }) => ({ kind: 'due', date, time }));
 
 const listPlanOccurrences: OccurrenceLister = ({ planTime }, { taperChangeDates, steroidDoseDates }) =>
   taperChangeDates
     .filter(date => !steroidDoseDates.includes(date))
     .map(date => ({ kind: 'plan', date, time: planTime }));
 
-function createReminder(kind: ReminderKind, deliverAt: Instant): Reminder {
+function createReminder(occurrence: ResolvedOccurrence): Reminder {
+  const { kind, deliverAt } = occurrence;
   const repeat = kind === 'paused' ? 'weekly' : 'none';
-  return { id: createReminderId(kind, deliverAt), ...REMINDER_TEXTS[kind], deliverAt, repeat };
+  return { id: createReminderId(occurrence), ...REMINDER_TEXTS[kind], deliverAt, repeat, hasActions: kind === 'due' };
 }
 
-/** Returns the first `count` future `occurrences` in order. Those of one kind at one instant become one reminder. */
-function resolveOccurrences(occurrences: readonly Occurrence[], count: number, clock: Clock): Reminder[] {
-  const remindersById = new Map<string, Reminder>();
+/** Returns the first `count` future `occurrences` in order. Those of one kind at one time become one. */
+function resolveOccurrences(
+  occurrences: readonly ReminderOccurrence[],
+  count: number,
+  clock: Clock,
+): ResolvedOccurrence[] {
+  const occurrencesByDate = groupBy(occurrences, occurrence => occurrence.date);
+  const resolved: ResolvedOccurrence[] = [];
   // Resolving a time zone is slow without a JIT, so only the days that are needed are resolved.
-  for (const date of [...new Set(occurrences.map(occurrence => occurrence.date))].sort()) {
-    if (remindersById.size >= count) break;
-    for (const { kind, time } of occurrences.filter(occurrence => occurrence.date === date)) {
-      const reminder = createReminder(kind, resolveRecordTime(date, time, clock).instant);
-      if (reminder.deliverAt > clock.getNow()) remindersById.set(reminder.id, reminder);
+  for (const date of [...occurrencesByDate.keys()].sort()) {
+    if (resolved.length >= count) break;
+    for (const [occurrence] of groupBy(occurrencesByDate.get(date) ?? [], createReminderId).values()) {
+      const deliverAt = resolveRecordTime(date, occurrence.time, clock).instant;
+      if (deliverAt > clock.getNow()) resolved.push({ ...occurrence, deliverAt });
     }
   }
-  return [...remindersById.values()].sort((left, right) => left.deliverAt - right.deliverAt).slice(0, count);
+  return resolved.sort((left, right) => left.deliverAt - right.deliverAt).slice(0, count);
+}
+
+/** Returns the ids of the delivered `due` reminders that are not stale and still have an open slot. */
+export function listUnansweredIds(records: TreatmentRecords, clock: Clock): string[] {
+  return listRemindableGroups(records, getCurrentRecordTime(clock))
+    .filter(({ slots }) => slots.some(slot => slot.status === 'due'))
+    .filter(({ date, time }) => resolveRecordTime(date, time, clock).instant <= clock.getNow())
+    .map(({ date, time }) => createReminderId({ kind: 'due', date, time }));
 }
 
 /**
@@ -99,10 +118,11 @@ export function buildReminderSchedule(settings: ReminderSettings, sources: Remin
     settings.isPlanEnabled && listPlanOccurrences,
   ].flatMap(listOccurrences => (listOccurrences ? listOccurrences(settings, sources, today) : []));
 
-  const reminders = resolveOccurrences(occurrences, MAX_REMINDER_COUNT + 1, clock);
-  if (reminders.length <= MAX_REMINDER_COUNT) return reminders;
-  return reminders.map((reminder, index) => {
-    if (index === MAX_REMINDER_COUNT) return createReminder('paused', reminder.deliverAt);
+  const resolved = resolveOccurrences(occurrences, MAX_REMINDER_COUNT + 1, clock);
+  if (resolved.length <= MAX_REMINDER_COUNT) return resolved.map(createReminder);
+  return resolved.map((occurrence, index) => {
+    if (index === MAX_REMINDER_COUNT) return createReminder({ ...occurrence, kind: 'paused' });
+    const reminder = createReminder(occurrence);
     const shouldPrompt = index >= MAX_REMINDER_COUNT - RENEWAL_PROMPT_COUNT;
     return shouldPrompt ? { ...reminder, body: `${reminder.body} ${RENEWAL_PROMPT}` } : reminder;
   });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { HistoryScreen } from '../../history/HistoryScreen';
 import type { TabParams } from '../../routes/routeParams';
 import { TodayScreen } from '../../today/TodayScreen';
-import { useReminderNavigation } from '../../treatment/reminders/useReminderNavigation';
+import { ReminderResponder } from '../../treatment/reminders/ReminderResponder';
 import { MoreScreen } from '../more/MoreScreen';
 import { createLazyScreen } from './createLazyScreen';
 import { TabBar } from './TabBar';
@@ -14,13 +14,15 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const InsightsScreen = createLazyScreen(async () => (await import('../../insights/InsightsScreen')).InsightsScreen);
 
 export function TabNavigator(): ReactNode {
-  useReminderNavigation();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
-      <Tabs.Screen name="Insights" component={InsightsScreen} />
-      <Tabs.Screen name="More" getComponent={() => MoreScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+        <Tabs.Screen name="Today" component={TodayScreen} />
+        <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+        <Tabs.Screen name="Insights" component={InsightsScreen} />
+        <Tabs.Screen name="More" getComponent={() => MoreScreen} />
+      </Tabs.Navigator>
+      <ReminderResponder />
+    </>
   );
 }

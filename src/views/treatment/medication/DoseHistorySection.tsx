@@ -1,46 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { RecordCounts } from '../../../api/treatment/medication/intakeQueries';
 import { ListRow } from '../../../component/layout/ListRow';
 import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
-import { useDateFormatter } from '../../../component/platform/PlatformProvider';
+import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useCountSeriesIntakesQuery } from '../../../redux/treatment/medicationEndpoints';
+import { useCountRecordsByPeriodQuery } from '../../../redux/treatment/medicationEndpoints';
 import { joinDetails } from '../../../utils/text/format';
-import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
-import type { IntakeCounts, Medication, MedicationSeries } from '../../../utils/treatment/medication/types';
+import { describePeriod } from '../../../utils/treatment/medication/describeSchedule';
+import { describePeriodEnd } from '../../../utils/treatment/medication/medicationStatus';
+import type { Medication, MedicationPeriod } from '../../../utils/treatment/medication/types';
 
-function DoseRow({ row, counts }: { row: Medication; counts: IntakeCounts | undefined }): ReactNode {
+interface PeriodRowProps {
+  medicationId: string;
+  period: MedicationPeriod;
+  counts: RecordCounts | undefined;
+}
+
+function formatCounts({ takenCount, skippedCount }: RecordCounts): string {
+  return `${takenCount} taken · ${skippedCount} skipped`;
+}
+
+function PeriodRow({ medicationId, period, counts }: PeriodRowProps): ReactNode {
   const { navigate } = useNavigation();
   const { formatMediumDate, formatRange, formatTime } = useDateFormatter();
-  const { id, seriesId, dose, startDate, stopDate } = row;
-  const title = joinDetails([dose || 'No dose entered', describeFrequency(row, formatTime)]);
-  const period = stopDate ? formatRange({ startDate, endDate: stopDate }) : `From ${formatMediumDate(startDate)}`;
-  const countsText = counts && `${counts.takenCount} taken · ${counts.skippedCount} skipped`;
+  const { startDate, endDate } = period;
+  const title = describePeriod(period, formatTime) || 'No dose entered';
+  const dates = endDate ? formatRange({ startDate, endDate }) : `From ${formatMediumDate(startDate)}`;
+  const details = joinDetails([counts && formatCounts(counts), describePeriodEnd(period, useToday())]);
   return (
     <ListRow
       title={title}
-      subtitle={period}
-      accessibleName={[title, period, countsText].filter(Boolean).join(', ')}
-      onPress={() => navigate('MedicationForm', { seriesId, medicationId: id })}
+      subtitle={dates}
+      accessibleName={[title, dates, details].filter(Boolean).join(', ')}
+      onPress={() => navigate('MedicationForm', { medicationId, periodId: period.id })}
     >
-      {countsText && <Text variant="secondary">{countsText}</Text>}
+      {details ? <Text variant="secondary">{details}</Text> : null}
     </ListRow>
   );
 }
 
-export function DoseHistorySection({ series }: { series: MedicationSeries }): ReactNode {
-  const intakeCounts = useCountSeriesIntakesQuery(series.id).data;
+export function DoseHistorySection({ medication }: { medication: Medication }): ReactNode {
+  const recordCounts = useCountRecordsByPeriodQuery(medication.id).data;
+  const findCounts = (periodId: string | null): RecordCounts | undefined =>
+    recordCounts?.find(counts => counts.periodId === periodId);
+  const outsideCounts = findCounts(null);
   return (
     <Section title="Dose history">
       <PagedListCard
-        items={[...series.rows].reverse()}
+        items={[...medication.periods].reverse()}
         pluralNoun="doses"
-        renderItem={row => (
-          <DoseRow key={row.id} row={row} counts={intakeCounts?.find(counts => counts.medicationId === row.id)} />
+        renderItem={period => (
+          <PeriodRow key={period.id} medicationId={medication.id} period={period} counts={findCounts(period.id)} />
         )}
       />
+      {outsideCounts && <Text variant="secondary">{`Outside these dates: ${formatCounts(outsideCounts)}`}</Text>}
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 
 import type { IntakeFormData } from '../../../api/treatment/medication/loadIntakeForm';
+import { Notice } from '../../../component/feedback/Notice';
 import { RadioChips } from '../../../component/form/ChipGroup';
 import { RecordTimeField } from '../../../component/form/DateTimeFields';
 import { Field } from '../../../component/form/Field';
@@ -9,38 +10,56 @@ import { createOptions } from '../../../component/form/options';
 import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
-import { useGetIntakeFormQuery, useSaveIntakeMutation } from '../../../redux/treatment/medicationEndpoints';
-import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { createIntake } from '../../../utils/treatment/medication/createIntake';
-import { validateIntake } from '../../../utils/treatment/medication/intakeForm';
-import { getRowForDate } from '../../../utils/treatment/medication/seriesRows';
+import { useGetIntakeFormQuery, useGetNearbyLogQuery } from '../../../redux/treatment/medicationEndpoints';
+import { getCurrentRecordTime, validateRecordTime } from '../../../utils/date/recordTime';
+import type { RecordTime } from '../../../utils/date/types';
+import { toValidationResult } from '../../../utils/form/validation';
+import {
+  type IntakeValues,
+  listSlotChoices,
+  toIntake,
+  toIntakeValues,
+} from '../../../utils/treatment/medication/intakeForm';
+import { findActivePeriod, getPeriodForDate } from '../../../utils/treatment/medication/periods';
 import type { IntakeStatus } from '../../../utils/treatment/medication/types';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
 import type { RootScreenProps } from '../../routes/routeParams';
+import { SlotField } from './SlotField';
+import { useIntakeSaving } from './useIntakeSaving';
 
 const TITLE = 'Medication record';
 const STATUS_OPTIONS = createOptions<IntakeStatus>({ taken: 'Taken', skipped: 'Skipped' });
 
-function IntakeForm({ series, storedIntake }: IntakeFormData): ReactNode {
+function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   const { clock } = usePlatform();
-  const [saveIntake] = useSaveIntakeMutation();
+  const saveIntake = useIntakeSaving();
   const getDeletion = useRecordDeletion();
   const form = useRecordForm({
-    getInitialValues: () =>
-      storedIntake ?? createIntake({ medication: series.rows[0] }, 'taken', getCurrentRecordTime(clock)),
-    validateValues: intake => validateIntake(intake, storedIntake, series, clock.getNow()),
-    saveRecord: intake => saveIntake(intake).unwrap(),
-    successMessage: `${TITLE} saved`,
+    getInitialValues: (): IntakeValues =>
+      storedIntake
+        ? toIntakeValues(storedIntake)
+        : { status: 'taken', time: getCurrentRecordTime(clock), slotKey: null },
+    validateValues: input => toValidationResult({ time: validateRecordTime(input.time, clock.getNow()) }, () => input),
+    saveRecord: (input: IntakeValues) => saveIntake(medication, input, storedIntake),
+    successMessage: 'Medication record saved',
   });
   const { values, errors, updateValues } = form;
+  const { localDate } = values.time;
+  const log = useGetNearbyLogQuery({ medication, date: localDate, excludedIntakeId: storedIntake?.id }).currentData;
+  const slot = log ? toIntake(values, log, storedIntake).slot : null;
+  const date = slot?.date ?? localDate;
+
+  function changeTime(time: RecordTime): void {
+    updateValues({ time, slotKey: time.localDate === localDate ? values.slotKey : null });
+  }
 
   return (
     <RecordFormScreen title={TITLE} form={form} deletion={storedIntake && getDeletion('intake', storedIntake.id)}>
       <ListCard>
-        <ListRow icon={Tablets} title={series.name} subtitle={getRowForDate(series, values.time.localDate).dose} />
+        <ListRow icon={Tablets} title={medication.name} subtitle={getPeriodForDate(medication, date).dose} />
       </ListCard>
       <Field label="Status">
         <RadioChips
@@ -50,7 +69,19 @@ function IntakeForm({ series, storedIntake }: IntakeFormData): ReactNode {
           onChange={status => updateValues({ status })}
         />
       </Field>
-      <RecordTimeField value={values.time} error={errors.time} onChange={time => updateValues({ time })} />
+      <RecordTimeField value={values.time} error={errors.time} onChange={changeTime} />
+      {log && (
+        <SlotField
+          slots={listSlotChoices(log, values.time, storedIntake)}
+          value={slot}
+          onChange={slotKey => updateValues({ slotKey })}
+        />
+      )}
+      {!findActivePeriod(medication, date) && (
+        <Notice
+          message={`This day is before ${medication.name} starts, or after it was stopped. You can still save the record.`}
+        />
+      )}
     </RecordFormScreen>
   );
 }

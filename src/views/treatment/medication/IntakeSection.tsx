@@ -9,46 +9,71 @@ import { ListCard } from '../../../component/layout/Card';
 import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { ListRow } from '../../../component/layout/ListRow';
 import { Section } from '../../../component/layout/Section';
-import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
+import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
+import { useGetLastTakenDateQuery } from '../../../redux/treatment/medicationEndpoints';
 import { useGetReminderStateQuery } from '../../../redux/treatment/reminderEndpoints';
+import { getCurrentRecordTime } from '../../../utils/date/recordTime';
 import { describeSchedule } from '../../../utils/treatment/medication/describeSchedule';
-import { listCurrentDueIntakes, listUpcomingIntakes } from '../../../utils/treatment/medication/dueIntakes';
-import { findActiveRow } from '../../../utils/treatment/medication/seriesRows';
-import { getCurrentRow } from '../../../utils/treatment/medication/seriesStatus';
-import type { DueIntake, MedicationSeries } from '../../../utils/treatment/medication/types';
-import { useIntakeRecorder } from './useIntakeRecorder';
-import { useIsOvernight } from './useIsOvernight';
+import { getCurrentPeriod, isMedicationStopped } from '../../../utils/treatment/medication/medicationStatus';
+import { findActivePeriod } from '../../../utils/treatment/medication/periods';
+import { findNextSlot } from '../../../utils/treatment/medication/slots';
+import type { Medication, MedicationLog, Slot } from '../../../utils/treatment/medication/types';
+import { useAction } from '../../hooks/useAction';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
+import { useIntakeSaving } from './useIntakeSaving';
 
-export function IntakeSection({ series }: { series: MedicationSeries }): ReactNode {
+function TakenNowButton({ medication }: { medication: Medication }): ReactNode {
+  const { clock } = usePlatform();
+  const saveIntake = useIntakeSaving();
+  const getDeletion = useRecordDeletion();
+  const runAction = useAction();
+
+  function recordIntake(): void {
+    const values = { status: 'taken', time: getCurrentRecordTime(clock), slotKey: null } as const;
+    let intakeId: string | false;
+    void runAction(async () => (intakeId = await saveIntake(medication, values, null)), {
+      successMessage: `${medication.name} taken`,
+      undo: async () => intakeId && getDeletion('intake', intakeId).deleteRecord(),
+    });
+  }
+
+  return <Button variant="secondary" isCompact label="Taken now" onPress={recordIntake} />;
+}
+
+export function IntakeSection({ log }: { log: MedicationLog }): ReactNode {
+  const { medication } = log;
   const { navigate } = useNavigation();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const today = useToday();
-  const recordIntake = useIntakeRecorder();
   const reminders = useGetReminderStateQuery().data;
-  const { schedule } = getCurrentRow(series, today);
-  const activeRow = findActiveRow(series, today);
-  const [dueIntake] = listCurrentDueIntakes([series], today, useIsOvernight());
-  const overdueIntake = dueIntake && dueIntake.dueDate < today ? dueIntake : undefined;
-  const nextIntake = dueIntake ?? listUpcomingIntakes(series, today, 1)[0];
+  const lastTakenDate = useGetLastTakenDateQuery(medication.id).data;
+  const { schedule } = getCurrentPeriod(log, today);
+  const nextSlot = findNextSlot(log, today);
 
-  function describeDueIntake({ dueDate, scheduledTime }: DueIntake): string {
-    return `${dueDate < today ? 'Due since' : 'Next'}: ${formatRelativeDate(dueDate, today)}, ${formatTime(scheduledTime)}`;
+  function describeNextSlot({ date, time }: Slot): string {
+    return `${date < today ? 'Due since' : 'Next'}: ${formatRelativeDate(date, today)}, ${formatTime(time)}`;
   }
 
   return (
     <Section title="Schedule">
       <ListCard>
-        <ListRow
-          icon={CalendarClock}
-          title={schedule ? describeSchedule(schedule, formatTime) : 'No schedule'}
-          subtitle={nextIntake && describeDueIntake(nextIntake)}
-        />
+        {isMedicationStopped(log, today) ? (
+          <ListRow icon={CalendarClock} title="Nothing is due" />
+        ) : (
+          <ListRow
+            icon={CalendarClock}
+            title={schedule ? describeSchedule(schedule, formatTime) : 'No schedule'}
+            subtitle={nextSlot && describeNextSlot(nextSlot)}
+          />
+        )}
         <ListRow
           icon={Check}
           title="Last taken"
-          subtitle={series.lastTakenDate ? formatRelativeDate(series.lastTakenDate, today) : 'Not recorded yet'}
+          subtitle={
+            lastTakenDate === null ? 'Not recorded yet' : lastTakenDate && formatRelativeDate(lastTakenDate, today)
+          }
         />
-        {nextIntake && reminders && (
+        {nextSlot && reminders && (
           <ListRow
             icon={Bell}
             title="Reminders"
@@ -58,23 +83,13 @@ export function IntakeSection({ series }: { series: MedicationSeries }): ReactNo
         )}
       </ListCard>
       <EqualColumns>
-        {activeRow && (
-          <Button
-            variant="secondary"
-            isCompact
-            label="Taken now"
-
-            onPress={() => recordIntake(overdueIntake ?? { medication: activeRow }, 'taken')}
-          />
-        )}
-        {series.rows[0].startDate <= today && (
-          <Button
-            variant="secondary"
-            isCompact
-            label="Record earlier"
-            onPress={() => navigate('IntakeForm', { seriesId: series.id })}
-          />
-        )}
+        {findActivePeriod(medication, today) && <TakenNowButton medication={medication} />}
+        <Button
+          variant="secondary"
+          isCompact
+          label="Record earlier"
+          onPress={() => navigate('IntakeForm', { medicationId: medication.id })}
+        />
       </EqualColumns>
     </Section>
   );

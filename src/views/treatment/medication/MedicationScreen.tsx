@@ -4,11 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Screen } from '../../../component/layout/Screen';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import {
-  useDeleteMedicationSeriesMutation,
-  useListMedicationSeriesQuery,
-} from '../../../redux/treatment/medicationEndpoints';
-import { SERIES_DELETION_TEXT } from '../../../utils/treatment/medication/deletionTexts';
+import { useListCurrentLogsQuery } from '../../../redux/treatment/medicationEndpoints';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { DeleteButton } from '../../recordForm/RecordFormScreen';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { DoseHistorySection } from './DoseHistorySection';
@@ -16,11 +13,11 @@ import { IntakeSection } from './IntakeSection';
 import { MedicationSummary } from './MedicationSummary';
 
 export function MedicationScreen({ navigation, route }: RootScreenProps<'Medication'>): ReactNode {
-  const { seriesId } = route.params;
-  const query = useListMedicationSeriesQuery(useToday());
-  const [deleteSeries] = useDeleteMedicationSeriesMutation();
-  const series = query.data?.find(({ id }) => id === seriesId);
-  const shouldClose = useIsFocused() && query.isSuccess && !series;
+  const { medicationId } = route.params;
+  const query = useListCurrentLogsQuery(useToday());
+  const getDeletion = useRecordDeletion();
+  const log = query.data?.find(({ medication }) => medication.id === medicationId);
+  const shouldClose = useIsFocused() && query.isSuccess && !log;
 
   // The medication can be deleted here or in its edit form.
   useEffect(() => {
@@ -31,15 +28,12 @@ export function MedicationScreen({ navigation, route }: RootScreenProps<'Medicat
     <Screen title="Medication" onBack={navigation.goBack}>
       <QueryResult query={query}>
         {() =>
-          series && (
+          log && (
             <>
-              <MedicationSummary series={series} />
-              <IntakeSection series={series} />
-              <DoseHistorySection series={series} />
-              <DeleteButton
-                deletion={{ ...SERIES_DELETION_TEXT, deleteRecord: () => deleteSeries(seriesId).unwrap() }}
-                onDeleted={() => undefined}
-              />
+              <MedicationSummary log={log} />
+              <IntakeSection log={log} />
+              <DoseHistorySection medication={log.medication} />
+              <DeleteButton deletion={getDeletion('medication', medicationId)} onDeleted={() => undefined} />
             </>
           )
         }

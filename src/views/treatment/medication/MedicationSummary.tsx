@@ -8,47 +8,52 @@ import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { joinDetails } from '../../../utils/text/format';
-import { describeSeriesStatus, getCurrentRow, isSeriesStopped } from '../../../utils/treatment/medication/seriesStatus';
-import type { MedicationSeries } from '../../../utils/treatment/medication/types';
+import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
+import {
+  describeMedicationStatus,
+  getCurrentPeriod,
+  isMedicationStopped,
+} from '../../../utils/treatment/medication/medicationStatus';
+import type { MedicationLog } from '../../../utils/treatment/medication/types';
 import { StopMedicationDialog } from './StopMedicationDialog';
 
-export function MedicationSummary({ series }: { series: MedicationSeries }): ReactNode {
+export function MedicationSummary({ log }: { log: MedicationLog }): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
-  const row = getCurrentRow(series, today);
-  const isStopped = isSeriesStopped(series, today);
-  const regimen = joinDetails([row.dose, row.frequency]);
+  const period = getCurrentPeriod(log, today);
+  const isStopped = isMedicationStopped(log, today);
+  const regimen = joinDetails([period.dose, describeFrequency(period)]);
 
   return (
     <Card $gap={16}>
       <Column $gap={4}>
         <Text variant="figure" role="heading">
-          {series.name}
+          {log.medication.name}
         </Text>
         {regimen ? <Text>{regimen}</Text> : null}
-        <Text variant="secondary">{describeSeriesStatus(series, today, formatDate)}</Text>
+        <Text variant="secondary">{describeMedicationStatus(log, today, formatDate)}</Text>
       </Column>
       <Column>
         <Button
           isCompact
           label={isStopped ? 'Start again' : 'Change dose'}
-          onPress={() => navigate('MedicationForm', { seriesId: series.id })}
+          onPress={() => navigate('MedicationForm', { medicationId: log.medication.id })}
         />
         <EqualColumns>
           <Button
             variant="secondary"
             isCompact
             label="Edit"
-            onPress={() => navigate('MedicationForm', { seriesId: series.id, medicationId: row.id })}
+            onPress={() => navigate('MedicationForm', { medicationId: log.medication.id, periodId: period.id })}
           />
           {!isStopped && (
             <Button variant="secondary" isCompact label="Stop" onPress={() => setIsStopDialogOpen(true)} />
           )}
         </EqualColumns>
       </Column>
-      {isStopDialogOpen && <StopMedicationDialog series={series} onClose={() => setIsStopDialogOpen(false)} />}
+      {isStopDialogOpen && <StopMedicationDialog log={log} onClose={() => setIsStopDialogOpen(false)} />}
     </Card>
   );
 }

@@ -1,38 +1,38 @@
 import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../../component/feedback/Dialog';
+import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
 import { SwitchRow } from '../../../component/form/SwitchRow';
 import { ListCard } from '../../../component/layout/Card';
-import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
+import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { useStopMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
-import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { createIntake } from '../../../utils/treatment/medication/createIntake';
-import { listDueIntakes } from '../../../utils/treatment/medication/dueIntakes';
-import { validateStopDate } from '../../../utils/treatment/medication/medicationForm';
-import { getRowForDate } from '../../../utils/treatment/medication/seriesRows';
-import type { MedicationSeries } from '../../../utils/treatment/medication/types';
+import { getCurrentPeriod } from '../../../utils/treatment/medication/medicationStatus';
+import { findOverdueSlot, listOpenSlots } from '../../../utils/treatment/medication/slots';
+import { describeStopEffects, validateStopDate } from '../../../utils/treatment/medication/stopForm';
+import type { MedicationLog } from '../../../utils/treatment/medication/types';
 import { useAction } from '../../hooks/useAction';
+import { LaterDosesNotice } from './LaterDosesNotice';
+import { StopReasonField } from './StopReasonField';
 
-export function StopMedicationDialog({ series, onClose }: { series: MedicationSeries; onClose(): void }): ReactNode {
-  const { clock } = usePlatform();
+export function StopMedicationDialog({ log, onClose }: { log: MedicationLog; onClose(): void }): ReactNode {
+  const { medication } = log;
   const { formatFullDate, formatTime } = useDateFormatter();
   const today = useToday();
   const [stopMedication] = useStopMedicationMutation();
   const runAction = useAction();
   const [stopDate, setStopDate] = useState(today);
+  const period = getCurrentPeriod(log, today);
+  const [reason, setReason] = useState(period.endKind === 'stopped' ? period.endReason : '');
   const [shouldSkipDue, setShouldSkipDue] = useState(true);
-  const error = validateStopDate({ startDate: getRowForDate(series, today).startDate, stopDate }, formatFullDate);
-  const dueIntakes = stopDate === today ? listDueIntakes(series, today) : [];
+  const error = validateStopDate(medication, period, stopDate, formatFullDate);
+  const effects = error ? [] : describeStopEffects(medication, period, stopDate, formatFullDate);
+  const dueSlots = stopDate === today ? [findOverdueSlot(log, today) ?? [], listOpenSlots(log, today)].flat() : [];
 
   async function submitStop(): Promise<void> {
-    const time = getCurrentRecordTime(clock);
-    // Without a `scheduledTime`, an intake counts for `today` even overnight.
-    const skippedIntakes = shouldSkipDue
-      ? dueIntakes.map(({ medication }) => createIntake({ medication }, 'skipped', time))
-      : [];
-    const isSaved = await runAction(() => stopMedication({ seriesId: series.id, stopDate, skippedIntakes }).unwrap(), {
+    const skippedSlots = shouldSkipDue ? dueSlots : [];
+    const isSaved = await runAction(() => stopMedication({ medication, stopDate, reason, skippedSlots }).unwrap(), {
       successMessage: stopDate > today ? 'Stop date saved' : 'Medication stopped',
     });
     if (isSaved) onClose();
@@ -40,7 +40,7 @@ export function StopMedicationDialog({ series, onClose }: { series: MedicationSe
 
   return (
     <Dialog
-      title={`Stop ${series.name}`}
+      title={`Stop ${medication.name}`}
       onClose={onClose}
       footer={<Button label="Stop medication" isDisabled={Boolean(error)} onPress={submitStop} />}
     >
@@ -51,16 +51,19 @@ export function StopMedicationDialog({ series, onClose }: { series: MedicationSe
         value={stopDate}
         onChange={setStopDate}
       />
-      {dueIntakes.length > 0 && (
+      {effects.length > 0 && <Notice message={effects.join(' ')} />}
+      {!error && <LaterDosesNotice medication={medication} period={period} stopDate={stopDate} />}
+      {dueSlots.length > 0 && (
         <ListCard>
           <SwitchRow
             label="Skip what is still due today"
-            description={dueIntakes.map(dueIntake => formatTime(dueIntake.scheduledTime)).join(', ')}
+            description={dueSlots.map(slot => formatTime(slot.time)).join(', ')}
             isOn={shouldSkipDue}
             onChange={setShouldSkipDue}
           />
         </ListCard>
       )}
+      <StopReasonField value={reason} onChange={setReason} />
     </Dialog>
   );
 }

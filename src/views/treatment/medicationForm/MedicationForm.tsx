@@ -1,78 +1,60 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
-import { DateField, OptionalDateField } from '../../../component/form/DateTimeFields';
+import { DateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
-import {
-  useDeleteMedicationRowMutation,
-  useSaveMedicationMutation,
-} from '../../../redux/treatment/medicationEndpoints';
-import { createId } from '../../../utils/record/createId';
+import { useDeletePeriodMutation, useSaveMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
 import { getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
-import { getRowDeletionText } from '../../../utils/treatment/medication/deletionTexts';
+import { getPeriodDeletionText } from '../../../utils/treatment/medication/deletionTexts';
+import type { MedicationEdit } from '../../../utils/treatment/medication/medicationEdit';
 import {
-  createFirstRow,
-  createNextRow,
   findNewSteroidDrug,
+  MAX_MEDICATION_TEXT_LENGTH,
   toMedicationValues,
   validateMedication,
 } from '../../../utils/treatment/medication/medicationForm';
-import { getLastRow } from '../../../utils/treatment/medication/seriesRows';
-import { isSeriesStopped } from '../../../utils/treatment/medication/seriesStatus';
-import type { Medication, MedicationSeries } from '../../../utils/treatment/medication/types';
+import { findChangedPeriod } from '../../../utils/treatment/medication/periods';
+import type { Medication, MedicationLog } from '../../../utils/treatment/medication/types';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
 import { useRecordForm } from '../../recordForm/useRecordForm';
 import { MedicationNameField } from './MedicationNameField';
+import { NextDueField } from './NextDueField';
 import { ScheduleFields } from './ScheduleFields';
+import { StopFields } from './StopFields';
+import { STEROID_ACTION_LABEL, STEROID_MESSAGE, useMedicationQuestions } from './useMedicationQuestions';
 
-const MAX_TEXT_LENGTH = 100;
-const STEROID_ACTION_LABEL = 'Record as steroid dose';
-const STEROID_MESSAGE =
-  'Steroid tablets have their own dose history, which your charts and reports use. ' +
-  'Inhalers, creams, drops and infusions belong here.';
+const TITLES_BY_KIND: Record<MedicationEdit['kind'], string> = {
+  add: 'Add medication',
+  edit: 'Edit medication',
+  change: 'Change dose',
+  restart: 'Start again',
+};
 
-interface MedicationFormProps {
-  /** Undefined for a new medication. */
-  series: MedicationSeries | undefined;
-  /** The row to edit. Without one, the form appends a row to `series`. */
-  storedRow: Medication | undefined;
-}
-
-function useFormTitle({ series, storedRow }: MedicationFormProps): string {
-  const today = useToday();
-  if (!series) return 'Add medication';
-  if (storedRow) return 'Edit medication';
-  return isSeriesStopped(series, today) ? 'Start again' : 'Change dose';
-}
-
-export function MedicationForm({ series, storedRow }: MedicationFormProps): ReactNode {
+export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; otherLogs: MedicationLog[] }): ReactNode {
+  const { kind, period } = edit;
+  const storedMedication = edit.log.medication;
   const navigation = useNavigation();
-  const { requestChoice } = useFeedback();
   const { formatFullDate } = useDateFormatter();
   const today = useToday();
   const { clock } = usePlatform();
   const [saveMedication] = useSaveMedicationMutation();
-  const [deleteRow] = useDeleteMedicationRowMutation();
-  const title = useFormTitle({ series, storedRow });
-  const previousRow = series && !storedRow ? getLastRow(series) : undefined;
-  const storedRows = series?.rows ?? [];
+  const [deletePeriod] = useDeletePeriodMutation();
+  const confirmMedication = useMedicationQuestions({ edit, otherLogs, openDoseEditor, openMedication });
 
   const form = useRecordForm({
-    getInitialValues: () =>
-      toMedicationValues(
-        storedRow ?? (series ? createNextRow(series, createId(), today) : createFirstRow(createId(), today)),
-      ),
-    validateValues: values => validateMedication(values, storedRows, formatFullDate),
+    getInitialValues: () => toMedicationValues(edit),
+    validateValues: values => validateMedication(values, edit, today, formatFullDate),
     saveRecord: async (medication: Medication) =>
       (await confirmMedication(medication)) && saveMedication(medication).unwrap(),
     successMessage: 'Medication saved',
   });
   const { values, errors, updateValues } = form;
-  const steroidDrug = findNewSteroidDrug(values, series);
+  const steroidDrug = findNewSteroidDrug(values, storedMedication.name);
+  const isNextPeriod = kind === 'change' || kind === 'restart';
+  const previousDose = `${storedMedication.name} ${period.dose}`.trim();
 
   function openDoseEditor(drug: string): void {
     const time = getDefaultDoseTime(values.startDate < today ? values.startDate : today, clock);
@@ -80,20 +62,8 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
     form.closeForm(() => navigation.dispatch(StackActions.replace('DoseEditor', params)));
   }
 
-  /** Offers the dose editor for steroid tablets. Resolves to whether `medication` should be stored. */
-  async function confirmMedication(medication: Medication): Promise<boolean> {
-    const drug = findNewSteroidDrug(medication, series);
-    if (!drug) return true;
-    const choice = await requestChoice({
-      title: 'Are these steroid tablets?',
-      message: STEROID_MESSAGE,
-      choices: [
-        { value: 'dose', label: STEROID_ACTION_LABEL },
-        { value: 'medication', label: 'Not tablets, save here' },
-      ],
-    });
-    if (choice === 'dose') openDoseEditor(drug);
-    return choice === 'medication';
+  function openMedication(medicationId: string): void {
+    form.closeForm(() => navigation.dispatch(StackActions.replace('Medication', { medicationId })));
   }
 
   const startDateField = (
@@ -104,30 +74,23 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
       onChange={startDate => updateValues({ startDate })}
     />
   );
+  const deletion = {
+    ...getPeriodDeletionText(storedMedication, period.id),
+    deleteRecord: () => deletePeriod({ medication: storedMedication, period }).unwrap(),
+  };
 
   return (
-    <RecordFormScreen
-      title={title}
-      form={form}
-      deletion={
-        storedRow && {
-          ...getRowDeletionText(storedRows, storedRow.id),
-          deleteRecord: () => deleteRow(storedRow).unwrap(),
-        }
-      }
-    >
-      {previousRow ? (
+    <RecordFormScreen title={TITLES_BY_KIND[kind]} form={form} deletion={kind === 'edit' ? deletion : null}>
+      {isNextPeriod ? (
         <>
-          <Notice
-            message={`${previousRow.name} ${previousRow.dose} stays in your history for the days before this one starts.`}
-          />
+          <Notice message={`${previousDose} stays in your history for the days before this one starts.`} />
           {startDateField}
         </>
       ) : (
         <MedicationNameField
           value={values.name}
           error={errors.name}
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_MEDICATION_TEXT_LENGTH}
           onChange={name => updateValues({ name })}
         />
       )}
@@ -141,26 +104,37 @@ export function MedicationForm({ series, storedRow }: MedicationFormProps): Reac
         placeholder="Amount and unit"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_MEDICATION_TEXT_LENGTH}
         value={values.dose}
         onChange={dose => updateValues({ dose })}
       />
-      <TextField
-        label="Frequency"
-        placeholder="As your prescription says it"
-        maxLength={MAX_TEXT_LENGTH}
-        value={values.frequency}
-        onChange={frequency => updateValues({ frequency })}
-      />
       <ScheduleFields values={values} errors={errors} onChange={updateValues} />
-      {!previousRow && startDateField}
-      <OptionalDateField
-        label="Stop date"
-        error={errors.stopDate}
-        value={values.stopDate}
-        defaultDate={values.startDate > today ? values.startDate : today}
-        onChange={stopDate => updateValues({ stopDate })}
+      {values.scheduleKind === 'none' && (
+        <TextField
+          label="Frequency"
+          placeholder="As your prescription says it"
+          maxLength={MAX_MEDICATION_TEXT_LENGTH}
+          value={values.frequency}
+          onChange={frequency => updateValues({ frequency })}
+        />
+      )}
+      {!isNextPeriod && startDateField}
+      <NextDueField
+        edit={edit}
+        values={values}
+        error={errors.nextDueDate}
+        onChange={nextDueDate => updateValues({ nextDueDate })}
       />
+      {(kind === 'change' || findChangedPeriod(storedMedication, period.id)) && (
+        <TextField
+          label="Reason for the change"
+          placeholder="Optional"
+          maxLength={MAX_MEDICATION_TEXT_LENGTH}
+          value={values.changeReason}
+          onChange={changeReason => updateValues({ changeReason })}
+        />
+      )}
+      <StopFields edit={edit} values={values} error={errors.stopDate} onChange={updateValues} />
     </RecordFormScreen>
   );
 }

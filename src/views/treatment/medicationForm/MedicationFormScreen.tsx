@@ -1,23 +1,32 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useListMedicationSeriesQuery } from '../../../redux/treatment/medicationEndpoints';
+import { useListCurrentLogsQuery } from '../../../redux/treatment/medicationEndpoints';
+import {
+  startNewMedication,
+  startNextPeriod,
+  startPeriodEdit,
+} from '../../../utils/treatment/medication/medicationEdit';
+import type { MedicationLog } from '../../../utils/treatment/medication/types';
 import { FormLoader } from '../../recordForm/FormLoader';
-import type { RootScreenProps } from '../../routes/routeParams';
+import type { RootParams, RootScreenProps } from '../../routes/routeParams';
 import { MedicationForm } from './MedicationForm';
 
-export function MedicationFormScreen({ route: { params } }: RootScreenProps<'MedicationForm'>): ReactNode {
+function LoadedForm({ logs, params }: { logs: MedicationLog[]; params: RootParams['MedicationForm'] }): ReactNode {
   const today = useToday();
-  const query = useListMedicationSeriesQuery(params ? today : skipToken);
+  const [edit] = useState(() => {
+    const log = logs.find(({ medication }) => medication.id === params?.medicationId);
+    if (!log) return startNewMedication(today);
+    return params?.periodId ? startPeriodEdit(log, params.periodId) : startNextPeriod(log, today);
+  });
+  return <MedicationForm edit={edit} otherLogs={logs.filter(log => log !== edit.log)} />;
+}
+
+export function MedicationFormScreen({ route }: RootScreenProps<'MedicationForm'>): ReactNode {
+  const query = useListCurrentLogsQuery(useToday());
   return (
     <FormLoader title="Medication" query={query}>
-      {allSeries => {
-        const series = allSeries?.find(({ id }) => id === params?.seriesId);
-        return (
-          <MedicationForm series={series} storedRow={series?.rows.find(({ id }) => id === params?.medicationId)} />
-        );
-      }}
+      {logs => logs && <LoadedForm logs={logs} params={route.params} />}
     </FormLoader>
   );
 }

@@ -52,7 +52,6 @@ export function ScheduleFields({ values, errors, onChange }: ScheduleFieldsProps
         <TextField
           label="Interval"
           unit="weeks"
-          hint="First due on the start date, then counted from the last time you record it as taken. Already on it? After saving, open it and add your last dose with “Record earlier”."
           inputMode="numeric"
           maxLength={3}
           error={errors.weekCountText}

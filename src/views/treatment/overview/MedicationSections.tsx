@@ -10,35 +10,33 @@ import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { joinDetails } from '../../../utils/text/format';
-import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
-import { describeSeriesStatus, getCurrentRow } from '../../../utils/treatment/medication/seriesStatus';
-import type { MedicationSeries } from '../../../utils/treatment/medication/types';
+import { describePeriod } from '../../../utils/treatment/medication/describeSchedule';
+import { describeMedicationStatus, getCurrentPeriod } from '../../../utils/treatment/medication/medicationStatus';
+import type { MedicationLog } from '../../../utils/treatment/medication/types';
 
-interface SeriesListProps {
-  seriesList: readonly MedicationSeries[];
+interface MedicationListProps {
+  logs: readonly MedicationLog[];
 }
 
-function MedicationList({ seriesList }: SeriesListProps): ReactNode {
+function MedicationList({ logs }: MedicationListProps): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate, formatTime } = useDateFormatter();
   const today = useToday();
   return (
     <PagedListCard
-      items={seriesList}
+      items={logs}
       pluralNoun="medications"
-      renderItem={series => {
-        const row = getCurrentRow(series, today);
-        const regimen = joinDetails([row.dose, describeFrequency(row, formatTime)]);
-        const status = describeSeriesStatus(series, today, formatDate);
+      renderItem={log => {
+        const regimen = describePeriod(getCurrentPeriod(log, today), formatTime);
+        const status = describeMedicationStatus(log, today, formatDate);
         return (
           <ListRow
-            key={series.id}
+            key={log.medication.id}
             icon={Tablets}
-            title={series.name}
+            title={log.medication.name}
             subtitle={regimen}
-            accessibleName={[series.name, regimen, status].filter(Boolean).join(', ')}
-            onPress={() => navigate('Medication', { seriesId: series.id })}
+            accessibleName={[log.medication.name, regimen, status].filter(Boolean).join(', ')}
+            onPress={() => navigate('Medication', { medicationId: log.medication.id })}
           >
             <Text variant="secondary">{status}</Text>
           </ListRow>
@@ -48,12 +46,12 @@ function MedicationList({ seriesList }: SeriesListProps): ReactNode {
   );
 }
 
-export function CurrentMedicationsSection({ seriesList }: SeriesListProps): ReactNode {
+export function CurrentMedicationsSection({ logs }: MedicationListProps): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Section title="Medications">
-      {seriesList.length > 0 ? (
-        <MedicationList seriesList={seriesList} />
+      {logs.length > 0 ? (
+        <MedicationList logs={logs} />
       ) : (
         <Card>
           <Text variant="control" color="textSecondary">
@@ -67,11 +65,11 @@ export function CurrentMedicationsSection({ seriesList }: SeriesListProps): Reac
   );
 }
 
-export function StoppedMedicationsSection({ seriesList }: SeriesListProps): ReactNode {
-  if (seriesList.length === 0) return null;
+export function StoppedMedicationsSection({ logs }: MedicationListProps): ReactNode {
+  if (logs.length === 0) return null;
   return (
     <Section title="Stopped medications">
-      <MedicationList seriesList={seriesList} />
+      <MedicationList logs={logs} />
     </Section>
   );
 }

@@ -3,25 +3,23 @@ import type { ReactNode } from 'react';
 import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Screen } from '../../../component/layout/Screen';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useListMedicationSeriesQuery } from '../../../redux/treatment/medicationEndpoints';
-import { isSeriesStopped } from '../../../utils/treatment/medication/seriesStatus';
+import { useListCurrentLogsQuery } from '../../../redux/treatment/medicationEndpoints';
+import { isMedicationStopped } from '../../../utils/treatment/medication/medicationStatus';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { CoursesSection } from './CoursesSection';
 import { CurrentMedicationsSection, StoppedMedicationsSection } from './MedicationSections';
 
 export function TreatmentsScreen({ navigation }: RootScreenProps<'Treatments'>): ReactNode {
   const today = useToday();
-  const query = useListMedicationSeriesQuery(today);
-  const stoppedSeries = query.data?.filter(series => isSeriesStopped(series, today)) ?? [];
+  const query = useListCurrentLogsQuery(today);
+  const stoppedLogs = query.data?.filter(log => isMedicationStopped(log, today)) ?? [];
   return (
     <Screen title="Meds & courses" onBack={navigation.goBack}>
       <QueryResult query={query}>
-        {allSeries => (
-          <CurrentMedicationsSection seriesList={allSeries.filter(series => !stoppedSeries.includes(series))} />
-        )}
+        {logs => <CurrentMedicationsSection logs={logs.filter(log => !stoppedLogs.includes(log))} />}
       </QueryResult>
       <CoursesSection />
-      <StoppedMedicationsSection seriesList={stoppedSeries} />
+      <StoppedMedicationsSection logs={stoppedLogs} />
     </Screen>
   );
 }

@@ -12,11 +12,12 @@ import { WEEKDAY_OPTIONS } from '../../../utils/treatment/medication/weekdays';
 import { hasEnabledReminder } from '../../../utils/treatment/reminders/reminderSettings';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { BlockedRemindersNotice } from './BlockedRemindersNotice';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { ReminderCard } from './ReminderCard';
 import { ScheduleSummary } from './ScheduleSummary';
 import { useReminderSettingsUpdate } from './useReminderSettingsUpdate';
 
-function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): ReactNode {
+function ReminderChoices({ settings, isBlocked, isInexact, schedule }: ReminderState): ReactNode {
   const updateSettings = useReminderSettingsUpdate();
 
   function renderTimeInput(label: string, key: 'logTime' | 'checkInTime' | 'planTime'): ReactNode {
@@ -35,6 +36,7 @@ function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): Reac
   return (
     <>
       <BlockedRemindersNotice />
+      {isInexact && <ExactAlarmNotice />}
       <ReminderCard
         label="Daily log"
         description="Unless you have already logged that day"
@@ -61,13 +63,13 @@ function ReminderChoices({ settings, isBlocked, schedule }: ReminderState): Reac
       </ReminderCard>
       <ReminderCard
         label="Medications due"
-        description="At each medication’s scheduled times, unless already taken or skipped"
+        description="At the times of your steroid and each medication, unless already taken or skipped"
         isOn={settings.isDueEnabled}
         onChange={isDueEnabled => updateSettings({ isDueEnabled })}
       />
       <ReminderCard
         label="Taper changes"
-        description="On the first day of each step of your plan"
+        description="On the first day of each step of your plan, and the day after it ends"
         isOn={settings.isPlanEnabled}
         onChange={isPlanEnabled => updateSettings({ isPlanEnabled })}
       >

@@ -5,7 +5,7 @@ import { useDateFormatter, usePlatform, useToday } from '../../../component/plat
 import { Text } from '../../../component/theme/Text';
 import { getLocalDate, getLocalTime, toRecordTime } from '../../../utils/date/recordTime';
 import type { Reminder } from '../../../utils/treatment/reminders/buildReminderSchedule';
-import { parseReminderKind } from '../../../utils/treatment/reminders/reminderKinds';
+import { parseReminderId } from '../../../utils/treatment/reminders/reminderKinds';
 
 export function ScheduleSummary({ schedule }: { schedule: readonly Reminder[] }): ReactNode {
   const { clock } = usePlatform();
@@ -17,7 +17,7 @@ export function ScheduleSummary({ schedule }: { schedule: readonly Reminder[] })
   }
 
   const nextTime = toRecordTime(nextReminder.deliverAt, clock);
-  const pausedNotice = schedule.find(reminder => parseReminderKind(reminder.id) === 'paused');
+  const pausedNotice = schedule.find(reminder => parseReminderId(reminder.id)?.kind === 'paused');
   return (
     <Column $gap={4}>
       <Text variant="label">

@@ -2,10 +2,11 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { MS_PER_MINUTE } from '../../../utils/date/localDate';
-import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { isOvernight } from '../../../utils/treatment/medication/overnight';
+import { getCurrentRecordTime, getLocalTime } from '../../../utils/date/recordTime';
+import type { LocalTime } from '../../../utils/date/types';
 
-export function useIsOvernight(): boolean {
+/** Returns the last minute of the current hour, such as `14:59`, so that its caller renders once an hour. */
+export function useEndOfHour(): LocalTime {
   const { clock, device } = usePlatform();
   const subscribeToClock = useCallback(
     (listener: () => void) => {
@@ -18,5 +19,5 @@ export function useIsOvernight(): boolean {
     },
     [device],
   );
-  return useSyncExternalStore(subscribeToClock, () => isOvernight(getCurrentRecordTime(clock)));
+  return useSyncExternalStore(subscribeToClock, () => `${getLocalTime(getCurrentRecordTime(clock)).slice(0, 2)}:59`);
 }

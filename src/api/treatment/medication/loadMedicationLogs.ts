@@ -1,0 +1,73 @@
+import { groupBy } from '../../../utils/collection/groupBy';
+import { addDays } from '../../../utils/date/localDate';
+import type { DateRange, LocalDate } from '../../../utils/date/types';
+import { clipPeriod } from '../../../utils/treatment/medication/periods';
+import { DAYS_PER_WEEK } from '../../../utils/treatment/medication/recurrence';
+import { getIntervalDays } from '../../../utils/treatment/medication/schedule';
+import type { Medication, MedicationLog } from '../../../utils/treatment/medication/types';
+import type { SqlExecutor } from '../../database/Database';
+import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
+import { intakeRepository } from './intakeRepository';
+import { listMedications } from './medicationRepository';
+
+/** The dates of the intakes that can answer the slots of a range. */
+interface IntakeWindow extends DateRange {
+  medicationId: string;
+  /** Extends the window back to the last dose before it, from which every-N-weeks slots count. */
+  needsLastDose: boolean;
+}
+
+function getIntakeWindow({ id, periods }: Medication, range: DateRange): IntakeWindow {
+  // Later periods count too, because the upcoming slots of a log follow from the same intakes.
+  const schedules = periods
+    .filter(period => period.startDate > range.endDate || clipPeriod(period, range))
+    .map(period => period.schedule);
+  const marginDays = Math.max(1, ...schedules.map(schedule => getIntervalDays(schedule) ?? 0));
+  return {
+    medicationId: id,
+    startDate: addDays(range.startDate, -Math.min(marginDays, DAYS_PER_WEEK)),
+    endDate: addDays(range.endDate, marginDays),
+    needsLastDose: schedules.some(schedule => schedule?.kind === 'every-n-weeks'),
+  };
+}
+
+/** Returns each of `medications` with the intakes that decide its slots in `range`. */
+export async function loadMedicationLogs(
+  executor: SqlExecutor,
+  medications: readonly Medication[],
+  range: DateRange,
+): Promise<MedicationLog[]> {
+  if (medications.length === 0) return [];
+  const isCounted = excludeFutureDated(executor);
+  const intakes = await intakeRepository.selectRecords(
+    executor,
+    `WHERE rowid IN (
+       SELECT intake.rowid FROM json_each(?) CROSS JOIN medication_intake AS intake
+       WHERE medication_id = value ->> 'medicationId' AND status IN ('taken', 'skipped')
+         AND local_date <= value ->> 'endDate'
+         AND local_date >= iif(value ->> 'needsLastDose', (
+           SELECT ifnull(max(local_date), '') FROM medication_intake
+           WHERE medication_id = value ->> 'medicationId' AND status = 'taken' AND local_date <= value ->> 'startDate'
+             AND NOT is_extra AND ${isCounted}
+         ), value ->> 'startDate')
+     ) AND ${isCounted} ORDER BY ${OLDEST_FIRST}`,
+    [JSON.stringify(medications.map(medication => getIntakeWindow(medication, range)))],
+  );
+  const intakesById = groupBy(intakes, intake => intake.medicationId);
+  return medications.map(medication => ({ medication, intakes: intakesById.get(medication.id) ?? [] }));
+}
+
+export async function loadMedicationLog(
+  executor: SqlExecutor,
+  medication: Medication,
+  range: DateRange,
+): Promise<MedicationLog> {
+  const logs = await loadMedicationLogs(executor, [medication], range);
+  return { medication, intakes: logs.flatMap(log => log.intakes) };
+}
+
+/** Returns every medication, stopped ones included, with the intakes that decide its slots from yesterday on. */
+export async function loadCurrentLogs(executor: SqlExecutor, today: LocalDate): Promise<MedicationLog[]> {
+  const range = { startDate: addDays(today, -1), endDate: addDays(today, 1) };
+  return loadMedicationLogs(executor, await listMedications(executor), range);
+}

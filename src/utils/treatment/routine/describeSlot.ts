@@ -1,0 +1,70 @@
+import type { DateFormatter } from '../../date/dateFormatter';
+import { addDays } from '../../date/localDate';
+import { getLocalTime } from '../../date/recordTime';
+import type { LocalDate, RecordTime } from '../../date/types';
+import { capitalizeFirstLetter } from '../../text/format';
+import { describeFrequency } from '../medication/describeSchedule';
+import { isEveningTime } from '../medication/overnight';
+import { isWeeklyOrRarer } from '../medication/schedule';
+import type { MedicationIntake, Slot } from '../medication/types';
+import type { TreatmentRecords, TreatmentSlot } from './getTreatmentDay';
+
+/** What Today's routine shows. The future-dated records count for nothing, and are only named. */
+export interface Routine extends TreatmentRecords {
+  futureIntakes: MedicationIntake[];
+}
+
+export interface SlotText {
+  name: string;
+  /** The name and the amount. */
+  title: string;
+  notes: string[];
+}
+
+export function getSlotName(slot: TreatmentSlot): string {
+  return slot.medication.name;
+}
+
+export function isRareSlot(slot: TreatmentSlot): boolean {
+  return slot.kind === 'medication' && isWeeklyOrRarer(slot.period.schedule);
+}
+
+/** Returns `08:00` for a slot of `today`, and otherwise `Last night, 22:00` or `Due 4 January`. */
+export function describeSlotTime({ date, time }: Slot, today: LocalDate, formatter: DateFormatter): string {
+  if (date === today) return formatter.formatTime(time);
+  return date === addDays(today, -1) && isEveningTime(time)
+    ? `Last night, ${formatter.formatTime(time)}`
+    : `Due ${formatter.formatDate(date, today)}`;
+}
+
+function describeAnswer({ status, answerTime }: TreatmentSlot, today: LocalDate, formatter: DateFormatter): string {
+  if (status === 'skipped') return 'Skipped';
+  if (!answerTime) return '';
+  return answerTime.localDate === today
+    ? `Taken at ${formatter.formatTime(getLocalTime(answerTime))}`
+    : `Taken on ${formatter.formatWeekdayDate(answerTime.localDate, today)}`;
+}
+
+function describeFutureRecord(time: RecordTime, today: LocalDate, formatter: DateFormatter): string {
+  const dateText = formatter.formatDate(time.localDate, today);
+  return `Its record of ${dateText}, ${formatter.formatTime(getLocalTime(time))} is in the future and is not counted. Check whether it was this dose.`;
+}
+
+export function describeSlot(
+  routine: Routine,
+  slot: TreatmentSlot,
+  today: LocalDate,
+  formatter: DateFormatter,
+): SlotText {
+  const name = getSlotName(slot);
+  const { amount, note, futureTime } = {
+    amount: slot.period.dose,
+    note: isRareSlot(slot) ? capitalizeFirstLetter(describeFrequency(slot.period)) : null,
+    futureTime: routine.futureIntakes.find(intake => intake.medicationId === slot.medication.id)?.time,
+  };
+  const notes =
+    slot.status === 'due'
+      ? [note, futureTime && describeFutureRecord(futureTime, today, formatter)]
+      : [describeAnswer(slot, today, formatter)];
+  return { name, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
+}
