@@ -1,9 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { OLDEST_FIRST } from '../src/api/database/timeColumns';
 import { selectEntries } from '../src/api/logging/entry/entryRepository';
 import type { SymptomEntry } from '../src/utils/logging/entry/types';
 import { storeEntries } from './builders';
 import { createTestContext, type TestContext } from './createTestContext';
-import { pressButton, pressControl, renderApp } from './renderApp';
+import { flushUpdates, pressButton, pressControl, renderApp } from './renderApp';
 
 export async function renderWithEntries(entries: SymptomEntry[], context = createTestContext()) {
   await storeEntries(context, entries);
@@ -19,4 +21,18 @@ export async function startEntry(symptomName: string, organName: string) {
 
 export function listStoredEntries({ database }: TestContext) {
   return selectEntries(database, `ORDER BY ${OLDEST_FIRST}`);
+}
+
+export async function restartApp(context: TestContext, now = '2027-01-07T18:00:00Z') {
+  screen.unmount();
+  context.clock.setNow(now);
+  await renderApp({ context });
+}
+
+/** Sends the app to the background, and returns it to the foreground at `now`. */
+export async function resumeApp({ clock, device }: TestContext, now: string) {
+  act(() => device.setLifecycleState('background'));
+  clock.setNow(now);
+  act(() => device.setLifecycleState('active'));
+  await flushUpdates();
 }

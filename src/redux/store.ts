@@ -10,9 +10,10 @@ import {
 
 import type { JournalContext } from '../api/JournalContext';
 import { journalApi } from './journalApi';
+import { dayLogDraftSlice } from './logging/dayLogDraftSlice';
 import { entryDraftSlice } from './logging/entryDraftSlice';
 
-const rootReducer = combineSlices(journalApi, entryDraftSlice);
+const rootReducer = combineSlices(journalApi, entryDraftSlice, dayLogDraftSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, JournalContext, UnknownAction>;

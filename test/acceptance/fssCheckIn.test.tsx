@@ -2,9 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { FSS_WORDING } from '../../src/utils/logging/scales/scaleWording';
-import { buildFssCheckIn, storeRecords } from '../builders';
+import { buildFssCheckIn, buildTime, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
-import { pressButton, pressControl, renderApp } from '../renderApp';
+import { restartApp, resumeApp } from '../entrySteps';
+import { flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 
 function rateStatement(index, rating) {
   const group = screen.getByLabelText(`${index + 1}. ${FSS_WORDING.statements[index]}`);
@@ -45,5 +46,35 @@ test('an edit keeps its time through a failed write, and a mean below 4 has no n
   expect(screen.queryByText(FSS_WORDING.referenceNote)).toBeNull();
   expect(await fssRepository.selectRecords(context.database, '')).toEqual([
     { ...checkIn, items: [3, 4, 4, 4, 4, 4, 4, 4, 4] },
+  ]);
+});
+
+test.each(['FSS check-in', 'Resume draft'])(
+  '"%s" after a restart has the eight statements that were rated',
+  async opener => {
+    const context = await renderApp();
+    await pressButton('FSS check-in');
+    for (let index = 0; index < 8; index++) rateStatement(index, 5);
+    await flushUpdates();
+    await restartApp(context);
+    await pressButton(opener);
+    expect(screen.getByText('8 of 9 rated')).toBeOnTheScreen();
+
+    rateStatement(8, 2);
+    await pressButton('Save');
+    expect(screen.getByText('Total 42 of 63')).toBeOnTheScreen();
+    expect(await context.database.queryRows('SELECT * FROM form_draft')).toEqual([]);
+  },
+);
+
+test('the FSS form opened at 14:32 and filled the next day at 08:00 saves at 08:00', async () => {
+  const context = await renderApp();
+  await pressButton('FSS check-in');
+  await resumeApp(context, '2027-01-08T08:00:00Z');
+  expect(screen.getByLabelText('Time')).toHaveDisplayValue('08:00');
+  for (let index = 0; index < 9; index++) rateStatement(index, 5);
+  await pressButton('Save');
+  expect(await fssRepository.selectRecords(context.database, '')).toMatchObject([
+    { time: buildTime('2027-01-08T08:00') },
   ]);
 });

@@ -4,18 +4,9 @@ import sharp from 'sharp';
 import { openApp, reloadApp } from './support/app';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
+import { startTapCount } from './support/tapCount';
 
 const getButton = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
-
-/** Returns a function that resolves to the number of taps that the page has received since this call. */
-async function startTapCount(page: Page): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    window.addEventListener('pointerdown', () => state.tapCount++, { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(state => state.tapCount);
-}
 
 test('a new symptom with organ and mMRC takes 5 taps on a fresh install, and repeating it takes 2', async ({
   page,

@@ -2,6 +2,15 @@ import { activate, enterText, press, visitDialog, visitForm } from './steps';
 
 export const LOGGING_PATH = [
   activate('tab', 'Today', 'today'),
+  press('Log my day', 'day log'),
+  press('Add symptoms', 'add symptoms'),
+  activate('checkbox', 'Wheezing'),
+  press('Done'),
+  press(/^Change, Breathlessness/, 'day log with grades'),
+  ...visitDialog(/^Wheezing, Lungs/, 'day log row'),
+  activate('radio', 'Missed work or plans'),
+  press('Save', 'today with a day log'),
+  ...visitForm(/^Sunday,? 3 January/, 'earlier day log'),
   press('Log symptom'),
   press('Save', 'entry form with errors'),
   press('All symptoms', 'all symptoms'),

@@ -1,12 +1,23 @@
-import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
-import type { LocalDate } from '../../utils/date/types';
-import { type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
+import { addDays } from '../../utils/date/localDate';
+import { isBeyondFutureLimit } from '../../utils/date/recordTime';
+import type { Instant, LocalDate } from '../../utils/date/types';
+import { type HistoryItem, type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
+import { getDayLogId } from '../../utils/logging/dayLog/dayLogIds';
+import { summarizeDayLog } from '../../utils/logging/dayLog/summarizeDayLog';
+import { RECENT_SYMPTOM_COUNT } from '../../utils/logging/entry/symptomChoices';
+import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
 import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
+import { getWeekRange } from '../../utils/today/getWeekRange';
 import type { SteroidDose } from '../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../database/Database';
-import { NEWEST_FIRST } from '../database/timeColumns';
+import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
+import { listRecentSymptoms, symptomRepository } from '../logging/catalog/symptomRepository';
+import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRepository';
+import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
+import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
+import { getSymptomOrder } from '../logging/entry/symptomOrder';
 import { fssRepository } from '../logging/fss/fssRepository';
 import { getLatestDose } from '../treatment/dose/doseRepository';
 
@@ -28,17 +39,63 @@ const IS_KIND_LISTED: Record<RecordKind, boolean> = {
 
 const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);
 
+const WHERE_ID_IS_LISTED = 'WHERE id IN (SELECT value FROM json_each(?))';
+
 export interface TodaySummary {
+  /** The logged days among the last seven. */
+  daySeverities: DaySeverity[];
+  /** The values of today's and yesterday's day logs, by date. */
+  dayLogSummaries: Record<LocalDate, string>;
+  /** The latest symptoms, in an order that logging one of them again does not change. */
+  repeatSymptoms: Symptom[];
+  drafts: DraftSummary[];
   entryPage: HistoryPage;
   latestFss: FssCheckIn | undefined;
   latestDose: SteroidDose | null;
 }
 
+function isFutureDated({ record }: HistoryItem, now: Instant): boolean {
+  return 'time' in record && isBeyondFutureLimit(record.time.instant, now);
+}
+
+async function loadDayLogSummaries(executor: SqlExecutor, dates: LocalDate[]): Promise<Record<LocalDate, string>> {
+  const ids = dates.map(getDayLogId);
+  const dayLogs = await dayLogRepository.selectRecords(executor, WHERE_ID_IS_LISTED, [JSON.stringify(ids)]);
+  const entries = dayLogs.length > 0 ? await listDayLogEntries(executor, ids) : [];
+  return Object.fromEntries(
+    dayLogs.map(dayLog => [
+      dayLog.time.localDate,
+      summarizeDayLog(
+        dayLog,
+        entries.filter(entry => entry.dayLogId === dayLog.id),
+      ),
+    ]),
+  );
+}
+
+async function listRepeatSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
+  const ids = (await listRecentSymptoms(executor, RECENT_SYMPTOM_COUNT)).map(symptom => symptom.id);
+  return symptomRepository.selectRecords(executor, `${WHERE_ID_IS_LISTED} ORDER BY ${getSymptomOrder('symptom.id')}`, [
+    JSON.stringify(ids),
+  ]);
+}
+
 export async function loadToday(executor: SqlExecutor, today: LocalDate): Promise<TodaySummary> {
-  const [latestFss] = await fssRepository.selectRecords(executor, `ORDER BY ${NEWEST_FIRST} LIMIT 1`);
+  const [latestFss] = await fssRepository.selectRecords(
+    executor,
+    `WHERE ${excludeFutureDated(executor)} ORDER BY ${NEWEST_FIRST} LIMIT 1`,
+  );
   const latestDose = await getLatestDose(executor);
-  // After westward travel, an entry can be dated later than today.
-  const range = { startDate: today, endDate: MAX_LOCAL_DATE };
+  // After westward travel, an entry can be dated later than today. Offsets differ by up to 26 hours.
+  const range = { startDate: today, endDate: addDays(today, 2) };
   const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
-  return { entryPage, latestFss, latestDose };
+  return {
+    daySeverities: await listDaySeverities(executor, getWeekRange(today)),
+    dayLogSummaries: await loadDayLogSummaries(executor, [today, addDays(today, -1)]),
+    repeatSymptoms: await listRepeatSymptoms(executor),
+    drafts: await listDraftSummaries(executor),
+    entryPage: { ...entryPage, items: entryPage.items.filter(item => !isFutureDated(item, executor.clock.getNow())) },
+    latestFss,
+    latestDose,
+  };
 }

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { isLocalDate } from '../../utils/date/localDate';
-import { getLocalTime, isLocalTime, resolveRecordTime } from '../../utils/date/recordTime';
+import { getLocalTime, hasForeignOffset, isLocalTime, moveRecordTime } from '../../utils/date/recordTime';
 import type { LocalDate, LocalTime, RecordTime } from '../../utils/date/types';
 import { EqualColumns } from '../layout/EqualColumns';
 import { Fill, Row } from '../layout/Flex';
@@ -97,7 +97,7 @@ export function OptionalTimeField(props: OptionalFieldProps & { defaultValue: Lo
   return <OptionalField mode="time" {...props} />;
 }
 
-/** The "Date" and "Time" of a record. `value` keeps its original offset until the user changes either. */
+/** The "Date" and "Time" of a record. Both are in the offset of `value`, wherever the phone is now. */
 export function RecordTimeField({
   label = 'When',
   value,
@@ -107,21 +107,25 @@ export function RecordTimeField({
   const { clock } = usePlatform();
   const localTime = getLocalTime(value);
   return (
-    <Field label={label} error={error}>
+    <Field
+      label={label}
+      error={error}
+      hint={hasForeignOffset(value, clock) ? 'In the time zone where you logged it.' : undefined}
+    >
       <EqualColumns>
         <DateTimeBox
           mode="date"
           label="Date"
           hasError={Boolean(error)}
           value={value.localDate}
-          onChange={date => onChange(resolveRecordTime(date, localTime, clock))}
+          onChange={date => onChange(moveRecordTime(value, date, localTime, clock))}
         />
         <DateTimeBox
           mode="time"
           label="Time"
           hasError={Boolean(error)}
           value={localTime}
-          onChange={time => onChange(resolveRecordTime(value.localDate, time, clock))}
+          onChange={time => onChange(moveRecordTime(value, value.localDate, time, clock))}
         />
       </EqualColumns>
     </Field>

@@ -2,12 +2,12 @@ import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } 
 import { shallowEqual } from 'react-redux';
 
 import { createDateFormatter, type DateFormatter } from '../../utils/date/dateFormatter';
-import { MS_PER_MINUTE } from '../../utils/date/localDate';
 import { getToday } from '../../utils/date/recordTime';
 import type { Clock, LocalDate } from '../../utils/date/types';
 import type { Device, DevicePreferences } from '../../utils/device/types';
 import { createRequiredContext } from './createRequiredContext';
 import type { PlatformComponents } from './PlatformComponents';
+import { subscribeToClock } from './subscribeToClock';
 
 /** The part of the platform that rendering needs. */
 interface RenderingPlatform {
@@ -36,23 +36,9 @@ function useLivePreferences(device: Device): DevicePreferences {
   return preferences;
 }
 
-/** Rereads the date on each minute boundary and lifecycle change, which covers midnight and time zone changes. */
 function useLiveDate(clock: Clock, device: Device): LocalDate {
   const [today, setToday] = useState(() => getToday(clock));
-  useEffect(() => {
-    let timeout: ReturnType<typeof setTimeout>;
-    function refreshDate(): void {
-      clearTimeout(timeout);
-      setToday(getToday(clock));
-      timeout = setTimeout(refreshDate, MS_PER_MINUTE - (clock.getNow() % MS_PER_MINUTE));
-    }
-    refreshDate();
-    const unsubscribe = device.subscribeToLifecycle(refreshDate);
-    return () => {
-      clearTimeout(timeout);
-      unsubscribe();
-    };
-  }, [clock, device]);
+  useEffect(() => subscribeToClock(clock, device, () => setToday(getToday(clock))), [clock, device]);
   return today;
 }
 

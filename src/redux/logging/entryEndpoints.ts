@@ -1,12 +1,9 @@
 import { resetOrganOrder } from '../../api/logging/catalog/organRepository';
-import { listDrafts } from '../../api/logging/entry/draftRepository';
 import { type EntryFormData, type EntryFormRequest, loadEntryForm } from '../../api/logging/entry/loadEntryForm';
-import { runEntryTransaction } from '../../api/logging/entry/runEntryTransaction';
 import { saveEntry } from '../../api/logging/entry/saveEntry';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
-import type { EntryDraft } from '../../utils/logging/entry/entryDraft';
 import type { SymptomEntry } from '../../utils/logging/entry/types';
-import { defineMutation, defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
+import { defineMutation, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
 export const entryApi = journalApi.injectEndpoints({
   endpoints: build => ({
@@ -18,13 +15,8 @@ export const entryApi = journalApi.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     saveEntry: build.mutation<void, SymptomEntry>(defineMutation(saveEntry)),
-    listDrafts: build.query<EntryDraft[], void>(defineQuery(({ database }) => listDrafts(database))),
-    discardDraft: build.mutation<void, string>(
-      defineMutation((context, entryId) => runEntryTransaction(context, entryId)),
-    ),
     resetOrganOrder: build.mutation<void, void>(defineTransaction(resetOrganOrder)),
   }),
 });
 
-export const { useLoadEntryFormQuery, useListDraftsQuery, useDiscardDraftMutation, useResetOrganOrderMutation } =
-  entryApi;
+export const { useLoadEntryFormQuery, useResetOrganOrderMutation } = entryApi;

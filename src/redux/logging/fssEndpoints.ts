@@ -1,14 +1,22 @@
+import { fssDraftStore } from '../../api/logging/fss/fssDraftStore';
 import { fssRepository } from '../../api/logging/fss/fssRepository';
+import { type FssFormData, loadFssForm } from '../../api/logging/fss/loadFssForm';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
-import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+import { defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
 const fssApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getFssCheckIn: build.query<FssCheckIn | null, string>(
-      defineQuery(({ database }, checkInId) => fssRepository.getById(database, checkInId)),
+    loadFssForm: build.query<FssFormData, string | null>({
+      ...defineStaticQuery(({ database }, checkInId) => loadFssForm(database, checkInId)),
+      keepUnusedDataFor: 0,
+    }),
+    saveFssCheckIn: build.mutation<void, FssCheckIn>(
+      defineTransaction(async (transaction, checkIn, now) => {
+        await fssRepository.saveRecord(transaction, checkIn, now);
+        await fssDraftStore.setDraft(transaction, checkIn.id, null);
+      }),
     ),
-    saveFssCheckIn: build.mutation<void, FssCheckIn>(defineTransaction(fssRepository.saveRecord)),
   }),
 });
 
-export const { useGetFssCheckInQuery, useSaveFssCheckInMutation } = fssApi;
+export const { useLoadFssFormQuery, useSaveFssCheckInMutation } = fssApi;

@@ -15,6 +15,8 @@ export interface DateFormatter {
   formatMediumDate(date: LocalDate): string;
   /** `7 Jan` */
   formatShortDate(date: LocalDate): string;
+  /** `Thu` */
+  formatShortWeekday(date: LocalDate): string;
   /** `Jan 2027` */
   formatMonth(date: LocalDate): string;
   /** `7 January`, with the year if it differs from that of `today`. */
@@ -52,6 +54,7 @@ export function createDateFormatter({ locale, uses24HourClock }: DateFormatPrefe
     formatFullDate: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     formatMediumDate,
     formatShortDate: createFormat({ day: 'numeric', month: 'short' }),
+    formatShortWeekday: createFormat({ weekday: 'short' }),
     formatMonth: createFormat({ month: 'short', year: 'numeric' }),
     formatDate: createOptionalYearFormat({ day: 'numeric', month: 'long' }),
     formatWeekdayDate,

@@ -44,6 +44,29 @@ export function resolveRecordTime(date: LocalDate, time: LocalTime, clock: Clock
     : { instant: toInstant(actualOffset), utcOffsetMinutes: actualOffset, localDate: date };
 }
 
+/** Returns whether `time` was recorded at another offset than the time zone of `clock` has at that instant. */
+export function hasForeignOffset(time: RecordTime, clock: Clock): boolean {
+  return clock.getUtcOffsetMinutes(time.instant) !== time.utcOffsetMinutes;
+}
+
+/**
+ * Returns `original` moved to the wall-clock `date` and `time` in its own offset. A record of the present time zone
+ * follows that zone across a change of daylight saving.
+ */
+export function moveRecordTime(original: RecordTime, date: LocalDate, time: LocalTime, clock: Clock): RecordTime {
+  const moved = resolveRecordTime(date, time, { ...clock, getUtcOffsetMinutes: () => original.utcOffsetMinutes });
+  return hasForeignOffset(moved, clock) && !hasForeignOffset(original, clock)
+    ? resolveRecordTime(date, time, clock)
+    : moved;
+}
+
+export function isSameMinute(left: RecordTime, right: RecordTime): boolean {
+  return (
+    left.utcOffsetMinutes === right.utcOffsetMinutes &&
+    Math.floor(left.instant / MS_PER_MINUTE) === Math.floor(right.instant / MS_PER_MINUTE)
+  );
+}
+
 /** Returns the wall-clock time at which the record was logged, whatever the current time zone. */
 export function getLocalTime({ instant, utcOffsetMinutes }: RecordTime): LocalTime {
   return new Date(instant + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(11, 16);

@@ -2,29 +2,57 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
+import { useAppDispatch } from '../../redux/hooks';
+import { invalidateQueries } from '../../redux/journalApi';
+import { useErrorReporter } from './useErrorReporter';
+
+const UNSAVED_MESSAGE = 'What you entered here has not been saved.';
+const KEEP_CHOICE = { value: 'keep', label: 'Keep for later' } as const;
+const DISCARD_CHOICE = { value: 'discard', label: 'Discard', isDestructive: true } as const;
+
+/** The operations of a form whose unsaved values outlive it. */
+export interface DraftControls {
+  keepDraft(): Promise<unknown>;
+  discardDraft(): Promise<unknown>;
+  /** Resolves to the question's message if something that the user did in the form is stored in either case. */
+  loadMessage?(): Promise<string | undefined>;
+}
 
 /**
- * Asks before Cancel, the back button or a swipe closes a screen that `hasChanges`, and calls `onDiscard` if the
- * user agrees. Returns a function that closes the screen once without asking, for use after a save.
+ * Asks before Cancel, the back button or a swipe closes a screen that `hasChanges`. With `draftControls`, the changes
+ * can be kept for later. Returns a function that closes the screen once without asking, for use after a save.
  */
-export function useCloseGuard(hasChanges: boolean, onDiscard?: () => void): (navigate?: () => void) => void {
+export function useCloseGuard(hasChanges: boolean, draftControls?: DraftControls): (navigate?: () => void) => void {
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
+  const { requestChoice, showToast } = useFeedback();
+  const dispatch = useAppDispatch();
+  const reportError = useErrorReporter();
   const isClosingRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (!isClosingRef.current) {
-      const shouldDiscard = await requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      });
-      if (!shouldDiscard) return;
-      onDiscard?.();
+  async function confirmClosing(): Promise<boolean> {
+    const choice = await requestChoice<'keep' | 'discard'>({
+      title: 'Discard changes?',
+      message: (await draftControls?.loadMessage?.()) ?? UNSAVED_MESSAGE,
+      choices: draftControls ? [KEEP_CHOICE, DISCARD_CHOICE] : [DISCARD_CHOICE],
+      cancelLabel: 'Keep editing',
+    });
+    if (!choice || !draftControls) return choice !== null;
+    try {
+      await (choice === 'keep' ? draftControls.keepDraft() : draftControls.discardDraft());
+    } catch (error) {
+      reportError(error);
+      // After a failed discard the form still closes, and Today offers the draft again.
+      if (choice === 'keep') {
+        showToast({ message: 'Could not keep the draft. What you entered is still here.', isError: true });
+        return false;
+      }
     }
-    navigation.dispatch(data.action);
+    dispatch(invalidateQueries());
+    return true;
+  }
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isClosingRef.current || (await confirmClosing())) navigation.dispatch(data.action);
   });
 
   return useCallback(

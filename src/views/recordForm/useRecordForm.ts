@@ -1,9 +1,12 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { isSameJson } from '../../utils/form/isSameJson';
 import type { FieldErrors, ValidationResult } from '../../utils/form/validation';
 import { useAction } from '../hooks/useAction';
 import { useCloseGuard } from '../hooks/useCloseGuard';
+import { useErrorReporter } from '../hooks/useErrorReporter';
 import { useInvalidSubmit } from './useInvalidSubmit';
+import { useLiveTime } from './useLiveTime';
 
 interface RecordFormOptions<Values, Valid, Field extends string> {
   /** Called once. A new record's id belongs in the result, so that a retried save cannot store it twice. */
@@ -14,6 +17,12 @@ interface RecordFormOptions<Values, Valid, Field extends string> {
   successMessage: string;
   /** Replaces going back after a save. */
   navigateAfterSave?(record: Valid): void;
+  /** For a new record whose `time` is the present: it follows the clock until the user sets it. */
+  isTimeLive?: boolean;
+  /** Keeps the unsaved values as a draft after each change. It receives null to delete the draft. */
+  storeDraft?(values: Values | null): Promise<void>;
+  /** True if the initial values are those of a draft, and so are unsaved. */
+  isResumed?: boolean;
 }
 
 export interface RecordFormControls {
@@ -34,17 +43,31 @@ export interface RecordForm<Values, Field extends string> extends RecordFormCont
 export function useRecordForm<Values extends object, Valid, Field extends string>(
   options: RecordFormOptions<Values, Valid, Field>,
 ): RecordForm<Values, Field> {
-  const { getInitialValues, validateValues, saveRecord, successMessage, navigateAfterSave } = options;
+  const { getInitialValues, validateValues, saveRecord, successMessage, navigateAfterSave, storeDraft } = options;
   const [initialValues] = useState(getInitialValues);
-  const [values, setValues] = useState(initialValues);
+  const [editedValues, setEditedValues] = useState(initialValues);
+  const { values, getCurrentValues } = useLiveTime(editedValues, initialValues, options.isTimeLive);
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const isSavedRef = useRef(false);
-  const closeForm = useCloseGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const hasChanges = options.isResumed === true || !isSameJson(editedValues, initialValues);
+  const closeForm = useCloseGuard(
+    hasChanges,
+    storeDraft && { keepDraft: () => storeDraft(values), discardDraft: () => storeDraft(null) },
+  );
   const runAction = useAction();
+  const reportError = useErrorReporter();
+
+  // The values remain in the form after a failed write, and Save reports the failure if it persists.
+  const persistChanges = useEffectEvent(
+    () => void storeDraft?.(hasChanges ? getCurrentValues() : null).catch(reportError),
+  );
+  useEffect(() => {
+    if (editedValues !== initialValues) persistChanges();
+  }, [editedValues, initialValues]);
 
   async function submitForm(): Promise<void> {
     if (isSavedRef.current) return;
-    const result = validateValues(values);
+    const result = validateValues(getCurrentValues());
     if (!result.isValid) {
       reportInvalidSubmit();
     } else if (await runAction(() => saveRecord(result.value), { successMessage })) {
@@ -57,7 +80,7 @@ export function useRecordForm<Values extends object, Valid, Field extends string
   return {
     values,
     errors: liveResult?.isValid === false ? liveResult.errors : {},
-    updateValues: changes => setValues(previous => ({ ...previous, ...changes })),
+    updateValues: changes => setEditedValues(previous => ({ ...previous, ...changes })),
     invalidSubmitCount,
     submitForm,
     closeForm,

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { Chip } from '../../component/form/Chip';
 import { WrappingRow } from '../../component/layout/Flex';
 import { Section } from '../../component/layout/Section';
-import { useListRecentSymptomsQuery } from '../../redux/logging/catalogEndpoints';
+import { useTodayValue } from './useTodayValue';
 
 export function LogAgainSection(): ReactNode {
   const { navigate } = useNavigation();
-  const { data: symptoms } = useListRecentSymptomsQuery();
+  const symptoms = useTodayValue('repeatSymptoms');
   if (!symptoms?.length) return null;
   return (
     <Section title="Log again">

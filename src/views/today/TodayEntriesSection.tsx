@@ -35,11 +35,17 @@ function SymptomFreeButton(): ReactNode {
   return <Button variant="secondary" label="No symptoms today" icon={Sun} onPress={markSymptomFree} />;
 }
 
-function TodayEntries({ page }: { page: HistoryPage }): ReactNode {
+function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boolean }): ReactNode {
   const { navigate } = useNavigation();
   const { openItem } = useHistoryActions();
-  const items = page.items.filter(item => !(item.kind === 'symptom-free-day' && item.isOverridden));
+  // The week card shows the ratings of the day log.
+  const items = page.items.filter(
+    item =>
+      !(item.kind === 'symptom-free-day' && item.isOverridden) && !(item.kind === 'entry' && item.record.dayLogId),
+  );
+  const isDayUnrated = page.items.every(item => item.kind === 'fatigue-rating');
   if (items.length === 0) {
+    if (hasDayLog) return isDayUnrated && <SymptomFreeButton />;
     return (
       <EmptyState icon={NotebookPen} title="No entries yet — log how you feel today.">
         <SymptomFreeButton />
@@ -60,12 +66,18 @@ function TodayEntries({ page }: { page: HistoryPage }): ReactNode {
           onPress={() => navigate('Tabs', { screen: 'History', params: { filter: {} } })}
         />
       )}
-      {items.every(item => item.kind === 'fatigue-rating') && <SymptomFreeButton />}
+      {isDayUnrated && <SymptomFreeButton />}
     </Section>
   );
 }
 
 export function TodayEntriesSection(): ReactNode {
-  const query = useGetTodayQuery(useToday());
-  return <QueryResult query={query}>{({ entryPage }) => <TodayEntries page={entryPage} />}</QueryResult>;
+  const today = useToday();
+  // Storing a draft reloads no query, so the summary is reread when Today remounts after a render error.
+  const query = useGetTodayQuery(today, { refetchOnMountOrArgChange: true });
+  return (
+    <QueryResult query={query}>
+      {({ entryPage, dayLogSummaries }) => <TodayEntries page={entryPage} hasDayLog={today in dayLogSummaries} />}
+    </QueryResult>
+  );
 }

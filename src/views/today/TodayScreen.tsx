@@ -9,6 +9,7 @@ import { WrappingRow } from '../../component/layout/Flex';
 import { GradientScreen } from '../../component/layout/GradientScreen';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
+import { OngoingEventsSection } from '../care/event/OngoingEventsSection';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
 import { BackupNotice } from './BackupNotice';
@@ -20,6 +21,11 @@ import { LogAgainSection } from './LogAgainSection';
 import { NextVisitSection } from './NextVisitSection';
 import { TaperSection } from './TaperSection';
 import { TodayEntriesSection } from './TodayEntriesSection';
+import { WeekCard } from './WeekCard';
+
+const TitleRow = styled(WrappingRow)`
+  justify-content: space-between;
+`;
 
 const GrowingSlot = styled.View`
   flex-grow: 1;
@@ -33,14 +39,22 @@ function TodayHeader(): ReactNode {
   return (
     <>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
-      <View>
-        <Text variant="control" color="onHeader">
-          {formatWeekdayDate(today, today)}
-        </Text>
-        <Text variant="title" color="onHeader">
-          Today
-        </Text>
-      </View>
+      <TitleRow>
+        <View>
+          <Text variant="secondary" color="onHeader">
+            {formatWeekdayDate(today, today)}
+          </Text>
+          <Text variant="title" color="onHeader">
+            Today
+          </Text>
+        </View>
+        <Button
+          variant="headerSecondary"
+          isCompact
+          label="Medical summary"
+          onPress={() => navigate('MedicalSummary')}
+        />
+      </TitleRow>
       <Button variant="headerPrimary" label="Log symptom" icon={Plus} onPress={() => navigate('EntryForm')} />
       <WrappingRow>
         <GrowingSlot>
@@ -54,17 +68,19 @@ function TodayHeader(): ReactNode {
   );
 }
 
-/** Each section loads its own data and is absent when it has nothing to show. */
+/** Each section is absent when it has nothing to show. */
 export function TodayScreen(): ReactNode {
   return (
     <GradientScreen header={<TodayHeader />}>
+      <WeekCard />
       <LogAgainSection />
       <DraftNotice />
-      <LatestScores />
       <TaperSection />
       <StaleDosePrompt isAfterPlanOnly />
       <DueMedicationsSection />
       <TodayEntriesSection />
+      <LatestScores />
+      <OngoingEventsSection />
       <NextVisitSection />
       <ActiveCoursesSection />
       <BackupNotice />

@@ -10,10 +10,12 @@ import {
 import { createEmptyDetails } from '../../../utils/logging/entry/createEmptyDetails';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { ORGAN_IDS } from '../../../utils/logging/entry/organs';
+import { rebaseDraft } from '../../../utils/logging/entry/rebaseDraft';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';
 import type { SqlValue } from '../../platform/SqlDatabase';
 import { symptomRepository } from '../catalog/symptomRepository';
+import { recordTimeSchema } from '../draft/createDraftStore';
 
 /** A draft of an earlier release lacks the keys that were added since, so each detail is optional. */
 const detailsSchema = z.partial(
@@ -33,45 +35,67 @@ const detailsSchema = z.partial(
   } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, z.ZodMiniType>),
 );
 
-const contentSchema = z.extend(detailsSchema, {
+const valuesSchema = z.extend(detailsSchema, {
   id: z.string(),
-  time: z.object({ instant: z.int(), utcOffsetMinutes: z.int(), localDate: z.iso.date() }),
+  time: recordTimeSchema,
   symptomId: z.nullish(z.string()),
   severity: z.int(),
   source: z.enum(['phone', 'watch', 'import']),
 });
 
+/** `base` holds the stored entry that the draft of an edit started from. */
+const contentSchema = z.extend(valuesSchema, { base: z.nullish(valuesSchema) });
+
+type StoredValues = z.infer<typeof valuesSchema>;
+type Content = z.infer<typeof contentSchema>;
+
+function toStoredValues({ symptom, ...values }: EntryDraft): StoredValues {
+  return { ...values, symptomId: symptom?.id ?? null };
+}
+
+async function toDraft(executor: SqlExecutor, { symptomId, base, ...values }: Content): Promise<EntryDraft> {
+  const symptom = symptomId ? await symptomRepository.getById(executor, symptomId) : null;
+  return { ...createEmptyDetails(), ...values, symptom };
+}
+
 /** Skips a row whose content does not match the schema. */
-async function selectDrafts(executor: SqlExecutor, clauses: string, parameters?: SqlValue[]): Promise<EntryDraft[]> {
+async function selectContents(executor: SqlExecutor, clauses: string, parameters?: SqlValue[]): Promise<Content[]> {
   const rows = await executor.queryRows<{ content: string }>(`SELECT content FROM entry_draft ${clauses}`, parameters);
+  return rows.flatMap(row => parseJson(row.content, contentSchema) ?? []);
+}
+
+/** Returns the drafts, most recently changed first. */
+export async function listDrafts(executor: SqlExecutor): Promise<EntryDraft[]> {
   const drafts: EntryDraft[] = [];
-  for (const { symptomId, ...values } of rows.flatMap(row => parseJson(row.content, contentSchema) ?? [])) {
-    drafts.push({
-      ...createEmptyDetails(),
-      ...values,
-      symptom: symptomId ? await symptomRepository.getById(executor, symptomId) : null,
-    });
+  for (const content of await selectContents(executor, 'ORDER BY updated_at DESC, entry_id DESC')) {
+    drafts.push(await toDraft(executor, content));
   }
   return drafts;
 }
 
-/** Returns the drafts, most recently changed first. */
-export function listDrafts(executor: SqlExecutor): Promise<EntryDraft[]> {
-  return selectDrafts(executor, 'ORDER BY updated_at DESC, entry_id DESC');
-}
-
-export async function getDraft(executor: SqlExecutor, entryId: string): Promise<EntryDraft | null> {
-  return (await selectDrafts(executor, 'WHERE entry_id = ?', [entryId]))[0] ?? null;
+/** Returns the draft of `entryId`. If that entry exists, returns `stored` with only the draft's changes applied. */
+export async function getDraft(
+  executor: SqlExecutor,
+  entryId: string,
+  stored: EntryDraft | null,
+): Promise<EntryDraft | null> {
+  const [content] = await selectContents(executor, 'WHERE entry_id = ?', [entryId]);
+  if (!content) return null;
+  const draft = await toDraft(executor, content);
+  if (!stored) return draft;
+  // A draft of 1.0.0 has no base, so a photo that it lacks cannot be shown to have been removed, and stays.
+  return rebaseDraft(draft, content.base ? await toDraft(executor, content.base) : { ...stored, photos: [] }, stored);
 }
 
 export async function upsertDraft(
   executor: SqlExecutor,
-  { symptom, ...values }: EntryDraft,
+  draft: EntryDraft,
   now: Instant,
+  base: EntryDraft | null = null,
 ): Promise<void> {
-  const content: z.infer<typeof contentSchema> = { ...values, symptomId: symptom?.id ?? null };
+  const content: Content = { ...toStoredValues(draft), base: base && toStoredValues(base) };
   await executor.execute('INSERT OR REPLACE INTO entry_draft (entry_id, content, updated_at) VALUES (?, ?, ?)', [
-    values.id,
+    draft.id,
     JSON.stringify(content),
     now,
   ]);

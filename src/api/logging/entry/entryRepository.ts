@@ -1,4 +1,4 @@
-import type { Instant, LocalDate, RecordTime } from '../../../utils/date/types';
+import type { Instant, LocalDate } from '../../../utils/date/types';
 import type { CoughCharacter, LesionType } from '../../../utils/logging/entry/characteristics';
 import type { OrganId } from '../../../utils/logging/entry/organs';
 import type { NamedSymptomEntry, SymptomEntry } from '../../../utils/logging/entry/types';
@@ -7,7 +7,13 @@ import type { RecordSource } from '../../../utils/record/types';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import { addInitialVersion, upsertRow } from '../../database/recordRepository';
-import { fromTimeColumns, NEWEST_FIRST, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
+import {
+  excludeFutureDated,
+  fromTimeColumns,
+  NEWEST_FIRST,
+  type TimeColumns,
+  toTimeColumns,
+} from '../../database/timeColumns';
 import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 
 type EntryRow = TimeColumns & {
@@ -36,6 +42,9 @@ const SELECT_NAMED_ENTRIES = `SELECT entry.*,
       'id', id, 'relativePath', relative_path, 'width', width, 'height', height, 'takenAt', taken_at
     ) ORDER BY sort_index) FROM photo WHERE entry_id = entry.id) AS photos
   FROM symptom_entry AS entry`;
+
+/** The condition that `entry` has an organ, which a watch or imported entry can lack. */
+export const HAS_ORGAN = 'EXISTS (SELECT 1 FROM entry_organ WHERE entry_id = entry.id AND organ_id IS NOT NULL)';
 
 function toEntryRow(entry: SymptomEntry, now: Instant): EntryRow {
   return {
@@ -125,25 +134,15 @@ export async function getEntryById(executor: SqlExecutor, id: string): Promise<N
   return (await selectEntries(executor, 'WHERE entry.id = ?', [id]))[0] ?? null;
 }
 
-/** Returns the latest entry of `symptomId` that has an organ, which a watch or imported entry can lack. */
+/** Returns the latest entry in which `symptomId` was present and has an organ. */
 export async function getLastCompleteEntry(executor: SqlExecutor, symptomId: string): Promise<SymptomEntry | null> {
   const [entry] = await selectEntries(
     executor,
-    `WHERE symptom_id = ? AND EXISTS (SELECT 1 FROM entry_organ WHERE entry_id = entry.id AND organ_id IS NOT NULL)
+    `WHERE symptom_id = ? AND severity > 0 AND ${excludeFutureDated(executor)} AND ${HAS_ORGAN}
      ORDER BY ${NEWEST_FIRST} LIMIT 1`,
     [symptomId],
   );
   return entry ?? null;
-}
-
-/** Returns the latest mMRC grade, or with `beforeTime` the latest one that precedes it. */
-export async function getLastMmrc(executor: SqlExecutor, beforeTime?: RecordTime): Promise<number | null> {
-  const row = await executor.queryRow<{ mmrc: number }>(
-    `SELECT mmrc FROM symptom_entry WHERE mmrc IS NOT NULL ${beforeTime ? 'AND (local_date, occurred_at) < (?, ?)' : ''}
-     ORDER BY ${NEWEST_FIRST} LIMIT 1`,
-    beforeTime && [beforeTime.localDate, beforeTime.instant],
-  );
-  return row?.mmrc ?? null;
 }
 
 /** Inserts new `entries` in bulk, with their organs, triggers and photo rows. */

@@ -14,7 +14,7 @@ const NOW = buildTime('2027-01-07T14:32');
 const loadForm = (context, request = {}) => loadEntryForm(context.database, request, NOW);
 const joinIds = items => items.map(item => item.id).join(' ');
 
-test('the five last used organs lead and "Whole body" stays last, even if the clock goes back', async () => {
+test('loadEntryForm lists the five last used organs first and "Whole body" last, even if the clock goes back', async () => {
   const context = createTestContext();
   for (const organId of ['spleen', 'skin', 'lungs', 'heart', 'muscles', 'liver', 'whole-body']) {
     await saveEntry(context, buildEntry('2027-01-01', { organIds: [organId] }));
@@ -25,7 +25,7 @@ test('the five last used organs lead and "Whole body" stays last, even if the cl
   );
 });
 
-test('the suggested symptoms are the four latest, then the respiratory ones', async () => {
+test('loadEntryForm suggests the four latest symptoms, then the respiratory ones', async () => {
   const context = createTestContext();
   const symptomIds = ['thirst', 'fever', 'wheezing', 'rash', 'headache'];
   await storeEntries(
@@ -37,7 +37,7 @@ test('the suggested symptoms are the four latest, then the respiratory ones', as
   );
 });
 
-test('every built-in symptom is in exactly one group, and a search matches names and group titles', async () => {
+test('groupSymptoms puts every built-in symptom in one group, and matches names and group titles', async () => {
   const symptoms = await symptomRepository.listItems(createTestContext().database);
   const searchSymptoms = text => groupSymptoms(symptoms, text).flatMap(group => group.symptoms);
   const listSortedIds = items => items.map(item => item.id).sort();
@@ -46,7 +46,7 @@ test('every built-in symptom is in exactly one group, and a search matches names
   expect(joinIds(searchSymptoms('skin'))).toBe('rash skin-lumps skin-sores itching bruising');
 });
 
-test('the last mMRC grade of an edited entry is the one that precedes it', async () => {
+test('loadEntryForm for a stored entry returns the grade that precedes it as lastMmrc', async () => {
   const context = createTestContext();
   const entries = [0, 2, 3].map((mmrc, index) => buildEntry(`2027-01-0${index + 1}`, { mmrc }));
   await storeEntries(context, [...entries, buildEntry('2027-01-06')]);
@@ -55,7 +55,7 @@ test('the last mMRC grade of an edited entry is the one that precedes it', async
   expect((await loadForm(context, { entryId: entries[0].id })).lastMmrc).toBeNull();
 });
 
-test('a hidden trigger is offered only on an entry that has it, and adding its name shows it again', async () => {
+test('loadEntryForm offers a hidden trigger only on an entry that has it, or after its name is added again', async () => {
   const context = createTestContext();
   const trigger = { ...createCustomItem('Café'), isHidden: true };
   const entry = buildEntry('2027-01-06', { triggerIds: [trigger.id] });
@@ -68,7 +68,7 @@ test('a hidden trigger is offered only on an entry that has it, and adding its n
   expect((await loadForm(context)).triggers.filter(item => item.isCustom)).toEqual([{ ...trigger, isHidden: false }]);
 });
 
-test('a malformed draft is skipped, and a draft loses only its dangling references', async () => {
+test('loadEntryForm rejects a malformed draft, and drops only the dangling references of a valid one', async () => {
   const context = createTestContext();
   const draft = { ...createEmptyDraft(NOW), symptom: { id: 'deleted' }, triggerIds: ['deleted', 'sun'], notes: 'Kept' };
   await upsertDraft(context.database, draft, 1);

@@ -5,6 +5,7 @@ import type { CoughCharacter, LesionType } from './characteristics';
 import type { OrganId } from './organs';
 
 export const MAX_SEVERITY = 10;
+export const DEFAULT_SEVERITY = 5;
 
 export interface Symptom extends CatalogItem {
   isRespiratory: boolean;

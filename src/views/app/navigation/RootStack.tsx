@@ -10,6 +10,7 @@ import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen
 import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
 import { VisitsScreen } from '../../care/visit/VisitsScreen';
 import { CustomListsScreen } from '../../logging/customLists/CustomListsScreen';
+import { DayLogScreen } from '../../logging/dayLog/DayLogScreen';
 import { EntryFormScreen } from '../../logging/entryForm/EntryFormScreen';
 import { FssCheckInScreen } from '../../logging/fssCheckIn/FssCheckInScreen';
 import { PhotosScreen } from '../../logging/photos/PhotosScreen';
@@ -98,6 +99,7 @@ export function RootStack(): ReactNode {
             screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}
             screenLayout={({ children }) => <FormLayout>{children}</FormLayout>}
           >
+            <Stack.Screen name="DayLog" getComponent={() => DayLogScreen} />
             <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
             <Stack.Screen name="FssCheckIn" getComponent={() => FssCheckInScreen} />
             <Stack.Screen name="FatigueRating" getComponent={() => FatigueRatingScreen} />

@@ -1,51 +1,53 @@
 import type { ReactNode } from 'react';
 
-import { Field } from '../../../component/form/Field';
-import { type DescribedOption, RadioList } from '../../../component/form/RadioList';
+import { RadioList } from '../../../component/form/RadioList';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectOpenForm } from '../../../redux/logging/entryDraftSlice';
 import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
+import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { getVisibleFields } from '../../../utils/logging/entry/visibleFields';
-import { MMRC_WORDING } from '../../../utils/logging/scales/scaleWording';
+import { MmrcField } from '../fields/MmrcField';
+import { OptionalChoiceField } from '../fields/OptionalChoiceField';
 import { useDraftField, useDraftSelector, useEntryForm } from './EntryFormProvider';
-import { OptionalChoiceField } from './OptionalChoiceField';
 
-function createDescribedOptions<Value extends string>(
-  wording: Record<Value, { label: string; description: string }>,
-): DescribedOption<Value>[] {
-  return (Object.keys(wording) as Value[]).map(value => ({ value, ...wording[value] }));
+type CharacteristicName = 'coughCharacter' | 'lesionType';
+
+interface CharacteristicFieldProps {
+  name: CharacteristicName;
+  label: string;
+  wording: Record<string, { label: string; description: string }>;
 }
 
-function MmrcField({ error }: { error?: string }): ReactNode {
-  const { lastMmrc } = useEntryForm();
-  const [mmrc, setMmrc] = useDraftField('mmrc');
-  const label = 'Breathlessness (mMRC)';
-  const options = MMRC_WORDING.grades.map((description, grade) => ({
-    value: grade,
-    label: `Grade ${grade}`,
-    description,
-    tag: grade === lastMmrc ? 'Last time' : undefined,
+function CharacteristicField({ name, label, wording }: CharacteristicFieldProps): ReactNode {
+  const [value, setValue] = useDraftField(name);
+  const options = Object.entries(wording).map(([key, texts]) => ({
+    value: key as NonNullable<EntryDraft[CharacteristicName]>,
+    ...texts,
   }));
   return (
-    <Field label={label} hint={MMRC_WORDING.credit} error={error}>
-      <RadioList<number> label={label} options={options} value={mmrc} onChange={setMmrc} />
-    </Field>
+    <OptionalChoiceField label={label} value={value} onChange={setValue}>
+      {control => <RadioList {...control} options={options} />}
+    </OptionalChoiceField>
   );
 }
 
+function DraftMmrcField({ error }: { error?: string }): ReactNode {
+  const form = useEntryForm();
+  const lastGrade = useAppSelector(state => (selectOpenForm(state, form.formId) ?? form).lastMmrc);
+  const [mmrc, setMmrc] = useDraftField('mmrc');
+  return <MmrcField value={mmrc} lastGrade={lastGrade} error={error} onChange={setMmrc} />;
+}
+
 export function ConditionalFields({ mmrcError }: { mmrcError?: string }): ReactNode {
-  const visibleFields = useDraftSelector(draft => getVisibleFields(draft.symptom, draft.organIds));
+  const { storedValues } = useEntryForm();
+  const visibleFields = useDraftSelector(draft => getVisibleFields(draft, storedValues));
   return (
     <>
-      {visibleFields.mmrc && <MmrcField error={mmrcError} />}
+      {visibleFields.mmrc && <DraftMmrcField error={mmrcError} />}
       {visibleFields.coughCharacter && (
-        <OptionalChoiceField name="coughCharacter" label="Cough character">
-          {control => <RadioList {...control} options={createDescribedOptions(COUGH_CHARACTERS)} />}
-        </OptionalChoiceField>
+        <CharacteristicField name="coughCharacter" label="Cough character" wording={COUGH_CHARACTERS} />
       )}
-      {visibleFields.lesionType && (
-        <OptionalChoiceField name="lesionType" label="Lesion type">
-          {control => <RadioList {...control} options={createDescribedOptions(LESION_TYPES)} />}
-        </OptionalChoiceField>
-      )}
+      {visibleFields.lesionType && <CharacteristicField name="lesionType" label="Lesion type" wording={LESION_TYPES} />}
     </>
   );
 }

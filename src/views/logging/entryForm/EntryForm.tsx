@@ -8,17 +8,13 @@ import { DeferredMount } from '../../../component/layout/DeferredMount';
 import { Screen } from '../../../component/layout/Screen';
 import { useAppDispatch } from '../../../redux/hooks';
 import { finishDraft } from '../../../redux/logging/entryDraftThunks';
-import type { SymptomEntry } from '../../../utils/logging/entry/types';
+import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { DeleteButton } from '../../recordForm/RecordFormScreen';
 import { ConditionalFields } from './ConditionalFields';
-import { DraftSummary } from './DraftSummary';
+import { DraftSummary, NotesField, OrgansField, SeverityField, SleepField } from './DraftFields';
 import { useDraftSelector, useEntryForm } from './EntryFormProvider';
-import { NotesField } from './NotesField';
-import { OrgansField } from './OrgansField';
 import { PhotosField } from './PhotosField';
-import { SeverityField } from './SeverityField';
-import { SleepField } from './SleepField';
 import { SteroidRow } from './SteroidRow';
 import { SymptomAndTimeFields } from './SymptomAndTimeFields';
 import { TriggersField } from './TriggersField';
@@ -26,8 +22,8 @@ import { useEntrySubmit } from './useEntrySubmit';
 
 interface EntryFormProps {
   title: string;
-  isRepeat: boolean;
-  onAddAnother(savedEntry: SymptomEntry): void;
+  isPrefilled: boolean;
+  onAddAnother(presetValues: Partial<EntryDraft>): void;
 }
 
 function DeleteEntryButton(): ReactNode {
@@ -42,14 +38,14 @@ function DeleteEntryButton(): ReactNode {
   );
 }
 
-export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): ReactNode {
+export function EntryForm({ title, isPrefilled, onAddAnother }: EntryFormProps): ReactNode {
   const { goBack } = useNavigation();
-  const { isStoredEntry, isResumed, closeForm } = useEntryForm();
+  const { storedValues, isResumed, closeForm } = useEntryForm();
   const { invalidSubmitCount, errors, submitEntry } = useEntrySubmit();
   const time = useDraftSelector(draft => draft.time);
   const footer = (
     <>
-      {(isRepeat || isResumed) && <DraftSummary />}
+      {(isPrefilled || isResumed) && <DraftSummary />}
       <Button label="Save" onPress={() => submitEntry(() => closeForm())} />
     </>
   );
@@ -64,9 +60,9 @@ export function EntryForm({ title, isRepeat, onAddAnother }: EntryFormProps): Re
       <DeferredMount>
         <TriggersField />
         <SleepField />
-        <PhotosField />
+        <PhotosField countError={errors.photos} />
         <NotesField />
-        {isStoredEntry ? (
+        {storedValues ? (
           <DeleteEntryButton />
         ) : (
           <Button

@@ -11,10 +11,19 @@ import {
   selectIsAddingPhotos,
   selectOpenForm,
 } from '../../../redux/logging/entryDraftSlice';
-import { changeDraft, finishDraft } from '../../../redux/logging/entryDraftThunks';
-import { useDiscardDraftMutation } from '../../../redux/logging/entryEndpoints';
+import {
+  advanceDraftTime,
+  changeDraft,
+  checkIsDoseAdded,
+  discardOpenDraft,
+  storeDraft,
+} from '../../../redux/logging/entryDraftThunks';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
+import { useClockTick } from '../../hooks/useClockTick';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
+
+const DOSE_STAYS_MESSAGE =
+  'Only the symptom entry is discarded. The steroid dose that you recorded stays in your journal.';
 
 interface EntryFormContext extends EntryFormData {
   formId: string;
@@ -48,15 +57,16 @@ export function EntryFormProvider({
   children,
 }: PropsWithChildren<{ formId: string; data: EntryFormData }>): ReactNode {
   const dispatch = useAppDispatch();
-  const [discardDraft] = useDiscardDraftMutation();
   const hasChanges = useAppSelector(state => selectHasChanges(state, formId) || selectIsAddingPhotos(state, formId));
-  // If the discard fails, Today offers the draft again.
-  const closeForm = useCloseGuard(hasChanges, () => {
-    void dispatch(finishDraft(formId, () => discardDraft(data.initialDraft.id)));
+  const closeForm = useCloseGuard(hasChanges, {
+    keepDraft: () => dispatch(storeDraft(formId)),
+    discardDraft: () => dispatch(discardOpenDraft(formId, data.initialDraft.id)),
+    loadMessage: async () => ((await dispatch(checkIsDoseAdded(data.lastDoseId))) ? DOSE_STAYS_MESSAGE : undefined),
   });
+  useClockTick(() => void dispatch(advanceDraftTime(formId)));
 
   useEffect(() => {
-    dispatch(formOpened({ formId, draft: data.initialDraft, isResumed: data.isResumed }));
+    dispatch(formOpened({ formId, data }));
     return () => void dispatch(formClosed({ formId }));
   }, [data, dispatch, formId]);
 

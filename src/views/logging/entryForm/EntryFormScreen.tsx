@@ -14,7 +14,7 @@ export function EntryFormScreen({ route }: RootScreenProps<'EntryForm'>): ReactN
     formId: createId(),
   }));
   const query = useLoadEntryFormQuery(request);
-  const title = (query.data?.isStoredEntry ?? request.entryId) ? 'Edit entry' : 'Log symptom';
+  const title = (query.data ? query.data.storedValues : request.entryId) ? 'Edit entry' : 'Log symptom';
   return (
     <FormLoader key={request.formId} title={title} query={query}>
       {data =>
@@ -22,8 +22,8 @@ export function EntryFormScreen({ route }: RootScreenProps<'EntryForm'>): ReactN
           <EntryFormProvider formId={request.formId} data={data}>
             <EntryForm
               title={title}
-              isRepeat={request.repeatSymptomId !== undefined}
-              onAddAnother={previousEntry => setRequest({ previousEntry, formId: createId() })}
+              isPrefilled={!data.storedValues && data.initialDraft.symptom !== null}
+              onAddAnother={presetValues => setRequest({ presetValues, formId: createId() })}
             />
           </EntryFormProvider>
         )

@@ -15,12 +15,12 @@ import { addDraftPhotos } from '../../../redux/logging/draftPhotoThunks';
 import { selectIsAddingPhotos } from '../../../redux/logging/entryDraftSlice';
 import { MAX_PHOTOS_PER_ENTRY } from '../../../utils/logging/photo/types';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
+import { OptionalLabel } from '../fields/OptionalChoiceField';
 import { DraftPhotos } from './DraftPhotos';
 import { useDraftSelector, useEntryForm } from './EntryFormProvider';
-import { OptionalLabel } from './OptionalChoiceField';
 import { usePhotoSources } from './usePhotoSources';
 
-export function PhotosField(): ReactNode {
+export function PhotosField({ countError }: { countError?: string }): ReactNode {
   const { formId } = useEntryForm();
   const { device } = usePlatform();
   const dispatch = useAppDispatch();
@@ -36,7 +36,7 @@ export function PhotosField(): ReactNode {
   const countLabel = <Text variant="secondary">{`${photos.length} of ${MAX_PHOTOS_PER_ENTRY}`}</Text>;
 
   return (
-    <Field label="Photos" accessory={photos.length > 0 ? countLabel : <OptionalLabel />}>
+    <Field label="Photos" error={countError} accessory={photos.length > 0 ? countLabel : <OptionalLabel />}>
       {photos.length > 0 && <DraftPhotos photos={photos} />}
       {isAdding && <Spinner />}
       {error && (

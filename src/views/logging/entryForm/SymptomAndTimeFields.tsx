@@ -6,12 +6,13 @@ import { Button } from '../../../component/form/Button';
 import { Chip } from '../../../component/form/Chip';
 import { RecordTimeField } from '../../../component/form/DateTimeFields';
 import { Field } from '../../../component/form/Field';
+import { getLocalTime } from '../../../utils/date/recordTime';
 import type { Symptom } from '../../../utils/logging/entry/types';
-import { AllSymptomsDialog } from './AllSymptomsDialog';
+import { SymptomListDialog } from '../fields/SymptomListDialog';
+import { useTimeLabel } from '../fields/useTimeLabel';
 import { useDraftField, useEntryForm } from './EntryFormProvider';
 import { SymptomChips } from './SymptomChips';
 import { useOfferedItems } from './useOfferedItems';
-import { useRecordTimeLabel } from './useRecordTimeLabel';
 
 interface SymptomAndTimeFieldsProps {
   symptomError?: string;
@@ -26,7 +27,7 @@ export function SymptomAndTimeFields({ symptomError, timeError }: SymptomAndTime
   const [symptoms, offerSymptom] = useOfferedItems(suggestedSymptoms.concat(symptom ?? []));
   const [isTimeExpanded, setIsTimeExpanded] = useState(false);
   const [isListOpen, setIsListOpen] = useState(false);
-  const timeLabel = useRecordTimeLabel(time);
+  const timeLabel = useTimeLabel(time.localDate, getLocalTime(time));
   if (timeError && !isTimeExpanded) setIsTimeExpanded(true);
 
   function selectFromList(selectedSymptom: Symptom): void {
@@ -53,7 +54,16 @@ export function SymptomAndTimeFields({ symptomError, timeError }: SymptomAndTime
           <Chip label="All symptoms" icon={Search} onPress={() => setIsListOpen(true)} />
         </SymptomChips>
       </Field>
-      {isListOpen && <AllSymptomsDialog onSelect={selectFromList} onClose={() => setIsListOpen(false)} />}
+      {isListOpen && (
+        <SymptomListDialog
+          title="All symptoms"
+          renderChoices={(label, choices) => (
+            <SymptomChips label={label} symptoms={choices} onSelect={selectFromList} />
+          )}
+          onCustomSymptomAdded={selectFromList}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
     </>
   );
 }

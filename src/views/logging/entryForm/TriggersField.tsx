@@ -8,8 +8,8 @@ import { NameDialog } from '../../../component/form/NameDialog';
 import { useAddTriggerMutation } from '../../../redux/logging/catalogEndpoints';
 import { createCustomItem } from '../../../utils/record/catalogNames';
 import { useAction } from '../../hooks/useAction';
+import { OptionalLabel } from '../fields/OptionalChoiceField';
 import { useDraftField, useEntryForm } from './EntryFormProvider';
-import { OptionalLabel } from './OptionalChoiceField';
 import { toItemOptions, useOfferedItems } from './useOfferedItems';
 
 export function TriggersField(): ReactNode {

@@ -14,19 +14,35 @@ import type { Symptom } from '../../../utils/logging/entry/types';
 import { createCustomItem } from '../../../utils/record/catalogNames';
 import { useAction } from '../../hooks/useAction';
 import { SymptomDialog } from '../customLists/SymptomDialog';
-import { SymptomChips } from './SymptomChips';
 
-interface AllSymptomsDialogProps {
-  onSelect(symptom: Symptom): void;
+interface SymptomListDialogProps {
+  title: string;
+  /** Takes the pinned position of "Add custom symptom", which then follows the list. */
+  footer?: ReactNode;
+  renderChoices(groupTitle: string, symptoms: Symptom[]): ReactNode;
+  onCustomSymptomAdded(symptom: Symptom): unknown;
   onClose(): void;
 }
 
-export function AllSymptomsDialog({ onSelect, onClose }: AllSymptomsDialogProps): ReactNode {
+/** Every symptom by group, with a search field and a way to add a custom one. */
+export function SymptomListDialog({
+  title,
+  footer,
+  renderChoices,
+  onCustomSymptomAdded,
+  onClose,
+}: SymptomListDialogProps): ReactNode {
   const query = useListSymptomsQuery();
   const [addSymptom] = useAddSymptomMutation();
   const runAction = useAction();
   const [searchText, setSearchText] = useState('');
   const [newSymptom, setNewSymptom] = useState<Symptom | null>(null);
+
+  async function saveCustomSymptom(symptom: Symptom): Promise<void> {
+    await onCustomSymptomAdded(await addSymptom(symptom).unwrap());
+    setSearchText('');
+    setNewSymptom(null);
+  }
 
   if (newSymptom) {
     return (
@@ -34,7 +50,7 @@ export function AllSymptomsDialog({ onSelect, onClose }: AllSymptomsDialogProps)
         title="Custom symptom"
         saveLabel="Add symptom"
         symptom={newSymptom}
-        onSave={symptom => runAction(() => addSymptom(symptom).unwrap().then(onSelect))}
+        onSave={symptom => runAction(() => saveCustomSymptom(symptom))}
         onClose={() => setNewSymptom(null)}
       />
     );
@@ -47,7 +63,7 @@ export function AllSymptomsDialog({ onSelect, onClose }: AllSymptomsDialogProps)
     }
     return groups.map(group => (
       <Section key={group.title} title={group.title}>
-        <SymptomChips label={group.title} symptoms={group.symptoms} onSelect={onSelect} />
+        {renderChoices(group.title, group.symptoms)}
       </Section>
     ));
   }
@@ -61,9 +77,10 @@ export function AllSymptomsDialog({ onSelect, onClose }: AllSymptomsDialogProps)
     />
   );
   return (
-    <Dialog title="All symptoms" isTall footer={addButton} onClose={onClose}>
+    <Dialog title={title} isTall footer={footer ?? addButton} onClose={onClose}>
       <SearchField label="Search" value={searchText} onChange={setSearchText} />
       <QueryResult query={query}>{renderGroups}</QueryResult>
+      {footer && addButton}
     </Dialog>
   );
 }

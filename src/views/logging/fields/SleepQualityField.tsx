@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { RatingScale } from '../../../component/form/RatingScale';
-import { OptionalChoiceField } from './OptionalChoiceField';
+import { OptionalChoiceField, type OptionalValueProps } from './OptionalChoiceField';
 
-export function SleepField(): ReactNode {
+export function SleepQualityField(props: OptionalValueProps<number>): ReactNode {
   return (
-    <OptionalChoiceField name="sleepQuality" label="Sleep quality">
+    <OptionalChoiceField label="Sleep quality" {...props}>
       {control => <RatingScale {...control} maxRating={5} lowestLabel="Very poor" highestLabel="Very good" />}
     </OptionalChoiceField>
   );

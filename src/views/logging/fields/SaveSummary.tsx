@@ -2,10 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 
 import { Text } from '../../../component/theme/Text';
-import { summarizeDraft } from '../../../utils/logging/entry/entryDraft';
-import { useDraftSelector } from './EntryFormProvider';
 
-const MAX_HEIGHT_FRACTION = 0.3;
+const MAX_HEIGHT_FRACTION = 0.25;
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -20,10 +18,9 @@ function useIsKeyboardVisible(): boolean {
 }
 
 /** Lists prefilled values beside Save. It is capped, and absent while typing, so that it never displaces the fields. */
-export function DraftSummary(): ReactNode {
-  const summary = useDraftSelector(summarizeDraft);
+export function SaveSummary({ summary }: { summary: string }): ReactNode {
   const { height } = useWindowDimensions();
-  if (useIsKeyboardVisible()) return null;
+  if (useIsKeyboardVisible() || !summary) return null;
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
       <Text variant="secondary" weight="semibold" color="text" align="center">
