@@ -7,6 +7,7 @@ import { createEmptyDetails } from '../src/utils/logging/entry/createEmptyDetail
 import type { SymptomEntry } from '../src/utils/logging/entry/types';
 import type { FssCheckIn } from '../src/utils/logging/scales/types';
 import { createId } from '../src/utils/record/createId';
+import { DOSE_DEFAULTS } from '../src/utils/treatment/dose/createDose';
 import type { SteroidDose } from '../src/utils/treatment/dose/types';
 
 /** Accepts `2027-01-07`, `2027-01-07T08:05` or `2027-01-07T08:05-05:00`. The defaults are noon and UTC. */
@@ -36,8 +37,7 @@ export function buildDose(time: string, doseMg: number, overrides: Partial<Stero
     drug: 'prednisone',
     doseMg,
     alternateDoseMg: null,
-    confirmedFromPrevious: false,
-    source: 'phone',
+    ...DOSE_DEFAULTS,
     ...overrides,
   };
 }

@@ -1,13 +1,20 @@
 import type { SqlExecutor } from '../../src/api/database/Database';
-import { insertRows } from '../../src/api/database/insertRows';
 import { courseRepository } from '../../src/api/treatment/course/courseRepository';
-import { doseRepository, toRegimenColumns } from '../../src/api/treatment/dose/doseRepository';
-import { addDays, getDayDifference } from '../../src/utils/date/localDate';
+import { replaceCourseSteps } from '../../src/api/treatment/course/taperStepRepository';
+import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
+import { isInRange } from '../../src/utils/date/dateRange';
+import { addDays } from '../../src/utils/date/localDate';
 import type { Instant, LocalDate } from '../../src/utils/date/types';
+import { DOSE_DEFAULTS } from '../../src/utils/treatment/dose/createDose';
+import { getSlotAnswerId } from '../../src/utils/treatment/dose/steroidSlots';
 import type { DoseRegimen, SteroidDose, TaperStep } from '../../src/utils/treatment/dose/types';
+import { getPlannedRegimen } from '../../src/utils/treatment/taper/plannedDoses';
 import type { Timeline } from './timeline';
 
 const DRUG = 'prednisone';
+const SLOT_TIME = '08:00';
+const SKIP_INTERVAL_DAYS = 47;
+const UNREVIEWED_DAY_COUNT = 45;
 const STOPPED_REGIMEN: DoseRegimen = { drug: DRUG, doseMg: 0, alternateDoseMg: null };
 
 const TAPER_PLAN: [dayCount: number, doseMg: number, alternateDoseMg: number | null][] = [
@@ -31,23 +38,36 @@ function createSteps(firstDate: LocalDate, skippedStepCount: number): TaperStep[
   });
 }
 
-/** Returns a record for each change of step, occasional confirmations, and a 0 after each taper. */
+/**
+ * Returns a record for each change of step, ticks and rare skips on logged days, and a 0 after each taper. The days
+ * between older records are confirmed, as after a review.
+ */
 function createDoses(timeline: Timeline, steps: readonly TaperStep[]): SteroidDose[] {
   const doses: SteroidDose[] = [];
   let previousStep: TaperStep | undefined;
+  let regularDose: SteroidDose | undefined;
   for (const day of timeline.days) {
-    const step = steps.find(({ startDate, endDate }) => startDate <= day.localDate && day.localDate <= endDate);
-    // On an odd day of a step, an alternate-day regimen is on its second dose.
-    if (step && getDayDifference(step.startDate, day.localDate) % 2 === 1) continue;
+    const { localDate, daysAgo } = day;
+    const step = steps.find(candidate => isInRange(localDate, candidate));
+    const regimen = step ? getPlannedRegimen(step, localDate) : STOPPED_REGIMEN;
     const isChange = step !== previousStep;
     previousStep = step;
-    if (isChange || (step && day.kind === 'logged' && day.daysAgo > 0 && timeline.random.nextBoolean(0.6))) {
-      doses.push({
-        ...(step ?? STOPPED_REGIMEN),
-        ...timeline.createTimedRecord(day, 7, 9),
-        confirmedFromPrevious: !isChange,
-        source: 'phone',
-      });
+    const isAnswered = regimen.doseMg > 0 && day.kind === 'logged' && daysAgo > 0;
+    if (!isChange && !isAnswered) {
+      if (step && regularDose && daysAgo > UNREVIEWED_DAY_COUNT) regularDose.confirmedUntilDate = localDate;
+      continue;
+    }
+
+    const dose = { ...DOSE_DEFAULTS, ...regimen, ...timeline.createTimedRecord(day, 7, 9) };
+    const id = getSlotAnswerId(localDate, SLOT_TIME);
+    if (isChange) {
+      doses.push((regularDose = dose));
+    } else if (daysAgo % SKIP_INTERVAL_DAYS === 0) {
+      doses.push({ ...dose, ...STOPPED_REGIMEN, id, isSingleDay: true, slot: { time: SLOT_TIME, status: 'skipped' } });
+    } else {
+      doses.push(
+        (regularDose = { ...dose, id, confirmedFromPrevious: true, slot: { time: SLOT_TIME, status: 'taken' } }),
+      );
     }
   }
   return doses;
@@ -67,16 +87,7 @@ export async function insertSampleTapers(transaction: SqlExecutor, timeline: Tim
       taperNotes: 'Plan from the chest clinic. Taken with breakfast.',
     };
     await courseRepository.insertRecords(transaction, [course], now);
-    await insertRows(
-      transaction,
-      'taper_step',
-      steps.map(step => ({
-        course_id: course.id,
-        start_date: step.startDate,
-        end_date: step.endDate,
-        ...toRegimenColumns(step),
-      })),
-    );
+    await replaceCourseSteps(transaction, course.id, steps);
     allSteps.push(...steps);
   }
   await doseRepository.insertRecords(transaction, createDoses(timeline, allSteps), now);

@@ -13,7 +13,7 @@ async function selectOption(label, value) {
   await flushUpdates();
 }
 
-test('Confirm in a new entry stores the last dose again, as a confirmation', async () => {
+test('SteroidRow’s Confirm in a new entry stores the last dose again, as a confirmation', async () => {
   const context = await renderAppWithDoses([buildDose('2027-01-05', 10)]);
   await pressButton('Log symptom');
   await pressButton('Confirm');
@@ -25,7 +25,7 @@ test('Confirm in a new entry stores the last dose again, as a confirmation', asy
   ]);
 });
 
-test('edge cases 4 and 5: the first dose is typed, and neither bad input nor a failed write stores anything', async () => {
+test('DoseEditorScreen stores a typed first dose, and nothing after bad input or a failed write', async () => {
   const context = await renderAppWithDoses([]);
   await pressButton('Confirm steroid dose');
   await pressButton('Save dose');
@@ -45,7 +45,7 @@ test('edge cases 4 and 5: the first dose is typed, and neither bad input nor a f
   expect(await listStoredDoses(context)).toMatchObject([{ doseMg: 7.5, confirmedFromPrevious: false }]);
 });
 
-test('a back-dated entry offers the dose of its own day, and a future one stores none', async () => {
+test('SteroidRow offers a back-dated entry the dose of its own day, and stores none for a future one', async () => {
   const doses = [buildDose('2026-06-01', 20), buildDose('2026-07-01', 10)];
   const context = await renderAppWithDoses(doses, { now: '2026-07-10T12:00:00Z' });
   await pressButton('Log symptom');
@@ -64,7 +64,7 @@ test('a back-dated entry offers the dose of its own day, and a future one stores
   expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 20, time: { localDate: '2026-06-15' } });
 });
 
-test('switching the dose unit changes the display and no record', async () => {
+test('DoseCard follows a change of dose unit, which changes no record', async () => {
   const doses = [buildDose('2027-01-06', 8, { drug: 'methylprednisolone' })];
   const context = await renderAppWithDoses(doses);
   const equivalentLabel = /^Methylprednisolone 8 mg, 10 mg prednisone-equivalent,/;
@@ -84,7 +84,7 @@ test('switching the dose unit changes the display and no record', async () => {
   expect(await listStoredDoses(context)).toEqual(doses);
 });
 
-test('confirming on the second day of an alternate-day regimen keeps its phase, and Undo reverts a double tap', async () => {
+test('Today’s Confirm on the second day of an alternate-day regimen keeps its phase, and Undo reverts a double tap', async () => {
   const context = await renderAppWithDoses([buildDose('2027-01-06', 10, { alternateDoseMg: 0 })]);
   await pressButton('Confirm steroid dose');
   await pressButton('Confirm steroid dose');
@@ -95,7 +95,7 @@ test('confirming on the second day of an alternate-day regimen keeps its phase, 
   expect(await listStoredDoses(context)).toHaveLength(1);
 });
 
-test('Change after Confirm in one entry asks about a fourfold change, and then wins the day', async () => {
+test('SteroidRow’s Change after Confirm asks about a fourfold change, and then wins the day', async () => {
   const context = await renderAppWithDoses([buildDose('2027-01-05', 5)]);
   await pressButton('Log symptom');
   await pressButton('Confirm');
@@ -115,7 +115,7 @@ test('Change after Confirm in one entry asks about a fourfold change, and then w
 test.each([
   ['Correct 1 later confirmation', [15, 15]],
   ['Only this record', [15, 25]],
-])('correcting a record and choosing "%s" stores %j', async (choice, expectedAmounts) => {
+])('DoseEditorScreen with a correction and "%s" stores %j', async (choice, expectedAmounts) => {
   const context = await renderAppWithDoses([
     buildDose('2027-01-04', 25),
     buildDose('2027-01-05', 25, { confirmedFromPrevious: true }),
@@ -129,7 +129,7 @@ test.each([
   expect((await listStoredDoses(context)).map(dose => dose.doseMg)).toEqual(expectedAmounts);
 });
 
-test('Export asks about a record that is over 14 days old, and stores the answer', async () => {
+test('Export asks about a record that is 15 days old, and stores the answer', async () => {
   const context = await renderAppWithDoses([buildDose('2026-12-23', 5)]);
   await pressControl('tab', 'More');
   await pressButton('Export');
@@ -166,4 +166,42 @@ test('Today shows when a plan ends, and afterwards asks whether its last dose is
   await pressButton('Stopped');
   await pressButton('Save');
   expect((await listStoredDoses(context)).at(-1)).toMatchObject({ doseMg: 0, time: { localDate: '2027-01-11' } });
+});
+
+test.each([
+  ['Today’s Confirm', () => pressButton('Confirm steroid dose')],
+  ['SteroidRow', () => pressButton('Log symptom').then(() => pressButton('Confirm'))],
+  ['DoseEditorScreen', () => pressButton('Prednisone, 40 mg').then(() => pressButton('Save dose'))],
+])(
+  '%s nine months after 40 mg asks about the gap, and stores the stop with the dose',
+  async (_name, startRecording) => {
+    const context = await renderAppWithDoses([buildDose('2026-01-05', 40)], { now: '2026-10-01T09:00:00Z' });
+    await startRecording();
+    expect(await screen.findByText('Did you take 40 mg every day since 5 January?')).toBeOnTheScreen();
+    await pressButton('No, I stopped');
+    await pressButton('Save');
+    expect((await listStoredDoses(context)).map(dose => [dose.time.localDate, dose.doseMg])).toEqual([
+      ['2026-01-05', 40],
+      ['2026-01-06', 0],
+      ['2026-10-01', 40],
+    ]);
+  },
+);
+
+test('DoseEditorScreen keeps the rhythm when an alternate-day dose is back-dated by a day', async () => {
+  const context = await renderAppWithDoses([buildDose('2027-01-05', 10, { alternateDoseMg: 0 })]);
+  await pressButton('Prednisone, 10 mg today');
+  await enterText('Date', '2027-01-06');
+  await pressButton('Save dose');
+  expect(await screen.findByLabelText(/^Prednisone, 10 mg today, 0 mg tomorrow\sRecorded 6 January/)).toBeOnTheScreen();
+  expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 0, alternateDoseMg: 10 });
+});
+
+test('DoseEditorScreen with "Only today" leaves tomorrow at the usual dose', async () => {
+  await renderAppWithDoses([buildDose('2027-01-06', 10)]);
+  await pressButton('Prednisone, 10 mg');
+  await enterText(DOSE_LABEL, '20');
+  await pressControl('switch', 'Only today');
+  await pressButton('Save dose');
+  expect(await screen.findByLabelText(/^Prednisone, 20 mg today, 10 mg tomorrow/)).toBeOnTheScreen();
 });

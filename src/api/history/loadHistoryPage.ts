@@ -10,7 +10,7 @@ import { selectEntries } from '../logging/entry/entryRepository';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { fssRepository } from '../logging/fss/fssRepository';
 import { courseRepository } from '../treatment/course/courseRepository';
-import { doseRepository } from '../treatment/dose/doseRepository';
+import { loadDoseHistoryItems } from '../treatment/dose/loadDoseHistoryItems';
 import { intakeRepository, selectFromIntakePeriod } from '../treatment/medication/intakeRepository';
 import { listMedications } from '../treatment/medication/medicationRepository';
 import { fatigueRatingRepository } from '../watch/fatigueRatingRepository';
@@ -59,12 +59,7 @@ const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
   ),
   fss: createLoader(fssRepository, record => ({ kind: 'fss', record })),
   'fatigue-rating': createLoader(fatigueRatingRepository, record => ({ kind: 'fatigue-rating', record })),
-  dose: createLoader(
-    doseRepository,
-    (record, hasLaterDose) => ({ kind: 'dose', record, isReplaced: hasLaterDose === '1' }),
-    `EXISTS (SELECT 1 FROM steroid_dose
-      WHERE local_date = record.local_date AND (occurred_at, id) > (record.occurred_at, record.id))`,
-  ),
+  dose: loadDoseHistoryItems,
   course: createLoader(courseRepository, record => ({ kind: 'course', record })),
   medication: async executor => (await listMedications(executor)).map(record => ({ kind: 'medication', record })),
   intake: createLoader(

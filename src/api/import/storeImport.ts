@@ -12,6 +12,7 @@ import { processInBatches } from '../../utils/task/processInBatches';
 import { createSubtask, type TaskOptions } from '../../utils/task/task';
 import { capitalizeFirstLetter } from '../../utils/text/format';
 import { getNameKey } from '../../utils/text/names';
+import { DOSE_DEFAULTS } from '../../utils/treatment/dose/createDose';
 import type { SqlExecutor } from '../database/Database';
 import { NEVER_EDITED } from '../database/recordRepository';
 import type { JournalContext } from '../JournalContext';
@@ -104,7 +105,7 @@ export function storeImport(
       });
       await doseRepository.insertRecords(
         transaction,
-        doses.map(dose => ({ ...dose, alternateDoseMg: null, confirmedFromPrevious: false, source: 'import' })),
+        doses.map(dose => ({ ...DOSE_DEFAULTS, ...dose, alternateDoseMg: null, source: 'import' })),
         now,
       );
       await logImportedRecords(transaction, 'steroid_dose', doses);

@@ -9,7 +9,6 @@ import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
 import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
 import { getWeekRange } from '../../utils/today/getWeekRange';
-import type { SteroidDose } from '../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
@@ -19,7 +18,6 @@ import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSum
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
 import { getSymptomOrder } from '../logging/entry/symptomOrder';
 import { fssRepository } from '../logging/fss/fssRepository';
-import { getLatestDose } from '../treatment/dose/doseRepository';
 
 /** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
 const IS_KIND_LISTED: Record<RecordKind, boolean> = {
@@ -51,7 +49,6 @@ export interface TodaySummary {
   drafts: DraftSummary[];
   entryPage: HistoryPage;
   latestFss: FssCheckIn | undefined;
-  latestDose: SteroidDose | null;
 }
 
 function isFutureDated({ record }: HistoryItem, now: Instant): boolean {
@@ -85,7 +82,6 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
     executor,
     `WHERE ${excludeFutureDated(executor)} ORDER BY ${NEWEST_FIRST} LIMIT 1`,
   );
-  const latestDose = await getLatestDose(executor);
   // After westward travel, an entry can be dated later than today. Offsets differ by up to 26 hours.
   const range = { startDate: today, endDate: addDays(today, 2) };
   const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
@@ -96,6 +92,5 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
     drafts: await listDraftSummaries(executor),
     entryPage: { ...entryPage, items: entryPage.items.filter(item => !isFutureDated(item, executor.clock.getNow())) },
     latestFss,
-    latestDose,
   };
 }

@@ -1,44 +1,63 @@
-import { type DoseFormRequest, loadDoseEditReview, loadDoseFormValues } from '../../api/treatment/dose/doseEditing';
-import { type DoseLookup, saveDoses } from '../../api/treatment/dose/doseRepository';
-import { loadDoseContext } from '../../api/treatment/dose/loadDoseContext';
+import { type DoseFormRequest, loadDoseFormValues, loadRecordsForEdit } from '../../api/treatment/dose/doseEditing';
+import { saveDoseChanges } from '../../api/treatment/dose/doseRepository';
 import { loadDoseTimeline } from '../../api/treatment/dose/loadDoseTimeline';
-import { loadStaleDose, type StaleDose } from '../../api/treatment/dose/loadStaleDose';
-import type { DateRange, LocalDate } from '../../utils/date/types';
-import type { DoseContext } from '../../utils/treatment/dose/doseContext';
+import { loadSteroidRecords } from '../../api/treatment/dose/loadSteroidRecords';
+import { loadSteroidSummary } from '../../api/treatment/dose/loadSteroidSummary';
+import { saveSteroidTimes } from '../../api/treatment/dose/steroidTimes';
+import { loadDoseSpans } from '../../api/treatment/doseReview/loadDoseSpans';
+import type { DateRange, LocalDate, LocalTime } from '../../utils/date/types';
+import type { TimedRecord } from '../../utils/record/types';
 import type { DoseFormValues } from '../../utils/treatment/dose/doseForm';
-import type { DoseEditReview } from '../../utils/treatment/dose/reviewDoseEdit';
-import type { DailyDose, SteroidDose, TimedRegimen } from '../../utils/treatment/dose/types';
-import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+import type { SteroidSummary } from '../../utils/treatment/dose/steroidSummary';
+import type { DailyDose, DoseChanges, SteroidRecords } from '../../utils/treatment/dose/types';
+import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
+import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
 const doseApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getDoseContext: build.query<DoseContext, DoseLookup>(
-      defineQuery(({ database }, lookup) => loadDoseContext(database, lookup)),
+    getSteroidRecords: build.query<SteroidRecords, DateRange>(
+      defineQuery(({ database }, range) => database.runExclusive(executor => loadSteroidRecords(executor, range))),
     ),
-    getStaleDose: build.query<StaleDose | null, LocalDate>(
-      defineQuery(({ database }, today) => loadStaleDose(database, today)),
+    getSteroidSummary: build.query<SteroidSummary | null, LocalDate>(
+      defineQuery(({ database }, date) => database.runExclusive(executor => loadSteroidSummary(executor, date))),
     ),
     getDoseFormValues: build.query<DoseFormValues, DoseFormRequest>({
-      ...defineQuery(({ database }, request) => loadDoseFormValues(database, request)),
+      ...defineStaticQuery(({ database }, request) => loadDoseFormValues(database, request)),
       keepUnusedDataFor: 0,
     }),
     listDailyDoses: build.query<DailyDose[], DateRange>(
       defineQuery(async ({ database }, range) => (await loadDoseTimeline(database, range)).dailyDoses),
     ),
-    saveDoses: build.mutation<void, SteroidDose[]>(defineTransaction(saveDoses)),
+    listDoseSpans: build.query<DoseSpan[], DateRange>(
+      defineQuery(({ database }, range) => loadDoseSpans(database, range)),
+    ),
+    saveDoseChanges: build.mutation<DoseChanges, DoseChanges>(defineTransaction(saveDoseChanges)),
+    saveSteroidTimes: build.mutation<void, readonly LocalTime[]>(defineTransaction(saveSteroidTimes)),
   }),
 });
 
 export const {
-  useGetDoseContextQuery,
-  useLazyGetDoseContextQuery,
-  useGetStaleDoseQuery,
+  useGetSteroidRecordsQuery,
+  useGetSteroidSummaryQuery,
   useGetDoseFormValuesQuery,
   useListDailyDosesQuery,
-  useSaveDosesMutation,
+  useListDoseSpansQuery,
+  useSaveSteroidTimesMutation,
 } = doseApi;
 
-export function requestDoseEditReview(edit: TimedRegimen): AppThunk<Promise<DoseEditReview>> {
-  return (_dispatch, _getState, { database }) => loadDoseEditReview(database, edit);
+/** The days that a command reads, or the record that it edits. */
+export type DoseCommandScope = DateRange | TimedRecord;
+
+/** Reads past the cache, so that a command never acts on records that an earlier tap has changed. */
+export function requestSteroidRecords(scope: DoseCommandScope): AppThunk<Promise<SteroidRecords>> {
+  return (_dispatch, _getState, { database }) =>
+    database.runExclusive(executor =>
+      'id' in scope ? loadRecordsForEdit(executor, scope) : loadSteroidRecords(executor, scope),
+    );
+}
+
+/** Stores `changes` in one transaction, and resolves to the changes that undo them. */
+export function storeDoseChanges(changes: DoseChanges): AppThunk<Promise<DoseChanges>> {
+  return dispatch => dispatch(doseApi.endpoints.saveDoseChanges.initiate(changes, { track: false })).unwrap();
 }

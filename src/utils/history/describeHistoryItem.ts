@@ -10,7 +10,7 @@ import type { NamedSymptomEntry } from '../logging/entry/types';
 import { formatFssMean, getFssTotal } from '../logging/scales/fss';
 import type { RecordSource } from '../record/types';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../text/format';
-import { formatRegimen } from '../treatment/dose/formatDose';
+import { describeDoseRecord } from '../treatment/dose/describeDose';
 import type { HistoryItem } from './types';
 
 const SOURCE_LABELS: Record<RecordSource, string | null> = { phone: null, watch: 'From watch', import: 'Imported' };
@@ -57,13 +57,7 @@ export function describeHistoryItem(
     case 'fatigue-rating':
       return { title: `Fatigue now: ${item.record.rating} of 5`, details: SOURCE_LABELS[item.record.source] ?? '' };
     case 'dose':
-      return {
-        title: formatRegimen(item.record),
-        details: joinDetails([
-          SOURCE_LABELS[item.record.source] ?? (item.record.confirmedFromPrevious ? 'Confirmed' : 'Recorded'),
-          item.isReplaced && 'replaced by a later record on this day',
-        ]),
-      };
+      return describeDoseRecord(item.record, item.isReplaced);
     case 'course':
       return { title: item.record.name, details: 'Course start' };
     case 'medication':

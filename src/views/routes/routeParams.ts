@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { EntryFormRequest } from '../../api/logging/entry/loadEntryForm';
-import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { DateRange, LocalDate, LocalTime, RecordTime } from '../../utils/date/types';
 import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
 
@@ -24,9 +24,20 @@ export type RootParams = {
   FatigueRating: { ratingId: string };
   Photos: undefined;
 
-  /** `time`, `drug` and `dose` preset a new record. `isDateUnknown` asks for the date first. */
-  DoseEditor: { doseId?: string; time?: RecordTime; drug?: string; dose?: string; isDateUnknown?: boolean } | undefined;
-  UnrecordedDoses: { courseId: string };
+  /** `time`, `drug` and `dose` preset a new record. `isDateUnknown` asks for the date first. Saving ticks `slotTime`. */
+  DoseEditor:
+    | {
+        doseId?: string;
+        time?: RecordTime;
+        drug?: string;
+        dose?: string;
+        isDateUnknown?: boolean;
+        slotTime?: LocalTime;
+      }
+    | undefined;
+  Steroid: undefined;
+  DoseReview: { range: DateRange };
+  EarlierDoses: { range: DateRange; drug: string } | undefined;
   Course: { courseId: string };
   CourseForm: { courseId: string } | undefined;
   TaperPlan: { courseId: string; replaceFromDate?: LocalDate };

@@ -1,43 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { Button } from '../../component/form/Button';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { useLazyGetDoseContextQuery } from '../../redux/treatment/doseEndpoints';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
-import { createConfirmation, createDose } from '../../utils/treatment/dose/createDose';
-import { getUnansweredPlanChange } from '../../utils/treatment/dose/doseContext';
+import type { DoseCommand } from '../../utils/treatment/dose/doseQuestions';
 import { formatDayRegimen } from '../../utils/treatment/dose/formatDose';
-import { useDoseRecording } from '../treatment/dose/useDoseRecording';
+import { confirmDose } from '../../utils/treatment/dose/recordDose';
+import { getSteroidDay, isDaySettled } from '../../utils/treatment/dose/steroidDay';
+import { useDoseCommands } from '../treatment/dose/useDoseCommands';
+import { useSteroidToday } from '../treatment/dose/useSteroidToday';
+
+const LABEL = 'Confirm steroid dose';
+const DOUBLE_TAP_MS = 1000;
 
 export function ConfirmDoseButton(): ReactNode {
   const { navigate } = useNavigation();
   const { clock } = usePlatform();
-  const { requestChoice } = useFeedback();
-  const [loadDoseContext] = useLazyGetDoseContextQuery();
-  const recordDose = useDoseRecording();
+  const { showToast } = useFeedback();
+  const { runCommand } = useDoseCommands();
+  const day = useSteroidToday()?.day;
 
-  async function confirmDose(): Promise<void> {
+  function confirmToday(): void {
     const time = getCurrentRecordTime(clock);
-    const { data: context, isError } = await loadDoseContext({ localDate: time.localDate });
-    // The editor also reports a failed read, with a retry.
-    if (isError || !context?.previousDose) return navigate('DoseEditor');
-
-    const confirmation = createConfirmation(context.previousDose, time);
-    const planned = getUnansweredPlanChange(context, time.localDate);
-    const dose = planned
-      ? await requestChoice({
-          title: 'Which dose did you take today?',
-          message: 'Your taper plan has moved to a new step since your last record.',
-          choices: [
-            { value: createDose(planned, time), label: `Planned: ${formatDayRegimen(planned)}` },
-            { value: confirmation, label: `Carried over: ${formatDayRegimen(confirmation)}` },
-          ],
-        })
-      : confirmation;
-    if (dose) await recordDose(dose);
+    const confirmOnce: DoseCommand = async (records, context) => {
+      const currentDay = getSteroidDay(records, time.localDate);
+      const { record } = currentDay;
+      if (!record || !isDaySettled(currentDay) || !(record.confirmedFromPrevious || record.isSingleDay)) {
+        return confirmDose(records, time, context);
+      }
+      // The second tap of a double tap must not replace the toast that offers Undo.
+      if (Math.abs(time.instant - record.time.instant) >= DOUBLE_TAP_MS) {
+        const action = { label: 'Change', onPress: () => navigate('DoseEditor') };
+        showToast({ message: `Already recorded for today: ${formatDayRegimen(record)}`, action });
+      }
+      return null;
+    };
+    void runCommand({ startDate: time.localDate, endDate: time.localDate }, confirmOnce);
   }
 
-  return <Button variant="headerSecondary" isCompact label="Confirm steroid dose" onPress={confirmDose} />;
+  const doneLabel = day?.record?.isSingleDay && day.record.doseMg === 0 ? 'Dose skipped' : 'Dose confirmed';
+  const doneProps = day &&
+    isDaySettled(day) && { label: doneLabel, accessibleName: `${LABEL}, ${doneLabel}`, icon: Check };
+  return <Button variant="headerSecondary" isCompact label={LABEL} {...doneProps} onPress={confirmToday} />;
 }

@@ -2,21 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ScoreCard } from '../../component/layout/ScoreCard';
-import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { describeCurrentDose, describeRecordTime } from '../../utils/treatment/dose/describeDose';
-import type { SteroidDose } from '../../utils/treatment/dose/types';
+import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { type CurrentDoseDescription, describeCurrentDose } from '../../utils/treatment/dose/describeDose';
 import { useSettings } from '../settings/useSettings';
+import { useSteroidToday } from '../treatment/dose/useSteroidToday';
 
-export function DoseCard({ dose }: { dose: SteroidDose }): ReactNode {
+/** Returns what `DoseCard` shows, or null if there is no dose. */
+export function useCurrentDose(): CurrentDoseDescription | null {
+  const steroidToday = useSteroidToday();
+  const { doseUnit } = useSettings();
+  const formatter = useDateFormatter();
+  return steroidToday && describeCurrentDose(steroidToday.records, steroidToday.day.localDate, doseUnit, formatter);
+}
+
+export function DoseCard({ dose }: { dose: CurrentDoseDescription }): ReactNode {
   const { navigate } = useNavigation();
-  const today = useToday();
-  const { nextDayNote, ...score } = describeCurrentDose(dose, today, useSettings().doseUnit);
-  const recordTime = describeRecordTime(dose, today, useDateFormatter());
-  return (
-    <ScoreCard
-      {...score}
-      caption={nextDayNote ? `${nextDayNote}\n${recordTime}` : recordTime}
-      onPress={() => navigate('DoseEditor')}
-    />
-  );
+  return <ScoreCard {...dose} onPress={() => navigate('DoseEditor')} />;
 }

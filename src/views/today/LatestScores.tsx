@@ -6,14 +6,15 @@ import { ScoreCard } from '../../component/layout/ScoreCard';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { useGetTodayQuery } from '../../redux/today/todayEndpoints';
 import { formatFssMean, getFssTotal } from '../../utils/logging/scales/fss';
-import { DoseCard } from './DoseCard';
+import { DoseCard, useCurrentDose } from './DoseCard';
 
 export function LatestScores(): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  const { latestFss, latestDose } = useGetTodayQuery(today, {
-    selectFromResult: ({ data }) => ({ latestFss: data?.latestFss, latestDose: data?.latestDose }),
+  const latestDose = useCurrentDose();
+  const { latestFss } = useGetTodayQuery(today, {
+    selectFromResult: ({ data }) => ({ latestFss: data?.latestFss }),
   });
   if (!latestFss && !latestDose) return null;
   return (

@@ -1,32 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { TaperStatus } from '../../api/treatment/course/loadTaperStatus';
 import { Button } from '../../component/form/Button';
 import { ListCard } from '../../component/layout/Card';
 import { ListRow } from '../../component/layout/ListRow';
 import { Section } from '../../component/layout/Section';
-import { useDateFormatter, usePlatform, useToday } from '../../component/platform/PlatformProvider';
-import { useGetTaperStatusQuery } from '../../redux/treatment/courseEndpoints';
-import type { LocalDate } from '../../utils/date/types';
-import { formatCount, joinDetails } from '../../utils/text/format';
+import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { addDays } from '../../utils/date/localDate';
+import { joinDetails } from '../../utils/text/format';
 import { createDose, getDefaultDoseTime } from '../../utils/treatment/dose/createDose';
-import { getDifferingPlan } from '../../utils/treatment/dose/doseContext';
+import { getLastConfirmedDate } from '../../utils/treatment/dose/effectiveDoses';
 import { formatDayRegimen, formatRegimen } from '../../utils/treatment/dose/formatDose';
-import { getCarriedRegimen } from '../../utils/treatment/dose/regimen';
-import type { DoseRegimen } from '../../utils/treatment/dose/types';
-import { getPlannedRegimen } from '../../utils/treatment/taper/plannedDoses';
-import { useDoseRecording } from '../treatment/dose/useDoseRecording';
+import { recordDose } from '../../utils/treatment/dose/recordDose';
+import { isSameRegimen } from '../../utils/treatment/dose/regimen';
+import type { DoseRegimen, StoredTaperStep } from '../../utils/treatment/dose/types';
+import { listDoseSpans } from '../../utils/treatment/doseReview/doseSpans';
+import { listPlanChanges } from '../../utils/treatment/taper/plannedDoses';
+import { PlanOverlapCard } from '../treatment/course/PlanOverlapCard';
+import { useDoseCommands } from '../treatment/dose/useDoseCommands';
+import { type SteroidToday, useSteroidToday } from '../treatment/dose/useSteroidToday';
+import { DoseReviewRow } from '../treatment/doseReview/DoseReviewLink';
 
-function TaperCard({ status, today }: { status: TaperStatus; today: LocalDate }): ReactNode {
+function TaperCard({ records, day, lastStep }: SteroidToday & { lastStep: StoredTaperStep }): ReactNode {
   const { navigate } = useNavigation();
-  const { clock } = usePlatform();
   const { formatDate, formatRelativeDate } = useDateFormatter();
-  const recordDose = useDoseRecording();
-  const { courseId, step, previousDose, nextChange, differingDayCount } = status;
-  const differingPlan = getDifferingPlan(status, today);
-  const carried = previousDose && getCarriedRegimen(previousDose, today);
-  const isRecorded = previousDose?.time.localDate === today;
+  const { runCommand } = useDoseCommands();
+  const { localDate: today, record, regularDose, planned } = day;
+  const taken = record ?? day.carried;
+  const isDifferent = planned !== null && !(taken && isSameRegimen(planned, taken));
+  const nextChange = listPlanChanges(records.steps.filter(step => step.endDate >= today)).find(
+    step => step.startDate > today,
+  );
+  const reviewRange = { startDate: (records.steps[0] ?? lastStep).startDate, endDate: addDays(today, -1) };
+  const uncountedSpans = listDoseSpans(records, reviewRange).filter(
+    span => span.unconfirmedDayCount + span.plannedDayCount > 0 && !span.dose?.isContinuationUnknown,
+  );
 
   const renderRecordButton = (kind: 'planned' | 'carried-over', regimen: DoseRegimen): ReactNode => (
     <Button
@@ -34,56 +42,54 @@ function TaperCard({ status, today }: { status: TaperStatus; today: LocalDate })
       isCompact
       label="Record"
       accessibleName={`Record ${kind} dose: ${formatDayRegimen(regimen)}`}
-      onPress={() => recordDose(createDose(regimen, getDefaultDoseTime(today, clock), kind === 'carried-over'))}
+      onPress={() =>
+        runCommand({ startDate: today, endDate: today }, (currentRecords, context) => {
+          const dose = createDose(regimen, getDefaultDoseTime(today, context.clock), kind === 'carried-over');
+          return recordDose(currentRecords, dose, context);
+        })
+      }
     />
   );
 
   return (
     <ListCard>
-      {step && (
+      {planned && (
         <ListRow
-          title={formatDayRegimen(getPlannedRegimen(step, today))}
-          subtitle={joinDetails(['Planned for today', isRecorded && !differingPlan && 'recorded'])}
-          trailing={differingPlan && renderRecordButton('planned', differingPlan)}
+          title={formatDayRegimen(planned)}
+          subtitle={joinDetails(['Planned for today', record && !isDifferent && 'recorded'])}
+          trailing={isDifferent && !record?.isSingleDay && renderRecordButton('planned', planned)}
         />
       )}
-      {differingPlan && carried && (
+      {isDifferent && record && <ListRow title={formatDayRegimen(record)} subtitle="Recorded today" />}
+      {isDifferent && !record && regularDose && taken && (
         <ListRow
-          title={formatDayRegimen(carried)}
-          subtitle={
-            isRecorded ? 'Recorded today' : `Carried over from ${formatDate(previousDose.time.localDate, today)}`
-          }
-          trailing={!isRecorded && renderRecordButton('carried-over', carried)}
+          title={formatDayRegimen(taken)}
+          subtitle={`Carried over from ${formatDate(getLastConfirmedDate(regularDose), today)}`}
+          trailing={renderRecordButton('carried-over', taken)}
         />
       )}
       <ListRow
         title={
           nextChange
             ? `Next change: ${formatRelativeDate(nextChange.startDate, today)}`
-            : `Plan ends: ${formatRelativeDate(status.lastDate, today)}`
+            : `Plan ends: ${formatRelativeDate(lastStep.endDate, today)}`
         }
-        subtitle={nextChange ? formatRegimen(nextChange) : undefined}
-        onPress={() => navigate('Course', { courseId: nextChange?.courseId ?? courseId })}
+        subtitle={nextChange && formatRegimen(nextChange)}
+        onPress={() => navigate('Course', { courseId: (nextChange ?? lastStep).courseId })}
       />
-      {differingDayCount > 0 && (
-        <ListRow
-          title="Review days with no record"
-          subtitle={`The plan differs on ${formatCount(differingDayCount, 'earlier day')}`}
-          onPress={() => navigate('UnrecordedDoses', { courseId })}
-        />
-      )}
+      {uncountedSpans.length > 0 && <DoseReviewRow range={reviewRange} spans={uncountedSpans} />}
     </ListCard>
   );
 }
 
 export function TaperSection(): ReactNode {
-  const today = useToday();
-  // `data` would pair yesterday's step with today's date until the refetch finishes.
-  const { currentData: status } = useGetTaperStatusQuery(today);
-  if (!status) return null;
+  const steroidToday = useSteroidToday();
+  const lastStep = steroidToday?.records.steps.filter(step => step.endDate >= steroidToday.day.localDate).at(-1);
+  if (!steroidToday || !lastStep) return null;
+  const { planOverlap } = steroidToday.day;
   return (
     <Section title="Taper plan">
-      <TaperCard status={status} today={today} />
+      {planOverlap ? <PlanOverlapCard overlap={planOverlap} /> : <TaperCard {...steroidToday} lastStep={lastStep} />}
     </Section>
   );
 }

@@ -76,7 +76,7 @@ export function TodayScreen(): ReactNode {
       <LogAgainSection />
       <DraftNotice />
       <TaperSection />
-      <StaleDosePrompt isAfterPlanOnly />
+      <StaleDosePrompt />
       <DueMedicationsSection />
       <TodayEntriesSection />
       <LatestScores />

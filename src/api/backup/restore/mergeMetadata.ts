@@ -5,6 +5,7 @@ import { CATALOG_TABLES, METADATA_TABLES, RECORD_TABLES } from '../../database/t
 
 /** Whether each property belongs to the journal, as opposed to the phone that holds it. */
 const IS_PROPERTY_RESTORED: Record<PropertyKey, boolean> = {
+  'steroid-times': true,
   'watch-last-sync-at': false,
   'all-data-deleted-at': false,
   'latest-import': false,

@@ -15,8 +15,11 @@ const UNEXPORTED_TABLES = [
   'watch_receipt',
 ];
 
+/** These only keep the question about a plan's step from being repeated. */
+const PLAN_QUESTION_COLUMNS = ['acknowledged_step_key', 'acknowledged_plan_version'];
+
 /** `name_key` derives from the name, `sort_index` is the row order, and a lookup's `updated_at` only serves restore. */
-const OPTIONAL_COLUMNS = ['name_key', 'sort_index', 'updated_at'];
+const OPTIONAL_COLUMNS = [...PLAN_QUESTION_COLUMNS, 'name_key', 'sort_index', 'updated_at'];
 
 test('every table is exported, or is listed as holding no records', async () => {
   const { database } = createTestContext();

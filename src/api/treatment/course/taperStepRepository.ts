@@ -1,15 +1,17 @@
 import type { DateRange } from '../../../utils/date/types';
-import type { TaperStep } from '../../../utils/treatment/dose/types';
-import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
+import type { StoredTaperStep, TaperStep } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import type { SqlValue } from '../../platform/SqlDatabase';
 import { REGIMEN_FIELDS, toRegimenColumns } from '../dose/doseRepository';
 
-function selectSteps(executor: SqlExecutor, condition: string, parameters: SqlValue[]): Promise<CourseTaperStep[]> {
+/** Dose records store this value, so its format must not change. */
+const STEP_KEY = `printf('%s %s %.3f %.3f', step.start_date, drug, dose_mg, ifnull(alternate_dose_mg, dose_mg))`;
+
+function selectSteps(executor: SqlExecutor, condition: string, parameters: SqlValue[]): Promise<StoredTaperStep[]> {
   return executor.queryRows(
     `SELECT course_id AS courseId, name AS courseName, step.start_date AS startDate, step.end_date AS endDate,
-      ${REGIMEN_FIELDS}
+      ${REGIMEN_FIELDS}, ${STEP_KEY} AS key, updated_at AS planVersion
     FROM taper_step AS step JOIN treatment_course ON id = course_id
     WHERE ${condition} ORDER BY step.start_date, course_id`,
     parameters,
@@ -17,11 +19,11 @@ function selectSteps(executor: SqlExecutor, condition: string, parameters: SqlVa
 }
 
 /** Returns the steps, of any course, that overlap `range`, ordered by start date. */
-export function listTaperSteps(executor: SqlExecutor, range: DateRange): Promise<CourseTaperStep[]> {
+export function listTaperSteps(executor: SqlExecutor, range: DateRange): Promise<StoredTaperStep[]> {
   return selectSteps(executor, 'step.end_date >= ? AND step.start_date <= ?', [range.startDate, range.endDate]);
 }
 
-export function listCourseSteps(executor: SqlExecutor, courseId: string): Promise<CourseTaperStep[]> {
+export function listCourseSteps(executor: SqlExecutor, courseId: string): Promise<StoredTaperStep[]> {
   return selectSteps(executor, 'course_id = ?', [courseId]);
 }
 

@@ -1,10 +1,13 @@
-import type { RecordTime } from '../../../utils/date/types';
+import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
+import type { LocalDate, RecordTime } from '../../../utils/date/types';
+import type { TimedRecord } from '../../../utils/record/types';
+import { upsertDoses } from '../../../utils/treatment/dose/doseChanges';
 import { createDoseFormValues, type DoseFormValues, toDoseFormValues } from '../../../utils/treatment/dose/doseForm';
-import { type DoseEditReview, reviewDoseEdit } from '../../../utils/treatment/dose/reviewDoseEdit';
-import type { TimedRegimen } from '../../../utils/treatment/dose/types';
+import { getSteroidDay } from '../../../utils/treatment/dose/steroidDay';
+import type { SteroidRecords } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
-import { doseRepository, getDoseInEffect, listLaterConfirmations } from './doseRepository';
-import { loadDoseContext } from './loadDoseContext';
+import { doseRepository } from './doseRepository';
+import { loadSteroidRecords } from './loadSteroidRecords';
 
 export interface DoseFormRequest {
   doseId?: string;
@@ -17,16 +20,24 @@ export async function loadDoseFormValues(
   executor: SqlExecutor,
   { doseId, time, drug }: DoseFormRequest,
 ): Promise<DoseFormValues> {
-  if (doseId === undefined) return createDoseFormValues(time, await loadDoseContext(executor, time), drug);
+  if (doseId === undefined) {
+    const records = await loadSteroidRecords(executor, { startDate: time.localDate, endDate: time.localDate });
+    return createDoseFormValues(time, getSteroidDay(records, time.localDate), drug);
+  }
   const dose = await doseRepository.getById(executor, doseId);
-  if (!dose) throw new Error('doseId must be the id of a stored dose');
+  if (!dose) throw new Error(`doseId must be the id of a stored dose, received ${doseId}`);
   return toDoseFormValues(dose);
 }
 
-export async function loadDoseEditReview(executor: SqlExecutor, edit: TimedRegimen): Promise<DoseEditReview> {
-  return reviewDoseEdit(edit, {
-    original: await doseRepository.getById(executor, edit.id),
-    previousDose: await getDoseInEffect(executor, { ...edit.time, excludedId: edit.id }),
-    laterConfirmations: await listLaterConfirmations(executor, edit),
-  });
+/** Returns the records from the day of `edit` to the next change of dose, with the stored version of `edit` itself. */
+export async function loadRecordsForEdit(executor: SqlExecutor, { id, time }: TimedRecord): Promise<SteroidRecords> {
+  const original = await doseRepository.getById(executor, id);
+  const nextChange = await executor.queryRow<{ localDate: LocalDate }>(
+    `SELECT local_date AS localDate FROM steroid_dose
+    WHERE local_date > ? AND id <> ? AND NOT confirmed_from_previous AND NOT is_single_day ORDER BY local_date LIMIT 1`,
+    [time.localDate, id],
+  );
+  const startDate = original && original.time.localDate < time.localDate ? original.time.localDate : time.localDate;
+  const records = await loadSteroidRecords(executor, { startDate, endDate: nextChange?.localDate ?? MAX_LOCAL_DATE });
+  return original ? upsertDoses(records, [original]) : records;
 }

@@ -1,29 +1,36 @@
+import { countDays } from '../../../utils/date/dateRange';
+import { getToday } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
 import { carryOverDoses } from '../../../utils/treatment/dose/carryOver';
 import { type CumulativeDose, sumDailyDoses } from '../../../utils/treatment/dose/cumulativeDose';
-import type { DailyAmount, DailyDose, DoseRun } from '../../../utils/treatment/dose/types';
+import { findRegularDose } from '../../../utils/treatment/dose/effectiveDoses';
+import { getElapsedRange } from '../../../utils/treatment/dose/steroidDay';
+import type { DailyAmount, DailyDose, DoseRun, SteroidDose } from '../../../utils/treatment/dose/types';
 import { listPlannedDoses } from '../../../utils/treatment/taper/plannedDoses';
 import type { SqlExecutor } from '../../database/Database';
-import { listTaperSteps } from '../course/taperStepRepository';
-import { listRegimensAround } from './doseRepository';
+import { loadSteroidRecords } from './loadSteroidRecords';
 
 export interface DoseTimeline {
-  /** Consecutive days, from the start of the range or the first record, whichever is later, to its end. */
+  /** The days up to today that have a record or follow a regular dose. */
   dailyDoses: DailyDose[];
   /** Only the days that have a taper step. */
   plannedDoses: DailyAmount[];
   runs: DoseRun[];
   /** Null if `dailyDoses` is empty. */
   cumulativeDose: CumulativeDose | null;
+  /** The latest regular dose up to the end of the range, as it was recorded. */
+  lastDose: SteroidDose | null;
 }
 
-/** The last dose carries over to `range.endDate`, so a range that ends in the future would count doses not yet taken. */
 export async function loadDoseTimeline(executor: SqlExecutor, range: DateRange): Promise<DoseTimeline> {
-  const { dailyDoses, runs } = carryOverDoses(await listRegimensAround(executor, range), range);
+  const records = await loadSteroidRecords(executor, range);
+  const elapsedRange = getElapsedRange(records, range, getToday(executor.clock));
+  const { dailyDoses, runs } = carryOverDoses(records, elapsedRange);
   return {
     dailyDoses,
-    plannedDoses: listPlannedDoses(await listTaperSteps(executor, range), range),
+    plannedDoses: listPlannedDoses(records.steps, range),
     runs,
-    cumulativeDose: dailyDoses.length > 0 ? sumDailyDoses(dailyDoses) : null,
+    cumulativeDose: dailyDoses.length > 0 ? sumDailyDoses(dailyDoses, countDays(elapsedRange)) : null,
+    lastDose: findRegularDose(records.doses, range.endDate),
   };
 }

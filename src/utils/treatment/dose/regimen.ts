@@ -19,8 +19,10 @@ export function getCarriedRegimen(dose: TimedRegimen, date: LocalDate): DoseRegi
   return shiftRegimen(dose, getDayDifference(dose.time.localDate, date));
 }
 
+/** Two stops are the same regimen, whichever drugs they name. */
 export function isSameRegimen(left: DoseRegimen, right: DoseRegimen): boolean {
-  return left.doseMg === right.doseMg && left.alternateDoseMg === right.alternateDoseMg && left.drug === right.drug;
+  const hasSameAmounts = left.doseMg === right.doseMg && left.alternateDoseMg === right.alternateDoseMg;
+  return hasSameAmounts && (left.drug === right.drug || isStopped(left));
 }
 
 /** Returns whether `next` holds exactly what `previous` carries over to its day. */
@@ -31,4 +33,11 @@ export function isContinuation(previous: TimedRegimen, next: TimedRegimen): bool
 /** Returns whether no steroid is taken on any day. The 0 of an alternate-day regimen is not a stop. */
 export function isStopped({ doseMg, alternateDoseMg }: DoseRegimen): boolean {
   return doseMg === 0 && !alternateDoseMg;
+}
+
+/** Returns whether both regimens alternate, and one starts with its higher amount while the other starts with its lower. */
+export function hasOppositeRhythm(left: DoseRegimen, right: DoseRegimen): boolean {
+  if (left.alternateDoseMg === null || right.alternateDoseMg === null) return false;
+  const leftSign = Math.sign(left.doseMg - left.alternateDoseMg);
+  return leftSign !== Math.sign(right.doseMg - right.alternateDoseMg);
 }

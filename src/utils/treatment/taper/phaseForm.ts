@@ -18,12 +18,21 @@ export interface PhaseValues extends RegimenValues {
   decrement: string;
   dayCount: string;
   target: string;
+  swappedStepIndexes: number[];
 }
 
 export type PhaseField = RegimenField | 'decrement' | 'dayCount' | 'target';
 
 export function createBlankPhaseValues(drug: string, kind: PhaseValues['kind']): PhaseValues {
-  return { ...createBlankRegimenValues(drug), id: createId(), kind, decrement: '', dayCount: '', target: '' };
+  return {
+    ...createBlankRegimenValues(drug),
+    id: createId(),
+    kind,
+    decrement: '',
+    dayCount: '',
+    target: '',
+    swappedStepIndexes: [],
+  };
 }
 
 export function toPhaseValues(phase: TaperPhase): PhaseValues {
@@ -35,6 +44,7 @@ export function toPhaseValues(phase: TaperPhase): PhaseValues {
     decrement: decrease ? formatDoseMg(decrease.decrementMg) : '',
     dayCount: String(phase.stepDayCount),
     target: decrease ? formatDoseMg(decrease.targetMg) : '',
+    swappedStepIndexes: phase.swappedStepIndexes,
   };
 }
 
@@ -57,7 +67,15 @@ export function validatePhase(values: PhaseValues): ValidationResult<TaperPhase,
   const decrease = validateDecrease(values);
   const dayCount = parseDayCount(values.dayCount);
   if (regimen.isValid && decrease.isValid && dayCount.value) {
-    return { isValid: true, value: { ...regimen.value, stepDayCount: dayCount.value, decrease: decrease.value } };
+    return {
+      isValid: true,
+      value: {
+        ...regimen.value,
+        stepDayCount: dayCount.value,
+        decrease: decrease.value,
+        swappedStepIndexes: values.swappedStepIndexes,
+      },
+    };
   }
   return {
     isValid: false,

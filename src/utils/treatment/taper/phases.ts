@@ -4,6 +4,7 @@ import type { LocalDate } from '../../date/types';
 import { roundDose } from '../dose/parseDose';
 import { createRegimen, shiftRegimen } from '../dose/regimen';
 import type { TaperStep } from '../dose/types';
+import { isOutOfRhythm, type RhythmSources } from './rhythm';
 import type { TaperPhase } from './types';
 
 const MIN_STEPS_PER_DECREASE = 3;
@@ -18,17 +19,20 @@ export function listPhaseAmounts({ doseMg, decrease }: TaperPhase): number[] {
   return [...amounts, decrease.targetMg];
 }
 
-/** Returns the consecutive steps of `phases`. Alternation continues across the steps of one phase, whatever their length. */
-export function expandPhases(phases: readonly TaperPhase[], firstDate: LocalDate): TaperStep[] {
-  let nextDate = firstDate;
-  return phases.flatMap(phase =>
-    listPhaseAmounts(phase).map((doseMg, index) => {
-      const startDate = nextDate;
-      nextDate = addDays(startDate, phase.stepDayCount);
-      const regimen = createRegimen(phase.drug, doseMg, phase.alternateDoseMg);
-      return { ...shiftRegimen(regimen, index * phase.stepDayCount), startDate, endDate: addDays(nextDate, -1) };
-    }),
-  );
+/** Returns the consecutive steps of `phases`. Alternate days keep their rhythm, except where the user swapped a step. */
+export function expandPhases(phases: readonly TaperPhase[], firstDate: LocalDate, sources: RhythmSources): TaperStep[] {
+  const steps: TaperStep[] = [];
+  for (const phase of phases) {
+    for (const [index, doseMg] of listPhaseAmounts(phase).entries()) {
+      const previousStep = steps.at(-1);
+      const startDate = previousStep ? addDays(previousStep.endDate, 1) : firstDate;
+      const endDate = addDays(startDate, phase.stepDayCount - 1);
+      const step = { ...createRegimen(phase.drug, doseMg, phase.alternateDoseMg), startDate, endDate };
+      const shouldSwap = isOutOfRhythm(step, previousStep, sources) !== phase.swappedStepIndexes.includes(index);
+      steps.push({ ...step, ...shiftRegimen(step, Number(shouldSwap)) });
+    }
+  }
+  return steps;
 }
 
 /** Returns by how much `next` lowers `step`, or 0 if they are not daily doses of one drug for equally many days. */
@@ -39,7 +43,7 @@ function getDecrement(step: TaperStep | undefined, next: TaperStep | undefined):
 }
 
 /** The inverse of `expandPhases`, for editing a stored plan. `steps` must be consecutive. */
-export function groupIntoPhases(steps: readonly TaperStep[]): TaperPhase[] {
+export function groupIntoPhases(steps: readonly TaperStep[], sources: RhythmSources): TaperPhase[] {
   const phases: TaperPhase[] = [];
   let nextIndex = 0;
   for (const [index, step] of steps.entries()) {
@@ -52,7 +56,8 @@ export function groupIntoPhases(steps: readonly TaperStep[]): TaperPhase[] {
     }
     const targetMg = roundDose(doseMg - roundDose(decrementMg * (stepCount - 1)));
     const decrease = stepCount >= MIN_STEPS_PER_DECREASE ? { decrementMg, targetMg } : null;
-    phases.push({ drug, doseMg, alternateDoseMg, stepDayCount: countDays(step), decrease });
+    const swappedStepIndexes = isOutOfRhythm(step, steps[index - 1], sources) ? [0] : [];
+    phases.push({ drug, doseMg, alternateDoseMg, stepDayCount: countDays(step), decrease, swappedStepIndexes });
     nextIndex = index + (decrease ? stepCount : 1);
   }
   return phases;

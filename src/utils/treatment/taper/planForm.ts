@@ -1,8 +1,9 @@
 import { addDays } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
-import type { FieldErrors, ValidationResult } from '../../form/validation';
+import { prefixRowErrors } from '../../form/rowErrors';
+import type { ValidationResult } from '../../form/validation';
 import { formatCount } from '../../text/format';
-import type { TaperStep } from '../dose/types';
+import type { RegimenPeriod, TaperStep } from '../dose/types';
 import { createBlankPhaseValues, type PhaseField, type PhaseValues, toPhaseValues, validatePhase } from './phaseForm';
 import { expandPhases, groupIntoPhases, listPhaseAmounts } from './phases';
 import { splitAtLastGap, truncatePlan } from './planEdits';
@@ -12,6 +13,8 @@ import { type PlanConstraints, validatePlanDates } from './validatePlan';
 export interface PlanValues {
   /** Stored steps that the form does not edit. Their days before `startDate` stay in the plan. */
   retainedSteps: readonly TaperStep[];
+  /** The recorded doses around the plan, whose alternate days it continues. */
+  recordedPeriods: readonly RegimenPeriod[];
   startDate: LocalDate;
   phases: PhaseValues[];
 }
@@ -19,25 +22,42 @@ export interface PlanValues {
 /** A field of a phase is prefixed with the id of that phase. */
 export type PlanField = 'startDate' | 'phases' | `${string}.${PhaseField}`;
 
+interface PlanSources {
+  steps: readonly TaperStep[];
+  recordedPeriods: readonly RegimenPeriod[];
+}
+
 /** Returns a blank plan from `startDate` that replaces `steps` from that day on. */
-export function createReplacementValues(steps: readonly TaperStep[], startDate: LocalDate, drug: string): PlanValues {
-  return { retainedSteps: steps, startDate, phases: [createBlankPhaseValues(drug, 'decreasing')] };
+export function createReplacementValues(
+  { steps, recordedPeriods }: PlanSources,
+  startDate: LocalDate,
+  drug: string,
+): PlanValues {
+  return { retainedSteps: steps, recordedPeriods, startDate, phases: [createBlankPhaseValues(drug, 'decreasing')] };
 }
 
 /** Returns the form values of the last consecutive part of `steps`, or null if there are no steps. */
-export function toPlanValues(steps: readonly TaperStep[]): PlanValues | null {
-  const [retainedSteps, editedSteps] = splitAtLastGap(steps);
+export function toPlanValues({ steps, recordedPeriods }: PlanSources): PlanValues | null {
+  const [earlierSteps, editedSteps] = splitAtLastGap(steps);
   const startDate = editedSteps[0]?.startDate;
-  return startDate ? { retainedSteps, startDate, phases: groupIntoPhases(editedSteps).map(toPhaseValues) } : null;
+  const phases = groupIntoPhases(editedSteps, { earlierSteps, recordedPeriods }).map(toPhaseValues);
+  return startDate ? { retainedSteps: earlierSteps, recordedPeriods, startDate, phases } : null;
 }
 
-export function getPhaseErrors(errors: FieldErrors<PlanField>, phaseId: string): FieldErrors<PhaseField> {
-  const prefix = `${phaseId}.`;
-  return Object.fromEntries(
-    Object.entries(errors).flatMap(([key, error]) =>
-      key.startsWith(prefix) ? [[key.slice(prefix.length), error]] : [],
-    ),
-  );
+/** Returns the valid `phases` with the first amount of their step at `stepIndex` swapped. Later steps follow its rhythm. */
+export function swapStepAmounts(phases: readonly PhaseValues[], stepIndex: number): PhaseValues[] {
+  let earlierStepCount = 0;
+  return phases.map(phase => {
+    const result = validatePhase(phase);
+    const index = stepIndex - earlierStepCount;
+    earlierStepCount += result.isValid ? listPhaseAmounts(result.value).length : 0;
+    if (index < 0 || stepIndex >= earlierStepCount) return phase;
+    const otherIndexes = phase.swappedStepIndexes.filter(other => other !== index);
+    return {
+      ...phase,
+      swappedStepIndexes: phase.swappedStepIndexes.includes(index) ? otherIndexes : [...otherIndexes, index],
+    };
+  });
 }
 
 /** Returns every step of the resulting plan, the retained ones included. */
@@ -50,7 +70,7 @@ export function validatePlanForm(
   for (const phaseValues of values.phases) {
     const result = validatePhase(phaseValues);
     if (result.isValid) phases.push(result.value);
-    else for (const [field, error] of Object.entries(result.errors)) errors[`${phaseValues.id}.${field}`] = error;
+    else Object.assign(errors, prefixRowErrors(result.errors, phaseValues.id));
   }
   if (phases.length < values.phases.length) return { isValid: false, errors };
 
@@ -61,7 +81,10 @@ export function validatePlanForm(
     return { isValid: false, errors: { phases: error } };
   }
 
-  const steps = [...earlierSteps, ...expandPhases(phases, values.startDate)];
+  const steps = [
+    ...earlierSteps,
+    ...expandPhases(phases, values.startDate, { earlierSteps, recordedPeriods: values.recordedPeriods }),
+  ];
   const dateError = validatePlanDates(steps, constraints);
   return dateError ? { isValid: false, errors: { startDate: dateError } } : { isValid: true, value: steps };
 }

@@ -1,4 +1,3 @@
-import { countDays } from '../../date/dateRange';
 import { listDates } from '../../date/listDates';
 import { addDays, getDayDifference } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
@@ -11,23 +10,28 @@ export function getPlannedRegimen(step: TaperStep, date: LocalDate): DoseRegimen
   return shiftRegimen(step, getDayDifference(step.startDate, date));
 }
 
-/**
- * Returns one amount for each day of `range` that has a step. `steps` are ordered by start date. A restore can merge
- * overlapping plans, in which case the step that started first applies.
- */
+/** Returns the parts of `steps` that lie in `range`. */
+export function clipSteps<Step extends TaperStep>(steps: readonly Step[], range: DateRange): Step[] {
+  return steps
+    .filter(step => step.startDate <= range.endDate && step.endDate >= range.startDate)
+    .map(step => {
+      const startDate = step.startDate > range.startDate ? step.startDate : range.startDate;
+      const endDate = step.endDate < range.endDate ? step.endDate : range.endDate;
+      return { ...step, ...getPlannedRegimen(step, startDate), startDate, endDate };
+    });
+}
+
+/** Returns one amount for each day of `range` that has exactly one step. `steps` are ordered by start date. */
 export function listPlannedDoses(steps: readonly TaperStep[], range: DateRange): DailyAmount[] {
-  const plannedDoses: DailyAmount[] = [];
-  const dates = steps.length > 0 ? listDates(range) : [];
-  let dateIndex = 0;
-  for (const step of steps) {
-    const startIndex = getDayDifference(range.startDate, step.startDate);
-    dateIndex = Math.max(dateIndex, startIndex);
-    for (const localDate of dates.slice(dateIndex, Math.max(startIndex + countDays(step), 0))) {
-      const { drug, doseMg } = shiftRegimen(step, dateIndex++ - startIndex);
-      plannedDoses.push({ localDate, drug, doseMg, prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg) });
+  const amountsByDate = new Map<LocalDate, DailyAmount | null>();
+  for (const step of clipSteps(steps, range)) {
+    for (const [index, localDate] of listDates(step).entries()) {
+      const { drug, doseMg } = shiftRegimen(step, index);
+      const amount = { localDate, drug, doseMg, prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg) };
+      amountsByDate.set(localDate, amountsByDate.has(localDate) ? null : amount);
     }
   }
-  return plannedDoses;
+  return [...amountsByDate.values()].filter(amount => amount !== null);
 }
 
 /** Returns the `steps` on whose start date the planned dose changes, omitting those that only continue the previous. */
@@ -39,4 +43,15 @@ export function listPlanChanges<Step extends TaperStep>(steps: readonly Step[]):
       !isSameRegimen(getPlannedRegimen(previous, step.startDate), step)
     );
   });
+}
+
+/** Returns each planned day that is followed by an unplanned one. `steps` are ordered by start date. */
+export function listPlanEndDates(steps: readonly DateRange[]): LocalDate[] {
+  const endDates: LocalDate[] = [];
+  for (const { startDate, endDate } of steps) {
+    const lastEndDate = endDates.at(-1);
+    if (!lastEndDate || getDayDifference(lastEndDate, startDate) > 1) endDates.push(endDate);
+    else if (endDate > lastEndDate) endDates[endDates.length - 1] = endDate;
+  }
+  return endDates;
 }

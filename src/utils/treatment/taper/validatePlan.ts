@@ -2,8 +2,11 @@ import type { DateFormatter } from '../../date/dateFormatter';
 import { countDays } from '../../date/dateRange';
 import { MAX_LOCAL_DATE } from '../../date/localDate';
 import type { ValidationResult } from '../../form/validation';
+import { parseInteger } from '../../text/parseDecimal';
 import type { TaperStep } from '../dose/types';
 import { getPlanRange, holdStep } from './planEdits';
+import { clipSteps } from './plannedDoses';
+import { findPlanOverlap } from './planOverlap';
 import { type CourseTaperStep, MAX_PLAN_YEARS } from './types';
 
 const MAX_STEP_DAYS = 3650;
@@ -18,8 +21,8 @@ export interface PlanConstraints {
 export function parseDayCount(
   text: string,
 ): { value: number; error?: undefined } | { value?: undefined; error: string } {
-  if (!/^\s*\d+\s*$/.test(text)) return { error: 'Enter a whole number of days.' };
-  const value = Number(text);
+  const value = parseInteger(text);
+  if (value === null) return { error: 'Enter a whole number of days.' };
   if (value === 0) return { error: 'The number of days cannot be 0.' };
   return value > MAX_STEP_DAYS ? { error: `The number of days cannot be more than ${MAX_STEP_DAYS}.` } : { value };
 }
@@ -34,9 +37,7 @@ export function validatePlanDates(
   if (countDays(range) > MAX_PLAN_YEARS * DAYS_PER_YEAR) return `A plan cannot last more than ${MAX_PLAN_YEARS} years.`;
   if (range.endDate > MAX_LOCAL_DATE) return 'The plan ends too far in the future. Check its first day.';
 
-  const conflict = otherSteps.find(other =>
-    steps.some(step => step.startDate <= other.endDate && other.startDate <= step.endDate),
-  );
+  const conflict = otherSteps.find(other => clipSteps([other], range).length > 0 && findPlanOverlap([...steps, other]));
   const conflictRange = getPlanRange(otherSteps.filter(other => other.courseId === conflict?.courseId));
   if (!conflict || !conflictRange) return undefined;
   return `This overlaps the plan of “${conflict.courseName}” (${formatRange(conflictRange)}). End that course first, or change the dates.`;

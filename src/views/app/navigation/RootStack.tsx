@@ -23,7 +23,9 @@ import { SettingsScreen } from '../../settings/SettingsScreen';
 import { useSettings } from '../../settings/useSettings';
 import { CourseFormScreen } from '../../treatment/course/CourseFormScreen';
 import { DoseEditorScreen } from '../../treatment/dose/DoseEditorScreen';
-import { UnrecordedDosesScreen } from '../../treatment/doseReview/UnrecordedDosesScreen';
+import { SteroidScreen } from '../../treatment/dose/SteroidScreen';
+import { DoseReviewScreen } from '../../treatment/doseReview/DoseReviewScreen';
+import { EarlierDosesScreen } from '../../treatment/doseReview/EarlierDosesScreen';
 import { IntakeFormScreen } from '../../treatment/medication/IntakeFormScreen';
 import { MedicationScreen } from '../../treatment/medication/MedicationScreen';
 import { MedicationFormScreen } from '../../treatment/medicationForm/MedicationFormScreen';
@@ -76,6 +78,8 @@ export function RootStack(): ReactNode {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
+          <Stack.Screen name="Steroid" getComponent={() => SteroidScreen} />
+          <Stack.Screen name="DoseReview" getComponent={() => DoseReviewScreen} />
           <Stack.Screen name="Course" component={CourseScreen} />
           <Stack.Screen name="Treatments" getComponent={() => TreatmentsScreen} />
           <Stack.Screen name="Medication" getComponent={() => MedicationScreen} />
@@ -104,7 +108,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="FssCheckIn" getComponent={() => FssCheckInScreen} />
             <Stack.Screen name="FatigueRating" getComponent={() => FatigueRatingScreen} />
             <Stack.Screen name="DoseEditor" getComponent={() => DoseEditorScreen} />
-            <Stack.Screen name="UnrecordedDoses" getComponent={() => UnrecordedDosesScreen} />
+            <Stack.Screen name="EarlierDoses" getComponent={() => EarlierDosesScreen} />
             <Stack.Screen name="CourseForm" getComponent={() => CourseFormScreen} />
             <Stack.Screen name="TaperPlan" component={TaperPlanScreen} />
             <Stack.Screen name="MedicationForm" getComponent={() => MedicationFormScreen} />

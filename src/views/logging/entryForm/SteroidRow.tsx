@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
@@ -12,46 +12,52 @@ import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useGetDoseContextQuery } from '../../../redux/treatment/doseEndpoints';
+import { useGetSteroidRecordsQuery } from '../../../redux/treatment/doseEndpoints';
+import { MS_PER_MINUTE } from '../../../utils/date/localDate';
 import { validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
 import { joinDetails } from '../../../utils/text/format';
-import { createConfirmation, createDose } from '../../../utils/treatment/dose/createDose';
+import { createDose } from '../../../utils/treatment/dose/createDose';
 import { describeRecordTime } from '../../../utils/treatment/dose/describeDose';
-import { type DoseContext, getDifferingPlan } from '../../../utils/treatment/dose/doseContext';
+import type { DoseCommand } from '../../../utils/treatment/dose/doseQuestions';
 import { formatConversion, formatDayRegimen } from '../../../utils/treatment/dose/formatDose';
-import { getCarriedRegimen, isSameRegimen } from '../../../utils/treatment/dose/regimen';
-import type { SteroidDose } from '../../../utils/treatment/dose/types';
-import { LaterDoseNotice } from '../../treatment/dose/LaterDoseNotice';
-import { useDoseRecording } from '../../treatment/dose/useDoseRecording';
+import { confirmDose, recordDose } from '../../../utils/treatment/dose/recordDose';
+import { isSameRegimen } from '../../../utils/treatment/dose/regimen';
+import { getSteroidDay, type SteroidDay } from '../../../utils/treatment/dose/steroidDay';
+import { useDoseCommands } from '../../treatment/dose/useDoseCommands';
 
-function DoseChoices({ context, time }: { context: DoseContext; time: RecordTime }): ReactNode {
+function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): ReactNode {
   const { navigate } = useNavigation();
   const { clock } = usePlatform();
   const { showToast } = useFeedback();
   const formatter = useDateFormatter();
   const today = useToday();
-  const recordDose = useDoseRecording();
-  const { previousDose, laterDose } = context;
-  const carried = previousDose && getCarriedRegimen(previousDose, time.localDate);
-  const planned = getDifferingPlan(context, time.localDate);
-  const isConfirmed = previousDose?.confirmedFromPrevious && previousDose.time.instant === time.instant;
+  const { runCommand } = useDoseCommands();
+  const [openedAt] = useState(time.instant);
+  const { record } = day;
+  const dose = record ?? day.regularDose;
+  const regimen = record ?? day.carried;
+  // A record at `time` would change nothing if the day has a later or a single-day one.
+  const isOverruled = record !== null && (record.isSingleDay || record.time.instant - time.instant >= MS_PER_MINUTE);
+  const isConfirmed =
+    isOverruled || (record?.confirmedFromPrevious && record.time.instant >= Math.min(time.instant, openedAt));
+  const planned = isOverruled || (regimen && day.planned && isSameRegimen(regimen, day.planned)) ? null : day.planned;
   const openEditor = (): void => navigate('DoseEditor', { time });
 
-  function recordIfTimeIsValid(dose: SteroidDose): void {
+  function runIfTimeIsValid(command: DoseCommand): void {
     const timeError = validateRecordTime(time, clock.getNow());
     if (timeError) showToast({ message: timeError, isError: true });
-    else void recordDose(dose);
+    else void runCommand({ startDate: time.localDate, endDate: time.localDate }, command);
   }
 
   return (
     <>
-      {carried ? (
+      {dose && regimen ? (
         <Card>
           <View>
-            <Text variant="label">{formatDayRegimen(carried)}</Text>
+            <Text variant="label">{formatDayRegimen(regimen)}</Text>
             <Text variant="secondary">
-              {joinDetails([formatConversion(carried), describeRecordTime(previousDose, today, formatter)])}
+              {joinDetails([formatConversion(regimen), describeRecordTime(dose, today, formatter)])}
             </Text>
           </View>
           <EqualColumns>
@@ -61,7 +67,7 @@ function DoseChoices({ context, time }: { context: DoseContext; time: RecordTime
               label={isConfirmed ? 'Confirmed' : 'Confirm'}
               icon={isConfirmed ? Check : undefined}
               isDisabled={isConfirmed}
-              onPress={() => recordIfTimeIsValid(createConfirmation(previousDose, time))}
+              onPress={() => runIfTimeIsValid((records, context) => confirmDose(records, time, context))}
             />
             <Button variant="secondary" isCompact label="Change" onPress={openEditor} />
           </EqualColumns>
@@ -74,20 +80,23 @@ function DoseChoices({ context, time }: { context: DoseContext; time: RecordTime
           variant="secondary"
           isCompact
           label={`Record planned dose: ${formatDayRegimen(planned)}`}
-          onPress={() => recordIfTimeIsValid(createDose(planned, time))}
+          onPress={() =>
+            runIfTimeIsValid((records, context) => recordDose(records, createDose(planned, time), context))
+          }
         />
       )}
-      {laterDose && !(carried && isSameRegimen(carried, laterDose)) && <LaterDoseNotice laterDose={laterDose} />}
     </>
   );
 }
 
-/** Offers the dose in effect at `time`. A dose is its own record, so it is stored whether or not the entry is saved. */
+/** Offers the dose of the day of `time`. A dose is its own record, so it is stored whether or not the entry is saved. */
 export function SteroidRow({ time }: { time: RecordTime }): ReactNode {
-  const query = useGetDoseContextQuery(time);
+  const query = useGetSteroidRecordsQuery({ startDate: time.localDate, endDate: time.localDate });
   return (
     <Section title="Steroid dose">
-      <QueryResult query={query}>{context => <DoseChoices context={context} time={time} />}</QueryResult>
+      <QueryResult query={query}>
+        {records => <DoseChoices day={getSteroidDay(records, time.localDate)} time={time} />}
+      </QueryResult>
     </Section>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,9 +13,9 @@ import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
 import { Section } from '../../../component/layout/Section';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useListUnrecordedDaysQuery } from '../../../redux/treatment/courseEndpoints';
 import { isInRange } from '../../../utils/date/dateRange';
-import { formatCount } from '../../../utils/text/format';
+import { getPlanRange } from '../../../utils/treatment/taper/planEdits';
+import { DoseReviewLink } from '../doseReview/DoseReviewLink';
 import { HoldStepDialog } from './HoldStepDialog';
 import { PlanChart } from './PlanChart';
 import { StepList } from './StepList';
@@ -27,11 +26,11 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
   const [heldIndex, setHeldIndex] = useState<number | null>(null);
   const { steps } = detail;
   const courseId = detail.course.id;
-  const unrecordedDayCount = useListUnrecordedDaysQuery({ courseId, today }).data?.length ?? 0;
+  const planRange = getPlanRange(steps);
   const currentIndex = steps.findIndex(step => isInRange(today, step));
   const editPlan = (): void => navigate('TaperPlan', { courseId });
 
-  if (steps.length === 0) {
+  if (!planRange) {
     return (
       <EmptyState
         icon={TrendingDown}
@@ -46,15 +45,8 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
     <>
       <Section title="Taper plan">
         <PlanChart steps={steps} />
+        <DoseReviewLink range={planRange} />
         <ListCard>
-          {unrecordedDayCount > 0 && (
-            <ListRow
-              icon={ListChecks}
-              title="Review days with no record"
-              subtitle={formatCount(unrecordedDayCount, 'day')}
-              onPress={() => navigate('UnrecordedDoses', { courseId })}
-            />
-          )}
           {currentIndex >= 0 && (
             <ListRow
               icon={Pause}

@@ -1,5 +1,7 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 
+import { Button } from '../../../component/form/Button';
 import { Tag } from '../../../component/layout/Badge';
 import { Row } from '../../../component/layout/Flex';
 import { ListRow } from '../../../component/layout/ListRow';
@@ -8,15 +10,17 @@ import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { countDays, isInRange } from '../../../utils/date/dateRange';
 import { formatCount, joinDetails } from '../../../utils/text/format';
-import { formatConversion, formatRegimen } from '../../../utils/treatment/dose/formatDose';
+import { formatConversion, formatDoseMg, formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 
 interface StepListProps {
   steps: readonly TaperStep[];
   onSelectStep?(index: number): void;
+  /** Adds a button that swaps the amounts of each alternate-day step. */
+  onSwapStep?(index: number): void;
 }
 
-export function StepList({ steps, onSelectStep }: StepListProps): ReactNode {
+export function StepList({ steps, onSelectStep, onSwapStep }: StepListProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const today = useToday();
   return (
@@ -28,7 +32,12 @@ export function StepList({ steps, onSelectStep }: StepListProps): ReactNode {
           <ListRow
             key={step.startDate}
             title={formatRegimen(step)}
-            subtitle={joinDetails([formatRange(step), formatCount(countDays(step), 'day'), formatConversion(step)])}
+            subtitle={joinDetails([
+              formatRange(step),
+              formatCount(countDays(step), 'day'),
+              step.alternateDoseMg !== null && `starts with ${formatDoseMg(step.doseMg)} mg`,
+              formatConversion(step),
+            ])}
             trailing={
               isInRange(today, step) ? (
                 <Row>
@@ -37,7 +46,20 @@ export function StepList({ steps, onSelectStep }: StepListProps): ReactNode {
               ) : null
             }
             onPress={onSelectStep && (() => onSelectStep(index))}
-          />
+          >
+            {onSwapStep && step.alternateDoseMg !== null && (
+              <Row>
+                <Button
+                  variant="text"
+                  isCompact
+                  icon={ArrowLeftRight}
+                  label={`Swap: start with ${formatDoseMg(step.alternateDoseMg)} mg`}
+                  accessibleName={`Swap: start with ${formatDoseMg(step.alternateDoseMg)} mg, ${formatRange(step)}`}
+                  onPress={() => onSwapStep(index)}
+                />
+              </Row>
+            )}
+          </ListRow>
         )}
       />
     </Section>

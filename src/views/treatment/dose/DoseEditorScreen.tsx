@@ -1,11 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 
-import { RecordTimeField } from '../../../component/form/DateTimeFields';
+import { OptionalDateField, RecordTimeField } from '../../../component/form/DateTimeFields';
+import { SwitchRow } from '../../../component/form/SwitchRow';
+import { ListCard } from '../../../component/layout/Card';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
-import { useGetDoseContextQuery, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
+import { useAppDispatch } from '../../../redux/hooks';
+import { storeDoseChanges, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
 import { addDays } from '../../../utils/date/localDate';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { type DoseFormValues, validateDoseForm } from '../../../utils/treatment/dose/doseForm';
+import type { LocalTime } from '../../../utils/date/types';
+import {
+  type DoseEdit,
+  type DoseFormValues,
+  moveInRhythm,
+  validateDoseForm,
+} from '../../../utils/treatment/dose/doseForm';
+import { editDose } from '../../../utils/treatment/dose/editDose';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
@@ -14,35 +25,57 @@ import { useRecordForm } from '../../recordForm/useRecordForm';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { LaterDoseNotice } from './LaterDoseNotice';
 import { AlternateDayFields, AmountField, DrugFields } from './RegimenFields';
-import { useDoseSaving } from './useDoseSaving';
+import { type PreparedDoseCommand, useDoseCommands } from './useDoseCommands';
+import { useDoseEditQuestions } from './useDoseEditQuestions';
 
 interface DoseFormProps {
   title: string;
   initialValues: DoseFormValues;
   isStored: boolean;
   isDateUnknown?: boolean;
+  /** The slot, on the date of `initialValues`, that the new record ticks. */
+  slotTime?: LocalTime;
 }
 
-function DoseForm({ title, initialValues, isStored, isDateUnknown }: DoseFormProps): ReactNode {
+function DoseForm({ title, initialValues, isStored, isDateUnknown, slotTime }: DoseFormProps): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { clock } = usePlatform();
   const { formatWeekdayDate } = useDateFormatter();
   const today = useToday();
   const getDeletion = useRecordDeletion();
+  const { prepareCommand } = useDoseCommands();
+  const editQuestions = useDoseEditQuestions();
+  const preparedRef = useRef<PreparedDoseCommand>(null);
+
+  async function saveEdit(edit: DoseEdit): Promise<unknown> {
+    const isSlotDate = edit.time.localDate === initialValues.time.localDate;
+    const request = { edit, editQuestions, slotTime: isSlotDate ? slotTime : undefined };
+    preparedRef.current = await prepareCommand(edit, (records, context) => editDose(records, request, context));
+    return preparedRef.current !== null && dispatch(storeDoseChanges(preparedRef.current.changes));
+  }
+
   const form = useRecordForm({
     getInitialValues: () => initialValues,
-    validateValues: values => validateDoseForm(values, clock.getNow()),
-    saveRecord: useDoseSaving(),
+    validateValues: values => validateDoseForm(values, clock),
+    saveRecord: saveEdit,
     successMessage: 'Dose saved',
+    navigateAfterSave: () => {
+      navigation.goBack();
+      preparedRef.current?.openFollowUp();
+    },
   });
   const { values, errors, updateValues } = form;
-  const { currentData: context } = useGetDoseContextQuery({ ...values.time, excludedId: values.id });
+  const { isSingleDay, time } = values;
   const fieldProps = { values, errors, onChange: updateValues };
   const timeField = (
     <RecordTimeField
       label={isDateUnknown ? 'When did it change?' : undefined}
-      value={values.time}
+      value={time}
       error={errors.time}
-      onChange={time => updateValues({ time })}
+      onChange={newTime =>
+        updateValues(initialValues.isAlternating ? moveInRhythm(values, newTime) : { time: newTime })
+      }
     />
   );
 
@@ -58,8 +91,8 @@ function DoseForm({ title, initialValues, isStored, isDateUnknown }: DoseFormPro
       <AmountField
         label="Dose, total for the day"
         hint={
-          values.isAlternating
-            ? `For ${formatWeekdayDate(values.time.localDate, today)}.`
+          values.isAlternating || isSingleDay
+            ? `For ${formatWeekdayDate(time.localDate, today)}.`
             : 'Enter 0 if you have stopped.'
         }
         drug={getChosenDrug(values)}
@@ -67,12 +100,32 @@ function DoseForm({ title, initialValues, isStored, isDateUnknown }: DoseFormPro
         error={errors.dose}
         onChange={dose => updateValues({ dose })}
       />
-      <AlternateDayFields
-        {...fieldProps}
-        hint={`For ${formatWeekdayDate(addDays(values.time.localDate, 1), today)}, then every second day.`}
-      />
+      <ListCard>
+        <SwitchRow
+          label={time.localDate === today ? 'Only today' : 'Only that day'}
+          description="Later days keep your usual dose"
+          isOn={isSingleDay}
+          onChange={isOn => updateValues({ isSingleDay: isOn })}
+        />
+      </ListCard>
+      {!isSingleDay && (
+        <AlternateDayFields
+          {...fieldProps}
+          hint={`For ${formatWeekdayDate(addDays(time.localDate, 1), today)}, then every second day.`}
+        />
+      )}
       {!isDateUnknown && timeField}
-      {context?.laterDose && <LaterDoseNotice laterDose={context.laterDose} />}
+      {initialValues.confirmedUntilDate !== null && !isSingleDay && (
+        <OptionalDateField
+          label="Last confirmed day"
+          hint="You said that you took this dose on every day until then."
+          value={values.confirmedUntilDate}
+          defaultDate={initialValues.confirmedUntilDate}
+          error={errors.confirmedUntilDate}
+          onChange={confirmedUntilDate => updateValues({ confirmedUntilDate })}
+        />
+      )}
+      <LaterDoseNotice id={values.id} time={time} />
     </RecordFormScreen>
   );
 }
@@ -80,7 +133,7 @@ function DoseForm({ title, initialValues, isStored, isDateUnknown }: DoseFormPro
 export function DoseEditorScreen({ route: { params } }: RootScreenProps<'DoseEditor'>): ReactNode {
   const { clock } = usePlatform();
   const [request] = useState(() => ({ ...params, time: params?.time ?? getCurrentRecordTime(clock) }));
-  const query = useGetDoseFormValuesQuery(request);
+  const query = useGetDoseFormValuesQuery(request, { refetchOnMountOrArgChange: true });
   const isStored = request.doseId !== undefined;
   const title = isStored ? 'Edit dose' : 'Steroid dose';
   return (
@@ -92,6 +145,7 @@ export function DoseEditorScreen({ route: { params } }: RootScreenProps<'DoseEdi
             initialValues={{ ...values, dose: request.dose ?? values.dose }}
             isStored={isStored}
             isDateUnknown={request.isDateUnknown}
+            slotTime={request.slotTime}
           />
         )
       }

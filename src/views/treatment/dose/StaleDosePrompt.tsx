@@ -1,48 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../component/form/Button';
 import { Card } from '../../../component/layout/Card';
 import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { Column } from '../../../component/layout/Flex';
-import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
+import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useGetStaleDoseQuery } from '../../../redux/treatment/doseEndpoints';
-import { addDays } from '../../../utils/date/localDate';
-import { getCurrentRecordTime } from '../../../utils/date/recordTime';
-import { createConfirmation } from '../../../utils/treatment/dose/createDose';
+import { createConfirmation, getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
+import type { DoseCommand } from '../../../utils/treatment/dose/doseQuestions';
+import { getLastConfirmedDate } from '../../../utils/treatment/dose/effectiveDoses';
 import { formatAmounts } from '../../../utils/treatment/dose/formatDose';
-import { StopDoseDialog } from './StopDoseDialog';
-import { useDoseRecording } from './useDoseRecording';
+import { recordDose, stopDose } from '../../../utils/treatment/dose/recordDose';
+import { getCurrentDoseDate, type SteroidDay } from '../../../utils/treatment/dose/steroidDay';
+import type { SteroidDose } from '../../../utils/treatment/dose/types';
+import { useDoseCommands } from './useDoseCommands';
+import { useSteroidToday } from './useSteroidToday';
 
-/** Asks about a dose that would otherwise keep carrying over. Today asks only once a taper plan has ended. */
-export function StaleDosePrompt({ isAfterPlanOnly = false }: { isAfterPlanOnly?: boolean }): ReactNode {
+function StaleDoseCard({
+  day: { localDate: today, endedStep },
+  dose,
+}: {
+  day: SteroidDay;
+  dose: SteroidDose;
+}): ReactNode {
   const { navigate } = useNavigation();
-  const { clock } = usePlatform();
   const { formatDate } = useDateFormatter();
-  const today = useToday();
-  const { currentData: staleDose } = useGetStaleDoseQuery(today);
-  const recordDose = useDoseRecording();
-  const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
-  if (!staleDose || (isAfterPlanOnly && !staleDose.planEndDate)) return null;
-  const { latestDose, planEndDate } = staleDose;
+  const { runCommand } = useDoseCommands();
+  const range = { startDate: today, endDate: today };
+  const confirmCarriedDose: DoseCommand = (records, context) =>
+    recordDose(records, createConfirmation(dose, getDefaultDoseTime(today, context.clock)), context);
 
   return (
     <Card>
       <Column $gap={4}>
-        <Text variant="heading">{`Still taking ${formatAmounts(latestDose)}?`}</Text>
+        <Text variant="heading">{`Still taking ${formatAmounts(dose)}?`}</Text>
         <Text variant="secondary">
-          {planEndDate && `Your taper plan ended on ${formatDate(planEndDate, today)}. `}
-          {`You last recorded ${latestDose.drug} on ${formatDate(latestDose.time.localDate, today)}. Your answer keeps the dose in the report right.`}
+          {endedStep && `Your taper plan ended on ${formatDate(endedStep.endDate, today)}. `}
+          {`You last recorded ${dose.drug} on ${formatDate(getLastConfirmedDate(dose), today)}. Your answer keeps the dose in the report right.`}
         </Text>
       </Column>
       <Column>
-        <Button
-          variant="secondary"
-          isCompact
-          label="Yes"
-          onPress={() => recordDose(createConfirmation(latestDose, getCurrentRecordTime(clock)))}
-        />
+        <Button variant="secondary" isCompact label="Yes" onPress={() => runCommand(range, confirmCarriedDose)} />
         <EqualColumns>
           <Button
             variant="secondary"
@@ -50,16 +49,23 @@ export function StaleDosePrompt({ isAfterPlanOnly = false }: { isAfterPlanOnly?:
             label="Changed"
             onPress={() => navigate('DoseEditor', { isDateUnknown: true })}
           />
-          <Button variant="secondary" isCompact label="Stopped" onPress={() => setIsStopDialogOpen(true)} />
+          <Button
+            variant="secondary"
+            isCompact
+            label="Stopped"
+            onPress={() => runCommand(range, (records, context) => stopDose(records, today, context))}
+          />
         </EqualColumns>
       </Column>
-      {isStopDialogOpen && (
-        <StopDoseDialog
-          latestDose={latestDose}
-          initialDate={planEndDate ? addDays(planEndDate, 1) : today}
-          onClose={() => setIsStopDialogOpen(false)}
-        />
-      )}
     </Card>
   );
+}
+
+/** Asks about a dose that has had no record for some days, or whose plan has ended. */
+export function StaleDosePrompt(): ReactNode {
+  const steroidToday = useSteroidToday();
+  if (!steroidToday) return null;
+  const { records, day } = steroidToday;
+  const hasCurrentRecord = day.record !== null || getCurrentDoseDate(records, day.localDate) > day.localDate;
+  return day.isStale && day.regularDose && !hasCurrentRecord && <StaleDoseCard day={day} dose={day.regularDose} />;
 }

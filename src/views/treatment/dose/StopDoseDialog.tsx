@@ -1,48 +1,41 @@
 import { type ReactNode, useState } from 'react';
 
-import { Dialog } from '../../../component/feedback/Dialog';
+import { Overlay } from '../../../component/feedback/Overlay';
+import { Sheet } from '../../../component/feedback/Sheet';
 import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
-import { usePlatform, useToday } from '../../../component/platform/PlatformProvider';
+import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import type { LocalDate } from '../../../utils/date/types';
-import { createDose, getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
-import { validateStopDate } from '../../../utils/treatment/dose/doseContext';
-import { createRegimen } from '../../../utils/treatment/dose/regimen';
-import type { SteroidDose } from '../../../utils/treatment/dose/types';
-import { useDoseRecording } from './useDoseRecording';
+import { type StopQuestion, validateStopDate } from '../../../utils/treatment/dose/doseQuestions';
 
-interface StopDoseDialogProps {
-  latestDose: SteroidDose;
-  initialDate: LocalDate;
-  onClose(): void;
-}
+const TITLE = 'When did you stop?';
 
-/** Records a dose of 0. It asks for the date, because the days before the record count at the old dose. */
-export function StopDoseDialog({ latestDose, initialDate, onClose }: StopDoseDialogProps): ReactNode {
-  const { clock } = usePlatform();
-  const today = useToday();
-  const recordDose = useDoseRecording();
-  const [stopDate, setStopDate] = useState(initialDate);
-  const error = validateStopDate(stopDate, latestDose, today);
-
-  async function recordStop(): Promise<void> {
-    const dose = createDose(createRegimen(latestDose.drug, 0, null), getDefaultDoseTime(stopDate, clock));
-    if (await recordDose(dose)) onClose();
-  }
-
+/** `onClose` receives the first day without the drug, or null on cancellation. */
+export function StopDoseDialog({
+  question,
+  onClose,
+}: {
+  question: StopQuestion;
+  onClose(date: LocalDate | null): void;
+}): ReactNode {
+  const [stopDate, setStopDate] = useState(question.initialDate);
+  const error = validateStopDate(stopDate, question, useToday(), useDateFormatter());
+  const cancelStop = (): void => onClose(null);
   return (
-    <Dialog
-      title="When did you stop?"
-      onClose={onClose}
-      footer={<Button label="Save" isDisabled={Boolean(error)} onPress={recordStop} />}
-    >
-      <DateField
-        label={`First day without ${latestDose.drug}`}
-        hint="Firn records 0 mg from this day."
-        value={stopDate}
-        error={error}
-        onChange={setStopDate}
-      />
-    </Dialog>
+    <Overlay label={TITLE} onClose={cancelStop}>
+      <Sheet
+        title={TITLE}
+        onClose={cancelStop}
+        footer={<Button label="Save" isDisabled={Boolean(error)} onPress={() => onClose(stopDate)} />}
+      >
+        <DateField
+          label={`First day without ${question.drug}`}
+          hint="Firn records 0 mg from this day."
+          value={stopDate}
+          error={error}
+          onChange={setStopDate}
+        />
+      </Sheet>
+    </Overlay>
   );
 }

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
 
-import { Button } from '../../../component/form/Button';
 import { createOptions } from '../../../component/form/options';
 import { SegmentedControl } from '../../../component/form/SegmentedControl';
 import { TextField } from '../../../component/form/TextField';
 import { EqualColumns } from '../../../component/layout/EqualColumns';
-import { Column, SplitRow } from '../../../component/layout/Flex';
-import { Text } from '../../../component/theme/Text';
 import type { FieldErrors } from '../../../utils/form/validation';
-import { CARD_RADIUS } from '../../../utils/tokens/metrics';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import type { PhaseField, PhaseValues } from '../../../utils/treatment/taper/phaseForm';
+import { FieldGroup } from '../dose/FieldGroup';
 import { AlternateDayFields, AmountField, DrugFields } from '../dose/RegimenFields';
 
 const KIND_OPTIONS = createOptions<PhaseValues['kind']>({ decreasing: 'Step down', single: 'One step' });
@@ -23,13 +19,6 @@ interface PhaseFieldsProps {
   onChange(changes: Partial<PhaseValues>): void;
   onRemove?(): void;
 }
-
-const Frame = styled(Column)`
-  padding: 12px;
-  gap: 14px;
-  border: 1px solid ${({ theme }) => theme.colors.divider};
-  border-radius: ${CARD_RADIUS}px;
-`;
 
 export function PhaseFields({ title, onRemove, ...fieldProps }: PhaseFieldsProps): ReactNode {
   const { values, errors, onChange } = fieldProps;
@@ -51,15 +40,7 @@ export function PhaseFields({ title, onRemove, ...fieldProps }: PhaseFieldsProps
   );
 
   return (
-    <Frame role="group" aria-label={title}>
-      <SplitRow>
-        <Text variant="heading" color="primary">
-          {title}
-        </Text>
-        {onRemove && (
-          <Button variant="text" isCompact label="Remove" accessibleName={`Remove ${title}`} onPress={onRemove} />
-        )}
-      </SplitRow>
+    <FieldGroup title={title} onRemove={onRemove}>
       <SegmentedControl
         label="Kind of phase"
         options={KIND_OPTIONS}
@@ -79,8 +60,12 @@ export function PhaseFields({ title, onRemove, ...fieldProps }: PhaseFieldsProps
       )}
       <AlternateDayFields
         {...fieldProps}
-        hint={`For days 2, 4, 6 and so on of this phase.${isDecreasing ? ' This amount does not step down.' : ''}`}
+        hint={
+          isDecreasing
+            ? 'This amount does not step down. The preview shows which amount each step starts with.'
+            : 'The preview shows which amount the step starts with.'
+        }
       />
-    </Frame>
+    </FieldGroup>
   );
 }

@@ -16,16 +16,25 @@ interface PlanPreviewDialogProps {
   steps: readonly TaperStep[];
   /** The first day that the form defines. Earlier steps are charted but not listed. */
   startDate: LocalDate;
+  /** Receives the index among the listed steps. */
+  onSwapStep(index: number): void;
   onSave(): void;
   onClose(): void;
 }
 
-export function PlanPreviewDialog({ course, steps, startDate, onSave, onClose }: PlanPreviewDialogProps): ReactNode {
+export function PlanPreviewDialog({
+  course,
+  steps,
+  startDate,
+  onSwapStep,
+  onSave,
+  onClose,
+}: PlanPreviewDialogProps): ReactNode {
   return (
     <Dialog title="Preview" isTall onClose={onClose} footer={<Button label="Save plan" onPress={onSave} />}>
       <Text variant="control">Check each step against your prescription.</Text>
       <PlanChart steps={steps} />
-      <StepList steps={steps.filter(step => step.startDate >= startDate)} />
+      <StepList steps={steps.filter(step => step.startDate >= startDate)} onSwapStep={onSwapStep} />
       {extendCourseToPlan(course, steps) !== course && (
         <Notice message="The dates of the course will be extended to cover this plan." />
       )}

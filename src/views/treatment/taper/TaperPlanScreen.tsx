@@ -11,12 +11,13 @@ import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { useGetCourseDetailQuery, useSaveTaperPlanMutation } from '../../../redux/treatment/courseEndpoints';
 import type { LocalDate } from '../../../utils/date/types';
+import { getRowErrors } from '../../../utils/form/rowErrors';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import { createBlankPhaseValues } from '../../../utils/treatment/taper/phaseForm';
 import {
   createReplacementValues,
-  getPhaseErrors,
+  swapStepAmounts,
   toPlanValues,
   validatePlanForm,
 } from '../../../utils/treatment/taper/planForm';
@@ -36,32 +37,33 @@ interface PlanFormProps {
 function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode {
   const navigation = useNavigation();
   const [saveTaperPlan] = useSaveTaperPlanMutation();
-  const [previewSteps, setPreviewSteps] = useState<TaperStep[] | null>(null);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { course, steps: storedSteps, otherSteps, defaultDrug } = detail;
   const constraints = { otherSteps, formatRange: useDateFormatter().formatRange };
   const saveSteps = (steps: TaperStep[]): Promise<void> => saveTaperPlan({ course, steps }).unwrap();
 
   const form = useRecordForm({
     getInitialValues: () =>
-      (replaceFromDate ? null : toPlanValues(storedSteps)) ??
-      createReplacementValues(storedSteps, replaceFromDate ?? course.startDate, defaultDrug),
+      (replaceFromDate ? null : toPlanValues(detail)) ??
+      createReplacementValues(detail, replaceFromDate ?? course.startDate, defaultDrug),
     validateValues: planValues => validatePlanForm(planValues, constraints),
     saveRecord: saveSteps,
     successMessage: 'Plan saved',
     navigateAfterSave: () => {
-      setPreviewSteps(null);
+      setIsPreviewOpen(false);
       navigation.goBack();
     },
   });
   const { values, errors, updateValues } = form;
   const { phases } = values;
+  const preview = isPreviewOpen ? validatePlanForm(values, constraints) : null;
 
   async function previewPlan(): Promise<void> {
     const result = validatePlanForm(values, constraints);
     // Submitting an invalid form stores nothing and shows its errors.
     if (!result.isValid) return form.submitForm();
     Keyboard.dismiss();
-    setPreviewSteps(result.value);
+    setIsPreviewOpen(true);
   }
 
   function addPhase(): void {
@@ -98,7 +100,7 @@ function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode 
             key={phase.id}
             title={`Phase ${index + 1}`}
             values={phase}
-            errors={getPhaseErrors(errors, phase.id)}
+            errors={getRowErrors(errors, phase.id)}
             onChange={changes =>
               updateValues({ phases: phases.map(other => (other === phase ? { ...phase, ...changes } : other)) })
             }
@@ -109,13 +111,14 @@ function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode 
         ))}
         <Button variant="secondary" label="Add phase" icon={Plus} onPress={addPhase} />
       </Field>
-      {previewSteps && (
+      {preview?.isValid && (
         <PlanPreviewDialog
           course={course}
-          steps={previewSteps}
+          steps={preview.value}
           startDate={values.startDate}
+          onSwapStep={index => updateValues({ phases: swapStepAmounts(phases, index) })}
           onSave={form.submitForm}
-          onClose={() => setPreviewSteps(null)}
+          onClose={() => setIsPreviewOpen(false)}
         />
       )}
     </RecordFormScreen>

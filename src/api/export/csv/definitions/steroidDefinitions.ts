@@ -21,6 +21,11 @@ export const STEROID_DEFINITIONS: readonly CsvDefinition[] = [
       confirmedFromPrevious: selectBoolean('confirmed_from_previous'),
       source: 'source',
       updatedAt,
+      confirmedUntilDate: 'max(local_date, ifnull(confirmed_until_date, local_date))',
+      isSingleDay: selectBoolean('is_single_day'),
+      isContinuationUnknown: selectBoolean('is_continuation_unknown'),
+      scheduledTime: 'slot_time',
+      status: 'slot_status',
     },
   },
   {

@@ -1,0 +1,27 @@
+import { listRecordedDays } from '../../../utils/treatment/dose/effectiveDoses';
+import { isSameRegimen } from '../../../utils/treatment/dose/regimen';
+import type { SteroidDose } from '../../../utils/treatment/dose/types';
+import type { SqlExecutor } from '../../database/Database';
+import { doseRepository, listDoses } from './doseRepository';
+
+/** Returns the doses whose ids the JSON array `idsJson` lists, each with whether a later record of its day replaces it. */
+export async function loadDoseHistoryItems(
+  executor: SqlExecutor,
+  idsJson: string,
+): Promise<{ kind: 'dose'; record: SteroidDose; isReplaced: boolean }[]> {
+  const records = await doseRepository.selectRecords(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    idsJson,
+  ]);
+  const datesJson = JSON.stringify(records.map(record => record.time.localDate));
+  const days = listRecordedDays(
+    await listDoses(executor, 'local_date IN (SELECT value FROM json_each(?))', [datesJson]),
+  );
+  return records.map(record => {
+    const day = days.find(({ localDate }) => localDate === record.time.localDate);
+    const effectiveDose = (record.isSingleDay ? day?.lastDose : day?.regularDose) ?? record;
+    // A tick stays the answer to its slot while later records only repeat its amount.
+    const isRepeatedTick = record.slot !== null && isSameRegimen(record, effectiveDose);
+    const isSuperseded = effectiveDose.id !== record.id && effectiveDose.time.instant >= record.time.instant;
+    return { kind: 'dose', record, isReplaced: isSuperseded && !isRepeatedTick };
+  });
+}

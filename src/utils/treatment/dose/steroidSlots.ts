@@ -1,0 +1,72 @@
+import type { LocalDate, LocalTime, RecordTime } from '../../date/types';
+import type { DoseRegimen, SlotAnswer, SteroidDose } from './types';
+
+export const DEFAULT_STEROID_TIMES: readonly LocalTime[] = ['08:00'];
+
+/** One due date and time of the steroid. */
+export interface SteroidSlot {
+  date: LocalDate;
+  time: LocalTime;
+  drug: string;
+  /** The total of the day. */
+  doseMg: number;
+  /** The day has several slots, among which `doseMg` is divided. */
+  isPartial: boolean;
+  status: SlotAnswer['status'] | 'due';
+  /** The id and time of the dose record that answers the slot. */
+  answerId: string | null;
+  answerTime: RecordTime | null;
+}
+
+/** Returns the id of the record that answers a slot. It is the same on every phone, so a restore merges two answers. */
+export function getSlotAnswerId(date: LocalDate, time: LocalTime): string {
+  return `dose-${date}T${time}`;
+}
+
+function getMinuteOfDay(time: LocalTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Pairs each answer with the nearest free time, so that it still answers a slot after the times are edited. */
+function matchAnswers(times: readonly LocalTime[], dayDoses: readonly SteroidDose[]): Map<LocalTime, SteroidDose> {
+  const pairs = dayDoses.flatMap(dose => {
+    const answeredTime = dose.slot?.time;
+    if (!answeredTime) return [];
+    return times.map(time => ({ dose, time, distance: Math.abs(getMinuteOfDay(time) - getMinuteOfDay(answeredTime)) }));
+  });
+  const answersByTime = new Map<LocalTime, SteroidDose>();
+  for (const { dose, time } of pairs.sort((left, right) => left.distance - right.distance)) {
+    if (!answersByTime.has(time) && ![...answersByTime.values()].includes(dose)) answersByTime.set(time, dose);
+  }
+  return answersByTime;
+}
+
+interface SlotSources {
+  date: LocalDate;
+  times: readonly LocalTime[];
+  dayDoses: readonly SteroidDose[];
+  /** The day's dose. Null if none is offered. */
+  due: DoseRegimen | null;
+  /** The day's dose without its single-day records, which a skipped slot names. */
+  usual: DoseRegimen | null;
+}
+
+/** Returns the answered slots of a day, and the unanswered ones if there is anything to take. */
+export function listSteroidSlots({ date, times, dayDoses, due, usual }: SlotSources): SteroidSlot[] {
+  const answersByTime = matchAnswers(times, dayDoses);
+  return times.flatMap(time => {
+    const answer = answersByTime.get(time);
+    const regimen = due?.doseMg ? due : answer && (answer.slot?.status === 'skipped' && usual ? usual : answer);
+    if (!regimen) return [];
+    return {
+      date,
+      time,
+      drug: regimen.drug,
+      doseMg: regimen.doseMg,
+      isPartial: times.length > 1,
+      status: answer?.slot?.status ?? 'due',
+      answerId: answer?.id ?? null,
+      answerTime: answer?.time ?? null,
+    };
+  });
+}

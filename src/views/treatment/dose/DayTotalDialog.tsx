@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+
+import { Overlay } from '../../../component/feedback/Overlay';
+import { Sheet } from '../../../component/feedback/Sheet';
+import { Button } from '../../../component/form/Button';
+import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
+import { Text } from '../../../component/theme/Text';
+import type { LocalDate } from '../../../utils/date/types';
+import { formatDoseMg } from '../../../utils/treatment/dose/formatDose';
+import { parseDose } from '../../../utils/treatment/dose/parseDose';
+import type { DoseRegimen } from '../../../utils/treatment/dose/types';
+import { AmountField } from './RegimenFields';
+
+const TITLE = 'How much does that leave?';
+
+interface DayTotalDialogProps {
+  usual: DoseRegimen;
+  date: LocalDate;
+  /** Receives null on cancellation. */
+  onClose(totalMg: number | null): void;
+}
+
+/** Asks for the total of a day on which one of several doses is skipped. */
+export function DayTotalDialog({ usual, date, onClose }: DayTotalDialogProps): ReactNode {
+  const dateText = useDateFormatter().formatWeekdayDate(date, useToday());
+  const [text, setText] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { value, error } = parseDose(text);
+  const cancelSkip = (): void => onClose(null);
+  const submitTotal = (): void => (value === undefined ? setHasSubmitted(true) : onClose(value));
+  return (
+    <Overlay label={TITLE} onClose={cancelSkip}>
+      <Sheet title={TITLE} onClose={cancelSkip} footer={<Button label="Save" onPress={submitTotal} />}>
+        <Text>{`Firn does not know how you divide ${formatDoseMg(usual.doseMg)} mg. Enter the total without what you skip.`}</Text>
+        <AmountField
+          label="Dose, total for the day"
+          hint={`It counts for ${dateText} only.`}
+          drug={usual.drug}
+          value={text}
+          error={hasSubmitted ? error : undefined}
+          onChange={setText}
+        />
+      </Sheet>
+    </Overlay>
+  );
+}

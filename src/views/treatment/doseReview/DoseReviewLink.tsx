@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { ListCard } from '../../../component/layout/Card';
+import { ListRow } from '../../../component/layout/ListRow';
+import { useListDoseSpansQuery } from '../../../redux/treatment/doseEndpoints';
+import type { DateRange } from '../../../utils/date/types';
+import { describeSpanDays } from '../../../utils/treatment/doseReview/describeSpan';
+import type { DoseSpan } from '../../../utils/treatment/doseReview/doseSpans';
+
+export function DoseReviewRow({ range, spans }: { range: DateRange; spans: readonly DoseSpan[] }): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <ListRow
+      icon={ListChecks}
+      title="Review days with no record"
+      subtitle={describeSpanDays(spans)}
+      onPress={() => navigate('DoseReview', { range })}
+    />
+  );
+}
+
+/** Leads to the review of `range`. It is absent if no day needs one. */
+export function DoseReviewLink({ range: { startDate, endDate } }: { range: DateRange }): ReactNode {
+  const range = { startDate, endDate };
+  const { currentData: spans } = useListDoseSpansQuery(range);
+  if (!spans?.length) return null;
+  return (
+    <ListCard>
+      <DoseReviewRow range={range} spans={spans} />
+    </ListCard>
+  );
+}
