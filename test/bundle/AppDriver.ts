@@ -78,6 +78,13 @@ export class AppDriver {
     throw new Error([`No ${role} matches ${pattern}. Found: ${names}`, ...takeFailures(this.phone)].join('\n'));
   }
 
+  /** Returns the first view of the native component `name`. */
+  getView(name: string): ViewNode {
+    const view = this.listViews().find(node => node.name === name);
+    if (!view) throw new Error(`No view has the component name ${name}`);
+    return view;
+  }
+
   pressButton(name: string | RegExp): Promise<void> {
     return this.pressControl('button', name);
   }

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { test } from 'node:test';
 
+import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
 import { getJournalPath } from '../../src/api/files/paths';
 import { createJournalContext, type JournalContext } from '../../src/api/JournalContext';
 import { createTestServices } from '../platform/createTestServices';
@@ -13,11 +14,23 @@ interface TestOptions extends Partial<PhoneOptions> {
   fillJournal?(context: JournalContext): Promise<unknown>;
 }
 
+export function fillSampleJournal(context: JournalContext): Promise<void> {
+  return loadSampleJournal(context, {
+    entryCount: 500,
+    async createImage(index) {
+      const path = `${context.fileStore.cacheDirectory}/${index}.jpg`;
+      await context.fileStore.writeText(path, `photo ${index}`);
+      return { path, width: 1200, height: 1600 };
+    },
+  });
+}
+
 async function installJournal(
   { system, journalDirectory }: Phone,
   fillJournal: Required<TestOptions>['fillJournal'],
 ): Promise<void> {
   const context = createJournalContext(createTestServices({ now: system.eventLoop.now, timeZone: system.timeZone }));
+  await context.database.open();
   await fillJournal(context);
   await context.database.close();
   fs.cpSync(getJournalPath(context.fileStore, ''), journalDirectory, { recursive: true });

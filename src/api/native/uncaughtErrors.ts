@@ -1,4 +1,5 @@
 import type { Device } from '../../utils/device/types';
+import { redactError } from '../../utils/settings/diagnostics/redactError';
 
 interface RejectionTracking {
   enablePromiseRejectionTracker(options: {
@@ -7,9 +8,11 @@ interface RejectionTracking {
   }): void;
 }
 
+/** The default handler ends the process after a fatal error, so it runs only once `listener` has settled. */
 export const subscribeToUncaughtErrors: Device['subscribeToUncaughtErrors'] = listener => {
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
+    if (!__DEV__) redactError(error);
     const runDefaultHandler = (): void => defaultHandler(error, isFatal);
     listener(error).then(runDefaultHandler, runDefaultHandler);
   });

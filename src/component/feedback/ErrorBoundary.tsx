@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
+import { redactError } from '../../utils/settings/diagnostics/redactError';
 import { Button } from '../form/Button';
 import { MessageScreen } from '../layout/MessageScreen';
 
@@ -12,7 +13,9 @@ interface ErrorBoundaryState {
 export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: unknown): void }>, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    // React Native logs the error before `componentDidCatch` runs.
+    if (!__DEV__) redactError(error);
     return { hasError: true };
   }
 

@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
+import { DATABASE_FILE_NAME } from '../../../src/api/files/paths';
 import { createNoOpMethods } from '../runtime/nativeBindings';
 import type { OperatingSystem } from './OperatingSystem';
 
@@ -61,5 +62,6 @@ export function createNitroSqliteFake({ sandbox, terminationListeners }: Operati
     },
   };
   terminationListeners.push(() => [...connections.keys()].forEach(NitroSQLite.close));
-  return { getConnection, hybridObjects: { NitroSQLite, NitroSQLiteOnLoad: createNoOpMethods('init') } };
+  const queryJournal = (sql: string) => getConnection(DATABASE_FILE_NAME).prepare(sql).all();
+  return { queryJournal, hybridObjects: { NitroSQLite, NitroSQLiteOnLoad: createNoOpMethods('init') } };
 }

@@ -40,8 +40,8 @@ function createAnimatedModule() {
 export function createReactNativeCoreFake(system: OperatingSystem) {
   const state = {
     announcements: [] as string[],
-    /** The messages that React Native passes to the system's log and crash report. */
-    reportedExceptions: [] as { message: string; isFatal: boolean }[],
+    /** What React Native passes to the system's log and crash report. */
+    reportedExceptions: [] as object[],
     settingsOpenCount: 0,
   };
   const { window } = system;
@@ -97,9 +97,10 @@ export function createReactNativeCoreFake(system: OperatingSystem) {
     },
     DeviceInfo: { getConstants: () => ({ Dimensions: { window, screen: window }, isEdgeToEdge: true }) },
     ExceptionsManager: {
-      reportException({ message, isFatal }: { message: string; isFatal: boolean }) {
-        state.reportedExceptions.push({ message, isFatal });
-        system.runtime?.recordFailure(message);
+      reportException(report: { message: string; isFatal: boolean }) {
+        state.reportedExceptions.push(report);
+        system.failures.push(report.message);
+        if (report.isFatal) system.terminateApp();
       },
     },
     I18nManager: { getConstants: () => ({ isRTL: false, doLeftAndRightSwapInRTL: true }) },

@@ -28,8 +28,11 @@ export interface WindowMetrics {
 /** Text is not shaped, so a line's length is an estimate. */
 const CHARACTER_WIDTH_EM = 0.5;
 
-/** The heights of the controls that measure themselves natively. */
-const INTRINSIC_HEIGHTS: Record<string, number> = { RNCSlider: 40, RNDateTimePicker: 216 };
+/** The sizes of the controls that measure themselves natively. */
+const INTRINSIC_SIZES: Record<string, Partial<Frame>> = {
+  RNCSlider: { height: 40 },
+  RNDateTimePicker: { width: 320, height: 216 },
+};
 
 let yogaPromise: Promise<Yoga> | undefined;
 
@@ -78,7 +81,7 @@ export class LayoutEngine {
       const { width, height } = this.window;
       yogaNode.copyStyle(this.unstyledNode);
       applyStyle(yogaNode, {
-        height: INTRINSIC_HEIGHTS[viewNode.name],
+        ...INTRINSIC_SIZES[viewNode.name],
         ...viewNode.props,
         ...(isOverlay(viewNode) && { width, height }),
       });
