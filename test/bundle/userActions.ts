@@ -1,6 +1,7 @@
 import { getBundlePath } from '../../scripts/check-native/bundleFiles';
 import { AppDriver } from './AppDriver';
 import type { Phone } from './createPhone';
+import { startProcess } from './startProcess';
 
 export async function openFromMore(app: AppDriver, ...buttonNames: string[]): Promise<void> {
   await app.pressControl('tab', 'More');

@@ -6,7 +6,7 @@ import { type AppDriver, launchApp } from '../AppDriver';
 import { launchAppWithModuleHook } from '../bundledModules';
 import { INSTALL_ID, type Phone, SETTINGS_STORAGE_KEY } from '../createPhone';
 import { fillSampleJournal, testOnPhones } from '../testOnPhones';
-import { enableReminder, logEntry, openFromMore, startEntry } from '../userActions';
+import { enableReminder, logEntry, openFromMore } from '../userActions';
 
 const DISTINCTIVE_TEXT = 'Zygomatic tingling';
 const ANALYTICS_DELAY_MS = 60_000;
@@ -29,7 +29,8 @@ testOnPhones(
         .filter(path => fs.readFileSync(`${sandbox.rootDirectory}/${path}`).includes(DISTINCTIVE_TEXT));
     phone.watch.installWatchApp();
     const app = await launchApp(phone);
-    await startEntry(app);
+    await app.pressButton('Log symptom');
+    await app.pressControl('checkbox', 'Joints');
     await app.pressButton('All symptoms');
     await app.pressButton('Add custom symptom');
     await app.enterText('Name', DISTINCTIVE_TEXT);
