@@ -5,13 +5,13 @@ import { createOptions } from '../../component/form/options';
 import { SegmentedControl } from '../../component/form/SegmentedControl';
 import { TextField } from '../../component/form/TextField';
 import { Section } from '../../component/layout/Section';
+import { MAX_NAME_LENGTH } from '../../utils/care/profile/profileForm';
 import type { PaperSize } from '../../utils/export/paper';
 import { resolveChartedSymptomIds } from '../../utils/export/prioritySymptoms';
 import type { ReportOptions } from '../../utils/export/types';
 import { SymptomChips } from '../insights/SymptomChips';
 import { SectionSwitches } from './SectionSwitches';
 
-const MAX_NAME_LENGTH = 80;
 const PAPER_OPTIONS = createOptions<PaperSize>({ A4: 'A4', Letter: 'Letter' });
 
 export type PdfOptions = Omit<ReportOptions, 'range' | 'visit'>;

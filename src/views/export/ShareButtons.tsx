@@ -8,7 +8,7 @@ import { WrappingRow } from '../../component/layout/Flex';
 interface ShareButtonsProps {
   label: string;
   secondaryAction: { label: string; onPress(): void } | null;
-  isDisabled: boolean;
+  isDisabled?: boolean;
   onShare(): void;
 }
 

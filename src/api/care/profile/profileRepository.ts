@@ -52,21 +52,18 @@ export async function saveProfile(
   now: Instant,
   createItemId = createId,
 ): Promise<void> {
-  const storedRows = (await listProfileRows(transaction)).filter(row => row.field in changes);
-  const rows = (Object.entries(changes) as [ProfileField, string | string[]][]).flatMap(([field, content]) => {
-    const getId = (value: string): string =>
-      typeof content === 'string'
-        ? `profile-${field}`
-        : (storedRows.find(row => row.field === field && row.value === value)?.id ?? createItemId());
+  const allRows = await listProfileRows(transaction);
+  for (const [field, content] of Object.entries(changes) as [ProfileField, string | string[]][]) {
     const values = [content].flat().filter(Boolean);
-    return values.map((value, index): ProfileRow => ({ id: getId(value), field, sort_index: index, value }));
-  });
-  for (const { id } of storedRows) {
-    if (!rows.some(row => row.id === id)) await deleteRows(transaction, 'profile_item', 'id = ?', [id], now);
-  }
-  for (const row of rows) {
-    const storedRow = storedRows.find(({ id }) => id === row.id);
-    if (storedRow?.value === row.value && storedRow.sort_index === row.sort_index) continue;
-    await upsertRow(transaction, 'profile_item', row, now);
+    const storedRows = allRows.filter(row => row.field === field);
+    const removedIds = storedRows.filter(row => !values.includes(row.value)).map(row => row.id);
+    for (const [index, value] of values.entries()) {
+      const storedRow = storedRows.find(row => row.value === value);
+      if (storedRow?.sort_index === index) continue;
+      // A reworded item keeps its id, so that restore on another phone replaces the former wording.
+      const id = storedRow?.id ?? removedIds.shift() ?? (typeof content === 'string' ? `profile-${field}` : createItemId());
+      await upsertRow(transaction, 'profile_item', { id, field, sort_index: index, value }, now);
+    }
+    for (const id of removedIds) await deleteRows(transaction, 'profile_item', 'id = ?', [id], now);
   }
 }

@@ -65,7 +65,7 @@ export function validateEvent(
     if (!chosenEndDate || !lastDate || startDate > maxDate) return undefined;
     if (lastDate < startDate) return 'The end is before the start.';
     return getBoundary(chosenEndDate, 'startOf') > maxDate
-      ? 'The end cannot be in the future. Switch on “Ongoing” instead.'
+      ? 'The end cannot be in the future.'
       : undefined;
   }
 

@@ -1,0 +1,49 @@
+import type { MedicalSummary } from '../../../utils/care/summary/types';
+import { MIN_LOCAL_DATE } from '../../../utils/date/localDate';
+import type { SteroidDose } from '../../../utils/treatment/dose/types';
+import { getLocalDate, getToday } from '../../../utils/date/recordTime';
+import type { SqlExecutor } from '../../database/Database';
+import { excludeFutureDated, NEWEST_FIRST, OLDEST_FIRST } from '../../database/timeColumns';
+import { doseRepository } from '../../treatment/dose/doseRepository';
+import type { JournalContext } from '../../JournalContext';
+import { listMedications } from '../../treatment/medication/medicationRepository';
+import { listEvents } from '../event/eventRepository';
+import { getProfileEditedAt, loadProfile } from '../profile/profileRepository';
+import { listRecentResults } from '../testResult/testResultRepository';
+import { loadTakingNow } from './loadTakingNow';
+
+/** One day can have several results of a test, such as the pressure of each eye. */
+const MAX_RESULTS_PER_DAY = 3;
+
+async function getSingleDayDose(executor: SqlExecutor, startDate = MIN_LOCAL_DATE): Promise<SteroidDose | null> {
+  const isReplaced = `EXISTS (SELECT 1 FROM steroid_dose AS later WHERE local_date = dose.local_date
+    AND (occurred_at, id) > (dose.occurred_at, dose.id) AND ${excludeFutureDated(executor)})`;
+  const clauses = `AS dose WHERE local_date >= ? AND is_single_day AND dose_mg > 0 AND ${excludeFutureDated(executor)}
+    AND NOT ${isReplaced} ORDER BY ${NEWEST_FIRST} LIMIT 1`;
+  return (await doseRepository.selectRecords(executor, clauses, [startDate]))[0] ?? null;
+}
+
+export async function loadMedicalSummary({ database, clock, settingsStore }: JournalContext): Promise<MedicalSummary> {
+  const { doseUnit } = await settingsStore.loadSettings();
+  const today = getToday(clock);
+  return database.runExclusive(async executor => {
+    const editedAt = await getProfileEditedAt(executor);
+    const takingNow = await loadTakingNow(executor, today);
+    const [firstDose] = await doseRepository.selectRecords(
+      executor,
+      `WHERE dose_mg > 0 OR alternate_dose_mg > 0 ORDER BY ${OLDEST_FIRST} LIMIT 1`,
+    );
+    return {
+      today,
+      doseUnit,
+      profile: await loadProfile(executor),
+      profileEditedDate: editedAt === null ? null : getLocalDate(editedAt, clock),
+      takingNow,
+      singleDayDose: await getSingleDayDose(executor, takingNow.steroid?.lastConfirmedDate),
+      firstSteroidDate: firstDose?.time.localDate ?? null,
+      medications: await listMedications(executor),
+      events: await listEvents(executor),
+      testResults: await listRecentResults(executor, MAX_RESULTS_PER_DAY),
+    };
+  });
+}

@@ -1,0 +1,31 @@
+import type { DateFormatter } from '../../date/dateFormatter';
+import { formatAmounts } from '../../treatment/dose/formatDose';
+import type { SteroidSummary } from '../../treatment/dose/steroidSummary';
+import { NOT_ENTERED } from './summaryParts';
+import { describeSteroidFrequency } from './takingNow';
+import type { MedicalSummary, SummaryRow } from './types';
+
+/** Gives the last non-zero dose however long ago it was, because an earlier course can matter in an emergency. */
+export function describeSteroidLine(
+  { takingNow: { steroid }, singleDayDose, firstSteroidDate, doseUnit }: MedicalSummary,
+  { formatFullDate }: DateFormatter,
+): SummaryRow {
+  function describeRegularDose({ regimen, lastConfirmedDate, stopDate, isUnconfirmed }: SteroidSummary): string {
+    const dose = `${regimen.drug} ${formatAmounts(regimen)} ${describeSteroidFrequency(regimen, doseUnit)}`.trim();
+    const sentences = [
+      `${dose}, recorded ${formatFullDate(lastConfirmedDate)}.`,
+      stopDate ? `Stopped from ${formatFullDate(stopDate)}.` : isUnconfirmed && 'Not confirmed since, and no stop is recorded.',
+      firstSteroidDate && firstSteroidDate < lastConfirmedDate && `Steroid records begin on ${formatFullDate(firstSteroidDate)}.`,
+    ];
+    return sentences.filter(Boolean).join(' ');
+  }
+
+  const regularText = steroid && describeRegularDose(steroid);
+  const singleDayText =
+    singleDayDose && `${singleDayDose.drug} ${formatAmounts(singleDayDose)} on ${formatFullDate(singleDayDose.time.localDate)}, for that day only.`;
+  const [lead, text, furtherText] =
+    steroid && !steroid.stopDate && !steroid.isUnconfirmed
+      ? ['Takes a steroid:', regularText, singleDayText && `Last recorded dose: ${singleDayText}`]
+      : ['Last steroid dose:', singleDayText ?? regularText, singleDayText && regularText && `Before that: ${regularText}`];
+  return text ? { lead, text: [text, furtherText].filter(Boolean).join(' ') } : { lead: 'Steroid dose:', text: NOT_ENTERED };
+}
