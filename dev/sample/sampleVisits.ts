@@ -49,6 +49,17 @@ const MEASURES = [
   { measureId: 'calcium', unit: 'mmol/L', remissionValue: 2.33, peakValue: 2.58, fractionDigits: 2 },
 ];
 
+/** Tests that are done less often. */
+const OCCASIONAL_RESULTS: (Omit<TestResult, 'id' | 'localDate'> & { daysAgo: number })[] = [
+  { daysAgo: 300, measureId: 'ejection-fraction', qualifier: null, value: 46, unit: '%' },
+  { daysAgo: 70, measureId: 'ejection-fraction', qualifier: null, value: 38, unit: '%' },
+  { daysAgo: 69, measureId: 'fev1', qualifier: null, value: 2.4, unit: 'L' },
+  { daysAgo: 13, measureId: 'fev1', qualifier: null, value: 2.7, unit: 'L' },
+  { daysAgo: 41, measureId: 'alt', qualifier: null, value: 24, unit: 'U/L' },
+  { daysAgo: 13, measureId: 'alt', qualifier: '<', value: 10, unit: 'U/L' },
+  { daysAgo: 37, measureId: 'eye-pressure', qualifier: null, value: 19, unit: 'mmHg' },
+];
+
 function createTestResults({ random, createId }: Timeline, { localDate, activity }: SampleDay): TestResult[] {
   return MEASURES.map(({ measureId, unit, remissionValue, peakValue, fractionDigits }) => {
     const value = remissionValue + (peakValue - remissionValue) * (activity + 0.15 * random.nextFloat());
@@ -75,6 +86,10 @@ export async function insertSampleVisits(transaction: SqlExecutor, timeline: Tim
   const testResults = days
     .filter(day => day.daysAgo % TEST_INTERVAL_DAYS === LATEST_TEST_DAYS_AGO)
     .flatMap(day => createTestResults(timeline, day));
+  for (const { daysAgo, ...content } of OCCASIONAL_RESULTS) {
+    const localDate = addDays(today, -daysAgo);
+    if (daysAgo < days.length) testResults.push({ ...content, id: createId(localDate), localDate });
+  }
 
   await visitRepository.insertRecords(transaction, [...pastVisits, nextVisit], now);
   await testResultRepository.insertRecords(transaction, testResults, now);

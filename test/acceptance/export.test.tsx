@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listVisits, visitRepository } from '../../src/api/care/visit/visitRepository';
 import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
@@ -7,8 +7,10 @@ import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { buildMedication, storeMedications } from '../medicationBuilders';
+import { buildVisit } from '../careBuilders';
+import { openExport, shareFile } from '../exportSteps';
 import { readCsvZip } from '../readCsvFiles';
-import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
+import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 import { readReportText } from '../report/createReportHtml';
 
 let context;
@@ -16,25 +18,13 @@ beforeEach(() => {
   context = createTestContext();
 });
 
-async function openFromMore(name) {
+async function openVisits() {
   await renderApp({ context });
   await pressControl('tab', 'More');
-  await pressButton(name);
+  await pressButton('Visits');
 }
 
-async function openExport() {
-  await openFromMore('Export');
-  await screen.findByText(/days? logged$/);
-}
-
-async function shareFile(buttonName = 'Create and share') {
-  await pressButton(buttonName);
-  await waitFor(() => expect(context.shareSheet.deliveredFiles).toHaveLength(1));
-  await flushUpdates();
-  return context.shareSheet.deliveredFiles.pop();
-}
-
-test('a 90-day CSV export shares a zip with one file per entity and only rows of that range', async () => {
+test('Export of a 90-day CSV shares a zip with one file per entity and only rows of that range', async () => {
   await storeEntries(context, [
     buildEntry('2026-10-09T23:59', { symptomId: 'rash' }),
     buildEntry('2026-10-10T00:00'),
@@ -42,11 +32,11 @@ test('a 90-day CSV export shares a zip with one file per entity and only rows of
   ]);
   await storeRecords(context, doseRepository, [buildDose('2026-10-09', 20), buildDose('2027-01-02', 10)]);
   await storeRecords(context, fssRepository, [buildFssCheckIn('2026-10-09', 6), buildFssCheckIn('2026-12-01', 4)]);
-  await openExport();
+  await openExport(context);
   await pressControl('radio', '90 days');
   fireEvent(screen.getByLabelText('Report type'), 'valueChange', 'csv');
 
-  const file = await shareFile();
+  const file = await shareFile(context);
   expect(file).toMatchObject({ name: 'firn-csv-2026-10-10-to-2027-01-07.zip', mimeType: 'application/zip' });
   const files = await readCsvZip(file.bytes);
   expect(Object.keys(files)).toEqual(CSV_DEFINITIONS.map(definition => definition.fileName));
@@ -59,10 +49,10 @@ test('a 90-day CSV export shares a zip with one file per entity and only rows of
   });
 });
 
-test('a range without data disables export with a hint, until a custom range has some', async () => {
+test('Export of a range without data is disabled with a hint, and of a custom range with data is enabled', async () => {
   await storeEntries(context, [buildEntry('2026-06-30T23:50')]);
   await storeMedications(context, [buildMedication('2027-02-01')]);
-  await openExport();
+  await openExport(context);
   const applyRange = async (startDate, endDate) => {
     await pressControl('radio', 'Custom');
     await enterText('From', startDate);
@@ -77,16 +67,16 @@ test('a range without data disables export with a hint, until a custom range has
   expect(await screen.findByText(/^No data in this range/)).toBeOnTheScreen();
   await applyRange('2026-06-01', '2026-06-30');
   await screen.findByText('1 Jun 2026 to 30 Jun 2026 · 1 day logged');
-  expect((await shareFile()).name).toBe('firn-report-2026-06-01-to-2026-06-30.pdf');
+  expect((await shareFile(context)).name).toBe('firn-report-2026-06-01-to-2026-06-30.pdf');
 });
 
-test('a failed PDF offers Retry, which keeps the choices, and the name is remembered', async () => {
+test('Export after a failed PDF retries with the same choices, and stores the name', async () => {
   await storeEntries(context, [
     buildEntry('2027-01-05', { notes: 'On the stairs' }),
     buildEntry('2027-01-06', { symptomId: 'rash' }),
   ]);
   context.device.setPreferences({ locale: 'en-US' });
-  await openExport();
+  await openExport(context);
   await pressControl('checkbox', 'Rash');
   await pressControl('switch', 'Entry notes');
   await pressButton('Choose sections');
@@ -96,7 +86,7 @@ test('a failed PDF offers Retry, which keeps the choices, and the name is rememb
   context.pdfRenderer.shouldFailNextRender.set(true);
   await pressButton('Create and share');
   expect(await screen.findByText('Could not export the PDF.')).toBeOnTheScreen();
-  expect(await shareFile('Retry')).toMatchObject({
+  expect(await shareFile(context, 'Retry')).toMatchObject({
     name: 'firn-report-2026-10-10-to-2027-01-07.pdf',
     mimeType: 'application/pdf',
   });
@@ -110,31 +100,22 @@ test('a failed PDF offers Retry, which keeps the choices, and the name is rememb
   expect(laterPages).not.toContain('Whole-body timeline');
 
   screen.unmount();
-  await openExport();
+  await openExport(context);
   expect(screen.getByDisplayValue('A. Löfgren')).toBeOnTheScreen();
 });
 
-test('an appendix over its limit is refused beside its switch', async () => {
+test('Export of an appendix over its limit is refused beside its switch', async () => {
   await storeEntries(context, [buildEntry('2027-01-05', { notes: 'a'.repeat(300_001) })]);
-  await openExport();
+  await openExport(context);
   await pressControl('switch', 'Entry notes');
   await pressButton('Create and share');
   expect(screen.getByText(/Choose fewer days or switch off “Entry notes”/)).toBeOnTheScreen();
   await pressControl('switch', 'Entry notes');
-  await shareFile();
+  await shareFile(context);
   expect(context.pdfRenderer.requests).toHaveLength(1);
 });
 
-test('a visit shows on Today, and its report starts at the last visit of that specialty', async () => {
-  const buildVisit = (localDate, specialty) => ({
-    id: localDate,
-    localDate,
-    localTime: null,
-    specialty,
-    clinician: '',
-    questions: '',
-    notes: '',
-  });
+test('Prepare report on Today starts at the last visit of that specialty', async () => {
   await storeRecords(context, visitRepository, [
     buildVisit('2026-02-01', 'pulmonology'),
     buildVisit('2026-08-15', 'pulmonology'),
@@ -145,7 +126,7 @@ test('a visit shows on Today, and its report starts at the last visit of that sp
     buildEntry('2026-09-02'),
     buildEntry('2026-09-03'),
   ]);
-  await openFromMore('Visits');
+  await openVisits();
   await pressButton('Add visit');
   await enterText('Date', '2027-01-20');
   await enterText('Questions', '1. Is it safe to fly?\n\n2.5 mg next?');
@@ -158,7 +139,7 @@ test('a visit shows on Today, and its report starts at the last visit of that sp
 
   await pressButton('Prepare report, Pulmonology, Wednesday 20 January');
   await screen.findByText('15 Aug 2026 to 7 Jan 2027 · 3 days logged');
-  await shareFile();
+  await shareFile(context);
   const { firstPage } = readReportText(context.pdfRenderer.requests[0].html);
   expect(firstPage).toContain('days logged Breathlessness, mMRC (0–4) First 2');
   expect(firstPage).toContain('Cough character: dry on 1 day.');
@@ -168,8 +149,8 @@ test('a visit shows on Today, and its report starts at the last visit of that sp
   expect(firstPage).toContain('Questions for this visit Is it safe to fly? 2.5 mg next?');
 });
 
-test('a visit defaults to today, survives a failed save, and can be edited and deleted', async () => {
-  await openFromMore('Visits');
+test('VisitFormScreen keeps its input after a failed save, stores a time and a clinician, and deletes the visit', async () => {
+  await openVisits();
   await pressButton('Add visit');
   await pressControl('radio', 'Primary care');
   context.sqlDatabase.shouldFailNextWrite.set(true);
@@ -179,8 +160,12 @@ test('a visit defaults to today, survives a failed save, and can be edited and d
 
   await pressButton('Primary care');
   await enterText('Notes', 'Bloods taken');
+  await enterText('Clinician', ' Practice nurse ');
+  await pressButton('Add time');
+  await enterText('Time', '16:20');
   await pressButton('Save');
   expect(await listVisits(context.database)).toMatchObject([{ localDate: '2027-01-07', notes: 'Bloods taken' }]);
+  expect(screen.getAllByText('Today, 16:20 · Practice nurse').at(-1)).toBeOnTheScreen();
 
   await pressButton('Primary care');
   await pressButton('Delete');

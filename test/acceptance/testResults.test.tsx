@@ -15,7 +15,7 @@ const listStoredResults = ({ database }) =>
     'SELECT name, value, unit, local_date FROM test_result JOIN test_measure ON test_measure.id = measure_id ORDER BY 4',
   );
 
-test('results in two units are refused until valid, and then have a chart each', async () => {
+test('TestResultFormScreen refuses invalid input, and results in two units get a chart each', async () => {
   const context = await openTestResultForm();
   await pressControl('radio', 'Calcium');
   await enterText('Value', '-2');
@@ -42,7 +42,7 @@ test('results in two units are refused until valid, and then have a chart each',
   expect(screen.getByLabelText(/^Chart: Calcium \(mmol\/L\)/)).toBeOnTheScreen();
 });
 
-test('a custom measure is stored with its first result, can be renamed, and its result deleted', async () => {
+test('TestResultFormScreen stores a custom measure with its first result, which can be renamed and deleted', async () => {
   const context = await openTestResultForm();
   await pressButton('Other test');
   await enterText('Name', 'Vitamin d');
@@ -67,4 +67,45 @@ test('a custom measure is stored with its first result, can be renamed, and its 
   await pressButton('Delete');
   await pressButton('Delete');
   expect(await screen.findByText('This test has no results.')).toBeOnTheScreen();
+});
+
+test('TestResultFormScreen keeps 3.2 L when FVC changes to FEV1, refuses 970 %, and saves several results at once', async () => {
+  const context = await openTestResultForm();
+  await pressControl('radio', 'FVC');
+  await enterText('Value', '3.2');
+  await pressControl('radio', 'L');
+  await pressControl('radio', 'FEV1');
+  await pressButton('Add another result');
+
+  await pressControl('radio', 'Oxygen saturation');
+  await enterText('Value', '970');
+  await pressButton('Add another result');
+  expect(screen.getByText('Oxygen saturation cannot be 970 %. Check the value and the unit.')).toBeOnTheScreen();
+  await enterText('Value', '97');
+  await pressButton('Add another result');
+  expect(screen.queryByText('Choose a test.')).toBeNull();
+  expect(await listStoredResults(context)).toEqual([]);
+
+  await pressButton('Oxygen saturation, 97 %');
+  await enterText('Value', '96');
+  await pressButton('Add another result');
+  await pressButton('Save');
+  expect(await listStoredResults(context)).toMatchObject([
+    { name: 'FEV1', value: 3.2, unit: 'L' },
+    { name: 'Oxygen saturation', value: 96, unit: '%' },
+  ]);
+});
+
+test('TestResultsScreen shows a result entered with "Less than" as <5, beside the previous one', async () => {
+  await openTestResultForm();
+  await pressControl('radio', 'ACE');
+  await enterText('Value', '104');
+  await enterText('Date', '2026-10-20');
+  await pressButton('Save');
+  await pressButton('Add test result');
+  await pressControl('radio', 'ACE');
+  await enterText('Value', '5');
+  await pressControl('radio', 'Less than');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('ACE, <5 U/L · 7 Jan 2027, Previous: 104 · 20 Oct 2026')).toBeOnTheScreen();
 });

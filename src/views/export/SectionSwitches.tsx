@@ -30,13 +30,26 @@ export function SectionSwitches({
 }: SectionSwitchesProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
-  const { availableSectionIds, appendixSizes, photoIds, chosenPhotoIds } = overview;
+  const { appendixSizes, photoIds, chosenPhotoIds } = overview;
+  // The diagnosis line has its own switch, which is never collapsed.
+  const availableSectionIds = overview.availableSectionIds.filter(id => id !== 'diagnosis');
   const descriptions: Partial<Record<SectionId, string>> = {
     notes: `${formatCount(appendixSizes.noteCount, 'note')}, word for word`,
     eventNotes: `${formatCount(overview.eventNoteCount, 'note')}, word for word`,
     photos: describePhotoChoice(chosenPhotoIds.length, photoIds.length),
-    diagnosis: overview.diagnosisLine,
   };
+
+  function renderSwitch(id: SectionId, description = descriptions[id]): ReactNode {
+    return (
+      <SwitchRow
+        key={id}
+        label={REPORT_SECTIONS[id].label}
+        description={description}
+        isOn={sectionIds.includes(id)}
+        onChange={isOn => onChange({ sectionIds: isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id) })}
+      />
+    );
+  }
 
   function renderGroup(title: string, group: SectionGroup): ReactNode {
     const ids = availableSectionIds.filter(id => REPORT_SECTIONS[id].group === group);
@@ -50,17 +63,7 @@ export function SectionSwitches({
         )}
       >
         <ListCard>
-          {ids.map(id => (
-            <SwitchRow
-              key={id}
-              label={REPORT_SECTIONS[id].label}
-              description={descriptions[id]}
-              isOn={sectionIds.includes(id)}
-              onChange={isOn =>
-                onChange({ sectionIds: isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id) })
-              }
-            />
-          ))}
+          {ids.map(id => renderSwitch(id))}
           {ids.includes('photos') && sectionIds.includes('photos') && (
             <ListRow title="Choose photos" onPress={() => setIsChoosingPhotos(true)} />
           )}
@@ -88,6 +91,11 @@ export function SectionSwitches({
         </Section>
       )}
       {renderGroup('At the end', 'appendices')}
+      {overview.diagnosisLine !== '' && (
+        <Section title="About you">
+          <ListCard>{renderSwitch('diagnosis', overview.diagnosisLine)}</ListCard>
+        </Section>
+      )}
       {isChoosingPhotos && (
         <PhotoChoiceDialog
           photoIds={photoIds}
