@@ -25,7 +25,7 @@ test('EventFormScreen stores an event dated by month, which History then opens a
 
   await pressButton('Back');
   await pressControl('tab', 'History');
-  await pressButton('Procedure or scan: ICD implanted');
+  await pressButton('Procedure: ICD implanted');
   await pressButton('Delete');
   await pressButton('Delete');
   expect(await listEvents(context.database)).toEqual([]);

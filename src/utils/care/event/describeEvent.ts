@@ -16,7 +16,8 @@ export const EVENT_KIND_LABELS: Record<EventKind, string> = {
 export function getEventName({ kind, title }: Pick<HealthEvent, 'kind' | 'title'>): string {
   const label = EVENT_KIND_LABELS[kind];
   if (title === '' || getNameKey(title) === getNameKey(label)) return label;
-  return kind === 'other' ? title : `${label}: ${title}`;
+  if (kind === 'other') return title;
+  return kind === 'procedure' ? `Procedure: ${title}` : `${label}: ${title}`;
 }
 
 /** Returns `7 Jan 2027`, `Jan 2027` or `2027`, by `precision`. */

@@ -19,7 +19,7 @@ interface CompletedResultsProps {
 export function CompletedResults({ values, onEdit, onRemove }: CompletedResultsProps): ReactNode {
   if (values.completedDrafts.length === 0) return null;
   return (
-    <Section title="Results to save">
+    <Section title="Added so far">
       <ListCard>
         {values.completedDrafts.map(draft => {
           const validation = validateResultDraft(draft, values.localDate);

@@ -21,7 +21,10 @@ interface MeasureFieldProps {
 export function MeasureField({ measures, value, error, onChange }: MeasureFieldProps): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // A custom measure is offered only while it has results, so deleting them removes it from the list.
-  const offeredMeasures = measures.filter(({ isCustom, usedUnits }) => !isCustom || usedUnits.length > 0);
+  const offeredMeasures = [
+...Object.keys(BUILT_IN_MEASURES).flatMap(id => measures.find(measure => measure.id === id) ?? []),
+...measures.filter(({ isCustom, usedUnits }) => isCustom && usedUnits.length > 0),
+];
   if (value && !offeredMeasures.includes(value)) offeredMeasures.push(value);
 
   function selectByName(name: string): void {

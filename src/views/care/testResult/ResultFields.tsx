@@ -39,6 +39,15 @@ export function ResultFields({ measures, draft, errors, onChange }: ResultFields
   return (
     <>
       {isMeasureFirst && measureField}
+      {measure && (
+        <UnitField
+          key={measure.id}
+          knownUnits={listKnownUnits(measure)}
+          value={unit}
+          error={errors.unit}
+          onChange={newUnit => onChange({ ...draft, unit: newUnit })}
+        />
+      )}
       <Column key={`value-${measure?.id}`}>
         <TextField
           label="Value"
@@ -57,15 +66,6 @@ export function ResultFields({ measures, draft, errors, onChange }: ResultFields
           onChange={sign => onChange({ ...draft, valueText: sign + numberText })}
         />
       </Column>
-      {measure && (
-        <UnitField
-          key={measure.id}
-          knownUnits={listKnownUnits(measure)}
-          value={unit}
-          error={errors.unit}
-          onChange={newUnit => onChange({ ...draft, unit: newUnit })}
-        />
-      )}
       {!isMeasureFirst && measureField}
     </>
   );

@@ -81,17 +81,17 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
         error={errors.date}
         onChange={newDate => updateValues({ localDate: newDate })}
       />
-      <CompletedResults
-        values={values}
-        onEdit={switchToDraft}
-        onRemove={draft => updateValues({ completedDrafts: omitDraft(draft) })}
-      />
       <ResultFields
         key={openDraft.id}
         measures={[...new Set([...measures, ...completedDrafts.flatMap(draft => draft.measure ?? [])])]}
         draft={openDraft}
         errors={form.invalidSubmitCount === acknowledgedSubmitCount ? {} : errors}
         onChange={draft => updateValues({ openDraft: draft })}
+      />
+      <CompletedResults
+        values={values}
+        onEdit={switchToDraft}
+        onRemove={draft => updateValues({ completedDrafts: omitDraft(draft) })}
       />
       {!storedResult && (
         <Button
