@@ -45,7 +45,8 @@ const UnitSlot = styled.View`
   margin-right: 14px;
 `;
 
-function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+/** A text input without a visible label. */
+export function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
   const { colors, fontScale, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusTracker = useContext(FocusTrackerContext);

@@ -1,7 +1,7 @@
 import type { Characteristic } from '../care/visit/specialties';
 import type { Visit } from '../care/visit/types';
 import type { DateFormatter } from '../date/dateFormatter';
-import type { DateRange, LocalDate } from '../date/types';
+import type { DateRange, LocalDate, RecordTime } from '../date/types';
 import type { OrganTimeline } from '../insights/organTimeline';
 import type {
   ChartData,
@@ -73,6 +73,14 @@ export interface DatedValue {
   value: number;
 }
 
+/** The note of a day log has no `symptomName` or `severity`. */
+export interface ReportNote {
+  time: RecordTime;
+  symptomName: string | null;
+  severity: number | null;
+  text: string;
+}
+
 export interface ReportPhoto {
   entry: NamedSymptomEntry;
   /** Null if the file is missing. */
@@ -98,7 +106,7 @@ export interface ReportData {
   taperSteps: CourseTaperStep[];
   medications: MedicationSummary[];
   courses: TreatmentCourse[];
-  notedEntries: NamedSymptomEntry[];
+  notes: ReportNote[];
   photos: ReportPhoto[];
 }
 

@@ -8,25 +8,41 @@ import {
 import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
-import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
+import { excludeFutureDated, fromTimeColumns, OLDEST_FIRST, type TimeColumns } from '../../database/timeColumns';
 import { getJournalPath } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
-import { selectEntries } from '../../logging/entry/entryRepository';
 import type { FileStore } from '../../platform/FileStore';
 import { listPhotoEntries, listRangePhotos } from '../photoSelection';
 
-function matchNotedEntries(executor: SqlExecutor): string {
-  return `WHERE local_date BETWEEN ? AND ? AND notes <> '' AND ${excludeFutureDated(executor)}`;
+/** Returns the subquery of the notes of entries and day logs, and its parameters. */
+function selectNotes(executor: SqlExecutor, { startDate, endDate }: DateRange): [sql: string, parameters: string[]] {
+  const columns = 'id, occurred_at, utc_offset_minutes, local_date, notes';
+  const condition = `local_date BETWEEN ? AND ? AND notes <> '' AND ${excludeFutureDated(executor)}`;
+  const sql = `(SELECT ${columns}, symptom_id, severity FROM symptom_entry WHERE ${condition}
+    UNION ALL SELECT ${columns}, NULL, NULL FROM day_log WHERE ${condition})`;
+  return [sql, [startDate, endDate, startDate, endDate]];
+}
+
+async function listNotes(executor: SqlExecutor, range: DateRange): Promise<ReportNote[]> {
+  const [source, parameters] = selectNotes(executor, range);
+  const rows = await executor.queryRows<TimeColumns & Omit<ReportNote, 'time'>>(
+    `SELECT occurred_at, utc_offset_minutes, local_date, severity, notes AS text,
+       (SELECT name FROM symptom WHERE symptom.id = symptom_id) AS symptomName
+     FROM ${source} ORDER BY ${OLDEST_FIRST}`,
+    parameters,
+  );
+  return rows.map(({ symptomName, severity, text, ...row }) => ({ time: fromTimeColumns(row), symptomName, severity, text }));
 }
 
 export async function measureAppendices(
   { database, fileStore }: JournalContext,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   chosenPhotos: readonly { relativePath: string }[],
 ): Promise<AppendixSizes> {
+  const [source, parameters] = selectNotes(database, range);
   const notes = await database.queryRow<Pick<AppendixSizes, 'noteCount' | 'noteCharacterCount'>>(
-    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM symptom_entry ${matchNotedEntries(database)}`,
-    [startDate, endDate],
+    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM ${source}`,
+    parameters,
   );
   const fileSizes = await Promise.all(
     chosenPhotos
@@ -53,21 +69,16 @@ export async function loadAppendices(
   context: JournalContext,
   options: ReportOptions,
   task: TaskOptions,
-): Promise<Pick<ReportData, 'notedEntries' | 'photos'>> {
+): Promise<Pick<ReportData, 'notes' | 'photos'>> {
   const { database, fileStore } = context;
   const { range, sectionIds } = options;
-  if (!sectionIds.includes('notes') && !sectionIds.includes('photos')) return { notedEntries: [], photos: [] };
+  if (!sectionIds.includes('notes') && !sectionIds.includes('photos')) return { notes: [], photos: [] };
   const rangePhotos = sectionIds.includes('photos') ? await listRangePhotos(database, options) : [];
   const chosenPhotos = rangePhotos.filter(photo => photo.isChosen);
   const limitMessage = validateAppendixSizes(await measureAppendices(context, range, chosenPhotos), sectionIds);
   if (limitMessage) throw new AppendixLimitError(limitMessage);
 
-  const notedEntries = sectionIds.includes('notes')
-    ? await selectEntries(database, `${matchNotedEntries(database)} ORDER BY ${OLDEST_FIRST}`, [
-        range.startDate,
-        range.endDate,
-      ])
-    : [];
+  const notes = sectionIds.includes('notes') ? await listNotes(database, range) : [];
   const chosenIds = chosenPhotos.map(photo => photo.id);
   const photos: ReportPhoto[] = [];
   for (const entry of await listPhotoEntries(database, chosenIds)) {
@@ -76,5 +87,5 @@ export async function loadAppendices(
       if (chosenIds.includes(id)) photos.push({ entry, dataUri: await readDataUri(fileStore, relativePath) });
     }
   }
-  return { notedEntries, photos };
+  return { notes, photos };
 }

@@ -1,6 +1,6 @@
 import { getLocalTime } from '../../date/recordTime';
 import { listEntryDetails } from '../../logging/entry/listEntryDetails';
-import type { NamedSymptomEntry } from '../../logging/entry/types';
+import type { RecordTime } from '../../date/types';
 import { joinDetails } from '../../text/format';
 import type { ReportPhoto } from '../types';
 import { joinMarkup, type Markup, markup } from './markup';
@@ -9,19 +9,19 @@ import { buildTable } from './table';
 
 const PHOTOS_PER_ROW = 2;
 
-function formatEntryTime({ dateFormatter }: ReportContext, { time }: NamedSymptomEntry): string {
+function formatEntryTime({ dateFormatter }: ReportContext, { time }: { time: RecordTime }): string {
   return `${dateFormatter.formatMediumDate(time.localDate)}, ${dateFormatter.formatTime(getLocalTime(time))}`;
 }
 
 export function buildNoteAppendix(context: ReportContext): Markup | null {
   return buildTable(
     [
-      { header: 'When', width: 136, getCell: entry => formatEntryTime(context, entry) },
-      { header: 'Symptom', width: 120, getCell: entry => entry.symptomName },
-      { header: 'Severity', width: 52, getCell: entry => entry.severity },
-      { header: 'Note', getCell: entry => markup`<p class="multiline">${entry.notes}</p>` },
+      { header: 'When', width: 136, getCell: note => formatEntryTime(context, note) },
+      { header: 'Symptom', width: 120, getCell: note => note.symptomName ?? 'The whole day' },
+      { header: 'Severity', width: 52, getCell: note => note.severity },
+      { header: 'Note', getCell: note => markup`<p class="multiline">${note.text}</p>` },
     ],
-    context.notedEntries,
+    context.notes,
   );
 }
 

@@ -2,6 +2,7 @@ import { reportProgress, type TaskOptions } from '../../task/task';
 import { joinDetails } from '../../text/format';
 import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
 import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
+import { buildDocument } from './buildDocument';
 import { buildFirstPage, type FirstPage } from './firstPage';
 import { type Markup, markup } from './markup';
 import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerCounts } from './measurementSections';
@@ -75,15 +76,9 @@ export async function buildReportHtml(context: ReportContext, task: TaskOptions)
   const firstPage = buildFirstPage(context);
   const laterPages = await buildLaterPages(context, firstPage, task);
   const rangeText = context.dateFormatter.formatRange(context.range);
-  return markup`<!DOCTYPE html>
-<html lang="en">
-<head>
-<meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
-<meta name="color-scheme" content="only light">
-<title>${REPORT_TITLE}, ${rangeText}</title>
-<style>${buildStyleSheet(context.page.width, joinDetails([context.patientName, rangeText, 'Patient-reported']))}</style>
-</head>
-<body>${firstPage.content}${laterPages}</body>
-</html>`.html;
+  return buildDocument(
+    `${REPORT_TITLE}, ${rangeText}`,
+    buildStyleSheet(context.page.width, joinDetails([context.patientName, rangeText, 'Patient-reported'])),
+    markup`${firstPage.content}${laterPages}`,
+  );
 }
