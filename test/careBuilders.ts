@@ -16,7 +16,16 @@ export function buildTestResult(localDate: string, measureId: string, value: num
 }
 
 export function buildVisit(localDate: string, specialty: Visit['specialty'], overrides: Partial<Visit> = {}): Visit {
-  return { id: createId(), localDate, localTime: null, specialty, clinician: '', questions: '', notes: '', ...overrides };
+  return {
+    id: createId(),
+    localDate,
+    localTime: null,
+    specialty,
+    clinician: '',
+    questions: '',
+    notes: '',
+    ...overrides,
+  };
 }
 
 export function storeProfile({ database, clock }: JournalContext, changes: Partial<Profile>): Promise<void> {

@@ -20,7 +20,13 @@ test('EventFormScreen stores an event dated by month, which History then opens a
   fireEvent(screen.getByLabelText('Start month'), 'valueChange', '03');
   await pressButton('Save');
   expect(await listEvents(context.database)).toMatchObject([
-    { kind: 'procedure', title: 'ICD implanted', datePrecision: 'month', startDate: '2022-03-01', endDate: '2022-03-31' },
+    {
+      kind: 'procedure',
+      title: 'ICD implanted',
+      datePrecision: 'month',
+      startDate: '2022-03-01',
+      endDate: '2022-03-31',
+    },
   ]);
 
   await pressButton('Back');

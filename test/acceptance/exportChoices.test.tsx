@@ -20,7 +20,12 @@ beforeEach(() => {
 async function storePhotoEntries() {
   await storeEntries(context, [
     buildEntry('2027-01-02', { symptomId: 'rash', organIds: ['skin'], photos: [await writePhoto(context)] }),
-    buildEntry('2027-01-03', { symptomId: 'dry-eyes', organIds: ['eyes'], notes: 'Private note', photos: [await writePhoto(context)] }),
+    buildEntry('2027-01-03', {
+      symptomId: 'dry-eyes',
+      organIds: ['eyes'],
+      notes: 'Private note',
+      photos: [await writePhoto(context)],
+    }),
   ]);
 }
 

@@ -19,7 +19,12 @@ test('Medical summary opens from Today, reads "Not entered" until the profile is
   await enterText('Day of birth', '3');
   await enterText('Month of birth', '2');
   await pressButton('Save');
-  for (const text of ['Birth date: 3 February 1948', 'Allergies: penicillin; latex', 'Organs: heart', 'Devices: Not entered']) {
+  for (const text of [
+    'Birth date: 3 February 1948',
+    'Allergies: penicillin; latex',
+    'Organs: heart',
+    'Devices: Not entered',
+  ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
 

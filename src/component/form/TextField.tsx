@@ -46,7 +46,16 @@ const UnitSlot = styled.View`
 `;
 
 /** A text input without a visible label. */
-export function TextBox({ label, hasError, leading, trailing, onChange, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+export function TextBox({
+  label,
+  hasError,
+  leading,
+  trailing,
+  onChange,
+  onFocus,
+  onBlur,
+  ...props
+}: TextBoxProps): ReactNode {
   const { colors, fontScale, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const focusTracker = useContext(FocusTrackerContext);

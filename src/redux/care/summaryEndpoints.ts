@@ -10,7 +10,10 @@ import type { AppThunk } from '../store';
 const summaryApi = journalApi.injectEndpoints({
   endpoints: build => ({
     /** Its argument is today's date, so that it reloads at midnight. */
-    getMedicalSummary: build.query<MedicalSummary, LocalDate>({ ...defineQuery(loadMedicalSummary), keepUnusedDataFor: 0 }),
+    getMedicalSummary: build.query<MedicalSummary, LocalDate>({
+      ...defineQuery(loadMedicalSummary),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 

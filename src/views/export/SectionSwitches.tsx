@@ -46,7 +46,9 @@ export function SectionSwitches({
         label={REPORT_SECTIONS[id].label}
         description={description}
         isOn={sectionIds.includes(id)}
-        onChange={isOn => onChange({ sectionIds: isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id) })}
+        onChange={isOn =>
+          onChange({ sectionIds: isOn ? [...sectionIds, id] : sectionIds.filter(otherId => otherId !== id) })
+        }
       />
     );
   }

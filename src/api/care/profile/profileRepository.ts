@@ -61,7 +61,8 @@ export async function saveProfile(
       const storedRow = storedRows.find(row => row.value === value);
       if (storedRow?.sort_index === index) continue;
       // A reworded item keeps its id, so that restore on another phone replaces the former wording.
-      const id = storedRow?.id ?? removedIds.shift() ?? (typeof content === 'string' ? `profile-${field}` : createItemId());
+      const id =
+        storedRow?.id ?? removedIds.shift() ?? (typeof content === 'string' ? `profile-${field}` : createItemId());
       await upsertRow(transaction, 'profile_item', { id, field, sort_index: index, value }, now);
     }
     for (const id of removedIds) await deleteRows(transaction, 'profile_item', 'id = ?', [id], now);

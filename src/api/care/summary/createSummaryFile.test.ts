@@ -71,7 +71,11 @@ test('createSummaryFile lists current and former medications, events without not
     schedule: { kind: 'every-n-weeks', weekCount: 6, time: '09:00' },
   });
   const azathioprine = buildMedication('2020-01-10', { name: 'Azathioprine', dose: '50 mg' });
-  const amiodarone = buildMedication('2026-10-01', { name: 'Amiodarone', dose: '200 mg', schedule: { kind: 'daily', times: ['08:00'] } });
+  const amiodarone = buildMedication('2026-10-01', {
+    name: 'Amiodarone',
+    dose: '200 mg',
+    schedule: { kind: 'daily', times: ['08:00'] },
+  });
   await storeMedications(context, [
     infliximab,
     appendPeriod(amiodarone, '2027-02-01', { dose: '100 mg' }),
@@ -103,7 +107,10 @@ test('createSummaryFile lists current and former medications, events without not
 test('createSummaryFile with 300 events keeps every drug, allergy and contact, and counts the events left out', async () => {
   const listNames = (prefix, length) => Array.from({ length }, (_, index) => `${prefix}-${index}`);
   await storeProfile(context, { allergies: listNames('allergy', 10), emergencyContacts: listNames('contact', 3) });
-  await storeMedications(context, listNames('drug', 15).map(name => buildMedication('2026-01-01', { name })));
+  await storeMedications(
+    context,
+    listNames('drug', 15).map(name => buildMedication('2026-01-01', { name })),
+  );
   await storeRecords(
     context,
     eventRepository,

@@ -1,11 +1,11 @@
 import type { MedicalSummary } from '../../../utils/care/summary/types';
 import { MIN_LOCAL_DATE } from '../../../utils/date/localDate';
-import type { SteroidDose } from '../../../utils/treatment/dose/types';
 import { getLocalDate, getToday } from '../../../utils/date/recordTime';
+import type { SteroidDose } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated, NEWEST_FIRST, OLDEST_FIRST } from '../../database/timeColumns';
-import { doseRepository } from '../../treatment/dose/doseRepository';
 import type { JournalContext } from '../../JournalContext';
+import { doseRepository } from '../../treatment/dose/doseRepository';
 import { listMedications } from '../../treatment/medication/medicationRepository';
 import { listEvents } from '../event/eventRepository';
 import { getProfileEditedAt, loadProfile } from '../profile/profileRepository';

@@ -31,7 +31,12 @@ async function listNotes(executor: SqlExecutor, range: DateRange): Promise<Repor
      FROM ${source} ORDER BY ${OLDEST_FIRST}`,
     parameters,
   );
-  return rows.map(({ symptomName, severity, text, ...row }) => ({ time: fromTimeColumns(row), symptomName, severity, text }));
+  return rows.map(({ symptomName, severity, text, ...row }) => ({
+    time: fromTimeColumns(row),
+    symptomName,
+    severity,
+    text,
+  }));
 }
 
 export async function measureAppendices(

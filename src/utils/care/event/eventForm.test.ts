@@ -5,7 +5,8 @@ import { createEventDraft, validateEvent } from './eventForm';
 const TODAY = '2027-01-07';
 const dateFormatter = createDateFormatter({ locale: 'en-GB', uses24HourClock: true });
 
-const validateDraft = overrides => validateEvent({ ...createEventDraft(null, TODAY), kind: 'flare', ...overrides }, TODAY);
+const validateDraft = overrides =>
+  validateEvent({ ...createEventDraft(null, TODAY), kind: 'flare', ...overrides }, TODAY);
 
 test.each([
   [{}, TODAY, null, 'Ongoing since 7 Jan 2027'],

@@ -64,9 +64,7 @@ export function validateEvent(
   function validateEndDate(): string | undefined {
     if (!chosenEndDate || !lastDate || startDate > maxDate) return undefined;
     if (lastDate < startDate) return 'The end is before the start.';
-    return getBoundary(chosenEndDate, 'startOf') > maxDate
-      ? 'The end cannot be in the future.'
-      : undefined;
+    return getBoundary(chosenEndDate, 'startOf') > maxDate ? 'The end cannot be in the future.' : undefined;
   }
 
   const errors = {

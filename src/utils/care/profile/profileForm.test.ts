@@ -26,7 +26,10 @@ test.each([
   [buildBirthDate('30', '2', '1974'), { birthDate: 'There is no such date. Check the day and the month.' }],
   [buildBirthDate('8', '1', '2027'), { birthDate: 'The birth date cannot be in the future.' }],
   [{ diagnosisYear: '2028' }, { diagnosisYear: 'The year cannot be in the future.' }],
-  [{ ...buildBirthDate('1', '1', '1980'), diagnosisYear: '1979' }, { diagnosisYear: 'This year is before your birth date.' }],
+  [
+    { ...buildBirthDate('1', '1', '1980'), diagnosisYear: '1979' },
+    { diagnosisYear: 'This year is before your birth date.' },
+  ],
   [{ devices: 'a'.repeat(161) }, { devices: 'Shorten each line to 160 characters or fewer.' }],
 ])('validateProfile refuses %j with %j', (overrides, expectedErrors) => {
   expect(validateDraft(overrides)).toEqual({ isValid: false, errors: expectedErrors });
@@ -36,7 +39,13 @@ test.each([
   [{}, ''],
   [{ organIds: ['skin'] }, 'Organs: skin'],
   [
-    { diagnosis: 'Sarcoidosis', diagnosisYear: '2018', organIds: ['lungs', 'eyes'], devices: ['ICD, 2022'], allergies: ['penicillin'] },
+    {
+      diagnosis: 'Sarcoidosis',
+      diagnosisYear: '2018',
+      organIds: ['lungs', 'eyes'],
+      devices: ['ICD, 2022'],
+      allergies: ['penicillin'],
+    },
     'Sarcoidosis since 2018: lungs, eyes · ICD, 2022 · Allergies: penicillin',
   ],
 ])('formatDiagnosisLine for %j returns %j', (fields, expectedLine) => {

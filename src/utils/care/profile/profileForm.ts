@@ -17,10 +17,14 @@ const MIN_YEAR = 1900;
 export type BirthDateParts = Record<'day' | 'month' | 'year', string>;
 
 /** A list is text with one item per line. */
-export type ProfileDraft = Omit<Profile, 'birthDate' | ProfileListField> & Record<ProfileListField, string> & { birthDate: BirthDateParts };
+export type ProfileDraft = Omit<Profile, 'birthDate' | ProfileListField> &
+  Record<ProfileListField, string> & { birthDate: BirthDateParts };
 
 function mapListFields<Value>(getValue: (field: ProfileListField) => Value): Record<ProfileListField, Value> {
-  return Object.fromEntries(PROFILE_LIST_FIELDS.map(field => [field, getValue(field)])) as Record<ProfileListField, Value>;
+  return Object.fromEntries(PROFILE_LIST_FIELDS.map(field => [field, getValue(field)])) as Record<
+    ProfileListField,
+    Value
+  >;
 }
 
 export function toProfileDraft(profile: Profile): ProfileDraft {
@@ -30,7 +34,10 @@ export function toProfileDraft(profile: Profile): ProfileDraft {
 
 /** Returns the distinct non-blank lines of `text`. */
 function splitItems(text: string): string[] {
-  const items = text.split(/[\r\n]+/).map(normalizeName).filter(Boolean);
+  const items = text
+    .split(/[\r\n]+/)
+    .map(normalizeName)
+    .filter(Boolean);
   return [...new Map(items.map(item => [getNameKey(item), item])).values()];
 }
 
@@ -40,7 +47,9 @@ function validateLength(text: string, maxLength: number): string | undefined {
 
 function validateItems(items: readonly string[]): string | undefined {
   if (items.length > MAX_ITEM_COUNT) return `Use up to ${MAX_ITEM_COUNT} lines.`;
-  return items.some(item => item.length > MAX_TEXT_LENGTH) ? `Shorten each line to ${MAX_TEXT_LENGTH} characters or fewer.` : undefined;
+  return items.some(item => item.length > MAX_TEXT_LENGTH)
+    ? `Shorten each line to ${MAX_TEXT_LENGTH} characters or fewer.`
+    : undefined;
 }
 
 /** `value` is empty for blank input. */
@@ -49,16 +58,22 @@ type ParseResult = { value: string; error?: string };
 function parseYear(text: string, today: LocalDate): ParseResult {
   if (text.trim() === '') return { value: '' };
   const year = parseInteger(text);
-  if (year === null || year < MIN_YEAR) return { value: '', error: `Enter the year with four digits, from ${MIN_YEAR}.` };
+  if (year === null || year < MIN_YEAR)
+    return { value: '', error: `Enter the year with four digits, from ${MIN_YEAR}.` };
   return { value: String(year), error: year > parseInt(today, 10) ? 'The year cannot be in the future.' : undefined };
 }
 
 function parseBirthDate({ day, month, year }: BirthDateParts, today: LocalDate): ParseResult {
   const blankCount = [day, month, year].filter(part => part.trim() === '').length;
-  if (blankCount > 0) return { value: '', error: blankCount < 3 ? 'Enter the day, the month and the year.' : undefined };
+  if (blankCount > 0)
+    return { value: '', error: blankCount < 3 ? 'Enter the day, the month and the year.' : undefined };
   const parsedYear = parseYear(year, today);
   if (parsedYear.error) return parsedYear;
-  const date = moment.utc(`${parsedYear.value}-${parseInteger(month) ?? month.trim()}-${parseInteger(day)}`, ['YYYY-M-D', 'YYYY-MMM-D', 'YYYY-MMMM-D'], true);
+  const date = moment.utc(
+    `${parsedYear.value}-${parseInteger(month) ?? month.trim()}-${parseInteger(day)}`,
+    ['YYYY-M-D', 'YYYY-MMM-D', 'YYYY-MMMM-D'],
+    true,
+  );
   if (!date.isValid()) return { value: '', error: 'There is no such date. Check the day and the month.' };
   const value = date.format('YYYY-MM-DD');
   return { value, error: value > today ? 'The birth date cannot be in the future.' : undefined };
@@ -67,7 +82,8 @@ function parseBirthDate({ day, month, year }: BirthDateParts, today: LocalDate):
 export function validateProfile(draft: ProfileDraft, today: LocalDate): ValidationResult<Profile, ProfileField> {
   const birthDate = parseBirthDate(draft.birthDate, today);
   const diagnosisYear = parseYear(draft.diagnosisYear, today);
-  const isDiagnosisBeforeBirth = diagnosisYear.value !== '' && !birthDate.error && diagnosisYear.value < birthDate.value.slice(0, 4);
+  const isDiagnosisBeforeBirth =
+    diagnosisYear.value !== '' && !birthDate.error && diagnosisYear.value < birthDate.value.slice(0, 4);
   const lists = mapListFields(field => splitItems(draft[field]));
   const errors: FieldErrors<ProfileField> = {
     name: validateLength(draft.name, MAX_NAME_LENGTH),

@@ -4,8 +4,8 @@ import { type Block, buildSmallPrint, sumHeights } from '../../export/template/b
 import { buildDocument } from '../../export/template/buildDocument';
 import { markup, trustMarkup } from '../../export/template/markup';
 import { buildStyleSheet, CELL_GAP, TITLE_HEIGHT } from '../../export/template/styles';
+import { estimateLineCount } from '../../export/template/textMetrics';
 import { joinDetails } from '../../text/format';
-import { estimateLineCount } from '../../text/textMetrics';
 import { LIGHT_PALETTE } from '../../tokens/colors';
 import { describeSummary, SUMMARY_DISCLAIMER } from './describeSummary';
 import { fitParts } from './fitParts';
@@ -36,10 +36,15 @@ const SUMMARY_STYLES = `
 function buildRow({ lead = '', text, cells }: SummaryRow, font: typeof ROW_FONT, width: number): Block {
   const content = markup`${lead && markup`<b><bdi>${lead}</bdi></b> `}<bdi>${text}</bdi>`;
   if (!cells) {
-    return { ...markup`<p>${content}</p>`, height: estimateLineCount(`${lead} ${text}`, font.size, width) * font.lineHeight };
+    return {
+      ...markup`<p>${content}</p>`,
+      height: estimateLineCount(`${lead} ${text}`, font.size, width) * font.lineHeight,
+    };
   }
   const getWidth = (index: number): number => Math.floor(width * (COLUMN_FRACTIONS[index] ?? 0));
-  const lineCounts = [`${lead} ${text}`, ...cells].map((cell, index) => estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP));
+  const lineCounts = [`${lead} ${text}`, ...cells].map((cell, index) =>
+    estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP),
+  );
   const columns = [content, ...cells].map((cell, index) => markup`<p style="width:${getWidth(index)}px">${cell}</p>`);
   return { ...markup`<div class="cells">${columns}</div>`, height: Math.max(...lineCounts) * font.lineHeight };
 }
@@ -49,7 +54,10 @@ export function buildSummaryHtml(summary: MedicalSummary, dateFormatter: DateFor
   const { identityRows, editedText, sections } = describeSummary(summary, dateFormatter);
   const { width, height } = getPrintableArea(paperSize);
   const identityBlocks = identityRows.map(row => buildRow(row, BOX_FONT, width));
-  const dateBlock = buildSmallPrint(joinDetails([`Created ${dateFormatter.formatFullDate(summary.today)}`, editedText]), width);
+  const dateBlock = buildSmallPrint(
+    joinDetails([`Created ${dateFormatter.formatFullDate(summary.today)}`, editedText]),
+    width,
+  );
   const footerBlock = buildSmallPrint(SUMMARY_DISCLAIMER, width);
   const frameHeight = sections.reduce(
     (total, { title }) => total + SECTION_GAP + (title ? HEADING_HEIGHT : 2 * BOX_INSET),

@@ -3,12 +3,13 @@ import { findActivePeriod, findChangedPeriod, listPeriodsUntilStop } from '../..
 import { formatEventDates, getEventName } from '../event/describeEvent';
 import { formatProfileOrgans } from '../profile/describeProfile';
 import { formatTestValue } from '../testResult/measureUnits';
-import { createFixedPart, createListPart, createRowPart, NOT_ENTERED } from './summaryParts';
 import { describeSteroidLine } from './steroidLine';
+import { createFixedPart, createListPart, createRowPart, NOT_ENTERED } from './summaryParts';
 import { describeTakingNow } from './takingNow';
 import type { MedicalSummary, SummaryContent, SummaryRow, SummarySection } from './types';
 
-export const SUMMARY_DISCLAIMER = 'All data is patient-reported and may be incomplete. Firn is a personal journal, not a medical device.';
+export const SUMMARY_DISCLAIMER =
+  'All data is patient-reported and may be incomplete. Firn is a personal journal, not a medical device.';
 
 function listDiagnosisRows({ profile }: MedicalSummary): SummaryRow[] {
   const { diagnosis, diagnosisYear, diagnosisBasis } = profile;
@@ -20,7 +21,10 @@ function listDiagnosisRows({ profile }: MedicalSummary): SummaryRow[] {
 }
 
 /** Returns a row per start and stop of each medication that is not taken now, latest stop first. */
-function listFormerMedicationRows({ medications, takingNow: { date } }: MedicalSummary, { formatRange }: DateFormatter): SummaryRow[] {
+function listFormerMedicationRows(
+  { medications, takingNow: { date } }: MedicalSummary,
+  { formatRange }: DateFormatter,
+): SummaryRow[] {
   return medications
     .filter(medication => !findActivePeriod(medication, date))
     .flatMap(medication =>
@@ -28,7 +32,10 @@ function listFormerMedicationRows({ medications, takingNow: { date } }: MedicalS
         if (findChangedPeriod(medication, firstPeriod.id)) return [];
         const { dose, endDate, endReason } = listPeriodsUntilStop(medication, firstPeriod).at(-1) ?? firstPeriod;
         if (!endDate || endDate >= date) return [];
-        const cells = [formatRange({ startDate: firstPeriod.startDate, endDate }), endReason && `Stopped: ${endReason}`];
+        const cells = [
+          formatRange({ startDate: firstPeriod.startDate, endDate }),
+          endReason && `Stopped: ${endReason}`,
+        ];
         return { endDate, row: { text: `${medication.name} ${dose}`.trim(), cells } };
       }),
     )
@@ -85,7 +92,9 @@ export function describeSummary(summary: MedicalSummary, dateFormatter: DateForm
       },
       {
         title: 'Taking now',
-        parts: [drugRows.length > 0 ? createRowPart(drugRows, 2, 'more medication') : createFixedPart({ text: NOT_ENTERED })],
+        parts: [
+          drugRows.length > 0 ? createRowPart(drugRows, 2, 'more medication') : createFixedPart({ text: NOT_ENTERED }),
+        ],
       },
       ...createDerivedSection('Taken before', listFormerMedicationRows(summary, dateFormatter), 'earlier medication'),
       ...createDerivedSection('Events', listEventRows(summary, dateFormatter), 'earlier event'),
@@ -93,7 +102,13 @@ export function describeSummary(summary: MedicalSummary, dateFormatter: DateForm
       {
         title: 'Care team and emergency contact',
         parts: [
-          createListPart('Care team:', profile.careTeam, 1, 'more member of the care team', 'more members of the care team'),
+          createListPart(
+            'Care team:',
+            profile.careTeam,
+            1,
+            'more member of the care team',
+            'more members of the care team',
+          ),
           createListPart('Emergency contact:', profile.emergencyContacts, 1, 'more contact'),
         ],
       },

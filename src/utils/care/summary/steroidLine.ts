@@ -14,18 +14,29 @@ export function describeSteroidLine(
     const dose = `${regimen.drug} ${formatAmounts(regimen)} ${describeSteroidFrequency(regimen, doseUnit)}`.trim();
     const sentences = [
       `${dose}, recorded ${formatFullDate(lastConfirmedDate)}.`,
-      stopDate ? `Stopped from ${formatFullDate(stopDate)}.` : isUnconfirmed && 'Not confirmed since, and no stop is recorded.',
-      firstSteroidDate && firstSteroidDate < lastConfirmedDate && `Steroid records begin on ${formatFullDate(firstSteroidDate)}.`,
+      stopDate
+        ? `Stopped from ${formatFullDate(stopDate)}.`
+        : isUnconfirmed && 'Not confirmed since, and no stop is recorded.',
+      firstSteroidDate &&
+        firstSteroidDate < lastConfirmedDate &&
+        `Steroid records begin on ${formatFullDate(firstSteroidDate)}.`,
     ];
     return sentences.filter(Boolean).join(' ');
   }
 
   const regularText = steroid && describeRegularDose(steroid);
   const singleDayText =
-    singleDayDose && `${singleDayDose.drug} ${formatAmounts(singleDayDose)} on ${formatFullDate(singleDayDose.time.localDate)}, for that day only.`;
+    singleDayDose &&
+    `${singleDayDose.drug} ${formatAmounts(singleDayDose)} on ${formatFullDate(singleDayDose.time.localDate)}, for that day only.`;
   const [lead, text, furtherText] =
     steroid && !steroid.stopDate && !steroid.isUnconfirmed
       ? ['Takes a steroid:', regularText, singleDayText && `Last recorded dose: ${singleDayText}`]
-      : ['Last steroid dose:', singleDayText ?? regularText, singleDayText && regularText && `Before that: ${regularText}`];
-  return text ? { lead, text: [text, furtherText].filter(Boolean).join(' ') } : { lead: 'Steroid dose:', text: NOT_ENTERED };
+      : [
+          'Last steroid dose:',
+          singleDayText ?? regularText,
+          singleDayText && regularText && `Before that: ${regularText}`,
+        ];
+  return text
+    ? { lead, text: [text, furtherText].filter(Boolean).join(' ') }
+    : { lead: 'Steroid dose:', text: NOT_ENTERED };
 }

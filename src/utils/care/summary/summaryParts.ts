@@ -25,7 +25,12 @@ export function createRowPart(rows: SummaryRow[], priority: SummaryPart['priorit
 }
 
 /** Returns a part with all `items` in one row. */
-export function createListPart(lead: string, items: string[], priority: SummaryPart['priority'], ...nouns: Nouns): SummaryPart {
+export function createListPart(
+  lead: string,
+  items: string[],
+  priority: SummaryPart['priority'],
+  ...nouns: Nouns
+): SummaryPart {
   if (items.length === 0) return createFixedPart({ lead, text: NOT_ENTERED });
   return {
     priority,

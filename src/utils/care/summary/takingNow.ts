@@ -29,7 +29,11 @@ export function describeSteroidFrequency(regimen: DoseRegimen, doseUnit: DoseUni
   return joinWords([regimen.alternateDoseMg === null && 'daily', conversion && `(${conversion})`]);
 }
 
-function describeSteroid({ date, steroid, plannedStep }: TakingNow, doseUnit: DoseUnit, formatDate: DateFormat): TakingNowLine[] {
+function describeSteroid(
+  { date, steroid, plannedStep }: TakingNow,
+  doseUnit: DoseUnit,
+  formatDate: DateFormat,
+): TakingNowLine[] {
   if (!steroid || steroid.stopDate) {
     if (!plannedStep || plannedStep.startDate > date || (steroid?.stopDate ?? '') > plannedStep.startDate) return [];
     const text = `is planned and not recorded as taken: ${formatAmounts(plannedStep)} from ${formatDate(plannedStep.startDate)}`;
@@ -44,7 +48,11 @@ function describeSteroid({ date, steroid, plannedStep }: TakingNow, doseUnit: Do
   return [{ kind: 'steroid', lead: formatRegimen(regimen), text }];
 }
 
-function describeMedication({ medication, lastTakenDate }: MedicationOverview, date: LocalDate, formatDate: DateFormat): TakingNowLine {
+function describeMedication(
+  { medication, lastTakenDate }: MedicationOverview,
+  date: LocalDate,
+  formatDate: DateFormat,
+): TakingNowLine {
   const period = getPeriodForDate(medication, date);
   const [, nextPeriod] = listPeriodsUntilStop(medication, period);
   const isInfrequent = isWeeklyOrRarer(period.schedule) || period.schedule?.kind === 'as-needed';
@@ -69,7 +77,9 @@ export function describeTakingNow(
 ): TakingNowLine[] {
   const { date, medications } = takingNow;
   const formatDate: DateFormat = otherDate =>
-    otherDate.slice(0, 4) === date.slice(0, 4) ? dateFormatter.formatShortDate(otherDate) : dateFormatter.formatMediumDate(otherDate);
+    otherDate.slice(0, 4) === date.slice(0, 4)
+      ? dateFormatter.formatShortDate(otherDate)
+      : dateFormatter.formatMediumDate(otherDate);
   const getRank = ({ medication }: MedicationOverview): number =>
     isWeeklyOrRarer(getPeriodForDate(medication, date).schedule) ? 0 : 1;
   return [

@@ -1,6 +1,6 @@
 import { getLocalTime } from '../../date/recordTime';
-import { listEntryDetails } from '../../logging/entry/listEntryDetails';
 import type { RecordTime } from '../../date/types';
+import { listEntryDetails } from '../../logging/entry/listEntryDetails';
 import { joinDetails } from '../../text/format';
 import type { ReportPhoto } from '../types';
 import { joinMarkup, type Markup, markup } from './markup';

@@ -29,7 +29,11 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   });
   const { values, errors, updateValues } = form;
 
-  function bindField(field: Exclude<ProfileField, 'birthDate' | 'organIds'>): { value: string; error?: string; onChange(text: string): void } {
+  function bindField(field: Exclude<ProfileField, 'birthDate' | 'organIds'>): {
+    value: string;
+    error?: string;
+    onChange(text: string): void;
+  } {
     return { value: values[field], error: errors[field], onChange: text => updateValues({ [field]: text }) };
   }
 
@@ -37,18 +41,48 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
     <RecordFormScreen title={TITLE} form={form}>
       <Text variant="secondary">Every field is optional. An empty one reads “Not entered” in your summary.</Text>
       <TextField label="Name" autoCapitalize="words" {...bindField('name')} />
-      <BirthDateField value={values.birthDate} error={errors.birthDate} onChange={birthDate => updateValues({ birthDate })} />
+      <BirthDateField
+        value={values.birthDate}
+        error={errors.birthDate}
+        onChange={birthDate => updateValues({ birthDate })}
+      />
       <TextField label="Diagnosis" hint="As your doctor names it, such as “Sarcoidosis”." {...bindField('diagnosis')} />
       <TextField label="Year diagnosed" inputMode="numeric" {...bindField('diagnosisYear')} />
       <TextField label="How it was found" hint="Such as “Lymph node biopsy”." {...bindField('diagnosisBasis')} />
       <Field label="Organs" hint="Those that a doctor has told you are affected.">
-        <CheckboxChips label="Organs" options={ORGAN_OPTIONS} values={values.organIds} onChange={organIds => updateValues({ organIds })} />
+        <CheckboxChips
+          label="Organs"
+          options={ORGAN_OPTIONS}
+          values={values.organIds}
+          onChange={organIds => updateValues({ organIds })}
+        />
       </Field>
       <TextField label="Other conditions" hint="One on each line." multiline {...bindField('otherConditions')} />
-      <TextField label="Devices" hint="One on each line, such as a pacemaker, an ICD or home oxygen." multiline {...bindField('devices')} />
-      <TextField label="Allergies" hint="One on each line. If you have none that you know of, write that." multiline autoCorrect={false} {...bindField('allergies')} />
-      <TextField label="Care team" hint="One doctor or clinic on each line, with a phone number." multiline {...bindField('careTeam')} />
-      <TextField label="Emergency contact" hint="A name and a phone number, on one line for each person." multiline {...bindField('emergencyContacts')} />
+      <TextField
+        label="Devices"
+        hint="One on each line, such as a pacemaker, an ICD or home oxygen."
+        multiline
+        {...bindField('devices')}
+      />
+      <TextField
+        label="Allergies"
+        hint="One on each line. If you have none that you know of, write that."
+        multiline
+        autoCorrect={false}
+        {...bindField('allergies')}
+      />
+      <TextField
+        label="Care team"
+        hint="One doctor or clinic on each line, with a phone number."
+        multiline
+        {...bindField('careTeam')}
+      />
+      <TextField
+        label="Emergency contact"
+        hint="A name and a phone number, on one line for each person."
+        multiline
+        {...bindField('emergencyContacts')}
+      />
     </RecordFormScreen>
   );
 }

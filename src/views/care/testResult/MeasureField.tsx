@@ -22,9 +22,9 @@ export function MeasureField({ measures, value, error, onChange }: MeasureFieldP
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // A custom measure is offered only while it has results, so deleting them removes it from the list.
   const offeredMeasures = [
-...Object.keys(BUILT_IN_MEASURES).flatMap(id => measures.find(measure => measure.id === id) ?? []),
-...measures.filter(({ isCustom, usedUnits }) => isCustom && usedUnits.length > 0),
-];
+    ...Object.keys(BUILT_IN_MEASURES).flatMap(id => measures.find(measure => measure.id === id) ?? []),
+    ...measures.filter(({ isCustom, usedUnits }) => isCustom && usedUnits.length > 0),
+  ];
   if (value && !offeredMeasures.includes(value)) offeredMeasures.push(value);
 
   function selectByName(name: string): void {

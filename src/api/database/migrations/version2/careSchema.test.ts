@@ -17,11 +17,14 @@ async function migrateRows(rowsByTable) {
   return context.database;
 }
 
-test.each(["Test O'Patient <b>", ''])('CARE_SCHEMA moves the report name %j to the profile and keeps no copy', async name => {
-  const database = await migrateRows({ journal_property: { key: 'report-name', value: name } });
-  expect((await loadProfile(database)).name).toBe(name);
-  expect(await database.queryRows(`SELECT * FROM journal_property WHERE value LIKE '%Patient%'`)).toEqual([]);
-});
+test.each(["Test O'Patient <b>", ''])(
+  'CARE_SCHEMA moves the report name %j to the profile and keeps no copy',
+  async name => {
+    const database = await migrateRows({ journal_property: { key: 'report-name', value: name } });
+    expect((await loadProfile(database)).name).toBe(name);
+    expect(await database.queryRows(`SELECT * FROM journal_property WHERE value LIKE '%Patient%'`)).toEqual([]);
+  },
+);
 
 test('CARE_SCHEMA moves the results of a custom "creatinine" to the built-in test, with their value and unit', async () => {
   const database = await migrateRows({
