@@ -7,6 +7,7 @@ import { writePhoto } from '../backup/fillJournal';
 import { buildEntry, storeEntries, storeRecords } from '../builders';
 import { buildEvent, buildVisit, storeProfile } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
+import { logDay } from '../dayLogSteps';
 import { openExport, shareFile, shareReportHtml } from '../exportSteps';
 import { buildMedication, storeMedications } from '../medicationBuilders';
 import { readCsvZip } from '../readCsvFiles';
@@ -91,6 +92,18 @@ test('Export prints event notes only when switched on, and the diagnosis line an
   await enterText('Name on the report', '');
   expect(listTexts(await shareReportHtml(context))).toEqual(['Private note']);
   expect((await loadProfile(context.database)).name).toBe('Test Patient');
+});
+
+test('Export with "Entry notes" prints a day log’s note in date order with those of entries', async () => {
+  await storeEntries(context, [
+    buildEntry('2027-01-02', { notes: 'First note' }),
+    buildEntry('2027-01-07', { notes: 'Third note' }),
+  ]);
+  await logDay(context, '2027-01-06', { fatigue: 4 }, { notes: 'Second note' });
+  await openExport(context);
+  await pressControl('switch', 'Entry notes');
+  expect(screen.getByText('3 notes, word for word')).toBeOnTheScreen();
+  expect((await shareReportHtml(context)).match(/\w+(?= note<)/g)).toEqual(['First', 'Second', 'Third']);
 });
 
 test('Export of All has a medication that ended before the first entry, and its CSV what is still to come', async () => {

@@ -5,7 +5,7 @@ import {
   MAX_REPORT_PHOTO_COUNT,
   validateAppendixSizes,
 } from '../../../utils/export/appendixLimits';
-import type { ReportData, ReportOptions, ReportPhoto } from '../../../utils/export/types';
+import type { ReportData, ReportNote, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated, fromTimeColumns, OLDEST_FIRST, type TimeColumns } from '../../database/timeColumns';

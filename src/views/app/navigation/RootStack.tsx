@@ -6,6 +6,8 @@ import { useIsMotionReduced } from '../../../component/theme/useIsMotionReduced'
 import { RepairResultScreen } from '../../backup/repair/RepairResultScreen';
 import { EventFormScreen } from '../../care/event/EventFormScreen';
 import { EventsScreen } from '../../care/event/EventsScreen';
+import { ProfileFormScreen } from '../../care/profile/ProfileFormScreen';
+import { MedicalSummaryScreen } from '../../care/summary/MedicalSummaryScreen';
 import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
 import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
 import { VisitsScreen } from '../../care/visit/VisitsScreen';
@@ -88,6 +90,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="TestResults" component={TestResultsScreen} />
           <Stack.Screen name="TestMeasure" component={TestMeasureScreen} />
           <Stack.Screen name="Events" getComponent={() => EventsScreen} />
+          <Stack.Screen name="MedicalSummary" getComponent={() => MedicalSummaryScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
@@ -116,6 +119,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
             <Stack.Screen name="TestResultForm" getComponent={() => TestResultFormScreen} />
             <Stack.Screen name="EventForm" getComponent={() => EventFormScreen} />
+            <Stack.Screen name="ProfileForm" getComponent={() => ProfileFormScreen} />
           </Stack.Group>
         </>
       )}
