@@ -1,81 +1,73 @@
+import { addDays } from '../../utils/date/localDate';
+import { getToday } from '../../utils/date/recordTime';
+import type { DateRange } from '../../utils/date/types';
 import type { HistoryCursor, HistoryFilter, HistoryPageRequest } from '../../utils/history/types';
-import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
+import type { RecordKind } from '../../utils/record/recordKinds';
 import type { SqlExecutor } from '../database/Database';
-import { TABLES_BY_KIND } from '../database/tableRegistry';
-import { createSearchConditions, type SqlFragment } from './searchConditions';
+import { RECORD_TABLES } from '../database/tableRegistry';
+import { listKeySources } from './listKeySources';
+import { bindValue, joinParts, joinWithAnd, sql } from './sqlFragments';
 
-export type HistoryKey = HistoryCursor & { kind: RecordKind };
-
-interface KeySource {
-  /** A FROM clause in which `source` is the table whose index gives the order. */
-  tables: string;
-  dateColumn: string;
-  instantColumn: string;
-  idColumn: string;
-  conditions: SqlFragment[];
+export interface HistoryKey extends HistoryCursor {
+  kind: RecordKind;
+  /** The ids of the records of a grouped row, oldest first, as a JSON array. Null for any other row. */
+  memberIds: string | null;
 }
 
-function getKeySource(kind: RecordKind, { organ, symptomId, searchText = '' }: HistoryFilter): KeySource | null {
-  const conditions = createSearchConditions('notes', searchText);
-  if (symptomId) conditions.unshift(['symptom_id = ?', symptomId]);
-  const { name, timing, dateColumn } = TABLES_BY_KIND[kind];
-  const source = {
-    tables: `${name} AS source`,
-    dateColumn: `source.${dateColumn}`,
-    // A record without a time sorts at the start of its first day.
-    instantColumn: timing === 'timed' ? 'source.occurred_at' : '0',
-    idColumn: 'source.id',
-    conditions,
-  };
-  if (kind !== 'entry') return organ || conditions.length > 0 ? null : source;
-  if (!organ) return source;
-  const entryJoin = conditions.length > 0 ? 'CROSS JOIN symptom_entry ON symptom_entry.id = entry_id' : '';
-  return {
-    ...source,
-    tables: `entry_organ AS source ${entryJoin}`,
-    idColumn: 'entry_id',
-    conditions: [['organ_id IS ?', organ === 'none' ? null : organ], ...conditions],
-  };
+/** Wider than the dates that a form accepts, since a wrong clock can store any. */
+const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+const PLANNABLE_KINDS = RECORD_TABLES.filter(table => table.isPlannable).map(table => table.kind);
+
+const CURSOR_OPERATORS: Record<HistoryPageRequest['direction'], string> = { older: '<', around: '<=', newer: '>' };
+
+/** Whether what is planned for after today is left to `listUpcomingKeys`, so that today's records come first. */
+export function isUpcomingGrouped(filter: HistoryFilter): boolean {
+  return !Object.values(filter).some(Boolean);
 }
 
-/** Returns up to `limit` keys beyond `request.cursor`, nearest first. Each table is read in index order. */
+/**
+ * Returns up to `limit` keys from `request.cursor` on, nearest first; for `around`, those on the older side.
+ * Each table is read in index order.
+ */
 export async function listHistoryKeys(
   executor: SqlExecutor,
   filter: HistoryFilter,
   { cursor, direction }: HistoryPageRequest,
   limit: number,
 ): Promise<HistoryKey[]> {
-  const isOlder = direction === 'older';
-  const ordering = `ORDER BY ${isOlder ? '1 DESC, 2 DESC, 3 DESC' : '1, 2, 3'} LIMIT ${limit}`;
-  // The cursor replaces the bound on its side, so that a late page does not scan the earlier ones.
-  const startDate = cursor && !isOlder ? cursor.localDate : filter.range?.startDate;
-  const endDate = cursor && isOlder ? cursor.localDate : filter.range?.endDate;
+  const isNewer = direction === 'newer';
+  const ordering = `ORDER BY ${isNewer ? '1, 2, 3' : '1 DESC, 2 DESC, 3 DESC'} LIMIT ${limit}`;
+  // The cursor narrows the range, so that a late page does not scan the earlier ones.
+  const range = { ...(filter.range ?? ALL_DATES) };
+  if (cursor && isNewer && cursor.localDate > range.startDate) range.startDate = cursor.localDate;
+  if (cursor && !isNewer && cursor.localDate < range.endDate) range.endDate = cursor.localDate;
+  const cursorValues = cursor && joinParts([cursor.localDate, cursor.instant, cursor.id].map(bindValue), ', ');
+  const lastPlanDate = isUpcomingGrouped(filter) && bindValue(getToday(executor.clock));
 
-  const selects = (filter.kinds ?? RECORD_KINDS).flatMap((kind): SqlFragment[] => {
-    const source = getKeySource(kind, filter);
-    if (!source) return [];
-    const { tables, dateColumn, instantColumn, idColumn, conditions } = source;
-    if (startDate) conditions.push([`${dateColumn} >= ?`, startDate]);
-    if (endDate) conditions.push([`${dateColumn} <= ?`, endDate]);
-    if (cursor) {
-      conditions.push([
-        `(${dateColumn}, ${instantColumn}, ${idColumn}) ${isOlder ? '<' : '>'} (?, ?, ?)`,
-        cursor.localDate,
-        cursor.instant,
-        cursor.id,
-      ]);
+  const selects = listKeySources({ ...filter, range }).map(source => {
+    const { kind, tables, dateColumn, instantColumn, idColumn, isGroupedByDate } = source;
+    const conditions = [...source.conditions];
+    if (lastPlanDate && PLANNABLE_KINDS.includes(kind)) conditions.push(sql`${dateColumn} <= ${lastPlanDate}`);
+    if (cursorValues) {
+      conditions.push(
+        sql`(${dateColumn}, ${instantColumn}, ${idColumn}) ${CURSOR_OPERATORS[direction]} (${cursorValues})`,
+      );
     }
-    const [condition, ...parameters] = joinFragments(conditions, ' AND ');
-    const sql = `SELECT * FROM (
-      SELECT ${dateColumn} AS localDate, ${instantColumn} AS instant, ${idColumn} AS id, '${kind}' AS kind
-      FROM ${tables} WHERE ${condition || 'TRUE'} ${ordering})`;
-    return [[sql, ...parameters]];
+    const columns = `${dateColumn} AS localDate, ${instantColumn} AS instant, ${idColumn} AS id, '${kind}' AS kind,
+      ${isGroupedByDate ? 'json_group_array(record.id ORDER BY occurred_at, record.id)' : 'NULL'} AS memberIds`;
+    // Only an ORDER BY that equals the GROUP BY lets SQLite stop at the limit.
+    const clauses = isGroupedByDate ? `GROUP BY 1 ORDER BY 1 ${isNewer ? '' : 'DESC'} LIMIT ${limit}` : ordering;
+    return sql`SELECT * FROM (SELECT ${columns} FROM ${tables} WHERE ${joinWithAnd(conditions)} ${clauses})`;
   });
   if (selects.length === 0) return [];
-  const [union, ...parameters] = joinFragments(selects, ' UNION ALL ');
-  return executor.queryRows<HistoryKey>(`${union} ${ordering}`, parameters);
+  const { text, parameters } = joinParts(selects, ' UNION ALL ');
+  return executor.queryRows<HistoryKey>(`${text} ${ordering}`, parameters);
 }
 
-function joinFragments(fragments: SqlFragment[], separator: string): SqlFragment {
-  return [fragments.map(([sql]) => sql).join(separator), ...fragments.flatMap(([, ...parameters]) => parameters)];
+/** Returns the keys of the visits, courses and medication changes after today, soonest first. */
+export function listUpcomingKeys(executor: SqlExecutor): Promise<HistoryKey[]> {
+  const range = { ...ALL_DATES, startDate: addDays(getToday(executor.clock), 1) };
+  const request = { direction: 'newer', cursor: null } as const;
+  return listHistoryKeys(executor, { kinds: PLANNABLE_KINDS, range }, request, Number.MAX_SAFE_INTEGER);
 }

@@ -1,31 +1,102 @@
-import type { SqlValue } from '../platform/SqlDatabase';
+import { EVENT_KIND_LABELS } from '../../utils/care/event/describeEvent';
+import { getVisitTitle, SPECIALTIES } from '../../utils/care/visit/specialties';
+import { FIXED_TITLES, INTAKE_STATUS_LABELS } from '../../utils/history/describeHistoryItem';
+import { ACTIVITY_LEVEL_NAMES } from '../../utils/logging/dayLog/types';
+import { COUGH_CHARACTERS, LESION_TYPES } from '../../utils/logging/entry/characteristics';
+import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
+import type { RecordKind } from '../../utils/record/recordKinds';
+import { foldText } from '../../utils/text/foldText';
+import { matchFoldedText } from './matchFoldedText';
+import { joinWithAnd, joinWithOr, sql, type SqlPart } from './sqlFragments';
 
-export type SqlFragment = [sql: string, ...parameters: SqlValue[]];
+/** Returns the condition under which one field of the table alias `record` has `term`, or null if it never has. */
+type SearchField = (term: string) => SqlPart | null;
 
-function isNonAsciiLetter(character: string): boolean {
-  return character > '\x7f' && character.toLowerCase() !== character.toUpperCase();
+function matchText(expression: string): SearchField {
+  return term => matchFoldedText(expression, term);
 }
 
-function toLikeToken(character: string): string {
-  return isNonAsciiLetter(character) ? '_' : character.replace(/[\\%_]/, '\\$&');
+function matchTitle(kind: keyof typeof FIXED_TITLES): SearchField {
+  return term => (foldText(FIXED_TITLES[kind]).includes(term) ? 'TRUE' : null);
 }
 
-function toGlobToken(character: string): string {
-  if (character.toLowerCase() === character.toUpperCase()) return character.replace(/[*?[]/, '[$&]');
-  const variants = [character, character.toLowerCase(), character.toUpperCase()];
-  return `[${variants.filter(variant => variant.length === character.length).join('')}]`;
+function selectIdsByName(table: string, term: string): SqlPart {
+  return sql`(SELECT id FROM ${table} WHERE ${matchFoldedText('name', term)})`;
 }
 
-/**
- * Returns the conditions under which `column` contains each word of `searchText`, in any letter case.
- * LIKE is fast but folds only ASCII, so a word with other letters is then verified by a slower GLOB.
- */
-export function createSearchConditions(column: string, searchText: string): SqlFragment[] {
-  return (searchText.normalize('NFC').match(/\S+/g) ?? []).flatMap(word => {
-    const characters = [...word];
-    const conditions: SqlFragment[] = [[`${column} LIKE ? ESCAPE '\\'`, `%${characters.map(toLikeToken).join('')}%`]];
-    if (characters.some(isNonAsciiLetter))
-      conditions.push([`${column} GLOB ?`, `*${characters.map(toGlobToken).join('')}*`]);
-    return conditions;
-  });
+function matchName(column: string, table: string): SearchField {
+  // The unary plus keeps the planner on the index that gives the order.
+  return term => sql`+${column} IN ${selectIdsByName(table, term)}`;
+}
+
+/** Matches a stored key of `definitions` by its label. `toCondition` receives the SQL list of the matching keys. */
+function matchLabel<Key extends string, Definition>(
+  definitions: Record<Key, Definition>,
+  toCondition: (keys: string) => string,
+  getLabel: (definition: Definition, key: Key) => string = String,
+): SearchField {
+  return term => {
+    const keys = (Object.keys(definitions) as Key[]).filter(key =>
+      foldText(getLabel(definitions[key], key)).includes(term),
+    );
+    return keys.length > 0 ? toCondition(`('${keys.join("', '")}')`) : null;
+  };
+}
+
+/** The first test is evaluated once, and spares each entry a lookup if no trigger has the term. */
+const matchTrigger: SearchField = term => {
+  const triggerIds = selectIdsByName('symptom_trigger', term);
+  return sql`(EXISTS ${triggerIds}
+    AND EXISTS (SELECT 1 FROM entry_trigger WHERE entry_id = record.id AND +trigger_id IN ${triggerIds}))`;
+};
+
+/** The names and notes of each kind. Its row must show each of them, so that a match can be seen. */
+const SEARCH_FIELDS: Record<RecordKind, readonly SearchField[]> = {
+  'day-log': [
+    matchTitle('day-log'),
+    matchLabel(ACTIVITY_LEVEL_NAMES, keys => `activity_level IN ${keys}`),
+    matchText('notes'),
+  ],
+  entry: [
+    matchName('symptom_id', 'symptom'),
+    matchLabel(
+      COUGH_CHARACTERS,
+      keys => `cough_character IN ${keys}`,
+      ({ label }) => label,
+    ),
+    matchLabel(
+      LESION_TYPES,
+      keys => `lesion_type IN ${keys}`,
+      ({ label }) => label,
+    ),
+    matchText('notes'),
+    matchLabel(
+      ORGAN_NAMES,
+      keys => `EXISTS (SELECT 1 FROM entry_organ WHERE entry_id = record.id AND +organ_id IN ${keys})`,
+    ),
+    matchTrigger,
+  ],
+  'symptom-free-day': [matchTitle('symptom-free-day')],
+  fss: [matchTitle('fss')],
+  'fatigue-rating': [matchTitle('fatigue-rating')],
+  dose: [matchText('drug')],
+  course: [matchText('name'), matchText('taper_notes')],
+  medication: [matchName('medication_id', 'medication'), matchText('description')],
+  intake: [matchName('medication_id', 'medication'), matchLabel(INTAKE_STATUS_LABELS, keys => `+status IN ${keys}`)],
+  visit: [
+    matchLabel(
+      SPECIALTIES,
+      keys => `specialty IN ${keys}`,
+      (_profile, specialty) => getVisitTitle(specialty),
+    ),
+    matchText(`concat_ws(' ', clinician, notes, questions)`),
+  ],
+  'test-result': [matchName('measure_id', 'test_measure')],
+  event: [matchLabel(EVENT_KIND_LABELS, keys => `record.kind IN ${keys}`), matchText(`concat_ws(' ', title, note)`)],
+};
+
+/** Returns the condition under which the `record` of `kind` has each term of one of `alternatives` in some field. */
+export function createSearchCondition(kind: RecordKind, alternatives: readonly string[][]): SqlPart {
+  const matchTerm = (term: string): SqlPart => joinWithOr(SEARCH_FIELDS[kind].flatMap(field => field(term) ?? []));
+  return alternatives.length === 0 ? 'TRUE' : joinWithOr(alternatives.map(terms => joinWithAnd(terms.map(matchTerm))));
 }

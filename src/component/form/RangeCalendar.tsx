@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import CalendarPicker from 'react-native-calendar-picker';
 import { styled, useTheme } from 'styled-components/native';
 
+import { isMondayFirst } from '../../utils/date/calendarMonth';
 import type { DateRange, LocalDate } from '../../utils/date/types';
 import { FONT_FAMILIES, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../../utils/tokens/metrics';
 import { useDevicePreferences } from '../platform/PlatformProvider';
@@ -60,7 +61,7 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNod
     <FullWidth>
       <CalendarPicker
         allowRangeSelection
-        startFromMonday={locale !== 'en-US' && locale !== 'en-CA'}
+        startFromMonday={isMondayFirst(locale)}
         width={Math.min(width, MAX_CALENDAR_WIDTH)}
         height={height}
         initialDate={toCalendarDate(range.endDate)}

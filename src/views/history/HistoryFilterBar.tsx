@@ -1,23 +1,20 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Dialog } from '../../component/feedback/Dialog';
-import { Chip } from '../../component/form/Chip';
+import { QueryResult } from '../../component/feedback/QueryResult';
 import { DateRangeDialog } from '../../component/form/DateRangeDialog';
 import { createOptions, type Option } from '../../component/form/options';
 import { RadioList } from '../../component/form/RadioList';
+import { FilterButton } from '../../component/history/FilterButton';
+import { WrappingRow } from '../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { useListFilterSymptomsQuery } from '../../redux/history/historyEndpoints';
 import { resolveRangePreset } from '../../utils/date/dateRange';
 import type { HistoryFilter } from '../../utils/history/types';
 import { ORGAN_FILTER_NAMES } from '../../utils/logging/entry/organs';
 import type { RecordKind } from '../../utils/record/recordKinds';
-import { SCREEN_MARGIN } from '../../utils/tokens/metrics';
-import { useIsTabSelected } from '../hooks/useIsTabSelected';
 
-const ORGAN_OPTIONS = createOptions(ORGAN_FILTER_NAMES);
-const KIND_OPTIONS = createOptions<RecordKind>({
+const KIND_LABELS: Record<RecordKind, string> = {
   'day-log': 'Day logs',
   entry: 'Symptom entries',
   'symptom-free-day': 'Symptom-free days',
@@ -30,112 +27,109 @@ const KIND_OPTIONS = createOptions<RecordKind>({
   visit: 'Visits',
   'test-result': 'Test results',
   event: 'Events',
-});
+};
 
-interface FilterChipProps {
-  name: string;
-  valueLabel: string | undefined;
-  renderDialog(closeDialog: () => void): ReactNode;
-}
+type FilterName = 'Type' | 'Organ' | 'Symptom' | 'Dates';
 
-function FilterChip({ name, valueLabel, renderDialog }: FilterChipProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={valueLabel ?? name}
-        accessibleName={valueLabel ? `${name}: ${valueLabel}` : name}
-        isSelected={valueLabel !== undefined}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && renderDialog(() => setIsOpen(false))}
-    </>
-  );
-}
-
-interface ChoiceFilterProps<Value> {
-  name: string;
+interface FilterOptionsProps<Value> {
+  name: FilterName;
+  /** The label of the option that turns the filter off. */
+  anyLabel: string;
   options: Option<Value>[];
   value: Value | undefined;
   onChange(value: Value | undefined): void;
 }
 
-function ChoiceFilter<Value extends string>({ name, options, value, onChange }: ChoiceFilterProps<Value>): ReactNode {
+function FilterOptions<Value extends string>({
+  name,
+  anyLabel,
+  options,
+  value,
+  onChange,
+}: FilterOptionsProps<Value>): ReactNode {
   return (
-    <FilterChip
-      name={name}
-      valueLabel={options.find(option => option.value === value)?.label ?? (value && name)}
-      renderDialog={closeDialog => (
-        <Dialog title={name} onClose={closeDialog}>
-          <RadioList<Value | ''>
-            label={name}
-            options={[{ value: '', label: `Any ${name.toLowerCase()}` }, ...options]}
-            value={value ?? ''}
-            onChange={selectedValue => {
-              onChange(selectedValue || undefined);
-              closeDialog();
-            }}
-          />
-        </Dialog>
-      )}
+    <RadioList<Value | ''>
+      label={name}
+      options={[{ value: '', label: anyLabel }, ...options]}
+      value={value ?? ''}
+      onChange={selectedValue => onChange(selectedValue || undefined)}
     />
   );
 }
 
-interface FilterProps {
+interface HistoryFilterBarProps {
   filter: HistoryFilter;
   onChange(changes: HistoryFilter): void;
 }
 
-export function KindFilter({ filter, onChange }: FilterProps): ReactNode {
-  return (
-    <ChoiceFilter
-      name="Type"
-      options={KIND_OPTIONS}
-      value={filter.kinds?.[0]}
-      onChange={kind => onChange({ kinds: kind && [kind] })}
-    />
-  );
-}
-
-export const HistoryFilterBar = memo(function HistoryFilterBar({ filter, onChange }: FilterProps): ReactNode {
+export const HistoryFilterBar = memo(function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const today = useToday();
-  const { data: symptoms = [] } = useListFilterSymptomsQuery(undefined, { skip: !useIsTabSelected() });
+  const [openName, setOpenName] = useState<FilterName | null>(null);
+  const symptomsQuery = useListFilterSymptomsQuery(undefined, { skip: !filter.symptomId && openName !== 'Symptom' });
+  const symptomName = symptomsQuery.data?.find(symptom => symptom.id === filter.symptomId)?.name;
+  const valueLabels: Record<FilterName, string | undefined> = {
+    Type: filter.kinds?.map(kind => KIND_LABELS[kind]).join(', '),
+    Organ: filter.organ && ORGAN_FILTER_NAMES[filter.organ],
+    Symptom: filter.symptomId && (symptomName ?? 'Symptom'),
+    Dates: filter.range && formatRange(filter.range),
+  };
+
+  const closeDialog = (): void => setOpenName(null);
+
+  function applyChanges(changes: HistoryFilter): void {
+    onChange(changes);
+    closeDialog();
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -SCREEN_MARGIN }}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, gap: 8 }}
-    >
-      <ChoiceFilter name="Organ" options={ORGAN_OPTIONS} value={filter.organ} onChange={organ => onChange({ organ })} />
-      <ChoiceFilter
-        name="Symptom"
-        options={symptoms.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filter.symptomId}
-        onChange={symptomId => onChange({ symptomId })}
-      />
-      <FilterChip
-        name="Dates"
-        valueLabel={filter.range && formatRange(filter.range)}
-        renderDialog={closeDialog => {
-          function applyRange(range?: HistoryFilter['range']): void {
-            onChange({ range });
-            closeDialog();
-          }
-          return (
-            <DateRangeDialog
-              initialRange={filter.range ?? resolveRangePreset('30-days', today, null)}
-              onApply={applyRange}
-              onClear={applyRange}
-              onClose={closeDialog}
+    <WrappingRow $gap={6}>
+      {(Object.keys(valueLabels) as FilterName[]).map(name => (
+        <FilterButton key={name} name={name} valueLabel={valueLabels[name]} onPress={() => setOpenName(name)} />
+      ))}
+      {openName === 'Dates' && (
+        <DateRangeDialog
+          initialRange={filter.range ?? resolveRangePreset('30-days', today, null)}
+          onApply={range => applyChanges({ range })}
+          onClear={() => applyChanges({ range: undefined })}
+          onClose={closeDialog}
+        />
+      )}
+      {openName && openName !== 'Dates' && (
+        <Dialog title={openName} onClose={closeDialog}>
+          {openName === 'Type' && (
+            <FilterOptions
+              name={openName}
+              anyLabel="Any type"
+              options={createOptions(KIND_LABELS)}
+              value={filter.kinds?.[0]}
+              onChange={kind => applyChanges({ kinds: kind && [kind] })}
             />
-          );
-        }}
-      />
-    </ScrollView>
+          )}
+          {openName === 'Organ' && (
+            <FilterOptions
+              name={openName}
+              anyLabel="Any organ"
+              options={createOptions(ORGAN_FILTER_NAMES)}
+              value={filter.organ}
+              onChange={organ => applyChanges({ organ })}
+            />
+          )}
+          {openName === 'Symptom' && (
+            <QueryResult query={symptomsQuery}>
+              {symptoms => (
+                <FilterOptions
+                  name={openName}
+                  anyLabel="Any symptom"
+                  options={symptoms.map(({ id, name }) => ({ value: id, label: name }))}
+                  value={filter.symptomId}
+                  onChange={symptomId => applyChanges({ symptomId })}
+                />
+              )}
+            </QueryResult>
+          )}
+        </Dialog>
+      )}
+    </WrappingRow>
   );
 });

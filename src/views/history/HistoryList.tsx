@@ -1,89 +1,99 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
-import { styled } from 'styled-components/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-import { Divider } from '../../component/layout/Card';
-import { ContentColumn } from '../../component/layout/Flex';
+import { HistoryCell } from '../../component/history/HistoryCell';
+import { useRowSwipe } from '../../component/history/useRowSwipe';
 import { useAnchorableData } from '../../component/layout/useAnchorableData';
-import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { Text } from '../../component/theme/Text';
-import { getItemDate } from '../../utils/history/describeHistoryItem';
-import type { HistoryItem, HistoryPage } from '../../utils/history/types';
-import { CARD_RADIUS } from '../../utils/tokens/metrics';
-import { SwipeableRow } from './SwipeableRow';
+import { isDeletable, type ListRow, listRows, resolvePosition } from '../../utils/history/listRows';
+import type { HistoryPage, HistoryPosition } from '../../utils/history/types';
 import { useHistoryActions } from './useHistoryActions';
 
-interface HistoryListProps {
+export interface HistoryListProps {
   pages: HistoryPage[];
+  expandedKeys: readonly string[];
+  /** Null for the top of the list. */
+  initialPosition: HistoryPosition | null;
+  onPositionChange(position: HistoryPosition | null): void;
+  onToggle(rowKey: string): void;
   onStartReached(): void;
   onEndReached(): void;
 }
 
-interface DayRow {
-  item: HistoryItem;
-  isFirstOfDay: boolean;
-  isLastOfDay: boolean;
-}
+const CONTENT_STYLE = { paddingBottom: 32 };
 
-const DayTitle = styled(Text)`
-  margin-top: 16px;
-`;
+const getRowKey = (row: ListRow | null): string => row?.key ?? 'padding';
+const getRowType = (row: ListRow | null): string => row?.items[0].kind ?? 'padding';
 
-const CardSegment = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
-  border-top-left-radius: ${({ $isFirst }) => ($isFirst ? CARD_RADIUS : 0)}px;
-  border-top-right-radius: ${({ $isFirst }) => ($isFirst ? CARD_RADIUS : 0)}px;
-  border-bottom-left-radius: ${({ $isLast }) => ($isLast ? CARD_RADIUS : 0)}px;
-  border-bottom-right-radius: ${({ $isLast }) => ($isLast ? CARD_RADIUS : 0)}px;
-  background-color: ${({ theme }) => theme.colors.surface};
-  overflow: hidden;
-`;
+export const HistoryList = memo(function HistoryList({
+  pages,
+  expandedKeys,
+  initialPosition,
+  onPositionChange,
+  onToggle,
+  onStartReached,
+  onEndReached,
+}: HistoryListProps): ReactNode {
+  const listRef = useRef<FlashListRef<ListRow | null>>(null);
+  const { openItem, deleteItem } = useHistoryActions();
+  const rows = useMemo(() => listRows(pages, expandedKeys), [pages, expandedKeys]);
+  const [start] = useState(() => initialPosition && resolvePosition(rows, initialPosition));
+  const hasNewerPage = Boolean(pages[0]?.newerPage);
 
-function groupByDay(pages: HistoryPage[]): DayRow[] {
-  const items = pages.flatMap(page => page.items);
-  const dates = items.map(getItemDate);
-  return items.map((item, index) => ({
-    item,
-    isFirstOfDay: dates[index] !== dates[index - 1],
-    isLastOfDay: dates[index] !== dates[index + 1],
-  }));
-}
-
-export function HistoryList({ pages, onStartReached, onEndReached }: HistoryListProps): ReactNode {
-  const { formatRelativeDate } = useDateFormatter();
-  const today = useToday();
-  const actions = useHistoryActions();
-  const rows = useAnchorableData(useMemo(() => groupByDay(pages), [pages]));
+  const deleteRow = useCallback((row: ListRow) => deleteItem(row.items[0]), [deleteItem]);
+  const [swipedRow, swipe] = useRowSwipe(deleteRow);
+  const touchRow = useCallback((row: ListRow) => swipe.setTouchedRow(isDeletable(row) ? row : null), [swipe]);
+  const activateRow = useCallback(
+    (row: ListRow) => {
+      if (swipe.isSwiping()) return;
+      if (row.isExpanded === undefined) openItem(row.items[0]);
+      else onToggle(row.key);
+    },
+    [swipe, openItem, onToggle],
+  );
 
   const renderRow = useCallback(
-    ({ item: row }: { item: DayRow | null }): ReactElement | null =>
+    ({ item: row }: { item: ListRow | null }): ReactElement | null =>
       row && (
-        <ContentColumn>
-          {row.isFirstOfDay && (
-            <DayTitle variant="heading">{formatRelativeDate(getItemDate(row.item), today)}</DayTitle>
-          )}
-          <CardSegment $isFirst={row.isFirstOfDay} $isLast={row.isLastOfDay}>
-            {!row.isFirstOfDay && <Divider />}
-            <SwipeableRow item={row.item} actions={actions} />
-          </CardSegment>
-        </ContentColumn>
+        <HistoryCell
+          row={row}
+          swipeOffset={row.key === swipedRow?.key ? swipe.offset : undefined}
+          onTouch={touchRow}
+          onPress={activateRow}
+          onDelete={deleteRow}
+        />
       ),
-    [actions, formatRelativeDate, today],
+    [swipedRow, swipe, touchRow, activateRow, deleteRow],
   );
+
+  function reportPosition({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const index = listRef.current?.getFirstVisibleIndex() ?? 0;
+    const [row, layout] = [rows[index], listRef.current?.getLayout(index)];
+    if (contentOffset.y <= 0 && !hasNewerPage) onPositionChange(null);
+    else if (row && layout)
+      onPositionChange({ cursor: row.cursor, rowKey: row.key, offset: contentOffset.y - layout.y });
+  }
 
   return (
     <FlashList
-      data={rows}
-      keyExtractor={row => row?.item.record.id ?? 'padding'}
+      ref={listRef}
+      data={useAnchorableData(rows)}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       renderItem={renderRow}
-      // Anchoring keeps the position when pages are evicted. On the first page it would hide a new record above the top.
-      maintainVisibleContentPosition={{ disabled: pages.length === 1 }}
-      onStartReached={onStartReached}
+      renderScrollComponent={swipe.renderScrollView}
+      initialScrollIndex={start?.index}
+      initialScrollIndexParams={start && { viewOffset: start.offset }}
+      // Anchoring keeps the position when pages come and go. On the first page it would hide a new record above the top.
+      maintainVisibleContentPosition={{ disabled: pages.length === 1 && !start }}
+      onScroll={reportPosition}
+      onStartReached={hasNewerPage ? onStartReached : undefined}
       onStartReachedThreshold={1}
-      onEndReached={onEndReached}
+      onEndReached={pages.at(-1)?.olderPage ? onEndReached : undefined}
       onEndReachedThreshold={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: 32 }}
+      contentContainerStyle={CONTENT_STYLE}
     />
   );
-}
+});

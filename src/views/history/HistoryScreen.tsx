@@ -1,80 +1,78 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import List from 'lucide-react-native/icons/list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { styled } from 'styled-components/native';
 
-import { EmptyState } from '../../component/feedback/EmptyState';
-import { QueryResult } from '../../component/feedback/QueryResult';
 import { Button } from '../../component/form/Button';
 import { SearchField } from '../../component/form/TextField';
-import { ContentColumn } from '../../component/layout/Flex';
+import { ContentColumn, Fill } from '../../component/layout/Flex';
 import { FixedScreen } from '../../component/layout/Screen';
-import { useListHistoryInfiniteQuery } from '../../redux/history/historyEndpoints';
-import type { HistoryFilter } from '../../utils/history/types';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useToday } from '../../component/platform/PlatformProvider';
+import { useIsMotionReduced } from '../../component/theme/useIsMotionReduced';
+import type { HistoryPosition } from '../../utils/history/types';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import type { TabParams } from '../routes/routeParams';
-import { HistoryFilterBar, KindFilter } from './HistoryFilterBar';
-import { HistoryList } from './HistoryList';
-
-const SEARCH_DELAY_MS = 200;
+import { CalendarDialog } from './CalendarDialog';
+import { HistoryFilterBar } from './HistoryFilterBar';
+import { HistoryResults } from './HistoryResults';
+import { useHistoryState } from './useHistoryState';
 
 const Controls = styled(ContentColumn)`
   padding-top: 8px;
   padding-bottom: 4px;
 `;
 
-export function HistoryScreen({ route }: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
-  const requestedFilter = route.params?.filter;
-  const [appliedRequest, setAppliedRequest] = useState(requestedFilter);
-  const [filter, setFilter] = useState(requestedFilter ?? {});
-  if (requestedFilter && requestedFilter !== appliedRequest) {
-    setAppliedRequest(requestedFilter);
-    setFilter(requestedFilter);
-  }
-  const updateFilter = useCallback(
-    (changes: HistoryFilter) => setFilter(previous => ({ ...previous, ...changes })),
-    [],
+export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
+  const today = useToday();
+  const { listing, updateFilter, ...state } = useHistoryState(route.params, today);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  // A view without layout loses its scroll offset, and FlashList would measure each row as 0. So the list is unmounted
+  // whenever a navigator hides the screen, which a stack without animation does, and returns at its last position.
+  const [hasLayout, setHasLayout] = useState(true);
+  const [isFocused, isTabSelected, isMotionReduced] = [useIsFocused(), useIsTabSelected(), useIsMotionReduced()];
+  const isListMounted = hasLayout && (isMotionReduced ? isFocused : isTabSelected);
+  const savePosition = useCallback(
+    (position: HistoryPosition | null) => navigation.isFocused() && listing.setPosition(position),
+    [navigation, listing],
   );
 
-  const debouncedSearchText = useDebouncedValue(filter.searchText, SEARCH_DELAY_MS);
-  const queryFilter = { ...filter, searchText: filter.searchText && debouncedSearchText };
-  const query = useListHistoryInfiniteQuery(queryFilter, { skip: !useIsTabSelected() });
-
-  const emptyState = Object.values(queryFilter).some(Boolean) ? (
-    <EmptyState icon={SearchX} title="Nothing matches these filters.">
-      <Button variant="secondary" label="Clear filters" onPress={() => setFilter({})} />
-    </EmptyState>
-  ) : (
-    <EmptyState icon={List} title="Your history is empty." message="Everything you log on Today is listed here." />
+  // Pressing the selected tab returns to the top.
+  useEffect(
+    () => navigation.addListener('tabPress', () => navigation.isFocused() && listing.getPosition() && updateFilter({})),
+    [navigation, listing, updateFilter],
   );
 
   return (
-    <FixedScreen title="History" accessory={<KindFilter filter={filter} onChange={updateFilter} />}>
+    <FixedScreen
+      title="History"
+      accessory={<Button variant="secondary" label="Calendar" isCompact onPress={() => setIsCalendarOpen(true)} />}
+    >
       <Controls>
-        <SearchField
-          label="Search notes"
-          value={filter.searchText ?? ''}
-          onChange={searchText => updateFilter({ searchText })}
-        />
-        <HistoryFilterBar filter={filter} onChange={updateFilter} />
+        <SearchField label="Search notes and names" value={state.searchText} onChange={state.setSearchText} />
+        <HistoryFilterBar filter={listing.filter} onChange={updateFilter} />
       </Controls>
-      <QueryResult query={{ ...query, data: query.currentData }}>
-        {({ pages }) =>
-          pages.every(page => page.items.length === 0) ? (
-            <ScrollView tabIndex={0}>{emptyState}</ScrollView>
-          ) : (
-            <HistoryList
-              key={JSON.stringify(queryFilter)}
-              pages={pages}
-              onStartReached={() => query.hasPreviousPage && query.fetchPreviousPage()}
-              onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-            />
-          )
-        }
-      </QueryResult>
+      <Fill onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
+        {isListMounted && (
+          <HistoryResults
+            key={`${listing.id} ${today}`}
+            filter={listing.filter}
+            expandedKeys={state.expandedKeys}
+            getPosition={listing.getPosition}
+            onPositionChange={savePosition}
+            onToggle={state.toggleRow}
+            onClearFilter={state.clearFilter}
+          />
+        )}
+      </Fill>
+      {isCalendarOpen && (
+        <CalendarDialog
+          filter={listing.filter}
+          listedDate={listing.getPosition()?.cursor.localDate}
+          onSelect={state.jumpToDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </FixedScreen>
   );
 }

@@ -8,7 +8,8 @@ import type { HistoryFilter } from '../../utils/history/types';
 
 export type TabParams = {
   Today: undefined;
-  History: { filter: HistoryFilter } | undefined;
+  /** `date` opens the list at that day. */
+  History: { filter?: HistoryFilter; date?: LocalDate } | undefined;
   Insights: undefined;
   More: undefined;
 };

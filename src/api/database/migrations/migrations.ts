@@ -13,6 +13,7 @@ import { CARE_SCHEMA } from './version2/careSchema';
 import { CATALOG_CHANGES } from './version2/catalogSchema';
 import { DAY_LOG_SCHEMA } from './version2/dayLogSchema';
 import { DOSE_CHANGES } from './version2/doseSchema';
+import { HISTORY_SCHEMA } from './version2/historySchema';
 import { MEDICATION_PERIOD_STEPS } from './version2/medicationPeriods';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
@@ -32,7 +33,14 @@ export const MIGRATIONS: readonly Migration[] = [
     ...WATCH_SCHEMA,
     ...IMPORT_SCHEMA,
   ],
-  [...CATALOG_CHANGES, ...CARE_SCHEMA, ...DAY_LOG_SCHEMA, ...MEDICATION_PERIOD_STEPS, ...DOSE_CHANGES],
+  [
+    ...CATALOG_CHANGES,
+    ...CARE_SCHEMA,
+    ...DAY_LOG_SCHEMA,
+    ...MEDICATION_PERIOD_STEPS,
+    ...DOSE_CHANGES,
+    ...HISTORY_SCHEMA,
+  ],
 ];
 
 /** By version, the tables whose rows that migration moves, each with the table in which they must be counted after it. */

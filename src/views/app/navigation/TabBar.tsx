@@ -50,7 +50,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={route.name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name, route.params);
+            }}
           >
             <Icon glyph={TAB_ICONS[route.name as keyof TabParams]} color={color} size={24} />
             <Text variant="tab" weight={isSelected ? 'bold' : 'regular'} color={color}>

@@ -1,0 +1,133 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Flag from 'lucide-react-native/icons/flag';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pill from 'lucide-react-native/icons/pill';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Sun from 'lucide-react-native/icons/sun';
+import Tablets from 'lucide-react-native/icons/tablets';
+import Watch from 'lucide-react-native/icons/watch';
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import type { RowDescription } from '../../utils/history/describeHistoryItem';
+import { createExcerpt } from '../../utils/text/textMatches';
+import { Touchable } from '../form/Touchable';
+import { IconBadge, SeverityBadge } from '../layout/Badge';
+import { Text } from '../theme/Text';
+import { HighlightedText, SearchTermsContext } from './HighlightedText';
+
+const NOTE_PREVIEW_LENGTH = 160;
+
+const ICONS: Record<RowDescription['icon'], LucideIcon> = {
+  'day-log': ListChecks,
+  entry: NotebookPen,
+  'symptom-free-day': Sun,
+  fss: BatteryLow,
+  'fatigue-rating': Watch,
+  dose: Pill,
+  course: CalendarRange,
+  medication: PillBottle,
+  intake: Tablets,
+  visit: Stethoscope,
+  'test-result': FlaskConical,
+  event: Flag,
+  upcoming: CalendarClock,
+  edit: Pencil,
+};
+
+const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface RecordRowProps {
+  description: RowDescription;
+  /** Undefined if the row does not expand. */
+  isExpanded?: boolean;
+  isNested?: boolean;
+  onPress(): void;
+  /** Gives screen readers an action in place of the swipe. */
+  onDelete?(): void;
+}
+
+/** A list holds many of these, so it uses as few views as it can, with static styles. */
+export function RecordRow({ description, isExpanded, isNested, onPress, onDelete }: RecordRowProps): ReactNode {
+  const { colors, isLargeText } = useTheme();
+  const searchTerms = useContext(SearchTermsContext);
+  const { icon, severity, title, details, note = '', timeText, prompt } = description;
+  const isSearch = searchTerms.length > 0;
+  const excerpt = (isSearch && createExcerpt(note, searchTerms)) || null;
+  const noteText = (excerpt ?? note.slice(0, NOTE_PREVIEW_LENGTH)).replace(/\s+/g, ' ');
+  const renderText = (text: string): ReactNode => (isSearch ? <HighlightedText text={text} /> : text);
+  const hasSeverity = severity !== undefined;
+  const time = timeText ? <Text variant="secondary">{timeText}</Text> : null;
+
+  return (
+    <Touchable
+      aria-label={[
+        title,
+        hasSeverity && `${icon === 'entry' ? 'severity' : 'highest severity'} ${severity}`,
+        timeText,
+        details,
+        noteText,
+        prompt,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      aria-expanded={isExpanded}
+      accessibilityActions={onDelete && DELETE_ACTIONS}
+      style={[styles.row, isNested && styles.nestedRow]}
+      onAccessibilityAction={onDelete}
+      onPress={onPress}
+    >
+      {hasSeverity ? <SeverityBadge severity={severity} /> : !isLargeText && <IconBadge glyph={ICONS[icon]} />}
+      <View style={styles.lines}>
+        <Text variant="label">{renderText(title)}</Text>
+        {details ? <Text variant="secondary">{renderText(details)}</Text> : null}
+        {noteText ? (
+          // An excerpt is short, and a line limit could cut off its match.
+          <Text variant="secondary" color="text" numberOfLines={excerpt ? undefined : 2}>
+            {renderText(noteText)}
+          </Text>
+        ) : null}
+        {prompt ? (
+          <Text variant="secondary" weight="bold" color="primary">
+            {prompt}
+          </Text>
+        ) : null}
+        {isLargeText && time}
+      </View>
+      {!isLargeText && time}
+      {isExpanded !== undefined && (
+        <View style={[styles.chevron, isExpanded && styles.upwardChevron, { borderColor: colors.textSecondary }]} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+    gap: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  nestedRow: { paddingLeft: 32, paddingVertical: 8 },
+  lines: { flex: 1 },
+  chevron: {
+    width: 10,
+    height: 10,
+    marginHorizontal: 4,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    transform: [{ translateY: -3 }, { rotate: '45deg' }],
+  },
+  upwardChevron: { transform: [{ translateY: 3 }, { rotate: '225deg' }] },
+});
