@@ -9,7 +9,7 @@ import { createTestContext } from '../createTestContext';
 import { listStoredEntries, renderWithEntries, restartApp, startEntry } from '../entrySteps';
 import { enterText, pressButton, renderApp } from '../renderApp';
 
-test('a draft survives a restart and another entry, and saving it removes it', async () => {
+test('the entry form keeps a draft through a restart and another entry, and deletes it on Save', async () => {
   const context = await renderApp();
   await startEntry('Joint pain', 'Joints');
   await enterText('Notes', 'Löfgren, "again"\n🙂');
@@ -63,7 +63,7 @@ test('Cancel after confirming a dose in the form says that the dose stays, and D
   expect(await doseRepository.selectRecords(context.database, '')).toHaveLength(2);
 });
 
-test('an interrupted edit resumes from its entry, and deleting the draft leaves the entry unchanged', async () => {
+test('the entry form resumes an edit after a restart, and deleting the draft leaves the entry unchanged', async () => {
   const entry = buildEntry('2027-01-07', { notes: 'Saved' });
   const context = await renderWithEntries([entry]);
   await pressButton('Joint pain');

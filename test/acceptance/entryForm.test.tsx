@@ -14,7 +14,7 @@ function listOrganLabels() {
     .map(chip => chip.props.accessibilityLabel);
 }
 
-test('cough with the lungs shows mMRC and cough character, and requires a grade', async () => {
+test('the entry form for cough with the lungs shows mMRC and cough character, and requires a grade', async () => {
   const context = await renderApp();
   await startEntry('Cough', 'Lungs');
   expect(listVisibleFields()).toEqual(['Breathlessness (mMRC)', 'Cough character']);
@@ -31,7 +31,7 @@ test('cough with the lungs shows mMRC and cough character, and requires a grade'
   expect(await screen.findByLabelText('Cough, severity 6, 14:32, Lungs · dry · mMRC 0')).toBeOnTheScreen();
 });
 
-test('replacing the lungs with the skin hides mMRC and stores it as null', async () => {
+test('the entry form with the lungs replaced by the skin hides mMRC and stores it as null', async () => {
   const context = await renderApp();
   await startEntry('Fatigue', 'Lungs');
   await pressControl('radio', 'Grade 2');
@@ -46,7 +46,7 @@ test('replacing the lungs with the skin hides mMRC and stores it as null', async
   ]);
 });
 
-test('the organs start with the last used ones, until Settings resets the order', async () => {
+test('the entry form lists the last used organs first, until Settings resets the order', async () => {
   await renderApp();
   for (const organName of ['Eyes', 'Skin']) {
     await startEntry('Fatigue', organName);
@@ -63,7 +63,7 @@ test('the organs start with the last used ones, until Settings resets the order'
   expect(listOrganLabels().slice(0, 3)).toEqual(['Eyes', 'Heart', 'Joints']);
 });
 
-test('a failed write keeps the form, and a double tap on the retry saves once', async () => {
+test('the entry form keeps its values after a failed write, and a double tap on the retry saves once', async () => {
   const context = await renderApp();
   await startEntry('Joint pain', 'Joints');
   await enterText('Notes', 'Both ankles');
@@ -131,7 +131,7 @@ test('"Log again" copies and summarises the clinical values of the last complete
   });
 });
 
-test.each(['watch', 'import'])('editing an entry from source %s keeps its source and time', async source => {
+test.each(['watch', 'import'])('the entry form for an entry from source %s keeps its source and time', async source => {
   const entry = buildEntry('2027-01-07T08:05+09:00', { symptomId: 'headache', organIds: [], sleepQuality: 3, source });
   entry.time.instant += 12_345;
   const context = await renderWithEntries([entry]);

@@ -12,7 +12,7 @@ function rateStatement(index, rating) {
   fireEvent.press(within(group).getByLabelText(String(rating)));
 }
 
-test('nine answers of 4 total 36 with a mean of 4.00, and eight cannot be saved', async () => {
+test('the FSS form scores nine answers of 4 as 36 and 4.00, and disables Save with eight', async () => {
   const { database } = await renderApp();
   await pressButton('FSS check-in');
   for (const index of [0, 1, 2, 3, 5, 6, 7, 8]) rateStatement(index, 4);
@@ -29,7 +29,7 @@ test('nine answers of 4 total 36 with a mean of 4.00, and eight cannot be saved'
   expect(await database.queryRows('SELECT total FROM fss_check_in')).toEqual([{ total: 36 }]);
 });
 
-test('an edit keeps its time through a failed write, and a mean below 4 has no note', async () => {
+test('the FSS form keeps a stored time through a failed write, and shows no note for a mean of 3.89', async () => {
   const context = createTestContext();
   const checkIn = buildFssCheckIn('2027-01-05T20:10-05:00', 4);
   await storeRecords(context, fssRepository, [checkIn]);

@@ -24,7 +24,7 @@ async function removePhoto(label) {
   for (const name of [label, 'Remove photo', 'Remove']) await pressButton(name);
 }
 
-test('a denied camera shows a message with a settings link, and the entry saves', async () => {
+test('"Add photo" with the camera denied shows a message with a settings link, and the entry saves', async () => {
   const context = await renderApp();
   context.photoPicker.isCameraDenied.set(true);
   await startEntry('Joint pain', 'Joints');
@@ -37,7 +37,7 @@ test('a denied camera shows a message with a settings link, and the entry saves'
   expect(await listStoredEntries(context)).toMatchObject([{ symptomId: 'joint-pain', photos: [] }]);
 });
 
-test('a failed capture can be retried, and its photo survives a restart in the draft', async () => {
+test('"Add photo" retries a failed capture, and the draft keeps the photo through a restart', async () => {
   const context = createTestContext();
   const [image] = await writeTemporaryImages(context, 1);
   const capturePhoto = jest.fn().mockRejectedValueOnce(new Error('Capture failed')).mockResolvedValue(image);
@@ -59,7 +59,7 @@ test('a failed capture can be retried, and its photo survives a restart in the d
   expect(await listPhotoFiles(context)).toEqual([photos[0].relativePath]);
 });
 
-test('an entry takes six photos, reports unusable files, and leaves no file when it is cancelled', async () => {
+test('the entry form accepts six photos, reports unusable files, and leaves no file when it is cancelled', async () => {
   const context = await renderApp();
   await pressButton('Log symptom');
   await pickPhotos(context, 4, 2);
@@ -89,7 +89,7 @@ test('Save asks while photos are being processed, and those that arrive after Ca
   expect(await listDrafts(context.database)).toEqual([]);
 });
 
-test('a replaced photo survives a cancelled edit, and goes with a saved edit or with its entry', async () => {
+test('the entry form keeps the file of a replaced photo on Cancel, and removes it on Save or Delete', async () => {
   const context = createTestContext();
   const [original] = await writePhotoFiles(context, 1);
   await renderWithEntries([buildEntry('2027-01-07', { photos: [original] })], context);
@@ -114,7 +114,7 @@ test('a replaced photo survives a cancelled edit, and goes with a saved edit or 
   expect(await listPhotoFiles(context)).toEqual([]);
 });
 
-test('after the storage directory moves, two photos show side by side, oldest first', async () => {
+test('Photos after a move of the storage directory compares two photos, oldest first', async () => {
   const previousContext = createTestContext();
   const photos = await writePhotoFiles(previousContext, 2);
   await storeEntries(previousContext, [

@@ -35,7 +35,7 @@ test('"No symptoms today" takes one tap, can be undone, and is in History', asyn
   expect(await screen.findByText('Your history is empty.')).toBeOnTheScreen();
 });
 
-test('a render error shows a recovery screen that leads back to Today', async () => {
+test('App after a render error shows a recovery screen that leads back to Today', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
   let shouldThrow = true;
   function GradientFill() {

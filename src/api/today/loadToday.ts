@@ -4,7 +4,6 @@ import type { Instant, LocalDate } from '../../utils/date/types';
 import { type HistoryItem, type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
 import { getDayLogId } from '../../utils/logging/dayLog/dayLogIds';
 import { summarizeDayLog } from '../../utils/logging/dayLog/summarizeDayLog';
-import { RECENT_SYMPTOM_COUNT } from '../../utils/logging/entry/symptomChoices';
 import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
 import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
@@ -12,12 +11,11 @@ import { getWeekRange } from '../../utils/today/getWeekRange';
 import type { SqlExecutor } from '../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
-import { listRecentSymptoms, symptomRepository } from '../logging/catalog/symptomRepository';
 import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRepository';
 import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
-import { getSymptomOrder } from '../logging/entry/symptomOrder';
 import { fssRepository } from '../logging/fss/fssRepository';
+import { listRepeatSymptoms } from './listRepeatSymptoms';
 
 /** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
 const IS_KIND_LISTED: Record<RecordKind, boolean> = {
@@ -37,8 +35,6 @@ const IS_KIND_LISTED: Record<RecordKind, boolean> = {
 
 const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);
 
-const WHERE_ID_IS_LISTED = 'WHERE id IN (SELECT value FROM json_each(?))';
-
 export interface TodaySummary {
   /** The logged days among the last seven. */
   daySeverities: DaySeverity[];
@@ -55,9 +51,9 @@ function isFutureDated({ record }: HistoryItem, now: Instant): boolean {
   return 'time' in record && isBeyondFutureLimit(record.time.instant, now);
 }
 
-async function loadDayLogSummaries(executor: SqlExecutor, dates: LocalDate[]): Promise<Record<LocalDate, string>> {
-  const ids = dates.map(getDayLogId);
-  const dayLogs = await dayLogRepository.selectRecords(executor, WHERE_ID_IS_LISTED, [JSON.stringify(ids)]);
+async function loadDayLogSummaries(executor: SqlExecutor, today: LocalDate): Promise<Record<LocalDate, string>> {
+  const ids = [today, addDays(today, -1)].map(getDayLogId);
+  const dayLogs = await dayLogRepository.selectRecords(executor, 'WHERE id IN (?, ?)', ids);
   const entries = dayLogs.length > 0 ? await listDayLogEntries(executor, ids) : [];
   return Object.fromEntries(
     dayLogs.map(dayLog => [
@@ -70,13 +66,6 @@ async function loadDayLogSummaries(executor: SqlExecutor, dates: LocalDate[]): P
   );
 }
 
-async function listRepeatSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
-  const ids = (await listRecentSymptoms(executor, RECENT_SYMPTOM_COUNT)).map(symptom => symptom.id);
-  return symptomRepository.selectRecords(executor, `${WHERE_ID_IS_LISTED} ORDER BY ${getSymptomOrder('symptom.id')}`, [
-    JSON.stringify(ids),
-  ]);
-}
-
 export async function loadToday(executor: SqlExecutor, today: LocalDate): Promise<TodaySummary> {
   const [latestFss] = await fssRepository.selectRecords(
     executor,
@@ -87,8 +76,8 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
   const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
   return {
     daySeverities: await listDaySeverities(executor, getWeekRange(today)),
-    dayLogSummaries: await loadDayLogSummaries(executor, [today, addDays(today, -1)]),
-    repeatSymptoms: await listRepeatSymptoms(executor),
+    dayLogSummaries: await loadDayLogSummaries(executor, today),
+    repeatSymptoms: await listRepeatSymptoms(executor, today),
     drafts: await listDraftSummaries(executor),
     entryPage: { ...entryPage, items: entryPage.items.filter(item => !isFutureDated(item, executor.clock.getNow())) },
     latestFss,

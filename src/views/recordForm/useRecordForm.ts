@@ -6,9 +6,9 @@ import { useAction } from '../hooks/useAction';
 import { useCloseGuard } from '../hooks/useCloseGuard';
 import { useErrorReporter } from '../hooks/useErrorReporter';
 import { useInvalidSubmit } from './useInvalidSubmit';
-import { useLiveTime } from './useLiveTime';
+import { type LiveOptions, useLiveValues } from './useLiveValues';
 
-interface RecordFormOptions<Values, Valid, Field extends string> {
+interface RecordFormOptions<Values, Valid, Field extends string> extends LiveOptions<Values> {
   /** Called once. A new record's id belongs in the result, so that a retried save cannot store it twice. */
   getInitialValues(): Values;
   validateValues(values: Values): ValidationResult<Valid, Field>;
@@ -17,8 +17,6 @@ interface RecordFormOptions<Values, Valid, Field extends string> {
   successMessage: string;
   /** Replaces going back after a save. */
   navigateAfterSave?(record: Valid): void;
-  /** For a new record whose `time` is the present: it follows the clock until the user sets it. */
-  isTimeLive?: boolean;
   /** Keeps the unsaved values as a draft after each change. It receives null to delete the draft. */
   storeDraft?(values: Values | null): Promise<void>;
   /** True if the initial values are those of a draft, and so are unsaved. */
@@ -45,11 +43,11 @@ export function useRecordForm<Values extends object, Valid, Field extends string
 ): RecordForm<Values, Field> {
   const { getInitialValues, validateValues, saveRecord, successMessage, navigateAfterSave, storeDraft } = options;
   const [initialValues] = useState(getInitialValues);
-  const [editedValues, setEditedValues] = useState(initialValues);
-  const { values, getCurrentValues } = useLiveTime(editedValues, initialValues, options.isTimeLive);
+  const [changes, setChanges] = useState<Partial<Values> | null>(null);
+  const { values, getCurrentValues } = useLiveValues(initialValues, changes, options);
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const isSavedRef = useRef(false);
-  const hasChanges = options.isResumed === true || !isSameJson(editedValues, initialValues);
+  const hasChanges = options.isResumed === true || !isSameJson({ ...initialValues, ...changes }, initialValues);
   const closeForm = useCloseGuard(
     hasChanges,
     storeDraft && { keepDraft: () => storeDraft(values), discardDraft: () => storeDraft(null) },
@@ -62,8 +60,8 @@ export function useRecordForm<Values extends object, Valid, Field extends string
     () => void storeDraft?.(hasChanges ? getCurrentValues() : null).catch(reportError),
   );
   useEffect(() => {
-    if (editedValues !== initialValues) persistChanges();
-  }, [editedValues, initialValues]);
+    if (changes) persistChanges();
+  }, [changes]);
 
   async function submitForm(): Promise<void> {
     if (isSavedRef.current) return;
@@ -80,7 +78,7 @@ export function useRecordForm<Values extends object, Valid, Field extends string
   return {
     values,
     errors: liveResult?.isValid === false ? liveResult.errors : {},
-    updateValues: changes => setEditedValues(previous => ({ ...previous, ...changes })),
+    updateValues: newChanges => setChanges(previous => ({ ...previous, ...newChanges })),
     invalidSubmitCount,
     submitForm,
     closeForm,

@@ -75,9 +75,9 @@ export function TodayScreen(): ReactNode {
       <WeekCard />
       <LogAgainSection />
       <DraftNotice />
-      <TaperSection />
       <StaleDosePrompt />
       <DueMedicationsSection />
+      <TaperSection />
       <TodayEntriesSection />
       <LatestScores />
       <OngoingEventsSection />

@@ -3,9 +3,9 @@ import type { LocalDate } from '../../../utils/date/types';
 import type { SymptomHistory } from '../../../utils/logging/dayLog/dayLogRows';
 import type { OrganId } from '../../../utils/logging/entry/organs';
 import type { SqlExecutor } from '../../database/Database';
-import { excludeFutureDated, NEWEST_FIRST } from '../../database/timeColumns';
+import { excludeFutureDated } from '../../database/timeColumns';
 import { symptomRepository } from '../catalog/symptomRepository';
-import { HAS_ORGAN } from '../entry/entryRepository';
+import { selectLastCompleteEntryId } from '../entry/lastCompleteEntry';
 import { getSymptomOrder } from '../entry/symptomOrder';
 
 const RECENT_LOGGED_DAY_COUNT = 14;
@@ -36,10 +36,10 @@ async function getRecentStartDate(executor: SqlExecutor, date: LocalDate): Promi
 
 /** Returns the history of every symptom as of `date`. Those that have an entry come first, in `getSymptomOrder`. */
 export async function listSymptomHistories(executor: SqlExecutor, date: LocalDate): Promise<SymptomHistory[]> {
-  const ownEntries = `FROM symptom_entry AS entry WHERE symptom_id = symptom.id AND ${excludeFutureDated(executor)}`;
+  const ownEntries = `FROM symptom_entry WHERE symptom_id = symptom.id AND ${excludeFutureDated(executor)}`;
   const lastDate = `(SELECT local_date ${ownEntries} AND local_date < log_date ORDER BY local_date DESC LIMIT 1)`;
   const selectLastEntry = (endDate: string): string =>
-    `(SELECT id ${ownEntries} AND local_date <= ${endDate} AND ${HAS_ORGAN} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+    selectLastCompleteEntryId(executor, `symptom_id = symptom.id AND local_date <= ${endDate}`);
   const rows = await executor.queryRows<HistoryRow>(
     `SELECT id,
        EXISTS (SELECT 1 ${ownEntries} AND local_date BETWEEN start_date AND end_date AND severity > 0) AS is_recent,

@@ -155,3 +155,15 @@ test('countActivityByMonth counts the answered days of the range by month', asyn
     { month: '2027-01-01', dayCounts: { usual: 1, reduced: 0, 'missed-plans': 0, 'in-bed': 0 } },
   ]);
 });
+
+test.each([
+  [true, 2],
+  [false, null],
+])('saveDayLog after "Affects breathing" changed from %s keeps the stored grade %s', async (isRespiratory, mmrc) => {
+  const symptom = { ...buildCatalogItem('Air hunger'), isRespiratory };
+  await storeRecords(context, symptomRepository, [symptom]);
+  await logDay(context, TODAY, { [symptom.id]: 4, cough: 4 }, { mmrc: 2 });
+  await symptomRepository.saveRecord(context.database, { ...symptom, isRespiratory: !isRespiratory }, 1);
+  await logDay(context, TODAY, {}, { notes: 'Added later' });
+  expect((await listEntries())[0]).toMatchObject({ symptomName: 'Air hunger', mmrc });
+});

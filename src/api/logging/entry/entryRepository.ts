@@ -7,13 +7,7 @@ import type { RecordSource } from '../../../utils/record/types';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import { addInitialVersion, upsertRow } from '../../database/recordRepository';
-import {
-  excludeFutureDated,
-  fromTimeColumns,
-  NEWEST_FIRST,
-  type TimeColumns,
-  toTimeColumns,
-} from '../../database/timeColumns';
+import { fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
 import type { SqlRow, SqlValue } from '../../platform/SqlDatabase';
 
 type EntryRow = TimeColumns & {
@@ -42,9 +36,6 @@ const SELECT_NAMED_ENTRIES = `SELECT entry.*,
       'id', id, 'relativePath', relative_path, 'width', width, 'height', height, 'takenAt', taken_at
     ) ORDER BY sort_index) FROM photo WHERE entry_id = entry.id) AS photos
   FROM symptom_entry AS entry`;
-
-/** The condition that `entry` has an organ, which a watch or imported entry can lack. */
-export const HAS_ORGAN = 'EXISTS (SELECT 1 FROM entry_organ WHERE entry_id = entry.id AND organ_id IS NOT NULL)';
 
 function toEntryRow(entry: SymptomEntry, now: Instant): EntryRow {
   return {
@@ -132,17 +123,6 @@ export async function selectEntries(
 
 export async function getEntryById(executor: SqlExecutor, id: string): Promise<NamedSymptomEntry | null> {
   return (await selectEntries(executor, 'WHERE entry.id = ?', [id]))[0] ?? null;
-}
-
-/** Returns the latest entry in which `symptomId` was present and has an organ. */
-export async function getLastCompleteEntry(executor: SqlExecutor, symptomId: string): Promise<SymptomEntry | null> {
-  const [entry] = await selectEntries(
-    executor,
-    `WHERE symptom_id = ? AND severity > 0 AND ${excludeFutureDated(executor)} AND ${HAS_ORGAN}
-     ORDER BY ${NEWEST_FIRST} LIMIT 1`,
-    [symptomId],
-  );
-  return entry ?? null;
 }
 
 /** Inserts new `entries` in bulk, with their organs, triggers and photo rows. */

@@ -15,8 +15,9 @@ import { listUsedOrganIds } from '../catalog/organRepository';
 import { listRecentSymptoms, symptomRepository } from '../catalog/symptomRepository';
 import { triggerRepository } from '../catalog/triggerRepository';
 import { getDraft } from './draftRepository';
-import { getEntryById, getLastCompleteEntry } from './entryRepository';
+import { getEntryById } from './entryRepository';
 import { getLatestMmrc } from './getLatestMmrc';
+import { getLastCompleteEntry } from './lastCompleteEntry';
 
 /** Selects the initial values. With no property, the form starts empty. */
 export interface EntryFormRequest {

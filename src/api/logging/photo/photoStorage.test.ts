@@ -15,7 +15,7 @@ function storeDraft({ database }, values) {
   return upsertDraft(database, { ...createEmptyDraft(buildTime('2027-01-07')), ...values }, 1);
 }
 
-test('the startup cleanup keeps the files of entries, of drafts and of this launch', async () => {
+test('removeOrphanedPhotos keeps the files of entries, of drafts and of this launch', async () => {
   const context = createTestContext();
   const [entryPhoto, draftPhoto] = await writePhotoFiles(context, 3);
   await storeEntries(context, [buildEntry('2027-01-06', { photos: [entryPhoto] })]);
@@ -30,7 +30,7 @@ test('the startup cleanup keeps the files of entries, of drafts and of this laun
   expect(await listPhotoFiles(context)).toEqual(listPaths([entryPhoto, draftPhoto, ...concurrentPhotos]));
 });
 
-test('the startup cleanup removes nothing if the references cannot be read', async () => {
+test('removeOrphanedPhotos removes nothing if the references cannot be read', async () => {
   const context = createTestContext();
   const photos = await writePhotoFiles(context, 1);
   jest.spyOn(context.database, 'queryRows').mockRejectedValue(new Error('SQLITE_IOERR'));
@@ -38,7 +38,7 @@ test('the startup cleanup removes nothing if the references cannot be read', asy
   expect(await listPhotoFiles(context)).toEqual(listPaths(photos));
 });
 
-test('a failed save or deletion removes no file, and a deletion also removes those of the draft', async () => {
+test('saveEntry and deleteEntry remove no file if they fail, and a deletion also removes those of the draft', async () => {
   const context = createTestContext();
   const photos = await writePhotoFiles(context, 2);
   const entry = buildEntry('2027-01-06', { photos: [photos[0]] });
@@ -54,7 +54,7 @@ test('a failed save or deletion removes no file, and a deletion also removes tho
   expect(await listPhotoFiles(context)).toEqual([]);
 });
 
-test('a failed move leaves no file in the journal or the cache', async () => {
+test('storePhotos after a failed move leaves no file in the journal or the cache', async () => {
   const context = createTestContext();
   const [first, last] = await writeTemporaryImages(context, 2);
   await expect(storePhotos(context, [first, { ...first, path: `${first.path}.missing` }, last])).rejects.toThrow(
@@ -64,7 +64,7 @@ test('a failed move leaves no file in the journal or the cache', async () => {
   expect(await context.fileStore.listDirectory(context.fileStore.cacheDirectory)).toEqual([]);
 });
 
-test('the timeline pages hold each photo once, newest entry first, and filter by organ', async () => {
+test('loadPhotoPage returns each photo once, newest entry first, and filters by organ', async () => {
   const context = createTestContext();
   const organLists = [['skin', 'eyes'], [], ...Array(8).fill(['skin'])];
   const entries = await Promise.all(

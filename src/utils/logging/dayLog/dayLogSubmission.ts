@@ -40,7 +40,8 @@ function listRatings(base: DayLogBase, draft: DayLogDraft): Rating[] {
     if (!isChecked) return [];
     const { symptom, storedEntry } = row;
     const stored = storedEntry && { ...storedEntry, symptom };
-    const isMmrcKept = stored !== null && stored.mmrc !== null && draft.mmrc === undefined;
+    const isMmrcKept =
+      stored !== null && draft.mmrc === undefined && !getMissingFields({ ...stored, ...rowValues }, stored).mmrc;
     const values = {
       ...(stored ?? { ...createEmptyDetails(), symptom, source: 'phone' as const }),
       ...rowValues,

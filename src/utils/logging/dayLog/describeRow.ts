@@ -17,5 +17,5 @@ export function describeRow(
   if (!lastRating) return '';
   const { date, severity } = lastRating;
   if (getDayDifference(date, today) === 1) return isChecked ? `${severity} yesterday` : 'Last logged yesterday';
-  return isChecked ? `${severity} on ${formatDate(date, today)}` : `Last logged ${formatDate(date, today)}`;
+  return isChecked ? `Rated ${severity} on ${formatDate(date, today)}` : `Last logged ${formatDate(date, today)}`;
 }

@@ -13,7 +13,7 @@ test.each([
   expect(isAtFssReference(total)).toBe(isAtReference);
 });
 
-test('the next unanswered item follows the current one, then wraps to a skipped one', () => {
+test('findNextUnansweredIndex returns the next unanswered item, then wraps to a skipped one', () => {
   expect(findNextUnansweredIndex([null, 4, 4, null], 1)).toBe(3);
   expect(findNextUnansweredIndex([null, 4, 4, 4], 3)).toBe(0);
   expect(findNextUnansweredIndex([4, 4, 4, 4], 0)).toBeNull();

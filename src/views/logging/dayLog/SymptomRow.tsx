@@ -23,7 +23,7 @@ const Header = styled.View`
 const LabelTarget = styled(Touchable)`
   flex: 1;
   min-height: 56px;
-  padding: 6px 16px 6px 0;
+  padding: 6px ${({ theme }) => (theme.isLargeText ? 4 : 16)}px 6px 0;
   gap: 12px;
   flex-direction: row;
   align-items: center;
@@ -31,7 +31,7 @@ const LabelTarget = styled(Touchable)`
 
 const CheckboxTarget = styled(LabelTarget)<{ $hasLabel: boolean }>`
   flex: ${({ $hasLabel }) => ($hasLabel ? 1 : 'none')};
-  padding: 6px ${({ $hasLabel }) => ($hasLabel ? 16 : 12)}px 6px 16px;
+  padding: 6px ${({ theme, $hasLabel }) => ($hasLabel && !theme.isLargeText ? 16 : 12)}px 6px 16px;
 `;
 
 const StepperSlot = styled.View`
@@ -68,7 +68,9 @@ export const SymptomRow = memo(function SymptomRow({ row }: { row: DayLogRow }):
   const label = (
     <>
       <Fill>
-        <Text variant="label">{symptom.name}</Text>
+        <Text variant={isLargeText ? 'control' : 'label'} weight="semibold">
+          {symptom.name}
+        </Text>
         <Text variant="secondary">
           <Text variant="secondary" color="primary">
             {organNames}

@@ -2,8 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 
 import { Text } from '../../../component/theme/Text';
+import { bindNumbers } from '../../../utils/text/bindNumbers';
 
-const MAX_HEIGHT_FRACTION = 0.25;
+const MAX_HEIGHT_FRACTION = 0.2;
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -24,7 +25,7 @@ export function SaveSummary({ summary }: { summary: string }): ReactNode {
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
       <Text variant="secondary" weight="semibold" color="text" align="center">
-        {summary}
+        {bindNumbers(summary)}
       </Text>
     </ScrollView>
   );
