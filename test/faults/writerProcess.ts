@@ -11,6 +11,7 @@ import { getWriteStep } from './writeSteps';
 
 async function runWriter(rootDirectory: string, firstStepIndex: number): Promise<never> {
   const context = createJournalContext(createTestServices({ rootDirectory }));
+  await context.database.open();
   for (let stepIndex = firstStepIndex; ; stepIndex++) {
     const { id, fields } = getWriteStep(stepIndex);
     if (fields) {
