@@ -84,7 +84,7 @@ test('ReminderResponder opens the screen of a tap, also at launch, and never dis
   const context = createTestContext();
   await tapReminder(context, 'log');
   await renderApp({ context });
-  await screen.findByLabelText('All symptoms');
+  await screen.findByLabelText('Add symptoms');
   await pressButton('Cancel');
 
   await pressControl('tab', 'More');

@@ -29,6 +29,7 @@ test('Today records one time of day with All taken, keeps its rows ticked, and U
   await pressButton('All taken');
   expect(screen.getByText('Azathioprine and Folic acid taken')).toBeOnTheScreen();
   expect(getCheckbox('Folic acid, 08:00, 50 mg, Taken at 14:32')).toBeChecked();
+  await pressButton('19:00, Methotrexate 15 mg');
   expect(getCheckbox('Methotrexate, 19:00')).not.toBeChecked();
   expect(await loadIntakes(context)).toHaveLength(2);
   await pressButton('Undo');

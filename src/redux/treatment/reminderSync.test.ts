@@ -37,14 +37,14 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('activation after travel restores the local clock time', async () => {
+test('startReminderSync on activation after travel restores the local clock time', async () => {
   expect(getNextDelivery()).toBe('2027-01-07T20:00:00.000Z');
   context.clock.setTimeZone('America/Los_Angeles');
   await reactivateApp();
   expect(getNextDelivery()).toBe('2027-01-08T04:00:00.000Z');
 });
 
-test('an equal schedule is applied again on activation, but not after a journal change', async () => {
+test('startReminderSync applies an equal schedule again on activation, but not after a journal change', async () => {
   store.dispatch(invalidateQueries());
   await flushTimers();
   expect(replaceSchedule).toHaveBeenCalledTimes(1);
@@ -52,7 +52,7 @@ test('an equal schedule is applied again on activation, but not after a journal 
   expect(replaceSchedule).toHaveBeenCalledTimes(2);
 });
 
-test('a failed scheduling call is retried', async () => {
+test('startReminderSync retries a failed scheduling call', async () => {
   replaceSchedule.mockRejectedValueOnce(new Error('The notification service is unavailable'));
   context.clock.setNow('2027-06-01T12:00Z');
   await reactivateApp();
@@ -60,7 +60,7 @@ test('a failed scheduling call is retried', async () => {
   expect(getNextDelivery()).toBe('2027-06-01T19:00:00.000Z');
 });
 
-test('restored settings apply only where none were chosen', async () => {
+test('restoreReminderSettings stores settings only where none were chosen', async () => {
   const restoredSettings = { ...DEFAULT_REMINDER_SETTINGS, isDueEnabled: true };
   const freshStore = createTestContext().keyValueStore;
   await restoreReminderSettings(freshStore, restoredSettings);

@@ -16,6 +16,7 @@ export interface Routine extends TreatmentRecords {
 
 export interface SlotText {
   name: string;
+  amount: string;
   /** The name and the amount. */
   title: string;
   notes: string[];
@@ -66,5 +67,5 @@ export function describeSlot(
     slot.status === 'due'
       ? [note, futureTime && describeFutureRecord(futureTime, today, formatter)]
       : [describeAnswer(slot, today, formatter)];
-  return { name, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
+  return { name, amount, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
 }

@@ -29,10 +29,10 @@ export function listRoutineGroups(records: TreatmentRecords, today: LocalDate, t
     .map(([, groupSlots]) => ({ date: groupSlots[0].date, time: groupSlots[0].time, slots: groupSlots }));
 }
 
-/** Returns the untouched groups after `time` that are not the next to be answered. Today shows each as one line. */
+/** Returns the untouched groups after `time` that are not the day's first. Today shows each as one line. */
 export function listLaterGroups(groups: readonly RoutineGroup[], today: LocalDate, time: LocalTime): RoutineGroup[] {
   return groups
-    .filter(group => group.date === today && group.slots.some(slot => slot.status === 'due'))
+    .filter(group => group.date === today)
     .slice(1)
     .filter(group => group.time > time && group.slots.every(slot => slot.status === 'due'));
 }

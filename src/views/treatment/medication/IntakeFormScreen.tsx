@@ -44,6 +44,7 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
         : { status: 'taken', time: getCurrentRecordTime(clock), slotKey: null },
     validateValues: input => toValidationResult({ time: validateRecordTime(input.time, clock.getNow()) }, () => input),
     saveRecord: (input: IntakeValues) => saveIntake(medication, input, storedIntake),
+    isTimeLive: !storedIntake,
     successMessage: 'Medication record saved',
   });
   const { values, errors, updateValues } = form;

@@ -7,7 +7,7 @@ import { EqualColumns } from '../../../component/layout/EqualColumns';
 import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { joinDetails } from '../../../utils/text/format';
+import { capitalizeFirstLetter, joinDetails } from '../../../utils/text/format';
 import { describeFrequency } from '../../../utils/treatment/medication/describeSchedule';
 import {
   describeMedicationStatus,
@@ -24,7 +24,7 @@ export function MedicationSummary({ log }: { log: MedicationLog }): ReactNode {
   const [isStopDialogOpen, setIsStopDialogOpen] = useState(false);
   const period = getCurrentPeriod(log, today);
   const isStopped = isMedicationStopped(log, today);
-  const regimen = joinDetails([period.dose, describeFrequency(period)]);
+  const regimen = joinDetails([period.dose, capitalizeFirstLetter(describeFrequency(period))]);
 
   return (
     <Card $gap={16}>

@@ -6,8 +6,8 @@ import { REMINDER_TEXTS, type ReminderKind } from '../../../utils/treatment/remi
 import type { RootParams } from '../../routes/routeParams';
 
 /** The form that each reminder opens above Today. */
-const FORM_ROUTES_BY_KIND: Record<ReminderKind, 'EntryForm' | 'FssCheckIn' | null> = {
-  log: 'EntryForm',
+const FORM_ROUTES_BY_KIND: Record<ReminderKind, 'DayLog' | 'FssCheckIn' | null> = {
+  log: 'DayLog',
   'check-in': 'FssCheckIn',
   due: null,
   plan: null,

@@ -26,6 +26,7 @@ interface RoutineGroupCardProps {
 const Header = styled(SplitRow)`
   min-height: 64px;
   padding: 8px 16px;
+  align-content: center;
 `;
 
 export function RoutineGroupCard({ routine, group, isCollapsible, actions }: RoutineGroupCardProps): ReactNode {

@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../../component/form/Button';
+import { CheckboxMark } from '../../../component/form/CheckboxMark';
 import { Touchable } from '../../../component/form/Touchable';
 import { Fill } from '../../../component/layout/Flex';
-import { Icon } from '../../../component/theme/Icon';
 import { Text } from '../../../component/theme/Text';
 import type { IntakeStatus } from '../../../utils/treatment/medication/types';
 import type { SlotText } from '../../../utils/treatment/routine/describeSlot';
@@ -35,18 +34,7 @@ const Toggle = styled(Touchable)`
   align-items: center;
 `;
 
-const Box = styled.View<{ $isChecked: boolean }>`
-  width: 28px;
-  height: 28px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 8px;
-  border-width: 2px;
-  border-color: ${({ theme, $isChecked }) => ($isChecked ? theme.colors.primary : theme.colors.outline)};
-  background-color: ${({ theme, $isChecked }) => ($isChecked ? theme.colors.primary : 'transparent')};
-`;
-
-export function SlotRow({ name, title, notes, status, timeText, onAnswer }: SlotRowProps): ReactNode {
+export function SlotRow({ name, amount, title, notes, status, timeText, onAnswer }: SlotRowProps): ReactNode {
   const isTaken = status === 'taken';
   const skipLabel = status === 'skipped' ? 'Unskip' : 'Skip';
   return (
@@ -54,10 +42,10 @@ export function SlotRow({ name, title, notes, status, timeText, onAnswer }: Slot
       <Toggle
         role="checkbox"
         aria-checked={isTaken}
-        aria-label={['Taken', name, timeText, title.slice(name.length).trim(), ...notes].filter(Boolean).join(', ')}
+        aria-label={['Taken', name, timeText, amount, ...notes].filter(Boolean).join(', ')}
         onPress={() => onAnswer(isTaken ? null : 'taken')}
       >
-        <Box $isChecked={isTaken}>{isTaken && <Icon glyph={Check} color="onPrimary" size={18} />}</Box>
+        <CheckboxMark isChecked={isTaken} />
         <Fill>
           <Text variant="label" color={status === 'skipped' ? 'textSecondary' : 'text'}>
             {title}
