@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
-import { storeRecords } from '../builders';
+import { buildDose, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { appendPeriod, buildIntake, buildMedication, storeMedications } from '../medicationBuilders';
 import { flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
+import { buildPlan, createSteroidJournal } from '../steroidJournal';
 
 const buildDaily = (name, ...times) =>
   buildMedication('2026-06-01', { name, dose: '50 mg', schedule: { kind: 'daily', times } });
@@ -72,4 +73,57 @@ test('Today shows a weekly dose moved by a day as taken, and a tap opens that re
 test('Today names a future-dated intake in the due row of its drug', async () => {
   await renderRoutine([methotrexate], { intakes: [buildIntake(methotrexate, '2027-01-09T19:00')] });
   expect(getCheckbox('Methotrexate, 19:00.*9 January, 19:00 is in the future')).not.toBeChecked();
+});
+
+describe('20 mg of prednisone with azathioprine', () => {
+  async function renderSteroid(doseDate, plan = undefined) {
+    const context = createTestContext();
+    const journal = createSteroidJournal('2027-01-07', context);
+    await journal.storeDoses([buildDose(doseDate, 20), buildDose('2027-03-01', 60)]);
+    if (plan) await journal.savePlan(plan);
+    await storeMedications(context, [azathioprine]);
+    await renderApp({ context });
+    return journal;
+  }
+
+  test('Today lists the steroid first and names its future-dated record, and one Undo reverts All taken', async () => {
+    const journal = await renderSteroid('2027-01-06');
+    expect(screen.getAllByRole('checkbox')[0]).toBe(getCheckbox('Prednisone, 08:00, 20 mg.*1 March, 12:00'));
+    await pressButton('All taken');
+    expect(await screen.findByText('Prednisone and Azathioprine taken')).toBeOnTheScreen();
+    expect(getCheckbox('Prednisone')).toBeChecked();
+    expect((await journal.loadDay()).record).toMatchObject({ doseMg: 20, confirmedFromPrevious: true });
+    await pressButton('Undo');
+    expect([(await journal.loadDay()).record, await loadIntakes(journal)]).toEqual([null, []]);
+  });
+
+  test('Today asks which dose was taken before All taken stores anything, if the plan says 15 mg', async () => {
+    const journal = await renderSteroid('2027-01-06', buildPlan('2027-01-07', [[7, 15]]));
+    await pressButton('All taken');
+    expect((await journal.loadDay()).record).toBeNull();
+    await pressButton(/^Carried over/);
+    expect((await journal.loadDay()).record).toMatchObject({ doseMg: 20 });
+    expect(await loadIntakes(journal)).toHaveLength(1);
+  });
+
+  test('Today leaves the steroid out of All taken after three days without a record, and says so', async () => {
+    const journal = await renderSteroid('2027-01-03');
+    await pressButton('All taken');
+    expect(await screen.findByText(/^Azathioprine taken. Prednisone was not recorded/)).toBeOnTheScreen();
+    expect((await journal.loadDay()).record).toBeNull();
+  });
+
+  test('TreatmentsScreen lists the steroid first, and a reminder’s All taken closes Course and ticks it', async () => {
+    const journal = await renderSteroid('2027-01-06', buildPlan('2027-01-06', [[7, 20]], 'Taper'));
+    await pressControl('tab', 'More');
+    await pressButton('Meds & courses');
+    expect(screen.getAllByRole('button', { name: /^(Prednisone|Azathioprine)/ })[0]).toHaveTextContent(
+      /Prednisone 20 mg/,
+    );
+    await pressButton('Taper');
+    act(() => journal.notificationScheduler.tapNotification('due.2027-01-07T08:00', 'all-taken'));
+    expect(await screen.findByText('Prednisone and Azathioprine taken')).toBeOnTheScreen();
+    await flushUpdates();
+    expect(getCheckbox('Prednisone')).toBeChecked();
+  });
 });

@@ -20,6 +20,7 @@ import {
   type PeriodDeletion,
   stopMedication,
 } from '../../api/treatment/medication/updateMedication';
+import { type DrugLists, loadDrugLists } from '../../api/treatment/overview/loadDrugLists';
 import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../utils/date/types';
 import type { Medication, MedicationIntake, MedicationLog } from '../../utils/treatment/medication/types';
@@ -29,6 +30,9 @@ const medicationApi = journalApi.injectEndpoints({
   endpoints: build => ({
     listCurrentLogs: build.query<MedicationLog[], LocalDate>(
       defineQuery(({ database }, today) => database.runExclusive(executor => loadCurrentLogs(executor, today))),
+    ),
+    getDrugLists: build.query<DrugLists, LocalDate>(
+      defineQuery(({ database }, today) => database.runExclusive(executor => loadDrugLists(executor, today))),
     ),
     getLastTakenDate: build.query<LocalDate | null, string>(
       defineQuery(({ database }, medicationId) => getLastTakenDate(database, medicationId, MAX_LOCAL_DATE)),
@@ -58,6 +62,7 @@ const medicationApi = journalApi.injectEndpoints({
 
 export const {
   useListCurrentLogsQuery,
+  useGetDrugListsQuery,
   useGetLastTakenDateQuery,
   useCountRecordsByPeriodQuery,
   useCountTakenDosesQuery,

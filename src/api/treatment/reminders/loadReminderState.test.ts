@@ -12,7 +12,7 @@ test.each([
   ['isLogEnabled', '2027-01-11', context => storeEntries(context, [buildEntry(TODAY)])],
   ['isCheckInEnabled', '2027-01-17', context => storeRecords(context, fssRepository, [buildFssCheckIn(TODAY, 4)])],
   ['isPlanEnabled', '2027-01-24', context => storeRecords(context, doseRepository, [buildDose(TODAY, 20)])],
-])("loadReminderState with %s and a record of today starts on %s", async (setting, expectedDate, storeRecord) => {
+])('loadReminderState with %s and a record of today starts on %s', async (setting, expectedDate, storeRecord) => {
   const context = createTestContext({ now: `${TODAY}T12:30Z` });
   context.notificationScheduler.permission.set('granted');
   await updateReminderSettings(context.keyValueStore, { [setting]: true, planTime: '13:00' });

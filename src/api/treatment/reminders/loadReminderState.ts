@@ -10,7 +10,6 @@ import { hasEnabledReminder, type ReminderSettings } from '../../../utils/treatm
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated } from '../../database/timeColumns';
 import type { JournalContext } from '../../JournalContext';
-import { listTaperChanges } from '../dose/listTaperChanges';
 import { loadTreatmentRecords } from '../routine/loadRoutine';
 import { loadReminderSettings } from './reminderSettingsStore';
 
@@ -45,8 +44,6 @@ async function loadReminderSources(executor: SqlExecutor, today: LocalDate): Pro
     ],
     lastCheckInDate: lastCheckIn?.date ?? null,
     ...(await loadTreatmentRecords(executor, today)),
-    taperChangeDates: (await listTaperChanges(executor, today)).map(step => step.startDate),
-    steroidDoseDates: await listRecordDates('steroid_dose'),
   };
 }
 

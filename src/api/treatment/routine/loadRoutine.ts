@@ -1,15 +1,29 @@
+import { addDays, MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import type { LocalDate } from '../../../utils/date/types';
 import type { Routine } from '../../../utils/treatment/routine/describeSlot';
 import type { TreatmentRecords } from '../../../utils/treatment/routine/getTreatmentDay';
 import type { SqlExecutor } from '../../database/Database';
+import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
+import { doseRepository } from '../dose/doseRepository';
+import { loadSteroidRecords } from '../dose/loadSteroidRecords';
 import { listFutureIntakes } from '../medication/intakeQueries';
 import { loadCurrentLogs } from '../medication/loadMedicationLogs';
 
 /** Loads what decides each treatment day from yesterday on. Its size does not grow with the journal's. */
 export async function loadTreatmentRecords(executor: SqlExecutor, today: LocalDate): Promise<TreatmentRecords> {
-  return { logs: await loadCurrentLogs(executor, today) };
+  const steroid = await loadSteroidRecords(executor, { startDate: addDays(today, -1), endDate: MAX_LOCAL_DATE });
+  return { steroid, logs: await loadCurrentLogs(executor, today) };
 }
 
 export async function loadRoutine(executor: SqlExecutor, today: LocalDate): Promise<Routine> {
-  return { ...(await loadTreatmentRecords(executor, today)), futureIntakes: await listFutureIntakes(executor, today) };
+  const [futureDose] = await doseRepository.selectRecords(
+    executor,
+    `WHERE local_date >= ? AND NOT ${excludeFutureDated(executor)} ORDER BY ${OLDEST_FIRST} LIMIT 1`,
+    [addDays(today, -1)],
+  );
+  return {
+    ...(await loadTreatmentRecords(executor, today)),
+    futureIntakes: await listFutureIntakes(executor, today),
+    futureDoseTime: futureDose?.time,
+  };
 }

@@ -1,9 +1,12 @@
 import type { Instant } from '../../../utils/date/types';
+import type { DoseChanges } from '../../../utils/treatment/dose/types';
 import type { MedicationIntake } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
+import { saveDoseChanges } from '../dose/doseRepository';
 import { addIntake, intakeRepository } from '../medication/intakeRepository';
 
 export interface RoutineChanges {
+  doseChanges?: DoseChanges;
   deletedIntakes: MedicationIntake[];
   addedIntakes: MedicationIntake[];
 }
@@ -18,5 +21,6 @@ export async function saveRoutineChanges(
   const addedIntakes: MedicationIntake[] = [];
   for (const intake of changes.addedIntakes)
     addedIntakes.push({ ...intake, id: await addIntake(transaction, intake, now) });
-  return { deletedIntakes: addedIntakes, addedIntakes: changes.deletedIntakes };
+  const doseChanges = changes.doseChanges && (await saveDoseChanges(transaction, changes.doseChanges, now));
+  return { doseChanges, deletedIntakes: addedIntakes, addedIntakes: changes.deletedIntakes };
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { buildDose } from '../../../../test/builders';
 import { buildIntake, buildMedication } from '../../../../test/medicationBuilders';
 import { createFakeClock } from '../../../../test/platform/fakeClock';
 import { addDays } from '../../date/localDate';
@@ -12,8 +13,15 @@ const EMPTY_SOURCES = {
   loggedDates: [],
   lastCheckInDate: null,
   logs: [],
-  taperChangeDates: [],
-  steroidDoseDates: [],
+  steroid: { doses: [], steps: [], times: ['08:00'] },
+};
+const TAPER = {
+  doses: [buildDose('2027-01-07', 20)],
+  steps: [
+    { startDate: '2027-01-07', endDate: '2027-01-08', doseMg: 20, alternateDoseMg: null },
+    { startDate: '2027-01-09', endDate: '2027-01-12', doseMg: 10, alternateDoseMg: 0 },
+  ].map(step => ({ ...step, drug: 'prednisone', courseId: 'course', key: step.startDate, planVersion: 1 })),
+  times: ['08:00'],
 };
 const ALL_ENABLED = { isLogEnabled: true, isCheckInEnabled: true, isDueEnabled: true, isPlanEnabled: true };
 
@@ -27,7 +35,7 @@ const buildDaily = (times, overrides = {}) =>
   buildMedication('2026-01-01', { schedule: { kind: 'daily', times }, ...overrides });
 
 test('buildReminderSchedule with the default settings returns nothing', () => {
-  expect(buildSchedule({}, { logs: [buildLog(buildDaily(['20:00']))], taperChangeDates: ['2027-01-09'] })).toEqual([]);
+  expect(buildSchedule({}, { logs: [buildLog(buildDaily(['20:00']))], steroid: TAPER })).toEqual([]);
 });
 
 test('buildReminderSchedule omits the daily log of a logged day', () => {
@@ -45,11 +53,27 @@ test.each([
   expect(listUtcTimes(buildSchedule({ isCheckInEnabled: true }, { lastCheckInDate }))[0]).toBe(expectedTime);
 });
 
-test('buildReminderSchedule omits a taper change once its day has a dose record', () => {
-  const sources = { taperChangeDates: ['2027-01-07', '2027-01-21'], steroidDoseDates: ['2027-01-07'] };
-  expect(listUtcTimes(buildSchedule({ isPlanEnabled: true, planTime: '15:00' }, sources))).toEqual([
-    '2027-01-21T15:00',
+test('buildReminderSchedule of a plan returns each change without a dose record, and the day after its end', () => {
+  expect(buildSchedule({ isPlanEnabled: true, planTime: '15:00' }, { steroid: TAPER }).map(({ id }) => id)).toEqual([
+    'plan.2027-01-09T15:00',
+    'plan-end.2027-01-13T15:00',
   ]);
+});
+
+test('buildReminderSchedule of a steroid returns its dosing days, up to the end of its plan', () => {
+  const schedule = buildSchedule({ isDueEnabled: true }, { steroid: TAPER });
+  expect(listUtcTimes(schedule)).toEqual([
+    '2027-01-08T08:00',
+    '2027-01-09T08:00',
+    '2027-01-11T08:00',
+    '2027-01-13T07:30',
+  ]);
+  expect(schedule.map(reminder => reminder.hasActions)).toEqual([true, true, true, false]);
+});
+
+test('buildReminderSchedule of an alternate-day steroid without a plan ends in the paused notice', () => {
+  const steroid = { ...EMPTY_SOURCES.steroid, doses: [buildDose('2027-01-07', 10, { alternateDoseMg: 0 })] };
+  expect(buildSchedule({ isDueEnabled: true }, { steroid }).at(-1).title).toBe('Your reminders are paused');
 });
 
 test('buildReminderSchedule merges medications by time, and omits answered slots and those after a stop', () => {
@@ -90,10 +114,12 @@ test('buildReminderSchedule of an open-ended schedule prompts for renewal, then 
 });
 
 test('buildReminderSchedule names no drug, dose or symptom in an id or text', () => {
-  const sources = { logs: [buildLog(buildDaily(['08:00']))], taperChangeDates: ['2027-01-09'] };
+  const sources = { logs: [buildLog(buildDaily(['08:00']))], steroid: TAPER };
   const schedule = buildSchedule(ALL_ENABLED, sources);
-  expect(new Set(schedule.map(({ id }) => parseReminderId(id).kind)).size).toBe(5);
-  expect(JSON.stringify(schedule)).not.toMatch(/methotrexate|\bmg\b|steroid|taper|fatigue|fss|symptom|sarcoid/i);
+  expect(new Set(schedule.map(({ id }) => parseReminderId(id).kind)).size).toBe(6);
+  expect(JSON.stringify(schedule)).not.toMatch(
+    /methotrexate|prednisone|\bmg\b|steroid|taper|fatigue|fss|symptom|sarcoid/i,
+  );
   expect(JSON.stringify(schedule)).not.toContain(sources.logs[0].medication.id);
 });
 

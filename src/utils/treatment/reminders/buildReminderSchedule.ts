@@ -4,10 +4,10 @@ import { getCurrentRecordTime, getToday, resolveRecordTime } from '../../date/re
 import type { Clock, Instant, LocalDate } from '../../date/types';
 import { getWeeklyRecurrence, listRecurrenceDates } from '../medication/recurrence';
 import { MAX_TIMES_PER_DAY } from '../medication/scheduleForm';
-import { listUpcomingSlots } from '../medication/slots';
-import type { TreatmentRecords } from '../routine/getTreatmentDay';
+import { listUpcomingDoses, type TreatmentRecords } from '../routine/getTreatmentDay';
 import { listRemindableGroups } from '../routine/routineGroups';
-import { createReminderId, REMINDER_TEXTS, type ReminderOccurrence } from './reminderKinds';
+import { listPlanChanges, listPlanEndDates } from '../taper/plannedDoses';
+import { createReminderId, REMINDER_TEXTS, type ReminderKind, type ReminderOccurrence } from './reminderKinds';
 import type { ReminderSettings } from './reminderSettings';
 
 /** iOS holds 60 pending notifications. The other 6 are left for the weekly repeats of the `paused` notice. */
@@ -23,12 +23,10 @@ const SOURCE_DAY_COUNT = MAX_REMINDER_COUNT + 2;
 /** A check-in up to this many days before its reminder counts as that week's. An earlier one is last week's. */
 const EARLY_CHECK_IN_DAYS = 3;
 
-/** What the schedule needs from the journal. The date lists hold no date before today. */
+/** What the schedule needs from the journal. `loggedDates` holds no date before today. */
 export interface ReminderSources extends TreatmentRecords {
   loggedDates: LocalDate[];
   lastCheckInDate: LocalDate | null;
-  taperChangeDates: LocalDate[];
-  steroidDoseDates: LocalDate[];
 }
 
 export interface Reminder {
@@ -61,15 +59,22 @@ const listCheckInOccurrences: OccurrenceLister = ({ checkInIsoWeekday, checkInTi
   return listRecurrenceDates(recurrence, SOURCE_DAY_COUNT).map(date => ({ kind: 'check-in', date, time: checkInTime }));
 };
 
-const listDueOccurrences: OccurrenceLister = (_settings, { logs }, today) =>
-  logs
-    .flatMap(log => listUpcomingSlots(log, today, SOURCE_DAY_COUNT + MAX_TIMES_PER_DAY))
-    .map(({ date, time }) => ({ kind: 'due', date, time }));
+const listDueOccurrences: OccurrenceLister = (_settings, sources, today) =>
+  listUpcomingDoses(sources, today, SOURCE_DAY_COUNT + MAX_TIMES_PER_DAY).map(({ date, time }) => ({
+    kind: 'due',
+    date,
+    time,
+  }));
 
-const listPlanOccurrences: OccurrenceLister = ({ planTime }, { taperChangeDates, steroidDoseDates }) =>
-  taperChangeDates
-    .filter(date => !steroidDoseDates.includes(date))
-    .map(date => ({ kind: 'plan', date, time: planTime }));
+const listPlanOccurrences: OccurrenceLister = ({ isPlanEnabled, planTime }, { steroid: { doses, steps } }, today) => {
+  const toOccurrences = (kind: ReminderKind, dates: LocalDate[]): ReminderOccurrence[] =>
+    dates
+      .filter(date => date >= today && !doses.some(dose => dose.time.localDate === date))
+      .map(date => ({ kind, date, time: planTime }));
+  const changeDates = isPlanEnabled ? listPlanChanges(steps).map(step => step.startDate) : [];
+  const unplannedDates = listPlanEndDates(steps).map(date => addDays(date, 1));
+  return [...toOccurrences('plan', changeDates), ...toOccurrences('plan-end', unplannedDates)];
+};
 
 function createReminder(occurrence: ResolvedOccurrence): Reminder {
   const { kind, deliverAt } = occurrence;
@@ -115,7 +120,8 @@ export function buildReminderSchedule(settings: ReminderSettings, sources: Remin
     settings.isLogEnabled && listLogOccurrences,
     settings.isCheckInEnabled && listCheckInOccurrences,
     settings.isDueEnabled && listDueOccurrences,
-    settings.isPlanEnabled && listPlanOccurrences,
+    // The steroid's `due` reminders end with its plan, which must not happen without notice.
+    (settings.isPlanEnabled || settings.isDueEnabled) && listPlanOccurrences,
   ].flatMap(listOccurrences => (listOccurrences ? listOccurrences(settings, sources, today) : []));
 
   const resolved = resolveOccurrences(occurrences, MAX_REMINDER_COUNT + 1, clock);

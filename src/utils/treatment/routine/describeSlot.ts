@@ -3,7 +3,8 @@ import { addDays } from '../../date/localDate';
 import { getLocalTime } from '../../date/recordTime';
 import type { LocalDate, RecordTime } from '../../date/types';
 import { capitalizeFirstLetter } from '../../text/format';
-import { describeFrequency } from '../medication/describeSchedule';
+import { describeSteroidSlot } from '../dose/describeDose';
+import { describeFrequency, formatList } from '../medication/describeSchedule';
 import { isEveningTime } from '../medication/overnight';
 import { isWeeklyOrRarer } from '../medication/schedule';
 import type { MedicationIntake, Slot } from '../medication/types';
@@ -12,6 +13,7 @@ import type { TreatmentRecords, TreatmentSlot } from './getTreatmentDay';
 /** What Today's routine shows. The future-dated records count for nothing, and are only named. */
 export interface Routine extends TreatmentRecords {
   futureIntakes: MedicationIntake[];
+  futureDoseTime: RecordTime | undefined;
 }
 
 export interface SlotText {
@@ -22,8 +24,8 @@ export interface SlotText {
   notes: string[];
 }
 
-export function getSlotName(slot: TreatmentSlot): string {
-  return slot.medication.name;
+function getSlotName(slot: TreatmentSlot): string {
+  return slot.kind === 'steroid' ? capitalizeFirstLetter(slot.drug) : slot.medication.name;
 }
 
 export function isRareSlot(slot: TreatmentSlot): boolean {
@@ -58,14 +60,25 @@ export function describeSlot(
   formatter: DateFormatter,
 ): SlotText {
   const name = getSlotName(slot);
-  const { amount, note, futureTime } = {
-    amount: slot.period.dose,
-    note: isRareSlot(slot) ? capitalizeFirstLetter(describeFrequency(slot.period)) : null,
-    futureTime: routine.futureIntakes.find(intake => intake.medicationId === slot.medication.id)?.time,
-  };
+  const { amount, note, futureTime } =
+    slot.kind === 'steroid'
+      ? { ...describeSteroidSlot(routine.steroid, slot, formatter), futureTime: routine.futureDoseTime }
+      : {
+          amount: slot.period.dose,
+          note: isRareSlot(slot) ? capitalizeFirstLetter(describeFrequency(slot.period)) : null,
+          futureTime: routine.futureIntakes.find(intake => intake.medicationId === slot.medication.id)?.time,
+        };
   const notes =
     slot.status === 'due'
       ? [note, futureTime && describeFutureRecord(futureTime, today, formatter)]
       : [describeAnswer(slot, today, formatter)];
   return { name, amount, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
+}
+
+/** Names each drug that "All taken" recorded of `slots`, and `omittedSlot` if it left one. */
+export function describeAllTaken(slots: readonly TreatmentSlot[], omittedSlot: TreatmentSlot | undefined): string {
+  const takenNames = formatList(slots.filter(slot => slot !== omittedSlot).map(getSlotName));
+  if (!omittedSlot) return takenNames ? `${takenNames} taken` : 'Nothing was recorded';
+  const omission = `${getSlotName(omittedSlot)} was not recorded. Check its dose on Today.`;
+  return takenNames ? `${takenNames} taken. ${omission}` : omission;
 }

@@ -1,11 +1,16 @@
 import { groupBy } from '../../collection/groupBy';
 import { listDates } from '../../date/listDates';
+import { addDays } from '../../date/localDate';
 import type { DateRange, LocalDate, RecordTime } from '../../date/types';
-import { findOverdueSlot, listSlots } from '../medication/slots';
-import type { IntakeStatus, Medication, MedicationLog, MedicationSlot } from '../medication/types';
+import { getSteroidDay, type SteroidDay } from '../dose/steroidDay';
+import type { SteroidSlot } from '../dose/steroidSlots';
+import type { SteroidRecords } from '../dose/types';
+import { findOverdueSlot, listSlots, listUpcomingSlots } from '../medication/slots';
+import type { IntakeStatus, Medication, MedicationLog, MedicationSlot, Slot } from '../medication/types';
 
 /** The records that decide the treatment days of the range that they were loaded for. */
 export interface TreatmentRecords {
+  steroid: SteroidRecords;
   logs: MedicationLog[];
 }
 
@@ -16,10 +21,10 @@ export interface MedicationTreatmentSlot extends MedicationSlot {
   answerTime: RecordTime | null;
 }
 
-export type TreatmentSlot = MedicationTreatmentSlot;
+export type TreatmentSlot = MedicationTreatmentSlot | (SteroidSlot & { kind: 'steroid' });
 
 export interface TreatmentDay {
-  date: LocalDate;
+  steroid: SteroidDay;
   /** The steroid's slots, then each medication's. */
   slots: TreatmentSlot[];
 }
@@ -29,13 +34,29 @@ function toTreatmentSlot(medication: Medication, slot: MedicationSlot): Medicati
   return { ...slot, kind: 'medication', medication, status: intake?.status ?? 'due', answerTime: intake?.time ?? null };
 }
 
-/** The range form of `getTreatmentDay`. */
-export function listTreatmentDays(records: TreatmentRecords, range: DateRange): TreatmentDay[] {
-  const slotsByDate = groupBy(
-    records.logs.flatMap(log => listSlots(log, range).map(slot => toTreatmentSlot(log.medication, slot))),
-    slot => slot.date,
+function listMedicationSlots({ logs }: TreatmentRecords, range: DateRange): TreatmentSlot[] {
+  return logs.flatMap(log => listSlots(log, range).map(slot => toTreatmentSlot(log.medication, slot)));
+}
+
+function composeDay(steroid: SteroidDay, medicationSlots: readonly TreatmentSlot[] = []): TreatmentDay {
+  return {
+    steroid,
+    slots: [...steroid.slots.map(slot => ({ ...slot, kind: 'steroid' as const })), ...medicationSlots],
+  };
+}
+
+/** Returns the steroid dose of `date`, as recorded, carried and planned, and the slots of every drug with their status. */
+export function getTreatmentDay(records: TreatmentRecords, date: LocalDate): TreatmentDay {
+  return composeDay(
+    getSteroidDay(records.steroid, date),
+    listMedicationSlots(records, { startDate: date, endDate: date }),
   );
-  return listDates(range).map(date => ({ date, slots: slotsByDate.get(date) ?? [] }));
+}
+
+/** Returns `getTreatmentDay` of each date of `range`, in one pass over the intakes. */
+export function listTreatmentDays(records: TreatmentRecords, range: DateRange): TreatmentDay[] {
+  const slotsByDate = groupBy(listMedicationSlots(records, range), slot => slot.date);
+  return listDates(range).map(date => composeDay(getSteroidDay(records.steroid, date), slotsByDate.get(date)));
 }
 
 /** Returns the every-N-weeks slots of earlier days that are still due on `date`. */
@@ -44,4 +65,13 @@ export function listOverdueSlots({ logs }: TreatmentRecords, date: LocalDate): M
     const slot = findOverdueSlot(log, date);
     return slot ? toTreatmentSlot(log.medication, slot) : [];
   });
+}
+
+/** Returns the first `count` open slots of each drug from `today` on. */
+export function listUpcomingDoses({ steroid, logs }: TreatmentRecords, today: LocalDate, count: number): Slot[] {
+  // On alternate days, only every second day may have a slot.
+  const steroidRange = { startDate: today, endDate: addDays(today, 2 * count) };
+  const steroidDays = steroid.doses.length > 0 ? listTreatmentDays({ steroid, logs: [] }, steroidRange) : [];
+  const steroidSlots = steroidDays.flatMap(day => day.slots).filter(slot => slot.status === 'due');
+  return [...steroidSlots.slice(0, count), ...logs.flatMap(log => listUpcomingSlots(log, today, count))];
 }

@@ -5,7 +5,7 @@ import type { LocalDate, LocalTime, RecordTime } from '../../date/types';
 import { getSlotKey } from '../medication/intakes';
 import { isEveningTime, isOvernightTime } from '../medication/overnight';
 import type { Slot } from '../medication/types';
-import { listOverdueSlots, listTreatmentDays, type TreatmentRecords, type TreatmentSlot } from './getTreatmentDay';
+import { getTreatmentDay, listOverdueSlots, type TreatmentRecords, type TreatmentSlot } from './getTreatmentDay';
 
 /** The slots that share one date and time. */
 export interface RoutineGroup extends Slot {
@@ -21,8 +21,8 @@ export function listRoutineGroups(records: TreatmentRecords, today: LocalDate, t
   const isOvernight = isOvernightTime(time);
   const isFromYesterday = (slot: TreatmentSlot): boolean =>
     isOvernight && isEveningTime(slot.time) && !isIntervalSlot(slot);
-  const slots = listTreatmentDays(records, { startDate: isOvernight ? addDays(today, -1) : today, endDate: today })
-    .flatMap(day => day.slots)
+  const slots = (isOvernight ? [addDays(today, -1), today] : [today])
+    .flatMap(date => getTreatmentDay(records, date).slots)
     .filter(slot => (isFromYesterday(slot) ? slot.date < today : slot.date === today));
   return [...groupBy([...listOverdueSlots(records, today), ...slots], getSlotKey)]
     .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))

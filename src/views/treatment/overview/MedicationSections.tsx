@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 
+import type { ListedDrug } from '../../../api/treatment/overview/loadDrugLists';
 import { Button } from '../../../component/form/Button';
 import { Card } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
@@ -10,48 +12,63 @@ import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
+import { describeSteroidSummary, type SteroidSummary } from '../../../utils/treatment/dose/steroidSummary';
 import { describePeriod } from '../../../utils/treatment/medication/describeSchedule';
 import { describeMedicationStatus, getCurrentPeriod } from '../../../utils/treatment/medication/medicationStatus';
 import type { MedicationLog } from '../../../utils/treatment/medication/types';
 
-interface MedicationListProps {
-  logs: readonly MedicationLog[];
+interface DrugListProps {
+  drugs: readonly ListedDrug[];
 }
 
-function MedicationList({ logs }: MedicationListProps): ReactNode {
+function SteroidRow({ summary }: { summary: SteroidSummary }): ReactNode {
+  const { navigate } = useNavigation();
+  const { title, details } = describeSteroidSummary(summary, useToday(), useDateFormatter());
+  return <ListRow icon={Pill} title={title} subtitle={details} onPress={() => navigate('Steroid')} />;
+}
+
+function MedicationRow({ log }: { log: MedicationLog }): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate, formatTime } = useDateFormatter();
   const today = useToday();
+  const { id, name } = log.medication;
+  const regimen = describePeriod(getCurrentPeriod(log, today), formatTime);
+  const status = describeMedicationStatus(log, today, formatDate);
+  return (
+    <ListRow
+      icon={Tablets}
+      title={name}
+      subtitle={regimen}
+      accessibleName={[name, regimen, status].filter(Boolean).join(', ')}
+      onPress={() => navigate('Medication', { medicationId: id })}
+    >
+      <Text variant="secondary">{status}</Text>
+    </ListRow>
+  );
+}
+
+function DrugList({ drugs }: DrugListProps): ReactNode {
   return (
     <PagedListCard
-      items={logs}
+      items={drugs}
       pluralNoun="medications"
-      renderItem={log => {
-        const regimen = describePeriod(getCurrentPeriod(log, today), formatTime);
-        const status = describeMedicationStatus(log, today, formatDate);
-        return (
-          <ListRow
-            key={log.medication.id}
-            icon={Tablets}
-            title={log.medication.name}
-            subtitle={regimen}
-            accessibleName={[log.medication.name, regimen, status].filter(Boolean).join(', ')}
-            onPress={() => navigate('Medication', { medicationId: log.medication.id })}
-          >
-            <Text variant="secondary">{status}</Text>
-          </ListRow>
-        );
-      }}
+      renderItem={drug =>
+        'medication' in drug ? (
+          <MedicationRow key={drug.medication.id} log={drug} />
+        ) : (
+          <SteroidRow key="steroid" summary={drug} />
+        )
+      }
     />
   );
 }
 
-export function CurrentMedicationsSection({ logs }: MedicationListProps): ReactNode {
+export function CurrentMedicationsSection({ drugs, hasSteroid }: DrugListProps & { hasSteroid: boolean }): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Section title="Medications">
-      {logs.length > 0 ? (
-        <MedicationList logs={logs} />
+      {drugs.length > 0 ? (
+        <DrugList drugs={drugs} />
       ) : (
         <Card>
           <Text variant="control" color="textSecondary">
@@ -61,15 +78,18 @@ export function CurrentMedicationsSection({ logs }: MedicationListProps): ReactN
         </Card>
       )}
       <Button variant="secondary" label="Add medication" icon={Plus} onPress={() => navigate('MedicationForm')} />
+      {!hasSteroid && (
+        <Button variant="secondary" label="Add steroid tablets" icon={Plus} onPress={() => navigate('Steroid')} />
+      )}
     </Section>
   );
 }
 
-export function StoppedMedicationsSection({ logs }: MedicationListProps): ReactNode {
-  if (logs.length === 0) return null;
+export function StoppedMedicationsSection({ drugs }: DrugListProps): ReactNode {
+  if (drugs.length === 0) return null;
   return (
     <Section title="Stopped medications">
-      <MedicationList logs={logs} />
+      <DrugList drugs={drugs} />
     </Section>
   );
 }

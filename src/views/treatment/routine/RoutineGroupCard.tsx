@@ -76,7 +76,7 @@ export function RoutineGroupCard({ routine, group, isCollapsible, actions }: Rou
       </Header>
       {rows.map(({ slot, text }) => (
         <SlotRow
-          key={slot.medication.id}
+          key={slot.kind === 'steroid' ? slot.kind : slot.medication.id}
           {...text}
           status={slot.status}
           timeText={timeText}
