@@ -17,6 +17,8 @@ export function createDocumentsFake(system: OperatingSystem) {
     /** The file that the user picks. With null, the user cancels. */
     selection: null as ExternalFile | null,
     isCancellingDelivery: false,
+    /** A failed save resolves with this message. */
+    writeError: null as string | null,
     /** The files that the user saved or shared. */
     deliveredFiles: [] as ExternalFile[],
   };
@@ -52,9 +54,9 @@ export function createDocumentsFake(system: OperatingSystem) {
     saveDocument: chooseDestination,
     async writeDocuments(options: { sourceUris: [string]; copy?: boolean }) {
       const [url] = (isIos ? await chooseDestination(options) : options).sourceUris;
-      deliverFile(url);
+      if (!state.writeError) deliverFile(url);
       if (isIos && !options.copy) fs.rmSync(fileURLToPath(url));
-      return [{ uri: 'content://downloads/saved', name: null, error: null }];
+      return [{ uri: 'content://downloads/saved', name: null, error: state.writeError }];
     },
   };
 

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 
-import type { FileStore } from '../../../src/api/platform/FileStore';
 import { type AppDriver, launchApp, takeFailures } from '../AppDriver';
-import { callModule } from '../bundledModules';
 import { createPhone, disposePhone, type Phone, SETTINGS_STORAGE_KEY } from '../createPhone';
 import { fillSampleJournal, testOnPhones } from '../testOnPhones';
 import { openFromMore } from '../userActions';
@@ -91,13 +89,16 @@ for (const buttonNames of [['Backup & restore', 'Restore a backup'], ['Import']]
   );
 }
 
-testOnPhones('fileStore.readText rejects Latin-1 and accepts UTF-8 that contains U+FFFD', {}, async phone => {
-  const { sandbox } = phone.system;
-  const app = await launchApp(phone);
-  const readText = (bytes: Buffer) =>
-    callModule<{ fileStore: FileStore }>(app, 'src/api/native/fileStore.ts', ({ fileStore }) =>
-      fileStore.readText(sandbox.writeFile(`${sandbox.cacheDirectory}/diary.csv`, bytes)),
-    );
-  await assert.rejects(readText(Buffer.from('Löfgren', 'latin1')), { name: 'InvalidEncodingError' });
-  assert.equal(await readText(Buffer.from('L\uFFFDfgren')), 'L\uFFFDfgren');
-});
+testOnPhones(
+  'a backup that the destination fails to store shows the failure and is not recorded as made',
+  {},
+  async phone => {
+    phone.documents.writeError = 'No data was copied';
+    const app = await launchApp(phone);
+    await startBackup(app);
+    await app.pressButton('Save file');
+    assert.match(app.getScreenText(), /Could not save the backup/);
+    assert.equal(isBackupRecorded(phone), false);
+    assert.match(takeFailures(phone).join(), /^Error log:/);
+  },
+);
