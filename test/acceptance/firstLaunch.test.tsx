@@ -34,3 +34,10 @@ test('the opt-out of first launch shows in Settings, beside the accepted disclai
   await pressButton('Disclaimer');
   expect(screen.getByText('You accepted this on 7 January 2027.')).toBeOnTheScreen();
 });
+
+test('FirstLaunchScreen opens the privacy policy before usage counts start', async () => {
+  await renderApp({ isFirstLaunch: true });
+  await pressButton('I understand');
+  await pressButton('Privacy policy');
+  expect(screen.getByRole('heading', { name: 'Anonymous usage counts' })).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ export const DATA_PATH = [
     'Settings',
     'settings',
     ...visitScreen('Custom symptoms and triggers', 'custom lists'),
+    ...visitScreen('Privacy policy', 'privacy policy'),
     ...visitScreen('Disclaimer', 'disclaimer'),
     ...visitScreen('Credits and licences', 'credits', ...visitDialog('axios', 'licence')),
     ...visitScreen('Error log', 'error log'),

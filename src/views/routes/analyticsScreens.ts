@@ -44,6 +44,7 @@ export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, Ana
   Settings: 'settings',
   CustomLists: 'settings',
   Disclaimer: 'settings',
+  PrivacyPolicy: 'settings',
   Credits: 'settings',
   ErrorLog: 'settings',
   DeleteAllData: 'settings',

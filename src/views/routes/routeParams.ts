@@ -69,6 +69,7 @@ export type RootParams = {
   Settings: undefined;
   CustomLists: undefined;
   Disclaimer: undefined;
+  PrivacyPolicy: undefined;
   Credits: undefined;
   ErrorLog: undefined;
   DeleteAllData: undefined;

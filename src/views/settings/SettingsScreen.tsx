@@ -32,6 +32,7 @@ export function SettingsScreen({ navigation: { goBack, navigate } }: RootScreenP
         <ListCard>
           <AppLockRow />
           <UsageCountsRow />
+          <ListRow title="Privacy policy" onPress={() => navigate('PrivacyPolicy')} />
         </ListCard>
       </Section>
       <Section title="About Firn">

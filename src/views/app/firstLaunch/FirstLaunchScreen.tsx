@@ -5,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { Button } from '../../../component/form/Button';
 import { ListCard } from '../../../component/layout/Card';
 import { GradientScreen } from '../../../component/layout/GradientScreen';
+import { ListRow } from '../../../component/layout/ListRow';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Logo } from '../../../component/theme/Logo';
 import { Text } from '../../../component/theme/Text';
@@ -66,6 +67,7 @@ export function FirstLaunchScreen({ navigation }: RootScreenProps<'FirstLaunch'>
       <DoseUnitField />
       <ListCard>
         <UsageCountsRow />
+        <ListRow title="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
       </ListCard>
       <Button variant="secondary" label="Restore a backup" onPress={() => navigation.navigate('Restore')} />
     </GradientScreen>

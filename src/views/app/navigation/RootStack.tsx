@@ -21,6 +21,7 @@ import { CreditsScreen } from '../../settings/credits/CreditsScreen';
 import { DeleteAllDataScreen } from '../../settings/deletion/DeleteAllDataScreen';
 import { ErrorLogScreen } from '../../settings/diagnostics/ErrorLogScreen';
 import { DisclaimerScreen } from '../../settings/disclaimer/DisclaimerScreen';
+import { PrivacyPolicyScreen } from '../../settings/privacy/PrivacyPolicyScreen';
 import { SettingsScreen } from '../../settings/SettingsScreen';
 import { useSettings } from '../../settings/useSettings';
 import { CourseFormScreen } from '../../treatment/course/CourseFormScreen';
@@ -124,6 +125,11 @@ export function RootStack(): ReactNode {
         </>
       )}
       <Stack.Screen name="Restore" navigationKey={String(isFirstLaunch)} component={RestoreScreen} />
+      <Stack.Screen
+        name="PrivacyPolicy"
+        navigationKey={String(isFirstLaunch)}
+        getComponent={() => PrivacyPolicyScreen}
+      />
     </Stack.Navigator>
   );
 }
