@@ -2,12 +2,14 @@ import { loadSampleJournal } from '../../dev/sample/loadSampleJournal';
 import { saveProfile } from '../../src/api/care/profile/profileRepository';
 import { testMeasureRepository } from '../../src/api/care/testResult/testResultRepository';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../src/api/files/paths';
+import { saveMapping, saveMatches } from '../../src/api/import/choiceRepository';
 import type { JournalContext } from '../../src/api/JournalContext';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import { triggerRepository } from '../../src/api/logging/catalog/triggerRepository';
 import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
 import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
 import { handleWatchMessages } from '../../src/api/watch/handleWatchMessages';
+import { hashName } from '../../src/utils/import/plan/importIds';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
 import type { Photo } from '../../src/utils/logging/photo/types';
 import { createId } from '../../src/utils/record/createId';
@@ -52,6 +54,23 @@ export async function fillJournal(context: JournalContext, entryCount = 90): Pro
   await deleteEntry(context, deletedEntry.id);
 
   await saveProfile(context.database, { name: DISTINCTIVE_TEXT }, context.clock.getNow());
+  await saveMatches(
+    context.database,
+    [{ nameHash: hashName('entry', 'Earache'), symptomId: symptom.id, organIds: ['sinuses'] }],
+    1,
+  );
+  await saveMapping(
+    context.database,
+    {
+      headerKeys: [DISTINCTIVE_TEXT],
+      columnRoles: [],
+      scale: '1-5',
+      hasNames: null,
+      steroidDrugs: [],
+      symptomGroups: [],
+    },
+    1,
+  );
   await handleWatchMessages(context, [
     { uuid: createId(), kind: 'fatigue', value: 3, at: '2026-03-04T09:00:00+01:00' },
     { uuid: createId(), kind: DISTINCTIVE_TEXT },

@@ -60,7 +60,7 @@ test('History skips none of more imported rows than its cache holds, in either d
   await openApp(page, { sample: 0 });
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Import' }).click();
-  await chooseFiles(page, () => page.getByRole('button', { name: 'Choose a CSV file' }).click(), {
+  await chooseFiles(page, () => page.getByRole('button', { name: 'Choose a file' }).click(), {
     name: 'diary.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(['Date;Cough;Notes', ...lines].join('\r\n')),

@@ -82,6 +82,8 @@ export const JOURNAL_TABLES: readonly string[] = [
   ...METADATA_TABLES,
   ...CATALOG_TABLES,
   'catalog_alias',
+  'import_match',
+  'import_mapping',
   ...RECORD_TABLES.flatMap(({ name, children = [] }) => [name, ...children.map(child => child.name)]),
   ...DEVICE_LOCAL_TABLES,
 ];

@@ -1,122 +1,122 @@
 import { groupBy } from '../../utils/collection/groupBy';
-import { getImportIdPrefix } from '../../utils/import/importIds';
-import { matchOccurrences, type RowContent, type StoredOccurrence } from '../../utils/import/matchOccurrences';
-import { parseDiary } from '../../utils/import/parseDiary';
-import type {
-  ImportMapping,
-  ImportPlan,
-  ImportTable,
-  ParsedDiary,
-  ParsedDose,
-  ParsedEntry,
-  ParsedRecord,
-} from '../../utils/import/types';
+import type { LocalDate } from '../../utils/date/types';
+import { getDrugWords } from '../../utils/import/mapping/parseSteroidName';
+import { getDatePrefix, hashName, parseImportId } from '../../utils/import/plan/importIds';
+import { ImportPlanner, type StoredRecord } from '../../utils/import/plan/ImportPlanner';
+import { hashNotes, NOTES_END_LENGTH } from '../../utils/import/plan/matchOccurrences';
+import { mapNameHashes } from '../../utils/import/plan/symptomMatches';
+import type { ImportAnalysis, ImportPlan, SymptomMatches } from '../../utils/import/plan/types';
+import { createTimeSlicer } from '../../utils/import/timeSlices';
 import { processInBatches } from '../../utils/task/processInBatches';
 import { createSubtask, type TaskOptions } from '../../utils/task/task';
+import { STEROID_DRUGS } from '../../utils/treatment/dose/steroidDrugs';
 import type { SqlExecutor } from '../database/Database';
-import type { JournalContext } from '../JournalContext';
+import { NAME_HASH_EXPRESSION } from './analyzeImport';
 
-interface ImportTarget<Value> {
-  table: string;
-  contentColumns: string;
-  getContent(record: Value): RowContent;
-}
+const ENTRIES_PER_QUERY = 500;
 
-const ENTRY_TARGET: ImportTarget<ParsedEntry> = {
-  table: 'symptom_entry',
-  contentColumns: 'severity AS value, notes',
-  getContent: ({ severity, notes }) => ({ value: severity, notes }),
+const CONTENT_COLUMNS = {
+  symptom_entry: `severity AS value, sleep_quality, iif(length(notes) > ${2 * NOTES_END_LENGTH},
+    substr(notes, 1, ${NOTES_END_LENGTH}) || substr(notes, -${NOTES_END_LENGTH}), notes) AS notes`,
+  steroid_dose: `dose_mg AS value, NULL AS sleep_quality, '' AS notes`,
 };
 
-const DOSE_TARGET: ImportTarget<ParsedDose> = {
-  table: 'steroid_dose',
-  contentColumns: `dose_mg AS value, '' AS notes`,
-  getContent: ({ doseMg }) => ({ value: doseMg, notes: '' }),
-};
+type StoredRow = Pick<StoredRecord, 'id' | 'value' | 'state'> & { sleep_quality: number | null; notes: string };
 
-const SKIP_REASONS = {
-  deleted: 'You imported this before and then deleted it.',
-  different: 'You imported this before with a different value or note, which stays. You can edit it in History.',
-  dayHasDose: 'This day keeps the steroid dose that is already in your journal.',
-};
-
-/** Returns the records and tombstones whose id starts with one of `prefixes`. An undone import's are left out. */
-function listStoredOccurrences(
+/** Returns, by source date, the imported records and tombstones of the given names. An undone import's are left out. */
+async function loadStoredRecords(
   executor: SqlExecutor,
-  { table, contentColumns }: ImportTarget<never>,
-  prefixes: string[],
-): Promise<StoredOccurrence[]> {
-  const hasPrefix = `stored.id BETWEEN prefix.value AND prefix.value || 'g'`;
-  const prefixesJson = JSON.stringify(prefixes);
-  return executor.queryRows(
-    `SELECT stored.id, ${contentColumns}, iif(updated_at, 'edited', 'unedited') AS state
-       FROM json_each(?) AS prefix CROSS JOIN ${table} AS stored ON ${hasPrefix}
-     UNION ALL SELECT stored.id, NULL, '', 'deleted'
-       FROM json_each(?) AS prefix CROSS JOIN tombstone AS stored ON ${hasPrefix} AND NOT is_undone_import`,
-    [prefixesJson, prefixesJson],
+  table: keyof typeof CONTENT_COLUMNS,
+  sourceDates: readonly LocalDate[],
+  nameIndexesByHash: ReadonlyMap<string, number>,
+): Promise<Map<LocalDate, StoredRecord[]>> {
+  const condition = `stored.id BETWEEN prefix.value AND prefix.value || 'g'
+    AND ${NAME_HASH_EXPRESSION} IN (SELECT value FROM json_each(?))`;
+  const parameters = [JSON.stringify(sourceDates.map(getDatePrefix)), JSON.stringify([...nameIndexesByHash.keys()])];
+  const rows = await executor.queryRows<StoredRow>(
+    `SELECT stored.id, ${CONTENT_COLUMNS[table]}, iif(updated_at, 'edited', 'unedited') AS state
+       FROM json_each(?) AS prefix CROSS JOIN ${table} AS stored ON ${condition}
+     UNION ALL SELECT stored.id, NULL, NULL, '', 'deleted'
+       FROM json_each(?) AS prefix CROSS JOIN tombstone AS stored ON ${condition} AND NOT is_undone_import`,
+    [...parameters, ...parameters],
   );
+  const records = rows.map(({ id, value, state, notes, sleep_quality: sleepQuality }) => {
+    const { sourceDate, timeNumber, nameHash } = parseImportId(id);
+    const nameIndex = nameIndexesByHash.get(nameHash) ?? 0;
+    return {
+      id,
+      sourceDate,
+      timeNumber,
+      nameIndex,
+      value,
+      state,
+      notesHash: hashNotes(notes),
+      hasSleepQuality: sleepQuality !== null,
+    };
+  });
+  return groupBy(records, record => record.sourceDate);
 }
 
-/** Removes from `diary` the records that the journal has or once had, and the doses of days that have a dose. */
-export async function excludeStoredRecords(
+async function planEntries(
   executor: SqlExecutor,
-  diary: ParsedDiary,
+  planner: ImportPlanner,
+  analysis: ImportAnalysis,
+  corrections: SymptomMatches,
   task: TaskOptions,
-): Promise<ImportPlan> {
-  const skippedRows = [...diary.skippedRows];
-  let existingRecordCount = 0;
-
-  async function selectNewRecords<Value extends ParsedRecord>(
-    kind: ImportTarget<Value>,
-    records: Value[],
-    subtask: TaskOptions,
-  ): Promise<Value[]> {
-    const newRecords: Value[] = [];
-    await processInBatches([...groupBy(records, record => getImportIdPrefix(record.id))], subtask, async groups => {
-      const occurrences = await listStoredOccurrences(
-        executor,
-        kind,
-        groups.map(([prefix]) => prefix),
-      );
-      const occurrencesByPrefix = groupBy(occurrences, stored => getImportIdPrefix(stored.id));
-      for (const [prefix, group] of groups) {
-        for (const { record, status } of matchOccurrences(
-          group,
-          occurrencesByPrefix.get(prefix) ?? [],
-          kind.getContent,
-        )) {
-          if (status === 'new') newRecords.push(record);
-          else if (status === 'existing') existingRecordCount += 1;
-          else skippedRows.push({ lineNumber: record.lineNumber, reason: SKIP_REASONS[status] });
-        }
-      }
-    });
-    return newRecords;
+): Promise<void> {
+  const { entries } = analysis.diary;
+  const nameIndexesByHash = mapNameHashes(analysis, corrections);
+  const { isExpired, yieldSlice } = createTimeSlicer(task);
+  const sourceDates = entries.listSourceDates();
+  const batchDates: LocalDate[] = [];
+  let batchEntryCount = 0;
+  for (const [index, sourceDate] of sourceDates.entries()) {
+    batchDates.push(sourceDate);
+    batchEntryCount += entries.countEntries(sourceDate);
+    if (batchEntryCount < ENTRIES_PER_QUERY && index < sourceDates.length - 1) continue;
+    const storedRecords = await loadStoredRecords(executor, 'symptom_entry', batchDates, nameIndexesByHash);
+    for (const date of batchDates.splice(0)) {
+      if (isExpired()) await yieldSlice(index / sourceDates.length);
+      planner.planEntries(date, storedRecords.get(date) ?? []);
+    }
+    batchEntryCount = 0;
   }
-
-  const entries = await selectNewRecords(ENTRY_TARGET, diary.entries, createSubtask(task, 0, 0.9));
-  const newDoses = await selectNewRecords(DOSE_TARGET, diary.doses, createSubtask(task, 0.9, 1));
-  const doseDays = await executor.queryRows<{ local_date: string }>('SELECT DISTINCT local_date FROM steroid_dose');
-  const datesWithDose = new Set(doseDays.map(row => row.local_date));
-  for (const { lineNumber, time } of newDoses) {
-    if (datesWithDose.has(time.localDate)) skippedRows.push({ lineNumber, reason: SKIP_REASONS.dayHasDose });
-  }
-  return {
-    diary,
-    entries,
-    doses: newDoses.filter(dose => !datesWithDose.has(dose.time.localDate)),
-    skippedRows: skippedRows.sort((left, right) => left.lineNumber - right.lineNumber),
-    existingRecordCount,
-  };
 }
 
-/** Returns what importing `table` would add, without storing anything. */
+async function planDoses(
+  executor: SqlExecutor,
+  planner: ImportPlanner,
+  { diary }: ImportAnalysis,
+  task: TaskOptions,
+): Promise<void> {
+  // A day has one dose, whichever drug an earlier import gave it.
+  const drugs = [...STEROID_DRUGS, 'steroid', ...[...diary.uncertainSteroidNames.keys()].map(getDrugWords)];
+  const nameIndexesByHash = new Map(drugs.map(drug => [hashName('dose', drug), 0]));
+  await processInBatches([...groupBy(diary.doses, dose => dose.sourceDate)], task, async groups => {
+    const storedRecords = await loadStoredRecords(
+      executor,
+      'steroid_dose',
+      groups.map(([date]) => date),
+      nameIndexesByHash,
+    );
+    const doseDays = await executor.queryRows<{ local_date: LocalDate }>(
+      'SELECT DISTINCT local_date FROM steroid_dose WHERE local_date IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(groups.flatMap(([, doses]) => doses.map(dose => dose.localDate)))],
+    );
+    const datesWithDose = new Set(doseDays.map(row => row.local_date));
+    for (const [date, doses] of groups) planner.planDoses(doses, storedRecords.get(date) ?? [], datesWithDose);
+  });
+}
+
+/** Returns the records of `analysis` that the journal lacks and never had, except doses of days that have one. */
 export async function planImport(
-  { clock, database }: JournalContext,
-  table: ImportTable,
-  mapping: ImportMapping,
+  executor: SqlExecutor,
+  analysis: ImportAnalysis,
+  corrections: SymptomMatches,
   task: TaskOptions,
 ): Promise<ImportPlan> {
-  const diary = await parseDiary(table, mapping, clock, createSubtask(task, 0, 0.8));
-  return excludeStoredRecords(database, diary, createSubtask(task, 0.8, 1));
+  const planner = new ImportPlanner(analysis);
+  await planEntries(executor, planner, analysis, corrections, createSubtask(task, 0, 0.9));
+  await planDoses(executor, planner, analysis, createSubtask(task, 0.9, 1));
+  return planner.getPlan();
 }

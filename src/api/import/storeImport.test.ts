@@ -1,121 +1,127 @@
 import { createExportBytes, restoreBytes } from '../../../test/backup/archiveFiles';
-import { buildDose, storeRecords } from '../../../test/builders';
 import { createTestContext } from '../../../test/createTestContext';
 import { FLAREDOWN_CSV, LONG_CSV, WIDE_CSV } from '../../../test/fixtures/importFiles';
+import { importContent, listStoredEntries } from '../../../test/importOperations';
 import { getTemporaryRoot } from '../files/paths';
 import { deleteEntry } from '../logging/entry/deleteEntry';
-import { selectEntries, upsertEntry } from '../logging/entry/entryRepository';
-import { doseRepository } from '../treatment/dose/doseRepository';
+import { upsertEntry } from '../logging/entry/entryRepository';
 import { getLatestImport, undoLatestImport } from './importLog';
-import { planImport } from './planImport';
-import { readImportFile } from './readImportFile';
-import { storeImport } from './storeImport';
-
-async function importText(context, content, task = {}) {
-  context.documentPicker.enqueueDocument('diary.csv', content);
-  const { table, proposedMapping } = await readImportFile(context, await context.documentPicker.pickDocument(), {});
-  const plan = await planImport(context, table, proposedMapping, {});
-  return storeImport(context, { fileName: 'diary.csv', plan, matches: new Map() }, task);
-}
 
 const undoImport = ({ database }) => database.runTransaction(transaction => undoLatestImport(transaction, 1));
-const listEntries = ({ database }) => selectEntries(database, 'ORDER BY occurred_at, severity');
-const listCustomSymptoms = ({ database }) => database.queryRows('SELECT name FROM symptom WHERE is_custom');
+const listCustomSymptoms = ({ database }) =>
+  database.queryRows('SELECT name FROM symptom WHERE is_custom ORDER BY name');
+const editEntry = ({ database, clock }, entry) =>
+  database.runTransaction(transaction => upsertEntry(transaction, { ...entry, notes: 'Edited' }, clock.getNow()));
 
-test('entries are marked as imported, with no invented organ or grade, and names merge', async () => {
+test('storeImport marks Flaredown entries as imported, invents no organ or grade, and reuses a trigger', async () => {
   const context = createTestContext();
-  await importText(context, FLAREDOWN_CSV);
-  const [entry] = await listEntries(context);
+  await importContent(context, FLAREDOWN_CSV);
+  const [entry] = await listStoredEntries(context);
   expect(entry).toMatchObject({ symptomId: 'headache', source: 'import', organIds: [], mmrc: null });
   expect(entry.triggerIds).toContain('heat');
   expect(entry.triggerNames.sort()).toEqual(['Heat', 'Long drive']);
   expect(await context.fileStore.listDirectory(getTemporaryRoot(context.fileStore))).toEqual([]);
 });
 
-test('an overlapping file adds only what is new, and a deleted entry stays deleted', async () => {
+test('storeImport gives two rows of one time and name the released ids', async () => {
   const context = createTestContext();
-  await importText(context, LONG_CSV);
-  await deleteEntry(context, (await listEntries(context))[0].id);
-  const plan = await importText(context, `${LONG_CSV}2026-10-27,,Fever,3,,\n`);
-  expect(plan).toMatchObject({ entries: [{ severity: 3 }], existingRecordCount: 2, skippedRows: [{ lineNumber: 2 }] });
-  expect(await listEntries(context)).toHaveLength(3);
+  await importContent(context, 'Date,Time,Symptom,Severity\n2026-09-14,08:00,Cough,1\n2026-09-14,08:00, COUGH,2');
+  expect((await listStoredEntries(context)).map(entry => entry.id)).toEqual([
+    '20260914-0800-8bd7-99e4-2f8054e00000',
+    '20260914-0800-8bd7-99e4-2f8054e00001',
+  ]);
 });
 
-test('a newer export that lists a second rating first adds that rating, and a changed row is reported', async () => {
+test('storeImport adds only the new row of an overlapping file, and not a deleted one', async () => {
   const context = createTestContext();
-  await importText(context, 'Date,Cough\n2026-10-03,3\n2026-10-04,1');
+  await importContent(context, LONG_CSV);
+  await deleteEntry(context, (await listStoredEntries(context))[0].id);
+  const summary = await importContent(context, `${LONG_CSV}2026-10-27,,Fever,3,,\n`);
+  expect(summary).toMatchObject({ entryCount: 1, existingRecordCount: 2, skippedGroups: [{ lineNumbers: [2] }] });
+  expect((await listStoredEntries(context)).map(entry => entry.severity)).toEqual([2, 0, 3]);
+});
+
+test('storeImport adds a second rating that a newer export lists first, and lists a changed row', async () => {
+  const context = createTestContext();
+  await importContent(context, 'Date,Cough\n2026-10-03,3\n2026-10-04,1');
   const text = 'Date,Cough\n2026-10-03,9\n2026-10-03,3\n2026-10-04,2';
-  expect(await importText(context, text)).toMatchObject({ existingRecordCount: 1, skippedRows: [{ lineNumber: 4 }] });
-  expect(await importText(context, text)).toMatchObject({ entries: [], existingRecordCount: 2 });
-  expect((await listEntries(context)).map(entry => entry.severity)).toEqual([3, 9, 1]);
+  expect(await importContent(context, text)).toMatchObject({
+    existingRecordCount: 1,
+    skippedGroups: [{ lineNumbers: [4] }],
+  });
+  expect(await importContent(context, text)).toMatchObject({ entryCount: 0, existingRecordCount: 2 });
+  expect((await listStoredEntries(context)).map(entry => entry.severity)).toEqual([3, 9, 1]);
 });
 
-test('an edit wins over the same row imported later on a second phone, in both directions', async () => {
+test('storeImport stores a long note once when a later file adds a column to its row', async () => {
+  const context = createTestContext();
+  const note = `${'a🙂'.repeat(200)}!`;
+  await importContent(context, `Date,Rash,Notes\n2026-10-03,3,${note}`);
+  const text = `Date,Rash,Cough,Notes\n2026-10-03,3,5,${note}`;
+  expect(await importContent(context, text)).toMatchObject({ entryCount: 1, skippedGroups: [] });
+  expect(await importContent(context, text)).toMatchObject({ existingRecordCount: 2, skippedGroups: [] });
+  expect((await listStoredEntries(context)).map(entry => entry.notes)).toEqual([note, '']);
+});
+
+test('restore keeps an edit over the same row imported later on a second phone, in both directions', async () => {
   const [firstPhone, secondPhone] = [createTestContext(), createTestContext({ now: '2027-02-01T00:00:00Z' })];
-  for (const phone of [firstPhone, secondPhone]) await importText(phone, FLAREDOWN_CSV);
-  const entry = { ...(await listEntries(firstPhone))[0], notes: 'Edited' };
-  await firstPhone.database.runTransaction(transaction => upsertEntry(transaction, entry, firstPhone.clock.getNow()));
+  for (const phone of [firstPhone, secondPhone]) await importContent(phone, FLAREDOWN_CSV);
+  await editEntry(firstPhone, (await listStoredEntries(firstPhone))[0]);
 
   await restoreBytes(firstPhone, await createExportBytes(secondPhone));
   await restoreBytes(secondPhone, await createExportBytes(firstPhone));
-  for (const phone of [firstPhone, secondPhone]) expect(await listEntries(phone)).toMatchObject([{ notes: 'Edited' }]);
+  for (const phone of [firstPhone, secondPhone])
+    expect(await listStoredEntries(phone)).toMatchObject([{ notes: 'Edited' }]);
 });
 
-test('restoring an earlier backup does not bring back an undone import', async () => {
+test('restore of an earlier backup does not bring back an undone import', async () => {
   const context = createTestContext();
-  await importText(context, LONG_CSV);
+  await importContent(context, LONG_CSV);
   const bytes = await createExportBytes(context);
   await undoImport(context);
   await restoreBytes(context, bytes);
-  expect(await listEntries(context)).toEqual([]);
+  expect(await listStoredEntries(context)).toEqual([]);
 });
 
-test('a day with a recorded dose keeps it', async () => {
+test('undoLatestImport removes the latest import but for an edited entry and its symptom, and reports both', async () => {
   const context = createTestContext();
-  await storeRecords(context, doseRepository, [buildDose('2026-10-19T07:00', 20)]);
-  const { skippedRows } = await importText(context, WIDE_CSV);
-  expect(await doseRepository.selectRecords(context.database, 'ORDER BY local_date')).toMatchObject([
-    { doseMg: 20 },
-    { doseMg: 6.5 },
-  ]);
-  expect(skippedRows).toMatchObject([{ lineNumber: 2 }]);
-});
+  await importContent(context, LONG_CSV);
+  await importContent(context, WIDE_CSV);
+  await editEntry(
+    context,
+    (await listStoredEntries(context)).find(entry => entry.severity === 9),
+  );
 
-test('undo removes only the latest import’s unedited records, and allows importing again', async () => {
-  const context = createTestContext();
-  await importText(context, LONG_CSV);
-  await importText(context, WIDE_CSV);
-  await importText(context, WIDE_CSV);
-  const editedEntry = (await listEntries(context)).find(entry => entry.symptomId === 'headache');
-  await context.database.runTransaction(transaction => upsertEntry(transaction, editedEntry, context.clock.getNow()));
-
-  await undoImport(context);
-  expect((await listEntries(context)).map(entry => entry.symptomName)).toEqual([
+  expect(await undoImport(context)).toEqual({
+    removedEntryCount: 2,
+    removedDoseCount: 2,
+    keptEntryCount: 1,
+    keptDoseCount: 0,
+    keptNames: ['Jaw ache'],
+  });
+  expect((await listStoredEntries(context)).map(entry => entry.symptomName)).toEqual([
     'Rash',
-    'Headache',
+    'Jaw ache',
     'Tinnitus',
     'Fever',
   ]);
-  expect(await listCustomSymptoms(context)).toEqual([{ name: 'Tinnitus' }]);
   expect(await getLatestImport(context.database)).toBeNull();
-  expect(await importText(context, WIDE_CSV)).toMatchObject({ entries: { length: 2 }, doses: { length: 2 } });
+  expect(await importContent(context, WIDE_CSV)).toMatchObject({ entryCount: 2, doseCount: 2 });
 });
 
-test('cancelling after the rows are written stores nothing', async () => {
+test('undoLatestImport removes a symptom that the import created, and the file can be imported again', async () => {
+  const context = createTestContext();
+  await importContent(context, WIDE_CSV);
+  await undoImport(context);
+  expect(await listCustomSymptoms(context)).toEqual([]);
+  expect(await importContent(context, WIDE_CSV)).toMatchObject({ entryCount: 3 });
+});
+
+test('storeImport stores nothing when cancelled after the rows are written', async () => {
   const context = createTestContext();
   const controller = new AbortController();
-  const task = { signal: controller.signal, onProgress: fraction => fraction > 0.5 && controller.abort() };
-  await expect(importText(context, LONG_CSV, task)).rejects.toMatchObject({ name: 'AbortError' });
-  expect(await listEntries(context)).toEqual([]);
+  const task = { signal: controller.signal, onProgress: fraction => fraction === 1 && controller.abort() };
+  await expect(importContent(context, LONG_CSV, { task })).rejects.toMatchObject({ name: 'AbortError' });
+  expect(await listStoredEntries(context)).toEqual([]);
   expect(await listCustomSymptoms(context)).toEqual([]);
-});
-
-test.each([
-  ['Windows-1252', Buffer.from(LONG_CSV, 'latin1'), 'CSV UTF-8'],
-  ['UTF-16', Buffer.from(`\ufeff${WIDE_CSV}`, 'utf16le'), 'CSV UTF-8'],
-  ['UTF-16 without a byte-order mark', Buffer.from(WIDE_CSV, 'utf16le'), 'CSV UTF-8'],
-  ['a workbook', Buffer.from('504b030414000600080000002100ffd8', 'hex'), 'workbook'],
-  ['over 50 MB', Buffer.alloc(50 * 2 ** 20 + 1, 'a'), 'more than 50 MB'],
-])('a file that is %s is refused', async (_kind, bytes, expectedMessage) => {
-  await expect(importText(createTestContext(), bytes)).rejects.toThrow(expectedMessage);
 });

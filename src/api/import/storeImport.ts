@@ -1,15 +1,21 @@
-import { getToday } from '../../utils/date/recordTime';
+import { getToday, resolveRecordTime } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
 import { memoizeParser } from '../../utils/import/cellText';
-import { getSymptomMatch } from '../../utils/import/summarizePlan';
-import type { ImportPlan, ParsedEntry, SymptomMatches } from '../../utils/import/types';
+import { ImportRefusedError } from '../../utils/import/importLimits';
+import { toStoredMapping } from '../../utils/import/mapping/storedMapping';
+import type { ImportMapping } from '../../utils/import/mapping/types';
+import { forEachEntryBatch, type PlannedEntry } from '../../utils/import/plan/forEachEntryBatch';
+import { listQuestions } from '../../utils/import/plan/importQuestions';
+import { getSymptomMatch } from '../../utils/import/plan/symptomMatches';
+import type { ImportAnalysis, ImportPlan, ImportSummary, SymptomMatches } from '../../utils/import/plan/types';
+import { mapInSlices } from '../../utils/import/timeSlices';
 import { createEmptyDetails } from '../../utils/logging/entry/createEmptyDetails';
 import type { OrganId } from '../../utils/logging/entry/organs';
 import type { SymptomEntry } from '../../utils/logging/entry/types';
-import { createId } from '../../utils/record/createId';
+import { createCustomItem } from '../../utils/record/catalogNames';
 import type { CatalogItem } from '../../utils/record/types';
 import { processInBatches } from '../../utils/task/processInBatches';
-import { createSubtask, type TaskOptions } from '../../utils/task/task';
+import { createSubtask, reportProgress, type TaskOptions } from '../../utils/task/task';
 import { capitalizeFirstLetter } from '../../utils/text/format';
 import { getNameKey } from '../../utils/text/names';
 import { DOSE_DEFAULTS } from '../../utils/treatment/dose/createDose';
@@ -20,50 +26,95 @@ import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { triggerRepository } from '../logging/catalog/triggerRepository';
 import { insertEntries } from '../logging/entry/entryRepository';
 import { doseRepository } from '../treatment/dose/doseRepository';
+import { saveMapping, saveMatches } from './choiceRepository';
 import { beginImportLog, logImportedRecords } from './importLog';
-import { excludeStoredRecords } from './planImport';
+import { planImport } from './planImport';
+
+/** The day's last record wins, so a dose recorded in Firn at any hour replaces an imported one. */
+const DOSE_TIME = '00:00';
 
 export interface ImportRequest {
   fileName: string;
-  plan: ImportPlan;
-  matches: SymptomMatches;
+  /** The mapping that the user's choices are stored as changes to. */
+  proposedMapping: ImportMapping;
+  analysis: ImportAnalysis;
+  corrections: SymptomMatches;
 }
 
-/** Returns a function that inserts a batch of entries, after the custom symptoms and triggers that it needs. */
+interface ResolvedMatch {
+  nameHash: string;
+  symptomId: string;
+  organIds: OrganId[];
+}
+
+function mapIdsByNameKey(items: readonly CatalogItem[]): Map<string, string> {
+  return new Map(items.map(({ id, name }) => [getNameKey(name), id]));
+}
+
+function addCustomItem(newItems: CatalogItem[], name: string): string {
+  const item = createCustomItem(capitalizeFirstLetter(name));
+  newItems.push(item);
+  return item.id;
+}
+
+/** Creates the symptoms that new entries need, and remembers every match. Returns the matches by name hash. */
+async function storeMatches(
+  transaction: SqlExecutor,
+  { analysis, corrections }: ImportRequest,
+  { summary }: ImportPlan,
+  now: Instant,
+): Promise<Map<string, ResolvedMatch>> {
+  const symptomIdsByKey = mapIdsByNameKey(await symptomRepository.listItems(transaction));
+  const newSymptoms: CatalogItem[] = [];
+  const matchLists = await mapInSlices(analysis.fileSymptoms, {}, (fileSymptom, nameIndex): ResolvedMatch[] => {
+    const { name, nameHash } = fileSymptom;
+    const match = getSymptomMatch(fileSymptom, corrections);
+    const symptomId = match.symptomId ?? symptomIdsByKey.get(getNameKey(name));
+    if (!symptomId && !summary.entryCountsByName[nameIndex]) return [];
+    return [{ nameHash, symptomId: symptomId ?? addCustomItem(newSymptoms, name), organIds: match.organIds }];
+  });
+  const matches = matchLists.flat();
+  await symptomRepository.insertRecords(
+    transaction,
+    newSymptoms.map(item => ({ ...item, isRespiratory: false })),
+    NEVER_EDITED,
+  );
+  await logImportedRecords(transaction, 'symptom', newSymptoms);
+  await saveMatches(transaction, matches, now);
+  return new Map(matches.map(match => [match.nameHash, match]));
+}
+
+/** Returns a function that inserts a batch of entries, after the custom triggers that it needs. */
 async function createEntryWriter(
   transaction: SqlExecutor,
-  matches: SymptomMatches,
+  matchesByHash: ReadonlyMap<string, ResolvedMatch>,
   now: Instant,
-): Promise<(batch: ParsedEntry[]) => Promise<void>> {
-  const symptoms = await symptomRepository.listItems(transaction);
-  const triggerIdsByKey = new Map(
-    (await triggerRepository.listItems(transaction)).map(({ id, name }) => [getNameKey(name), id]),
-  );
-  const newSymptoms: CatalogItem[] = [];
+): Promise<(batch: PlannedEntry[]) => Promise<void>> {
+  const triggerIdsByKey = mapIdsByNameKey(await triggerRepository.listItems(transaction));
   const newTriggers: CatalogItem[] = [];
-
-  function addCustomItem(newItems: CatalogItem[], name: string): string {
-    const id = createId();
-    newItems.push({ id, name: capitalizeFirstLetter(name), isCustom: true, isHidden: false });
-    return id;
-  }
-  const resolveSymptom = memoizeParser((name): { symptomId: string; organIds: OrganId[] } => {
-    const match = getSymptomMatch(name, symptoms, matches);
-    return { ...match, symptomId: match.symptomId ?? addCustomItem(newSymptoms, name) };
-  });
   const resolveTriggerId = memoizeParser(
     name => triggerIdsByKey.get(getNameKey(name)) ?? addCustomItem(newTriggers, name),
   );
 
-  function toEntry({ id, time, symptomName, severity, organIds, triggerNames, notes }: ParsedEntry): SymptomEntry {
-    const symptom = resolveSymptom(symptomName);
+  function toEntry({
+    id,
+    time,
+    fileSymptom,
+    severity,
+    sleepQuality,
+    organIds,
+    triggerNames,
+    notes,
+  }: PlannedEntry): SymptomEntry {
+    const match = matchesByHash.get(fileSymptom.nameHash) as ResolvedMatch;
     return {
+      ...createEmptyDetails(),
       id,
       time,
-      symptomId: symptom.symptomId,
+      symptomId: match.symptomId,
       severity,
-      ...createEmptyDetails(),
-      organIds: organIds.length > 0 ? organIds : symptom.organIds,
+      sleepQuality,
+      organIds: organIds.length > 0 ? organIds : match.organIds,
       triggerIds: triggerNames.map(resolveTriggerId),
       notes,
       source: 'import',
@@ -72,49 +123,50 @@ async function createEntryWriter(
 
   return async batch => {
     const entries = batch.map(toEntry);
-    await symptomRepository.insertRecords(
-      transaction,
-      newSymptoms.map(item => ({ ...item, isRespiratory: false })),
-      NEVER_EDITED,
-    );
     await triggerRepository.insertRecords(transaction, newTriggers, NEVER_EDITED);
     await insertEntries(transaction, entries, now);
-    await logImportedRecords(transaction, 'symptom', newSymptoms.splice(0));
     await logImportedRecords(transaction, 'symptom_trigger', newTriggers.splice(0));
     await logImportedRecords(transaction, 'symptom_entry', entries);
   };
 }
 
-/** Stores `request.plan` in one transaction, which cancellation rolls back. Returns what was stored. */
-export function storeImport(
+/** Stores the new records of `request` and the user's choices in one transaction, which cancellation rolls back. */
+export async function storeImport(
   { clock, database }: JournalContext,
   request: ImportRequest,
   task: TaskOptions,
-): Promise<ImportPlan> {
+): Promise<ImportSummary> {
+  const { fileName, proposedMapping, analysis, corrections } = request;
+  const { table, mapping } = analysis.diary;
+  const openQuestion = listQuestions(analysis, mapping, corrections).find(question => question.isOpen);
+  if (openQuestion) throw new ImportRefusedError(openQuestion.title);
+
   return database.runTransaction(async transaction => {
     // The journal may have changed since the preview.
-    const plan = await excludeStoredRecords(transaction, request.plan.diary, createSubtask(task, 0, 0.1));
-    const { entries, doses } = plan;
-    if (entries.length + doses.length > 0) {
-      const now = clock.getNow();
-      await beginImportLog(transaction, {
-        fileName: request.fileName,
-        localDate: getToday(clock),
-        entryCount: entries.length,
-        doseCount: doses.length,
-      });
-      await doseRepository.insertRecords(
-        transaction,
-        doses.map(dose => ({ ...DOSE_DEFAULTS, ...dose, alternateDoseMg: null, source: 'import' })),
-        now,
-      );
+    const plan = await planImport(transaction, analysis, corrections, createSubtask(task, 0, 0.1));
+    const { entryCount, doseCount } = plan.summary;
+    if (entryCount + doseCount === 0) return plan.summary;
+
+    const now = clock.getNow();
+    await beginImportLog(transaction, { fileName, localDate: getToday(clock), entryCount, doseCount });
+    await saveMapping(transaction, toStoredMapping(table.headers, proposedMapping, mapping), now);
+    await processInBatches(plan.doses, createSubtask(task, 0.1, 0.15), async batch => {
+      const doses = batch.map(({ id, localDate, drug, doseMg, isContinuationUnknown }) => ({
+        ...DOSE_DEFAULTS,
+        id,
+        time: resolveRecordTime(localDate, DOSE_TIME, clock),
+        drug,
+        doseMg,
+        alternateDoseMg: null,
+        isContinuationUnknown,
+        source: 'import' as const,
+      }));
+      await doseRepository.insertRecords(transaction, doses, now);
       await logImportedRecords(transaction, 'steroid_dose', doses);
-      await processInBatches(
-        entries,
-        createSubtask(task, 0.1, 1),
-        await createEntryWriter(transaction, request.matches, now),
-      );
-    }
-    return plan;
+    });
+    const writeEntries = await createEntryWriter(transaction, await storeMatches(transaction, request, plan, now), now);
+    await forEachEntryBatch(analysis, plan, createSubtask(task, 0.15, 0.99), writeEntries);
+    await reportProgress(task, 1);
+    return plan.summary;
   });
 }

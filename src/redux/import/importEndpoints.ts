@@ -1,11 +1,11 @@
 import { getLatestImport, undoLatestImport } from '../../api/import/importLog';
-import type { LatestImport } from '../../utils/import/types';
+import type { LatestImport, UndoResult } from '../../utils/import/plan/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const importApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getLatestImport: build.query<LatestImport | null, void>(defineQuery(({ database }) => getLatestImport(database))),
-    undoImport: build.mutation<void, void>(
+    undoImport: build.mutation<UndoResult, void>(
       defineTransaction((transaction, _argument, now) => undoLatestImport(transaction, now)),
     ),
   }),

@@ -6,15 +6,34 @@ import { RadioList } from '../../component/form/RadioList';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
-import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole, getColumnTitle } from '../../utils/import/columnRoles';
+import { Text } from '../../component/theme/Text';
+import { quoteCell } from '../../utils/import/cellText';
+import {
+  assignColumnRole,
+  COLUMN_ROLE_LABELS,
+  type ColumnRole,
+  getColumnTitle,
+} from '../../utils/import/mapping/columnRoles';
+import type { ImportTable } from '../../utils/import/table/types';
+
+const EXAMPLE_COUNT = 3;
 
 interface ColumnsSectionProps {
-  headers: string[];
+  table: ImportTable;
   columnRoles: ColumnRole[];
   onChange(columnRoles: ColumnRole[]): void;
 }
 
-export function ColumnsSection({ headers, columnRoles, onChange }: ColumnsSectionProps): ReactNode {
+function describeSamples(samples: readonly string[]): string {
+  const examples = [...new Set(samples)].slice(0, EXAMPLE_COUNT).map(quoteCell);
+  return examples.length > 0 ? `For example: ${examples.join(', ')}` : 'This column is empty.';
+}
+
+export function ColumnsSection({
+  table: { headers, columnSamples },
+  columnRoles,
+  onChange,
+}: ColumnsSectionProps): ReactNode {
   const columns = columnRoles.map((role, index) => ({ role, index, title: getColumnTitle(headers[index], index) }));
   const [editedColumn, setEditedColumn] = useState<(typeof columns)[number] | null>(null);
   return (
@@ -33,6 +52,7 @@ export function ColumnsSection({ headers, columnRoles, onChange }: ColumnsSectio
       />
       {editedColumn && (
         <Dialog title={`What is in “${editedColumn.title}”?`} onClose={() => setEditedColumn(null)}>
+          <Text variant="secondary">{describeSamples(columnSamples[editedColumn.index] ?? [])}</Text>
           <RadioList
             label="Column content"
             options={createOptions(COLUMN_ROLE_LABELS)}

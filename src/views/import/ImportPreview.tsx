@@ -1,57 +1,81 @@
 import { type ReactNode, useState } from 'react';
 
-import type { ImportFile } from '../../api/import/readImportFile';
+import type { ImportSheet } from '../../api/import/readImportFile';
+import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { Notice } from '../../component/feedback/Notice';
 import { ProgressBar } from '../../component/feedback/ProgressDialog';
 import { Button } from '../../component/form/Button';
 import { RadioChips } from '../../component/form/ChipGroup';
 import { Field } from '../../component/form/Field';
-import { type DescribedOption, RadioList } from '../../component/form/RadioList';
 import { Screen } from '../../component/layout/Screen';
+import { Text } from '../../component/theme/Text';
 import { useAppDispatch } from '../../redux/hooks';
 import { confirmImport } from '../../redux/import/importTasks';
 import { trackEvent } from '../../redux/settings/analytics';
-import { AmbiguousDateOrderError, describeImportError } from '../../utils/import/importLimits';
-import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/ratingScales';
-import type { DateOrder, ImportPlan, SymptomMatches } from '../../utils/import/types';
+import { describeImportError } from '../../utils/import/importLimits';
+import { describeScaleMapping, formatScale, RATING_SCALE_IDS } from '../../utils/import/mapping/ratingScales';
+import type { ImportMapping } from '../../utils/import/mapping/types';
+import { listQuestions } from '../../utils/import/plan/importQuestions';
+import type { ImportAnalysis, ImportSummary, SymptomMatches } from '../../utils/import/plan/types';
+import { formatCount } from '../../utils/text/format';
 import { useCloseGuard } from '../hooks/useCloseGuard';
 import { useTask } from '../hooks/useTask';
 import { ColumnsSection } from './ColumnsSection';
 import { PlanSummary } from './PlanSummary';
+import { QuestionSection } from './QuestionSection';
 import { SkippedRowsSection } from './SkippedRowsSection';
 import { SymptomMatchesSection } from './SymptomMatchesSection';
-import { useImportPlan } from './useImportPlan';
-
-const DATE_ORDER_OPTIONS: DescribedOption<DateOrder>[] = [
-  { value: 'day-first', label: 'Day first', description: '01/03 is 1 March' },
-  { value: 'month-first', label: 'Month first', description: '01/03 is January 3' },
-  { value: 'year-first', label: 'Year first', description: '26/03/01 is 1 March 2026' },
-];
+import { useImportPreview } from './useImportPreview';
 
 const SCALE_OPTIONS = RATING_SCALE_IDS.map(value => ({ value, label: formatScale(value) }));
 
 interface ImportPreviewProps {
-  file: ImportFile;
+  /** With the sheet's name, if the file has several. */
+  fileName: string;
+  sheet: ImportSheet;
+  initialMapping: ImportMapping;
   onCancel(): void;
-  onImported(plan: ImportPlan): void;
+  onImported(summary: ImportSummary): void;
 }
 
-export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps): ReactNode {
+export function ImportPreview({
+  fileName,
+  sheet: { table, proposedMapping },
+  initialMapping,
+  onCancel,
+  onImported,
+}: ImportPreviewProps): ReactNode {
   const dispatch = useAppDispatch();
+  const { requestConfirmation } = useFeedback();
   const { progressDialog, failureMessage, runTask } = useTask(
     () => 'Could not import. Nothing was added, so you can try again.',
   );
-  const [mapping, setMapping] = useState(file.proposedMapping);
-  const [matches, setMatches] = useState<SymptomMatches>(new Map());
-  const { plan, error, fraction } = useImportPlan(file.table, mapping);
-  const isAskingDateOrder = error instanceof AmbiguousDateOrderError;
-  const dateOrder = mapping.dateOrder ?? plan?.diary.dateOrder ?? null;
-  const readyPlan = fraction === null && plan && plan.entries.length + plan.doses.length > 0 ? plan : null;
-  useCloseGuard(mapping !== file.proposedMapping || matches.size > 0);
+  const [mapping, setMapping] = useState(initialMapping);
+  const [corrections, setCorrections] = useState<SymptomMatches>(new Map());
+  const { result, error, fraction } = useImportPreview(table, mapping, corrections);
+  const questions = result ? listQuestions(result.analysis, mapping, corrections) : [];
+  const openQuestionCount = questions.filter(question => question.isOpen).length;
+  const answeredResult = openQuestionCount === 0 ? result : undefined;
+  const isReady = fraction === null && Boolean(answeredResult?.summary.range);
+  const hasChanges = mapping !== initialMapping || corrections.size > 0;
+  useCloseGuard(hasChanges);
 
-  function importPlan(confirmedPlan: ImportPlan): Promise<unknown> {
+  async function confirmCancel(): Promise<void> {
+    const shouldDiscard =
+      !hasChanges ||
+      (await requestConfirmation({
+        title: 'Discard your choices?',
+        message: 'Nothing has been imported, and your matches and answers for this file will be lost.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldDiscard) onCancel();
+  }
+
+  function importRecords(analysis: ImportAnalysis): Promise<unknown> {
     return runTask(async runWithProgress => {
-      const request = { fileName: file.name, plan: confirmedPlan, matches };
+      const request = { fileName, proposedMapping, analysis, corrections };
       onImported(await runWithProgress('Importing', task => dispatch(confirmImport(request, task))));
       dispatch(trackEvent('import', 'saved'));
     });
@@ -60,42 +84,58 @@ export function ImportPreview({ file, onCancel, onImported }: ImportPreviewProps
   return (
     <Screen
       title="Import preview"
-      onCancel={onCancel}
+      onCancel={confirmCancel}
       footer={
         <>
           {fraction !== null && <ProgressBar label="Checking the rows" fraction={fraction} />}
           {failureMessage && <Notice isError message={failureMessage} />}
-          <Button label="Import" isDisabled={!readyPlan} onPress={() => readyPlan && importPlan(readyPlan)} />
+          {openQuestionCount > 0 && (
+            <Text
+              variant="secondary"
+              aria-live="polite"
+            >{`Answer ${formatCount(openQuestionCount, 'question')} first.`}</Text>
+          )}
+          <Button label="Import" isDisabled={!isReady} onPress={() => result && importRecords(result.analysis)} />
         </>
       }
     >
-      <PlanSummary file={file} plan={plan} columnRoles={mapping.columnRoles} />
-      {error ? <Notice isError={!isAskingDateOrder} message={describeImportError(error)} /> : null}
-      {(isAskingDateOrder || dateOrder) && (
-        <Field label="Date order">
-          <RadioList
-            label="Date order"
-            options={DATE_ORDER_OPTIONS}
-            value={dateOrder}
-            onChange={dateOrder => setMapping({ ...mapping, dateOrder })}
+      <PlanSummary
+        fileName={fileName}
+        table={table}
+        mapping={mapping}
+        summary={answeredResult?.summary}
+        hasStoredChoices={initialMapping !== proposedMapping}
+      />
+      {error ? <Notice isError message={describeImportError(error)} /> : null}
+      {questions.map(question => (
+        <QuestionSection
+          key={question.title}
+          question={question}
+          mapping={mapping}
+          corrections={corrections}
+          onMappingChange={setMapping}
+          onCorrectionsChange={setCorrections}
+        />
+      ))}
+      {mapping.columnRoles.some(role => role === 'rating' || role === 'severity') && (
+        <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
+          <RadioChips
+            label="Rating scale in the file"
+            options={SCALE_OPTIONS}
+            value={mapping.scale}
+            onChange={scale => setMapping({ ...mapping, scale })}
           />
         </Field>
       )}
-      <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
-        <RadioChips
-          label="Rating scale in the file"
-          options={SCALE_OPTIONS}
-          value={mapping.scale}
-          onChange={scale => setMapping({ ...mapping, scale })}
-        />
-      </Field>
-      {plan && <SymptomMatchesSection plan={plan} symptoms={file.symptoms} matches={matches} onChange={setMatches} />}
+      {answeredResult && (
+        <SymptomMatchesSection {...answeredResult} corrections={corrections} onChange={setCorrections} />
+      )}
       <ColumnsSection
-        headers={file.table.headers}
+        table={table}
         columnRoles={mapping.columnRoles}
         onChange={columnRoles => setMapping({ ...mapping, columnRoles })}
       />
-      {plan && <SkippedRowsSection rows={plan.skippedRows} />}
+      {answeredResult && <SkippedRowsSection groups={answeredResult.summary.skippedGroups} />}
       {progressDialog}
     </Screen>
   );

@@ -1,79 +1,115 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { type ReactNode, useState } from 'react';
 
-import type { ImportFile } from '../../api/import/readImportFile';
+import type { ImportFile, ImportSheet } from '../../api/import/readImportFile';
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Screen } from '../../component/layout/Screen';
 import { useAppDispatch } from '../../redux/hooks';
-import { openImportFile } from '../../redux/import/importTasks';
+import { loadInitialMapping, openImportFile } from '../../redux/import/importTasks';
 import { pickDocument } from '../../redux/pickDocument';
 import { describeImportError } from '../../utils/import/importLimits';
-import { describeRecordCounts } from '../../utils/import/summarizePlan';
-import type { ImportPlan } from '../../utils/import/types';
-import { formatCount } from '../../utils/text/format';
+import type { ImportMapping } from '../../utils/import/mapping/types';
+import { describeUndoResult } from '../../utils/import/plan/describeImport';
+import type { ImportSummary, UndoResult } from '../../utils/import/plan/types';
+import { joinDetails } from '../../utils/text/format';
 import { useTask } from '../hooks/useTask';
 import type { RootScreenProps } from '../routes/routeParams';
 import { ImportPreview } from './ImportPreview';
+import { ImportResult } from './ImportResult';
 import { LatestImportSection } from './LatestImportSection';
-import { SkippedRowsSection } from './SkippedRowsSection';
+import { SheetList } from './SheetList';
 
-type ImportStep = { name: 'choose' } | { name: 'preview'; file: ImportFile } | { name: 'result'; plan: ImportPlan };
+type ImportStep =
+  | { name: 'choose-file'; undoResult?: UndoResult }
+  | { name: 'choose-sheet'; file: ImportFile }
+  | { name: 'preview'; file: ImportFile; sheet: ImportSheet; initialMapping: ImportMapping }
+  | { name: 'result'; file: ImportFile; summary: ImportSummary };
+
+function hasSeveralSheets({ sheets, refusedSheets }: ImportFile): boolean {
+  return sheets.length + refusedSheets.length > 1;
+}
 
 export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNode {
   const dispatch = useAppDispatch();
   const { progressDialog, failureMessage, runTask } = useTask(describeImportError);
-  const [step, setStep] = useState<ImportStep>({ name: 'choose' });
-  const resetStep = (): void => setStep({ name: 'choose' });
+  const [step, setStep] = useState<ImportStep>({ name: 'choose-file' });
+  const [importedSheetNames, setImportedSheetNames] = useState<string[]>([]);
+  const resetStep = (undoResult?: UndoResult): void => setStep({ name: 'choose-file', undoResult });
+
+  async function openPreview(file: ImportFile, sheet: ImportSheet): Promise<void> {
+    setStep({ name: 'preview', file, sheet, initialMapping: await dispatch(loadInitialMapping(sheet)) });
+  }
 
   function chooseFile(): Promise<unknown> {
     return runTask(async runWithProgress => {
       const pickedDocument = await dispatch(pickDocument());
       if (!pickedDocument) return;
       const file = await runWithProgress('Reading the file', task => dispatch(openImportFile(pickedDocument, task)));
-      setStep({ name: 'preview', file });
+      setImportedSheetNames([]);
+      if (hasSeveralSheets(file)) setStep({ name: 'choose-sheet', file });
+      else await openPreview(file, file.sheets[0]);
     });
   }
 
-  if (step.name === 'preview') {
-    return (
-      <ImportPreview file={step.file} onCancel={resetStep} onImported={plan => setStep({ name: 'result', plan })} />
-    );
+  async function chooseSheet(file: ImportFile, sheet: ImportSheet): Promise<void> {
+    if (await runTask(() => openPreview(file, sheet))) resetStep();
   }
-  if (step.name === 'result') {
-    const { entries, doses, existingRecordCount, skippedRows } = step.plan;
-    return (
-      <Screen title="Import" onBack={navigation.goBack} footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <EmptyState
-          icon={CircleCheck}
-          title={`Imported ${describeRecordCounts(entries.length, doses.length)}.`}
-          message={
-            existingRecordCount > 0
-              ? `Already in your journal: ${formatCount(existingRecordCount, 'record')}.`
-              : 'They are now in History, Insights and your reports.'
-          }
+
+  switch (step.name) {
+    case 'choose-file':
+      return (
+        <Screen
+          title="Import"
+          onBack={navigation.goBack}
+          footer={<Button label="Choose a file" onPress={chooseFile} />}
+        >
+          {failureMessage && <Notice isError message={failureMessage} />}
+          {step.undoResult && <Notice isAnnounced message={describeUndoResult(step.undoResult)} />}
+          <EmptyState
+            icon={FileInput}
+            title="Bring your diary along"
+            message="Firn reads exports from Bearable, Flaredown and Visible, and your own spreadsheet as an Excel workbook (.xlsx) or a CSV file. You see a preview before anything is stored."
+          />
+          <LatestImportSection onUndone={resetStep} />
+          {progressDialog}
+        </Screen>
+      );
+    case 'choose-sheet':
+      return (
+        <SheetList
+          file={step.file}
+          importedSheetNames={importedSheetNames}
+          onSelect={sheet => chooseSheet(step.file, sheet)}
+          onCancel={() => resetStep()}
         />
-        <LatestImportSection onUndone={resetStep} />
-        <SkippedRowsSection rows={skippedRows} />
-      </Screen>
-    );
+      );
+    case 'preview': {
+      const { file, sheet, initialMapping } = step;
+      return (
+        <ImportPreview
+          fileName={joinDetails([file.name, hasSeveralSheets(file) && sheet.name])}
+          sheet={sheet}
+          initialMapping={initialMapping}
+          onCancel={() => (hasSeveralSheets(file) ? setStep({ name: 'choose-sheet', file }) : resetStep())}
+          onImported={summary => {
+            setImportedSheetNames([...importedSheetNames, sheet.name]);
+            setStep({ name: 'result', file, summary });
+          }}
+        />
+      );
+    }
+    case 'result':
+      return (
+        <ImportResult
+          summary={step.summary}
+          onChooseSheet={
+            step.file.sheets.length > 1 ? () => setStep({ name: 'choose-sheet', file: step.file }) : undefined
+          }
+          onUndone={resetStep}
+          onClose={navigation.goBack}
+        />
+      );
   }
-  return (
-    <Screen
-      title="Import"
-      onBack={navigation.goBack}
-      footer={<Button label="Choose a CSV file" onPress={chooseFile} />}
-    >
-      {failureMessage && <Notice isError message={failureMessage} />}
-      <EmptyState
-        icon={FileInput}
-        title="Bring your diary along"
-        message="Firn reads CSV exports from Bearable and Flaredown, and spreadsheets with a row for each entry or each day. You see a preview before anything is stored."
-      />
-      <LatestImportSection onUndone={resetStep} />
-      {progressDialog}
-    </Screen>
-  );
 }

@@ -9,11 +9,12 @@ import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import { useGetLatestImportQuery, useUndoImportMutation } from '../../redux/import/importEndpoints';
-import { describeRecordCounts } from '../../utils/import/summarizePlan';
+import { describeRecordCounts } from '../../utils/import/plan/describeImport';
+import type { UndoResult } from '../../utils/import/plan/types';
 import { joinDetails } from '../../utils/text/format';
 import { useAction } from '../hooks/useAction';
 
-export function LatestImportSection({ onUndone }: { onUndone(): void }): ReactNode {
+export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult): void }): ReactNode {
   const { data: latestImport } = useGetLatestImportQuery();
   const [undoImport, { isLoading }] = useUndoImportMutation();
   const { requestConfirmation } = useFeedback();
@@ -29,7 +30,7 @@ export function LatestImportSection({ onUndone }: { onUndone(): void }): ReactNo
       isDestructive: true,
     });
     const options = { successMessage: 'Import undone', failureMessage: 'Could not undo the import. Try again.' };
-    if (isConfirmed && (await runAction(() => undoImport().unwrap(), options))) onUndone();
+    if (isConfirmed) await runAction(async () => onUndone(await undoImport().unwrap()), options);
   }
 
   return (

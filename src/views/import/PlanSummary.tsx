@@ -1,58 +1,56 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
-import type { ImportFile } from '../../api/import/readImportFile';
 import { Card } from '../../component/layout/Card';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { type ColumnRole, getColumnTitle } from '../../utils/import/columnRoles';
-import { describeRecordCounts, getDiaryRange } from '../../utils/import/summarizePlan';
-import type { ImportLayout, ImportPlan } from '../../utils/import/types';
+import { listIgnoredColumns } from '../../utils/import/mapping/columnRoles';
+import { IMPORT_LAYOUTS } from '../../utils/import/mapping/proposeMapping';
+import type { ImportMapping } from '../../utils/import/mapping/types';
+import { describeRecordCounts } from '../../utils/import/plan/describeImport';
+import type { ImportSummary } from '../../utils/import/plan/types';
+import type { ImportTable } from '../../utils/import/table/types';
 import { formatCount, joinDetails } from '../../utils/text/format';
 
-const LAYOUT_LABELS: Record<ImportLayout, string> = {
-  bearable: 'Bearable export',
-  flaredown: 'Flaredown export',
-  spreadsheet: 'Spreadsheet',
-};
-
 interface PlanSummaryProps {
-  file: ImportFile;
-  plan: ImportPlan | undefined;
-  columnRoles: ColumnRole[];
+  fileName: string;
+  table: ImportTable;
+  mapping: ImportMapping;
+  /** Absent until the table is read and every question is answered. */
+  summary: ImportSummary | undefined;
+  hasStoredChoices: boolean;
 }
 
-export function PlanSummary({ file, plan, columnRoles }: PlanSummaryProps): ReactNode {
+function RecordCounts({ entryCount, doseCount, existingRecordCount, range, skippedGroups }: ImportSummary): ReactNode {
   const { formatRange } = useDateFormatter();
-  const range = useMemo(() => plan && getDiaryRange(plan), [plan]);
-  const ignoredHeaders = file.table.headers
-    .map(getColumnTitle)
-    .filter((_title, index) => columnRoles[index] === 'ignored');
+  const skippedCount = skippedGroups.reduce((sum, group) => sum + group.lineNumbers.length, 0);
+  return (
+    <>
+      <Text variant="figure" aria-live="polite">
+        {range ? describeRecordCounts(entryCount, doseCount) : 'Nothing new to import'}
+      </Text>
+      {range && <Text>{formatRange(range)}</Text>}
+      {existingRecordCount > 0 && (
+        <Text variant="secondary">{`Already in your journal: ${formatCount(existingRecordCount, 'record')}`}</Text>
+      )}
+      {skippedCount > 0 && (
+        <Text variant="secondary">{`Not imported: ${formatCount(skippedCount, 'row or value', 'rows or values')}, listed below`}</Text>
+      )}
+    </>
+  );
+}
+
+export function PlanSummary({ fileName, table, mapping, summary, hasStoredChoices }: PlanSummaryProps): ReactNode {
+  const ignoredColumns = listIgnoredColumns(table.headers, mapping);
   return (
     <Card $gap={4}>
       <Text variant="secondary">
-        {joinDetails([
-          file.name,
-          LAYOUT_LABELS[file.proposedMapping.layout],
-          formatCount(file.table.rows.length, 'row'),
-        ])}
+        {joinDetails([fileName, IMPORT_LAYOUTS[mapping.layout].label, formatCount(table.rowCount, 'row')])}
       </Text>
-      {plan && (
-        <>
-          <Text variant="figure">
-            {range ? describeRecordCounts(plan.entries.length, plan.doses.length) : 'Nothing new to import'}
-          </Text>
-          {range && <Text>{formatRange(range)}</Text>}
-          {plan.existingRecordCount > 0 && (
-            <Text variant="secondary">{`Already in your journal: ${formatCount(plan.existingRecordCount, 'record')}`}</Text>
-          )}
-          {plan.skippedRows.length > 0 && (
-            <Text variant="secondary">{`Not imported: ${formatCount(plan.skippedRows.length, 'row or value', 'rows or values')}, listed below`}</Text>
-          )}
-          {ignoredHeaders.length > 0 && (
-            <Text variant="secondary">{`Columns left out: ${ignoredHeaders.join(', ')}. If one is a symptom, choose it under Columns.`}</Text>
-          )}
-        </>
+      {summary && <RecordCounts {...summary} />}
+      {ignoredColumns.length > 0 && (
+        <Text variant="secondary">{`Columns left out: ${ignoredColumns.join(', ')}. To import one, choose it under Columns.`}</Text>
       )}
+      {hasStoredChoices && <Text variant="secondary">Your choices from an earlier import are filled in below.</Text>}
     </Card>
   );
 }

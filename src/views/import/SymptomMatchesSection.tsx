@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
@@ -9,73 +9,94 @@ import { SelectField } from '../../component/form/SelectField';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
-import { countEntriesBySymptom, getSymptomMatch } from '../../utils/import/summarizePlan';
-import type { ImportPlan, SymptomMatch, SymptomMatches } from '../../utils/import/types';
+import { getSymptomMatch } from '../../utils/import/plan/symptomMatches';
+import type { FileSymptom, SymptomMatch, SymptomMatches } from '../../utils/import/plan/types';
 import { ORGAN_NAMES } from '../../utils/logging/entry/organs';
 import type { Symptom } from '../../utils/logging/entry/types';
+import { findItemByName } from '../../utils/record/catalogNames';
 import { formatCount, joinDetails } from '../../utils/text/format';
+import type { PreviewResult } from './useImportPreview';
 
-interface MatchProps {
+interface MatchDialogProps {
+  name: string;
+  match: SymptomMatch;
   symptoms: Symptom[];
-  matches: SymptomMatches;
-  onChange(matches: SymptomMatches): void;
+  onChange(match: SymptomMatch): void;
+  onClose(): void;
 }
 
-function MatchDialog({
-  name,
-  symptoms,
-  matches,
-  onChange,
-  onClose,
-}: MatchProps & { name: string; onClose(): void }): ReactNode {
-  const match = getSymptomMatch(name, symptoms, matches);
-  const updateMatch = (changes: Partial<SymptomMatch>): void =>
-    onChange(new Map(matches).set(name, { ...match, ...changes }));
-  const options = symptoms.map(symptom => ({ value: symptom.id, label: symptom.name }));
+interface SymptomMatchesSectionProps extends PreviewResult {
+  corrections: SymptomMatches;
+  onChange(corrections: SymptomMatches): void;
+}
+
+function MatchDialog({ name, match, symptoms, onChange, onClose }: MatchDialogProps): ReactNode {
+  const options = symptoms
+    .filter(({ id, isHidden }) => !isHidden || id === match.symptomId)
+    .map(symptom => ({ value: symptom.id, label: symptom.name }));
   // Names are unique, so a name that the journal has cannot become a new symptom.
-  if (getSymptomMatch(name, symptoms).symptomId === null) options.unshift({ value: '', label: 'A new symptom' });
+  if (!findItemByName(symptoms, name)) options.unshift({ value: '', label: 'A new symptom' });
   return (
     <Dialog title={name} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <SelectField
         label="Import as"
         options={options}
         value={match.symptomId ?? ''}
-        onChange={symptomId => updateMatch({ symptomId: symptomId || null })}
+        onChange={symptomId => onChange({ ...match, symptomId: symptomId || null })}
       />
       <Field label="Organs" hint="Optional. They are used where the file names no organ.">
         <CheckboxChips
           label="Organs"
           options={createOptions(ORGAN_NAMES)}
           values={match.organIds}
-          onChange={organIds => updateMatch({ organIds })}
+          onChange={organIds => onChange({ ...match, organIds })}
         />
       </Field>
     </Dialog>
   );
 }
 
-export function SymptomMatchesSection({ plan, ...matchProps }: MatchProps & { plan: ImportPlan }): ReactNode {
-  const { symptoms, matches } = matchProps;
-  const entryCounts = useMemo(() => [...countEntriesBySymptom(plan)], [plan]);
-  const [editedName, setEditedName] = useState<string | null>(null);
-  if (entryCounts.length === 0) return null;
+export function SymptomMatchesSection({
+  analysis: { fileSymptoms, symptoms },
+  summary,
+  corrections,
+  onChange,
+}: SymptomMatchesSectionProps): ReactNode {
+  const [editedSymptom, setEditedSymptom] = useState<FileSymptom | null>(null);
+  if (fileSymptoms.length === 0) return null;
   return (
     <Section title="Symptoms">
       <PagedListCard
-        items={entryCounts}
+        items={fileSymptoms}
         pluralNoun="symptoms"
-        renderItem={([name, entryCount]) => {
-          const { symptomId, organIds } = getSymptomMatch(name, symptoms, matches);
+        renderItem={(fileSymptom, nameIndex) => {
+          const { symptomId, organIds } = getSymptomMatch(fileSymptom, corrections);
           const matchedName = symptoms.find(symptom => symptom.id === symptomId)?.name;
+          const entryCount = summary.entryCountsByName[nameIndex];
           const subtitle = joinDetails([
-            formatCount(entryCount, 'entry', 'entries'),
+            entryCount ? formatCount(entryCount, 'entry', 'entries') : 'Nothing new',
             matchedName ? `matches ${matchedName}` : 'new symptom',
             organIds.map(organId => ORGAN_NAMES[organId]).join(', '),
           ]);
-          return <ListRow key={name} title={name} subtitle={subtitle} onPress={() => setEditedName(name)} />;
+          return (
+            <ListRow
+              key={fileSymptom.name}
+              title={fileSymptom.name}
+              subtitle={subtitle}
+              onPress={() => setEditedSymptom(fileSymptom)}
+            />
+          );
         }}
       />
-      {editedName !== null && <MatchDialog {...matchProps} name={editedName} onClose={() => setEditedName(null)} />}
+      {editedSymptom && (
+        <MatchDialog
+          name={editedSymptom.name}
+          match={getSymptomMatch(editedSymptom, corrections)}
+          symptoms={symptoms}
+          onChange={match => onChange(new Map(corrections).set(editedSymptom.name, match))}
+          onClose={() => setEditedSymptom(null)}
+        />
+      )}
     </Section>
   );
 }

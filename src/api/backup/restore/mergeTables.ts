@@ -7,6 +7,7 @@ import { releaseSurplusSlots } from '../../treatment/medication/intakeRepository
 import { selectChangedIds } from './compareWithArchive';
 import { copyArchiveRows } from './copyArchiveRows';
 import { mergeCatalog } from './mergeCatalog';
+import { mergeImportChoices } from './mergeImportChoices';
 import { mergeMetadata } from './mergeMetadata';
 
 async function mergeRecords(transaction: SqlExecutor, { name: table, children = [] }: RecordTable): Promise<void> {
@@ -25,5 +26,6 @@ export async function mergeTables(transaction: SqlExecutor, task: TaskOptions): 
   await syncBuiltInNames(transaction);
   await forEachWithProgress(RECORD_TABLES, task, table => mergeRecords(transaction, table));
   await releaseSurplusSlots(transaction);
+  await mergeImportChoices(transaction);
   await mergeMetadata(transaction);
 }

@@ -14,6 +14,7 @@ import { CATALOG_CHANGES } from './version2/catalogSchema';
 import { DAY_LOG_SCHEMA } from './version2/dayLogSchema';
 import { DOSE_CHANGES } from './version2/doseSchema';
 import { HISTORY_SCHEMA } from './version2/historySchema';
+import { IMPORT_CHANGES } from './version2/importSchema';
 import { MEDICATION_PERIOD_STEPS } from './version2/medicationPeriods';
 
 /** SQL statements, one per string, and operations for what SQL cannot compute. */
@@ -37,6 +38,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...CATALOG_CHANGES,
     ...CARE_SCHEMA,
     ...DAY_LOG_SCHEMA,
+    ...IMPORT_CHANGES,
     ...MEDICATION_PERIOD_STEPS,
     ...DOSE_CHANGES,
     ...HISTORY_SCHEMA,

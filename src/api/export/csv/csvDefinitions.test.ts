@@ -8,6 +8,8 @@ const UNEXPORTED_TABLES = [
   'catalog_alias',
   'entry_draft',
   'form_draft',
+  'import_mapping',
+  'import_match',
   'imported_record',
   'journal_property',
   'rejected_watch_message',

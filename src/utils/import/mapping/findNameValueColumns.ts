@@ -1,0 +1,102 @@
+import { validateCatalogName } from '../../record/catalogNames';
+import { toKeyword } from '../cellText';
+import type { SymptomFinder } from './createSymptomFinder';
+import { CATEGORY_HEADER_PATTERN, getHeaderName, HEADER_NAMES, ITEM_HEADER_PATTERN } from './headerNames';
+import { type ColumnProfile, isTypical } from './profileColumn';
+import type { NameValueColumns } from './types';
+
+/** Bounds the search in a table of hundreds of text columns. */
+const MAX_TEXT_COLUMN_COUNT = 6;
+
+type RowSamples = readonly (readonly string[])[];
+
+export interface NameValueLayout extends NameValueColumns {
+  categoryIndex: number | undefined;
+  /** False if the values could as well be the ratings of the symptom that their header names. */
+  isCertain: boolean;
+}
+
+/** Returns the column whose header comes first in `names`. */
+export function findNamedColumn(
+  columns: readonly ColumnProfile[],
+  names: readonly string[],
+): ColumnProfile | undefined {
+  return names.map(name => columns.find(column => column.name === name)).find(Boolean);
+}
+
+export function isSymptomWord(text: string): boolean {
+  return HEADER_NAMES.symptom.includes(getHeaderName(text));
+}
+
+function countDistinctCells({ samples }: ColumnProfile): number {
+  return new Set(samples.map(toKeyword)).size;
+}
+
+/** Returns whether each name has one value in `column`, and some names share theirs. */
+function isGroupingOf(column: ColumnProfile, nameColumn: ColumnProfile, rows: RowSamples): boolean {
+  const categoriesByName = new Map(rows.map(cells => [cells[nameColumn.index], cells[column.index]]));
+  const categoryCount = new Set(categoriesByName.values()).size;
+  return (
+    categoryCount > 1 &&
+    categoryCount < categoriesByName.size &&
+    rows.every(cells => cells[column.index] && categoriesByName.get(cells[nameColumn.index]) === cells[column.index])
+  );
+}
+
+function findValueColumn(columns: readonly ColumnProfile[]): ColumnProfile | undefined {
+  const numericColumns = columns.filter(({ content }) => content === 'rating' || content === 'number');
+  const candidates = numericColumns.filter(({ subject }) => subject === 'unknown');
+  const ratingCandidates = candidates.filter(({ content }) => content === 'rating');
+  // A second column of ratings makes it a table with a column per symptom.
+  return ratingCandidates.length > 1 ? undefined : (ratingCandidates[0] ?? candidates[0]);
+}
+
+/** Finds, among `columns` without another role, those of a table that has one row per name and value. */
+export function findNameValueColumns(
+  columns: readonly ColumnProfile[],
+  rows: RowSamples,
+  findSymptom: SymptomFinder,
+): NameValueLayout | null {
+  const symptomColumn = findNamedColumn(columns, HEADER_NAMES.symptom);
+  const severityColumn = findNamedColumn(columns, HEADER_NAMES.severity);
+  const valueColumn = severityColumn ?? findValueColumn(columns);
+  const hasColumnPerSymptom = columns.some(
+    column => column !== valueColumn && column.subject === 'symptom' && column.content === 'rating',
+  );
+  if (!valueColumn || (hasColumnPerSymptom && !(symptomColumn && severityColumn))) return null;
+
+  const textColumns = columns
+    .filter(column => column.content === 'text' && column !== valueColumn && !/^units?$/.test(column.name))
+    .filter(({ index }) => rows.filter(cells => cells[index]).length * 4 > rows.length * 3)
+    .slice(0, MAX_TEXT_COLUMN_COUNT)
+    .filter(({ samples }) => isTypical(samples, cell => !validateCatalogName(cell)))
+    .sort((left, right) => countDistinctCells(right) - countDistinctCells(left));
+  const hasSymptomNames = ({ samples }: ColumnProfile): boolean =>
+    samples.filter(findSymptom).length * 4 >= samples.length;
+  const evidentNameColumn =
+    symptomColumn ??
+    textColumns.find(({ name }) => ITEM_HEADER_PATTERN.test(name)) ??
+    textColumns.find(hasSymptomNames);
+  const nameColumn =
+    evidentNameColumn ?? textColumns.find(({ name }) => !CATEGORY_HEADER_PATTERN.test(name)) ?? textColumns[0];
+  if (!nameColumn) return null;
+
+  const otherColumns = textColumns.filter(column => column !== nameColumn);
+  // Under the header Symptom every row is one, whatever its category.
+  const groupingColumns = symptomColumn ? [] : otherColumns;
+  const categoryColumn =
+    otherColumns.find(({ samples }) => samples.some(isSymptomWord)) ??
+    groupingColumns.find(({ name }) => CATEGORY_HEADER_PATTERN.test(name)) ??
+    groupingColumns.find(column => isGroupingOf(column, nameColumn, rows));
+  // The plural often heads free text.
+  const mayBeFreeText = nameColumn.name === 'symptoms' && !hasSymptomNames(nameColumn);
+  const isOnlyValueColumn = columns.every(
+    column => column === severityColumn || column.subject !== 'unknown' || column.content !== 'rating',
+  );
+  return {
+    nameIndex: nameColumn.index,
+    valueIndex: valueColumn.index,
+    categoryIndex: categoryColumn?.index,
+    isCertain: Boolean(severityColumn ? symptomColumn || isOnlyValueColumn : evidentNameColumn && !mayBeFreeText),
+  };
+}
