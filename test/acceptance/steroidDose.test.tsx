@@ -193,7 +193,9 @@ test('DoseEditorScreen keeps the rhythm when an alternate-day dose is back-dated
   await pressButton('Prednisone, 10 mg today');
   await enterText('Date', '2027-01-06');
   await pressButton('Save dose');
-  expect(await screen.findByLabelText(/^Prednisone, 10 mg today, 0 mg tomorrow\sRecorded 6 January/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Prednisone, 10 mg today, 0 mg tomorrow\sConfirmed 6 January/),
+  ).toBeOnTheScreen();
   expect((await listStoredDoses(context))[1]).toMatchObject({ doseMg: 0, alternateDoseMg: 10 });
 });
 

@@ -21,7 +21,12 @@ export const TREATMENT_PATH = [
       /^Prednisone taper, Since/,
       'course',
       ...visitDialog('Hold this step', 'hold step'),
-      ...visitForm('Review days with no record', 'unrecorded doses'),
+      ...visitScreen(
+        'Review days with no record',
+        'dose review',
+        ...visitDialog('No, I stopped', 'stop date'),
+        ...visitForm('It changed', 'earlier doses'),
+      ),
       press('Edit plan', 'taper plan'),
       ...visitDialog('Preview plan', 'plan preview'),
       press('Cancel'),

@@ -11,6 +11,8 @@ export interface ChoiceRequest<Value> {
   message?: string;
   /** The first choice is the main one. */
   choices: readonly { value: Value; label: string; isDestructive?: boolean }[];
+  /** Emphasises no choice, for a question of fact whose answer the app must not suggest. */
+  isNeutral?: boolean;
   cancelLabel?: string;
 }
 
@@ -19,6 +21,7 @@ export function ChoiceDialog<Value>({
   title,
   message,
   choices,
+  isNeutral = false,
   cancelLabel = 'Cancel',
   onChoose,
 }: ChoiceRequest<Value> & { onChoose(value: Value | null): void }): ReactNode {
@@ -29,7 +32,7 @@ export function ChoiceDialog<Value>({
         {message ? <Text>{message}</Text> : null}
         <Column>
           {choices.map(({ value, label, isDestructive }, index) => {
-            const safeVariant = index === 0 ? 'primary' : 'secondary';
+            const safeVariant = index === 0 && !isNeutral ? 'primary' : 'secondary';
             return (
               <Button
                 key={label}

@@ -111,3 +111,11 @@ test('getSteroidDay offers no slot after a stop, even when the plan reaches a ne
   await journal.editDose(buildDose(`${TODAY}T08:00`, 0));
   expect((await journal.loadDay('2026-01-06')).slots).toEqual([]);
 });
+
+test('answerSlot with null keeps a new dose that the tick had stated', async () => {
+  const journal = await createJournal();
+  await journal.editDose(buildDose(`${TODAY}T08:30`, 15), [], '08:00');
+  expect(await summarizeDay(journal)).toEqual([15, 'taken']);
+  await journal.answerSlot('08:00', null);
+  expect(await summarizeDay(journal)).toEqual([15, 'due']);
+});

@@ -1,5 +1,6 @@
 import { getCurrentRecordTime, resolveRecordTime } from '../../date/recordTime';
 import type { Clock, RecordTime } from '../../date/types';
+import { createId } from '../../record/createId';
 import { createDose } from './createDose';
 import { acknowledgePlan, orderAfterDayRecord, removeDose, upsertDoses } from './doseChanges';
 import type { DoseCommandContext, DoseFollowUp, DoseUpdate } from './doseQuestions';
@@ -9,11 +10,17 @@ import { getSteroidDay } from './steroidDay';
 import { getSlotAnswerId, type SteroidSlot } from './steroidSlots';
 import type { SlotAnswer, SteroidDose, SteroidRecords } from './types';
 
+/** Removes the tick of `slot`. If that record also stated a new dose, the dose stays. */
+function clearTick(records: SteroidRecords, { answerId }: SteroidSlot): SteroidRecords {
+  const newDose = records.doses.find(dose => dose.id === answerId && !dose.confirmedFromPrevious);
+  return upsertDoses(removeDose(records, answerId), newDose ? [{ ...newDose, id: createId(), slot: null }] : []);
+}
+
 /**
- * Removes the answer of `slot`. Removing a skip raises the day's total, which the other answers of that day then
+ * Removes the skip of `slot`. That raises the day's total, which the other answers of that day then
  * state. If another slot stays skipped, the total is asked for. Resolves to null if the user cancels.
  */
-async function clearAnswer(
+async function clearSkip(
   records: SteroidRecords,
   slot: SteroidSlot,
   { questions }: DoseCommandContext,
@@ -26,7 +33,7 @@ async function clearAnswer(
       dose.isSingleDay &&
       (dose.confirmedFromPrevious || dose.slot?.status === 'skipped'),
   );
-  if (slot.status !== 'skipped' || reducedDoses.length === 0) return clearedRecords;
+  if (reducedDoses.length === 0) return clearedRecords;
 
   const remainingDoses = clearedRecords.doses.filter(dose => !reducedDoses.includes(dose));
   const { due, record, isPlanUnanswered } = getSteroidDay({ ...records, doses: remainingDoses }, date);
@@ -76,7 +83,7 @@ export async function answerSlot(
 ): Promise<DoseUpdate | null> {
   const slot = getSteroidDay(records, date).slots.find(candidate => candidate.time === time);
   if (!slot || slot.status === (status ?? 'due')) return null;
-  const clearedRecords = await clearAnswer(records, slot, context);
+  const clearedRecords = slot.status === 'skipped' ? await clearSkip(records, slot, context) : clearTick(records, slot);
   if (!clearedRecords) return null;
   if (status === null) return { records: clearedRecords };
 

@@ -36,10 +36,12 @@ export function acknowledgePlan(dose: SteroidDose, steps: readonly StoredTaperSt
   return { ...dose, acknowledgedStepKey: step?.key ?? null, acknowledgedPlanVersion: step?.planVersion ?? null };
 }
 
-/** Returns `dose` with `date` as its last confirmed day. */
+/** Returns `dose` with `date` as its last confirmed day. That is not the answer to which dose is taken on a new step. */
 export function confirmDoseUntil(dose: SteroidDose, date: LocalDate, steps: readonly StoredTaperStep[]): SteroidDose {
   const confirmedUntilDate = date > dose.time.localDate ? date : null;
-  return acknowledgePlan({ ...dose, confirmedUntilDate, isContinuationUnknown: false }, steps);
+  const confirmed = acknowledgePlan({ ...dose, confirmedUntilDate, isContinuationUnknown: false }, steps);
+  const isSameStep = confirmed.acknowledgedStepKey === dose.acknowledgedStepKey;
+  return { ...confirmed, acknowledgedPlanVersion: isSameStep ? dose.acknowledgedPlanVersion : null };
 }
 
 /**

@@ -79,7 +79,11 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
     planned,
     endedStep,
     isPlanUnanswered,
-    isStale: activeDose !== null && !isConfirmed && (isOld || endedStep !== null || activeDose.isContinuationUnknown),
+    isStale:
+      activeDose !== null &&
+      !record &&
+      !isConfirmed &&
+      (isOld || endedStep !== null || activeDose.isContinuationUnknown),
     due,
     slots: listSteroidSlots({ date, times, dayDoses: doses.filter(dose => dose.time.localDate === date), due, usual }),
   };

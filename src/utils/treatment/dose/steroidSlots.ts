@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime, RecordTime } from '../../date/types';
+import { matchToTimes } from '../matchToTimes';
 import type { DoseRegimen, SlotAnswer, SteroidDose } from './types';
 
 export const DEFAULT_STEROID_TIMES: readonly LocalTime[] = ['08:00'];
@@ -23,24 +24,6 @@ export function getSlotAnswerId(date: LocalDate, time: LocalTime): string {
   return `dose-${date}T${time}`;
 }
 
-function getMinuteOfDay(time: LocalTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-/** Pairs each answer with the nearest free time, so that it still answers a slot after the times are edited. */
-function matchAnswers(times: readonly LocalTime[], dayDoses: readonly SteroidDose[]): Map<LocalTime, SteroidDose> {
-  const pairs = dayDoses.flatMap(dose => {
-    const answeredTime = dose.slot?.time;
-    if (!answeredTime) return [];
-    return times.map(time => ({ dose, time, distance: Math.abs(getMinuteOfDay(time) - getMinuteOfDay(answeredTime)) }));
-  });
-  const answersByTime = new Map<LocalTime, SteroidDose>();
-  for (const { dose, time } of pairs.sort((left, right) => left.distance - right.distance)) {
-    if (!answersByTime.has(time) && ![...answersByTime.values()].includes(dose)) answersByTime.set(time, dose);
-  }
-  return answersByTime;
-}
-
 interface SlotSources {
   date: LocalDate;
   times: readonly LocalTime[];
@@ -53,7 +36,7 @@ interface SlotSources {
 
 /** Returns the answered slots of a day, and the unanswered ones if there is anything to take. */
 export function listSteroidSlots({ date, times, dayDoses, due, usual }: SlotSources): SteroidSlot[] {
-  const answersByTime = matchAnswers(times, dayDoses);
+  const answersByTime = matchToTimes(times, dayDoses, dose => dose.slot?.time);
   return times.flatMap(time => {
     const answer = answersByTime.get(time);
     const regimen = due?.doseMg ? due : answer && (answer.slot?.status === 'skipped' && usual ? usual : answer);

@@ -9,7 +9,7 @@ import { type DoseSpan, hasActiveDose, type SpanAnswer } from './doseSpans';
 
 const MAX_LISTED_STEPS = 5;
 
-/** Returns the answers that `span` offers, the most likely first. */
+/** Returns the answers that `span` offers. */
 export function listSpanChoices(span: DoseSpan): { value: SpanAnswer; label: string }[] {
   const planChoices = span.steps.length > 0 ? [{ value: 'as-planned', label: 'As planned' } as const] : [];
   if (!hasActiveDose(span)) {

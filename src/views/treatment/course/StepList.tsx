@@ -8,6 +8,7 @@ import { ListRow } from '../../../component/layout/ListRow';
 import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
+import { Text } from '../../../component/theme/Text';
 import { countDays, isInRange } from '../../../utils/date/dateRange';
 import { formatCount, joinDetails } from '../../../utils/text/format';
 import { formatConversion, formatDoseMg, formatRegimen } from '../../../utils/treatment/dose/formatDose';
@@ -32,12 +33,7 @@ export function StepList({ steps, onSelectStep, onSwapStep }: StepListProps): Re
           <ListRow
             key={step.startDate}
             title={formatRegimen(step)}
-            subtitle={joinDetails([
-              formatRange(step),
-              formatCount(countDays(step), 'day'),
-              step.alternateDoseMg !== null && `starts with ${formatDoseMg(step.doseMg)} mg`,
-              formatConversion(step),
-            ])}
+            subtitle={joinDetails([formatRange(step), formatCount(countDays(step), 'day'), formatConversion(step)])}
             trailing={
               isInRange(today, step) ? (
                 <Row>
@@ -47,6 +43,9 @@ export function StepList({ steps, onSelectStep, onSwapStep }: StepListProps): Re
             }
             onPress={onSelectStep && (() => onSelectStep(index))}
           >
+            {step.alternateDoseMg !== null && (
+              <Text variant="secondary">{`Starts with ${formatDoseMg(step.doseMg)} mg`}</Text>
+            )}
             {onSwapStep && step.alternateDoseMg !== null && (
               <Row>
                 <Button

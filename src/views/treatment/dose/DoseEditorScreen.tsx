@@ -32,12 +32,13 @@ interface DoseFormProps {
   title: string;
   initialValues: DoseFormValues;
   isStored: boolean;
+  isTimePreset: boolean;
   isDateUnknown?: boolean;
   /** The slot, on the date of `initialValues`, that the new record ticks. */
   slotTime?: LocalTime;
 }
 
-function DoseForm({ title, initialValues, isStored, isDateUnknown, slotTime }: DoseFormProps): ReactNode {
+function DoseForm({ title, initialValues, isStored, isTimePreset, isDateUnknown, slotTime }: DoseFormProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { clock } = usePlatform();
@@ -60,6 +61,8 @@ function DoseForm({ title, initialValues, isStored, isDateUnknown, slotTime }: D
     validateValues: values => validateDoseForm(values, clock),
     saveRecord: saveEdit,
     successMessage: 'Dose saved',
+    // Alternating amounts belong to one date, which must not move at midnight.
+    isTimeLive: !isStored && !isTimePreset && !initialValues.isAlternating,
     navigateAfterSave: () => {
       navigation.goBack();
       preparedRef.current?.openFollowUp();
@@ -144,6 +147,7 @@ export function DoseEditorScreen({ route: { params } }: RootScreenProps<'DoseEdi
             title={title}
             initialValues={{ ...values, dose: request.dose ?? values.dose }}
             isStored={isStored}
+            isTimePreset={params?.time !== undefined}
             isDateUnknown={request.isDateUnknown}
             slotTime={request.slotTime}
           />

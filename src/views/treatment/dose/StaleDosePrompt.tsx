@@ -66,6 +66,6 @@ export function StaleDosePrompt(): ReactNode {
   const steroidToday = useSteroidToday();
   if (!steroidToday) return null;
   const { records, day } = steroidToday;
-  const hasCurrentRecord = day.record !== null || getCurrentDoseDate(records, day.localDate) > day.localDate;
-  return day.isStale && day.regularDose && !hasCurrentRecord && <StaleDoseCard day={day} dose={day.regularDose} />;
+  const hasLaterRecord = getCurrentDoseDate(records, day.localDate) > day.localDate;
+  return day.isStale && day.regularDose && !hasLaterRecord && <StaleDoseCard day={day} dose={day.regularDose} />;
 }

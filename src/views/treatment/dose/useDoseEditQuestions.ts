@@ -36,6 +36,7 @@ export function useDoseEditQuestions(): DoseEditQuestions {
           entered.doseMg > inRhythm.doseMg
             ? 'The day before had the higher amount too. As entered, two higher days follow each other.'
             : 'The day before had the lower amount too. As entered, two lower days follow each other.',
+        isNeutral: true,
         choices: [
           { value: inRhythm, label: `In turn: ${formatDayRegimen(inRhythm)}` },
           { value: entered, label: `As entered: ${formatDayRegimen(entered)}` },

@@ -25,6 +25,7 @@ export function useDoseQuestions(): DoseQuestions {
           message: hasPlanEnded
             ? 'Your taper plan has ended, on another dose than you last recorded.'
             : 'You have not recorded the dose that your taper plan gives.',
+          isNeutral: true,
           choices: [
             {
               value: 'planned',
@@ -46,6 +47,7 @@ export function useDoseQuestions(): DoseQuestions {
           ]
             .filter(Boolean)
             .join(' '),
+          isNeutral: true,
           choices: listSpanChoices(span),
         }),
       askStopDate: question =>

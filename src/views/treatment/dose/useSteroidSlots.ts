@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { capitalizeFirstLetter } from '../../../utils/text/format';
 import { answerSlot, tickCurrentSlot } from '../../../utils/treatment/dose/answerSlot';
 import type { SteroidSlot } from '../../../utils/treatment/dose/steroidSlots';
 import type { SlotAnswer } from '../../../utils/treatment/dose/types';
@@ -20,7 +21,7 @@ export function useSteroidSlots(): SteroidSlotActions {
         runCommand(
           { startDate: slot.date, endDate: slot.date },
           (records, context) => answerSlot(records, slot, status, context),
-          status === null ? 'Record removed' : undefined,
+          status === null ? `${capitalizeFirstLetter(slot.drug)} is due again` : undefined,
         ),
       prepareTick: slot =>
         prepareCommand({ startDate: slot.date, endDate: slot.date }, (records, context) =>

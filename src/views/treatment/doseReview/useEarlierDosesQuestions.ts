@@ -12,15 +12,15 @@ export function useEarlierDosesQuestions(): EarlierDosesQuestions {
   const { formatMediumDate } = useDateFormatter();
 
   function formatDates(dates: readonly LocalDate[]): string {
-    const listText = dates.slice(0, MAX_LISTED_DATES).map(formatMediumDate).join('; ');
-    return dates.length > MAX_LISTED_DATES ? `${listText}; and ${dates.length - MAX_LISTED_DATES} more` : listText;
+    const listText = dates.slice(0, MAX_LISTED_DATES).map(formatMediumDate).join(', ');
+    return dates.length > MAX_LISTED_DATES ? `${listText} and ${dates.length - MAX_LISTED_DATES} more` : listText;
   }
 
   return {
     confirmReplacement: doses =>
       requestConfirmation({
         title: `Replace ${formatCount(doses.length, 'dose record')}?`,
-        message: `You recorded a different dose on: ${formatDates(doses.map(dose => dose.time.localDate))}.`,
+        message: `You recorded a different dose on ${formatDates(doses.map(dose => dose.time.localDate))}.`,
         confirmLabel: 'Replace',
         cancelLabel: 'Keep editing',
         isDestructive: true,
@@ -28,7 +28,8 @@ export function useEarlierDosesQuestions(): EarlierDosesQuestions {
     askAboutPeriodEnds: periods =>
       requestChoice<PeriodEndAnswer>({
         title: 'What came next?',
-        message: `There is no dose for the days after: ${formatDates(periods.map(period => period.endDate))}. If you took one, add a period for it.`,
+        message: `There is no dose for the days after ${formatDates(periods.map(period => period.endDate))}. If you took one, add a period for it.`,
+        isNeutral: true,
         choices: [
           { value: 'stopped', label: 'I took none' },
           { value: 'not-sure', label: 'Not sure' },
