@@ -5,7 +5,7 @@ import { loadProfile } from '../../src/api/care/profile/profileRepository';
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
 import { writePhoto } from '../backup/fillJournal';
 import { buildEntry, storeEntries, storeRecords } from '../builders';
-import { buildEvent, buildVisit, storeProfile } from '../careBuilders';
+import { buildEvent, buildVisit, storePlan, storeProfile } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
 import { logDay } from '../dayLogSteps';
 import { openExport, shareFile, shareReportHtml } from '../exportSteps';
@@ -112,12 +112,7 @@ test('Export of All has a medication that ended before the first entry, and its 
   await storeRecords(context, visitRepository, [buildVisit('2027-03-01', 'cardiology', { localTime: '10:30' })]);
   await storeRecords(context, eventRepository, [buildEvent('2026-09-01', { title: 'first attack' })]);
   await storeProfile(context, { allergies: ['latex'] });
-  await context.database.execute(
-    `INSERT INTO treatment_course (id, updated_at, name, start_date, taper_notes) VALUES ('course', 1, 'Taper', '2027-02-01', '')`,
-  );
-  await context.database.execute(
-    `INSERT INTO taper_step (course_id, start_date, end_date, drug, dose_mg) VALUES ('course', '2027-02-01', '2027-02-14', 'prednisone', 10)`,
-  );
+  await storePlan(context, [['2027-02-01', '2027-02-14', 10]]);
   await openExport(context);
   await pressControl('radio', 'All');
   const html = await shareReportHtml(context);

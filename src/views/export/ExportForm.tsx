@@ -20,6 +20,7 @@ import type { ReportOptions } from '../../utils/export/types';
 import { normalizeName } from '../../utils/text/names';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
+import { DoseReviewLink } from '../treatment/doseReview/DoseReviewLink';
 import { createReportRequest } from './createReportRequest';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
@@ -111,6 +112,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
         loggedDayCount={overview?.loggedDayCount}
         onChange={setSelection}
       />
+      {isPdf && <DoseReviewLink range={range} />}
       {hasData === false && (
         <Notice message="No data in this range, so there is nothing to export. Choose other dates, or log something first." />
       )}

@@ -1,5 +1,5 @@
 import { buildDose, storeRecords } from '../../../../test/builders';
-import { buildEvent, buildTestResult, storeProfile } from '../../../../test/careBuilders';
+import { buildEvent, buildTestResult, storePlan, storeProfile } from '../../../../test/careBuilders';
 import { createTestContext } from '../../../../test/createTestContext';
 import { appendPeriod, buildIntake, buildMedication, storeMedications } from '../../../../test/medicationBuilders';
 import { readReportText } from '../../../../test/report/createReportHtml';
@@ -63,6 +63,35 @@ test.each([
   await storeRecords(context, doseRepository, doses);
   expect(await createSummaryText()).toContain(`${expectedLine} Allergies: Not entered`);
 });
+
+test('createSummaryFile names a steroid tablet that was entered as a medication beside the steroid line', async () => {
+  const names = ['Hydrocortisone', 'Prednisolone eye drops'];
+  await storeMedications(
+    context,
+    names.map(name => buildMedication('2026-01-01', { name, dose: '10 mg' })),
+  );
+  expect(await createSummaryText()).toContain('Steroid among current medications: Hydrocortisone 10 mg Allergies:');
+});
+
+test.each([
+  ['follows its step', '2027-01-01', 20, 'daily, recorded 4 Jan. Planned: 15 mg from 15 Jan'],
+  [
+    'precedes a new step',
+    '2027-01-06',
+    17.5,
+    'daily, recorded 4 Jan and not confirmed since. Planned: 17.5 mg from 6 Jan',
+  ],
+])(
+  'createSummaryFile gives the recorded dose and then the plan, for a record that %s',
+  async (_, startDate, doseMg, expectedText) => {
+    await storeRecords(context, doseRepository, [buildDose('2027-01-04', 20)]);
+    await storePlan(context, [
+      [startDate, '2027-01-14', doseMg],
+      ['2027-01-15', '2027-01-31', 15],
+    ]);
+    expect(await createSummaryText()).toContain(`Taking now Prednisone 20 mg ${expectedText} Care team`);
+  },
+);
 
 test('createSummaryFile lists current and former medications, events without notes, and the latest results', async () => {
   const infliximab = buildMedication('2026-10-20', {

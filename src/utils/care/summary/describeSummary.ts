@@ -3,8 +3,8 @@ import { findActivePeriod, findChangedPeriod, listPeriodsUntilStop } from '../..
 import { formatEventDates, getEventName } from '../event/describeEvent';
 import { formatProfileOrgans } from '../profile/describeProfile';
 import { formatTestValue } from '../testResult/measureUnits';
-import { describeSteroidLine } from './steroidLine';
-import { createFixedPart, createListPart, createRowPart, NOT_ENTERED } from './summaryParts';
+import { describeSteroidLine, listSteroidMedicationRows } from './steroidLine';
+import { createContactPart, createFixedPart, createListPart, createRowPart, NOT_ENTERED } from './summaryParts';
 import { describeTakingNow } from './takingNow';
 import type { MedicalSummary, SummaryContent, SummaryRow, SummarySection } from './types';
 
@@ -79,6 +79,7 @@ export function describeSummary(summary: MedicalSummary, dateFormatter: DateForm
         title: null,
         parts: [
           createFixedPart(describeSteroidLine(summary, dateFormatter)),
+          createRowPart(listSteroidMedicationRows(takingNow), 2, 'more steroid'),
           createListPart('Allergies:', profile.allergies, 2, 'more allergy', 'more allergies'),
           createListPart('Devices:', profile.devices, 2, 'more device'),
         ],
@@ -109,7 +110,7 @@ export function describeSummary(summary: MedicalSummary, dateFormatter: DateForm
             'more member of the care team',
             'more members of the care team',
           ),
-          createListPart('Emergency contact:', profile.emergencyContacts, 1, 'more contact'),
+          createContactPart('Emergency contact:', profile.emergencyContacts, 'more emergency contact'),
         ],
       },
     ],

@@ -1,9 +1,11 @@
 import type { DateFormatter } from '../../date/dateFormatter';
 import { formatAmounts } from '../../treatment/dose/formatDose';
+import { findSteroidDrug } from '../../treatment/dose/steroidDrugs';
 import type { SteroidSummary } from '../../treatment/dose/steroidSummary';
+import { getPeriodForDate } from '../../treatment/medication/periods';
 import { NOT_ENTERED } from './summaryParts';
 import { describeSteroidFrequency } from './takingNow';
-import type { MedicalSummary, SummaryRow } from './types';
+import type { MedicalSummary, SummaryRow, TakingNow } from './types';
 
 /** Gives the last non-zero dose however long ago it was, because an earlier course can matter in an emergency. */
 export function describeSteroidLine(
@@ -39,4 +41,14 @@ export function describeSteroidLine(
   return text
     ? { lead, text: [text, furtherText].filter(Boolean).join(' ') }
     : { lead: 'Steroid dose:', text: NOT_ENTERED };
+}
+
+/** An oral steroid can be entered as a medication, and the steroid line alone would then suggest that none is taken. */
+export function listSteroidMedicationRows({ date, medications }: TakingNow): SummaryRow[] {
+  return medications
+    .filter(({ medication }) => findSteroidDrug(medication.name))
+    .map(({ medication }) => ({
+      lead: 'Steroid among current medications:',
+      text: `${medication.name} ${getPeriodForDate(medication, date).dose}`.trim(),
+    }));
 }

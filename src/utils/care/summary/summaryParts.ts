@@ -41,3 +41,9 @@ export function createListPart(
     ],
   };
 }
+
+/** Returns a part with a row per contact, so that no phone number runs into the next name. */
+export function createContactPart(lead: string, contacts: string[], ...nouns: Nouns): SummaryPart {
+  const rows = contacts.map(text => ({ lead, text }));
+  return rows.length > 0 ? createRowPart(rows, 1, ...nouns) : createFixedPart({ lead, text: NOT_ENTERED });
+}
