@@ -1,7 +1,8 @@
 import type { ViewTree } from '../views/ViewTree';
 import type { OperatingSystem } from './OperatingSystem';
 
-const KEYBOARD_HEIGHT = 336;
+/** The share of the window's height that the keyboard leaves uncovered. */
+const UNCOVERED_FRACTION = 0.6;
 
 /** It covers the window without resizing or scrolling anything, as on iOS and on edge-to-edge Android. */
 export class SoftwareKeyboard {
@@ -14,7 +15,7 @@ export class SoftwareKeyboard {
 
   /** Returns the window coordinate of the keyboard's top edge. */
   getTop(): number {
-    return this.system.window.height - (this.focusedTag === null ? 0 : KEYBOARD_HEIGHT);
+    return Math.round(this.system.window.height * (this.focusedTag === null ? 1 : UNCOVERED_FRACTION));
   }
 
   /** With a null `tag`, it hides the keyboard. */

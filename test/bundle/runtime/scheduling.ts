@@ -6,13 +6,16 @@ import type { Runtime } from './Runtime';
 const FRAME_MS = 16;
 const NORMAL_PRIORITY = 3;
 
+/** `performance.now()` counts from the phone's boot. Near 0, ScrollView would take itself to be still scrolling. */
+const UPTIME_AT_LAUNCH_MS = 60_000;
+
 type Callback = (...values: unknown[]) => unknown;
 
 /** Returns the globals and modules of React Native's TimerManager and RuntimeScheduler. */
 export function createScheduling(runtime: Runtime) {
   const { eventLoop, realm } = runtime;
-  const startTime = eventLoop.now;
-  const getElapsedMs = () => eventLoop.now - startTime;
+  const bootTime = eventLoop.now - UPTIME_AT_LAUNCH_MS;
+  const getUptimeMs = () => eventLoop.now - bootTime;
   const tasksById = new Map<number, Task>();
   let timerCount = 0;
 
@@ -56,11 +59,11 @@ export function createScheduling(runtime: Runtime) {
       setTimeout: (callback: Callback, delayMs?: number, ...values: unknown[]) =>
         startTimer(() => callback(...values), delayMs),
       setInterval: (callback: Callback, intervalMs?: number) => startInterval(callback, intervalMs),
-      requestAnimationFrame: (callback: Callback) => startTimer(() => callback(getElapsedMs()), FRAME_MS),
+      requestAnimationFrame: (callback: Callback) => startTimer(() => callback(getUptimeMs()), FRAME_MS),
       clearTimeout: cancelTimer,
       clearInterval: cancelTimer,
       cancelAnimationFrame: cancelTimer,
-      nativePerformanceNow: getElapsedMs,
+      nativePerformanceNow: getUptimeMs,
       nativeRuntimeScheduler: {
         unstable_ImmediatePriority: 1,
         unstable_UserBlockingPriority: 2,
@@ -72,7 +75,7 @@ export function createScheduling(runtime: Runtime) {
         unstable_getCurrentPriorityLevel: () => NORMAL_PRIORITY,
         unstable_shouldYield: () => false,
         unstable_requestPaint: () => undefined,
-        unstable_now: getElapsedMs,
+        unstable_now: getUptimeMs,
       },
     },
     modules: {

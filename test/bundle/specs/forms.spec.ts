@@ -51,7 +51,7 @@ const FIELD_CASES: [formName: string, fieldName: string, openForm: (app: AppDriv
 for (const [formName, fieldName, openForm] of FIELD_CASES) {
   testOnPhones(
     `the ${formName} keeps "${fieldName}" above the keyboard`,
-    { window: { width: 375, height: 740 } },
+    { window: { width: 375, height: 667 } },
     async phone => {
       const app = await launchApp(phone);
       const { tree, keyboard } = app.process;
