@@ -70,6 +70,16 @@ test('Today shows a weekly dose moved by a day as taken, and a tap opens that re
   expect(await loadIntakes(context)).toHaveLength(1);
 });
 
+test('Today asks before it ticks a weekly drug of which an extra dose was taken yesterday', async () => {
+  const context = await renderRoutine([methotrexate], {
+    intakes: [buildIntake(methotrexate, '2027-01-06', { isExtra: true })],
+  });
+  await pressButton('All taken');
+  expect(screen.getByText(/already recorded as taken on Wednesday 6 January/)).toBeOnTheScreen();
+  await pressButton('Cancel');
+  expect(await loadIntakes(context)).toHaveLength(1);
+});
+
 test('Today names a future-dated intake in the due row of its drug', async () => {
   await renderRoutine([methotrexate], { intakes: [buildIntake(methotrexate, '2027-01-09T19:00')] });
   expect(getCheckbox('Methotrexate, 19:00.*9 January, 19:00 is in the future')).not.toBeChecked();

@@ -28,10 +28,13 @@ function predictDueDate(edit: MedicationEdit, period: MedicationPeriod, today: L
   return slot?.date ?? period.startDate;
 }
 
-/** Returns the next due date that the form proposes for the every-N-weeks `period`. A restart sets it afresh. */
+/**
+ * Returns the next due date that the form proposes for the every-N-weeks `period`.
+ * A restart or a daily dose leaves none to follow.
+ */
 export function getDefaultDueDate(edit: MedicationEdit, period: MedicationPeriod, today: LocalDate): LocalDate {
   const firstDate = getLaterDate(today, period.startDate);
-  if (edit.kind === 'add' || edit.kind === 'restart') return firstDate;
+  if (edit.kind === 'add' || edit.kind === 'restart' || getIntervalDays(edit.period.schedule) === 1) return firstDate;
   const isSameInterval = getIntervalDays(period.schedule) === getIntervalDays(edit.period.schedule);
   const unchangedSlot = edit.kind === 'change' && isSameInterval ? findNextSlot(edit.log, firstDate) : undefined;
   return unchangedSlot ? getLaterDate(unchangedSlot.date, period.startDate) : predictDueDate(edit, period, today);

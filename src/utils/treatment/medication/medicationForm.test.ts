@@ -100,6 +100,16 @@ describe('a 6-weekly infusion', () => {
     expect(findNextSlot(toLog(submitForm(startNewMedication(TODAY), values).value), TODAY).date).toBe(expectedDate);
   });
 
+  test('validateMedication of a change from a daily dose taken today makes it due tomorrow', () => {
+    const daily = buildMedication('2026-11-05', { schedule: { kind: 'daily', times: ['08:00'] } });
+    const log = toLog(daily, [buildIntake(daily, TODAY)]);
+    const changed = submitForm(startNextPeriod(log, TODAY), {
+      scheduleKind: 'every-n-weeks',
+      weekCountText: '6',
+    }).value;
+    expect(findNextSlot({ ...log, medication: changed }, TODAY).date).toBe('2027-01-08');
+  });
+
   test('getNextDueDate of a dose change returns the date to which the infusion was moved', () => {
     const edit = startPeriodEdit(toLog(medication, intakes), medication.periods[0].id);
     expect(getNextDueDate(toMedicationValues(edit), edit, TODAY)).toBe('2027-01-28');

@@ -75,9 +75,9 @@ export function describeSlot(
   return { name, amount, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
 }
 
-/** Names each drug that "All taken" recorded of `slots`, and `omittedSlot` if it left one. */
-export function describeAllTaken(slots: readonly TreatmentSlot[], omittedSlot: TreatmentSlot | undefined): string {
-  const takenNames = formatList(slots.filter(slot => slot !== omittedSlot).map(getSlotName));
+/** Names each drug that "All taken" recorded, and `omittedSlot` if it left one. */
+export function describeAllTaken(takenSlots: readonly TreatmentSlot[], omittedSlot: TreatmentSlot | undefined): string {
+  const takenNames = formatList(takenSlots.map(getSlotName));
   if (!omittedSlot) return takenNames ? `${takenNames} taken` : 'Nothing was recorded';
   const omission = `${getSlotName(omittedSlot)} was not recorded. Check its dose on Today.`;
   return takenNames ? `${takenNames} taken. ${omission}` : omission;

@@ -6,7 +6,7 @@ import { getSteroidDay, type SteroidDay } from '../dose/steroidDay';
 import type { SteroidSlot } from '../dose/steroidSlots';
 import type { SteroidRecords } from '../dose/types';
 import { findOverdueSlot, listSlots, listUpcomingSlots } from '../medication/slots';
-import type { IntakeStatus, Medication, MedicationLog, MedicationSlot, Slot } from '../medication/types';
+import type { IntakeStatus, MedicationLog, MedicationSlot, Slot } from '../medication/types';
 
 /** The records that decide the treatment days of the range that they were loaded for. */
 export interface TreatmentRecords {
@@ -14,9 +14,8 @@ export interface TreatmentRecords {
   logs: MedicationLog[];
 }
 
-export interface MedicationTreatmentSlot extends MedicationSlot {
+export interface MedicationTreatmentSlot extends MedicationSlot, MedicationLog {
   kind: 'medication';
-  medication: Medication;
   status: IntakeStatus | 'due';
   answerTime: RecordTime | null;
 }
@@ -29,13 +28,13 @@ export interface TreatmentDay {
   slots: TreatmentSlot[];
 }
 
-function toTreatmentSlot(medication: Medication, slot: MedicationSlot): MedicationTreatmentSlot {
+function toTreatmentSlot(log: MedicationLog, slot: MedicationSlot): MedicationTreatmentSlot {
   const { intake } = slot;
-  return { ...slot, kind: 'medication', medication, status: intake?.status ?? 'due', answerTime: intake?.time ?? null };
+  return { ...slot, ...log, kind: 'medication', status: intake?.status ?? 'due', answerTime: intake?.time ?? null };
 }
 
 function listMedicationSlots({ logs }: TreatmentRecords, range: DateRange): TreatmentSlot[] {
-  return logs.flatMap(log => listSlots(log, range).map(slot => toTreatmentSlot(log.medication, slot)));
+  return logs.flatMap(log => listSlots(log, range).map(slot => toTreatmentSlot(log, slot)));
 }
 
 function composeDay(steroid: SteroidDay, medicationSlots: readonly TreatmentSlot[] = []): TreatmentDay {
@@ -63,7 +62,7 @@ export function listTreatmentDays(records: TreatmentRecords, range: DateRange): 
 export function listOverdueSlots({ logs }: TreatmentRecords, date: LocalDate): MedicationTreatmentSlot[] {
   return logs.flatMap(log => {
     const slot = findOverdueSlot(log, date);
-    return slot ? toTreatmentSlot(log.medication, slot) : [];
+    return slot ? toTreatmentSlot(log, slot) : [];
   });
 }
 

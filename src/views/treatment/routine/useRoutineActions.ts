@@ -7,14 +7,15 @@ import { useSaveRoutineChangesMutation } from '../../../redux/treatment/routineE
 import { getCurrentRecordTime, getToday } from '../../../utils/date/recordTime';
 import { createIntake } from '../../../utils/treatment/medication/intakes';
 import type { IntakeStatus, MedicationIntake } from '../../../utils/treatment/medication/types';
-import { describeAllTaken } from '../../../utils/treatment/routine/describeSlot';
+import { describeAllTaken, isRareSlot } from '../../../utils/treatment/routine/describeSlot';
 import type { MedicationTreatmentSlot, TreatmentSlot } from '../../../utils/treatment/routine/getTreatmentDay';
 import { useAction } from '../../hooks/useAction';
 import { useSteroidSlots } from '../dose/useSteroidSlots';
+import { useRepeatConfirmation } from '../medication/useRepeatConfirmation';
 
 export interface RoutineActions {
   /** A null `status` removes the answer. */
-  answerSlot(slot: TreatmentSlot, status: IntakeStatus | null): void;
+  answerSlot(slot: TreatmentSlot, status: IntakeStatus | null): Promise<void>;
   /** Records the open `slots` of one time as taken, in one transaction after any question about the steroid. */
   takeSlots(slots: readonly TreatmentSlot[]): Promise<unknown>;
 }
@@ -24,6 +25,7 @@ export function useRoutineActions(): RoutineActions {
   const { clock } = usePlatform();
   const { showToast } = useFeedback();
   const steroidActions = useSteroidSlots();
+  const confirmRepeat = useRepeatConfirmation();
   const [saveChanges] = useSaveRoutineChangesMutation({ selectFromResult: () => ({}) });
   const runPreparation = useAction();
   const runWrite = useAction();
@@ -36,15 +38,23 @@ export function useRoutineActions(): RoutineActions {
     });
   }
 
-  function createAnswer(slot: MedicationTreatmentSlot, status: IntakeStatus): MedicationIntake {
-    return createIntake(slot.medication.id, slot, status, getCurrentRecordTime(clock));
+  /** Resolves to no intake if the user declines to record a second dose of a weekly or rarer drug. */
+  async function prepareAnswer(slot: MedicationTreatmentSlot, status: IntakeStatus): Promise<MedicationIntake[]> {
+    const intake = createIntake(slot.medication.id, slot, status, getCurrentRecordTime(clock));
+    return !isRareSlot(slot) || (await confirmRepeat(slot, intake)) ? [intake] : [];
   }
 
   async function recordAllTaken(slots: readonly TreatmentSlot[]): Promise<void> {
     const steroidSlot = slots.find(slot => slot.kind === 'steroid');
     const tick = steroidSlot && (await steroidActions.prepareTick(steroidSlot));
-    const addedIntakes = slots.flatMap(slot => (slot.kind === 'medication' ? createAnswer(slot, 'taken') : []));
-    const message = describeAllTaken(slots, tick?.dose ? undefined : steroidSlot);
+    const takenSlots: TreatmentSlot[] = steroidSlot && tick?.dose ? [steroidSlot] : [];
+    const addedIntakes: MedicationIntake[] = [];
+    for (const slot of slots) {
+      const intakes = slot.kind === 'medication' ? await prepareAnswer(slot, 'taken') : [];
+      if (intakes.length > 0) takenSlots.push(slot);
+      addedIntakes.push(...intakes);
+    }
+    const message = describeAllTaken(takenSlots, tick?.dose ? undefined : steroidSlot);
     if (addedIntakes.length > 0 || tick?.changes.savedDoses.length) {
       if (!(await saveWithUndo({ doseChanges: tick?.changes, deletedIntakes: [], addedIntakes }, message))) return;
     } else if (!tick) {
@@ -54,15 +64,17 @@ export function useRoutineActions(): RoutineActions {
   }
 
   return {
-    answerSlot(slot, status) {
-      if (slot.kind === 'steroid') return void steroidActions.answerSlot(slot, status);
+    async answerSlot(slot, status) {
+      if (slot.kind === 'steroid') return steroidActions.answerSlot(slot, status);
       const { intake, medication } = slot;
       // A dose from another day also answers that day, so one tap must not delete it.
       if (intake && ![slot.date, getToday(clock)].includes(intake.time.localDate)) {
         return navigate('IntakeForm', { intakeId: intake.id });
       }
-      void saveWithUndo(
-        { deletedIntakes: intake ? [intake] : [], addedIntakes: status ? [createAnswer(slot, status)] : [] },
+      const addedIntakes = status ? await prepareAnswer(slot, status) : [];
+      if (status && addedIntakes.length === 0) return;
+      await saveWithUndo(
+        { deletedIntakes: intake ? [intake] : [], addedIntakes },
         { taken: `${medication.name} taken`, skipped: `${medication.name} skipped`, due: 'Record removed' }[
           status ?? 'due'
         ],
