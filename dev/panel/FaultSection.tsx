@@ -15,6 +15,7 @@ export function FaultSection({ services }: { services: BrowserServices }): React
         isOn={useObservable(permission) === 'denied'}
         onChange={isDenied => permission.set(isDenied ? 'denied' : 'granted')}
       />
+      <FlagSwitch label="Deny exact alarms" flag={services.notificationScheduler.isExactAlarmDenied} />
       <FlagSwitch label="Fail the next write" flag={services.sqlDatabase.shouldFailNextWrite} />
       <FlagSwitch label="Report damage at the next write" flag={services.sqlDatabase.shouldCorruptNextWrite} />
       <FlagSwitch label="Fail the next PDF" flag={services.pdfRenderer.shouldFailNextRender} />
