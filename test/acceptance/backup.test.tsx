@@ -64,13 +64,14 @@ test('a deleted entry is listed apart and returns when chosen, and leaving the p
 
   context.documentPicker.enqueueDocument('export.zip', bytes);
   await pressButton('Choose file');
-  expect(await screen.findByText('7 Jan 2027 · symptom entry')).toBeOnTheScreen();
+  expect(await screen.findByText(/^7 Jan 2027 · .*severity 5/)).toBeOnTheScreen();
   await pressButton('Back');
   await waitFor(() => expect(listFiles(context.fileStore.cacheDirectory)).toEqual([]));
 
   context.documentPicker.enqueueDocument('export.zip', bytes);
   await pressButton('Choose file');
-  await pressControl('switch', 'Bring back 1 deleted record');
+  await pressControl('checkbox', 'Bring back, Fever');
+  await screen.findByText(/^1 record will be added/);
   await pressButton('Restore');
   expect(await screen.findByText('1 record added.')).toBeOnTheScreen();
   await pressButton('Done');

@@ -8,9 +8,18 @@ import { createBackup, createFullExport, type JournalArchive } from '../../src/a
 import { openRestoreSession } from '../../src/api/backup/restore/openRestoreSession';
 import type { JournalContext } from '../../src/api/JournalContext';
 import type { PickedDocument } from '../../src/api/platform/DocumentPicker';
+import { listOpenQuestions } from '../../src/utils/backup/describeRestore';
+import {
+  NO_CHOICES,
+  type RestoreAnswer,
+  type RestoreChoices,
+  type RestoreQuestion,
+} from '../../src/utils/backup/types';
 import type { TaskOptions } from '../../src/utils/task/task';
 
 export const RECOVERY_CODE = 'ABCD-EFGH-IJKL-MNOP-2345';
+
+export const ALL_RECORDS = { isAllSelected: true, toggledIds: [] };
 
 function takeBytes({ path, directory }: JournalArchive): Buffer {
   const bytes = fs.readFileSync(path);
@@ -38,16 +47,32 @@ export function createPickedDocument(bytes: Uint8Array): PickedDocument {
   return { name: 'backup.zip', sizeBytes: bytes.length, copyToPath: async path => fs.writeFileSync(path, bytes) };
 }
 
-/** Runs every step of a restore, as the screen does. */
+function rejectQuestion({ title }: RestoreQuestion): never {
+  throw new Error(`getAnswer must give one of the options of the question ${title}`);
+}
+
+/** Runs every step of a restore, as the screen does. `getAnswer` answers each question that the preview asks. */
 export async function restoreBytes(
   context: JournalContext,
   bytes: Uint8Array,
-  { recoveryCode = RECOVERY_CODE, shouldRestoreDeleted = false, mergeTask = {} as TaskOptions } = {},
+  {
+    recoveryCode = RECOVERY_CODE,
+    selections = {} as Partial<RestoreChoices['selections']>,
+    getAnswer = rejectQuestion as (question: RestoreQuestion) => RestoreAnswer,
+    mergeTask = {} as TaskOptions,
+  } = {},
 ) {
   const { session, preview: initialPreview } = await openRestoreSession(context, createPickedDocument(bytes), {});
   try {
-    const preview = initialPreview ?? (await session.loadPreview(recoveryCode, {}));
-    return { preview, ...(await session.restoreJournal({ shouldRestoreDeleted }, mergeTask)) };
+    let preview = initialPreview ?? (await session.loadPreview(recoveryCode, {}));
+    const choices: RestoreChoices = { answers: {}, selections: { ...NO_CHOICES.selections, ...selections } };
+    if (Object.keys(selections).length > 0) preview = await session.updatePreview(choices);
+    for (let question; (question = listOpenQuestions(preview)[0]);) {
+      choices.answers[question.id] = getAnswer(question);
+      preview = await session.updatePreview(choices);
+      if (listOpenQuestions(preview)[0]?.id === question.id) rejectQuestion(question);
+    }
+    return { preview, ...(await session.restoreJournal(preview, mergeTask)) };
   } finally {
     await session.dispose();
   }

@@ -42,15 +42,16 @@ export function createExecutor(connection: SqlConnection, clock: Clock): SqlExec
   };
 }
 
-/** Runs `operation` between BEGIN and COMMIT. `executor` must have exclusive use of its connection. */
+/** Runs `operation` between BEGIN and `finalStatement`. `executor` must have exclusive use of its connection. */
 export async function runInTransaction<Result>(
   executor: SqlExecutor,
   operation: SqlOperation<Result>,
+  finalStatement: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
 ): Promise<Result> {
   try {
     await executor.execute('BEGIN IMMEDIATE');
     const result = await operation(executor);
-    await executor.execute('COMMIT');
+    await executor.execute(finalStatement);
     return result;
   } catch (error) {
     // After a full disk or an I/O error SQLite has already rolled back, and ROLLBACK then fails.

@@ -24,3 +24,8 @@ export function fromTimeColumns(row: TimeColumns): RecordTime {
 export function excludeFutureDated({ clock }: SqlExecutor, instantColumn = 'occurred_at'): string {
   return `${instantColumn} <= ${getFutureLimit(clock.getNow())}`;
 }
+
+/** Selects `column`, an `updated_at`. One from a wrong clock ranks below every real edit, and above no edit. */
+export function selectTrustedVersion(executor: SqlExecutor, column = 'updated_at'): string {
+  return `iif(${excludeFutureDated(executor, column)}, ${column}, 1)`;
+}

@@ -21,12 +21,7 @@ export function deliverArchive({ path, mimeType }: JournalArchive, method: Deliv
   };
 }
 
-/** A file counts as the last backup only once it has left the cache directory. */
-export function deliverBackup(backup: JournalArchive, method: DeliveryMethod): AppThunk<Promise<boolean>> {
-  return async dispatch => {
-    const isDelivered = await dispatch(deliverArchive(backup, method));
-    // The file is delivered even if this write fails, so its error is not rethrown.
-    if (isDelivered) await dispatch(settingsApi.endpoints.updateSettings.initiate({ lastBackupAt: backup.createdAt }));
-    return isDelivered;
-  };
+/** Call it only once the file has left the phone. It is delivered even if this write fails, so it never rejects. */
+export function recordBackup({ createdAt }: JournalArchive): AppThunk<Promise<unknown>> {
+  return dispatch => dispatch(settingsApi.endpoints.updateSettings.initiate({ lastBackupAt: createdAt }));
 }

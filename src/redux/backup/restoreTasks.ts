@@ -1,6 +1,6 @@
 import { type OpenedFile, openRestoreSession, type RestoreSession } from '../../api/backup/restore/openRestoreSession';
 import type { PickedDocument } from '../../api/platform/DocumentPicker';
-import type { RestoreOptions, RestorePreview, RestoreResult } from '../../utils/backup/types';
+import type { RestoreChoices, RestorePreview, RestoreResult } from '../../utils/backup/types';
 import type { TaskOptions } from '../../utils/task/task';
 import { invalidateQueries } from '../journalApi';
 import type { AppThunk } from '../store';
@@ -17,17 +17,24 @@ export function unlockBackupFile(
   return () => session.loadPreview(recoveryCode, task);
 }
 
+export function updateRestorePreview(
+  session: RestoreSession,
+  choices: RestoreChoices,
+): AppThunk<Promise<RestorePreview>> {
+  return () => session.updatePreview(choices);
+}
+
 export function closeBackupFile(session: RestoreSession): AppThunk<Promise<void>> {
   return () => session.dispose();
 }
 
 export function runRestore(
   session: RestoreSession,
-  options: RestoreOptions,
+  preview: RestorePreview,
   task: TaskOptions,
 ): AppThunk<Promise<RestoreResult>> {
   return async dispatch => {
-    const result = await session.restoreJournal(options, task);
+    const result = await session.restoreJournal(preview, task);
     dispatch(invalidateQueries());
     return result;
   };

@@ -1,5 +1,12 @@
 export type ArchiveErrorCode =
-  'wrong-code' | 'unreadable' | 'damaged' | 'unrecognized-format' | 'newer-format' | 'unexpected-entries' | 'too-large';
+  | 'wrong-code'
+  | 'unreadable'
+  | 'damaged'
+  | 'unrecognized-format'
+  | 'newer-format'
+  | 'unexpected-entries'
+  | 'too-large'
+  | 'stale-preview';
 
 export class ArchiveError extends Error {
   override name = 'ArchiveError';

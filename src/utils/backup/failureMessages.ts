@@ -14,6 +14,8 @@ const MESSAGES_BY_ERROR_CODE: Record<ArchiveErrorCode, string> = {
   'newer-format': 'This file was made by a newer version of Firn. Update Firn, then try again.',
   'unexpected-entries':
     'This zip holds files that do not belong in a Firn backup. Choose the file exactly as Firn saved it, and check that Firn is up to date.',
+  'stale-preview':
+    'What is due has changed since this preview was made. Nothing was restored. Check it again, then restore.',
   'too-large': `This file is too large. Firn restores up to ${LIMITS}.`,
 };
 

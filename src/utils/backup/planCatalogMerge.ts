@@ -34,7 +34,10 @@ export function planCatalogMerge(
 
   const idsByNameKey = new Map([...itemsById.values()].map(item => [item.nameKey, item.id]));
   const localIdsByIncomingId = new Map<string, string>();
-  for (const item of incomingItems.filter(({ id }) => !itemsById.has(id))) {
+  // A placeholder for an unknown id has version 0. If its real name is taken, it joins the item that has that name.
+  const isUnmatched = ({ id, updatedAt }: CatalogVersion): boolean =>
+    !itemsById.has(id) || (itemsById.get(id)?.updatedAt === 0 && updatedAt > 0);
+  for (const item of incomingItems.filter(isUnmatched)) {
     const localId = idsByNameKey.get(item.nameKey);
     if (localId === undefined) acceptedItems.push(item);
     else localIdsByIncomingId.set(item.id, localId);

@@ -1,35 +1,91 @@
 import type { DateRange, Instant, LocalDate } from '../date/types';
-import type { RecordKind } from '../record/recordKinds';
+import type { RecordKind, RecordReference } from '../record/recordKinds';
+import type { ReminderSettings } from '../treatment/reminders/reminderSettings';
 
-/** How a record of an archive differs from this phone's journal. `deleted` means that it was deleted on this phone. */
-export type ChangeStatus = 'missing' | 'newer' | 'deleted';
+export type RestoreSide = 'phone' | 'backup';
 
-export interface DeletedRecord {
+/** `both` keeps two medications of one name apart. */
+export type RestoreAnswer = RestoreSide | 'both';
+
+/** A difference between the phone and the backup that only the user can settle. Its text is user-facing. */
+export interface RestoreQuestion {
   id: string;
-  kind: RecordKind;
-  date: LocalDate;
-  name: string | null;
+  title: string;
+  options: { value: RestoreAnswer; label: string; description: string }[];
 }
 
-export interface RestorePreview {
+/** Every record of a list if `isAllSelected`, or else none, with the state of each of `toggledIds` reversed. */
+export interface RecordSelection {
+  isAllSelected: boolean;
+  toggledIds: string[];
+}
+
+export interface RestoreChoices {
+  /** By question id. */
+  answers: Record<string, RestoreAnswer>;
+  /** By the side that deleted them: which records to bring back to the phone, and which to delete as the backup did. */
+  selections: Record<RestoreSide, RecordSelection>;
+}
+
+const NO_RECORDS: RecordSelection = { isAllSelected: false, toggledIds: [] };
+
+export const NO_CHOICES: RestoreChoices = { answers: {}, selections: { phone: NO_RECORDS, backup: NO_RECORDS } };
+
+export interface DeletedRecord extends RecordReference {
+  date: LocalDate;
+  title: string;
+  details: string;
+}
+
+export interface DeletedRecords {
+  totalCount: number;
+  /** The latest of them. */
+  records: DeletedRecord[];
+}
+
+/** A change to what is due or planned from today on, in user-facing lines. */
+export interface TreatmentChange {
+  id: string;
+  title: string;
+  before: string[];
+  after: string[];
+}
+
+export interface MergeCounts {
+  addedCount: number;
+  updatedCount: number;
+  deletedCount: number;
+}
+
+/** What a merge does under one set of choices. */
+export interface MergeOutcome {
+  counts: MergeCounts;
+  questions: RestoreQuestion[];
+  treatmentChanges: TreatmentChange[];
+  /** A sentence for each period, step, intake or photo of either side that is combined or left out. */
+  omissions: string[];
+  /** By the side that deleted them. */
+  deletedRecords: Record<RestoreSide, DeletedRecords>;
+}
+
+export interface RestorePreview extends MergeOutcome {
+  choices: RestoreChoices;
   createdAt: Instant;
   /** Null if the archive has no dated record. */
   range: DateRange | null;
   /** Kinds without records are omitted. */
   recordCounts: { kind: RecordKind; count: number }[];
   photoCount: number;
-  changeCounts: Record<ChangeStatus, number>;
-  /** The latest of the records that `changeCounts.deleted` counts. */
-  deletedRecords: DeletedRecord[];
 }
 
-export interface RestoreOptions {
-  shouldRestoreDeleted: boolean;
+/** What the backup had outside its database, and the phone did not take over by itself. */
+export interface SettingsOffer {
+  isAppLockOffered: boolean;
+  offeredReminders: Partial<ReminderSettings> | null;
+  hasOtherRecoveryCode: boolean;
 }
 
-export interface RestoreResult {
-  addedCount: number;
-  updatedCount: number;
+export interface RestoreResult extends MergeCounts, SettingsOffer {
   /** The number of photo files that were added. */
   photoCount: number;
 }

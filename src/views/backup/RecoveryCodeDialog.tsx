@@ -58,8 +58,8 @@ export function RecoveryCodeDialog({ code, confirmLabel, onConfirm, onClose }: R
         </CodeFrame>
       </Card>
       <Text>
-        Write it down or put it in a password manager, away from this phone. It opens all your backups. Without it,
-        nobody can open them.
+        Write it down or put it in a password manager, away from this phone. It opens every backup that this phone makes
+        from now on. Without it, nobody can open them. An earlier backup keeps the code that it was made with.
       </Text>
       <CopyCheck code={code} />
     </Dialog>

@@ -18,6 +18,8 @@ const manifestSchema = z.object({
   settings: z.object({
     doseUnit: settingsSchema.shape.doseUnit,
     analyticsOptOut: settingsSchema.shape.analyticsOptOut,
+    /** Absent from the archives of 1.0.0. */
+    isAppLockEnabled: z.optional(z.boolean()),
     reminders: z.catch(reminderSettingsSchema, DEFAULT_REMINDER_SETTINGS),
   }),
   /** Row counts by table name. */

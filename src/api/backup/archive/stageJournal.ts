@@ -63,12 +63,12 @@ export async function stageJournal(context: JournalContext, directory: string, t
     files[path] = await fileStore.hashFile(sourcePath);
   });
 
-  const { doseUnit, analyticsOptOut } = await settingsStore.loadSettings();
+  const { doseUnit, analyticsOptOut, isAppLockEnabled } = await settingsStore.loadSettings();
   const manifest: Manifest = {
     format: ARCHIVE_FORMAT_NAME,
     formatVersion: ARCHIVE_FORMAT_VERSION,
     createdAt,
-    settings: { doseUnit, analyticsOptOut, reminders: await loadReminderSettings(keyValueStore) },
+    settings: { doseUnit, analyticsOptOut, isAppLockEnabled, reminders: await loadReminderSettings(keyValueStore) },
     counts,
     files,
   };

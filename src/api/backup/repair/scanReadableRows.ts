@@ -7,6 +7,9 @@ const BATCH_SIZE = 512;
 /** The number of consecutive unreadable rowids after which a table counts as ended. An interior page spans fewer. */
 const MAX_ROWID_GAP = 20_000;
 
+/** Seeks spread out as a gap grows, so a long one costs a few hundred of them. */
+const GAP_GROWTH = 1.02;
+
 type RowConsumer = (rows: SqlRow[]) => Promise<void>;
 
 export interface ScannedTable {
@@ -72,9 +75,17 @@ export async function scanReadableRows(
   // Between two damaged pages lie readable ones, which a seek by rowid reaches.
   const endRowid = Number(tail.lastKey?.[0] ?? Infinity);
   let lastReadRowid = Number(head.lastKey?.[0] ?? 0);
-  for (let rowid = lastReadRowid + 1; rowid + 1 < Math.min(endRowid, lastReadRowid + MAX_ROWID_GAP); rowid++) {
-    const { lastKey } = await scanUntilDamage(source, table, { order: 'ASC', startKey: [rowid] }, consumeRows);
-    if (lastKey) rowid = lastReadRowid = Number(lastKey[0]);
+  for (
+    let gap = 1;
+    gap < MAX_ROWID_GAP && lastReadRowid + gap + 1 < endRowid;
+    gap = Math.ceil((gap + 1) * GAP_GROWTH)
+  ) {
+    const startRowid = lastReadRowid + gap;
+    const { lastKey } = await scanUntilDamage(source, table, { order: 'ASC', startKey: [startRowid] }, consumeRows);
+    if (!lastKey) continue;
+    await scanUntilDamage(source, table, { order: 'DESC', startKey: [startRowid + 1] }, consumeRows);
+    lastReadRowid = Number(lastKey[0]);
+    gap = 0;
   }
   return false;
 }

@@ -1,12 +1,28 @@
 import type { SqlExecutor } from '../../database/Database';
 import { listColumnNames, listReferences } from '../../database/schemaInfo';
-import { CATALOG_TABLES } from '../../database/tableRegistry';
 import type { SqlValue } from '../../platform/SqlDatabase';
 
+/** Returns an expression for each of `columns` of the archive's row `source`, with references mapped by `work.alias`. */
+export async function selectArchiveValues(
+  executor: SqlExecutor,
+  table: string,
+  columns: readonly string[],
+  source: string,
+): Promise<string[]> {
+  const references = await listReferences(executor, table);
+  const aliasedTables = await executor.queryRows<{ table_name: string }>('SELECT DISTINCT table_name FROM work.alias');
+  return columns.map(column => {
+    const value = `${source}.${column}`;
+    const referencedTable = references.get(column);
+    return aliasedTables.some(row => row.table_name === referencedTable)
+      ? `ifnull((SELECT local_id FROM work.alias WHERE table_name = '${referencedTable}' AND id = ${value}), ${value})`
+      : value;
+  });
+}
+
 /**
- * Copies the rows of `archive.<table>` that match `condition` into the journal, and points their catalog references
- * at the ids in `work.alias`. A table with `updated_at` is upserted; in any other, a conflict fails the restore.
- * All SQL text comes from the journal's schema, never from the archive's.
+ * Copies the rows of `archive.<table>` that match `condition` into the journal. A table with `updated_at` is upserted;
+ * in any other, a conflict fails the restore. All SQL text comes from the journal's schema, never from the archive's.
  */
 export async function copyArchiveRows(
   transaction: SqlExecutor,
@@ -15,12 +31,7 @@ export async function copyArchiveRows(
   parameters?: readonly SqlValue[],
 ): Promise<void> {
   const columns = await listColumnNames(transaction, table);
-  const references = await listReferences(transaction, table);
-  const values = columns.map(column => {
-    const catalog = CATALOG_TABLES.find(name => name === references.get(column));
-    if (!catalog) return column;
-    return `ifnull((SELECT local_id FROM work.alias WHERE table_name = '${catalog}' AND id = ${column}), ${column})`;
-  });
+  const values = await selectArchiveValues(transaction, table, columns, table);
   const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
   const isUpserted = columns.includes('updated_at');
   // Two triggers of one entry can have the same alias.

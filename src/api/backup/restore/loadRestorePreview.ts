@@ -1,12 +1,11 @@
-import type { DeletedRecord, RestorePreview } from '../../../utils/backup/types';
+import type { RestoreChoices, RestorePreview } from '../../../utils/backup/types';
 import type { DateRange } from '../../../utils/date/types';
-import type { Database, SqlExecutor } from '../../database/Database';
-import { listReferences } from '../../database/schemaInfo';
+import { runInTransaction, type SqlExecutor } from '../../database/Database';
 import { RECORD_TABLES, TIMED_TABLES } from '../../database/tableRegistry';
+import type { JournalContext } from '../../JournalContext';
 import type { UnpackedArchive } from '../archive/unpackArchive';
-import { compareWithArchive, countChanges, selectChangedIds } from './compareWithArchive';
-
-const MAX_LISTED_RECORDS = 500;
+import { runWithArchive } from './attachArchive';
+import { runMerge } from './runMerge';
 
 async function countArchiveRows(executor: SqlExecutor, table: string): Promise<number> {
   const row = await executor.queryRow<{ row_count: number }>(`SELECT count(*) AS row_count FROM archive.${table}`);
@@ -21,33 +20,26 @@ function getArchiveRange(executor: SqlExecutor): Promise<DateRange | null> {
   );
 }
 
-async function listDeletedRecords(executor: SqlExecutor): Promise<DeletedRecord[]> {
-  const selects: string[] = [];
-  for (const { name: table, kind, dateColumn, nameColumn = 'NULL' } of RECORD_TABLES) {
-    const nameTable = (await listReferences(executor, table)).get(nameColumn);
-    const name = nameTable ? `(SELECT name FROM archive.${nameTable} WHERE id = record.${nameColumn})` : nameColumn;
-    selects.push(
-      `SELECT id, '${kind}' AS kind, ${dateColumn} AS date, ${name} AS name FROM archive.${table} AS record
-       WHERE id IN ${selectChangedIds(table, 'deleted')}`,
-    );
-  }
-  return executor.queryRows(`${selects.join(' UNION ALL ')} ORDER BY date DESC, id DESC LIMIT ${MAX_LISTED_RECORDS}`);
-}
-
-export function loadRestorePreview(database: Database, archive: UnpackedArchive): Promise<RestorePreview> {
-  return compareWithArchive(database, archive.attachName, async executor => {
+/** Returns what a restore with `choices` would do, by running the merge and rolling it back. */
+export function loadRestorePreview(
+  context: JournalContext,
+  archive: UnpackedArchive,
+  choices: RestoreChoices,
+): Promise<RestorePreview> {
+  return runWithArchive(context.database, archive.attachName, async executor => {
     const recordCounts: RestorePreview['recordCounts'] = [];
     for (const { name, kind } of RECORD_TABLES) {
       const count = await countArchiveRows(executor, name);
       if (count > 0) recordCounts.push({ kind, count });
     }
+    const request = { archive, choices, isPreview: true, task: {} };
     return {
+      ...(await runInTransaction(executor, transaction => runMerge(context, transaction, request), 'ROLLBACK')),
+      choices,
       createdAt: Date.parse(archive.manifest.createdAt),
       range: await getArchiveRange(executor),
       recordCounts,
       photoCount: await countArchiveRows(executor, 'photo'),
-      changeCounts: await countChanges(executor),
-      deletedRecords: await listDeletedRecords(executor),
     };
   });
 }

@@ -1,4 +1,7 @@
-import type { RestoreOptions, RestoreResult } from '../../../utils/backup/types';
+import { ArchiveError } from '../../../utils/backup/ArchiveError';
+import { listOpenQuestions } from '../../../utils/backup/describeRestore';
+import type { MergeCounts, RestorePreview } from '../../../utils/backup/types';
+import { isSameJson } from '../../../utils/form/isSameJson';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
 import { runInTransaction } from '../../database/Database';
@@ -8,8 +11,8 @@ import { removeUnreferencedPhotos } from '../../logging/photo/removeUnreferenced
 import type { FileStore } from '../../platform/FileStore';
 import type { UnpackedArchive } from '../archive/unpackArchive';
 import { listPhotoFiles, listReferencedPhotoPaths } from '../photoFiles';
-import { compareWithArchive, countChanges } from './compareWithArchive';
-import { mergeTables } from './mergeTables';
+import { runWithArchive } from './attachArchive';
+import { runMerge } from './runMerge';
 
 async function copyPhoto(fileStore: FileStore, { directory, manifest }: UnpackedArchive, path: string): Promise<void> {
   const targetPath = getJournalPath(fileStore, path);
@@ -25,13 +28,16 @@ async function copyPhoto(fileStore: FileStore, { directory, manifest }: Unpacked
   }
 }
 
-/** Merges `archive` in one transaction. New photo files precede its commit, and replaced ones are removed after it. */
+/**
+ * Merges `archive` as previewed, in one transaction.
+ * New photo files precede its commit, and replaced ones are removed after it.
+ */
 export async function mergeArchive(
   context: JournalContext,
   archive: UnpackedArchive,
-  { shouldRestoreDeleted }: RestoreOptions,
+  { choices, treatmentChanges }: RestorePreview,
   task: TaskOptions,
-): Promise<RestoreResult> {
+): Promise<MergeCounts & { photoCount: number }> {
   const { database, fileStore } = context;
   await fileStore.createDirectory(getJournalPath(fileStore, PHOTO_DIRECTORY_NAME));
   const localFiles = await listPhotoFiles(fileStore);
@@ -39,15 +45,25 @@ export async function mergeArchive(
   const localPaths = new Set((await listReferencedPhotoPaths(database)).filter(path => localFiles.get(path)));
   let addedPaths: string[] = [];
   try {
-    return await compareWithArchive(database, archive.attachName, executor =>
+    return await runWithArchive(database, archive.attachName, executor =>
       runInTransaction(executor, async transaction => {
-        if (!shouldRestoreDeleted) await transaction.execute(`DELETE FROM work.change WHERE status = 'deleted'`);
-        const { missing, newer, deleted } = await countChanges(transaction);
-        await mergeTables(transaction, createSubtask(task, 0.1, 0.5));
+        const outcome = await runMerge(context, transaction, {
+          archive,
+          choices,
+          isPreview: false,
+          task: createSubtask(task, 0.1, 0.5),
+        });
+        const openCount = listOpenQuestions({ ...outcome, choices }).length;
+        if (openCount > 0 || !isSameJson(outcome.treatmentChanges, treatmentChanges)) {
+          throw new ArchiveError(
+            'stale-preview',
+            `treatmentChanges must equal the preview's with no open question, received ${openCount} open`,
+          );
+        }
         const mergedPaths = await listReferencedPhotoPaths(transaction);
         addedPaths = mergedPaths.filter(path => archive.manifest.files[path] && !localPaths.has(path));
         await forEachWithProgress(addedPaths, createSubtask(task, 0.5, 1), path => copyPhoto(fileStore, archive, path));
-        return { addedCount: missing + deleted, updatedCount: newer, photoCount: addedPaths.length };
+        return { ...outcome.counts, photoCount: addedPaths.length };
       }),
     );
   } finally {

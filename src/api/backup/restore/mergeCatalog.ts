@@ -3,11 +3,14 @@ import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import { listReferences } from '../../database/schemaInfo';
 import { JOURNAL_TABLES } from '../../database/tableRegistry';
+import { selectTrustedVersion } from '../../database/timeColumns';
 import { copyArchiveRows } from './copyArchiveRows';
 
 async function loadCatalog(executor: SqlExecutor, schema: string, table: string): Promise<Catalog> {
   return {
-    items: await executor.queryRows(`SELECT id, name_key AS nameKey, updated_at AS updatedAt FROM ${schema}.${table}`),
+    items: await executor.queryRows(
+      `SELECT id, name_key AS nameKey, ${selectTrustedVersion(executor)} AS updatedAt FROM ${schema}.${table}`,
+    ),
     aliases: await executor.queryRows(
       `SELECT id, item_id AS itemId, updated_at AS updatedAt FROM ${schema}.catalog_alias
        WHERE table_name = '${table}' AND item_id IN (SELECT id FROM ${schema}.${table})`,

@@ -1,6 +1,6 @@
 import { isWrongCodeError } from '../../../utils/backup/ArchiveError';
 import { MAX_ARCHIVE_BYTES } from '../../../utils/backup/archiveLimits';
-import type { RestoreOptions, RestorePreview, RestoreResult } from '../../../utils/backup/types';
+import { NO_CHOICES, type RestoreChoices, type RestorePreview, type RestoreResult } from '../../../utils/backup/types';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import { assertIntegrity } from '../../database/corruption';
@@ -22,7 +22,9 @@ export interface RestoreSession {
   fileName: string;
   /** Decrypts and verifies the file. After a wrong `recoveryCode`, it can be called again. */
   loadPreview(recoveryCode: string | undefined, task: TaskOptions): Promise<RestorePreview>;
-  restoreJournal(options: RestoreOptions, task: TaskOptions): Promise<RestoreResult>;
+  updatePreview(choices: RestoreChoices): Promise<RestorePreview>;
+  /** Rejects, and changes nothing, unless `preview` has every answer and still says what will be due. */
+  restoreJournal(preview: RestorePreview, task: TaskOptions): Promise<RestoreResult>;
   /** Waits for any running call, then removes every file of the session. It never rejects. */
   dispose(): Promise<void>;
 }
@@ -42,6 +44,12 @@ function createSession(
   const enqueue = createSerialQueue();
   let content: UnpackedArchive | undefined;
   let recoveryCode: string | undefined;
+
+  function getContent(): UnpackedArchive {
+    if (!content) throw new Error(`loadPreview must resolve for ${fileName} before any other call`);
+    return content;
+  }
+
   return {
     fileName,
     loadPreview: (password, task) =>
@@ -51,16 +59,16 @@ function createSession(
         await assertFreeSpace(context.fileStore, 2 * (archive.totalBytes + archive.databaseBytes));
         content = await unpackArchive(context, archive, { password, ...task });
         recoveryCode = password;
-        return loadRestorePreview(context.database, content);
+        return loadRestorePreview(context, content, NO_CHOICES);
       }),
-    restoreJournal: (options, task) =>
+    updatePreview: choices => enqueue(async () => loadRestorePreview(context, getContent(), choices)),
+    restoreJournal: (preview, task) =>
       enqueue(async () => {
-        if (!content) throw new Error('loadPreview must resolve before restoreJournal is called');
         const isNewJournal = !(await hasRecords(context.database));
-        const result = await mergeArchive(context, content, options, task);
-        await restoreSettings(context, { manifest: content.manifest, recoveryCode, isNewJournal });
+        const result = await mergeArchive(context, getContent(), preview, task);
+        const offer = await restoreSettings(context, { manifest: getContent().manifest, recoveryCode, isNewJournal });
         await finishRepair(context).catch(context.errorReporter.reportError);
-        return result;
+        return { ...result, ...offer };
       }),
     dispose: () =>
       enqueue(async () => {

@@ -1,57 +1,88 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { SwitchRow } from '../../../component/form/SwitchRow';
-import { ListCard } from '../../../component/layout/Card';
+import { Button } from '../../../component/form/Button';
+import { CheckboxMark } from '../../../component/form/CheckboxMark';
+import { Touchable } from '../../../component/form/Touchable';
 import { ListRow } from '../../../component/layout/ListRow';
 import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import type { DeletedRecord } from '../../../utils/backup/types';
-import { RECORD_KIND_NAMES } from '../../../utils/record/recordKinds';
-import { capitalizeFirstLetter, formatCount, joinDetails } from '../../../utils/text/format';
+import type { DeletedRecord, DeletedRecords, RecordSelection, RestoreSide } from '../../../utils/backup/types';
+import { formatCount, joinDetails } from '../../../utils/text/format';
 
-interface DeletedRecordsSectionProps {
-  totalCount: number;
-  records: readonly DeletedRecord[];
-  isSelected: boolean;
-  onChange(isSelected: boolean): void;
-}
+const TEXTS_BY_SIDE: Record<RestoreSide, { title: string; hint: string; action: string }> = {
+  phone: {
+    title: 'Deleted on this phone',
+    hint: 'Tick any to bring back. A medication returns with its doses, and a day log with its ratings.',
+    action: 'Bring back',
+  },
+  backup: {
+    title: 'Deleted in the backup',
+    hint: 'These are still on this phone. Tick any to delete here too. A medication goes with its doses, and a day log with its ratings.',
+    action: 'Delete',
+  },
+};
 
-function DeletedRecordRow({ record: { kind, name, date } }: { record: DeletedRecord }): ReactNode {
-  const { formatMediumDate } = useDateFormatter();
-  const [kindName] = RECORD_KIND_NAMES[kind];
-  return (
-    <ListRow
-      title={capitalizeFirstLetter(name ?? kindName)}
-      subtitle={joinDetails([formatMediumDate(date), name && kindName])}
-    />
-  );
+interface DeletedRecordsSectionProps extends DeletedRecords {
+  /** The side that deleted the records. */
+  side: RestoreSide;
+  selection: RecordSelection;
+  onChange(selection: RecordSelection): void;
 }
 
 export function DeletedRecordsSection({
+  side,
   totalCount,
   records,
-  isSelected,
+  selection: { isAllSelected, toggledIds },
   onChange,
 }: DeletedRecordsSectionProps): ReactNode {
+  const { formatMediumDate } = useDateFormatter();
+  if (totalCount === 0) return null;
+  const { title, hint, action } = TEXTS_BY_SIDE[side];
+  const canClear = isAllSelected && toggledIds.length === 0;
+  const buttonLabel = canClear ? 'Select none' : 'Select all';
+
+  function renderRecord({ id, title: name, date, details }: DeletedRecord): ReactElement {
+    const isToggled = toggledIds.includes(id);
+    const isChecked = isAllSelected !== isToggled;
+    const subtitle = joinDetails([formatMediumDate(date), details]);
+    return (
+      <Touchable
+        key={id}
+        role="checkbox"
+        aria-label={`${action}, ${name}, ${subtitle}`}
+        aria-checked={isChecked}
+        onPress={() =>
+          onChange({
+            isAllSelected,
+            toggledIds: isToggled ? toggledIds.filter(other => other !== id) : [...toggledIds, id],
+          })
+        }
+      >
+        <ListRow title={name} subtitle={subtitle} leading={<CheckboxMark isChecked={isChecked} />} />
+      </Touchable>
+    );
+  }
+
   return (
-    <Section title="Deleted on this phone">
-      <ListCard>
-        <SwitchRow
-          label={`Bring back ${formatCount(totalCount, 'deleted record')}`}
-          description="Leave this off to keep your deletions."
-          isOn={isSelected}
-          onChange={onChange}
+    <Section
+      title={title}
+      accessory={
+        <Button
+          variant="text"
+          isCompact
+          label={buttonLabel}
+          accessibleName={`${buttonLabel}, ${title}`}
+          onPress={() => onChange({ isAllSelected: !canClear, toggledIds: [] })}
         />
-      </ListCard>
-      <PagedListCard
-        items={records}
-        pluralNoun="deleted records"
-        renderItem={record => <DeletedRecordRow key={record.id} record={record} />}
-      />
+      }
+    >
+      <Text variant="secondary">{hint}</Text>
+      <PagedListCard items={records} pluralNoun="deleted records" renderItem={renderRecord} />
       {totalCount > records.length && (
-        <Text variant="secondary">{`Only the latest ${formatCount(records.length, 'record')} are listed.`}</Text>
+        <Text variant="secondary">{`Only the latest are listed. “Select all” covers all ${formatCount(totalCount, 'record')}.`}</Text>
       )}
     </Section>
   );

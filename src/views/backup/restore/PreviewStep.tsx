@@ -2,36 +2,63 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
+import { Field } from '../../../component/form/Field';
+import { RadioList } from '../../../component/form/RadioList';
 import { Card, ListCard } from '../../../component/layout/Card';
-import { ListRow } from '../../../component/layout/ListRow';
+import { ListRow, RowFrame } from '../../../component/layout/ListRow';
+import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { describePlannedChanges } from '../../../utils/backup/describeRestore';
-import type { RestoreOptions, RestorePreview } from '../../../utils/backup/types';
+import { describePlannedChanges, listOpenQuestions } from '../../../utils/backup/describeRestore';
+import type { RestoreChoices, RestorePreview } from '../../../utils/backup/types';
 import { getLocalDate } from '../../../utils/date/recordTime';
 import { formatRecordCount } from '../../../utils/record/recordKinds';
 import { formatCount } from '../../../utils/text/format';
+import { useInvalidSubmit } from '../../recordForm/useInvalidSubmit';
 import { DeletedRecordsSection } from './DeletedRecordsSection';
 import { RestoreStep, type RestoreStepProps } from './RestoreStep';
+import { TreatmentChangesSection } from './TreatmentChangesSection';
 
 interface PreviewStepProps extends RestoreStepProps {
   fileName: string;
   preview: RestorePreview;
-  onRestore(options: RestoreOptions): void;
+  onChange(choices: RestoreChoices): void;
+  onRestore(): void;
 }
 
-export function PreviewStep({ fileName, preview, failureMessage, onBack, onRestore }: PreviewStepProps): ReactNode {
-  const { createdAt, range, recordCounts, photoCount, changeCounts, deletedRecords } = preview;
+export function PreviewStep({
+  fileName,
+  preview,
+  failureMessage,
+  onBack,
+  onChange,
+  onRestore,
+}: PreviewStepProps): ReactNode {
+  const { createdAt, range, recordCounts, photoCount, questions, omissions, deletedRecords } = preview;
   const { clock } = usePlatform();
   const { formatFullDate, formatRange } = useDateFormatter();
-  const [shouldRestoreDeleted, setShouldRestoreDeleted] = useState(false);
+  const [choices, setChoices] = useState(preview.choices);
+  const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
+  const openQuestions = listOpenQuestions({ questions, choices });
+  const summary =
+    openQuestions.length > 0
+      ? 'This phone and the backup differ. Choose what is right before you restore.'
+      : describePlannedChanges(preview);
+
+  function updateChoices(changes: Partial<RestoreChoices>): void {
+    const nextChoices = { ...choices, ...changes };
+    setChoices(nextChoices);
+    onChange(nextChoices);
+  }
   return (
     // A new key scrolls back to the top, where a failure is shown.
     <RestoreStep
       key={failureMessage}
       actionLabel="Restore"
-      onAction={() => onRestore({ shouldRestoreDeleted })}
+      onAction={openQuestions.length > 0 ? reportInvalidSubmit : onRestore}
+      isActionDisabled={preview.choices !== choices}
+      invalidSubmitCount={invalidSubmitCount}
       onBack={onBack}
     >
       <ListCard>
@@ -41,7 +68,44 @@ export function PreviewStep({ fileName, preview, failureMessage, onBack, onResto
           subtitle={fileName}
         />
       </ListCard>
-      <Notice isError={Boolean(failureMessage)} message={failureMessage ?? describePlannedChanges(changeCounts)} />
+      <Notice isError={Boolean(failureMessage)} message={failureMessage ?? summary} />
+      {questions.map(question => (
+        <Field
+          key={question.id}
+          label={question.title}
+          error={invalidSubmitCount > 0 && openQuestions.includes(question) ? 'Choose one.' : undefined}
+        >
+          <RadioList
+            label={question.title}
+            options={question.options}
+            value={choices.answers[question.id] ?? null}
+            onChange={answer => updateChoices({ answers: { ...choices.answers, [question.id]: answer } })}
+          />
+        </Field>
+      ))}
+      {(['backup', 'phone'] as const).map(side => (
+        <DeletedRecordsSection
+          key={side}
+          side={side}
+          {...deletedRecords[side]}
+          selection={choices.selections[side]}
+          onChange={selection => updateChoices({ selections: { ...choices.selections, [side]: selection } })}
+        />
+      ))}
+      {openQuestions.length === 0 && <TreatmentChangesSection changes={preview.treatmentChanges} />}
+      {openQuestions.length === 0 && omissions.length > 0 && (
+        <Section title="Combined or left out">
+          <PagedListCard
+            items={omissions}
+            pluralNoun="changes"
+            renderItem={(omission, index) => (
+              <RowFrame key={index}>
+                <Text variant="control">{omission}</Text>
+              </RowFrame>
+            )}
+          />
+        </Section>
+      )}
       <Section title="In this file">
         <Card $gap={6}>
           {range && <Text variant="label">{formatRange(range)}</Text>}
@@ -52,14 +116,6 @@ export function PreviewStep({ fileName, preview, failureMessage, onBack, onResto
           {photoCount > 0 && <Text>{formatCount(photoCount, 'photo')}</Text>}
         </Card>
       </Section>
-      {changeCounts.deleted > 0 && (
-        <DeletedRecordsSection
-          totalCount={changeCounts.deleted}
-          records={deletedRecords}
-          isSelected={shouldRestoreDeleted}
-          onChange={setShouldRestoreDeleted}
-        />
-      )}
     </RestoreStep>
   );
 }

@@ -17,7 +17,12 @@ export function RestoreScreen({ navigation: { goBack } }: RootScreenProps<'Resto
     const stepProps = { fileName: session.fileName, failureMessage, onBack: actions.closeFile };
     if (!preview) return <EnterCodeStep {...stepProps} onSubmit={text => actions.submitCode(session, text)} />;
     return (
-      <PreviewStep {...stepProps} preview={preview} onRestore={options => actions.restoreJournal(session, options)} />
+      <PreviewStep
+        {...stepProps}
+        preview={preview}
+        onChange={choices => actions.changeChoices(session, choices)}
+        onRestore={() => actions.restoreJournal(session, preview)}
+      />
     );
   }
 

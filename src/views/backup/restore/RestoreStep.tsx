@@ -13,10 +13,23 @@ export function RestoreStep({
   actionLabel,
   onAction,
   onBack,
+  isActionDisabled,
+  invalidSubmitCount,
   children,
-}: PropsWithChildren<{ actionLabel: string; onAction(): void; onBack(): void }>): ReactNode {
+}: PropsWithChildren<{
+  actionLabel: string;
+  onAction(): void;
+  onBack(): void;
+  isActionDisabled?: boolean;
+  invalidSubmitCount?: number;
+}>): ReactNode {
   return (
-    <Screen title="Restore a backup" onBack={onBack} footer={<Button label={actionLabel} onPress={onAction} />}>
+    <Screen
+      title="Restore a backup"
+      onBack={onBack}
+      invalidSubmitCount={invalidSubmitCount}
+      footer={<Button label={actionLabel} isDisabled={isActionDisabled} onPress={onAction} />}
+    >
       {children}
     </Screen>
   );

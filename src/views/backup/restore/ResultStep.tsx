@@ -9,6 +9,7 @@ import type { RestoreResult } from '../../../utils/backup/types';
 import { useSettings } from '../../settings/useSettings';
 import { useSettingsUpdate } from '../../settings/useSettingsUpdate';
 import { RestoreStep } from './RestoreStep';
+import { SettingsOffers } from './SettingsOffers';
 
 const TITLE = 'Restore complete';
 
@@ -27,6 +28,7 @@ export function ResultStep({ result, onBack }: { result: RestoreResult; onBack()
       onBack={onBack}
     >
       <EmptyState icon={CircleCheck} title={TITLE} message={message} />
+      <SettingsOffers {...result} />
     </RestoreStep>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import type { OpenedFile, RestoreSession } from '../../../api/backup/restore/openRestoreSession';
 import { closeBackupFile, openBackupFile, runRestore, unlockBackupFile } from '../../../redux/backup/restoreTasks';
@@ -6,7 +6,8 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { pickDocument } from '../../../redux/pickDocument';
 import { describeRestoreFailure } from '../../../utils/backup/failureMessages';
 import { parseRecoveryCode } from '../../../utils/backup/recoveryCode';
-import type { RestoreOptions, RestoreResult } from '../../../utils/backup/types';
+import type { RestoreChoices, RestorePreview, RestoreResult } from '../../../utils/backup/types';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useTask } from '../../hooks/useTask';
 
 interface RestoreFlow {
@@ -17,15 +18,31 @@ interface RestoreFlow {
   chooseFile(): void;
   closeFile(): void;
   submitCode(session: RestoreSession, text: string): void;
-  restoreJournal(session: RestoreSession, options: RestoreOptions): void;
+  changeChoices(session: RestoreSession, choices: RestoreChoices): void;
+  restoreJournal(session: RestoreSession, preview: RestorePreview): void;
 }
 
 /** Holds the steps of a restore. A session's decrypted files are removed as soon as it is closed or unmounted. */
 export function useRestoreFlow(): RestoreFlow {
   const dispatch = useAppDispatch();
+  const reportError = useErrorReporter();
   const { progressDialog, failureMessage, setFailureMessage, runTask } = useTask(describeRestoreFailure);
   const [file, setFile] = useState<OpenedFile>();
   const [result, setResult] = useState<RestoreResult>();
+
+  const latestChoicesRef = useRef<RestoreChoices>(null);
+
+  async function changeChoices(session: RestoreSession, choices: RestoreChoices): Promise<void> {
+    latestChoicesRef.current = choices;
+    try {
+      const preview = await dispatch(updateRestorePreview(session, choices));
+      if (latestChoicesRef.current === choices)
+        setFile(current => (current?.session === session ? { session, preview } : current));
+    } catch (error) {
+      reportError(error);
+      setFailureMessage(describeRestoreFailure(error));
+    }
+  }
 
   const openSession = file?.session;
   useEffect(() => openSession && (() => void dispatch(closeBackupFile(openSession))), [dispatch, openSession]);
@@ -50,11 +67,13 @@ export function useRestoreFlow(): RestoreFlow {
         );
         setFile({ session, preview });
       }),
-    restoreJournal: (session, options) =>
-      runTask(async runWithProgress => {
-        const outcome = await runWithProgress('Restoring', task => dispatch(runRestore(session, options, task)));
-        setResult(outcome);
+    changeChoices,
+    restoreJournal: async (session, preview) => {
+      const hasFailed = await runTask(async runWithProgress => {
+        setResult(await runWithProgress('Restoring', task => dispatch(runRestore(session, preview, task))));
         setFile(undefined);
-      }),
+      });
+      if (hasFailed) await changeChoices(session, preview.choices);
+    },
   };
 }

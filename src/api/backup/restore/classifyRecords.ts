@@ -1,0 +1,67 @@
+import { createSideOptions } from '../../../utils/backup/describeTreatment';
+import type { DeletedRecord } from '../../../utils/backup/types';
+import { joinDetails } from '../../../utils/text/format';
+import { listColumnNames } from '../../database/schemaInfo';
+import type { RecordTable } from '../../database/tableRegistry';
+import { excludeFutureDated } from '../../database/timeColumns';
+import { selectArchiveValues } from './copyArchiveRows';
+import { describeRecords } from './describeRecords';
+import { askQuestion, type Merge, setStatus } from './Merge';
+import { applyLocalDeletions } from './mergeDeletions';
+
+/** Returns the condition that the journal lacks `source`, a row of `archive.<table>`, in any version. */
+async function matchAbsentRow({ transaction }: Merge, table: string, source: string): Promise<string> {
+  const columns = (await listColumnNames(transaction, table)).filter(column => column !== 'updated_at');
+  const values = await selectArchiveValues(transaction, table, columns, source);
+  return `NOT EXISTS (SELECT 1 FROM main.${table} WHERE ${columns.map((column, index) => `${column} IS ${values[index]}`).join(' AND ')})`;
+}
+
+/** Returns the condition that the archive's record `incoming` has a child row that the journal lacks. */
+async function matchAbsentChildren(merge: Merge, { children = [] }: RecordTable): Promise<string> {
+  const conditions = ['FALSE'];
+  for (const { name, parentColumn } of children) {
+    conditions.push(
+      `EXISTS (SELECT 1 FROM archive.${name} AS child WHERE ${parentColumn} = incoming.id AND ${await matchAbsentRow(merge, name, 'child')})`,
+    );
+  }
+  return `(${conditions.join(' OR ')})`;
+}
+
+/** Lists in `work.change` the archive's records of `table` that the journal lacks or has in an older version. */
+export async function classifyRecords(merge: Merge, table: RecordTable): Promise<void> {
+  const { name } = table;
+  // An equal version is incomplete if a repair lost its children.
+  await merge.transaction.execute(
+    `INSERT OR IGNORE INTO work.change SELECT '${name}', incoming.id, iif(local.id IS NULL, 'added', 'updated')
+     FROM archive.${name} AS incoming LEFT JOIN main.${name} AS local USING (id)
+     WHERE local.id IS NULL OR incoming.updated_at > local.updated_at
+       OR (incoming.updated_at = local.updated_at AND ${await matchAbsentChildren(merge, table)})`,
+  );
+  await applyLocalDeletions(merge, table);
+}
+
+/** Asks about each differing record of which one version is stamped in the future, since that stamp orders nothing. */
+export async function askAboutFutureVersions(merge: Merge, table: RecordTable): Promise<void> {
+  const { transaction, dateFormatter } = merge;
+  const { kind, name } = table;
+  const rows = await transaction.queryRows<{ id: string }>(
+    `SELECT id FROM archive.${name} AS incoming JOIN main.${name} AS local USING (id)
+     WHERE NOT ${excludeFutureDated(transaction, 'max(incoming.updated_at, local.updated_at)')}
+       AND (${await matchAbsentRow(merge, name, 'incoming')} OR ${await matchAbsentChildren(merge, table)})`,
+  );
+  const ids = rows.map(row => row.id);
+  const incomingRecords = await describeRecords(merge, 'backup', kind, ids);
+  const formatRecord = ({ title, date, details }: DeletedRecord): string =>
+    joinDetails([title, dateFormatter.formatMediumDate(date), details]);
+  for (const record of await describeRecords(merge, 'phone', kind, ids)) {
+    const answer = askQuestion(merge, {
+      id: `version-${record.id}`,
+      title: `${record.title} was edited while a phone’s date was wrong. Which is right?`,
+      options: createSideOptions({
+        phone: [formatRecord(record)],
+        backup: incomingRecords.filter(({ id }) => id === record.id).map(formatRecord),
+      }),
+    });
+    await setStatus(transaction, name, record.id, answer === 'backup' ? 'updated' : null);
+  }
+}

@@ -1,0 +1,190 @@
+import {
+  createSideOptions,
+  describeDatedPeriod,
+  describeRemainingPeriods,
+} from '../../../utils/backup/describeTreatment';
+import {
+  getOutlookKey,
+  listRemainingPeriods,
+  mergePeriods,
+  removeCoveredDays,
+} from '../../../utils/backup/mergePeriods';
+import { type MedicationPair, pairMedications } from '../../../utils/backup/pairMedications';
+import type { RestoreAnswer, RestoreSide } from '../../../utils/backup/types';
+import { addDays } from '../../../utils/date/localDate';
+import { getLocalDate } from '../../../utils/date/recordTime';
+import type { Instant } from '../../../utils/date/types';
+import { isSameJson } from '../../../utils/form/isSameJson';
+import type { Medication, MedicationPeriod } from '../../../utils/treatment/medication/types';
+import type { SqlExecutor } from '../../database/Database';
+import { selectTrustedVersion } from '../../database/timeColumns';
+import { getMedication, listMedications, saveMedication } from '../../treatment/medication/medicationRepository';
+import { askQuestion, type Merge, selectChangedIds, setStatus } from './Merge';
+
+/** One side's version of a medication. */
+interface MedicationVersion {
+  medication: Medication;
+  updatedAt: Instant;
+  periodVersions: Map<string, Instant>;
+  /** The periods of the other side that this one deleted. */
+  deletedPeriods: MedicationPeriod[];
+}
+
+type Versions = Record<RestoreSide, MedicationVersion>;
+
+async function loadVersion(
+  executor: SqlExecutor,
+  medication: Medication,
+  other: Medication,
+): Promise<MedicationVersion> {
+  const selectVersions = (source: string): Promise<{ id: string; version: Instant }[]> =>
+    executor.queryRows(`SELECT id, ${selectTrustedVersion(executor)} AS version FROM ${source}`, [medication.id]);
+  const tombstones = await executor.queryRows<{ id: string }>(
+    'SELECT id FROM tombstone WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (SELECT id FROM medication_period)',
+    [JSON.stringify(other.periods.map(period => period.id))],
+  );
+  return {
+    medication,
+    updatedAt: (await selectVersions('medication WHERE id = ?'))[0]?.version ?? 0,
+    periodVersions: new Map(
+      (await selectVersions('medication_period WHERE medication_id = ?')).map(row => [row.id, row.version]),
+    ),
+    deletedPeriods: other.periods.filter(period => tombstones.some(({ id }) => id === period.id)),
+  };
+}
+
+/** Returns the side that decides the medication from today on. It asks unless both sides agree. */
+function chooseSide(merge: Merge, match: MedicationPair['match'], { phone, backup }: Versions): RestoreAnswer {
+  if (match === 'history') return 'phone';
+  const { today } = merge;
+  const isOutlookEqual = isSameJson(getOutlookKey(phone.medication, today), getOutlookKey(backup.medication, today));
+  if (match !== 'name' && isOutlookEqual && backup.deletedPeriods.length === 0) {
+    return match === 'record' && backup.updatedAt > phone.updatedAt ? 'backup' : 'phone';
+  }
+  const remainingPeriods = listRemainingPeriods(phone.medication, today);
+  const pastPeriods = backup.deletedPeriods.filter(period => !remainingPeriods.includes(period));
+  const options = createSideOptions({
+    phone: [
+      ...pastPeriods.map(period => describeDatedPeriod(period, merge)),
+      ...describeRemainingPeriods(phone.medication, merge),
+    ],
+    backup: [
+      ...describeRemainingPeriods(backup.medication, merge),
+      ...backup.deletedPeriods.map(period => `Deleted: ${describeDatedPeriod(period, merge)}`),
+    ],
+  });
+  if (match === 'name') {
+    options.push({
+      value: 'both',
+      label: 'Both',
+      description: 'They stay two medications, each with its own doses due.',
+    });
+  }
+  return askQuestion(merge, {
+    id: `medication-${backup.medication.id}`,
+    title: `Which is right for ${phone.medication.name}?`,
+    options,
+  });
+}
+
+function removePeriods(medication: Medication, removedPeriods: readonly MedicationPeriod[]): Medication | null {
+  const [first, ...others] = medication.periods.filter(period => !removedPeriods.some(({ id }) => id === period.id));
+  return first ? { ...medication, periods: [first, ...others] } : null;
+}
+
+/** Stores `medication`. What it takes unchanged from the archive keeps its version, so that later edits still win. */
+async function saveCombinedMedication(
+  { transaction, now }: Merge,
+  medication: Medication,
+  { phone, backup }: Versions,
+): Promise<void> {
+  await saveMedication(transaction, medication, now);
+  const copiedPeriods = medication.periods.filter(period =>
+    backup.medication.periods.some(other => isSameJson(period, other)),
+  );
+  await transaction.execute(
+    `UPDATE main.medication_period AS local SET updated_at = incoming.updated_at FROM archive.medication_period AS incoming
+     WHERE incoming.id = local.id AND local.id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(copiedPeriods.map(period => period.id))],
+  );
+  await transaction.execute('UPDATE main.medication SET updated_at = ? WHERE id = ?', [
+    Math.max(phone.updatedAt, backup.updatedAt),
+    medication.id,
+  ]);
+  await setStatus(transaction, 'medication', medication.id, 'combined');
+}
+
+async function combineMedications(
+  merge: Merge,
+  { localId, incoming, match }: MedicationPair,
+  heldPeriods: MedicationPeriod[],
+): Promise<void> {
+  const { transaction, archiveReader, archiveCreatedAt, now, today, omissions } = merge;
+  const local = await getMedication(transaction, localId);
+  if (!local) throw new Error(`localId must be the id of a stored medication, received ${localId}`);
+  const versions = {
+    phone: await loadVersion(transaction, local, incoming),
+    backup: await loadVersion(archiveReader, incoming, local),
+  };
+  const side = chooseSide(merge, match, versions);
+  if (side === 'both') return;
+  const otherSide = side === 'phone' ? 'backup' : 'phone';
+
+  const isReentered = match === 'regimen' || match === 'name';
+  const firstNewDate = [addDays(getLocalDate(archiveCreatedAt, transaction.clock), 1), today].sort()[0] ?? today;
+  const sides = {
+    phone: isReentered ? removeCoveredDays(local, incoming, firstNewDate) : local,
+    backup: removePeriods(incoming, heldPeriods) ?? local,
+  };
+  // A medication that is brought back returns with its periods.
+  const deletedPeriods = isReentered ? [] : versions[side].deletedPeriods;
+  const { medication: merged, absorbedIds } = mergePeriods({
+    current: sides[side],
+    other: removePeriods(sides[otherSide], deletedPeriods) ?? sides[side],
+    today,
+    isOtherNewer: id =>
+      (versions[otherSide].periodVersions.get(id) ?? 0) > (versions[side].periodVersions.get(id) ?? 0),
+  });
+  const { name } = match === 'record' && versions.backup.updatedAt > versions.phone.updatedAt ? incoming : local;
+  const medication = { id: localId, name, periods: merged.periods };
+
+  await setStatus(transaction, 'medication', incoming.id, null);
+  if (!isSameJson(medication, local)) await saveCombinedMedication(merge, medication, versions);
+  if (incoming.id !== localId) {
+    await transaction.execute(`INSERT INTO work.alias VALUES ('medication', ?, ?)`, [incoming.id, localId]);
+    await transaction.execute(`INSERT OR REPLACE INTO main.catalog_alias VALUES ('medication', ?, ?, 0)`, [
+      incoming.id,
+      localId,
+    ]);
+  }
+  if (isReentered) omissions.push(`${name} is on this phone and in the backup, and becomes one medication.`);
+  for (const period of new Map([...incoming.periods, ...local.periods].map(item => [item.id, item])).values()) {
+    if ([...medication.periods, ...heldPeriods].some(({ id }) => id === period.id)) continue;
+    // The tombstone keeps a repeated restore from adding the period.
+    await transaction.execute('INSERT OR IGNORE INTO main.tombstone (id, deleted_at) VALUES (?, ?)', [period.id, now]);
+    if (!absorbedIds.includes(period.id))
+      omissions.push(`${name}, ${describeDatedPeriod(period, merge)}, is left out.`);
+  }
+}
+
+/** Combines each medication that both sides have. The others stay in `work.change`, to be copied whole. */
+export async function mergeMedications(merge: Merge): Promise<void> {
+  const { transaction, archiveReader, today } = merge;
+  const excludedRows = await transaction.queryRows<{ id: string }>(
+    `SELECT id FROM ${selectChangedIds('medication', 'excluded')}`,
+  );
+  const incoming = (await listMedications(archiveReader)).filter(({ id }) => !excludedRows.some(row => row.id === id));
+  const aliases = await transaction.queryRows<{ id: string; itemId: string }>(
+    `SELECT id, item_id AS itemId FROM (SELECT * FROM main.catalog_alias UNION SELECT * FROM archive.catalog_alias)
+     WHERE table_name = 'medication'`,
+  );
+  for (const pair of pairMedications(await listMedications(transaction), incoming, aliases, today)) {
+    // The backup may have combined two medications that this phone keeps apart. Each period stays where it is.
+    const otherMedications = (await listMedications(transaction)).filter(({ id }) => id !== pair.localId);
+    await combineMedications(
+      merge,
+      pair,
+      otherMedications.flatMap(medication => medication.periods),
+    );
+  }
+}

@@ -1,0 +1,123 @@
+import {
+  listTreatmentChanges,
+  listTreatmentOutlooks,
+  type TreatmentOutlook,
+} from '../../../utils/backup/treatmentChanges';
+import type { MergeCounts, MergeOutcome, RestoreChoices } from '../../../utils/backup/types';
+import { createDateFormatter } from '../../../utils/date/dateFormatter';
+import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
+import { getToday } from '../../../utils/date/recordTime';
+import type { RecordKind } from '../../../utils/record/recordKinds';
+import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
+import type { TaskOptions } from '../../../utils/task/task';
+import type { SqlExecutor } from '../../database/Database';
+import { syncBuiltInNames } from '../../database/syncBuiltInNames';
+import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
+import type { JournalContext } from '../../JournalContext';
+import { loadSteroidRecords } from '../../treatment/dose/loadSteroidRecords';
+import { releaseSurplusSlots } from '../../treatment/medication/intakeRepository';
+import { loadCurrentLogs } from '../../treatment/medication/loadMedicationLogs';
+import type { UnpackedArchive } from '../archive/unpackArchive';
+import { createArchiveReader } from './attachArchive';
+import { askAboutFutureVersions, classifyRecords } from './classifyRecords';
+import { copyArchiveRows } from './copyArchiveRows';
+import { listOmittedPhotos } from './listOmittedPhotos';
+import { type Merge, selectChangedIds } from './Merge';
+import { mergeCatalog } from './mergeCatalog';
+import { applyArchiveDeletions } from './mergeDeletions';
+import { removeDuplicateIntakes } from './mergeIntakes';
+import { mergeMedications } from './mergeMedications';
+import { mergeMetadata } from './mergeMetadata';
+import { loadSteroidState, mergeSteroid } from './mergeSteroid';
+
+interface MergeRule {
+  /** Whether the kind decides what is due, so that a preview must copy its rows too. */
+  isTreatment: boolean;
+  /** They run after the records are classified, and before they are copied. */
+  steps: ((merge: Merge, table: RecordTable) => Promise<void>)[];
+}
+
+const PLAIN_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVersions] };
+
+const RULES_BY_KIND: Record<RecordKind, MergeRule> = {
+  'day-log': PLAIN_RULE,
+  entry: { isTreatment: false, steps: [askAboutFutureVersions, listOmittedPhotos] },
+  'symptom-free-day': PLAIN_RULE,
+  fss: PLAIN_RULE,
+  'fatigue-rating': PLAIN_RULE,
+  dose: { ...PLAIN_RULE, isTreatment: true },
+  course: { ...PLAIN_RULE, isTreatment: true },
+  medication: { isTreatment: true, steps: [mergeMedications] },
+  intake: { isTreatment: true, steps: [askAboutFutureVersions, removeDuplicateIntakes] },
+  visit: PLAIN_RULE,
+  'test-result': PLAIN_RULE,
+  event: PLAIN_RULE,
+};
+
+export interface MergeRequest {
+  archive: UnpackedArchive;
+  choices: RestoreChoices;
+  /** Skips the copies that cannot change the outcome. The caller must roll back. */
+  isPreview: boolean;
+  task: TaskOptions;
+}
+
+async function copyRecords(transaction: SqlExecutor, { name: table, children = [] }: RecordTable): Promise<void> {
+  const ids = selectChangedIds(table, 'added', 'updated');
+  for (const { name, parentColumn } of children)
+    await transaction.execute(`DELETE FROM main.${name} WHERE ${parentColumn} IN ${ids}`);
+  await copyArchiveRows(transaction, table, `id IN ${ids}`);
+  for (const { name, parentColumn } of children) await copyArchiveRows(transaction, name, `${parentColumn} IN ${ids}`);
+}
+
+async function loadOutlooks(merge: Merge): Promise<TreatmentOutlook[]> {
+  const { transaction, today } = merge;
+  const steroid = await loadSteroidRecords(transaction, { startDate: today, endDate: MAX_LOCAL_DATE });
+  return listTreatmentOutlooks(steroid, await loadCurrentLogs(transaction, today), merge);
+}
+
+async function countChanges(executor: SqlExecutor): Promise<MergeCounts> {
+  const [counts] = await executor.queryRows<MergeCounts>(
+    `SELECT count(*) FILTER (WHERE status = 'added') AS addedCount,
+       count(*) FILTER (WHERE status IN ('updated', 'combined')) AS updatedCount,
+       count(*) FILTER (WHERE status = 'removed') AS deletedCount FROM work.change`,
+  );
+  return counts as MergeCounts;
+}
+
+/** Merges the attached archive into the journal. A preview runs the same steps, so it cannot differ from the restore. */
+export async function runMerge(
+  { clock, device }: JournalContext,
+  transaction: SqlExecutor,
+  { archive, choices, isPreview, task }: MergeRequest,
+): Promise<MergeOutcome> {
+  const merge: Merge = {
+    transaction,
+    archiveReader: createArchiveReader(transaction),
+    now: clock.getNow(),
+    today: getToday(clock),
+    dateFormatter: createDateFormatter(device.getPreferences()),
+    archiveCreatedAt: Date.parse(archive.manifest.createdAt),
+    choices,
+    questions: [],
+    omissions: [],
+    deletedRecords: { phone: { totalCount: 0, records: [] }, backup: { totalCount: 0, records: [] } },
+  };
+  const outlooksBefore = await loadOutlooks(merge);
+  for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
+  await syncBuiltInNames(transaction);
+  await applyArchiveDeletions(merge);
+  const phoneSteroid = await loadSteroidState(transaction, merge);
+  await forEachWithProgress(RECORD_TABLES, task, async table => {
+    const { isTreatment, steps } = RULES_BY_KIND[table.kind];
+    for (const runStep of [classifyRecords, ...steps]) await runStep(merge, table);
+    if (isTreatment || !isPreview) await copyRecords(transaction, table);
+  });
+  await releaseSurplusSlots(transaction);
+  await mergeSteroid(merge, phoneSteroid);
+  await mergeMetadata(transaction);
+
+  const { questions, omissions, deletedRecords } = merge;
+  const treatmentChanges = listTreatmentChanges(outlooksBefore, await loadOutlooks(merge));
+  return { counts: await countChanges(transaction), questions, treatmentChanges, omissions, deletedRecords };
+}
