@@ -9,7 +9,7 @@ import { createId } from '../../src/utils/record/createId';
 import { createDose } from '../../src/utils/treatment/dose/createDose';
 import { getLastPeriod, removePeriod, stopPeriods, updatePeriod } from '../../src/utils/treatment/medication/periods';
 import { buildEntry } from '../builders';
-import { importText } from '../importText';
+import { importContent } from '../importOperations';
 import { appendPeriod, buildMedication } from '../medicationBuilders';
 import { buildPlan } from '../steroidJournal';
 import { writePhoto } from './fillJournal';
@@ -90,7 +90,7 @@ export const ACTIONS = {
     if (entry) await saveEntry(phone, { ...entry, severity: pickItem([1, 9]), photos: [await writePhoto(phone)] });
   },
   importDiary: ({ phone, pickItem }) =>
-    importText(phone, `Date,Cough,Prednisone (mg)\n2026-12-0${pickItem([1, 2, 3])},4,30\n2026-12-15,6,25`),
+    importContent(phone, `Date,Cough,Prednisone (mg)\n2026-12-0${pickItem([1, 2, 3])},4,30\n2026-12-15,6,25`),
   deleteMedication: createDeletion('medication', 'medication'),
   deleteIntake: createDeletion('intake', 'medication_intake'),
   deleteDose: createDeletion('dose', 'steroid_dose'),

@@ -95,9 +95,8 @@ function expectLossesNamed({ before, backup, after, preview }) {
 test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   'restore keeps its five rules through random use of two phones, with seed %d',
   async seed => {
-    const random = createRandom(seed);
-    const pickItem = items => items[random.getInteger(0, items.length - 1)];
-    let today = '2027-01-07';
+    const { nextInteger, pickItem } = createRandom(seed);
+      let today = '2027-01-07';
     const phones = [createPhone(today), createPhone(today)];
     const backups = [];
 
@@ -107,7 +106,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
       for (const backup of backups) backup.ageDays += elapsedDays;
       for (const { clock } of phones) clock.setNow(Date.parse(`${today}T09:00Z`) + stepIndex * 60_000);
       const phone = pickItem(phones);
-      const date = addDays(today, random.getInteger(-9, 5));
+      const date = addDays(today, nextInteger(-9, 5));
       await (stepIndex < 4 ? ACTIONS.addMedication : pickItem(Object.values(ACTIONS)))({
         phone,
         pickItem,

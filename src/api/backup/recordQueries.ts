@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../database/Database';
 import { RECORD_TABLES, TIMED_TABLES } from '../database/tableRegistry';
 
 export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
-  const selects = RECORD_TABLES.map(({ name }) => `SELECT 1 FROM ${name}`);
+  const selects = [...RECORD_TABLES, { name: 'profile_item' }].map(({ name }) => `SELECT 1 FROM ${name}`);
   return (await executor.queryRow(`${selects.join(' UNION ALL ')} LIMIT 1`)) !== null;
 }
 

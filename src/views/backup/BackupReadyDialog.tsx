@@ -35,7 +35,8 @@ export function BackupReadyDialog({ backup, onClose }: { backup: JournalArchive;
             message:
               'Firn cannot tell whether the other app sent or stored it. It counts as your last backup only if it did.',
             choices: [{ value: true, label: 'Yes, it was sent' }],
-            cancelLabel: 'No, or not sure',
+            isNeutral: true,
+cancelLabel: 'No, or not sure',
           })
         : isCompleted;
     if (isDelivered) await dispatch(recordBackup(backup));

@@ -29,6 +29,8 @@ import { removeDuplicateIntakes } from './mergeIntakes';
 import { mergeMedications } from './mergeMedications';
 import { mergeMetadata } from './mergeMetadata';
 import { loadSteroidState, mergeSteroid } from './mergeSteroid';
+import { mergeImportChoices } from './mergeImportChoices';
+import { IS_PROFILE_ITEM_RESTORED } from '../../care/profile/profileRepository';
 
 interface MergeRule {
   /** Whether the kind decides what is due, so that a preview must copy its rows too. */
@@ -115,6 +117,9 @@ export async function runMerge(
   });
   await releaseSurplusSlots(transaction);
   await mergeSteroid(merge, phoneSteroid);
+  await mergeImportChoices(transaction);
+  await transaction.execute(`INSERT INTO work.change SELECT 'profile_item', '', 'combined' FROM archive.profile_item AS incoming
+     WHERE ${IS_PROFILE_ITEM_RESTORED} LIMIT 1`);
   await mergeMetadata(transaction);
 
   const { questions, omissions, deletedRecords } = merge;

@@ -50,14 +50,13 @@ function fromPeriodRow(row: PeriodRow): MedicationPeriod {
   };
 }
 
-/** Returns the medications of the attached database `schema`, or only the one with `id`, in order of name. */
-export async function selectMedications(
+/** Returns every medication, or only the one with `id`, in order of name. */
+async function selectMedications(
   executor: SqlExecutor,
-  schema: 'main' | 'archive',
   id: string | null = null,
 ): Promise<Medication[]> {
   const rows = await executor.queryRows<PeriodRow & { name: string }>(
-    `SELECT period.*, name FROM ${schema}.medication_period AS period JOIN ${schema}.medication ON medication.id = medication_id
+    `SELECT period.*, name FROM medication_period AS period JOIN medication ON medication.id = medication_id
      WHERE medication_id = ifnull(?, medication_id) ORDER BY period.start_date, period.id`,
     [id],
   );
@@ -72,12 +71,12 @@ export async function selectMedications(
 
 /** Returns the medications that have a day in `range`, or all, in order of name. Each has all its periods. */
 export async function listMedications(executor: SqlExecutor, range?: DateRange): Promise<Medication[]> {
-  const medications = await selectMedications(executor, 'main');
+  const medications = await selectMedications(executor);
   return medications.filter(({ periods }) => !range || periods.some(period => clipPeriod(period, range)));
 }
 
 export async function getMedication(executor: SqlExecutor, id: string): Promise<Medication | null> {
-  return (await selectMedications(executor, 'main', id))[0] ?? null;
+  return (await selectMedications(executor, id))[0] ?? null;
 }
 
 /** Stores `medication` with exactly its periods. An unchanged period keeps its `updated_at`, which restore compares. */

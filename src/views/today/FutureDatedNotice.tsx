@@ -1,0 +1,35 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../component/feedback/Notice';
+import { ListCard } from '../../component/layout/Card';
+import { ListRow } from '../../component/layout/ListRow';
+import { Section } from '../../component/layout/Section';
+import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
+import { describeHistoryItem } from '../../utils/history/describeHistoryItem';
+import { getItemDate } from '../../utils/history/itemIdentity';
+import type { HistoryItem } from '../../utils/history/types';
+import { joinDetails } from '../../utils/text/format';
+import { useHistoryActions } from '../history/useHistoryActions';
+
+/** Asks about a wrong clock for as long as a record lies in the future. */
+export function FutureDatedNotice({ items }: { items: readonly HistoryItem[] }): ReactNode {
+  const today = useToday();
+  const dateFormatter = useDateFormatter();
+  const { openItem } = useHistoryActions();
+  return (
+    <Section title="Dated in the future">
+      <Notice
+        icon={CalendarClock}
+        message={`This phone says it is ${dateFormatter.formatFullDate(today)}. If its date or time is wrong, correct that in the phone’s settings. Otherwise open each record to redate or delete it. Until then it is not counted.`}
+      />
+      <ListCard>
+        {items.map(item => {
+          const { title, timeText } = describeHistoryItem(item, { dateFormatter, today });
+          const subtitle = joinDetails([dateFormatter.formatFullDate(getItemDate(item)), timeText]);
+          return <ListRow key={item.record.id} title={title} subtitle={subtitle} onPress={() => openItem(item)} />;
+        })}
+      </ListCard>
+    </Section>
+  );
+}
