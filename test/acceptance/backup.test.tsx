@@ -2,12 +2,15 @@ import fs from 'node:fs';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { confirmRecoveryCode } from '../../src/api/backup/recoveryCodeStore';
 import { getJournalPath } from '../../src/api/files/paths';
 import { deleteEntry } from '../../src/api/logging/entry/deleteEntry';
-import { createExportBytes } from '../backup/archiveFiles';
+import { loadReminderSettings, updateReminderSettings } from '../../src/api/treatment/reminders/reminderSettingsStore';
+import { createBackupBytes, createExportBytes, RECOVERY_CODE } from '../backup/archiveFiles';
 import { listFiles } from '../backup/journalState';
 import { buildEntry, storeEntries } from '../builders';
 import { createTestContext, type TestContext } from '../createTestContext';
+import { buildMedication, storeMedications } from '../medicationBuilders';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
 
 const CODE_PATTERN = /^([A-Z2-7]{4}-){4}[A-Z2-7]{4}$/;
@@ -113,4 +116,53 @@ test('a phone with the marker and no journal points to the old phone until the n
   await pressButton('Continue');
   await pressButton('Dismiss');
   expect(screen.queryByText(PREVIOUS_PHONE_TEXT)).toBeNull();
+});
+
+test.each([
+  ['cancelled', 'Yes, it was sent', expect.any(Number)],
+  ['completed', 'No, or not sure', null],
+])(
+  'on Android a share that reports %s counts as a backup by the answer "%s"',
+  async (outcome, answer, expectedTime) => {
+    const context = createTestContext();
+    context.device.operatingSystem = 'android';
+    context.shareSheet.outcome.set(outcome);
+    await confirmRecoveryCode(context.fileStore, RECOVERY_CODE);
+    await openBackupScreen(context);
+    await pressButton('Back up now');
+    await pressButton('Share');
+    await pressButton(answer);
+    expect((await context.settingsStore.loadSettings()).lastBackupAt).toEqual(expectedTime);
+  },
+);
+
+test('Restore requires a choice of dose, then offers the lock and reminders and names the second code', async () => {
+  const [oldPhone, context] = [createTestContext(), createTestContext()];
+  await storeMedications(oldPhone, [buildMedication('2026-10-01', { dose: '15 mg' })]);
+  await oldPhone.settingsStore.updateSettings({ isAppLockEnabled: true });
+  await updateReminderSettings(oldPhone.keyValueStore, { isLogEnabled: true, logTime: '21:15' });
+  await storeMedications(context, [buildMedication('2027-01-06', { dose: '20 mg' })]);
+  await updateReminderSettings(context.keyValueStore, { isDueEnabled: true });
+  await confirmRecoveryCode(context.fileStore, 'ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ');
+  context.documentPicker.enqueueDocument('backup.zip', await createBackupBytes(oldPhone));
+  await openBackupScreen(context);
+  await pressButton('Restore a backup');
+  await pressButton('Choose file');
+  await enterText('Recovery code', RECOVERY_CODE);
+  await pressButton('Open backup');
+
+  await pressButton('Restore');
+  expect(screen.getByText('Choose one.')).toBeOnTheScreen();
+  await pressControl('radio', 'In the backup');
+  expect(await screen.findByText('After restoring')).toBeOnTheScreen();
+  await pressButton('Restore');
+  expect(await screen.findByText(/^You now have two recovery codes/)).toBeOnTheScreen();
+  await pressControl('switch', 'App lock');
+  await pressControl('switch', 'Reminders from the backup');
+  expect(await context.settingsStore.loadSettings()).toMatchObject({ isAppLockEnabled: true });
+  expect(await loadReminderSettings(context.keyValueStore)).toMatchObject({
+    isDueEnabled: true,
+    isLogEnabled: true,
+    logTime: '21:15',
+  });
 });

@@ -96,7 +96,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   'restore keeps its five rules through random use of two phones, with seed %d',
   async seed => {
     const { nextInteger, pickItem } = createRandom(seed);
-      let today = '2027-01-07';
+    let today = '2027-01-07';
     const phones = [createPhone(today), createPhone(today)];
     const backups = [];
 

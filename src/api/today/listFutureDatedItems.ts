@@ -17,7 +17,8 @@ export async function listFutureDatedItems(executor: SqlExecutor): Promise<Histo
   const firstDate = addDays(getToday(executor.clock), -MAX_ZONE_DIFFERENCE_DAYS);
   const isFutureDated = `local_date >= ? AND NOT ${excludeFutureDated(executor)}`;
   const selects = TIMED_TABLES.map(
-    ({ kind, name }) => `SELECT '${kind}' AS kind, id, occurred_at FROM ${name} WHERE ${isFutureDated}${kind === 'entry' ? ' AND day_log_id IS NULL' : ''}`,
+    ({ kind, name }) =>
+      `SELECT '${kind}' AS kind, id, occurred_at FROM ${name} WHERE ${isFutureDated}${kind === 'entry' ? ' AND day_log_id IS NULL' : ''}`,
   );
   const references = await executor.queryRows<RecordReference>(
     `${selects.join(' UNION ALL ')} ORDER BY occurred_at DESC LIMIT ${MAX_ITEM_COUNT}`,

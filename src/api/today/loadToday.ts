@@ -15,6 +15,7 @@ import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRep
 import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
 import { fssRepository } from '../logging/fss/fssRepository';
+import { listFutureDatedItems } from './listFutureDatedItems';
 import { listRepeatSymptoms } from './listRepeatSymptoms';
 
 /** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
@@ -44,6 +45,7 @@ export interface TodaySummary {
   repeatSymptoms: Symptom[];
   drafts: DraftSummary[];
   entryPage: HistoryPage;
+  futureDatedItems: HistoryItem[];
   latestFss: FssCheckIn | undefined;
 }
 
@@ -80,6 +82,7 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
     repeatSymptoms: await listRepeatSymptoms(executor, today),
     drafts: await listDraftSummaries(executor),
     entryPage: { ...entryPage, items: entryPage.items.filter(item => !isFutureDated(item, executor.clock.getNow())) },
+    futureDatedItems: await listFutureDatedItems(executor),
     latestFss,
   };
 }

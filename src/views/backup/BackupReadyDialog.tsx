@@ -36,7 +36,7 @@ export function BackupReadyDialog({ backup, onClose }: { backup: JournalArchive;
               'Firn cannot tell whether the other app sent or stored it. It counts as your last backup only if it did.',
             choices: [{ value: true, label: 'Yes, it was sent' }],
             isNeutral: true,
-cancelLabel: 'No, or not sure',
+            cancelLabel: 'No, or not sure',
           })
         : isCompleted;
     if (isDelivered) await dispatch(recordBackup(backup));

@@ -8,15 +8,17 @@ import { Section } from '../../component/layout/Section';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { describeHistoryItem } from '../../utils/history/describeHistoryItem';
 import { getItemDate } from '../../utils/history/itemIdentity';
-import type { HistoryItem } from '../../utils/history/types';
 import { joinDetails } from '../../utils/text/format';
 import { useHistoryActions } from '../history/useHistoryActions';
+import { useTodayValue } from './useTodayValue';
 
 /** Asks about a wrong clock for as long as a record lies in the future. */
-export function FutureDatedNotice({ items }: { items: readonly HistoryItem[] }): ReactNode {
+export function FutureDatedNotice(): ReactNode {
   const today = useToday();
   const dateFormatter = useDateFormatter();
   const { openItem } = useHistoryActions();
+  const items = useTodayValue('futureDatedItems');
+  if (!items?.length) return null;
   return (
     <Section title="Dated in the future">
       <Notice

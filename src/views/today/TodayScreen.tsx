@@ -9,6 +9,7 @@ import { WrappingRow } from '../../component/layout/Flex';
 import { GradientScreen } from '../../component/layout/GradientScreen';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
+import { RepairNotice } from '../backup/repair/RepairNotice';
 import { OngoingEventsSection } from '../care/event/OngoingEventsSection';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
@@ -16,6 +17,7 @@ import { BackupNotice } from './BackupNotice';
 import { ConfirmDoseButton } from './ConfirmDoseButton';
 import { DraftNotice } from './DraftNotice';
 import { DueMedicationsSection } from './DueMedicationsSection';
+import { FutureDatedNotice } from './FutureDatedNotice';
 import { LatestScores } from './LatestScores';
 import { LogAgainSection } from './LogAgainSection';
 import { NextVisitSection } from './NextVisitSection';
@@ -74,6 +76,8 @@ export function TodayScreen(): ReactNode {
     <GradientScreen header={<TodayHeader />}>
       <WeekCard />
       <LogAgainSection />
+      <RepairNotice />
+      <FutureDatedNotice />
       <DraftNotice />
       <StaleDosePrompt />
       <DueMedicationsSection />

@@ -123,7 +123,9 @@ test('a newer course replaces all of its taper steps', async () => {
   await restoreBytes(target, await createExportBytes(source));
   await source.database.execute('DELETE FROM taper_step WHERE start_date = (SELECT max(start_date) FROM taper_step)');
   await source.database.execute('UPDATE treatment_course SET updated_at = updated_at + 1');
-  expect((await restoreTwice()).state.tables.taper_step).toEqual((await readJournalState(source)).tables.taper_step);
+  expect((await restoreTwice({ getAnswer: () => 'backup' })).state.tables.taper_step).toEqual(
+    (await readJournalState(source)).tables.taper_step,
+  );
 });
 
 test('custom names that differ only in case or normalization form become one item', async () => {

@@ -30,10 +30,16 @@ const MERGE_STATEMENTS: Record<(typeof METADATA_TABLES)[number], string> = {
   rejected_watch_message: createUnionStatement('rejected_watch_message'),
 };
 
-/** Call it after the records are merged. Restore deletes no record, so one that exists loses any tombstone. */
+/** A migrated medication shares its id with its first period, so only that period decides about the tombstone. */
+const TOMBSTONED_TABLES = [
+  ...CATALOG_TABLES,
+  ...RECORD_TABLES.map(({ name }) => (name === 'medication' ? 'medication_period' : name)),
+];
+
+/** Call it after the records are merged. A row that exists then loses any tombstone. */
 export async function mergeMetadata(transaction: SqlExecutor): Promise<void> {
   for (const table of METADATA_TABLES) await transaction.execute(MERGE_STATEMENTS[table]);
-  for (const table of [...CATALOG_TABLES, ...RECORD_TABLES.map(({ name }) => name)]) {
+  for (const table of TOMBSTONED_TABLES) {
     await transaction.execute(
       `DELETE FROM main.tombstone WHERE EXISTS (SELECT 1 FROM main.${table} WHERE id = tombstone.id)`,
     );

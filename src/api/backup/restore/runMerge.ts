@@ -10,6 +10,7 @@ import { getToday } from '../../../utils/date/recordTime';
 import type { RecordKind } from '../../../utils/record/recordKinds';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import type { TaskOptions } from '../../../utils/task/task';
+import { IS_PROFILE_ITEM_RESTORED } from '../../care/profile/profileRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { syncBuiltInNames } from '../../database/syncBuiltInNames';
 import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
@@ -25,12 +26,11 @@ import { listOmittedPhotos } from './listOmittedPhotos';
 import { type Merge, selectChangedIds } from './Merge';
 import { mergeCatalog } from './mergeCatalog';
 import { applyArchiveDeletions } from './mergeDeletions';
+import { mergeImportChoices } from './mergeImportChoices';
 import { removeDuplicateIntakes } from './mergeIntakes';
 import { mergeMedications } from './mergeMedications';
 import { mergeMetadata } from './mergeMetadata';
 import { loadSteroidState, mergeSteroid } from './mergeSteroid';
-import { mergeImportChoices } from './mergeImportChoices';
-import { IS_PROFILE_ITEM_RESTORED } from '../../care/profile/profileRepository';
 
 interface MergeRule {
   /** Whether the kind decides what is due, so that a preview must copy its rows too. */
@@ -121,6 +121,8 @@ export async function runMerge(
   await transaction.execute(`INSERT INTO work.change SELECT 'profile_item', '', 'combined' FROM archive.profile_item AS incoming
      WHERE ${IS_PROFILE_ITEM_RESTORED} LIMIT 1`);
   await mergeMetadata(transaction);
+  await transaction.execute(`DELETE FROM main.tombstone WHERE id IN ${selectChangedIds('medication', 'added')}
+     AND id NOT IN (SELECT id FROM archive.tombstone)`);
 
   const { questions, omissions, deletedRecords } = merge;
   const treatmentChanges = listTreatmentChanges(outlooksBefore, await loadOutlooks(merge));

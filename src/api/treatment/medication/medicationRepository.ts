@@ -51,10 +51,7 @@ function fromPeriodRow(row: PeriodRow): MedicationPeriod {
 }
 
 /** Returns every medication, or only the one with `id`, in order of name. */
-async function selectMedications(
-  executor: SqlExecutor,
-  id: string | null = null,
-): Promise<Medication[]> {
+async function selectMedications(executor: SqlExecutor, id: string | null = null): Promise<Medication[]> {
   const rows = await executor.queryRows<PeriodRow & { name: string }>(
     `SELECT period.*, name FROM medication_period AS period JOIN medication ON medication.id = medication_id
      WHERE medication_id = ifnull(?, medication_id) ORDER BY period.start_date, period.id`,

@@ -1,7 +1,13 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import type { OpenedFile, RestoreSession } from '../../../api/backup/restore/openRestoreSession';
-import { closeBackupFile, openBackupFile, runRestore, unlockBackupFile, updateRestorePreview } from '../../../redux/backup/restoreTasks';
+import {
+  closeBackupFile,
+  openBackupFile,
+  runRestore,
+  unlockBackupFile,
+  updateRestorePreview,
+} from '../../../redux/backup/restoreTasks';
 import { useAppDispatch } from '../../../redux/hooks';
 import { pickDocument } from '../../../redux/pickDocument';
 import { describeRestoreFailure } from '../../../utils/backup/failureMessages';
