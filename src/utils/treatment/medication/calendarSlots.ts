@@ -3,6 +3,7 @@ import { listDates } from '../../date/listDates';
 import { getIsoWeekday, toDayNumber } from '../../date/localDate';
 import { getLocalTime } from '../../date/recordTime';
 import type { DateRange, LocalDate, LocalTime } from '../../date/types';
+import { matchToTimes } from '../matchToTimes';
 import { getIntakeDate, isTakenNear } from './intakes';
 import { DAYS_PER_WEEK } from './recurrence';
 import { isWeeklyOrRarer } from './schedule';
@@ -13,16 +14,6 @@ type CalendarSchedule = Extract<MedicationSchedule, { times: LocalTime[] }>;
 /** The days within half a week, nearest first. */
 const NEARBY_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 
-function toMinuteOfDay(time: LocalTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
-/** Returns the slot of one day whose time is nearest to `time`. */
-export function findNearestSlot(slots: readonly MedicationSlot[], time: LocalTime): MedicationSlot | undefined {
-  const getDistance = (slot: MedicationSlot): number => Math.abs(toMinuteOfDay(slot.time) - toMinuteOfDay(time));
-  return [...slots].sort((left, right) => getDistance(left) - getDistance(right))[0];
-}
-
 /** Gives each of `intakes` the slot with its stored time or else, as after an edit of that time, the nearest open one. */
 function assignIntakes(daySlots: readonly MedicationSlot[], intakes: readonly MedicationIntake[]): void {
   const unmatchedIntakes: MedicationIntake[] = [];
@@ -31,11 +22,10 @@ function assignIntakes(daySlots: readonly MedicationSlot[], intakes: readonly Me
     if (slot && !slot.intake) slot.intake = intake;
     else unmatchedIntakes.push(intake);
   }
-  for (const intake of unmatchedIntakes) {
-    const openSlots = daySlots.filter(slot => !slot.intake);
-    const slot = findNearestSlot(openSlots, intake.slot?.time ?? getLocalTime(intake.time));
-    if (slot) slot.intake = intake;
-  }
+  if (unmatchedIntakes.length === 0) return;
+  const openTimes = daySlots.filter(slot => !slot.intake).map(slot => slot.time);
+  const intakesByTime = matchToTimes(openTimes, unmatchedIntakes, ({ slot, time }) => slot?.time ?? getLocalTime(time));
+  for (const slot of daySlots) slot.intake ??= intakesByTime.get(slot.time) ?? null;
 }
 
 function listDueDates(schedule: CalendarSchedule, range: DateRange): LocalDate[] {

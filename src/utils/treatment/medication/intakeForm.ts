@@ -1,7 +1,7 @@
 import { addDays, getDayDifference, MS_PER_MINUTE } from '../../date/localDate';
 import { getLocalTime } from '../../date/recordTime';
 import type { DateRange, LocalDate, RecordTime } from '../../date/types';
-import { findNearestSlot } from './calendarSlots';
+import { matchToTimes } from '../matchToTimes';
 import { createIntake, getIntakeDate, getSlotKey, isTakenNear } from './intakes';
 import { isEveningTime, isOvernight } from './overnight';
 import { getPeriodForDate } from './periods';
@@ -32,7 +32,8 @@ function proposeSlot(log: MedicationLog, time: RecordTime): MedicationSlot | und
     const intervalDays = getIntervalDays(slot.period.schedule) ?? 1;
     return Math.abs(getDayOffset(slot)) < intervalDays / 2 && !(intervalDays === 1 && isDisplaced(slot));
   });
-  return findOverdueSlot(log, time.localDate) ?? lastNightSlot ?? findNearestSlot(nearSlots, getLocalTime(time));
+  const [nearestSlot] = matchToTimes([getLocalTime(time)], nearSlots, slot => slot.time).values();
+  return findOverdueSlot(log, time.localDate) ?? lastNightSlot ?? nearestSlot;
 }
 
 /** Returns an intake at `time` for the open slot that it most likely answers, if there is one. */
