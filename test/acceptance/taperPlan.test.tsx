@@ -54,6 +54,7 @@ test('DoseReviewScreen with "It changed" opens Add earlier doses, which records 
   await pressButton('Add period');
   fireEvent.changeText(screen.getAllByLabelText('Daily dose of prednisone')[1], '15');
   await pressButton('Save doses');
+  await pressButton('Yes');
 
   expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
   expect(await listStoredDoses(context)).toMatchObject([

@@ -113,6 +113,8 @@ export function createTruthfulAnswers(days, isUnsure = false) {
     },
     askDayTotal: async (_usual, date) => days[toDayIndex(date)].takenMg,
     askAboutPeriodEnds: async () => 'not-sure',
+    askIfStillTaken: async ({ endDate }) =>
+      !isUsualRegimen(days[toDayIndex(endDate) + 1], { doseMg: 0, alternateDoseMg: null }),
     confirmReplacement: async () => true,
     confirmLargeChange: async () => true,
     chooseRhythm: async entered => entered,

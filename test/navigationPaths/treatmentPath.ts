@@ -16,6 +16,7 @@ export const TREATMENT_PATH = [
       ...visitForm('Record earlier', 'earlier intake'),
       ...visitForm('Change dose', 'dose change'),
     ),
+    ...visitScreen(/^Prednisone [\d.]+ .*last recorded/, 'steroid', ...visitDialog('Times of day', 'steroid times')),
     ...visitForm('Add course', 'course form'),
     ...visitScreen(
       /^Prednisone taper, Since/,

@@ -1,3 +1,4 @@
+import { createExportBytes, restoreBytes } from '../../../../test/backup/archiveFiles';
 import { buildDose } from '../../../../test/builders';
 import { buildPlan, createSteroidJournal } from '../../../../test/steroidJournal';
 import { tickCurrentSlot } from '../../../utils/treatment/dose/answerSlot';
@@ -55,6 +56,10 @@ test('answerSlot asks for the total if one of two times is skipped, and restores
   await journal.answerSlot('08:00', 'skipped', [['askDayTotal', 5]]);
   await journal.answerSlot('20:00', 'taken');
   expect(await summarizeDay(journal)).toEqual([5, 'skipped', 'taken']);
+  expect((await journal.loadDay()).slots).toMatchObject([
+    { doseMg: 20, isPartial: true },
+    { doseMg: 5, isPartial: false },
+  ]);
   await journal.answerSlot('08:00', null);
   expect(await summarizeDay(journal)).toEqual([20, 'due', 'taken']);
 });
@@ -75,9 +80,12 @@ test('getSteroidDay keeps a tick as the answer after its time is edited', async 
   expect(await summarizeDay(journal)).toEqual([20, 'taken', 'due']);
 });
 
-test('answerSlot gives one slot the same record id on two phones', async () => {
-  const tickSlot = async () => (await (await createJournal()).answerSlot('08:00', 'taken')).dose.id;
-  expect(await tickSlot()).toBe(await tickSlot());
+test('answerSlot on two phones leaves one answer after a restore', async () => {
+  const journals = [await createJournal(), await createJournal()];
+  for (const journal of journals) await journal.answerSlot('08:00', 'taken');
+  await restoreBytes(journals[0], await createExportBytes(journals[1]));
+  expect((await journals[0].loadRecords()).doses.filter(dose => dose.slot)).toHaveLength(1);
+  expect(await summarizeDay(journals[0])).toEqual([20, 'taken']);
 });
 
 test('answerSlot at 00:30 for last night at 22:00 leaves tonight due', async () => {

@@ -63,6 +63,18 @@ test.each([
   expect(await journal.loadTotal('2026-01-01')).toMatchObject({ totalMg, carriedDayCount: 0, unconfirmedDayCount: 0 });
 });
 
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'addEarlierDoses until yesterday, with still taken being %j, leaves %d slots due today',
+  async (isStillTaken, expectedCount) => {
+    const journal = createSteroidJournal('2026-01-06');
+    await journal.addEarlierDoses([buildPeriod('2026-01-01', '2026-01-05', 40)], [['askIfStillTaken', isStillTaken]]);
+    expect((await journal.loadDay()).slots).toHaveLength(expectedCount);
+  },
+);
+
 test('addEarlierDoses asks before it replaces a different record, and keeps a skip', async () => {
   const journal = createSteroidJournal('2026-01-10');
   await journal.storeDoses([buildDose('2026-01-01', 0, { isSingleDay: true }), buildDose('2026-01-05', 15)]);

@@ -9,9 +9,9 @@ export interface SteroidSlot {
   date: LocalDate;
   time: LocalTime;
   drug: string;
-  /** The total of the day. */
+  /** The total of the day. For a skipped slot, it is what the total would have been. */
   doseMg: number;
-  /** The day has several slots, among which `doseMg` is divided. */
+  /** `doseMg` is divided among several slots. */
   isPartial: boolean;
   status: SlotAnswer['status'] | 'due';
   /** The id and time of the dose record that answers the slot. */
@@ -37,16 +37,18 @@ interface SlotSources {
 /** Returns the answered slots of a day, and the unanswered ones if there is anything to take. */
 export function listSteroidSlots({ date, times, dayDoses, due, usual }: SlotSources): SteroidSlot[] {
   const answersByTime = matchToTimes(times, dayDoses, dose => dose.slot?.time);
+  const skippedCount = [...answersByTime.values()].filter(answer => answer.slot?.status === 'skipped').length;
   return times.flatMap(time => {
     const answer = answersByTime.get(time);
-    const regimen = due?.doseMg ? due : answer && (answer.slot?.status === 'skipped' && usual ? usual : answer);
+    const isSkipped = answer?.slot?.status === 'skipped';
+    const regimen = [isSkipped ? usual : null, due].find(candidate => candidate?.doseMg) ?? answer;
     if (!regimen) return [];
     return {
       date,
       time,
       drug: regimen.drug,
       doseMg: regimen.doseMg,
-      isPartial: times.length > 1,
+      isPartial: times.length - (isSkipped ? 0 : skippedCount) > 1,
       status: answer?.slot?.status ?? 'due',
       answerId: answer?.id ?? null,
       answerTime: answer?.time ?? null,

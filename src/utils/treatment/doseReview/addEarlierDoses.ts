@@ -2,10 +2,10 @@ import { addDays } from '../../date/localDate';
 import { getToday } from '../../date/recordTime';
 import type { Clock, LocalDate } from '../../date/types';
 import { createConfirmation, createStop, getDefaultDoseTime } from '../dose/createDose';
-import { acknowledgePlan, confirmDoseUntil, upsertDoses } from '../dose/doseChanges';
+import { confirmDoseUntil, upsertDoses } from '../dose/doseChanges';
 import type { DoseUpdate } from '../dose/doseQuestions';
 import { findRegularDose, getLastConfirmedDate, listRecordedDays } from '../dose/effectiveDoses';
-import { isContinuation, isStopped } from '../dose/regimen';
+import { isStopped } from '../dose/regimen';
 import type { RegimenPeriod, SteroidDose, SteroidRecords } from '../dose/types';
 import { listConflictingDoses, recordPeriod } from './recordPeriod';
 
@@ -16,6 +16,8 @@ export interface EarlierDosesQuestions {
   confirmReplacement(conflictingDoses: readonly SteroidDose[]): Promise<boolean>;
   /** Asks what followed `periods`, after each of which no row and no record gives a dose. */
   askAboutPeriodEnds(periods: readonly RegimenPeriod[]): Promise<PeriodEndAnswer | null>;
+  /** Asks whether the dose of `period`, which ends yesterday, continues. */
+  askIfStillTaken(period: RegimenPeriod): Promise<boolean | null>;
 }
 
 /** The first day after `period` that takes its dose although the user did not include it. */
@@ -53,9 +55,32 @@ function createResumption(before: SteroidRecords, { period, nextDate }: PeriodEn
   };
 }
 
+/** Asks what followed each of `ends`, and returns the records that say so. Resolves to null if the user cancels. */
+async function askForEndDoses(
+  ends: readonly PeriodEnd[],
+  questions: EarlierDosesQuestions,
+  clock: Clock,
+): Promise<SteroidDose[] | null> {
+  const today = getToday(clock);
+  const pastEnds = ends.filter(end => end.nextDate < today);
+  const currentEnd = ends.find(end => end.nextDate === today && !isStopped(end.lastDose));
+  const answer = pastEnds.length > 0 ? await questions.askAboutPeriodEnds(pastEnds.map(end => end.period)) : 'stopped';
+  const isStillTaken = answer && currentEnd ? await questions.askIfStillTaken(currentEnd.period) : true;
+  if (answer === null || isStillTaken === null) return null;
+
+  const listStop = ({ period, nextDate, lastDose }: PeriodEnd): SteroidDose[] =>
+    isStopped(lastDose) ? [] : [createStop(period.drug, nextDate, clock)];
+  return [
+    ...pastEnds.flatMap(end =>
+      answer === 'stopped' ? listStop(end) : { ...end.lastDose, isContinuationUnknown: true },
+    ),
+    ...(currentEnd && !isStillTaken ? listStop(currentEnd) : []),
+  ];
+}
+
 /**
- * Records `periods`, which are ordered and do not overlap. No dose carries over beyond a period that ended before
- * yesterday. Resolves to null if the user cancels a question.
+ * Records `periods`, which are ordered and do not overlap. No dose carries over beyond a past period unless the user
+ * says that they still take it. Resolves to null if the user cancels a question.
  */
 export async function addEarlierDoses(
   before: SteroidRecords,
@@ -72,17 +97,9 @@ export async function addEarlierDoses(
   const endsByDate = new Map(periods.flatMap(period => findPeriodEnd(records, period)).map(end => [end.nextDate, end]));
   for (const end of endsByDate.values()) {
     const resumption = createResumption(before, end, clock);
-    if (!resumption && end.nextDate < getToday(clock)) openEnds.push(end);
-    else if (resumption && !(isStopped(resumption) && isContinuation(end.lastDose, resumption)))
-      resumptions.push(resumption);
+    if (!resumption) openEnds.push(end);
+    else if (!(isStopped(resumption) && isStopped(end.lastDose))) resumptions.push(resumption);
   }
-  if (openEnds.length === 0) return { records: upsertDoses(records, resumptions) };
-
-  const answer = await questions.askAboutPeriodEnds(openEnds.map(end => end.period));
-  if (answer === null) return null;
-  const endDoses = openEnds.flatMap(({ period, nextDate, lastDose }) => {
-    if (answer === 'not-sure') return { ...lastDose, isContinuationUnknown: true };
-    return isStopped(lastDose) ? [] : acknowledgePlan(createStop(period.drug, nextDate, clock), records.steps);
-  });
-  return { records: upsertDoses(records, [...resumptions, ...endDoses]) };
+  const endDoses = await askForEndDoses(openEnds, questions, clock);
+  return endDoses && { records: upsertDoses(records, [...resumptions, ...endDoses]) };
 }

@@ -2,6 +2,7 @@ import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import type { LocalDate } from '../../../utils/date/types';
 import { formatCount } from '../../../utils/text/format';
+import { formatAmounts } from '../../../utils/treatment/dose/formatDose';
 import type { EarlierDosesQuestions, PeriodEndAnswer } from '../../../utils/treatment/doseReview/addEarlierDoses';
 
 const MAX_LISTED_DATES = 5;
@@ -24,6 +25,17 @@ export function useEarlierDosesQuestions(): EarlierDosesQuestions {
         confirmLabel: 'Replace',
         cancelLabel: 'Keep editing',
         isDestructive: true,
+      }),
+    askIfStillTaken: period =>
+      requestChoice({
+        title: `Still taking ${formatAmounts(period)}?`,
+        message: 'The last dose that you entered is for yesterday.',
+        isNeutral: true,
+        choices: [
+          { value: true, label: 'Yes' },
+          { value: false, label: 'No, I stopped' },
+        ],
+        cancelLabel: 'Keep editing',
       }),
     askAboutPeriodEnds: periods =>
       requestChoice<PeriodEndAnswer>({
