@@ -9,14 +9,14 @@ async function loadSample(options: SampleOptions, servicesOptions?: TestServices
   return { ...context, entries: await selectEntries(context.database, 'ORDER BY id') };
 }
 
-test('the seed determines the records', async () => {
+test('loadSampleJournal gives equal records for equal seeds only', async () => {
   const { entries } = await loadSample({ entryCount: 200, seed: 4 });
   expect(entries).toHaveLength(200);
   expect((await loadSample({ entryCount: 200, seed: 4 })).entries).toEqual(entries);
   expect((await loadSample({ entryCount: 200, seed: 5 })).entries).not.toEqual(entries);
 });
 
-test('500 entries come with every other kind of record', async () => {
+test('loadSampleJournal with 500 entries inserts every other kind of record', async () => {
   const { database } = await loadSample({ entryCount: 500 });
   const sources = [
     `symptom_entry WHERE source = 'watch'`,
@@ -36,14 +36,14 @@ test('500 entries come with every other kind of record', async () => {
   }
 });
 
-test('entries end today and none is in the future, even just after midnight', async () => {
+test('loadSampleJournal just after midnight ends today, with no future entry', async () => {
   const now = '2027-03-01T00:03:00+13:00';
   const { entries } = await loadSample({ entryCount: 90 }, { now, timeZone: 'Pacific/Auckland' });
   expect(entries.at(-1)?.time.localDate).toBe('2027-03-01');
   expect(entries.filter(entry => entry.time.instant > Date.parse(now))).toEqual([]);
 });
 
-test('symptomCount and noteLength shape the entries', async () => {
+test('loadSampleJournal applies symptomCount and noteLength to the entries', async () => {
   const { entries } = await loadSample({ entryCount: 2000, symptomCount: 30, noteLength: 400 });
   expect(new Set(entries.map(entry => entry.symptomId)).size).toBe(30);
   expect(new Set(entries.map(entry => entry.notes.length))).toEqual(new Set([400]));

@@ -176,3 +176,14 @@ test('"Log again" chips keep their order after one is used and after a day log',
     expect(listChips()).toEqual(['Fatigue', 'Fever', 'Headache', 'Nausea']);
   }
 });
+
+test('"Discard" in Log my day deletes the draft, and "Delete" deletes the log with its ratings', async () => {
+  const context = await renderAfterLog('2027-01-07');
+  for (const name of ['Log my day', 'Increase severity, Cough', 'Cancel', 'Discard']) await pressButton(name);
+  expect(screen.queryByLabelText('Resume draft')).toBeNull();
+  expect(await listRatings(context)).toEqual(['Cough 4', 'Fatigue 6']);
+
+  for (const name of ['Log my day', 'Increase severity, Cough', 'Delete', 'Delete']) await pressButton(name);
+  expect(await screen.findByLabelText('Thursday 7 January, not logged')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Resume draft')).toBeNull();
+});

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fatigueRatingRepository } from '../../src/api/watch/fatigueRatingRepository';
 import { buildEntry, buildTime, storeRecords } from '../builders';
@@ -60,4 +60,14 @@ test('a fatigue rating of 17:01 in Tokyo, changed to 16:00 in Los Angeles at noo
   expect((await fatigueRatingRepository.getById(context.database, 'rating')).time).toEqual(
     buildTime('2027-01-07T16:00+09:00'),
   );
+});
+
+test('the event form left open overnight moves an untouched date to today, and keeps one that was set', async () => {
+  const context = await renderApp({ context: createEveningContext() });
+  await pressControl('tab', 'More');
+  for (const name of ['Events', 'Add event']) await pressButton(name);
+  await resumeApp(context, MORNING);
+  fireEvent.changeText(screen.getAllByDisplayValue('2027-01-08')[0], '2027-01-07');
+  await resumeApp(context, '2027-01-09T08:00:00Z');
+  expect(screen.getAllByDisplayValue('2027-01-07')[0]).toBeOnTheScreen();
 });

@@ -29,6 +29,7 @@ function EventForm({ title, event }: { title: string; event: HealthEvent | null 
   const maxDate = getMaxEventDate(event, useToday());
   const form = useRecordForm({
     getInitialValues: () => createEventDraft(event, maxDate),
+    liveDateKey: event ? undefined : 'startDate',
     validateValues: draft => validateEvent(draft, maxDate),
     saveRecord: record => saveEvent(record).unwrap(),
     successMessage: 'Event saved',

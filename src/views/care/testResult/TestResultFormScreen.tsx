@@ -50,6 +50,7 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
         openDraft: storedResult ? toResultDraft(storedResult, measure) : createResultDraft(measure),
       };
     },
+    liveDateKey: storedResult ? undefined : 'localDate',
     validateValues: values => validateTestResults(values, maxDate),
     saveRecord: results => saveTestResults(results).unwrap(),
     successMessage: acknowledgedSubmitCount === null ? 'Test result saved' : 'Test results saved',

@@ -39,6 +39,7 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
         questions: '',
         notes: '',
       },
+    liveDateKey: visit ? undefined : 'localDate',
     validateValues: validateVisit,
     saveRecord: record => saveVisit(record).unwrap(),
     successMessage: 'Visit saved',

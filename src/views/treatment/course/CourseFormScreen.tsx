@@ -41,6 +41,7 @@ function CourseForm({ title, detail, onCreated }: CourseFormProps): ReactNode {
   const form = useRecordForm({
     getInitialValues: (): TreatmentCourse =>
       detail?.course ?? { id: createId(), name: '', startDate: today, endDate: null, taperNotes: '' },
+    liveDateKey: detail ? undefined : 'startDate',
     validateValues: course => validateCourse(course, steps),
     saveRecord: async course => (await confirmPlanEnd(course)) && saveCourse(course).unwrap(),
     successMessage: 'Course saved',

@@ -46,6 +46,7 @@ export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; othe
 
   const form = useRecordForm({
     getInitialValues: () => toMedicationValues(edit),
+    liveDateKey: kind === 'add' ? 'startDate' : undefined,
     validateValues: values => validateMedication(values, edit, today, formatFullDate),
     saveRecord: async (medication: Medication) =>
       (await confirmMedication(medication)) && saveMedication(medication).unwrap(),
