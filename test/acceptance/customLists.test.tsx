@@ -12,12 +12,12 @@ test('a custom symptom that affects breathing asks for mMRC, and a repeated trig
   const context = await renderApp();
   await pressButton('Log symptom');
   await pressButton('All symptoms');
-  await enterText('Search', ' Air  hunger ');
+  await enterText('Search', ' Hiccup  bouts ');
   expect(screen.getByText('No symptom has that name.')).toBeOnTheScreen();
   await pressButton('Add custom symptom');
   await pressControl('switch', 'Affects breathing');
   await pressButton('Add symptom');
-  expect(screen.getByLabelText('Air hunger')).toBeChecked();
+  expect(screen.getByLabelText('Hiccup bouts')).toBeChecked();
 
   await pressButton('New trigger');
   await pressButton('Add trigger');
@@ -32,7 +32,7 @@ test('a custom symptom that affects breathing asks for mMRC, and a repeated trig
   await pressControl('radio', 'Grade 3');
   await pressButton('Save');
   expect(await listStoredEntries(context)).toMatchObject([
-    { symptomName: 'Air hunger', mmrc: 3, triggerNames: ['Föhn'] },
+    { symptomName: 'Hiccup bouts', mmrc: 3, triggerNames: ['Föhn'] },
   ]);
 });
 
