@@ -8,7 +8,7 @@ function takeAnnouncements() {
   return calls.splice(0).map(([message]) => message);
 }
 
-test('toasts and field errors are announced, in forms and in dialogs', async () => {
+test('announceMessage speaks a toast once, and the errors of a form or dialog on each refused submit', async () => {
   await renderApp();
   await pressButton('No symptoms today');
   await screen.findByText('Logged a day without symptoms');
