@@ -5,7 +5,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadCourseDetail } from '../../src/api/treatment/course/loadCourseDetail';
 import { buildDose } from '../builders';
-import { enterText, pressButton } from '../renderApp';
+import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
+import { buildPlan, createSteroidJournal } from '../steroidJournal';
 import { listStoredDoses, renderAppWithDoses } from './doseJournal';
 
 const buildStep = (startDate, endDate, doseMg) => ({
@@ -116,4 +117,27 @@ test('CourseScreen refuses an end before the start, ends the plan with the cours
   await screen.findByText('Course deleted');
   expect(await context.database.queryRows('SELECT * FROM taper_step')).toEqual([]);
   expect(await listStoredDoses(context)).toEqual(doses);
+});
+
+test('Today with two overlapping plans asks which is current, and then offers only that one’s dose', async () => {
+  const journal = createSteroidJournal('2027-01-07');
+  await journal.storeDoses(doses);
+  await journal.savePlan(plan);
+  await journal.savePlan(buildPlan('2027-01-04', [[14, 25]], 'Revised'));
+  await renderApp({ context: journal });
+  expect(await screen.findByText('Which plan is current?')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Planned for today/)).toBeNull();
+
+  await pressButton('This one is current: Revised');
+  await pressButton('End that plan');
+  await pressControl('checkbox', 'Taken, Prednisone, 08:00');
+  await pressButton('Planned: Prednisone 25 mg');
+  await pressButton('As planned');
+  expect((await journal.loadTotal('2027-01-01')).totalMg).toBe(3 * 20 + 4 * 25);
+});
+
+test('Today offers no review of a plan whose days are all recorded', async () => {
+  await renderAppWithDoses([...doses, buildDose('2027-01-05', 15), buildDose('2027-01-06', 15)], { plan });
+  expect(await screen.findByText('Planned for today')).toBeOnTheScreen();
+  expect(screen.queryByText('Review days with no record')).toBeNull();
 });

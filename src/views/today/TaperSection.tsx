@@ -9,7 +9,7 @@ import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { addDays } from '../../utils/date/localDate';
 import { joinDetails } from '../../utils/text/format';
 import { createDose, getDefaultDoseTime } from '../../utils/treatment/dose/createDose';
-import { getLastConfirmedDate } from '../../utils/treatment/dose/effectiveDoses';
+import { findRegularDose, getLastConfirmedDate } from '../../utils/treatment/dose/effectiveDoses';
 import { formatDayRegimen, formatRegimen } from '../../utils/treatment/dose/formatDose';
 import { recordDose } from '../../utils/treatment/dose/recordDose';
 import { isSameRegimen } from '../../utils/treatment/dose/regimen';
@@ -31,7 +31,11 @@ function TaperCard({ records, day, lastStep }: SteroidToday & { lastStep: Stored
   const nextChange = listPlanChanges(records.steps.filter(step => step.endDate >= today)).find(
     step => step.startDate > today,
   );
-  const reviewRange = { startDate: (records.steps[0] ?? lastStep).startDate, endDate: addDays(today, -1) };
+  const yesterday = addDays(today, -1);
+  // The records say nothing about the days before their first regular dose, unless the journal has none before today.
+  const firstDate =
+    findRegularDose(records.doses, yesterday)?.time.localDate ?? (records.steps[0] ?? lastStep).startDate;
+  const reviewRange = { startDate: firstDate, endDate: yesterday };
   const uncountedSpans = listDoseSpans(records, reviewRange).filter(
     span => span.unconfirmedDayCount + span.plannedDayCount > 0 && !span.dose?.isContinuationUnknown,
   );
