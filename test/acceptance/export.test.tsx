@@ -95,7 +95,7 @@ test('Export after a failed PDF retries with the same choices, and stores the na
   const { firstPage, laterPages } = readReportText(html);
   expect([pageWidth, pageHeight]).toEqual([612, 792]);
   expect(firstPage).toContain('Name: A. Löfgren October 10, 2026 to January 7, 2027');
-  expect(firstPage).toContain('highest each day (0–10) Joint pain All data');
+  expect(firstPage).toContain('Latest Joint pain 5 1 day · 5 on Jan 5 Other symptoms');
   expect(laterPages).toContain('On the stairs');
   expect(laterPages).not.toContain('Whole-body timeline');
 
@@ -141,11 +141,9 @@ test('Prepare report on Today starts at the last visit of that specialty', async
   await screen.findByText('15 Aug 2026 to 7 Jan 2027 · 3 days logged');
   await shareFile(context);
   const { firstPage } = readReportText(context.pdfRenderer.requests[0].html);
-  expect(firstPage).toContain('days logged Breathlessness, mMRC (0–4) First 2');
+  expect(firstPage).toMatch(/mMRC grade 1 Sept?: 2 first 2/);
   expect(firstPage).toContain('Cough character: dry on 1 day.');
-  expect(firstPage).toMatch(
-    /Last logged Cough 1 5 5 1 Sept? Other symptoms, days present \(highest\): Joint pain 2 \(5\)/,
-  );
+  expect(firstPage).toMatch(/Latest Cough 1 Sept?: 5 .* Joint pain 3 Sept?: 5 2 days/);
   expect(firstPage).toContain('Questions for this visit Is it safe to fly? 2.5 mg next?');
 });
 

@@ -16,7 +16,7 @@ async function dragByTouch(page: Page, start: { x: number; y: number }, deltaX: 
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('the cursor follows a tap and a horizontal drag, a vertical drag scrolls, and a cell opens History', async ({
+test('the Insights cursor follows a tap and a horizontal drag, a vertical drag scrolls, and a cell opens History', async ({
   page,
 }) => {
   await openApp(page, { sample: 500 });
@@ -29,7 +29,7 @@ test('the cursor follows a tap and a horizontal drag, a vertical drag scrolls, a
   const cursorDate = page.getByTestId('cursor-date').first();
   const box = (await plot.boundingBox())!;
   const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  await page.touchscreen.tap(box.x + 32, center.y);
+  await page.touchscreen.tap(box.x + 28, center.y);
   await expect(cursorDate).toHaveText(/ 9 December 2026/);
   await dragByTouch(page, center, box.width / 2 + 20, 0);
   await expect(cursorDate).toHaveText('Thursday 7 January');
@@ -39,14 +39,18 @@ test('the cursor follows a tap and a horizontal drag, a vertical drag scrolls, a
   await expect(cursorDate).toHaveText('Thursday 7 January');
 
   await page.getByRole('button', { name: 'Show values', exact: true }).click();
-  await expect(page.getByRole('table')).toHaveCount(4);
+  await expect(page.getByRole('table')).toHaveCount(10);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
 
-  const lastCell = lungCells.locator('text').filter({ hasText: /[1-9]/ }).last();
-  const severity = await lastCell.textContent();
-  await lastCell.click();
+  // All digits of one colour are one element, whose last digit is that of the latest such cell.
+  const digits = lungCells
+    .locator('text')
+    .filter({ hasText: /[1-9]$/ })
+    .last();
+  const severity = (await digits.textContent())!.at(-1);
+  await digits.click({ position: { x: (await digits.boundingBox())!.width - 3, y: 6 } });
   await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Dates: \d+ Jan 2027$/ })).toBeVisible();
   await expect(page.getByRole('button', { name: `, severity ${severity},` }).first()).toBeVisible();

@@ -39,7 +39,11 @@ async function exportAllCsvFiles(page) {
 function expectNumbersFromCsv(pages, files, range): void {
   const { phrases, symptoms } = recomputeFirstPage(files, range, { isPulmonology: true });
   expect(phrases.filter(phrase => !pages[0].includes(phrase))).toEqual([]);
-  expect(symptoms.filter(({ row }) => !pages.some(text => text.includes(row)))).toEqual([]);
+  expect(
+    symptoms.filter(
+      ({ timelineRow, tableRow }) => !pages.some(text => text.includes(timelineRow) || text.includes(tableRow)),
+    ),
+  ).toEqual([]);
 }
 
 async function createExtremeArchive(): Promise<Buffer> {
@@ -60,12 +64,14 @@ test('the sample journal’s visit report has one page 1, whose numbers follow f
   const files = await exportAllCsvFiles(page);
   for (const pages of reports) {
     expectNumbersFromCsv(pages, files, { startDate: '2026-10-30', endDate: '2027-01-07' });
-    expect(pages[0]).toMatch(/Symptom severity.*Fatigue Severity Scale, mean.*mMRC.*Steroid dose/);
+    expect(pages[0]).toMatch(
+      /Taking now.*In this period.*Over time.*mMRC grade.*FSS mean.*Prednisone, mg a day.*Methotrexate/,
+    );
     expect(pages[0]).toContain('3. When is the next breathing test?');
   }
 });
 
-test('an extreme journal keeps page 1 to one page and drops no symptom, question or dose', async ({ page }) => {
+test('an extreme journal keeps page 1 to one page and drops no symptom, question, event or dose', async ({ page }) => {
   await openApp(page, { sample: 0 });
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, 'Backup & restore');
@@ -90,6 +96,7 @@ test('an extreme journal keeps page 1 to one page and drops no symptom, question
   for (const pages of reports) {
     expectNumbersFromCsv(pages, files, EXTREME_RANGE);
     expect(pages[0]).toContain(EXTREME_QUESTIONS[0]);
+    expect(new Set(pages.join().match(/Hospital stay: E\d+/g)).size).toBe(40);
     expect(EXTREME_QUESTIONS.filter((question, index) => !pages.join().includes(`${index + 1}. ${question}`))).toEqual(
       [],
     );

@@ -1,5 +1,4 @@
 import { createExportFile } from '../../src/api/export/createExportFile';
-import * as chartRenderer from '../../src/component/chart/renderStaticChart';
 import { listDefaultSections } from '../../src/utils/export/sections';
 import type { ReportOptions } from '../../src/utils/export/types';
 
@@ -20,7 +19,7 @@ export async function createReportHtml(
     patientName: '',
     paperSize: 'A4',
   };
-  await createExportFile(context, { type: 'pdf', chartRenderer, range, ...defaults, ...options }, task);
+  await createExportFile(context, { type: 'pdf', range, ...defaults, ...options }, task);
   return context.pdfRenderer.requests.at(-1).html;
 }
 
@@ -30,6 +29,7 @@ function extractText(html: string): string {
     .replace(/&#?\w+;/g, entity => ENTITIES[entity])
     .replace(/[\u2068\u2069]/g, '')
     .replace(/\s+/g, ' ')
+    .replace(/ ,/g, ',')
     .trim();
 }
 

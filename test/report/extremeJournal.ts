@@ -1,4 +1,6 @@
 import { createRandom } from '../../dev/sample/random';
+import { eventRepository } from '../../src/api/care/event/eventRepository';
+import { testMeasureRepository, testResultRepository } from '../../src/api/care/testResult/testResultRepository';
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import { symptomFreeDayRepository } from '../../src/api/logging/entry/symptomFreeDayRepository';
@@ -10,12 +12,13 @@ import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSympto
 import { ORGAN_IDS } from '../../src/utils/logging/entry/organs';
 import { createId } from '../../src/utils/record/createId';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
+import { appendPeriod, buildMedication, storeMedications } from '../medicationBuilders';
 
 const DAY_COUNT = 3652;
 const DRUGS = ['prednisone', 'methylprednisolone', 'dexamethasone', 'deflazacort', 'hydrocortisone'];
 
 export const EXTREME_RANGE = { startDate: '2017-01-08', endDate: '2027-01-07' };
-export const EXTREME_NAME = 'Wilhelmina Maximiliane Wolfeschlegelsteinhausen-Montgomery, born 7 November 1961';
+export const EXTREME_NAME = 'WOMWOMWOM '.repeat(8).trim();
 
 const EXTREME_SYMPTOM_NAMES = Array.from({ length: 40 }, (_, index) => {
   const text =
@@ -38,7 +41,51 @@ function createDoses() {
   });
 }
 
-/** Stores ten years, 40 symptoms with long names, 300 dose changes and a visit with 30 questions. Returns that visit. */
+/** Stores 40 events, 25 medications with three doses each and 15 tests, all with long names. */
+async function storeCareRecords(context, dates) {
+  const longText = 'with a name that runs on for longer than one line';
+  const events = Array.from({ length: 40 }, (_, index) => ({
+    id: createId(),
+    kind: 'hospital-stay',
+    title: `E${index + 10} ${longText}`,
+    datePrecision: 'day',
+    startDate: dates[index * 90],
+    endDate: dates[index * 90 + (index % 20)],
+    note: '',
+  }));
+  const medications = Array.from({ length: 25 }, (_, index) =>
+    [1, 2].reduce(
+      (medication, step) =>
+        appendPeriod(medication, dates[index * 100 + step * 400], { dose: `${step * 125} mg in the evening` }),
+      buildMedication(dates[index * 100], { name: `M${index + 10} ${longText}` }),
+    ),
+  );
+  const measures = Array.from({ length: 15 }, (_, index) => ({
+    id: createId(),
+    name: `T${index + 10} ${longText}`,
+    isCustom: true,
+    isHidden: false,
+  }));
+  const results = measures.flatMap(({ id: measureId }, index) =>
+    [1, 2, 3].map(step => ({
+      id: createId(),
+      measureId,
+      localDate: dates[step * 1000 + index],
+      qualifier: null,
+      value: 12345.678 * step,
+      unit: 'pg/mL',
+    })),
+  );
+  await storeRecords(context, eventRepository, events);
+  await storeMedications(context, medications);
+  await storeRecords(context, testMeasureRepository, measures);
+  await storeRecords(context, testResultRepository, results);
+}
+
+/**
+ * Stores ten years, 40 symptoms with long names, 300 dose changes, the records of `storeCareRecords` and a visit with 30
+ * questions. Returns that visit.
+ */
 export async function loadExtremeJournal(context) {
   const { nextInteger, pickItem } = createRandom(7);
   const symptoms = EXTREME_SYMPTOM_NAMES.map((name, index) => ({
@@ -84,6 +131,7 @@ export async function loadExtremeJournal(context) {
 
   await storeRecords(context, symptomRepository, symptoms);
   await storeEntries(context, entries);
+  await storeCareRecords(context, dates);
   await storeRecords(context, doseRepository, createDoses());
   await storeRecords(context, fssRepository, checkIns);
   await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);

@@ -35,6 +35,7 @@ const buildVisit = (specialty, questions = '') => ({
 });
 
 async function storePhotos(count, sizeBytes) {
+  await context.database.open();
   await context.fileStore.createDirectory(getJournalPath(context.fileStore, 'photos'));
   const entries = Array.from({ length: count }, (_, index) => {
     const photo = { id: `photo-${index}`, relativePath: `photos/${index}.jpg`, width: 4, height: 3, takenAt: 0 };
@@ -44,7 +45,7 @@ async function storePhotos(count, sizeBytes) {
   await storeEntries(context, entries);
 }
 
-test('a day is present above severity 0, and a symptom-free day is logged unless an entry overrides it', async () => {
+test('the report counts a day as present above severity 0, and a symptom-free day as logged unless an entry overrides it', async () => {
   await storeEntries(context, [
     buildEntry('2026-05-31T23:59', { severity: 10 }),
     buildEntry('2026-06-01T08:00', { severity: 1 }),
@@ -56,25 +57,22 @@ test('a day is present above severity 0, and a symptom-free day is logged unless
   await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);
   const { firstPage, laterPages } = await createReportText();
   expect(firstPage).toContain('4 of 30 days logged, 1 marked “No symptoms”');
-  expect(firstPage).toContain('Joint pain 2 5.5 8 30 Jun');
-  expect(laterPages).toContain('Joints Joint pain 2 8 1 Jun 2026 30 Jun 2026');
-  expect(firstPage).toContain('Symptom severity');
-  expect((await createReportText({ chartedSymptomIds: [] })).firstPage).not.toContain('Symptom severity');
+  expect(firstPage).toContain('Joint pain 0 2 days · median 5.5 · highest 8');
+  expect(laterPages).toContain('Joints Joint pain 2 8 1 Jun 2026 2 Jun 2026');
+  expect((await createReportText({ chartedSymptomIds: [] })).firstPage).not.toContain('Over time');
 });
 
-test('a watch entry without an organ counts, and leads its specialty’s report', async () => {
+test('a rheumatology report leads with a watch entry of joint pain that has no organ', async () => {
   await storeEntries(context, [
     buildEntry('2026-06-10', { organIds: [], source: 'watch', severity: 7 }),
     ...['2026-06-11', '2026-06-12'].map(date => buildEntry(date, { symptomId: 'rash', organIds: ['skin'] })),
   ]);
   const { firstPage, laterPages } = await createReportText({ visit: buildVisit('rheumatology') });
-  expect(firstPage).toContain(
-    'Last logged Joint pain 1 7 7 10 Jun Other symptoms, days present (highest): Rash 2 (5).',
-  );
+  expect(firstPage).toContain('Latest Joint pain 10 Jun: 7 1 day · 7 on 10 Jun Rash 12 Jun: 5 2 days');
   expect(laterPages).toContain('No organ recorded Joint pain 1 7 10 Jun 2026 10 Jun 2026');
 });
 
-test('with the later sections off, a second page appears only for what page 1 cannot hold', async () => {
+test('a report without later sections has a second page only for what page 1 cannot hold', async () => {
   await storeEntries(context, [
     buildEntry('2026-06-10'),
     buildEntry('2026-06-10', { symptomId: 'rash', organIds: ['skin'] }),
@@ -86,17 +84,17 @@ test('with the later sections off, a second page appears only for what page 1 ca
     });
   expect((await createWithQuestions(3)).laterPages).toBe('');
   const { firstPage, laterPages } = await createWithQuestions(80);
-  expect(laterPages).toMatch(/^Questions, continued/);
+  expect(laterPages).toMatch(/^Questions for this visit, continued/);
   expect(`${firstPage} ${laterPages}`.match(/Why\?/g)).toHaveLength(80);
 });
 
-test('each specialty names only built-in symptoms', async () => {
+test('SPECIALTIES names only built-in symptoms', async () => {
   for (const id of Object.values(SPECIALTIES).flatMap(profile => profile.symptomIds)) {
     expect(await symptomRepository.getById(context.database, id)).toMatchObject({ id });
   }
 });
 
-test('edge cases 2 and 12: a June report has the June medication dose, its start date and its June intakes', async () => {
+test('a June report has the June medication dose, its start date and its June intakes', async () => {
   context.clock.setTimeZone('America/Los_Angeles');
   const medication = buildMedication('2026-03-01', {
     endDate: '2026-07-14',
@@ -114,56 +112,58 @@ test('edge cases 2 and 12: a June report has the June medication dose, its start
   );
   await storeRecords(context, intakeRepository, intakes);
   const { laterPages } = await createReportText();
-  expect(laterPages).toContain('Methotrexate 15 mg Mondays at 19:00 1 Mar 2026 14 Jul 2026 2 1');
+  expect(laterPages).toContain('Methotrexate 15 mg 1 Mar 2026 14 Jul 2026 5 2 1 2 Mondays at 19:00');
   expect(laterPages).not.toContain('20 mg');
 });
 
-describe('steroid doses', () => {
-  test('thirty days of 10 and 0 mg are one row and 150 mg', async () => {
+describe('the report of steroid doses', () => {
+  test('gives thirty days of 10 and 0 mg as one row and 150 mg, with no column of equivalents', async () => {
     await storeRecords(context, doseRepository, [buildDose('2026-06-01', 10, { alternateDoseMg: 0 })]);
     const { firstPage, laterPages } = await createReportText();
-    expect(firstPage).toContain('Latest 10/0 1 Jun alternate days');
-    expect(firstPage).toContain('Cumulative dose: 150 mg prednisone-equivalent');
+    expect(firstPage).toContain('Prednisone, mg a day 1 Jun: 10/0');
+    expect(firstPage).toContain('Cumulative dose: 150 mg on 15 of 30 days');
     expect(laterPages).toMatch(
-      /equivalent 1 Jun 2026 30 Jun 2026 30 Prednisone 10 and 0 mg on alternate days 10 and 0 mg$/,
+      /Daily dose Note 1 Jun 2026 30 Jun 2026 30 Prednisone 10 and 0 mg on alternate days 14 days carried over/,
     );
   });
 
-  test('the highest dose is found by equivalent in either unit, and the history gives both amounts', async () => {
+  test('finds the highest dose by equivalent in either unit, and gives both amounts', async () => {
     await storeRecords(context, doseRepository, [
       buildDose('2026-06-01', 9),
       buildDose('2026-06-11', 8, { drug: 'methylprednisolone' }),
     ]);
     expect((await createReportText()).firstPage).toContain(
-      'Steroid, mg prednisone-equivalent First 9 1 Jun Highest 10 11 Jun',
+      'Steroid, mg prednisone-equivalent 11 Jun: 10 first 9 · highest 10, 11 Jun',
     );
     await context.settingsStore.updateSettings({ doseUnit: 'as-taken' });
     const { firstPage, laterPages } = await createReportText();
-    expect(firstPage).toContain('Steroid, mg as taken First 9 1 Jun prednisone Highest 8 11 Jun methylprednisolone');
+    expect(firstPage).toContain(
+      'Steroid, mg as taken 11 Jun: 8 latest is mg of methylprednisolone first 9 prednisone · highest 8 methylprednisolone',
+    );
     expect(laterPages).toContain('20 Methylprednisolone 8 mg 10 mg');
   });
 
-  test('a drug without a factor shows as taken, and is named as left out of the highest dose', async () => {
+  test('shows a drug without a factor as taken, and names it as left out of the highest dose', async () => {
     await storeRecords(context, doseRepository, [
       buildDose('2026-06-01', 5),
       buildDose('2026-06-11', 60, { drug: 'deflazacort' }),
     ]);
     const { firstPage, laterPages } = await createReportText();
-    expect(firstPage).toContain('Highest 5 1 Jun prednisone Latest 60 11 Jun deflazacort');
+    expect(firstPage).toContain('11 Jun: 60 latest is mg of deflazacort first 5 · highest 5, 1 Jun');
     expect(firstPage).toContain('The highest dose leaves out deflazacort.');
     expect(laterPages).toContain('Deflazacort 60 mg No conversion factor');
   });
 
-  test('a dose last recorded months ago is not presented as current', async () => {
+  test('does not present a dose last recorded months ago as current', async () => {
     await storeRecords(context, doseRepository, [buildDose('2026-01-05', 20)]);
     const { firstPage, laterPages } = await createReportText();
     expect(firstPage).toContain('No confirmed dose in this range.');
     expect(firstPage).toContain('Last recorded: Prednisone 20 mg, 5 Jan 2026.');
-    expect(laterPages).toContain('30 Prednisone 20 mg 20 mg Unconfirmed');
+    expect(laterPages).toContain('30 Prednisone 20 mg Unconfirmed');
   });
 });
 
-test('user text stays text in the HTML, the style sheet and the SVG', async () => {
+test('the report keeps user text as text in the HTML, the style sheet and the SVG', async () => {
   const text = `</style></svg><script>x</script>"'&lt;\\`;
   const item = { id: 'custom', name: text, isCustom: true, isHidden: false, isRespiratory: false };
   for (const repository of [symptomRepository, triggerRepository, testMeasureRepository])
@@ -188,13 +188,13 @@ test('user text stays text in the HTML, the style sheet and the SVG', async () =
   expect(html).toMatch(/<text[^>]*>&lt;\/style&gt;/);
   const { firstPage, laterPages } = readReportText(html);
   expect(firstPage).toContain(`Name: ${text}`);
-  expect(firstPage).toContain(`Questions for this visit ${text}`);
-  expect(laterPages).toContain(`${text} ${text} ${text} 1 Jun 2026`);
+  expect(firstPage).toContain(`Questions for this visit 1. ${text}`);
+  expect(laterPages).toContain(`${text} ${text} 1 Jun 2026 Ongoing ${text}`);
   expect(laterPages).toContain(`10 Jun 2026, 12:00 ${text} 5 ${text}`);
   expect(context.pdfRenderer.requests[0].targetPath).toMatch(/\/firn-report-2026-06-01-to-2026-06-30\.pdf$/);
 });
 
-test('the sections on offer are those that print, each can be switched off, and none passes a verdict', async () => {
+test('loadExportOverview offers the sections that print, each can be switched off, and none passes a verdict', async () => {
   const range = { startDate: '2026-10-10', endDate: '2027-01-07' };
   const visit = buildVisit('pulmonology', 'A question?');
   await loadSampleJournal(context, { entryCount: 300 });
@@ -205,7 +205,8 @@ test('the sections on offer are those that print, each can be switched off, and 
   const laterLabels = availableSectionIds
     .map(id => REPORT_SECTIONS[id])
     .flatMap(({ group, label }) => (group === 'firstPage' ? [] : label));
-  expect(fullHtml.match(/(?<=<h2>)[^<]+/g)).toEqual(['Other symptoms', ...laterLabels]);
+  const headings = fullHtml.match(/(?<=<h2>)[^<]+/g).filter(heading => !heading.endsWith(', continued'));
+  expect(headings.sort()).toEqual(['Other symptoms', 'Medications', 'Events', 'Test results', ...laterLabels].sort());
   expect(fullHtml).not.toMatch(/improv|wors|caused by|private visit note/i);
 
   const { firstPage, laterPages } = readReportText(await createReportHtml(context, range, { visit, sectionIds: [] }));
@@ -247,7 +248,7 @@ describe('appendices', () => {
   });
 });
 
-test('cancelling while the renderer runs rejects at once and leaves no file', async () => {
+test('createExportFile cancelled while the renderer runs rejects at once and leaves no file', async () => {
   const controller = new AbortController();
   context.pdfRenderer.renderPdf = () => new Promise(() => controller.abort());
   await expect(createReportHtml(context, JUNE, {}, { signal: controller.signal })).rejects.toMatchObject({

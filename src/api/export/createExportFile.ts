@@ -1,5 +1,5 @@
 import type { DateRange } from '../../utils/date/types';
-import type { ReportOptions, StaticChartRenderer } from '../../utils/export/types';
+import type { ReportOptions } from '../../utils/export/types';
 import { createSubtask, reportProgress, type TaskOptions } from '../../utils/task/task';
 import type { JournalContext } from '../JournalContext';
 import type { OutgoingFile } from '../platform/ShareSheet';
@@ -8,10 +8,8 @@ import { writeCsvZip } from './csv/writeCsvZip';
 import { createReportHtml } from './report/createReportHtml';
 import { writePdf } from './writePdf';
 
-export type ReportRequest = { type: 'pdf'; chartRenderer: StaticChartRenderer } & ReportOptions;
-
 export type ExportRequest =
-  | ReportRequest
+  | ({ type: 'pdf' } & ReportOptions)
   /** With `isWholeJournal`, `range` only names the file, which also has the profile and what is still to come. */
   | { type: 'csv'; range: DateRange; isWholeJournal?: boolean };
 
@@ -28,7 +26,7 @@ export function createExportFile(
     );
   }
   return createOutgoingFile(context.fileStore, `firn-report-${dates}`, 'pdf', async targetPath => {
-    const html = await createReportHtml(context, request, request.chartRenderer, createSubtask(task, 0, 0.7));
+    const html = await createReportHtml(context, request, createSubtask(task, 0, 0.7));
     await reportProgress(task, 0.7);
     await writePdf(context.pdfRenderer, { html, paperSize: request.paperSize, targetPath }, task);
   });

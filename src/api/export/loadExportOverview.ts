@@ -11,10 +11,11 @@ import { listEvents } from '../care/event/eventRepository';
 import { loadProfile } from '../care/profile/profileRepository';
 import { getJournalRange } from '../database/getJournalRange';
 import { RECORD_TABLES } from '../database/tableRegistry';
+import { listLoggedDays, listSleepPoints } from '../insights/dailySeries';
 import type { JournalContext } from '../JournalContext';
 import { listNonEmptyTables } from './csv/csvQueries';
 import { listRangePhotos } from './photoSelection';
-import { countLoggedDays, listSymptomSummaries } from './report/entrySummaries';
+import { listSymptomSummaries } from './report/entrySummaries';
 import { measureAppendices } from './report/loadAppendices';
 
 /** What an export of one range would hold. */
@@ -23,7 +24,7 @@ export interface ExportOverview {
   hasCsvData: boolean;
   loggedDayCount: number;
   symptoms: SymptomSummary[];
-  /** The sections that would print something. The scores of page 1 always do, if only to say that they have no data. */
+  /** The sections that would print something. The rows of the timeline are always offered. */
   availableSectionIds: SectionId[];
   appendixSizes: AppendixSizes;
   diagnosisLine: string;
@@ -48,10 +49,6 @@ export async function loadExportOverview(
   const events = await listEvents(database, range);
   const eventNoteCount = events.filter(event => event.note).length;
   const doseRow = await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate]);
-  const sleepRow = await database.queryRow(
-    'SELECT 1 FROM symptom_entry WHERE sleep_quality IS NOT NULL AND local_date BETWEEN ? AND ? LIMIT 1',
-    [range.startDate, range.endDate],
-  );
   const isFuture =
     range.startDate > resolveRangePreset('all', getToday(clock), await getJournalRange(database)).endDate;
   const hasRecords = (sectionId: SectionId): boolean =>
@@ -59,7 +56,7 @@ export async function loadExportOverview(
   const availability: Record<SectionId, boolean> = {
     diagnosis: diagnosisLine !== '',
     events: events.length > 0,
-    byDose: doseRow !== null,
+    byDose: doseRow !== null || hasRecords('medications'),
     ability: tables.includes('day_log'),
     eventNotes: eventNoteCount > 0,
     symptoms: true,
@@ -75,7 +72,7 @@ export async function loadExportOverview(
     courses: hasRecords('courses'),
     testResults: hasRecords('testResults'),
     fatigueRatings: hasRecords('fatigueRatings'),
-    sleep: sleepRow !== null,
+    sleep: (await listSleepPoints(database, range)).length > 0,
     triggers: tables.includes('symptom_trigger'),
     notes: appendixSizes.noteCount > 0,
     photos: photos.length > 0,
@@ -84,7 +81,7 @@ export async function loadExportOverview(
     // A visit prints only its questions, and a range in the future holds only plans.
     hasReportData: availability.questions || (!isFuture && tables.some(table => table !== 'visit')),
     hasCsvData: tables.length > 0,
-    loggedDayCount: (await countLoggedDays(database, range)).loggedDayCount,
+    loggedDayCount: (await listLoggedDays(database, range)).length,
     symptoms: await listSymptomSummaries(database, range, visit?.specialty),
     availableSectionIds: SECTION_IDS.filter(id => availability[id]),
     appendixSizes,

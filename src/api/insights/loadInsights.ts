@@ -1,31 +1,37 @@
-import { countDays, type RangePreset, resolveRangePreset } from '../../utils/date/dateRange';
+import { countDays } from '../../utils/date/dateRange';
 import type { LocalDate } from '../../utils/date/types';
-import { listFrequentSymptomIds } from '../../utils/insights/symptomSelection';
+import { type RangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
+import { resolveChosenSymptomIds, type RowSelection } from '../../utils/insights/rowSelection';
 import type { SymptomFrequency } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
 import { getJournalRange } from '../database/getJournalRange';
-import { loadChartData, type LoadedChartData } from './loadChartData';
+import { type LoadedTimelineData, loadTimelineData } from './loadTimelineData';
+import { loadRowSelection } from './rowSelectionRepository';
 import { listSymptomFrequencies } from './severitySeries';
 
 export interface InsightsRequest {
-  preset: RangePreset;
+  rangeSelection: RangeSelection;
   today: LocalDate;
-  /** Null charts the most frequent symptoms of the range. */
-  symptomIds: string[] | null;
 }
 
-export interface Insights extends LoadedChartData {
+export interface Insights extends LoadedTimelineData {
+  /** Every symptom that has an entry in the journal. */
   symptoms: SymptomFrequency[];
+  rangeSelection: RangeSelection;
+  rowSelection: RowSelection;
 }
 
 /** Returns null while the journal has records on fewer than two days. */
 export async function loadInsights(
   executor: SqlExecutor,
-  { preset, today, symptomIds }: InsightsRequest,
+  { rangeSelection, today }: InsightsRequest,
 ): Promise<Insights | null> {
   const journalRange = await getJournalRange(executor);
   if (!journalRange || countDays(journalRange) < 2) return null;
-  const range = resolveRangePreset(preset, today, journalRange);
+  const range = resolveRangeSelection(rangeSelection, today, journalRange);
   const symptoms = await listSymptomFrequencies(executor, range);
-  return { symptoms, ...(await loadChartData(executor, range, symptomIds ?? listFrequentSymptomIds(symptoms))) };
+  const rowSelection = await loadRowSelection(executor);
+  const symptomIds = resolveChosenSymptomIds(symptoms, rowSelection);
+  const data = await loadTimelineData(executor, range, { ...rowSelection, symptomIds });
+  return { ...data, symptoms, rangeSelection, rowSelection };
 }

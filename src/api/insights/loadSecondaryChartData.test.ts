@@ -36,8 +36,8 @@ test.each([
     '2026-10-10',
     'week',
     {
-      lungs: ['12-28 01-03 8', '01-04 01-07 symptom-free'],
-      skin: ['12-28 01-03 3', '01-04 01-07 symptom-free'],
+      lungs: ['12-28 01-03 8'],
+      skin: ['12-28 01-03 3'],
       none: ['01-04 01-07 6'],
     },
   ],
@@ -45,28 +45,48 @@ test.each([
     '2026-01-08',
     'month',
     {
-      lungs: ['12-01 12-31 8', '01-01 01-07 0'],
-      skin: ['12-01 12-31 3', '01-01 01-07 symptom-free'],
+      lungs: ['12-01 12-31 8'],
+      skin: ['12-01 12-31 3'],
       none: ['01-01 01-07 6'],
     },
   ],
-])('the timeline from %s has a cell for each logged %s', async (startDate, expectedUnit, expectedCells) => {
-  await storeEntries(context, [
-    buildEntry('2026-01-07', { organIds: ['lungs', 'eyes'], severity: 10 }),
-    buildEntry('2026-12-31', { organIds: ['lungs', 'skin'], severity: 3 }),
-    buildEntry('2026-12-31', { organIds: ['lungs'], severity: 8 }),
-    buildEntry('2027-01-03', { organIds: ['lungs'], severity: 0 }),
-    buildEntry('2027-01-04', { organIds: [], source: 'watch', severity: 6 }),
-  ]);
-  const symptomFreeDays = ['2027-01-04', '2027-01-05'].map(buildTime).map(createSymptomFreeDay);
-  await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);
+])(
+  'loadOrganTimeline from %s has no 0 for a %s with a watch symptom',
+  async (startDate, expectedUnit, expectedCells) => {
+    await storeEntries(context, [
+      buildEntry('2026-01-07', { organIds: ['lungs', 'eyes'], severity: 10 }),
+      buildEntry('2026-12-31', { organIds: ['lungs', 'skin'], severity: 3 }),
+      buildEntry('2026-12-31', { organIds: ['lungs'], severity: 8 }),
+      buildEntry('2027-01-03', { organIds: ['lungs'], severity: 0 }),
+      buildEntry('2027-01-04', { organIds: [], source: 'watch', severity: 6 }),
+    ]);
+    const symptomFreeDays = ['2027-01-04', '2027-01-05'].map(buildTime).map(createSymptomFreeDay);
+    await storeRecords(context, symptomFreeDayRepository, symptomFreeDays);
 
-  const { organTimeline } = await loadData(startDate);
-  expect(organTimeline.unit).toBe(expectedUnit);
-  expect(describeCells(organTimeline)).toEqual(expectedCells);
+    const { organTimeline } = await loadData(startDate);
+    expect(organTimeline.unit).toBe(expectedUnit);
+    expect(describeCells(organTimeline)).toEqual(expectedCells);
+  },
+);
+
+test('loadOrganTimeline calls a week symptom-free if its only other entry is a 0', async () => {
+  await storeEntries(context, [
+    buildEntry('2026-12-31', { organIds: ['lungs'] }),
+    buildEntry('2027-01-04', { organIds: ['skin'], severity: 0 }),
+  ]);
+  await storeRecords(context, symptomFreeDayRepository, [createSymptomFreeDay(buildTime('2027-01-05'))]);
+  expect(describeCells((await loadData('2026-10-10')).organTimeline).lungs).toEqual([
+    '12-28 01-03 5',
+    '01-04 01-07 symptom-free',
+  ]);
 });
 
-test("sleep is the day's last rating, and triggers count the entries of the range", async () => {
+test('loadSecondaryChartData counts no entry that is future-dated later today', async () => {
+  await storeEntries(context, [buildEntry('2027-01-07T23:00', { sleepQuality: 1, triggerIds: ['heat'] })]);
+  expect(await loadData()).toMatchObject({ sleepPoints: [], triggerCounts: [], organTimeline: { rows: [] } });
+});
+
+test("loadSecondaryChartData gives the day's last sleep rating, and triggers count the entries of the range", async () => {
   await storeEntries(context, [
     buildEntry('2026-12-08', { sleepQuality: 1, triggerIds: ['heat'] }),
     buildEntry('2027-01-07T10:00', { sleepQuality: 2, triggerIds: ['stress', 'cold-air'] }),
@@ -81,7 +101,7 @@ test("sleep is the day's last rating, and triggers count the entries of the rang
   ]);
 });
 
-test("a fatigue point is the day's highest rating", async () => {
+test('listFatigueRatingPoints of 4 and 2 on one day is 4', async () => {
   const ratings = [4, 2].map(rating => ({
     id: `id-${rating}`,
     time: buildTime('2027-01-07'),
@@ -92,11 +112,11 @@ test("a fatigue point is the day's highest rating", async () => {
   expect(listValues((await loadData()).fatigueRatingPoints)).toEqual([4]);
 });
 
-test('results in different units are different series', async () => {
+test('listTestSeries of results in two units is two series', async () => {
   await storeRecords(context, testResultRepository, [
-    { id: 'a', localDate: '2026-12-10', measureId: 'calcium', value: 2.45, unit: 'mmol/L' },
-    { id: 'b', localDate: '2026-12-20', measureId: 'calcium', value: 9.8, unit: 'mg/dL' },
-    { id: 'c', localDate: '2027-01-07', measureId: 'calcium', value: 2.3, unit: 'mmol/L' },
+    { id: 'a', localDate: '2026-12-10', measureId: 'calcium', qualifier: null, value: 2.45, unit: 'mmol/L' },
+    { id: 'b', localDate: '2026-12-20', measureId: 'calcium', qualifier: null, value: 9.8, unit: 'mg/dL' },
+    { id: 'c', localDate: '2027-01-07', measureId: 'calcium', qualifier: null, value: 2.3, unit: 'mmol/L' },
   ]);
   expect((await loadData()).testSeries.map(({ unit, points }) => [unit, listValues(points)])).toEqual([
     ['mg/dL', [9.8]],

@@ -4,14 +4,15 @@ import type { SqlExecutor } from '../database/Database';
 import { listFatigueRatingPoints, listSleepPoints } from './dailySeries';
 import { listTestSeries } from './listTestSeries';
 import { loadOrganTimeline } from './loadOrganTimeline';
+import { bindRange, matchTimedRange } from './queryPoints';
 
-function listTriggerCounts(executor: SqlExecutor, { startDate, endDate }: DateRange): Promise<TriggerCount[]> {
+function listTriggerCounts(executor: SqlExecutor, range: DateRange): Promise<TriggerCount[]> {
   return executor.queryRows<TriggerCount>(
     `SELECT id, name, entryCount FROM (
        SELECT trigger_id, count(*) AS entryCount FROM symptom_entry CROSS JOIN entry_trigger ON entry_id = id
-       WHERE local_date BETWEEN ? AND ? GROUP BY trigger_id
+       WHERE ${matchTimedRange(executor)} GROUP BY trigger_id
      ) JOIN symptom_trigger ON id = trigger_id ORDER BY entryCount DESC, name_key`,
-    [startDate, endDate],
+    bindRange(range),
   );
 }
 

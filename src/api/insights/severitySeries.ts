@@ -1,48 +1,54 @@
 import type { DateRange } from '../../utils/date/types';
-import type { SeriesPoint, SymptomFrequency, SymptomSeries } from '../../utils/insights/types';
+import type { SymptomFrequency, SymptomSeries } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
-import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';
+import { excludeFutureDated } from '../database/timeColumns';
+import { bindRange, DAY_NUMBER_COLUMN, matchTimedRange, queryPoints } from './queryPoints';
 
-/** The FROM and WHERE clauses of the symptom-free days that no entry overrides. */
-export const EFFECTIVE_SYMPTOM_FREE_DAYS = `FROM symptom_free_day
-  WHERE NOT EXISTS (SELECT 1 FROM symptom_entry WHERE local_date = symptom_free_day.local_date)`;
+/** Returns the FROM and WHERE clauses of the symptom-free days of a range on which no entry has a severity above 0. */
+export function selectSymptomFreeDays(executor: SqlExecutor): string {
+  return `FROM symptom_free_day WHERE ${matchTimedRange(executor)} AND NOT EXISTS (SELECT 1 FROM symptom_entry
+    WHERE local_date = symptom_free_day.local_date AND severity > 0 AND ${excludeFutureDated(executor)})`;
+}
 
-/** Returns every symptom that has ever been logged, with those logged on the most days of `range` first. */
+function matchLoggedSymptoms(executor: SqlExecutor): string {
+  return `EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id AND ${excludeFutureDated(executor)})`;
+}
+
+/** Returns every symptom that has ever been logged, with those present on the most days of `range` first. */
 export function listSymptomFrequencies(executor: SqlExecutor, range: DateRange): Promise<SymptomFrequency[]> {
+  const days = `SELECT count(DISTINCT local_date) FROM symptom_entry
+    WHERE symptom_id = symptom.id AND ${matchTimedRange(executor)}`;
   return executor.queryRows<SymptomFrequency>(
-    `SELECT id, name, (SELECT count(DISTINCT local_date) FROM symptom_entry
-        WHERE symptom_id = symptom.id AND local_date BETWEEN ? AND ?) AS dayCount
-     FROM symptom WHERE EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id)
-     ORDER BY dayCount DESC, name_key`,
-    [range.startDate, range.endDate],
+    `SELECT id, name, (${days}) AS dayCount, (${days} AND severity > 0) AS presentDayCount
+     FROM symptom WHERE ${matchLoggedSymptoms(executor)} ORDER BY presentDayCount DESC, dayCount DESC, name_key`,
+    bindRange(range, 2),
   );
 }
 
-/** Returns each day's highest severity for each of `symptomIds`, in that order. A symptom-free day is 0 in all. */
+/**
+ * Returns each day's highest severity for each of `symptomIds`, in that order. A symptom-free day is 0 in all. A symptom
+ * that has no entry in the journal, or no point in `range`, has no series.
+ */
 export async function listSeveritySeries(
   executor: SqlExecutor,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   symptomIds: readonly string[],
 ): Promise<SymptomSeries[]> {
   const symptoms = await executor.queryRows<{ id: string; name: string }>(
-    'SELECT symptom.id, name FROM json_each(?) CROSS JOIN symptom ON symptom.id = value ORDER BY key',
+    `SELECT symptom.id, name FROM json_each(?) CROSS JOIN symptom ON symptom.id = value
+     WHERE ${matchLoggedSymptoms(executor)} ORDER BY key`,
     [JSON.stringify(symptomIds)],
   );
-  const listPoints = (symptomId: string | null): Promise<SeriesPoint[]> =>
-    queryPoints(
+  const series: SymptomSeries[] = [];
+  for (const { id, name } of symptoms) {
+    const points = await queryPoints(
       executor,
       `SELECT ${DAY_NUMBER_COLUMN}, max(severity) AS value FROM symptom_entry
-         WHERE symptom_id = ? AND local_date BETWEEN ? AND ? GROUP BY local_date
-       UNION ALL SELECT ${DAY_NUMBER_COLUMN}, 0 ${EFFECTIVE_SYMPTOM_FREE_DAYS} AND local_date BETWEEN ? AND ?
-       ORDER BY dayNumber`,
-      [symptomId, startDate, endDate, startDate, endDate],
+         WHERE symptom_id = ? AND ${matchTimedRange(executor)} GROUP BY local_date
+       UNION SELECT ${DAY_NUMBER_COLUMN}, 0 ${selectSymptomFreeDays(executor)} ORDER BY dayNumber`,
+      [id, ...bindRange(range, 2)],
     );
-
-  if (symptoms.length === 0) {
-    const points = await listPoints(null);
-    return points.length > 0 ? [{ id: 'symptom-free', name: 'No symptoms', points }] : [];
+    if (points.length > 0) series.push({ id, name, points });
   }
-  const series: SymptomSeries[] = [];
-  for (const { id, name } of symptoms) series.push({ id, name, points: await listPoints(id) });
   return series;
 }

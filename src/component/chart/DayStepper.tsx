@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
-import { describeDay, findAdjacentDay, listCursorStops } from '../../utils/insights/chartValues';
+import { describeDay, findAdjacentDay } from '../../utils/insights/chartValues';
 import type { ChartDefinition } from '../../utils/insights/types';
 import { IconButton } from '../form/Button';
 import { Fill, Row } from '../layout/Flex';
@@ -27,7 +27,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
   const { formatMediumDate, formatWeekdayDate } = useDateFormatter();
   const formatDate = isLargeText ? formatMediumDate : formatWeekdayDate;
   const formatDay = (dayNumber: number): string => formatDate(fromDayNumber(dayNumber), today);
-  const stops = useMemo(() => listCursorStops(charts), [charts]);
+  const stops = charts.map(chart => chart.cursorStops);
   const previousDay = findAdjacentDay(stops, cursorDay, 'previous');
   const nextDay = findAdjacentDay(stops, cursorDay, 'next');
 

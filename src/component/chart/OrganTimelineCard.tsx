@@ -1,39 +1,35 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
 import { styled } from 'styled-components/native';
 
 import { isInRange } from '../../utils/date/dateRange';
 import { fromDayNumber } from '../../utils/date/localDate';
-import type { DateRange } from '../../utils/date/types';
-import { createTimeScale, getPlotPadding, type HorizontalLayout } from '../../utils/insights/chartLayout';
+import { drawOrganStrip, getCellColors, SEVERITY_LEGEND } from '../../utils/insights/drawing/organStrip';
+import type { Canvas } from '../../utils/insights/drawing/shapes';
 import {
   describeOmittedOrgans,
   type OrganTimeline,
   type TimelineCell,
   type TimelineRow,
 } from '../../utils/insights/organTimeline';
+import { listTimeTicks } from '../../utils/insights/timeTicks';
 import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Touchable } from '../form/Touchable';
 import { Card } from '../layout/Card';
-import { Fill, SplitRow } from '../layout/Flex';
+import { WrappingRow } from '../layout/Flex';
 import { useDateFormatter } from '../platform/PlatformProvider';
-import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
+import { DrawingView } from './DrawingView';
 import { createTapGesture } from './gestures';
-import { TimeAxis } from './graphic/ChartAxes';
-import { TIMELINE_LEGEND, TimelineRowGraphic, TimelineSwatch } from './graphic/TimelineGraphic';
-import { Legend, LegendItemFrame, SwatchFrame } from './LegendItem';
-import { useHorizontalLayout } from './useHorizontalLayout';
-import { useScreenRenderer } from './useScreenRenderer';
+import { TimeAxis } from './TimeAxis';
+import { useCanvas } from './useCanvas';
 
 const STRIP_HEIGHT = 30;
 
 /** The time axis repeats, so that one is in view wherever the card is scrolled to. */
-const ROWS_PER_AXIS = 5;
+const ROWS_PER_AXIS = 6;
 
 interface OrganTimelineCardProps {
   timeline: OrganTimeline;
@@ -45,110 +41,74 @@ interface OrganTimelineCardProps {
 const OrganButton = styled(Touchable)`
   min-height: ${MIN_TARGET_SIZE}px;
   padding: 18px 0 2px;
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: center;
-  gap: 4px;
+  align-content: center;
+  justify-content: space-between;
+  column-gap: 8px;
+`;
+
+const LegendSwatch = styled(Text)`
+  padding: 1px 10px;
+  border: 0.5px solid ${({ theme }) => theme.colors.outline};
 `;
 
 function OrganRow({
-  timeline,
   row: { organ, cells },
-  layout,
+  canvas,
   onPressOrgan,
   onPressCell,
-}: OrganTimelineCardProps & { row: TimelineRow; layout: HorizontalLayout }): ReactNode {
-  const renderer = useScreenRenderer();
-  const time = createTimeScale(timeline.range, layout);
+}: Omit<OrganTimelineCardProps, 'timeline'> & { row: TimelineRow; canvas: Canvas }): ReactNode {
   const name = ORGAN_FILTER_NAMES[organ];
   const summary = `Highest ${Math.max(...cells.map(cell => cell.severity))}`;
   const tapGesture = createTapGesture(x => {
-    const date = fromDayNumber(time.getDayNumber(x));
+    const date = fromDayNumber(canvas.time.getDayNumber(x));
     const cell = cells.find(({ period }) => isInRange(date, period));
     if (cell) onPressCell(organ, cell);
   });
   return (
     <>
       <OrganButton aria-label={`${name}, ${summary}`} onPress={() => onPressOrgan(organ)}>
-        <Fill>
-          <SplitRow>
-            <Text variant="control" weight="semibold">
-              {name}
-            </Text>
-            <Text variant="secondary">{summary}</Text>
-          </SplitRow>
-        </Fill>
-        <Icon glyph={ChevronRight} size={18} />
+        <Text variant="control" weight="semibold" color="primary">
+          {name}
+        </Text>
+        <Text variant="secondary">{summary}</Text>
       </OrganButton>
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View aria-hidden collapsable={false} testID={`${organ}-cells`}>
-          <Svg width={layout.width} height={STRIP_HEIGHT}>
-            <TimelineRowGraphic
-              renderer={renderer}
-              cells={cells}
-              time={time}
-              top={1}
-              height={STRIP_HEIGHT - 2}
-              fontSize={layout.fontSize}
-            />
-          </Svg>
+          <DrawingView width={canvas.width} drawing={drawOrganStrip(cells, canvas, STRIP_HEIGHT)} />
         </View>
       </GestureDetector>
     </>
   );
 }
 
-function TimelineLegend(): ReactNode {
-  const renderer = useScreenRenderer();
-  return (
-    <Legend aria-hidden>
-      {TIMELINE_LEGEND.map(({ label, severity }) => (
-        <LegendItemFrame key={label}>
-          <SwatchFrame>
-            <TimelineSwatch renderer={renderer} severity={severity} />
-          </SwatchFrame>
-          <Text variant="secondary" color="text">
-            {label}
-          </Text>
-        </LegendItemFrame>
-      ))}
-    </Legend>
-  );
-}
-
-function TimelineAxis({ range, layout }: { range: DateRange; layout: HorizontalLayout }): ReactNode {
-  const renderer = useScreenRenderer();
-  const dateFormatter = useDateFormatter();
-  const { top, bottom } = getPlotPadding({ ...layout, hasTimeAxis: true });
-  const axisLayout = { ...layout, hasTimeAxis: true, height: top + bottom };
-  return (
-    <View aria-hidden style={{ marginTop: -top, pointerEvents: 'none' }}>
-      <Svg width={layout.width} height={axisLayout.height}>
-        <TimeAxis renderer={renderer} layout={axisLayout} range={range} dateFormatter={dateFormatter} />
-      </Svg>
-    </View>
-  );
-}
-
-export function OrganTimelineCard(props: OrganTimelineCardProps): ReactNode {
-  const { range, unit, rows } = props.timeline;
-  const [layout, updateLayout] = useHorizontalLayout();
-  const note = describeOmittedOrgans(props.timeline);
+export function OrganTimelineCard({ timeline, ...handlers }: OrganTimelineCardProps): ReactNode {
+  const { range, unit, rows } = timeline;
+  const [canvas, updateLayout] = useCanvas(range);
+  const ticks = listTimeTicks(canvas.time, canvas.fontSize, useDateFormatter());
+  const note = describeOmittedOrgans(timeline);
   return (
     <Card $gap={6}>
-      {rows.length > 0 && (
-        <>
-          <Text variant="secondary">Highest severity each {unit}. Tap one to open it.</Text>
-          <TimelineLegend />
-          <View onLayout={updateLayout}>
-            {rows.map((row, index) => (
-              <Fragment key={row.organ}>
-                <OrganRow {...props} row={row} layout={layout} />
-                {(rows.length - 1 - index) % ROWS_PER_AXIS === 0 && <TimelineAxis range={range} layout={layout} />}
-              </Fragment>
-            ))}
-          </View>
-        </>
-      )}
+      <Text variant="secondary">{`Highest severity each ${unit}. Tap one to open it. A dotted line is unknown.`}</Text>
+      <WrappingRow aria-hidden $gap={4}>
+        {SEVERITY_LEGEND.map(({ label, severity }) => {
+          const { fill, text } = getCellColors(canvas.palette, severity);
+          return (
+            <LegendSwatch key={label} variant="secondary" style={{ backgroundColor: fill, color: text }}>
+              {label}
+            </LegendSwatch>
+          );
+        })}
+      </WrappingRow>
+      <View onLayout={updateLayout}>
+        {rows.map((row, index) => (
+          <Fragment key={row.organ}>
+            <OrganRow {...handlers} row={row} canvas={canvas} />
+            {(rows.length - 1 - index) % ROWS_PER_AXIS === 0 && <TimeAxis canvas={canvas} ticks={ticks} />}
+          </Fragment>
+        ))}
+      </View>
       {note !== null && <Text variant="secondary">{note}</Text>}
     </Card>
   );

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import type { ChartDefinition } from '../../utils/insights/types';
-import { type DaySpan, toDateRange } from '../../utils/insights/valueTable';
+import { describeDay } from '../../utils/insights/chartValues';
+import { toDateRange } from '../../utils/insights/points';
+import type { ChartDefinition, DaySpan } from '../../utils/insights/types';
 import { ListCard } from '../layout/Card';
 import { SplitRow } from '../layout/Flex';
 import { Section } from '../layout/Section';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { Text } from '../theme/Text';
-import { LegendItem } from './LegendItem';
 
 const TableRow = styled(SplitRow)`
   padding: 10px 16px;
@@ -39,11 +39,9 @@ export function ValueTable({ chart, rows }: { chart: ChartDefinition; rows: DayS
                 <Text variant="secondary">{formatRange(toDateRange(row))}</Text>
               </Cell>
               <ValueCell role="cell">
-                {chart.series
-                  .filter(series => series.formatDay(row.firstDay))
-                  .map(series => (
-                    <LegendItem key={series.id} series={series} dayNumber={row.firstDay} />
-                  ))}
+                <Text variant="secondary" weight="semibold" color="text">
+                  {describeDay(chart, row.firstDay)}
+                </Text>
               </ValueCell>
             </TableRow>
           ))}

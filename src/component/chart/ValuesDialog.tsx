@@ -1,7 +1,9 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { hasValues } from '../../utils/insights/chartValues';
+import { toDateRange } from '../../utils/insights/points';
 import type { ChartDefinition } from '../../utils/insights/types';
-import { listValuePages, listValueRows, toDateRange } from '../../utils/insights/valueTable';
+import { listValuePages, listValueRows } from '../../utils/insights/valueTable';
 import { Dialog } from '../feedback/Dialog';
 import { Button } from '../form/Button';
 import { SelectField } from '../form/SelectField';
@@ -17,7 +19,10 @@ interface ValuesDialogProps {
 /** A table for each of `charts`, one page of dates at a time. */
 export function ValuesDialog({ charts, onClose }: ValuesDialogProps): ReactNode {
   const { formatRange } = useDateFormatter();
-  const tables = useMemo(() => charts.map(chart => ({ chart, rows: listValueRows(chart) })), [charts]);
+  const tables = useMemo(
+    () => charts.filter(hasValues).map(chart => ({ chart, rows: listValueRows(chart) })),
+    [charts],
+  );
   const pages = useMemo(() => listValuePages(tables.flatMap(table => table.rows)), [tables]);
   const pageOptions = useMemo(
     () => pages.map((span, index) => ({ value: String(index), label: formatRange(toDateRange(span)) })),

@@ -1,8 +1,10 @@
 import { type Insights, type InsightsRequest, loadInsights } from '../../api/insights/loadInsights';
 import { loadSecondaryChartData } from '../../api/insights/loadSecondaryChartData';
+import { saveRowSelection } from '../../api/insights/rowSelectionRepository';
 import type { DateRange } from '../../utils/date/types';
+import type { RowSelection } from '../../utils/insights/rowSelection';
 import type { SecondaryChartData } from '../../utils/insights/types';
-import { defineQuery, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 // Immer skips a frozen result. Otherwise it visits every point, which takes half as long as the queries.
 const insightsApi = journalApi.injectEndpoints({
@@ -17,7 +19,8 @@ const insightsApi = journalApi.injectEndpoints({
         database.runExclusive(async executor => Object.freeze(await loadSecondaryChartData(executor, range))),
       ),
     ),
+    saveRowSelection: build.mutation<void, RowSelection>(defineTransaction(saveRowSelection)),
   }),
 });
 
-export const { useGetInsightsQuery, useGetSecondaryChartDataQuery } = insightsApi;
+export const { useGetInsightsQuery, useGetSecondaryChartDataQuery, useSaveRowSelectionMutation } = insightsApi;

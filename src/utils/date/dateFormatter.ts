@@ -17,6 +17,8 @@ export interface DateFormatter {
   formatShortDate(date: LocalDate): string;
   /** `Thu` */
   formatShortWeekday(date: LocalDate): string;
+  /** `Jan` */
+  formatMonthName(date: LocalDate): string;
   /** `Jan 2027` */
   formatMonth(date: LocalDate): string;
   /** `7 January`, with the year if it differs from that of `today`. */
@@ -55,6 +57,7 @@ export function createDateFormatter({ locale, uses24HourClock }: DateFormatPrefe
     formatMediumDate,
     formatShortDate: createFormat({ day: 'numeric', month: 'short' }),
     formatShortWeekday: createFormat({ weekday: 'short' }),
+    formatMonthName: createFormat({ month: 'short' }),
     formatMonth: createFormat({ month: 'short', year: 'numeric' }),
     formatDate: createOptionalYearFormat({ day: 'numeric', month: 'long' }),
     formatWeekdayDate,

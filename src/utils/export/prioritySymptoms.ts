@@ -1,20 +1,32 @@
+import { MAX_CHARTED_SYMPTOMS } from '../insights/rowSelection';
 import type { SymptomSummary } from './types';
 
-const DEFAULT_CHARTED_SYMPTOM_COUNT = 4;
+const MIN_DEFAULT_SYMPTOM_COUNT = 4;
 
-/** Returns the symptoms that page 1 shows in full: the specialty's own, or all if it has none. */
-export function listPrioritySymptoms(symptoms: readonly SymptomSummary[]): readonly SymptomSummary[] {
-  const focusSymptoms = symptoms.filter(symptom => symptom.isFocus);
-  return focusSymptoms.length > 0 ? focusSymptoms : symptoms;
+/** A symptom that reached this is on page 1 however rare it is. */
+const PRIORITY_SEVERITY = 8;
+
+type RankedSymptom = Pick<SymptomSummary, 'isFocus' | 'highestSeverity' | 'presentDayCount'>;
+
+function getPriority({ isFocus, highestSeverity }: RankedSymptom): number {
+  return isFocus ? 2 : Number(highestSeverity >= PRIORITY_SEVERITY);
 }
 
-/** Returns the `chosenIds` that are among `symptoms`, or the most frequent lead symptoms if `chosenIds` is null. */
+/** Orders the specialty's symptoms first, then those that reached PRIORITY_SEVERITY, and each group by days present. */
+export function compareSymptomPriority(left: RankedSymptom, right: RankedSymptom): number {
+  return getPriority(right) - getPriority(left) || right.presentDayCount - left.presentDayCount;
+}
+
+/** Returns the symptoms that have a timeline row, in the order of `symptoms`. A null `chosenIds` selects by priority. */
 export function resolveChartedSymptomIds(
   symptoms: readonly SymptomSummary[],
   chosenIds: readonly string[] | null,
 ): string[] {
-  if (chosenIds) return chosenIds.filter(id => symptoms.some(symptom => symptom.id === id));
-  return listPrioritySymptoms(symptoms)
-    .slice(0, DEFAULT_CHARTED_SYMPTOM_COUNT)
+  return symptoms
+    .filter(
+      (symptom, index) =>
+        chosenIds?.includes(symptom.id) ?? (getPriority(symptom) > 0 || index < MIN_DEFAULT_SYMPTOM_COUNT),
+    )
+    .slice(0, MAX_CHARTED_SYMPTOMS)
     .map(symptom => symptom.id);
 }

@@ -4,7 +4,7 @@ import type { RecordKind } from '../record/recordKinds';
 
 export type SectionGroup = 'firstPage' | 'laterPages' | 'appendices';
 
-/** The parts of the PDF that the user can switch off, in print order. */
+/** The parts of the PDF that the user can switch off. One that starts on page 1 can have details on a later page. */
 export const REPORT_SECTIONS = {
   diagnosis: { label: 'Diagnosis line', group: 'firstPage' },
   events: { label: 'Events', group: 'firstPage' },
@@ -12,18 +12,18 @@ export const REPORT_SECTIONS = {
   fss: { label: 'Fatigue (FSS)', group: 'firstPage' },
   mmrc: { label: 'Breathlessness (mMRC)', group: 'firstPage' },
   dose: { label: 'Steroid dose', group: 'firstPage' },
+  medications: { label: 'Medications', group: 'firstPage' },
+  testResults: { label: 'Test results', group: 'firstPage' },
   questions: { label: 'Questions', group: 'firstPage' },
   byDose: { label: 'By dose', group: 'laterPages' },
-  ability: { label: 'What you could do', group: 'laterPages' },
+  ability: { label: 'Daily activity', group: 'laterPages' },
   organs: { label: 'Organ involvement', group: 'laterPages' },
   timeline: { label: 'Whole-body timeline', group: 'laterPages' },
   triggers: { label: 'Triggers', group: 'laterPages' },
   sleep: { label: 'Sleep', group: 'laterPages' },
   steroidHistory: { label: 'Steroid history', group: 'laterPages' },
   taperPlan: { label: 'Taper plan', group: 'laterPages' },
-  medications: { label: 'Medications', group: 'laterPages' },
   courses: { label: 'Treatment courses', group: 'laterPages' },
-  testResults: { label: 'Test results', group: 'laterPages' },
   fatigueRatings: { label: 'Fatigue ratings', group: 'laterPages' },
   eventNotes: { label: 'Event notes', group: 'appendices' },
   notes: { label: 'Entry notes', group: 'appendices' },

@@ -1,21 +1,16 @@
+import type { HealthEvent } from '../care/event/types';
+import type { TakingNow } from '../care/summary/types';
 import type { Characteristic } from '../care/visit/specialties';
 import type { Visit } from '../care/visit/types';
-import type { DateFormatter } from '../date/dateFormatter';
 import type { DateRange, LocalDate, RecordTime } from '../date/types';
-import type { OrganTimeline } from '../insights/organTimeline';
-import type {
-  ChartData,
-  ChartDefinition,
-  RenderedChart,
-  SecondaryChartData,
-  SymptomFrequency,
-} from '../insights/types';
+import type { SecondaryChartData, SymptomFrequency, TimelineData } from '../insights/types';
+import type { MonthlyActivity } from '../logging/dayLog/types';
 import type { OrganFilter } from '../logging/entry/organs';
 import type { NamedSymptomEntry } from '../logging/entry/types';
 import type { TreatmentCourse } from '../treatment/course/types';
 import type { CumulativeDose } from '../treatment/dose/cumulativeDose';
 import type { DoseUnit } from '../treatment/dose/doseUnits';
-import type { DoseRun } from '../treatment/dose/types';
+import type { DoseRun, SteroidDose } from '../treatment/dose/types';
 import type { MedicationSummary } from '../treatment/medication/types';
 import type { CourseTaperStep } from '../treatment/taper/types';
 import type { PaperSize } from './paper';
@@ -61,18 +56,6 @@ export interface CharacteristicCount {
   presentDayCount: number;
 }
 
-export interface SeriesSummary<Item> {
-  first: Item;
-  /** The earliest of the highest. */
-  highest: Item;
-  latest: Item;
-}
-
-export interface DatedValue {
-  localDate: LocalDate;
-  value: number;
-}
-
 /** The note of a day log has no `symptomName` or `severity`. */
 export interface ReportNote {
   time: RecordTime;
@@ -90,31 +73,28 @@ export interface ReportPhoto {
 export interface ReportData {
   today: LocalDate;
   doseUnit: DoseUnit;
-  /** Days with an entry or marked as symptom-free. */
-  loggedDayCount: number;
+  /** The report's range, without a long stretch before the journal's first record. */
+  chartRange: DateRange;
+  /** Empty if the profile has no diagnosis, device or allergy. */
+  diagnosisLine: string;
+  takingNow: TakingNow;
+  monthlyActivity: MonthlyActivity[];
   symptomFreeDayCount: number;
-  /** Focus symptoms first, then by days present. */
+  /** In the order of `compareSymptomPriority`. */
   symptoms: SymptomSummary[];
   /** By days present. */
   organs: OrganSummary[];
   characteristics: Record<Characteristic, CharacteristicCount[]>;
-  mmrcSummary: SeriesSummary<DatedValue> | null;
+  /** The last regular steroid record up to the end of the range. */
+  lastDose: SteroidDose | null;
   doseRuns: DoseRun[];
   cumulativeDose: CumulativeDose | null;
-  chartData: ChartData;
+  timeline: TimelineData;
   secondaryChartData: SecondaryChartData;
   taperSteps: CourseTaperStep[];
   medications: MedicationSummary[];
+  notedEvents: HealthEvent[];
   courses: TreatmentCourse[];
   notes: ReportNote[];
   photos: ReportPhoto[];
-}
-
-/** Draws charts as SVG. The view supplies it, because the drawing code belongs to the component layer. */
-export interface StaticChartRenderer {
-  renderChart(
-    chart: ChartDefinition,
-    options: { width: number; height: number; hasTimeAxis: boolean; dateFormatter: DateFormatter },
-  ): RenderedChart;
-  renderOrganTimeline(timeline: OrganTimeline, options: { width: number; dateFormatter: DateFormatter }): RenderedChart;
 }

@@ -1,67 +1,52 @@
 import { findLowerBound } from './points';
-import type { ChartDefinition, ChartSeries } from './types';
-
-type PointList = Pick<ChartSeries, 'points'>;
+import type { ChartDefinition, Day } from './types';
 
 export function hasValues(chart: ChartDefinition): boolean {
-  return chart.series.some(series => series.points.length > 0);
+  return chart.cursorStops.length > 0;
 }
 
-export function isStepChart(chart: ChartDefinition): boolean {
-  return chart.series.every(series => series.style.kind === 'step');
+/** Returns whether a value of `chart` holds for a run of days, as a dose does. */
+export function isContinuous({ plot }: ChartDefinition): boolean {
+  return plot.kind === 'steps' || plot.kind === 'periods';
 }
 
-/** Returns `Cough 4, Joint pain 2`, or an empty string if `chart` has no value on `dayNumber`. */
+/** Returns `10 mg prednisone`, or an empty string if `chart` has no value on `dayNumber`. */
 export function describeDay(chart: ChartDefinition, dayNumber: number): string {
-  return chart.series
-    .flatMap(({ label, formatDay }) => {
-      const value = formatDay(dayNumber);
-      return value ? [label, value.text, value.unit].filter(Boolean).join(' ') : [];
-    })
-    .join(', ');
+  const { text = '', detail } = chart.formatDay(dayNumber) ?? {};
+  return detail ? `${text} ${detail}` : text;
 }
 
-/** Returns the points that the cursor's buttons visit: all of a line, and the changes and the last of a step line. */
-export function listCursorStops(charts: readonly ChartDefinition[]): PointList[] {
-  return charts
-    .flatMap(chart => chart.series)
-    .map(({ style, points }) => ({
-      points:
-        style.kind === 'line'
-          ? points
-          : points.filter(({ value }, index) => value !== points[index - 1]?.value || index === points.length - 1),
-    }));
-}
-
-/** Returns the closest day before or after `dayNumber` on which any of `series` has a point. */
+/** Returns the closest day of any of `dayLists` before or after `dayNumber`. */
 export function findAdjacentDay(
-  series: readonly PointList[],
+  dayLists: readonly (readonly Day[])[],
   dayNumber: number,
   direction: 'previous' | 'next',
 ): number | null {
   const isNext = direction === 'next';
-  const candidates = series.flatMap(({ points }) => {
-    const index = isNext ? findLowerBound(points, dayNumber + 1) : findLowerBound(points, dayNumber) - 1;
-    return points[index]?.dayNumber ?? [];
+  const candidates = dayLists.flatMap(days => {
+    const index = isNext ? findLowerBound(days, dayNumber + 1) : findLowerBound(days, dayNumber) - 1;
+    return days[index]?.dayNumber ?? [];
   });
   if (candidates.length === 0) return null;
   return isNext ? Math.min(...candidates) : Math.max(...candidates);
 }
 
-/** Returns the closest day within `toleranceDays` on which `chart` draws a point, or else `dayNumber`. */
-export function snapToPoint(chart: ChartDefinition, dayNumber: number, toleranceDays: number): number {
-  const series = chart.series.flatMap(({ segments }) => segments.map(points => ({ points })));
-  const earlierDay = findAdjacentDay(series, dayNumber + 1, 'previous') ?? -Infinity;
-  const laterDay = findAdjacentDay(series, dayNumber, 'next') ?? Infinity;
-  const closestDay = dayNumber - earlierDay <= laterDay - dayNumber ? earlierDay : laterDay;
-  return Math.abs(closestDay - dayNumber) <= toleranceDays ? closestDay : dayNumber;
+/**
+ * Returns the closest cursor stop within `toleranceDays` of the chart that has the fewest stops, or else `dayNumber`. In
+ * a long range, that keeps a lone day reachable beside a row that has a point on every day.
+ */
+export function snapToStop(charts: readonly ChartDefinition[], dayNumber: number, toleranceDays: number): number {
+  for (const stops of charts.map(chart => chart.cursorStops).sort((left, right) => left.length - right.length)) {
+    const earlierDay = findAdjacentDay([stops], dayNumber + 1, 'previous') ?? -Infinity;
+    const laterDay = findAdjacentDay([stops], dayNumber, 'next') ?? Infinity;
+    const closestDay = dayNumber - earlierDay <= laterDay - dayNumber ? earlierDay : laterDay;
+    if (Math.abs(closestDay - dayNumber) <= toleranceDays) return closestDay;
+  }
+  return dayNumber;
 }
 
-/** Returns the last day on which any of `charts` has a point. */
+/** Returns the last day on which any of `charts` has a logged point. */
 export function findLastDay(charts: readonly ChartDefinition[]): number | null {
-  return findAdjacentDay(
-    charts.flatMap(chart => chart.series),
-    Infinity,
-    'previous',
-  );
+  const dayLists = charts.filter(chart => !isContinuous(chart)).map(chart => chart.cursorStops);
+  return findAdjacentDay(dayLists, Infinity, 'previous');
 }

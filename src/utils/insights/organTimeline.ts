@@ -54,11 +54,37 @@ export function listPeriods(range: DateRange, unit: PeriodUnit): DateRange[] {
   return periods;
 }
 
+/**
+ * Returns the cells of each organ, given its highest severity in each of `periods`. A cell is 0 only where nothing
+ * contradicts that: a symptom-free mark counts if the period has no symptom at all, and an organ's own 0 if the period
+ * has no symptom whose organ is unknown.
+ */
+export function createOrganRows(
+  periods: readonly DateRange[],
+  organs: readonly { organ: OrganFilter; severities: readonly (number | null)[] }[],
+  symptomFreeIndexes: ReadonlySet<number>,
+): TimelineRow[] {
+  const unknownOrgans = organs.filter(({ organ }) => organ === 'none');
+  const hasSymptoms = (rows: typeof organs, index: number): boolean => rows.some(row => row.severities[index]);
+  return organs
+    .map(({ organ, severities }) => ({
+      organ,
+      cells: periods.flatMap((period, index) => {
+        const severity = severities[index] ?? null;
+        const isKnown =
+          severity === null
+            ? symptomFreeIndexes.has(index) && !hasSymptoms(organs, index)
+            : severity > 0 || !hasSymptoms(unknownOrgans, index);
+        return isKnown ? { period, severity: severity ?? 0, hasEntries: severity !== null } : [];
+      }),
+    }))
+    .filter(row => row.cells.length > 0);
+}
+
 /** Returns the sentence that names the organs without a row, or null if every organ has one. */
 export function describeOmittedOrgans({ rows }: OrganTimeline): string | null {
-  if (rows.length === 0) return 'No symptom entries in this range.';
   const names = ORGAN_IDS.filter(id => id !== 'whole-body' && !rows.some(row => row.organ === id)).map(id =>
     ORGAN_NAMES[id].toLowerCase(),
   );
-  return names.length > 0 ? `No entries in this range: ${names.join(', ')}.` : null;
+  return names.length > 0 ? `Not recorded with a symptom in this range: ${names.join(', ')}.` : null;
 }

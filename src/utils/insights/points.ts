@@ -1,19 +1,26 @@
-import type { SeriesPoint } from './types';
+import { fromDayNumber, toDayNumber } from '../date/localDate';
+import type { DateRange, LocalDate } from '../date/types';
+import type { Day, DaySpan } from './types';
 
-/** Returns the index of the first of `points` on or after `dayNumber`, or `points.length` if there is none. */
-export function findLowerBound(points: readonly SeriesPoint[], dayNumber: number): number {
+/** Returns the index of the first of `days` on or after `dayNumber`, or `days.length` if there is none. */
+export function findLowerBound(days: readonly Day[], dayNumber: number): number {
   let low = 0;
-  let high = points.length;
+  let high = days.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((points[middle] as SeriesPoint).dayNumber < dayNumber) low = middle + 1;
+    if ((days[middle] as Day).dayNumber < dayNumber) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-export function listDayPoints<Point extends SeriesPoint>(points: readonly Point[], dayNumber: number): Point[] {
-  return points.slice(findLowerBound(points, dayNumber), findLowerBound(points, dayNumber + 1));
+/** Returns the `points` from `firstDay` to `lastDay`, both included. */
+export function slicePoints<Point extends Day>(
+  points: readonly Point[],
+  firstDay: number,
+  lastDay = firstDay,
+): Point[] {
+  return points.slice(findLowerBound(points, firstDay), findLowerBound(points, lastDay + 1));
 }
 
 /** Splits `items` between each two neighbours for which `shouldSplit` is true. No segment is empty. */
@@ -32,36 +39,29 @@ export function splitSegments<Item>(
   return segments;
 }
 
-/** Returns a lowest and a highest point of each period of `bucketDayCount` days that has any of `points`. */
-function listBucketExtremes(
-  points: readonly SeriesPoint[],
-  bucketDayCount: number,
-): { lowest: SeriesPoint; highest: SeriesPoint }[] {
-  const buckets = [];
-  let bucket;
-  for (const point of points) {
-    const index = Math.floor(point.dayNumber / bucketDayCount);
-    if (!bucket || bucket.index !== index) {
-      bucket = { index, lowest: point, highest: point };
-      buckets.push(bucket);
-    } else if (point.value < bucket.lowest.value) bucket.lowest = point;
-    else if (point.value > bucket.highest.value) bucket.highest = point;
-  }
-  return buckets;
+/** Returns the first, a lowest, a highest and the last of each run of `items` with one bucket index, in their order. */
+export function downsampleValues<Item extends { value: number }>(
+  items: readonly Item[],
+  getBucketIndex: (item: Item) => number,
+): Item[] {
+  return splitSegments(items, (previous, next) => getBucketIndex(previous) !== getBucketIndex(next)).flatMap(bucket => {
+    if (bucket.length <= 2) return bucket;
+    const lowest = bucket.reduce((extreme, item) => (item.value < extreme.value ? item : extreme));
+    const highest = bucket.reduce((extreme, item) => (item.value > extreme.value ? item : extreme));
+    return bucket.filter((item, index) => item === lowest || item === highest || index % (bucket.length - 1) === 0);
+  });
 }
 
-/** Returns a highest point of each period of `bucketDayCount` days that has any of `points`. */
-export function listPeaks(points: readonly SeriesPoint[], bucketDayCount: number): SeriesPoint[] {
-  return listBucketExtremes(points, bucketDayCount).map(bucket => bucket.highest);
+export function toDateRange({ firstDay, lastDay }: DaySpan): DateRange {
+  return { startDate: fromDayNumber(firstDay), endDate: fromDayNumber(lastDay) };
 }
 
-/** Keeps both ends of `segment` and the extremes of each period of `bucketDayCount` days, so no peak is lost. */
-export function downsampleSegment(segment: readonly SeriesPoint[], bucketDayCount: number): readonly SeriesPoint[] {
-  if (bucketDayCount <= 1 || segment.length <= 2) return segment;
-  const keptPoints = new Set(segment.slice(0, 1));
-  for (const { lowest, highest } of listBucketExtremes(segment, bucketDayCount)) {
-    if (lowest.dayNumber < highest.dayNumber) keptPoints.add(lowest).add(highest);
-    else keptPoints.add(highest).add(lowest);
-  }
-  return [...keptPoints.add(segment[segment.length - 1] as SeriesPoint)];
+/** Returns the days that `period` shares with `range`, or null if there are none. A null `endDate` is open. */
+export function clipToRange(
+  period: { startDate: LocalDate; endDate: LocalDate | null },
+  range: DateRange,
+): DaySpan | null {
+  const firstDay = Math.max(toDayNumber(period.startDate), toDayNumber(range.startDate));
+  const lastDay = Math.min(toDayNumber(period.endDate ?? range.endDate), toDayNumber(range.endDate));
+  return firstDay <= lastDay ? { firstDay, lastDay } : null;
 }

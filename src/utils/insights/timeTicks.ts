@@ -1,59 +1,46 @@
-import moment from 'moment';
-
 import type { DateFormatter } from '../date/dateFormatter';
-import { countDays } from '../date/dateRange';
 import { fromDayNumber, MS_PER_DAY } from '../date/localDate';
-import type { DateRange, LocalDate } from '../date/types';
-import { createTimeScale, estimateTextWidth, type HorizontalLayout } from './chartLayout';
+import type { TimeScale } from './chartLayout';
 
-const DAYS_PER_UNIT = { day: 1, month: 30, year: 365 };
+const DAY_INTERVALS = [1, 2, 7, 14];
+const MONTH_INTERVALS = [1, 2, 3, 4, 6, 12, 24, 36, 60, 120, 240];
+const LONGEST_MONTH_INTERVAL = 1200;
+const DAYS_PER_MONTH = 30;
 
-interface TickInterval {
-  unit: keyof typeof DAYS_PER_UNIT;
-  count: number;
-}
-
-const LONGEST_INTERVAL: TickInterval = { unit: 'year', count: 50 };
-
-const TICK_INTERVALS = [
-  ...[1, 2, 7, 14].map((count): TickInterval => ({ unit: 'day', count })),
-  ...[1, 2, 3, 4, 6].map((count): TickInterval => ({ unit: 'month', count })),
-  ...[1, 2, 3, 5, 10, 20].map((count): TickInterval => ({ unit: 'year', count })),
-];
-
-/** In a longer range the labels name the year. */
-const MAX_DAY_COUNT_WITHOUT_YEAR = 200;
+/** The distance that two labels need, in multiples of the font size. */
+const DAY_LABEL_SPACING = 4.4;
+const MONTH_LABEL_SPACING = 2.9;
 
 export interface TimeTick {
-  dayNumber: number;
+  /** A day number. The tick of a month or year lies on the boundary before its first day. */
+  position: number;
   label: string;
 }
 
-/** Returns ticks at the shortest calendar interval whose labels neither overlap nor leave the chart. */
-export function listTimeTicks(range: DateRange, layout: HorizontalLayout, formatter: DateFormatter): TimeTick[] {
-  const scale = createTimeScale(range, layout);
-  const formatDate = countDays(range) > MAX_DAY_COUNT_WITHOUT_YEAR ? formatter.formatMonth : formatter.formatShortDate;
-  const formatLabel = (date: LocalDate, unit: TickInterval['unit']): string =>
-    unit === 'year' ? date.slice(0, 4) : formatDate(date);
-
-  const dateLabelLength = formatDate('2000-09-30').length;
-  const { unit, count } =
-    TICK_INTERVALS.find(
-      interval =>
-        interval.count * DAYS_PER_UNIT[interval.unit] * scale.dayWidth >=
-        estimateTextWidth(interval.unit === 'year' ? 6 : dateLabelLength + 1, layout.fontSize),
-    ) ?? LONGEST_INTERVAL;
-
-  const date = moment.utc(range.startDate);
-  if (unit !== 'day') date.startOf('year');
-  if (unit === 'year') date.subtract(date.year() % count, 'year');
+function listMonthTicks({ firstDay, lastDay }: TimeScale, monthCount: number, formatter: DateFormatter): TimeTick[] {
+  const firstDate = new Date(firstDay * MS_PER_DAY);
+  const firstMonth = firstDate.getUTCFullYear() * 12 + firstDate.getUTCMonth();
   const ticks: TimeTick[] = [];
-  for (; date.valueOf() / MS_PER_DAY <= scale.lastDay; date.add(count, unit)) {
-    const dayNumber = date.valueOf() / MS_PER_DAY;
-    if (dayNumber < scale.firstDay) continue;
-    const label = formatLabel(fromDayNumber(dayNumber), unit);
-    const labelEnd = scale.getX(dayNumber) + estimateTextWidth(label.length, layout.fontSize) / 2;
-    if (labelEnd <= layout.width) ticks.push({ dayNumber, label });
+  for (let month = firstMonth - (firstMonth % monthCount); ; month += monthCount) {
+    const year = Math.floor(month / 12);
+    const dayNumber = Date.UTC(year, month % 12) / MS_PER_DAY;
+    if (dayNumber > lastDay) return ticks;
+    if (dayNumber < firstDay) continue;
+    const label = month % 12 === 0 ? String(year) : formatter.formatMonthName(fromDayNumber(dayNumber));
+    ticks.push({ position: dayNumber - 0.5, label });
   }
-  return ticks;
+}
+
+/** Returns ticks at the shortest calendar interval whose labels do not overlap. January is labelled with its year. */
+export function listTimeTicks(time: TimeScale, fontSize: number, formatter: DateFormatter): TimeTick[] {
+  const daysPerEm = fontSize / time.dayWidth;
+  const dayCount = DAY_INTERVALS.find(count => count >= DAY_LABEL_SPACING * daysPerEm);
+  if (dayCount === undefined) {
+    const monthCount = MONTH_INTERVALS.find(count => count * DAYS_PER_MONTH >= MONTH_LABEL_SPACING * daysPerEm);
+    return listMonthTicks(time, monthCount ?? LONGEST_MONTH_INTERVAL, formatter);
+  }
+  return Array.from({ length: Math.floor((time.lastDay - time.firstDay) / dayCount) + 1 }, (_, index) => {
+    const position = time.firstDay + index * dayCount;
+    return { position, label: formatter.formatShortDate(fromDayNumber(position)) };
+  });
 }

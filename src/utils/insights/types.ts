@@ -1,13 +1,36 @@
+import type { HealthEvent } from '../care/event/types';
+import type { TestResult } from '../care/testResult/types';
 import type { DateRange } from '../date/types';
 import type { ChartColorName } from '../tokens/chartColors';
-import type { DailyAmount, DailyDose } from '../treatment/dose/types';
+import type { DailyAmount, DailyDose, DoseRegimen, DoseRun } from '../treatment/dose/types';
+import type { MedicationOverview } from '../treatment/medication/types';
 import type { OrganTimeline } from './organTimeline';
 
-/** Every list of points is sorted by `dayNumber`. FSS check-ins and test results can have several on one day. */
-export interface SeriesPoint {
+/** Every list of days is sorted by `dayNumber`. */
+export interface Day {
   /** See `toDayNumber`. */
   dayNumber: number;
+}
+
+/** Day numbers, both included. */
+export interface DaySpan {
+  firstDay: number;
+  lastDay: number;
+}
+
+export interface LabelledSpan extends DaySpan {
+  label: string;
+}
+
+export interface SeriesPoint extends Day {
   value: number;
+}
+
+/** Measurements that are weeks apart, although one day can have several. */
+export interface SparseSeries<Point extends SeriesPoint = SeriesPoint> {
+  points: Point[];
+  /** The last point before the range. */
+  previousPoint: Point | null;
 }
 
 export interface SymptomSeries {
@@ -19,15 +42,18 @@ export interface SymptomSeries {
 export interface SymptomFrequency {
   id: string;
   name: string;
+  /** The number of days in the range on which the severity was above 0. */
+  presentDayCount: number;
   /** The number of days in the range that have an entry of the symptom. */
   dayCount: number;
 }
 
-export interface TestSeries {
+export type TestPoint = SeriesPoint & Pick<TestResult, 'qualifier'>;
+
+export interface TestSeries extends SparseSeries<TestPoint> {
   measureId: string;
   measureName: string;
   unit: string;
-  points: SeriesPoint[];
 }
 
 export interface TriggerCount {
@@ -41,13 +67,23 @@ export interface ChartedDoses {
   plannedDoses: readonly DailyAmount[];
 }
 
-/** The data of the four main charts. */
-export interface ChartData {
+/** What the timeline and the dose periods derive from, in the app and in the report. */
+export interface TimelineData {
   range: DateRange;
+  /** The days with an entry, a day log or a symptom-free mark. */
+  loggedDays: Day[];
   severitySeries: SymptomSeries[];
-  fssPoints: SeriesPoint[];
+  fssSeries: SparseSeries;
   mmrcPoints: SeriesPoint[];
-  doseTimeline: ChartedDoses;
+  doseTimeline: ChartedDoses & { runs: readonly DoseRun[] };
+  /** The last regular steroid dose recorded before `range`. */
+  previousRegimen: DoseRegimen | null;
+  /** Every medication with a period in `range`. */
+  medications: readonly MedicationOverview[];
+  /** The medications that have a row. */
+  chartedMedicationIds: readonly string[];
+  /** Oldest first. An event's number is its index plus 1. */
+  events: readonly HealthEvent[];
 }
 
 export interface SecondaryChartData {
@@ -59,56 +95,59 @@ export interface SecondaryChartData {
   triggerCounts: TriggerCount[];
 }
 
-export type MarkerShape = 'circle' | 'square' | 'triangle' | 'diamond' | 'cross' | 'inverted-triangle';
+export type ValueBounds = readonly [minValue: number, maxValue: number];
 
-export type StepVariant = 'solid' | 'faint' | 'dashed';
+export interface PointPlot {
+  kind: 'bars' | 'line';
+  color: ChartColorName;
+  bounds: ValueBounds;
+  points: readonly SeriesPoint[];
+}
 
-export type SeriesStyle = { color: ChartColorName } & (
-  { kind: 'line'; marker: MarkerShape } | { kind: 'step'; variant: StepVariant }
-);
+export type StepVariant = 'dose' | 'unconfirmed-dose' | 'planned-dose';
+
+/** Consecutive days with one value. */
+export interface Step extends DaySpan {
+  value: number;
+}
+
+export interface StepPlot {
+  kind: 'steps';
+  bounds: ValueBounds;
+  steps: Record<StepVariant, Step[]>;
+  /** `value` is the highest of the span. */
+  labels: (Step & LabelledSpan)[];
+  /** Empty unless the values are amounts of more than one drug. */
+  drugSpans: LabelledSpan[];
+}
+
+export interface PeriodPlot {
+  kind: 'periods';
+  periods: LabelledSpan[];
+  markers: Day[];
+}
+
+export type Plot = PointPlot | StepPlot | PeriodPlot;
 
 export interface FormattedValue {
   text: string;
-  unit?: string;
+  /** Qualifies `text`, and follows it after a space. */
+  detail?: string;
 }
 
-export interface ChartSeries {
-  id: string;
-  /** Null for a series that the chart's title names. It has no legend item. */
-  label: string | null;
-  style: SeriesStyle;
-  /** Every value that the cursor and the table show. */
-  points: readonly SeriesPoint[];
-  /** The drawn points. The line breaks between two segments. */
-  segments: readonly SeriesPoint[][];
-  /** Returns null if `dayNumber` has no point. */
-  formatDay(dayNumber: number): FormattedValue | null;
-}
-
-/** What a chart shows, independent of its size and of whether it is drawn on screen or in the report. */
+/** One row of a timeline, independent of its size and of whether it is drawn on screen or in the report. */
 export interface ChartDefinition {
   id: string;
   title: string;
-  /** The title with its scale or unit, for the report, the table and screen readers. */
+  /** The title with its scale or unit, for the table and screen readers. */
   fullTitle: string;
-  emptyMessage: string;
   note: string | null;
-  /** True if values are weeks apart, so that on a day without one the cursor names the preceding one. */
-  isSparse?: boolean;
   range: DateRange;
-  /** Ascending. The first and the last are the bounds of the value axis. */
-  valueTicks: ValueTicks;
-  series: ChartSeries[];
-  annotations: { dayNumber: number; text: string }[];
-}
-
-export type ValueTicks = readonly [number, number, number];
-
-/** A chart for the report. Only the `svg` fields are markup; the others are unescaped text. */
-export interface RenderedChart {
-  title: string;
-  /** Null if the chart has no values. `note` then says so. */
-  svg: string | null;
-  note: string | null;
-  legend: { label: string; svg: string }[];
+  plot: Plot;
+  /** The days in `range` that the cursor's buttons visit. Empty if there is nothing to draw. */
+  cursorStops: readonly Day[];
+  /** The days whose value stands in for a later day without one. They can precede `range`. */
+  fallbackDays: readonly Day[];
+  /** Returns null if `dayNumber` has no value. */
+  formatDay(dayNumber: number): FormattedValue | null;
 }

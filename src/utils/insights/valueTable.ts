@@ -1,32 +1,25 @@
-import { fromDayNumber } from '../date/localDate';
-import type { DateRange } from '../date/types';
-import { describeDay, isStepChart } from './chartValues';
-import { splitSegments } from './points';
-import type { ChartDefinition } from './types';
+import { describeDay, isContinuous } from './chartValues';
+import type { ChartDefinition, DaySpan } from './types';
 
 const MAX_ROWS_PER_PAGE = 31;
 
-/** Day numbers, both included. */
-export interface DaySpan {
-  firstDay: number;
-  lastDay: number;
+function listRuns(chart: ChartDefinition, firstDay: number, lastDay: number): DaySpan[] {
+  const runs: DaySpan[] = [];
+  let laterText = '';
+  for (let dayNumber = lastDay; dayNumber >= firstDay; dayNumber--) {
+    const text = describeDay(chart, dayNumber);
+    if (text !== '' && text === laterText) (runs.at(-1) as DaySpan).firstDay = dayNumber;
+    else if (text !== '') runs.push({ firstDay: dayNumber, lastDay: dayNumber });
+    laterText = text;
+  }
+  return runs;
 }
 
-export function toDateRange({ firstDay, lastDay }: DaySpan): DateRange {
-  return { startDate: fromDayNumber(firstDay), endDate: fromDayNumber(lastDay) };
-}
-
-/** Returns the table rows of `chart`, newest first: one per day, or for a step chart one per run of equal days. */
+/** Returns the table rows of `chart`, newest first: one per day, or for a dose one per run of equal days. */
 export function listValueRows(chart: ChartDefinition): DaySpan[] {
-  const dayNumbers = new Set(chart.series.flatMap(series => series.points.map(point => point.dayNumber)));
-  const shouldMergeRuns = isStepChart(chart);
-  const days = [...dayNumbers]
-    .sort((left, right) => right - left)
-    .map(dayNumber => ({ dayNumber, runKey: shouldMergeRuns ? describeDay(chart, dayNumber) : dayNumber }));
-  return splitSegments(
-    days,
-    (later, earlier) => later.runKey !== earlier.runKey || later.dayNumber !== earlier.dayNumber + 1,
-  ).map(run => ({ firstDay: run[0].dayNumber - run.length + 1, lastDay: run[0].dayNumber }));
+  const dayNumbers = [...new Set(chart.cursorStops.map(day => day.dayNumber))];
+  if (isContinuous(chart)) return listRuns(chart, dayNumbers[0] ?? Infinity, dayNumbers.at(-1) ?? -Infinity);
+  return dayNumbers.reverse().map(dayNumber => ({ firstDay: dayNumber, lastDay: dayNumber }));
 }
 
 /** Divides the days of `rows` into adjacent pages, newest first, on each of which at most 31 rows start per table. */

@@ -21,7 +21,6 @@ import { normalizeName } from '../../utils/text/names';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { DoseReviewLink } from '../treatment/doseReview/DoseReviewLink';
-import { createReportRequest } from './createReportRequest';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
@@ -82,7 +81,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     if (!hasData) return null;
     if (!isPdf) return task => dispatch(runExport({ type: 'csv', range, isWholeJournal }, task));
     const options = submitReportOptions();
-    return options && (async task => dispatch(runExport(await createReportRequest(options), task)));
+    return options && (task => dispatch(runExport({ type: 'pdf', ...options }, task)));
   });
 
   function openPreview(): void {

@@ -11,7 +11,6 @@ import type { PreviewDocument } from '../../utils/export/previewDocument';
 import { isAbortError } from '../../utils/task/task';
 import { useErrorReporter } from '../hooks/useErrorReporter';
 import type { RootScreenProps } from '../routes/routeParams';
-import { createReportRequest } from './createReportRequest';
 import { useShareTask } from './useShareTask';
 
 export function ReportPreviewScreen({ navigation, route }: RootScreenProps<'ReportPreview'>): ReactNode {
@@ -22,7 +21,7 @@ export function ReportPreviewScreen({ navigation, route }: RootScreenProps<'Repo
   const [preview, setPreview] = useState<PreviewDocument | 'loading' | 'failed'>('loading');
   const { progressDialog, shareFile } = useShareTask(
     'pdf',
-    () => async task => dispatch(runExport(await createReportRequest(options), task)),
+    () => task => dispatch(runExport({ type: 'pdf', ...options }, task)),
   );
 
   const showFailure = useCallback(
@@ -38,9 +37,7 @@ export function ReportPreviewScreen({ navigation, route }: RootScreenProps<'Repo
   useEffect(() => {
     if (!isLoading) return undefined;
     const controller = new AbortController();
-    createReportRequest(options)
-      .then(request => dispatch(loadReportPreview(request, { signal: controller.signal })))
-      .then(setPreview, showFailure);
+    dispatch(loadReportPreview(options, { signal: controller.signal })).then(setPreview, showFailure);
     return () => controller.abort();
   }, [isLoading, options, dispatch, showFailure]);
 

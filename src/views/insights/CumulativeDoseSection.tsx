@@ -6,6 +6,7 @@ import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import type { DateRange } from '../../utils/date/types';
 import { type CumulativeDose, describeCumulativeDose } from '../../utils/treatment/dose/cumulativeDose';
+import { DoseReviewLink } from '../treatment/doseReview/DoseReviewLink';
 
 interface CumulativeDoseSectionProps {
   cumulativeDose: CumulativeDose;
@@ -19,9 +20,10 @@ export function CumulativeDoseSection({ cumulativeDose, range }: CumulativeDoseS
     <Section title="Cumulative dose">
       <Card $gap={4}>
         <Text variant="secondary">{formatRange(range)}</Text>
-        <Text weight="bold">{total}</Text>
-        <Text variant="secondary">{notes.join(' ')}</Text>
+        <Text>{total}</Text>
+        {notes.length > 0 && <Text variant="secondary">{notes.join(' ')}</Text>}
       </Card>
+      <DoseReviewLink range={range} />
     </Section>
   );
 }

@@ -1,32 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 
-import type { LoadedChartData } from '../../api/insights/loadChartData';
+import type { Insights } from '../../api/insights/loadInsights';
 import { ChartCard } from '../../component/chart/ChartCard';
 import { DayCursorProvider } from '../../component/chart/DayCursorProvider';
+import { Button } from '../../component/form/Button';
+import { Card } from '../../component/layout/Card';
 import { Column } from '../../component/layout/Flex';
-import { defineMainCharts } from '../../utils/insights/chartDefinitions';
+import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { Text } from '../../component/theme/Text';
+import { defineTimelineCharts } from '../../utils/insights/chartDefinitions';
 import { findLastDay } from '../../utils/insights/chartValues';
-import type { ChartDefinition } from '../../utils/insights/types';
+import { describeCoverage } from '../../utils/insights/statistics';
+import { joinDetails } from '../../utils/text/format';
 import { useSettings } from '../settings/useSettings';
 import { CumulativeDoseSection } from './CumulativeDoseSection';
-import { SecondarySections } from './SecondarySections';
+import { EventLegend } from './EventLegend';
+import { SecondarySections, type SecondarySectionsProps } from './SecondarySections';
 
-/** The lower sections neither query nor render until the main charts are on screen. */
-function DeferredSections({ doseChart }: { doseChart: ChartDefinition }): ReactNode {
-  const deferredDoseChart = useDeferredValue<ChartDefinition | null>(doseChart, null);
-  return deferredDoseChart && <SecondarySections doseChart={deferredDoseChart} />;
+/** The lower sections neither query nor render until the timeline is on screen. */
+function DeferredSections({ props }: { props: SecondarySectionsProps }): ReactNode {
+  const deferredProps = useDeferredValue<SecondarySectionsProps | null>(props, null);
+  return deferredProps && <SecondarySections {...deferredProps} />;
 }
 
-export const InsightsCharts = memo(function InsightsCharts({ data }: { data: LoadedChartData }): ReactNode {
-  const { doseUnit } = useSettings();
-  const { severity, fss, mmrc, dose } = useMemo(() => defineMainCharts(data, doseUnit), [data, doseUnit]);
+function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): ReactNode {
+  const navigation = useNavigation();
+  // Thirty days seldom hold two doses.
+  const params = { rangeSelection: rangeSelection === '30-days' ? '1-year' : rangeSelection } as const;
+  return <Button variant="secondary" label="By dose" onPress={() => navigation.navigate('ByDose', params)} />;
+}
+
+export const InsightsCharts = memo(function InsightsCharts({ data }: { data: Insights }): ReactNode {
+  const { range, events, loggedDays, medications } = data;
   const { cumulativeDose } = data.doseTimeline;
+  const { doseUnit } = useSettings();
+  const { formatRange } = useDateFormatter();
+  const charts = useMemo(() => defineTimelineCharts(data, doseUnit), [data, doseUnit]);
+  const doseChart = charts.find(chart => chart.plot.kind === 'steps');
+  const secondaryProps = useMemo(() => ({ range, doseChart }), [range, doseChart]);
   return (
-    <DayCursorProvider range={data.range} defaultDay={findLastDay([severity, fss, mmrc])}>
+    <DayCursorProvider range={range} defaultDay={findLastDay(charts)}>
       <Column $gap={20}>
-        <ChartCard charts={[severity, fss, mmrc, dose]} />
-        {cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={data.range} />}
-        <DeferredSections doseChart={dose} />
+        <Column>
+          <Text variant="secondary">
+            {joinDetails([formatRange(range), describeCoverage(loggedDays.length, range)])}
+          </Text>
+          {charts.length > 0 ? (
+            <ChartCard charts={charts} events={events}>
+              <EventLegend events={events} />
+            </ChartCard>
+          ) : (
+            <Card>
+              <Text color="textSecondary">Nothing to chart on these dates. Choose other dates or rows.</Text>
+              <EventLegend events={events} />
+            </Card>
+          )}
+          {(doseChart || medications.length > 0) && <ByDoseButton rangeSelection={data.rangeSelection} />}
+        </Column>
+        {doseChart && cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={range} />}
+        <DeferredSections props={secondaryProps} />
       </Column>
     </DayCursorProvider>
   );

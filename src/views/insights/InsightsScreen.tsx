@@ -6,38 +6,29 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Button } from '../../component/form/Button';
-import { SegmentedControl } from '../../component/form/SegmentedControl';
 import { Column } from '../../component/layout/Flex';
 import { Screen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
 import { useGetInsightsQuery } from '../../redux/insights/insightsEndpoints';
-import { RANGE_PRESET_OPTIONS, type RangePreset } from '../../utils/date/dateRange';
+import type { RangeSelection } from '../../utils/export/rangeSelection';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
+import { ChooseRowsButton } from './ChooseRowsButton';
 import { InsightsCharts } from './InsightsCharts';
-import { SymptomChips } from './SymptomChips';
+import { RangeControl } from './RangeControl';
 
 export function InsightsScreen(): ReactNode {
   const navigation = useNavigation();
-  const [preset, setPreset] = useState<RangePreset>('30-days');
-  const [symptomIds, setSymptomIds] = useState<string[] | null>(null);
-  const query = useGetInsightsQuery({ preset, today: useToday(), symptomIds }, { skip: !useIsTabSelected() });
+  const [rangeSelection, setRangeSelection] = useState<RangeSelection>('30-days');
+  const query = useGetInsightsQuery({ rangeSelection, today: useToday() }, { skip: !useIsTabSelected() });
 
   return (
-    <Screen title="Insights">
+    <Screen title="Insights" accessory={query.data && <ChooseRowsButton insights={query.data} />}>
       <Column>
-        <SegmentedControl<RangePreset>
-          label="Range"
-          options={RANGE_PRESET_OPTIONS}
-          value={preset}
-          onChange={setPreset}
-        />
+        <RangeControl selection={rangeSelection} range={query.data?.range} onChange={setRangeSelection} />
         <QueryResult query={query}>
           {insights =>
             insights ? (
-              <>
-                <SymptomChips symptoms={insights.symptoms} chosenIds={symptomIds} onChange={setSymptomIds} />
-                <InsightsCharts data={insights} />
-              </>
+              <InsightsCharts data={insights} />
             ) : (
               <EmptyState icon={ChartLine} title="Log at least two days to see trends.">
                 <Button

@@ -1,9 +1,10 @@
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 
 import { ChartCard } from '../../component/chart/ChartCard';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Section } from '../../component/layout/Section';
 import { useGetSecondaryChartDataQuery } from '../../redux/insights/insightsEndpoints';
+import type { DateRange } from '../../utils/date/types';
 import {
   defineFatigueRatingChart,
   defineSleepChart,
@@ -12,44 +13,48 @@ import {
 import { hasValues } from '../../utils/insights/chartValues';
 import type { ChartDefinition, SecondaryChartData } from '../../utils/insights/types';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
-import { TimelineSection } from './TimelineSection';
+import { OrganTimelineSection } from './OrganTimelineSection';
 import { TriggerSection } from './TriggerSection';
 
-interface LoadedSectionsProps {
+export interface SecondarySectionsProps {
+  range: DateRange;
+  /** Repeated under the test results. */
+  doseChart: ChartDefinition | undefined;
+}
+
+interface LoadedSectionsProps extends Pick<SecondarySectionsProps, 'doseChart'> {
   data: SecondaryChartData;
-  doseChart: ChartDefinition;
 }
 
 function ChartSection({ title, charts }: { title: string; charts: ChartDefinition[] }): ReactNode {
   return (
-    <Section title={title}>
-      <ChartCard name={title} charts={charts} />
-    </Section>
+    charts.some(hasValues) && (
+      <Section title={title}>
+        <ChartCard name={title} charts={charts} />
+      </Section>
+    )
   );
 }
 
 const LoadedSections = memo(function LoadedSections({ data, doseChart }: LoadedSectionsProps): ReactNode {
-  const sleepChart = useMemo(() => defineSleepChart(data), [data]);
-  const fatigueRatingChart = useMemo(() => defineFatigueRatingChart(data), [data]);
-  const testCharts = useMemo(() => defineTestResultCharts(data), [data]);
+  const testCharts = defineTestResultCharts(data);
   return (
     <>
-      <TimelineSection timeline={data.organTimeline} />
-      <ChartSection title="Sleep" charts={[sleepChart]} />
+      {data.organTimeline.rows.length > 0 && <OrganTimelineSection timeline={data.organTimeline} />}
+      <ChartSection title="Sleep" charts={[defineSleepChart(data)]} />
       <TriggerSection triggerCounts={data.triggerCounts} />
-      {hasValues(fatigueRatingChart) && <ChartSection title="Fatigue ratings" charts={[fatigueRatingChart]} />}
-      {testCharts.length > 0 && (
-        <ChartSection title="Test results" charts={[...testCharts, doseChart].filter(hasValues)} />
-      )}
+      <ChartSection title="Fatigue ratings" charts={[defineFatigueRatingChart(data)]} />
+      {testCharts.length > 0 && <ChartSection title="Test results" charts={testCharts.concat(doseChart ?? [])} />}
     </>
   );
 });
 
-/** Everything below the main charts, for the range of `doseChart`, which is repeated under the test results. */
+/** The sections below the timeline that have data in `range`. */
 export const SecondarySections = memo(function SecondarySections({
+  range,
   doseChart,
-}: Pick<LoadedSectionsProps, 'doseChart'>): ReactNode {
-  const query = useGetSecondaryChartDataQuery(doseChart.range, { skip: !useIsTabSelected() });
+}: SecondarySectionsProps): ReactNode {
+  const query = useGetSecondaryChartDataQuery(range, { skip: !useIsTabSelected() });
   const { currentData } = query;
   // While another range loads, the previous data stays paired with the dose chart of its own range.
   const [loadedProps, setLoadedProps] = useState<LoadedSectionsProps>();

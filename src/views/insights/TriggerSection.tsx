@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Card } from '../../component/layout/Card';
 import { Column, SplitRow } from '../../component/layout/Flex';
 import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
@@ -24,27 +23,22 @@ const Bar = styled.View`
 /** `triggerCounts` is sorted by descending count. */
 export function TriggerSection({ triggerCounts }: { triggerCounts: TriggerCount[] }): ReactNode {
   const maxCount = triggerCounts[0]?.entryCount;
+  if (maxCount === undefined) return null;
   return (
     <Section title="Triggers">
-      {maxCount === undefined ? (
-        <Card>
-          <Text variant="secondary">No triggers logged in this range.</Text>
-        </Card>
-      ) : (
-        <PagedListCard
-          items={triggerCounts}
-          pluralNoun="triggers"
-          renderItem={({ id, name, entryCount }) => (
-            <TriggerRow key={id} accessible>
-              <SplitRow>
-                <Text variant="control">{name}</Text>
-                <Text variant="secondary">{formatCount(entryCount, 'entry', 'entries')}</Text>
-              </SplitRow>
-              <Bar style={{ width: `${(entryCount / maxCount) * 100}%` }} />
-            </TriggerRow>
-          )}
-        />
-      )}
+      <PagedListCard
+        items={triggerCounts}
+        pluralNoun="triggers"
+        renderItem={({ id, name, entryCount }) => (
+          <TriggerRow key={id} accessible>
+            <SplitRow>
+              <Text variant="control">{name}</Text>
+              <Text variant="secondary">{formatCount(entryCount, 'entry', 'entries')}</Text>
+            </SplitRow>
+            <Bar style={{ width: `${(entryCount / maxCount) * 100}%` }} />
+          </TriggerRow>
+        )}
+      />
     </Section>
   );
 }

@@ -8,6 +8,7 @@ export const ANALYTICS_SCREENS_BY_ROUTE: Record<RouteName | keyof TabParams, Ana
   Today: 'home',
   History: 'list',
   Insights: 'charts',
+  ByDose: 'charts',
   More: 'menu',
   DayLog: 'form',
   EntryForm: 'form',

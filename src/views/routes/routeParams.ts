@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { EntryFormRequest } from '../../api/logging/entry/loadEntryForm';
 import type { DateRange, LocalDate, LocalTime, RecordTime } from '../../utils/date/types';
+import type { RangeSelection } from '../../utils/export/rangeSelection';
 import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
 
@@ -24,6 +25,7 @@ export type RootParams = {
   FssCheckIn: { checkInId: string } | undefined;
   FatigueRating: { ratingId: string };
   Photos: undefined;
+  ByDose: { rangeSelection: RangeSelection };
 
   /** `time`, `drug` and `dose` preset a new record. `isDateUnknown` asks for the date first. Saving ticks `slotTime`. */
   DoseEditor:

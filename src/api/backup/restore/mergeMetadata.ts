@@ -9,6 +9,7 @@ const IS_PROPERTY_RESTORED: Record<PropertyKey, boolean> = {
   'watch-last-sync-at': false,
   'all-data-deleted-at': false,
   'latest-import': false,
+  'timeline-rows': true,
 };
 
 const RESTORED_PROPERTY_KEYS = Object.entries(IS_PROPERTY_RESTORED).flatMap(([key, isRestored]) =>

@@ -1,7 +1,7 @@
 import { createDateFormatter } from '../../../utils/date/dateFormatter';
 import { buildReportHtml } from '../../../utils/export/template/buildReportHtml';
 import { createReportContext } from '../../../utils/export/template/reportContext';
-import type { ReportOptions, StaticChartRenderer } from '../../../utils/export/types';
+import type { ReportOptions } from '../../../utils/export/types';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import type { JournalContext } from '../../JournalContext';
 import { loadReportData } from './loadReportData';
@@ -10,11 +10,10 @@ import { loadReportData } from './loadReportData';
 export async function createReportHtml(
   context: JournalContext,
   options: ReportOptions,
-  chartRenderer: StaticChartRenderer,
   task: TaskOptions,
 ): Promise<string> {
   const data = await loadReportData(context, options, createSubtask(task, 0, 0.4));
   await reportProgress(task, 0.4);
   const dateFormatter = createDateFormatter(context.device.getPreferences());
-  return buildReportHtml(createReportContext(data, options, chartRenderer, dateFormatter), createSubtask(task, 0.4, 1));
+  return buildReportHtml(createReportContext(data, options, dateFormatter), createSubtask(task, 0.4, 1));
 }

@@ -4,8 +4,8 @@ import { type Block, buildSmallPrint, sumHeights } from '../../export/template/b
 import { buildDocument } from '../../export/template/buildDocument';
 import { markup, trustMarkup } from '../../export/template/markup';
 import { buildStyleSheet, CELL_GAP, TITLE_HEIGHT } from '../../export/template/styles';
-import { estimateLineCount } from '../../export/template/textMetrics';
 import { joinDetails } from '../../text/format';
+import { estimateLineCount } from '../../text/textMetrics';
 import { LIGHT_PALETTE } from '../../tokens/colors';
 import { describeSummary, SUMMARY_DISCLAIMER } from './describeSummary';
 import { fitParts } from './fitParts';
@@ -38,12 +38,12 @@ function buildRow({ lead = '', text, cells }: SummaryRow, font: typeof ROW_FONT,
   if (!cells) {
     return {
       ...markup`<p>${content}</p>`,
-      height: estimateLineCount(`${lead} ${text}`, font.size, width) * font.lineHeight,
+      height: estimateLineCount(`${lead} ${text}`, font.size, width, lead.length) * font.lineHeight,
     };
   }
   const getWidth = (index: number): number => Math.floor(width * (COLUMN_FRACTIONS[index] ?? 0));
   const lineCounts = [`${lead} ${text}`, ...cells].map((cell, index) =>
-    estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP),
+    estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP, index === 0 ? lead.length : 0),
   );
   const columns = [content, ...cells].map((cell, index) => markup`<p style="width:${getWidth(index)}px">${cell}</p>`);
   return { ...markup`<div class="cells">${columns}</div>`, height: Math.max(...lineCounts) * font.lineHeight };

@@ -9,6 +9,8 @@ export interface SpecialtyProfile {
   organIds: readonly OrganId[];
   /** Built-in symptoms that belong here whichever organ was recorded, since a watch entry has none. */
   symptomIds: readonly string[];
+  /** Built-in tests that page 1 lists first. */
+  measureIds?: readonly string[];
   /** Leads with respiratory symptoms and the mMRC grade. */
   isRespiratory?: boolean;
   characteristic?: Characteristic;
@@ -20,6 +22,7 @@ export const SPECIALTIES: Record<Specialty, SpecialtyProfile> = {
     label: 'Pulmonology',
     organIds: ['lungs'],
     symptomIds: [],
+    measureIds: ['fvc', 'fev1', 'dlco', '6-minute-walk-distance', 'oxygen-saturation'],
     isRespiratory: true,
     characteristic: 'coughCharacter',
   },
@@ -39,11 +42,13 @@ export const SPECIALTIES: Record<Specialty, SpecialtyProfile> = {
     label: 'Ophthalmology',
     organIds: ['eyes'],
     symptomIds: ['red-or-painful-eyes', 'dry-eyes', 'blurred-vision', 'floaters', 'light-sensitivity'],
+    measureIds: ['eye-pressure'],
   },
   cardiology: {
     label: 'Cardiology',
     organIds: ['heart'],
     symptomIds: ['palpitations', 'chest-pain', 'dizziness', 'fainting', 'dizziness-or-fainting', 'swollen-legs'],
+    measureIds: ['ejection-fraction', 'systolic-pressure', 'diastolic-pressure'],
   },
   neurology: {
     label: 'Neurology',

@@ -1,6 +1,6 @@
+import { estimateLineCount } from '../../text/textMetrics';
 import { type Markup, markup } from './markup';
 import { BODY_FONT, SMALL_FONT } from './styles';
-import { estimateLineCount } from './textMetrics';
 
 /** A part of page 1, with an upper bound of its height in CSS pixels. */
 export interface Block extends Markup {
@@ -21,7 +21,7 @@ export function stackBlocks(blocks: OptionalBlock[], tagName: 'div' | 'header' |
 
 /** Returns a paragraph that starts with `lead` in bold. */
 export function buildParagraph(lead: string, text: string, width: number): Block {
-  const lineCount = estimateLineCount(`${lead} ${text}`, BODY_FONT.size, width);
+  const lineCount = estimateLineCount(`${lead} ${text}`, BODY_FONT.size, width, lead.length);
   return { ...markup`<p><b>${lead}</b> ${text}</p>`, height: lineCount * BODY_FONT.lineHeight };
 }
 

@@ -1,62 +1,63 @@
 import { reportProgress, type TaskOptions } from '../../task/task';
 import { joinDetails } from '../../text/format';
 import { REPORT_SECTIONS, SECTION_IDS, type SectionId } from '../sections';
+import { buildActivityTable } from './activitySection';
 import { buildNoteAppendix, buildPhotoAppendix } from './appendices';
 import { buildDocument } from './buildDocument';
+import { buildByDose } from './byDoseSection';
+import { buildEventNotes, buildEventTable } from './eventSections';
 import { buildFirstPage, type FirstPage } from './firstPage';
 import { type Markup, markup } from './markup';
 import { buildFatigueRatings, buildSleepChart, buildTestResults, buildTriggerCounts } from './measurementSections';
-import { buildOrganTable, buildTimeline } from './organSections';
+import { buildMedicationTable } from './medicationSection';
+import { buildOrganTable, buildOrganTimeline } from './organSections';
 import { REPORT_TITLE } from './pageFrame';
-import { buildQuestionList } from './questionList';
 import type { ReportContext } from './reportContext';
 import { buildStyleSheet } from './styles';
-import { buildSymptomTable } from './symptomSummary';
-import { buildCourseTable, buildMedicationTable, buildSteroidHistory, buildTaperPlans } from './treatmentSections';
+import { keepShortTogether } from './table';
+import { buildCourseTable, buildSteroidHistory, buildTaperPlans } from './treatmentSections';
 
-/** Each returns null if it has nothing to print. The sections of page 1 have none. */
+/** In print order. Each returns null if it has nothing to print. A section that is only on page 1 has none. */
 const LATER_SECTION_BUILDERS: Record<SectionId, ((context: ReportContext) => Markup | null) | null> = {
   diagnosis: null,
-  events: null,
-  byDose: null,
-  ability: null,
-  eventNotes: null,
   symptoms: null,
   fss: null,
   mmrc: null,
   dose: null,
   questions: null,
-  organs: buildOrganTable,
-  timeline: buildTimeline,
-  triggers: buildTriggerCounts,
-  sleep: buildSleepChart,
+  byDose: buildByDose,
+  medications: buildMedicationTable,
   steroidHistory: buildSteroidHistory,
   taperPlan: buildTaperPlans,
-  medications: buildMedicationTable,
   courses: buildCourseTable,
+  events: buildEventTable,
+  ability: buildActivityTable,
   testResults: buildTestResults,
+  organs: buildOrganTable,
+  timeline: buildOrganTimeline,
+  triggers: buildTriggerCounts,
+  sleep: buildSleepChart,
   fatigueRatings: buildFatigueRatings,
+  eventNotes: buildEventNotes,
   notes: buildNoteAppendix,
   photos: buildPhotoAppendix,
 };
 
-const MAX_UNBROKEN_ROW_COUNT = 20;
-
 function buildSection(title: string, body: Markup | null, isAppendix = false): Markup | null {
   if (!body) return null;
-  // Moving a long table to the next page would leave most of this one blank.
-  const isShort = body.html.split('<tr>').length <= MAX_UNBROKEN_ROW_COUNT;
-  return markup`<section class="${isAppendix ? 'appendix' : isShort && 'unbroken'}"><h2>${title}</h2>${body}</section>`;
+  const content = markup`<h2>${title}</h2>${body}`;
+  return isAppendix
+    ? markup`<section class="appendix">${content}</section>`
+    : markup`<section>${keepShortTogether(content)}</section>`;
 }
 
 async function buildLaterPages(
   context: ReportContext,
-  firstPage: FirstPage,
+  { continuations, otherSymptomTable, hasOverflow }: FirstPage,
   task: TaskOptions,
 ): Promise<Markup | null> {
-  const { remainingQuestions, remainingSymptoms, visibleQuestionCount, hasOverflow } = firstPage;
   const sections: (Markup | null)[] = [];
-  for (const [index, sectionId] of SECTION_IDS.entries()) {
+  for (const [index, sectionId] of (Object.keys(LATER_SECTION_BUILDERS) as SectionId[]).entries()) {
     const buildBody = LATER_SECTION_BUILDERS[sectionId];
     if (!buildBody || !context.isIncluded(sectionId)) continue;
     await reportProgress(task, index / SECTION_IDS.length);
@@ -64,11 +65,8 @@ async function buildLaterPages(
     sections.push(buildSection(label, buildBody(context), group === 'appendices'));
   }
   if (!hasOverflow && !sections.some(Boolean)) return null;
-  const continuations = [
-    buildSection('Questions, continued', buildQuestionList(context, remainingQuestions, visibleQuestionCount + 1)),
-    buildSection('Other symptoms', buildSymptomTable(context, remainingSymptoms)),
-  ];
-  return markup`<div class="later-pages">${continuations}${sections}</div>`;
+  const continuedSections = continuations.map(({ title, body }) => buildSection(title, body));
+  return markup`<div class="later-pages">${continuedSections}${buildSection('Other symptoms', otherSymptomTable)}${sections}</div>`;
 }
 
 /** Returns a self-contained document. Sections that are switched off or empty are absent. */

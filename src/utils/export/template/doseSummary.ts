@@ -1,25 +1,28 @@
 import { describeCumulativeDose } from '../../treatment/dose/cumulativeDose';
 import { formatRegimen } from '../../treatment/dose/formatDose';
-import { summarizeDoseSeries } from '../seriesSummary';
-import { buildParagraph, buildSmallPrint, type OptionalBlock, stackBlocks } from './blocks';
+import { isStopped } from '../../treatment/dose/regimen';
+import { summarizeDoseSeries } from '../doseSeriesSummary';
+import { buildParagraph, type OptionalBlock } from './blocks';
 import type { ReportContext } from './reportContext';
 
-/** The latest dose as taken, and the cumulative dose with its qualifications. */
+/** The cumulative dose with its qualifications, and the last dose as it was recorded. Null without a steroid. */
 export function buildDoseSummary({
-  doseRuns: runs,
+  timeline,
+  lastDose,
   cumulativeDose,
   dateFormatter,
   page,
 }: ReportContext): OptionalBlock {
-  const latestRun = runs.at(-1);
-  if (!latestRun || !cumulativeDose) return null;
+  const { runs } = timeline.doseTimeline;
+  if (!cumulativeDose || runs.every(isStopped)) return null;
   const { total, notes } = describeCumulativeDose(cumulativeDose);
   const incomparableDrugs = summarizeDoseSeries(runs)?.incomparableDrugs ?? [];
-  const highestNotes =
-    incomparableDrugs.length > 0 ? [`The highest dose leaves out ${incomparableDrugs.join(', ')}.`] : [];
-  const latestRecord = `${formatRegimen(latestRun)}, ${dateFormatter.formatMediumDate(latestRun.lastRecordDate)}`;
-  return stackBlocks([
-    buildParagraph(`Cumulative dose: ${total}.`, `Last recorded: ${latestRecord}.`, page.width),
-    buildSmallPrint([...notes, ...highestNotes].join(' '), page.width),
-  ]);
+  const sentences = [
+    total,
+    ...notes,
+    incomparableDrugs.length > 0 && `The highest dose leaves out ${incomparableDrugs.join(', ')}.`,
+    lastDose &&
+      `Last recorded: ${formatRegimen(lastDose)}, ${dateFormatter.formatMediumDate(lastDose.time.localDate)}.`,
+  ];
+  return buildParagraph('Cumulative dose:', sentences.filter(Boolean).join(' '), page.width);
 }

@@ -1,114 +1,168 @@
-import { listQuestions } from '../../care/visit/listQuestions';
-import { listPrioritySymptoms } from '../prioritySymptoms';
-import type { SymptomSummary } from '../types';
-import { buildParagraph, type OptionalBlock, sumHeights } from './blocks';
+import { formatCount } from '../../text/format';
+import { type OptionalBlock, stackBlocks, sumHeights } from './blocks';
 import { buildDoseSummary } from './doseSummary';
-import { createChartStack } from './mainCharts';
-import { type Markup, markup } from './markup';
+import { createPeriodList, createQuestionList, createTakingList, createTestList } from './firstPageLists';
+import { joinMarkup, type Markup, markup } from './markup';
 import { buildFocusSummary } from './organSections';
 import { buildFooter, buildHeader } from './pageFrame';
-import { buildQuestionBlock } from './questionList';
+import { buildColumns, buildHeading, createListPair, splitList } from './pageList';
 import type { ReportContext } from './reportContext';
-import { buildScoreCards } from './scoreCards';
 import { BLOCK_GAP } from './styles';
 import { buildBriefSymptomList, buildSymptomTable } from './symptomSummary';
+import {
+  buildTimelineFigures,
+  createTimelineFigure,
+  MAX_UNIT_HEIGHT,
+  MIN_UNIT_HEIGHT,
+  type TimelineFigure,
+} from './timelineFigure';
+import { listMeasureRows, listMedicationRows, listSymptomRows, type ReportRow } from './timelineRows';
 
 /** Absorbs the rounding of the paper size in each print engine. */
 const PAGE_HEIGHT_TOLERANCE = 8;
 
-/** How much of each variable part page 1 shows. */
-interface Allocation {
-  rowCount: number;
-  briefLineCount: number;
-  questionCount: number;
-}
+/** How many items of each variable part page 1 shows. */
+type Allocation = Record<
+  'taking' | 'period' | 'tests' | 'questions' | 'symptomRows' | 'medicationRows' | 'otherSymptomLines',
+  number
+>;
 
-/** The order in which free space is given out. A step leaves `chartReserve` pixels for the charts to grow into. */
-const ALLOCATION_STEPS: { key: keyof Allocation; limit?: number; chartReserve?: number }[] = [
-  { key: 'rowCount', limit: 2 },
-  { key: 'questionCount', limit: 3 },
-  { key: 'rowCount', limit: 4 },
-  { key: 'briefLineCount', limit: 3 },
-  { key: 'questionCount' },
-  { key: 'rowCount', chartReserve: 130 },
+/** Free space is given out in rounds. In each, a part grows up to its limit, in the order listed. */
+const ALLOCATION_ROUNDS: Allocation[] = [
+  { taking: 1, period: 1, symptomRows: 1, questions: 1, tests: 1, medicationRows: 0, otherSymptomLines: 1 },
+  { taking: 3, period: 3, symptomRows: 2, questions: 2, tests: 2, medicationRows: 1, otherSymptomLines: 1 },
+  { taking: 8, symptomRows: 4, period: 8, questions: 3, tests: 4, medicationRows: 3, otherSymptomLines: 2 },
+  { symptomRows: 8, taking: 12, period: 12, questions: 6, tests: 6, medicationRows: 6, otherSymptomLines: 3 },
+  { taking: 60, period: 60, questions: 60, tests: 60, symptomRows: 60, medicationRows: 60, otherSymptomLines: 6 },
 ];
 
-interface TextLayout {
-  aboveCharts: OptionalBlock[];
-  belowCharts: OptionalBlock;
-  chartHeight: number;
-  hasOverflow: boolean;
+interface PageLayout {
+  aboveTimeline: OptionalBlock[];
+  figure: TimelineFigure;
+  belowTimeline: OptionalBlock[];
+  remainingRows: ReportRow[];
+  isSymptomListTruncated: boolean;
+}
+
+export interface Continuation {
+  title: string;
+  /** Null if nothing overflows. */
+  body: Markup | null;
 }
 
 export interface FirstPage {
   content: Markup;
-  /** Whether a symptom or question is absent from `content`. */
+  continuations: Continuation[];
+  /** The symptoms without a timeline row. */
+  otherSymptomTable: Markup | null;
+  /** Whether `content` refers to page 2. */
   hasOverflow: boolean;
-  /** The symptoms without a table row in `content`. */
-  remainingSymptoms: SymptomSummary[];
-  remainingQuestions: string[];
-  visibleQuestionCount: number;
 }
 
-function allocateSpace(maximum: Allocation, getFreeHeight: (allocation: Allocation) => number): Allocation {
-  const allocation: Allocation = { rowCount: 0, briefLineCount: 1, questionCount: 0 };
-  for (const { key, limit = Infinity, chartReserve = 0 } of ALLOCATION_STEPS) {
-    while (
-      allocation[key] < Math.min(limit, maximum[key]) &&
-      getFreeHeight({ ...allocation, [key]: allocation[key] + 1 }) >= chartReserve
-    ) {
-      allocation[key]++;
+function allocateSpace(maximum: Allocation, isFitting: (allocation: Allocation) => boolean): Allocation {
+  const allocation = {
+    taking: 0,
+    period: 0,
+    tests: 0,
+    questions: 0,
+    symptomRows: 0,
+    medicationRows: 0,
+    otherSymptomLines: 1,
+  };
+  for (const round of ALLOCATION_ROUNDS) {
+    for (const key of Object.keys(round) as (keyof Allocation)[]) {
+      while (
+        allocation[key] < Math.min(round[key], maximum[key]) &&
+        isFitting({ ...allocation, [key]: allocation[key] + 1 })
+      ) {
+        allocation[key]++;
+      }
     }
   }
   return allocation;
 }
 
-function buildTopBlocks(context: ReportContext): OptionalBlock[] {
-  const { isIncluded, symptoms, page } = context;
-  return [
-    buildHeader(context),
-    buildScoreCards(context),
-    isIncluded('dose') && buildDoseSummary(context),
-    isIncluded('symptoms') &&
-      (symptoms.length > 0
-        ? buildFocusSummary(context)
-        : buildParagraph('Symptoms:', 'no entries in this range.', page.width)),
-  ];
-}
-
-/** Fills exactly one page. What does not fit is returned, for the following pages. */
+/** Fills at most one page. What does not fit is counted there and returned, for the following pages. */
 export function buildFirstPage(context: ReportContext): FirstPage {
-  const { isIncluded, visit, page } = context;
-  const symptoms = isIncluded('symptoms') ? context.symptoms : [];
-  const questions = visit && isIncluded('questions') ? listQuestions(visit.questions) : [];
-  const topBlocks = buildTopBlocks(context);
-  const charts = createChartStack(context);
-  const footer = buildFooter(context);
+  const { page, timeline } = context;
+  const [taking, period] = createListPair(context, createTakingList, createPeriodList);
+  const [tests, questions] = createListPair(context, createTestList, createQuestionList);
+  const symptomRows = listSymptomRows(context);
+  const measureRows = listMeasureRows(context);
+  const medicationRows = listMedicationRows(context);
+  const [header, footer] = [buildHeader(context), buildFooter(context)];
+  const summaries = [context.isIncluded('symptoms') && buildFocusSummary(context), buildDoseSummary(context)];
   const bodyHeight = page.height - PAGE_HEIGHT_TOLERANCE - sumHeights([footer], BLOCK_GAP);
+  const listSymptomsWithout = (rows: ReportRow[]): ReportContext['symptoms'] =>
+    context.symptoms.filter(({ id }) => !rows.some(row => row.chart.id === id));
 
-  function layOutText({ rowCount, briefLineCount, questionCount }: Allocation): TextLayout {
-    const briefList = buildBriefSymptomList(context, symptoms.slice(rowCount), briefLineCount);
-    const aboveCharts = [...topBlocks, buildSymptomTable(context, symptoms.slice(0, rowCount)), briefList];
-    const belowCharts = buildQuestionBlock(context, questions, questionCount);
+  function layOutPage(counts: Allocation): PageLayout {
+    const visibleSymptomRows = symptomRows.slice(0, counts.symptomRows);
+    const rows = [...visibleSymptomRows, ...measureRows, ...medicationRows.slice(0, counts.medicationRows)];
+    const remainingRows = [...symptomRows.slice(counts.symptomRows), ...medicationRows.slice(counts.medicationRows)];
+    const title =
+      remainingRows.length > 0
+        ? `Over time (${formatCount(remainingRows.length, 'more row')}, continued on page 2)`
+        : 'Over time';
+    const otherSymptoms = buildBriefSymptomList(
+      context,
+      listSymptomsWithout(visibleSymptomRows),
+      counts.otherSymptomLines,
+    );
     return {
-      aboveCharts,
-      belowCharts,
-      chartHeight: bodyHeight - sumHeights([...aboveCharts, belowCharts], BLOCK_GAP),
-      hasOverflow: Boolean(briefList?.isTruncated) || questionCount < questions.length,
+      aboveTimeline: [
+        header,
+        buildColumns([
+          [taking, counts.taking],
+          [period, counts.period],
+        ]),
+        rows.length + remainingRows.length > 0 && buildHeading(title),
+      ],
+      figure: createTimelineFigure(context, rows, timeline.events),
+      belowTimeline: [
+        stackBlocks([otherSymptoms, ...summaries]),
+        buildColumns([
+          [tests, counts.tests],
+          [questions, counts.questions],
+        ]),
+      ],
+      remainingRows,
+      isSymptomListTruncated: Boolean(otherSymptoms?.isTruncated),
     };
   }
 
-  const allocation = allocateSpace(
-    { rowCount: listPrioritySymptoms(symptoms).length, briefLineCount: Infinity, questionCount: questions.length },
-    candidate => layOutText(candidate).chartHeight - charts.minHeight,
+  const isFitting = ({ aboveTimeline, figure, belowTimeline }: PageLayout, unitHeight: number): boolean =>
+    sumHeights([...aboveTimeline, ...belowTimeline], BLOCK_GAP) + figure.getHeight(unitHeight) <= bodyHeight;
+  const counts = allocateSpace(
+    {
+      taking: taking.items.length,
+      period: period.items.length,
+      tests: tests.items.length,
+      questions: questions.items.length,
+      symptomRows: symptomRows.length,
+      medicationRows: medicationRows.length,
+      otherSymptomLines: context.symptoms.length,
+    },
+    candidate => isFitting(layOutPage(candidate), MIN_UNIT_HEIGHT),
   );
-  const { aboveCharts, belowCharts, chartHeight, hasOverflow } = layOutText(allocation);
-  const body = [aboveCharts, charts.buildFigures(chartHeight), belowCharts];
+  const layout = layOutPage(counts);
+  let unitHeight = MAX_UNIT_HEIGHT;
+  while (unitHeight > MIN_UNIT_HEIGHT && !isFitting(layout, unitHeight)) unitHeight--;
+
+  const continuations = [
+    ...(Object.entries({ taking, questions, tests, period }) as [keyof Allocation, typeof taking][]).map(
+      ([key, list]) => ({
+        title: `${list.title}, continued`,
+        body: joinMarkup(splitList(list, counts[key]).remainingItems),
+      }),
+    ),
+    { title: 'Over time, continued', body: buildTimelineFigures(context, layout.remainingRows, timeline.events) },
+  ];
+  const body = [layout.aboveTimeline, layout.figure.buildMarkup(unitHeight), layout.belowTimeline];
   return {
     content: markup`<div class="first-page" style="min-height:${bodyHeight}px">${body}</div>${footer}`,
-    hasOverflow,
-    remainingSymptoms: symptoms.slice(allocation.rowCount),
-    remainingQuestions: questions.slice(allocation.questionCount),
-    visibleQuestionCount: allocation.questionCount,
+    continuations,
+    otherSymptomTable: buildSymptomTable(context, listSymptomsWithout(symptomRows)),
+    hasOverflow: layout.isSymptomListTruncated || continuations.some(continuation => continuation.body),
   };
 }

@@ -1,46 +1,73 @@
 import { SPECIALTIES, type SpecialtyProfile } from '../../care/visit/specialties';
 import type { DateFormatter } from '../../date/dateFormatter';
+import { isInRange } from '../../date/dateRange';
 import { getDayDifference } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
-import { defineMainCharts } from '../../insights/chartDefinitions';
+import { type JournalChange, listJournalChanges } from '../../insights/changes';
+import type { TimelineData } from '../../insights/types';
 import type { OrganFilter } from '../../logging/entry/organs';
 import { getPrintableArea, type PrintableArea } from '../paper';
 import type { SectionId } from '../sections';
-import type { ReportData, ReportOptions, StaticChartRenderer } from '../types';
+import type { ReportData, ReportOptions } from '../types';
+import { ROW_LABEL_WIDTH } from './styles';
+import { createPrintCanvas, type PrintCanvas } from './svg';
 
 const DAYS_PER_YEAR = 365;
 
-/** Everything that the parts of the template read. */
+/** Everything that the parts of the template read. `timeline` and `symptoms` hold only what is switched on. */
 export interface ReportContext extends ReportData, ReportOptions {
   page: PrintableArea;
   specialty: SpecialtyProfile;
-  mainCharts: ReturnType<typeof defineMainCharts>;
-  chartRenderer: StaticChartRenderer;
+  /** `timeline` within `chartRange`. */
+  chartedTimeline: TimelineData;
+  canvas: PrintCanvas;
+  changes: JournalChange[];
   dateFormatter: DateFormatter;
   isIncluded(sectionId: SectionId): boolean;
   /** Omits the year if the range identifies it. */
   formatCompactDate(date: LocalDate): string;
 }
 
+/** Several sections derive from the timeline, so what is switched off is removed here, once for all of them. */
+function selectIncludedData(timeline: TimelineData, isIncluded: ReportContext['isIncluded']): TimelineData {
+  return {
+    ...timeline,
+    ...(!isIncluded('symptoms') && { severitySeries: [] }),
+    ...(!isIncluded('fss') && { fssSeries: { points: [], previousPoint: null } }),
+    ...(!isIncluded('mmrc') && { mmrcPoints: [] }),
+    ...(!isIncluded('dose') && { doseTimeline: { dailyDoses: [], plannedDoses: [], runs: [] } }),
+    ...(!isIncluded('medications') && { medications: [] }),
+    ...(!isIncluded('events') && { events: [] }),
+  };
+}
+
 export function createReportContext(
   data: ReportData,
   options: ReportOptions,
-  chartRenderer: StaticChartRenderer,
   dateFormatter: DateFormatter,
 ): ReportContext {
   const { startDate, endDate } = options.range;
   const isWithinYear = getDayDifference(startDate, endDate) < DAYS_PER_YEAR;
+  const page = getPrintableArea(options.paperSize);
+  const isIncluded = (sectionId: SectionId): boolean => options.sectionIds.includes(sectionId);
+  const timeline = selectIncludedData(data.timeline, isIncluded);
+  const plannedDoses = timeline.doseTimeline.plannedDoses.filter(dose => isInRange(dose.localDate, data.chartRange));
   return {
     ...data,
     ...options,
-    page: getPrintableArea(options.paperSize),
+    page,
     specialty: SPECIALTIES[options.visit?.specialty ?? 'other'],
-    mainCharts: defineMainCharts(data.chartData, data.doseUnit),
-    chartRenderer,
+    symptoms: isIncluded('symptoms') ? data.symptoms : [],
+    timeline,
+    chartedTimeline: { ...timeline, range: data.chartRange, doseTimeline: { ...timeline.doseTimeline, plannedDoses } },
+    canvas: createPrintCanvas(data.chartRange, page.width - ROW_LABEL_WIDTH, dateFormatter),
+    changes: listJournalChanges(timeline),
     dateFormatter,
-    isIncluded: sectionId => options.sectionIds.includes(sectionId),
+    isIncluded,
     formatCompactDate: date =>
-      isWithinYear && date >= startDate ? dateFormatter.formatShortDate(date) : dateFormatter.formatMediumDate(date),
+      isWithinYear && isInRange(date, options.range)
+        ? dateFormatter.formatShortDate(date)
+        : dateFormatter.formatMediumDate(date),
   };
 }
 

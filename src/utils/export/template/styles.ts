@@ -3,19 +3,19 @@ import { PAGE_MARGIN_POINTS } from '../paper';
 import { type Markup, trustMarkup } from './markup';
 
 /** The lengths, in CSS pixels, that the style sheet and the layout of page 1 share. */
-export const BODY_FONT = { size: 12, lineHeight: 16 };
-export const SMALL_FONT = { size: 10.5, lineHeight: 14 };
+export const BODY_FONT = { size: 11.5, lineHeight: 15 };
+export const SMALL_FONT = { size: 10, lineHeight: 13 };
 export const BLOCK_GAP = 8;
 export const TITLE_HEIGHT = 28;
-export const CARD_HEIGHT = 80;
+export const HEADING_HEIGHT = 24;
+export const COLUMN_GAP = 20;
+export const ITEM_SPACING = 2;
+export const ROW_LABEL_WIDTH = 196;
+export const LATEST_FONT_SIZE = 14;
 export const CELL_GAP = 10;
-export const ROW_SPACING = 5;
-export const LIST_INDENT = 28;
-export const LEGEND_SWATCH_WIDTH = 28;
-export const MAX_LEGEND_ITEM_WIDTH = 345;
 
 const FONT_FAMILY = 'Arial, Helvetica, Roboto, sans-serif';
-const { text, textSecondary, primary, header, divider, outline } = LIGHT_PALETTE.colors;
+const { text, textSecondary, primary, divider, outline } = LIGHT_PALETTE.colors;
 
 function quoteCssString(value: string): string {
   return `"${value.replace(/["\\<\n\r\f]/g, character => `\\${character.charCodeAt(0).toString(16)} `)}"`;
@@ -44,8 +44,7 @@ body { width: ${width}px; font: ${BODY_FONT.size}px/${BODY_FONT.lineHeight}px ${
 small { display: block; font-size: ${SMALL_FONT.size}px; line-height: ${SMALL_FONT.lineHeight}px; color: ${textSecondary} }
 h2 { font-size: 15px; line-height: 20px; padding: 20px 0 76px; margin-bottom: -72px; break-inside: avoid }
 h3 { font-size: inherit }
-ol { padding-left: ${LIST_INDENT}px }
-li, figure, .unbroken { break-inside: avoid }
+figure, .unbroken { break-inside: avoid }
 .plan + .plan { margin-top: 12px }
 .table-note { padding-top: 4px }
 .multiline { white-space: pre-line }
@@ -57,34 +56,36 @@ li, figure, .unbroken { break-inside: avoid }
 .title h1 { font-size: 23px }
 .title b { font-size: 17px; color: ${primary} }
 
-.cards { display: flex; gap: ${BLOCK_GAP}px }
-.card { flex: 1; min-width: 0; padding: 6px 9px; border: 1px solid ${outline}; border-radius: 8px }
-.card.wide { flex: 1.3 }
-.card dl { display: flex; gap: 4px; padding-top: 2px }
-.card dl > div { flex: 1 1 auto; min-width: 0 }
-.card h3, .card dl small, .card b { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-.card b { display: block; font-size: 18px; line-height: 20px; font-weight: normal }
-.card dl > :last-child b { font-weight: bold; color: ${header} }
-.card dl small { font-size: 9.5px }
-.card b.long { font-size: 13px }
+.ruled { height: ${HEADING_HEIGHT - 3}px; margin-bottom: 3px; padding: 2px 0 0; font-size: 13px; line-height: 16px; border-bottom: 1px solid ${outline} }
+.columns { display: flex; gap: ${COLUMN_GAP}px }
+.columns > div { flex: 1; min-width: 0 }
+.item { display: flex; gap: ${CELL_GAP}px; padding-bottom: ${ITEM_SPACING}px; break-inside: avoid }
+.item p { min-width: 0 }
+.badge { display: inline-block; min-width: 14px; padding: 0 3px; border-radius: 7px; font-size: 10px; line-height: 14px; text-align: center; vertical-align: top; margin-top: 1px; color: white; background: ${text} }
 
 table { width: 100%; border-spacing: 0; table-layout: fixed }
-tr { display: flex; gap: ${CELL_GAP}px; padding: ${(ROW_SPACING - 1) / 2}px 0; border-bottom: 1px solid ${divider}; break-inside: avoid }
+tr { display: flex; flex-wrap: wrap; gap: 0 ${CELL_GAP}px; padding: 2px 0; border-bottom: 1px solid ${divider}; break-inside: avoid }
 thead tr { border-color: ${outline} }
 th, td { display: block; flex: 1; min-width: 0; text-align: left }
+td.row-note { flex-basis: 100% }
+.dose-periods { padding-top: 12px }
+.dose-periods th { align-self: flex-end; font-size: ${SMALL_FONT.size}px; line-height: ${SMALL_FONT.lineHeight}px }
+.dose-periods th:first-child { font-size: 12.5px; line-height: ${BODY_FONT.lineHeight}px }
 
-figure > svg { display: block }
-figcaption { display: flex; flex-wrap: wrap }
-.later-pages figcaption { padding: 2px 0 4px }
-.legend { max-width: ${MAX_LEGEND_ITEM_WIDTH}px; height: ${BODY_FONT.lineHeight}px; padding-right: 10px; font-size: ${SMALL_FONT.size}px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-.legend svg { width: 14px; height: 14px; margin: 1px 4px 0 0; vertical-align: top }
-.chart-note { line-height: inherit }
-figcaption h3 { padding-right: 12px }
-.value-grid span { display: inline-block; width: 20%; padding-right: ${CELL_GAP}px; font-size: ${SMALL_FONT.size}px; vertical-align: top }
-.value-grid { padding: 2px 0 ${BLOCK_GAP}px }
+table + figure, figure + figure > .timeline { padding-top: 12px }
+figcaption { padding-bottom: 4px }
+.timeline { display: flex }
+.timeline svg { flex: none }
+.row-labels { flex: 0 0 ${ROW_LABEL_WIDTH}px; min-width: 0 }
+.row-labels p { display: flex }
+.row-labels p > :first-child { flex: 1; min-width: 0 }
+.row-labels p small { flex: none; line-height: inherit }
+.latest, .latest-heading { flex: none; padding: 0 ${CELL_GAP / 2}px; text-align: right }
+.latest { font-size: ${LATEST_FONT_SIZE}px }
+.swatch { padding: 0 6px; font-size: ${SMALL_FONT.size}px; border: 0.5px solid ${outline} }
+.value-grid span { display: inline-block; width: 25%; padding-right: ${CELL_GAP}px; vertical-align: top }
 .photo-row { display: flex; gap: 16px; padding-bottom: ${BLOCK_GAP}px; break-inside: avoid }
 .photo-row figure { width: calc(50% - 8px) }
 .photo-row img { display: block; max-width: 100%; max-height: 360px; margin-bottom: 4px }
-.photo-row figcaption { display: block }
 `);
 }

@@ -1,10 +1,9 @@
-import { formatDecimal } from '../../text/format';
 import type { SymptomSummary } from '../types';
 import { type Block, buildParagraph } from './blocks';
+import type { Markup } from './markup';
 import type { ReportContext } from './reportContext';
-import { BODY_FONT, CELL_GAP, ROW_SPACING } from './styles';
-import { buildTable, NO_VALUE, type TableColumn } from './table';
-import { estimateLineCount } from './textMetrics';
+import { BODY_FONT } from './styles';
+import { buildTable, type TableColumn } from './table';
 
 /** Unicode isolates, which keep a right-to-left name from reordering the numbers beside it. */
 const [ISOLATE_START, ISOLATE_END] = ['\u2068', '\u2069'];
@@ -17,22 +16,15 @@ function defineColumns({ formatCompactDate }: ReportContext): TableColumn<Sympto
       header: 'Median',
       width: 84,
       isRightAligned: true,
-      getCell: row => (row.medianSeverity === null ? NO_VALUE : formatDecimal(row.medianSeverity)),
+      getCell: row => row.medianSeverity,
     },
     { header: 'Highest', width: 84, isRightAligned: true, getCell: row => row.highestSeverity },
     { header: 'Last logged', width: 110, isRightAligned: true, getCell: row => formatCompactDate(row.lastDate) },
   ];
 }
 
-export function buildSymptomTable(context: ReportContext, symptoms: readonly SymptomSummary[]): Block | null {
-  const columns = defineColumns(context);
-  const table = buildTable(columns, symptoms);
-  const nameWidth = columns.reduce(
-    (remainder, { width }) => remainder - (width ? width + CELL_GAP : 0),
-    context.page.width,
-  );
-  const lineCount = symptoms.reduce((total, { name }) => total + estimateLineCount(name, BODY_FONT.size, nameWidth), 1);
-  return table && { ...table, height: lineCount * BODY_FONT.lineHeight + (symptoms.length + 1) * ROW_SPACING };
+export function buildSymptomTable(context: ReportContext, symptoms: readonly SymptomSummary[]): Markup | null {
+  return buildTable(defineColumns(context), symptoms);
 }
 
 /** Names as many of `symptoms` as fit in `maxLineCount` lines. */
@@ -43,7 +35,7 @@ export function buildBriefSymptomList(
 ): (Block & { isTruncated: boolean }) | null {
   if (symptoms.length === 0) return null;
   const items: string[] = [];
-  const describeRemainder = (): string => `${symptoms.length - items.length} more after this page`;
+  const describeRemainder = (): string => `${symptoms.length - items.length} more, continued on page 2`;
   let block = buildParagraph('Other symptoms:', `${describeRemainder()}.`, page.width);
   for (const { name, presentDayCount, highestSeverity } of symptoms) {
     items.push(`${ISOLATE_START}${name}${ISOLATE_END}\u00A0${presentDayCount}\u00A0(${highestSeverity})`);

@@ -1,7 +1,9 @@
 import { type Content, type Markup, markup } from './markup';
 
-export const NO_VALUE = '–';
 export const DATE_COLUMN_WIDTH = 78;
+
+const NO_VALUE = '–';
+const MAX_UNBROKEN_ROW_COUNT = 14;
 
 export interface TableColumn<Row> {
   header: string;
@@ -15,14 +17,32 @@ function getCellStyle({ width, isRightAligned }: TableColumn<never>): string {
   return (width ? `flex:0 0 ${width}px;` : '') + (isRightAligned ? 'text-align:right' : '');
 }
 
-/** Returns null if there are no `rows`. */
-export function buildTable<Row>(columns: readonly TableColumn<Row>[], rows: readonly Row[]): Markup | null {
+/**
+ * Returns null if there are no `rows`. An empty cell has a dash, and a column of empty cells is left out. A note is a
+ * line of small print across its row.
+ */
+export function buildTable<Row>(
+  columns: readonly TableColumn<Row>[],
+  rows: readonly Row[],
+  getNote?: (row: Row) => string | false,
+): Markup | null {
   if (rows.length === 0) return null;
-  const styles = columns.map(getCellStyle);
-  const headers = columns.map(({ header }, index) => markup`<th style="${styles[index]}">${header}</th>`);
-  const bodyRows = rows.map(
-    row =>
-      markup`<tr>${columns.map(({ getCell }, index) => markup`<td style="${styles[index]}">${getCell(row)}</td>`)}</tr>`,
-  );
+  const filledColumns = columns
+    .map(column => ({ ...column, style: getCellStyle(column), cells: rows.map(row => markup`${column.getCell(row)}`) }))
+    .filter(({ cells }) => cells.some(cell => cell.html !== ''));
+  const headers = filledColumns.map(({ header, style }) => markup`<th style="${style}">${header}</th>`);
+  const bodyRows = rows.map((row, index) => {
+    const cells = filledColumns.map(
+      ({ style, cells }) => markup`<td style="${style}">${cells[index]?.html ? cells[index] : NO_VALUE}</td>`,
+    );
+    const note = getNote?.(row);
+    return markup`<tr>${cells}${note && markup`<td class="row-note"><small>${note}</small></td>`}</tr>`;
+  });
   return markup`<table><thead><tr>${headers}</tr></thead><tbody>${bodyRows}</tbody></table>`;
+}
+
+/** Keeps `content` on one page if it has few table, list and chart rows. Moving a long table to the next page would leave most of this one blank. */
+export function keepShortTogether(content: Markup): Markup {
+  const isShort = content.html.split(/<tr>|<div class="item">|<g /).length <= MAX_UNBROKEN_ROW_COUNT;
+  return isShort ? markup`<div class="unbroken">${content}</div>` : content;
 }

@@ -1,16 +1,15 @@
 import { countDays } from '../../date/dateRange';
 import type { DateRange, LocalDate } from '../../date/types';
 import { splitSegments } from '../../insights/points';
-import { capitalizeFirstLetter } from '../../text/format';
+import { capitalizeFirstLetter, formatCount } from '../../text/format';
 import type { TreatmentCourse } from '../../treatment/course/types';
-import { MAX_CARRY_OVER_DAYS } from '../../treatment/dose/carryOver';
 import { formatAmounts, formatEquivalent } from '../../treatment/dose/formatDose';
+import { isStopped } from '../../treatment/dose/regimen';
+import { toPrednisoneEquivalent } from '../../treatment/dose/steroidDrugs';
 import type { DoseRegimen, DoseRun } from '../../treatment/dose/types';
-import { describeSchedule } from '../../treatment/medication/describeSchedule';
-import type { MedicationPeriod } from '../../treatment/medication/types';
-import { type Content, joinMarkup, type Markup, markup } from './markup';
+import { joinMarkup, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
-import { buildTable, DATE_COLUMN_WIDTH, NO_VALUE, type TableColumn } from './table';
+import { buildTable, DATE_COLUMN_WIDTH, type TableColumn } from './table';
 
 function definePeriodColumns<Row extends { startDate: LocalDate }>(
   { dateFormatter: { formatMediumDate } }: ReportContext,
@@ -23,7 +22,13 @@ function definePeriodColumns<Row extends { startDate: LocalDate }>(
   ];
 }
 
-function defineRegimenColumns(context: ReportContext, doseHeader: string): TableColumn<DoseRegimen & DateRange>[] {
+/** The equivalent has a column only if it differs from the dose in one of `rows`. */
+function defineRegimenColumns(
+  context: ReportContext,
+  doseHeader: string,
+  rows: readonly DoseRegimen[],
+): TableColumn<DoseRegimen & DateRange>[] {
+  const hasConversion = rows.some(row => toPrednisoneEquivalent(row.drug, 1) !== 1);
   return [
     ...definePeriodColumns<DateRange>(context, row => row.endDate),
     { header: 'Days', width: 36, getCell: countDays },
@@ -32,67 +37,42 @@ function defineRegimenColumns(context: ReportContext, doseHeader: string): Table
     {
       header: 'Prednisone-equivalent',
       width: 136,
-      getCell: row => formatEquivalent(row, 'mg') ?? 'No conversion factor',
+      getCell: row => hasConversion && (formatEquivalent(row, 'mg') ?? 'No conversion factor'),
     },
   ];
 }
 
+function describeRun(run: DoseRun): string | false {
+  if (run.isUnconfirmed) return 'Unconfirmed';
+  if (run.isSingleDay) return isStopped(run) ? 'Skipped' : 'One-off dose';
+  if (isStopped(run)) return 'Stopped';
+  return run.carriedDayCount > 0 && `${formatCount(run.carriedDayCount, 'day')} carried over`;
+}
+
 export function buildSteroidHistory(context: ReportContext): Markup | null {
   const runs = context.doseRuns;
-  const columns = defineRegimenColumns(context, 'Daily dose');
-  if (!runs.some(run => run.isUnconfirmed)) return buildTable(columns, runs);
+  if (runs.every(isStopped)) return null;
   const table = buildTable<DoseRun>(
-    [...columns, { header: 'Note', width: 76, getCell: run => run.isUnconfirmed && 'Unconfirmed' }],
+    [...defineRegimenColumns(context, 'Daily dose', runs), { header: 'Note', getCell: describeRun }],
     runs,
   );
-  return markup`${table}<small class="table-note">Unconfirmed: more than ${MAX_CARRY_OVER_DAYS} days after the last record, so the dose taken is not known.</small>`;
+  const notes = [
+    runs.some(run => run.carriedDayCount > 0) &&
+      'Carried over: a day without a record, counted at the last recorded dose.',
+    runs.some(run => run.isUnconfirmed) && 'Unconfirmed: the dose taken is not known. The last recorded one is shown.',
+  ];
+  return markup`${table}<small class="table-note">${notes.filter(Boolean).join(' ')}</small>`;
 }
 
 export function buildTaperPlans(context: ReportContext): Markup | null {
-  const columns = defineRegimenColumns(context, 'Planned daily dose');
   const caveat = 'planned doses as entered by the patient, not a record of doses taken.';
   const plans = splitSegments(context.taperSteps, (previous, next) => previous.courseId !== next.courseId).map(
-    steps =>
-      markup`<div class="unbroken plan"><p><b>${steps[0].courseName}:</b> ${caveat}</p>${buildTable(columns, steps)}</div>`,
+    steps => {
+      const table = buildTable(defineRegimenColumns(context, 'Planned daily dose', steps), steps);
+      return markup`<div class="unbroken plan"><p><b>${steps[0].courseName}:</b> ${caveat}</p>${table}</div>`;
+    },
   );
   return joinMarkup(plans);
-}
-
-function buildFrequencyCell({ dateFormatter }: ReportContext, { frequency, schedule }: MedicationPeriod): Content {
-  return schedule ? describeSchedule(schedule, dateFormatter.formatTime) : frequency;
-}
-
-export function buildMedicationTable(context: ReportContext): Markup | null {
-  const rows = context.medications.flatMap(({ medication: { name, periods }, periodCounts }) =>
-    periods.flatMap(period =>
-      periodCounts.filter(counts => counts.periodId === period.id).map(counts => ({ name, ...period, ...counts })),
-    ),
-  );
-  const table = buildTable(
-    [
-      { header: 'Medication', getCell: row => row.name },
-      { header: 'Dose', width: 90, getCell: row => row.dose },
-      { header: 'Frequency', getCell: row => buildFrequencyCell(context, row) },
-      ...definePeriodColumns<(typeof rows)[number]>(context, row => row.endDate),
-      {
-        header: 'Taken',
-        width: 40,
-        isRightAligned: true,
-        getCell: row => row.takenCount + row.unscheduledCount || NO_VALUE,
-      },
-      {
-        header: 'Skipped',
-        width: 52,
-        isRightAligned: true,
-        getCell: row => row.skippedCount || NO_VALUE,
-      },
-    ],
-    rows,
-  );
-  return (
-    table &&
-    markup`${table}<small class="table-note">Taken and Skipped count only the intakes logged in this range.</small>`
-  );
 }
 
 export function buildCourseTable(context: ReportContext): Markup | null {

@@ -52,6 +52,7 @@ const TestResultsScreen = createLazyScreen(
 const TestMeasureScreen = createLazyScreen(
   async () => (await import('../../care/testResult/TestMeasureScreen')).TestMeasureScreen,
 );
+const ByDoseScreen = createLazyScreen(async () => (await import('../../insights/ByDoseScreen')).ByDoseScreen);
 const ExportScreen = createLazyScreen(async () => (await import('../../export/ExportScreen')).ExportScreen);
 const ReportPreviewScreen = createLazyScreen(
   async () => (await import('../../export/ReportPreviewScreen')).ReportPreviewScreen,
@@ -83,6 +84,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
           <Stack.Screen name="Steroid" getComponent={() => SteroidScreen} />
           <Stack.Screen name="DoseReview" getComponent={() => DoseReviewScreen} />
+          <Stack.Screen name="ByDose" component={ByDoseScreen} />
           <Stack.Screen name="Course" component={CourseScreen} />
           <Stack.Screen name="Treatments" getComponent={() => TreatmentsScreen} />
           <Stack.Screen name="Medication" getComponent={() => MedicationScreen} />

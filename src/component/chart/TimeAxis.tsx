@@ -1,0 +1,64 @@
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+import Svg, { Text } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+// victory-native wraps this component, but its only entry point bundles every chart of Victory.
+import { VictoryAxis } from 'victory-axis';
+
+import { getTimeAxisHeight, listLabelledTicks } from '../../utils/insights/drawing/backdrop';
+import type { Canvas } from '../../utils/insights/drawing/shapes';
+import type { TimeTick } from '../../utils/insights/timeTicks';
+import { FONT_FAMILIES } from '../../utils/tokens/metrics';
+
+const HIDDEN_STYLE = { stroke: 'none' };
+
+/** Replaces Victory's groups and its axis line, each of which would be a native view. */
+function Children({ children }: PropsWithChildren): ReactNode {
+  return children;
+}
+
+/** Victory supplies `x` and `text`. */
+function TickLabel({ x, text, fontSize }: { x?: number; text?: string; fontSize: number }): ReactNode {
+  const fill = useTheme().colors.textSecondary;
+  return (
+    <Text
+      x={x}
+      y={fontSize * 1.1}
+      textAnchor="middle"
+      fill={fill}
+      fontFamily={FONT_FAMILIES.regular}
+      fontSize={fontSize}
+    >
+      {text}
+    </Text>
+  );
+}
+
+interface TimeAxisProps {
+  canvas: Canvas;
+  ticks: readonly TimeTick[];
+}
+
+export const TimeAxis = memo(function TimeAxis({ canvas, ticks }: TimeAxisProps): ReactNode {
+  const { width, fontSize, time } = canvas;
+  const height = getTimeAxisHeight(fontSize);
+  const labelledTicks = listLabelledTicks(ticks, canvas);
+  // Given no tick values, Victory would generate numeric ones.
+  if (labelledTicks.length === 0) return null;
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      <VictoryAxis
+        standalone={false}
+        width={width}
+        height={height}
+        padding={{ left: time.left, right: width - time.right }}
+        domain={[time.firstDay - 0.5, time.lastDay + 0.5]}
+        tickValues={labelledTicks.map(tick => tick.position)}
+        tickFormat={labelledTicks.map(tick => tick.label)}
+        groupComponent={<Children />}
+        axisComponent={<Children />}
+        tickLabelComponent={<TickLabel fontSize={fontSize} />}
+        style={{ grid: HIDDEN_STYLE, ticks: HIDDEN_STYLE }}
+      />
+    </Svg>
+  );
+});
