@@ -123,7 +123,7 @@ export function SearchField({ label, value, onChange }: Pick<TextBoxProps, 'labe
   return (
     <TextBox
       label={label}
-      placeholder={label}
+      placeholder={useTheme().isLargeText ? 'Search' : label}
       value={value}
       onChange={onChange}
       autoCorrect={false}

@@ -15,17 +15,17 @@ interface FilterButtonProps {
 
 /** A chip that is narrow enough for four to share a line of a 320 dp screen, and grows to fill it. */
 export function FilterButton({ name, valueLabel, onPress }: FilterButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const colorStyle = valueLabel
     ? { borderColor: colors.primary, backgroundColor: colors.primary }
     : { borderColor: colors.outline, backgroundColor: colors.surface };
   return (
     <Touchable
       aria-label={valueLabel ? `${name}: ${valueLabel}` : name}
-      style={[styles.button, colorStyle]}
+      style={[styles.button, valueLabel ? isLargeText && styles.halfWidth : !isLargeText && styles.narrow, colorStyle]}
       onPress={onPress}
     >
-      <Text variant="control" color={valueLabel ? 'onPrimary' : 'text'} align="center">
+      <Text variant="control" color={valueLabel ? 'onPrimary' : 'text'} align="center" numberOfLines={1}>
         {valueLabel ?? name}
       </Text>
     </Touchable>
@@ -43,4 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
   },
+  narrow: { maxWidth: 116 },
+  // A value is cut short, since four lines of large buttons would leave the list no room.
+  halfWidth: { flexBasis: '40%' },
 });

@@ -26,6 +26,9 @@ import { HighlightedText, SearchTermsContext } from './HighlightedText';
 
 const NOTE_PREVIEW_LENGTH = 160;
 
+/** A line break here would part a name from its number, as in `Cough 4`. */
+const SPACE_BEFORE_VALUE = / (?=\d+(?: ·|$))/g;
+
 const ICONS: Record<RowDescription['icon'], LucideIcon> = {
   'day-log': ListChecks,
   entry: NotebookPen,
@@ -88,7 +91,7 @@ export function RecordRow({ description, isExpanded, isNested, onPress, onDelete
       {hasSeverity ? <SeverityBadge severity={severity} /> : !isLargeText && <IconBadge glyph={ICONS[icon]} />}
       <View style={styles.lines}>
         <Text variant="label">{renderText(title)}</Text>
-        {details ? <Text variant="secondary">{renderText(details)}</Text> : null}
+        {details ? <Text variant="secondary">{renderText(details.replace(SPACE_BEFORE_VALUE, '\u00a0'))}</Text> : null}
         {noteText ? (
           // An excerpt is short, and a line limit could cut off its match.
           <Text variant="secondary" color="text" numberOfLines={excerpt ? undefined : 2}>

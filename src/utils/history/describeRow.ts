@@ -19,16 +19,16 @@ function describeIntakes(items: readonly HistoryItem[], context: DescriptionCont
   };
 }
 
-export function describeRow({ type, items, cursor }: ListRow, context: DescriptionContext): RowDescription {
+export function describeRow({ type, items, cursor, isNested }: ListRow, context: DescriptionContext): RowDescription {
   const [item] = items;
-  const formatItemDate = (): string => context.dateFormatter.formatRelativeDate(getItemDate(item), context.today);
+  const formatItemDate = (): string => context.dateFormatter.formatDate(getItemDate(item), context.today);
   switch (type) {
     case 'item': {
       const description = describeHistoryItem(item, context);
-      const hasHeading = cursor.id !== UPCOMING_CURSOR.id;
-      return hasHeading
-        ? description
-        : { ...description, details: joinDetails([formatItemDate(), description.details]) };
+      if (cursor.id === UPCOMING_CURSOR.id) description.details = joinDetails([formatItemDate(), description.details]);
+      // The entries of a day log all have the time at which it was saved.
+      if (isNested && item.kind === 'entry') description.timeText = undefined;
+      return description;
     }
     case 'intakes':
       return describeIntakes(items, context);
