@@ -8,7 +8,7 @@ import { createTestContext } from '../createTestContext';
 import { listStoredEntries, renderWithEntries } from '../entrySteps';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 
-test('a custom symptom that affects breathing asks for mMRC, and a repeated trigger name adds one trigger', async () => {
+test('EntryForm asks for mMRC for a custom symptom that affects breathing, and adds a repeated trigger name once', async () => {
   const context = await renderApp();
   await pressButton('Log symptom');
   await pressButton('All symptoms');
@@ -36,7 +36,7 @@ test('a custom symptom that affects breathing asks for mMRC, and a repeated trig
   ]);
 });
 
-test('renaming and hiding keep past entries, and a name in use is refused', async () => {
+test('CustomListsScreen keeps past entries of a renamed or hidden item, and refuses a name in use', async () => {
   const context = createTestContext();
   const symptom = { ...createCustomItem('Hicups'), isRespiratory: false };
   const trigger = createCustomItem('Polen');

@@ -130,7 +130,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
   });
 }
 
-test.describe(() => {
+test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
   test('History asks to delete a row that a finger swipes, and not a summary row', async ({ page }) => {

@@ -18,6 +18,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import type { RowDescription } from '../../utils/history/describeHistoryItem';
+import { bindNumbers } from '../../utils/text/bindNumbers';
 import { createExcerpt } from '../../utils/text/textMatches';
 import { Touchable } from '../form/Touchable';
 import { IconBadge, SeverityBadge } from '../layout/Badge';
@@ -25,9 +26,6 @@ import { Text } from '../theme/Text';
 import { HighlightedText, SearchTermsContext } from './HighlightedText';
 
 const NOTE_PREVIEW_LENGTH = 160;
-
-/** A line break here would part a name from its number, as in `Cough 4`. */
-const SPACE_BEFORE_VALUE = / (?=\d+(?: ·|$))/g;
 
 const ICONS: Record<RowDescription['icon'], LucideIcon> = {
   'day-log': ListChecks,
@@ -91,7 +89,7 @@ export function RecordRow({ description, isExpanded, isNested, onPress, onDelete
       {hasSeverity ? <SeverityBadge severity={severity} /> : !isLargeText && <IconBadge glyph={ICONS[icon]} />}
       <View style={styles.lines}>
         <Text variant="label">{renderText(title)}</Text>
-        {details ? <Text variant="secondary">{renderText(details.replace(SPACE_BEFORE_VALUE, '\u00a0'))}</Text> : null}
+        {details ? <Text variant="secondary">{renderText(bindNumbers(details))}</Text> : null}
         {noteText ? (
           // An excerpt is short, and a line limit could cut off its match.
           <Text variant="secondary" color="text" numberOfLines={excerpt ? undefined : 2}>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -12,11 +12,11 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessible name. */
-export function Icon({ glyph: Glyph, color = 'textSecondary', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ glyph: Glyph, color = 'textSecondary', size = 22 }: IconProps): ReactNode {
   const { colors, fontScale } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size * Math.min(fontScale, 1.3)} />
     </View>
   );
-}
+});

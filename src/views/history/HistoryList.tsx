@@ -20,10 +20,12 @@ export interface HistoryListProps {
   onEndReached(): void;
 }
 
+/** FlashList otherwise fills the first screen two rows per commit. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 150;
 const CONTENT_STYLE = { paddingBottom: 32 };
 
 const getRowKey = (row: ListRow | null): string => row?.key ?? 'padding';
-const getRowType = (row: ListRow | null): string => row?.items[0].kind ?? 'padding';
 
 export const HistoryList = memo(function HistoryList({
   pages,
@@ -79,7 +81,8 @@ export const HistoryList = memo(function HistoryList({
       ref={listRef}
       data={useAnchorableData(rows)}
       keyExtractor={getRowKey}
-      getItemType={getRowType}
+      overrideProps={OVERRIDE_PROPS}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       renderScrollComponent={swipe.renderScrollView}
       initialScrollIndex={start?.index}

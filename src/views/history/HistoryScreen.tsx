@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
 import { SearchField } from '../../component/form/TextField';
@@ -10,6 +10,7 @@ import { FixedScreen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
 import { useIsMotionReduced } from '../../component/theme/useIsMotionReduced';
 import type { HistoryPosition } from '../../utils/history/types';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import type { TabParams } from '../routes/routeParams';
 import { CalendarDialog } from './CalendarDialog';
@@ -26,6 +27,7 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const today = useToday();
   const { listing, updateFilter, ...state } = useHistoryState(route.params, today);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [{ isLargeText }, isKeyboardVisible] = [useTheme(), useIsKeyboardVisible()];
 
   // A view without layout loses its scroll offset, and FlashList would measure each row as 0. So the list is unmounted
   // whenever a navigator hides the screen, which a stack without animation does, and returns at its last position.
@@ -50,7 +52,8 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
     >
       <Controls>
         <SearchField label="Search notes and names" value={state.searchText} onChange={state.setSearchText} />
-        <HistoryFilterBar filter={listing.filter} onChange={updateFilter} />
+        {/* Large filter buttons and the keyboard together would leave the results no room. */}
+        {!(isLargeText && isKeyboardVisible) && <HistoryFilterBar filter={listing.filter} onChange={updateFilter} />}
       </Controls>
       <Fill onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
         {isListMounted && (

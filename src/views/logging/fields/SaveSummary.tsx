@@ -1,22 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Text } from '../../../component/theme/Text';
 import { bindNumbers } from '../../../utils/text/bindNumbers';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 
 const MAX_HEIGHT_FRACTION = 0.2;
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** Lists prefilled values beside Save. It is capped, and absent while typing, so that it never displaces the fields. */
 export function SaveSummary({ summary }: { summary: string }): ReactNode {

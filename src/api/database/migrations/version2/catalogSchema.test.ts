@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { createExportBytes, restoreBytes } from '../../../../../test/backup/archiveFiles';
 import { buildEntry, storeEntries } from '../../../../../test/builders';
 import { createTestContext } from '../../../../../test/createTestContext';
+import { importContent } from '../../../../../test/importOperations';
+import { NEWEST_PAGE } from '../../../../utils/history/types';
+import { loadHistoryPage } from '../../../history/loadHistoryPage';
 import { symptomRepository } from '../../../logging/catalog/symptomRepository';
 import { listDrafts } from '../../../logging/entry/draftRepository';
 import { handleWatchMessages } from '../../../watch/handleWatchMessages';
@@ -15,7 +18,7 @@ const CUSTOM_ID = '01930000-0000-7000-8000-000000000001';
 const TIME = { instant: Date.parse('2026-10-01T12:00Z'), utcOffsetMinutes: 0, localDate: '2026-10-01' };
 
 /** Returns a schema 1 journal with one entry and one draft of a hidden custom symptom. */
-async function createSchema1Context(name: string, updatedAt = 5) {
+async function createSchema1Context(name: string, updatedAt = 5, entryId: string = randomUUID()) {
   const context = createTestContext();
   const connection = await context.sqlDatabase.openJournal();
   const executor = createExecutor(connection, context.clock);
@@ -24,7 +27,8 @@ async function createSchema1Context(name: string, updatedAt = 5) {
   const rowsByTable = {
     symptom: { id: CUSTOM_ID, updated_at: updatedAt, name, name_key: name.toLowerCase(), is_custom: 1, is_hidden: 1 },
     symptom_entry: {
-      id: randomUUID(),
+      id: entryId,
+      notes: 'Después de comer',
       updated_at: 1,
       created_at: 1,
       occurred_at: TIME.instant,
@@ -73,6 +77,19 @@ test('handleWatchMessages stores a tap that was queued with the former id under 
   const context = await createSchema1Context('Nausea');
   await tapWatch(context);
   expect(await countEntriesByName(context)).toEqual({ Nausea: 2 });
+});
+
+test('import of a longer version of the file that created a custom "Nausea" adds only its new row, and search finds both', async () => {
+  // The id that schema 1's import gave the file's first row.
+  const context = await createSchema1Context('Nausea', 0, '20261001-1200-870c-ac91-a0bd6e900000');
+  await importContent(
+    context,
+    'Date,Time,Symptom,Severity,Notes\n2026-10-01,12:00,Nausea,3,Después de comer\n2026-10-02,12:00,Nausea,8,DESPUÉS',
+  );
+  expect(await countEntriesByName(context)).toEqual({ Nausea: 2 });
+  expect((await loadHistoryPage(context.database, { searchText: 'despues nausea' }, NEWEST_PAGE)).items).toHaveLength(
+    2,
+  );
 });
 
 test('restore joins watch taps with the former id, from before and after it, to the built-in', async () => {
