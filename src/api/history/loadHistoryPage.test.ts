@@ -71,9 +71,9 @@ test('History without a filter folds plans, a day log and a day’s intakes into
   expect(
     await listLines(await createHistoryJournal(), {}, ['upcoming', 'day-log-2027-01-06', 'intakes-2027-01-06']),
   ).toEqual([
-    'Coming up | Thursday 21 January: Pulmonology visit · 1 more',
-    '  Pulmonology visit | Thursday 21 January',
-    '  Winter taper | Monday 1 March · Course ends',
+    'Coming up | 21 January: Pulmonology visit · 1 more',
+    '  Pulmonology visit | 21 January',
+    '  Winter taper | 1 March · Course ends',
     '# Today',
     'Rash | Skin · papules · Cold air',
     '# Yesterday',
@@ -105,7 +105,7 @@ test('History without a filter folds plans, a day log and a day’s intakes into
     '# Tuesday 1 January 2019',
     'Flare | 1 Jan 2019',
     '# 2019',
-    'Procedure or scan: Biopsy | 2019',
+    'Procedure: Biopsy | 2019',
   ]);
 });
 

@@ -31,7 +31,9 @@ test.each([
   ['fss', ['FSS check-in']],
   ['rheum clinic mri', ['Rheumatology visit']],
   ['SpO2', ['Oxygen saturation']],
-  ['scan biopsy ebus', ['Procedure or scan: Biopsy']],
+  ['procedure biopsy ebus', ['Procedure: Biopsy']],
+  ['scan', []],
+  ['flare', ['Flare']],
   ["' OR 1=1 --", []],
   [[...'abcdefghijklmnopqrstuvwxyz가나다라마바사아자차카타파하0123456789'].join(' '), []],
 ])('loadHistoryPage with the search "%s" lists %j, each with a visible match', async (searchText, expectedTitles) => {

@@ -1,4 +1,4 @@
-import { EVENT_KIND_LABELS } from '../../utils/care/event/describeEvent';
+import { EVENT_KIND_LABELS, getEventName } from '../../utils/care/event/describeEvent';
 import { getVisitTitle, SPECIALTIES } from '../../utils/care/visit/specialties';
 import { FIXED_TITLES, INTAKE_STATUS_LABELS } from '../../utils/history/describeHistoryItem';
 import { ACTIVITY_LEVEL_NAMES } from '../../utils/logging/dayLog/types';
@@ -92,7 +92,17 @@ const SEARCH_FIELDS: Record<RecordKind, readonly SearchField[]> = {
     matchText(`concat_ws(' ', clinician, notes, questions)`),
   ],
   'test-result': [matchName('measure_id', 'test_measure')],
-  event: [matchLabel(EVENT_KIND_LABELS, keys => `record.kind IN ${keys}`), matchText(`concat_ws(' ', title, note)`)],
+  event: [
+    // Before a title, an event's name has a shorter label for its kind, or none.
+    ...['', ' '].map(title =>
+      matchLabel(
+        EVENT_KIND_LABELS,
+        keys => `(record.kind IN ${keys} AND title ${title ? '<>' : '='} '')`,
+        (_label, kind) => getEventName({ kind, title }),
+      ),
+    ),
+    matchText(`concat_ws(' ', title, note)`),
+  ],
 };
 
 /** Returns the condition under which the `record` of `kind` has each term of one of `alternatives` in some field. */
