@@ -24,7 +24,7 @@ const SAMPLES_PER_NAME = 20;
 /** The SQL expression for the name's hash in the `id` of an imported record. */
 export const NAME_HASH_EXPRESSION = `substr(stored.id, ${NAME_HASH_OFFSET + 1}, ${NAME_HASH_LENGTH})`;
 
-/** Compares a sample of each name's stored entries, within the dates of `entries`, with the file's at the same times. */
+/** Compares a sample of each name's stored entries, on the dates of `entries`, with the file's at the same times. */
 async function compareFormerNames(
   executor: SqlExecutor,
   entries: EntryIndex,
@@ -51,6 +51,7 @@ async function compareFormerNames(
   let day: { sourceDate: string; entriesByRating: Map<string, IndexedEntry[]> } | undefined;
   await mapInSlices(rows, task, ({ id, severity }) => {
     const { sourceDate, timeNumber, nameHash } = parseImportId(id);
+    if (entries.countEntries(sourceDate) === 0) return;
     if (day?.sourceDate !== sourceDate) {
       day = {
         sourceDate,

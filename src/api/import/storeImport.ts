@@ -108,11 +108,11 @@ async function createEntryWriter(
   }: PlannedEntry): SymptomEntry {
     const match = matchesByHash.get(fileSymptom.nameHash) as ResolvedMatch;
     return {
-      ...createEmptyDetails(),
       id,
       time,
       symptomId: match.symptomId,
       severity,
+      ...createEmptyDetails(),
       sleepQuality,
       organIds: organIds.length > 0 ? organIds : match.organIds,
       triggerIds: triggerNames.map(resolveTriggerId),
@@ -152,8 +152,8 @@ export async function storeImport(
     await saveMapping(transaction, toStoredMapping(table.headers, proposedMapping, mapping), now);
     await processInBatches(plan.doses, createSubtask(task, 0.1, 0.15), async batch => {
       const doses = batch.map(({ id, localDate, drug, doseMg, isContinuationUnknown }) => ({
-        ...DOSE_DEFAULTS,
         id,
+        ...DOSE_DEFAULTS,
         time: resolveRecordTime(localDate, DOSE_TIME, clock),
         drug,
         doseMg,

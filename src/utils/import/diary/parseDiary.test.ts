@@ -129,6 +129,15 @@ describe('a column of names and a column of values', () => {
     ]);
   });
 
+  test('parseDiary asks about symptom names beside two unknown columns of numbers, and then reads the first', async () => {
+    const text = 'Date,Symptom,How bad,Duration\n2026-10-01,Rash,4,2';
+    expect((await previewContent(text)).questions).toEqual(['What is in the column “Symptom”?']);
+    expect(await previewContent(text, { mapping: initial => resolveAmbiguousColumns(initial, true) })).toMatchObject({
+      entries: ['2026-10-01 12:00 Rash 4'],
+      ignoredColumns: ['Duration'],
+    });
+  });
+
   test('parseDiary takes only the category Symptom from a file that has it', async () => {
     expect(
       await previewContent('Date,Type,Name,Value\n2026-10-01,Symptom,Tinnitus,5\n2026-10-01,Factor,Fatigue,2'),

@@ -10,7 +10,8 @@ const MAX_TEXT_COLUMN_COUNT = 6;
 
 type RowSamples = readonly (readonly string[])[];
 
-export interface NameValueLayout extends NameValueColumns {
+export interface NameValueLayout {
+  columns: NameValueColumns;
   categoryIndex: number | undefined;
   /** False if the values could as well be the ratings of the symptom that their header names. */
   isCertain: boolean;
@@ -43,14 +44,6 @@ function isGroupingOf(column: ColumnProfile, nameColumn: ColumnProfile, rows: Ro
   );
 }
 
-function findValueColumn(columns: readonly ColumnProfile[]): ColumnProfile | undefined {
-  const numericColumns = columns.filter(({ content }) => content === 'rating' || content === 'number');
-  const candidates = numericColumns.filter(({ subject }) => subject === 'unknown');
-  const ratingCandidates = candidates.filter(({ content }) => content === 'rating');
-  // A second column of ratings makes it a table with a column per symptom.
-  return ratingCandidates.length > 1 ? undefined : (ratingCandidates[0] ?? candidates[0]);
-}
-
 /** Finds, among `columns` without another role, those of a table that has one row per name and value. */
 export function findNameValueColumns(
   columns: readonly ColumnProfile[],
@@ -59,7 +52,9 @@ export function findNameValueColumns(
 ): NameValueLayout | null {
   const symptomColumn = findNamedColumn(columns, HEADER_NAMES.symptom);
   const severityColumn = findNamedColumn(columns, HEADER_NAMES.severity);
-  const valueColumn = severityColumn ?? findValueColumn(columns);
+  const unknownColumns = columns.filter(({ subject }) => subject === 'unknown');
+  const ratingColumns = unknownColumns.filter(({ content }) => content === 'rating');
+  const valueColumn = severityColumn ?? ratingColumns[0] ?? unknownColumns.find(({ content }) => content === 'number');
   const hasColumnPerSymptom = columns.some(
     column => column !== valueColumn && column.subject === 'symptom' && column.content === 'rating',
   );
@@ -89,14 +84,15 @@ export function findNameValueColumns(
     groupingColumns.find(({ name }) => CATEGORY_HEADER_PATTERN.test(name)) ??
     groupingColumns.find(column => isGroupingOf(column, nameColumn, rows));
   // The plural often heads free text.
-  const mayBeFreeText = nameColumn.name === 'symptoms' && !hasSymptomNames(nameColumn);
-  const isOnlyValueColumn = columns.every(
-    column => column === severityColumn || column.subject !== 'unknown' || column.content !== 'rating',
-  );
+  const hasEvidentNames =
+    evidentNameColumn !== undefined && (nameColumn.name !== 'symptoms' || hasSymptomNames(nameColumn));
+  const otherRatingIndexes = ratingColumns.filter(column => column !== valueColumn).map(({ index }) => index);
+  if (otherRatingIndexes.length > 0 && !hasEvidentNames && !(symptomColumn && severityColumn)) return null;
   return {
-    nameIndex: nameColumn.index,
-    valueIndex: valueColumn.index,
+    columns: { nameIndex: nameColumn.index, valueIndex: valueColumn.index, otherRatingIndexes },
     categoryIndex: categoryColumn?.index,
-    isCertain: Boolean(severityColumn ? symptomColumn || isOnlyValueColumn : evidentNameColumn && !mayBeFreeText),
+    isCertain: Boolean(
+      otherRatingIndexes.length > 0 ? symptomColumn && severityColumn : hasEvidentNames || severityColumn,
+    ),
   };
 }

@@ -109,7 +109,7 @@ export async function proposeMapping(
   const otherColumns = columns.filter(({ index }) => !roles.has(index));
   const nameValue = layout === 'spreadsheet' ? findNameValueColumns(otherColumns, rowSamples, findSymptom) : null;
   if (nameValue?.isCertain) {
-    roles.set(nameValue.nameIndex, 'symptom').set(nameValue.valueIndex, 'severity');
+    roles.set(nameValue.columns.nameIndex, 'symptom').set(nameValue.columns.valueIndex, 'severity');
     if (nameValue.categoryIndex !== undefined) roles.set(nameValue.categoryIndex, 'category');
   }
   const hasRowPerEntry = [...roles.values()].includes('symptom');
@@ -120,10 +120,7 @@ export async function proposeMapping(
     layout,
     columnRoles,
     scale: getSharedScale(headers, columnRoles) ?? IMPORT_LAYOUTS[layout].scale,
-    ambiguousColumns:
-      nameValue && !nameValue.isCertain
-        ? { nameIndex: nameValue.nameIndex, valueIndex: nameValue.valueIndex, hasNames: null }
-        : null,
+    ambiguousColumns: nameValue && !nameValue.isCertain ? { ...nameValue.columns, hasNames: null } : null,
     dateOrder: null,
     blankDoseMeaning: null,
     steroidDrugs: new Map(),
@@ -136,6 +133,7 @@ export function resolveAmbiguousColumns(mapping: ImportMapping, hasNames: boolea
   const { ambiguousColumns, columnRoles } = mapping;
   if (!ambiguousColumns) return mapping;
   const roles = assignColumnRole(columnRoles, ambiguousColumns.nameIndex, hasNames ? 'symptom' : 'notes');
+  for (const index of ambiguousColumns.otherRatingIndexes) roles[index] = hasNames ? 'ignored' : 'rating';
   return {
     ...mapping,
     ambiguousColumns: { ...ambiguousColumns, hasNames },

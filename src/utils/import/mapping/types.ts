@@ -14,6 +14,8 @@ export const NO_STEROID = 'none';
 export interface NameValueColumns {
   nameIndex: number;
   valueIndex: number;
+  /** Further columns of small numbers, which are symptoms only if that of `valueIndex` is one. */
+  otherRatingIndexes: number[];
 }
 
 /** How a table is read. Firn proposes it, and the user corrects it and answers what the file cannot tell. */

@@ -87,7 +87,7 @@ export class ImportPlanner {
       }
       const nameHash = this.hashDrug(dose.drug);
       const id = toImportId(dose.sourceDate, 0, nameHash, allocateOccurrence(0, nameHash));
-      summary.doseCount = this.plan.doses.push({ ...dose, id });
+      summary.doseCount = this.plan.doses.push({ id, ...dose });
       summary.range = extendRange(summary.range, dose.localDate);
     }
   }

@@ -6,7 +6,7 @@ import { toTimeNumber } from './matchOccurrences';
 import type { FileSymptom, ImportAnalysis, ImportPlan } from './types';
 
 /** Counts each entry, organ and trigger as 1, and notes by their length. */
-const MAX_BATCH_WEIGHT = 1000;
+const MAX_BATCH_WEIGHT = 500;
 const NOTE_CHARACTERS_PER_WEIGHT = 500;
 
 export interface PlannedEntry {

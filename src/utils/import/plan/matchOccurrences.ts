@@ -41,7 +41,7 @@ function getSlotKey({ nameIndex, timeNumber }: Occurrence): number {
 }
 
 /** A row's note is stored on only one of its entries, so notes are compared by time and not by name. */
-export function getNotesKey({ notesHash, timeNumber }: Occurrence): number {
+export function getNotesKey({ notesHash, timeNumber }: Pick<Occurrence, 'notesHash' | 'timeNumber'>): number {
   return notesHash * 10_000 + timeNumber;
 }
 
@@ -82,7 +82,7 @@ export function matchOccurrences(
       stored.notesHash === record.notesHash ||
       (stored.notesHash === 0 &&
         (timesWithChanges.has(stored.timeNumber) ||
-          storedNotesKeys.has(getNotesKey({ ...record, timeNumber: stored.timeNumber }))));
+          storedNotesKeys.has(getNotesKey({ notesHash: record.notesHash, timeNumber: stored.timeNumber }))));
     return stored.value === record.value && isNoteEqual ? 'existing' : 'different';
   }
 

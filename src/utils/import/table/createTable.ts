@@ -32,10 +32,11 @@ export async function createTable(
   const forEachRow: ImportTable['forEachRow'] = async (passTask, visitRow) => {
     const { isExpired, yieldSlice } = createTimeSlicer(passTask);
     let rowIndex = 0;
-    for (const { rows, fraction } of readChunks()) {
-      for (const row of rows) {
-        if (rowIndex++ <= header.rowIndex || !row.cells.some(cell => cell && cell.trim())) continue;
-        const pendingVisit = visitRow(row);
+    for (const { cellRows, lineNumbers, fraction } of readChunks()) {
+      for (let index = 0; index < cellRows.length; index++) {
+        const cells = cellRows[index] ?? [];
+        if (rowIndex++ <= header.rowIndex || !cells.some(cell => cell && cell.trim())) continue;
+        const pendingVisit = visitRow({ lineNumber: lineNumbers[index] ?? 0, cells });
         if (pendingVisit) await pendingVisit;
         if (isExpired()) await yieldSlice(fraction);
       }

@@ -5,7 +5,7 @@ import { hasDateFormat } from '../date/parseDateCell';
 import { ImportRefusedError, MAX_IMPORT_ROW_LENGTH } from '../importLimits';
 import { createTable } from './createTable';
 import { locateHeader, SEARCHED_ROW_COUNT } from './locateHeader';
-import type { ImportRow, ImportTable, RowChunk } from './types';
+import type { ImportTable, RowChunk } from './types';
 
 const CHUNK_CHARACTER_COUNT = 16 * 1024;
 
@@ -24,45 +24,63 @@ function containsRow(cell: string, delimiter: string): boolean {
   );
 }
 
-/** Unifies line breaks, and turns `a, "b, c"` into `a,"b, c"`: papaparse reads a quotation mark after a space as text. */
+/**
+ * Turns a lone CR into LF, and `a, "b, c"` into `a,"b, c"`, since papaparse reads a quotation mark after a space as
+ * text. A chunk with neither is not copied.
+ */
 function normalizeChunk(chunk: string, delimiter: string): string {
-  const text = chunk.replace(/\r\n?/g, '\n');
+  const text = chunk.replace(/\r(?!\n)/g, '\n');
   if (!text.includes(`${delimiter} "`)) return text;
   // The last quoted cell can continue in the next chunk.
   const quotedCell = `(^|${delimiter}) *("[^"]*(?:""[^"]*)*(?:"(?= *(?:${delimiter}|$))|(?![^])))`;
   return text.replace(new RegExp(quotedCell, 'gm'), '$1$2');
 }
 
-/** Parses `text` piece by piece, without ever copying it whole. */
+function countLines(cells: readonly string[]): number {
+  return cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 1);
+}
+
+/** Returns the offset in `chunk` at which its last `lineCount` lines start. */
+function findLastLines(chunk: string, lineCount: number): number {
+  let offset = chunk.length;
+  for (let remainingCount = lineCount; remainingCount > 0; remainingCount--) {
+    const searchOffset = offset - (chunk.startsWith('\r\n', offset - 1) ? 2 : 1);
+    if (searchOffset < 0) return 0;
+    const lineFeedOffset = chunk.lastIndexOf('\n', searchOffset);
+    offset = lineFeedOffset + 1 + chunk.slice(lineFeedOffset + 1, searchOffset + 1).lastIndexOf('\r');
+  }
+  return offset + 1;
+}
+
+/** Parses `text` piece by piece, without ever copying it whole. The last cell of a row can end with a CR. */
 function* readCsvChunks(text: string, delimiter: string): Generator<RowChunk> {
   let lineNumber = 1;
-  let unfinishedRow = '';
-  for (let offset = 0; offset < text.length;) {
-    let endOffset = offset + Math.max(CHUNK_CHARACTER_COUNT, unfinishedRow.length >> 2);
+  let [offset, endOffset] = [0, 0];
+  while (endOffset < text.length) {
+    // An unfinished row is parsed again with the next chunk, which therefore grows with it.
+    endOffset += Math.max(CHUNK_CHARACTER_COUNT, (endOffset - offset) >> 1);
     if (text[endOffset] === '\n') endOffset += 1;
     const isLastChunk = endOffset >= text.length;
-    const chunk = normalizeChunk(unfinishedRow + text.slice(offset, endOffset) + (isLastChunk ? '\n' : ''), delimiter);
-    const { data, errors } = Papa.parse<string[]>(chunk, { delimiter, newline: '\n' });
-    if (!isLastChunk) {
-      const lineCount = (data.pop() ?? []).join('').split('\n').length;
-      unfinishedRow = chunk.split('\n').slice(-lineCount).join('\n');
-    }
+    const chunk = text.slice(offset, endOffset) + (isLastChunk ? '\n' : '');
+    const { data, errors } = Papa.parse<string[]>(normalizeChunk(chunk, delimiter), { delimiter, newline: '\n' });
+    offset += isLastChunk ? chunk.length : findLastLines(chunk, countLines(data.pop() ?? []));
     const hasQuotes = chunk.includes('"');
     const malformedIndex = errors[0]?.row;
-    const rows = data.map((cells, index): ImportRow => {
-      const row = { lineNumber, cells };
-      const lineCount = hasQuotes ? cells.join('').split('\n').length : 1;
+    // papaparse's closures keep `data` until a full collection, so it is emptied.
+    const cellRows = data.splice(0);
+    const lineNumbers = cellRows.map((cells, index) => {
+      const lineCount = hasQuotes ? countLines(cells) : 1;
       if (index === malformedIndex || (lineCount > 1 && cells.some(cell => containsRow(cell, delimiter)))) {
         throw new ImportRefusedError(`Line ${lineNumber} has ${QUOTE_ERROR_TEXT}`);
       }
+      if (lineCount > 1) cellRows[index] = cells.map(cell => cell.replaceAll('\r', ''));
       lineNumber += lineCount;
-      return row;
+      return lineNumber - lineCount;
     });
-    if (unfinishedRow.length > MAX_IMPORT_ROW_LENGTH) {
+    if (endOffset - offset > MAX_IMPORT_ROW_LENGTH) {
       throw new ImportRefusedError(`Line ${lineNumber} is too long, or has ${QUOTE_ERROR_TEXT}`);
     }
-    offset = endOffset;
-    yield { rows, fraction: Math.min(1, offset / text.length) };
+    yield { cellRows, lineNumbers, fraction: Math.min(1, offset / text.length) };
   }
 }
 

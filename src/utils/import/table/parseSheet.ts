@@ -25,18 +25,21 @@ function formatCell(cell: Row[number]): string {
   return String(typeof cell === 'number' ? Number(cell.toPrecision(SIGNIFICANT_DIGIT_COUNT)) : (cell ?? ''));
 }
 
+function formatRow(cells: Row): string[] {
+  return cells.map(formatCell);
+}
+
 function* readSheetChunks(data: SheetData): Generator<RowChunk> {
   for (let offset = 0; offset < data.length; offset += CHUNK_ROW_COUNT) {
-    const rows = data
-      .slice(offset, offset + CHUNK_ROW_COUNT)
-      .map((cells, index) => ({ lineNumber: offset + index + 1, cells: cells.map(formatCell) }));
-    yield { rows, fraction: (offset + rows.length) / data.length };
+    const cellRows = data.slice(offset, offset + CHUNK_ROW_COUNT).map(formatRow);
+    const lineNumbers = cellRows.map((_cells, index) => offset + index + 1);
+    yield { cellRows, lineNumbers, fraction: (offset + cellRows.length) / data.length };
   }
 }
 
 /** Returns a sheet's cells as the text of an equal CSV file. Throws ImportRefusedError if it holds no table. */
 export async function parseSheet(data: SheetData, task: TaskOptions): Promise<ImportTable> {
-  const grid = data.slice(0, SEARCHED_ROW_COUNT).map(cells => cells.map(formatCell));
+  const grid = data.slice(0, SEARCHED_ROW_COUNT).map(formatRow);
   const { rowIndex } = locateHeader([grid]);
   return createTable(() => readSheetChunks(data), { rowIndex, cells: grid[rowIndex] ?? [] }, task);
 }

@@ -7,7 +7,8 @@ export interface ImportRow {
 }
 
 export interface RowChunk {
-  rows: ImportRow[];
+  cellRows: string[][];
+  lineNumbers: number[];
   /** The fraction of the source that precedes the chunk's end. */
   fraction: number;
 }
