@@ -51,8 +51,8 @@ test('a walk through every screen with distinctive health values sends only inst
   const routeSpy = jest.spyOn(analyticsScreens, 'getAnalyticsScreen');
   await loadSampleJournal(context, { entryCount: 500 });
   await renderApp({ context });
-  for (const { role, name, text, csvText } of Object.values(NAVIGATION_PATHS).flat()) {
-    if (csvText) context.documentPicker.enqueueDocument('diary.csv', csvText);
+  for (const { role, name, text, file } of Object.values(NAVIGATION_PATHS).flat()) {
+    if (file) context.documentPicker.enqueueDocument(file.name, file.bytes);
     await (text ? enterText(name, text) : pressControl(role, name));
   }
 

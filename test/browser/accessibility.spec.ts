@@ -11,14 +11,14 @@ const DISPLAYS = [
   { name: 'a tablet, dark', viewport: { width: 1024, height: 768 }, colorScheme: 'dark', textScale: 1 },
 ] as const;
 
-async function performStep(page, { role, name, text, csvText }) {
+async function performStep(page, { role, name, text, file }) {
   const uncoveredElements = page.locator('[role=dialog] *, body:not(:has([role=dialog])) *');
   const control = page.getByRole(role, { name }).and(uncoveredElements).first();
-  if (csvText)
+  if (file)
     await chooseFiles(page, () => control.click(), {
-      name: 'diary.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(csvText),
+      name: file.name,
+      mimeType: 'application/octet-stream',
+      buffer: file.bytes,
     });
   else await (text ? control.fill(text) : control.click());
 }

@@ -122,8 +122,8 @@ export class AppDriver {
     await this.waitUntilIdle();
   }
 
-  performStep({ role, name, text, csvText }: NavigationStep): Promise<void> {
-    if (csvText) this.phone.documents.selection = { name: 'diary.csv', bytes: Buffer.from(csvText) };
+  performStep({ role, name, text, file }: NavigationStep): Promise<void> {
+    if (file) this.phone.documents.selection = file;
     return text ? this.enterText(name, text) : this.pressControl(role, name);
   }
 }

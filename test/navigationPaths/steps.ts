@@ -4,8 +4,8 @@ export interface NavigationStep {
   name: RegExp;
   /** Typed into a textbox. */
   text?: string;
-  /** The content of the file chosen in the picker that the step opens. */
-  csvText?: string;
+  /** The file chosen in the picker that the step opens. */
+  file?: { name: string; bytes: Buffer };
   view?: string;
 }
 
