@@ -10,7 +10,7 @@ const WORKBOOK = createWorkbook({
   Key: [['0', 'none']],
 });
 
-const chooseFile = (name, content, view?) => ({
+const chooseFile = (name: string, content: string | Uint8Array, view?: string) => ({
   ...press('Choose a file', view),
   file: { name, bytes: Buffer.from(content) },
 });

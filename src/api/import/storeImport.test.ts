@@ -7,7 +7,8 @@ import { deleteEntry } from '../logging/entry/deleteEntry';
 import { upsertEntry } from '../logging/entry/entryRepository';
 import { getLatestImport, undoLatestImport } from './importLog';
 
-const undoImport = ({ database }) => database.runTransaction(transaction => undoLatestImport(transaction, 1));
+const undoImport = ({ database, clock }) =>
+  database.runTransaction(transaction => undoLatestImport(transaction, clock.getNow()));
 const listCustomSymptoms = ({ database }) =>
   database.queryRows('SELECT name FROM symptom WHERE is_custom ORDER BY name');
 const editEntry = ({ database, clock }, entry) =>

@@ -36,6 +36,16 @@ function normalizeChunk(chunk: string, delimiter: string): string {
   return text.replace(new RegExp(quotedCell, 'gm'), '$1$2');
 }
 
+/** It empties both of papaparse's arrays of rows, which its closures would keep until a full garbage collection. */
+function parseChunk(chunk: string, delimiter: string): { cellRows: string[][]; malformedIndex: number | undefined } {
+  const { data, errors } = Papa.parse<string[]>(normalizeChunk(chunk, delimiter), {
+    delimiter,
+    newline: '\n',
+    complete: results => results.data.splice(0),
+  });
+  return { cellRows: data.splice(0), malformedIndex: errors[0]?.row };
+}
+
 function countLines(cells: readonly string[]): number {
   return cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 1);
 }
@@ -62,12 +72,9 @@ function* readCsvChunks(text: string, delimiter: string): Generator<RowChunk> {
     if (text[endOffset] === '\n') endOffset += 1;
     const isLastChunk = endOffset >= text.length;
     const chunk = text.slice(offset, endOffset) + (isLastChunk ? '\n' : '');
-    const { data, errors } = Papa.parse<string[]>(normalizeChunk(chunk, delimiter), { delimiter, newline: '\n' });
-    offset += isLastChunk ? chunk.length : findLastLines(chunk, countLines(data.pop() ?? []));
+    const { cellRows, malformedIndex } = parseChunk(chunk, delimiter);
+    offset += isLastChunk ? chunk.length : findLastLines(chunk, countLines(cellRows.pop() ?? []));
     const hasQuotes = chunk.includes('"');
-    const malformedIndex = errors[0]?.row;
-    // papaparse's closures keep `data` until a full collection, so it is emptied.
-    const cellRows = data.splice(0);
     const lineNumbers = cellRows.map((cells, index) => {
       const lineCount = hasQuotes ? countLines(cells) : 1;
       if (index === malformedIndex || (lineCount > 1 && cells.some(cell => containsRow(cell, delimiter)))) {
