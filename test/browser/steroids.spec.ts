@@ -128,14 +128,14 @@ test('Today, Insights, the PDF and the CSV agree on a six-month taper that is re
     expect(pdfPages.join(' ')).toContain(TOTAL_TEXT);
     expect(pdfPages.join(' ')).toContain(
       [
-        '7 Jan 2027 20 Jan 2027 14 Prednisone 40 mg 40 mg',
-        '21 Jan 2027 10 Feb 2027 21 Prednisone 30 mg 30 mg',
-        '11 Feb 2027 24 Feb 2027 14 Prednisone 20 mg 20 mg',
-        '25 Feb 2027 10 Mar 2027 14 Prednisone 10 mg 10 mg',
-        '11 Mar 2027 21 Apr 2027 42 Prednisone 10 and 5 mg on alternate days 10 and 5 mg',
-        '22 Apr 2027 19 May 2027 28 Prednisone 5 mg 5 mg',
-        '20 May 2027 16 Jun 2027 28 Prednisone 2.5 mg 2.5 mg',
-        '17 Jun 2027 7 Jul 2027 21 Prednisone 0 mg 0 mg',
+        '7 Jan 2027 20 Jan 2027 14 Prednisone 40 mg –',
+        '21 Jan 2027 10 Feb 2027 21 Prednisone 30 mg –',
+        '11 Feb 2027 24 Feb 2027 14 Prednisone 20 mg –',
+        '25 Feb 2027 10 Mar 2027 14 Prednisone 10 mg –',
+        '11 Mar 2027 21 Apr 2027 42 Prednisone 10 and 5 mg on alternate days –',
+        '22 Apr 2027 19 May 2027 28 Prednisone 5 mg –',
+        '20 May 2027 16 Jun 2027 28 Prednisone 2.5 mg –',
+        '17 Jun 2027 7 Jul 2027 21 Prednisone 0 mg Stopped',
       ].join(' '),
     );
 

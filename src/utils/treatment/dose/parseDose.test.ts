@@ -8,7 +8,7 @@ test.each([
   ['0', 0],
   ['200MG', 200],
   ['0.375', 0.375],
-])('%j is %d mg', (text, expected) => {
+])('parseDose(%j) is %d mg', (text, expected) => {
   expect(parseDose(text)).toEqual({ value: expected });
 });
 
@@ -22,6 +22,6 @@ test.each([
   ['5 mcg', 'plain number'],
   ['10/5', 'plain number'],
   ['0.0001', 'decimal places'],
-])('%j is rejected with its cause', (text, expectedCause) => {
+])('parseDose rejects %j with its cause', (text, expectedCause) => {
   expect(parseDose(text)).toEqual({ error: expect.stringContaining(expectedCause) });
 });
