@@ -67,7 +67,7 @@ export function MonthCalendar({ month, days, onSelect }: MonthCalendarProps): Re
   const weekdays = [...WEEKDAY_OPTIONS.slice(firstIsoWeekday - 1), ...WEEKDAY_OPTIONS.slice(0, firstIsoWeekday - 1)];
   const weekHeight = 12 + 40 * Math.min(Math.max(useTheme().fontScale, 1), MAX_FONT_SCALE);
   return (
-    <View style={styles.grid}>
+    <View role="group" aria-label="Days of the month" style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weekdays.map(({ label }) => (
           <Text key={label} variant="tab" color="textSecondary" align="center" style={styles.column}>

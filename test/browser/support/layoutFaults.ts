@@ -13,7 +13,7 @@ export function listLayoutFaults(page: Page): Promise<string[]> {
     )) {
       const { width, height } = control.getBoundingClientRect();
       // Seven days share the width of a phone.
-      const minWidth = control.closest('[aria-label="Last seven days"]') ? 40 : 48;
+      const minWidth = control.closest('[aria-label="Last seven days"], [aria-label="Days of the month"]') ? 40 : 48;
       if (isShown(control) && (Math.round(width) < minWidth || Math.round(height) < 48))
         faults.push(`${control.ariaLabel} is ${width} × ${height}`);
     }
