@@ -14,6 +14,6 @@ test.each([
   [[40], [6, null, 'dexamethasone'], null],
   [[10], [10, null, 'dexamethasone'], '10 mg prednisone to 10 mg dexamethasone?'],
   [[6, null, 'deflazacort'], [60, null, 'deflazacort'], '6 mg to 60 mg?'],
-])('a change from %j to %j asks %j', (previous, next, expected) => {
+])('getLargeChangeQuestion from %j to %j is %j', (previous, next, expected) => {
   expect(getLargeChangeQuestion(buildRegimen(...previous), buildRegimen(...next))).toBe(expected);
 });
