@@ -13,6 +13,7 @@ import { getJournalRange } from '../database/getJournalRange';
 import { RECORD_TABLES } from '../database/tableRegistry';
 import { listLoggedDays, listSleepPoints } from '../insights/dailySeries';
 import type { JournalContext } from '../JournalContext';
+import { loadSteroidSummary } from '../treatment/dose/loadSteroidSummary';
 import { listNonEmptyTables } from './csv/csvQueries';
 import { listRangePhotos } from './photoSelection';
 import { listSymptomSummaries } from './report/entrySummaries';
@@ -49,6 +50,9 @@ export async function loadExportOverview(
   const events = await listEvents(database, range);
   const eventNoteCount = events.filter(event => event.note).length;
   const doseRow = await database.queryRow('SELECT 1 FROM steroid_dose WHERE local_date <= ? LIMIT 1', [range.endDate]);
+  // A record from before the range can confirm days within it.
+  const steroid = await loadSteroidSummary(database, range.endDate);
+  const hasConfirmedDose = steroid !== null && steroid.lastConfirmedDate >= range.startDate;
   const isFuture =
     range.startDate > resolveRangePreset('all', getToday(clock), await getJournalRange(database)).endDate;
   const hasRecords = (sectionId: SectionId): boolean =>
@@ -59,10 +63,10 @@ export async function loadExportOverview(
     byDose: doseRow !== null || hasRecords('medications'),
     ability: tables.includes('day_log'),
     eventNotes: eventNoteCount > 0,
-    symptoms: true,
-    fss: true,
-    mmrc: true,
-    dose: true,
+    symptoms: hasRecords('symptoms'),
+    fss: hasRecords('fss'),
+    mmrc: tables.includes('symptom_entry'),
+    dose: doseRow !== null || tables.includes('taper_step'),
     questions: visit !== null && listQuestions(visit.questions).length > 0,
     organs: tables.includes('symptom_entry'),
     timeline: tables.includes('symptom_entry'),
@@ -79,7 +83,7 @@ export async function loadExportOverview(
   };
   return {
     // A visit prints only its questions, and a range in the future holds only plans.
-    hasReportData: availability.questions || (!isFuture && tables.some(table => table !== 'visit')),
+    hasReportData: availability.questions || hasConfirmedDose || (!isFuture && tables.some(table => table !== 'visit')),
     hasCsvData: tables.length > 0,
     loggedDayCount: (await listLoggedDays(database, range)).length,
     symptoms: await listSymptomSummaries(database, range, visit?.specialty),

@@ -23,7 +23,7 @@ const PLAN_QUESTION_COLUMNS = ['acknowledged_step_key', 'acknowledged_plan_versi
 /** `name_key` derives from the name, `sort_index` is the row order, and a lookup's `updated_at` only serves restore. */
 const OPTIONAL_COLUMNS = [...PLAN_QUESTION_COLUMNS, 'name_key', 'sort_index', 'updated_at'];
 
-test('every table is exported, or is listed as holding no records', async () => {
+test('CSV_DEFINITIONS has a file for every table that holds records', async () => {
   const { database } = createTestContext();
   const tables = await database.queryRows(
     `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`,
@@ -32,7 +32,7 @@ test('every table is exported, or is listed as holding no records', async () => 
   expect([...exportedTables, ...UNEXPORTED_TABLES].sort()).toEqual(tables.map(({ name }) => name).sort());
 });
 
-test('every column of an exported table is read by its file', async () => {
+test('CSV_DEFINITIONS reads every column of each exported table', async () => {
   const { database } = createTestContext();
   for (const { table, columns } of CSV_DEFINITIONS) {
     const usedNames = Object.values(columns).flatMap(column => (column.expression ?? column).match(/\w+/g));

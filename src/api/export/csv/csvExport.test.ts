@@ -23,7 +23,7 @@ async function exportEntries(entries, range = JUNE) {
 
 const getColumn = (rows, header) => rows.map(row => row[header]);
 
-test('an empty range gives every file with a byte-order mark and its header row', async () => {
+test('streamCsvFiles for an empty range gives every file a byte-order mark and its header row', async () => {
   const context = createTestContext();
   const textByFileName = await exportCsvText(context, JUNE);
   for (const { fileName, columns } of CSV_DEFINITIONS) {
@@ -32,7 +32,7 @@ test('an empty range gives every file with a byte-order mark and its header row'
   expect(await listNonEmptyTables(context.database, JUNE)).toEqual([]);
 });
 
-test('an entry has its offset time, and names beside ids', async () => {
+test('streamCsvFiles gives an entry its offset time, and names beside ids', async () => {
   const entry = buildEntry('2026-06-10T08:05-03:30', {
     symptomId: 'cough',
     severity: 0,
@@ -72,7 +72,7 @@ test('an entry has its offset time, and names beside ids', async () => {
   ]);
 });
 
-test('the range includes both end days by local date, and lookups hold only what it refers to', async () => {
+test('streamCsvFiles includes both end days by local date, and only the lookups that they refer to', async () => {
   const files = await exportEntries([
     buildEntry('2026-05-31T23:59-08:00', { symptomId: 'rash', organIds: ['skin'], triggerIds: ['sun'] }),
     buildEntry('2026-06-01T00:00+13:00', { triggerIds: ['heat'] }),
@@ -88,25 +88,25 @@ test('the range includes both end days by local date, and lookups hold only what
   expect(getColumn(files['triggers.csv'], 'name')).toEqual(['Heat']);
 });
 
-test('a note with a comma, a quote, line breaks, an umlaut and an emoji is one unchanged cell', async () => {
+test('streamCsvFiles writes a note with a comma, a quote, line breaks and an emoji as one unchanged cell', async () => {
   const notes = 'Löfgren, "again"\nsecond line\r\nthird 😮‍💨 ';
   const files = await exportEntries([buildEntry('2026-06-10', { notes })]);
   expect(getColumn(files['symptom_entries.csv'], 'notes')).toEqual([notes]);
 });
 
-test('text that a spreadsheet would evaluate gets a leading apostrophe', async () => {
+test('streamCsvFiles puts an apostrophe before text that a spreadsheet would evaluate', async () => {
   const formulas = ['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', '\r=1', '=A1\nsecond line', '＝1'];
   const files = await exportEntries(formulas.map(notes => buildEntry('2026-06-10', { notes })));
   expect(getColumn(files['symptom_entries.csv'], 'notes')).toEqual(formulas.map(formula => `'${formula}`));
 });
 
-test('a watch entry without an organ is exported with empty organ cells', async () => {
+test('streamCsvFiles gives a watch entry without an organ empty organ cells', async () => {
   const files = await exportEntries([buildEntry('2026-06-10', { organIds: [], source: 'watch' })]);
   expect(files['symptom_entries.csv']).toMatchObject([{ source: 'watch', organIds: '', organNames: '', mmrc: '' }]);
   expect(files['organs.csv']).toEqual([]);
 });
 
-test('edge cases 2 and 12: medications and courses that overlap the range keep their calendar dates', async () => {
+test('streamCsvFiles keeps the calendar dates of medications and courses that overlap the range', async () => {
   const context = createTestContext();
   context.clock.setTimeZone('America/Los_Angeles');
   await storeMedications(context, [
@@ -124,7 +124,7 @@ test('edge cases 2 and 12: medications and courses that overlap the range keep t
   expect(await listNonEmptyTables(context.database, JUNE)).toEqual(['treatment_course', 'medication_period']);
 });
 
-test('doses and check-ins come only from the range', async () => {
+test('streamCsvFiles omits doses and check-ins outside the range', async () => {
   const context = createTestContext();
   await storeRecords(context, doseRepository, [
     buildDose('2026-05-31', 20),
@@ -138,13 +138,16 @@ test('doses and check-ins come only from the range', async () => {
   expect(files['fss_check_ins.csv']).toMatchObject([{ items: '4;4;4;4;4;4;4;4;4', total: '36', mean: '4.00' }]);
 });
 
-test.each([CSV_PAGE_SIZE, 2 * CSV_PAGE_SIZE + 1])('%i entries at one instant are each exported once', async count => {
-  const entries = Array.from({ length: count }, () => buildEntry('2026-06-10'));
-  const files = await exportEntries(entries);
-  expect(getColumn(files['symptom_entries.csv'], 'id')).toEqual(getColumn(entries, 'id').sort());
-});
+test.each([CSV_PAGE_SIZE, 2 * CSV_PAGE_SIZE + 1])(
+  'streamCsvFiles writes %i entries of one instant once each',
+  async count => {
+    const entries = Array.from({ length: count }, () => buildEntry('2026-06-10'));
+    const files = await exportEntries(entries);
+    expect(getColumn(files['symptom_entries.csv'], 'id')).toEqual(getColumn(entries, 'id').sort());
+  },
+);
 
-test('each page of a dated table seeks to its key and needs no sort', async () => {
+test('forEachCsvPage seeks to the key of a dated table and needs no sort', async () => {
   const { database } = createTestContext();
   const queryRows = jest.fn(database.queryRows);
   await exportCsvText({ database: { ...database, queryRows } }, JUNE);
@@ -168,7 +171,7 @@ describe('on the sample journal', () => {
     await loadSampleJournal(context, { entryCount: 2000 });
   });
 
-  test('the zip and the directory hold the same files, and progress only increases', async () => {
+  test('writeCsvZip writes the same files as writeCsvFiles, with increasing progress', async () => {
     const fractions = [];
     await writeCsvZip(context, range, zipPath, { onProgress: fraction => fractions.push(fraction) });
     expect(await readCsvZip(fs.readFileSync(zipPath))).toEqual(await exportCsvFiles(context, range));
@@ -182,7 +185,7 @@ describe('on the sample journal', () => {
     }
   });
 
-  test('without a range, each file has every row of its table', async () => {
+  test('writeCsvFiles without a range writes every row of each table', async () => {
     const files = await exportCsvFiles(context, null);
     for (const { fileName, table } of CSV_DEFINITIONS) {
       const { rowCount } = await context.database.queryRow(`SELECT count(*) AS rowCount FROM ${table}`);
@@ -190,7 +193,7 @@ describe('on the sample journal', () => {
     }
   });
 
-  test.each([0, 0.7, 0.85])('cancelling after progress %d rejects with AbortError', async cancelFraction => {
+  test.each([0, 0.7, 0.85])('writeCsvZip cancelled after progress %d rejects with AbortError', async cancelFraction => {
     const controller = new AbortController();
     const onProgress = fraction => fraction > cancelFraction && controller.abort();
     await expect(writeCsvZip(context, range, zipPath, { signal: controller.signal, onProgress })).rejects.toMatchObject(
