@@ -25,7 +25,7 @@ export interface ExportOverview {
   hasCsvData: boolean;
   loggedDayCount: number;
   symptoms: SymptomSummary[];
-  /** The sections that would print something. The rows of the timeline are always offered. */
+  /** The sections that would print something. */
   availableSectionIds: SectionId[];
   appendixSizes: AppendixSizes;
   diagnosisLine: string;
