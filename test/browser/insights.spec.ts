@@ -23,6 +23,7 @@ test('the Insights cursor follows a tap and a horizontal drag, a vertical drag s
   await page.getByRole('tab', { name: 'Insights' }).click();
   const lungCells = page.getByTestId('lungs-cells');
   await expect(lungCells).toBeVisible();
+  await expect(lungCells.locator('svg')).toHaveCount(0);
   await expectAccessible(page);
 
   const plot = page.getByRole('img', { name: 'Chart: mMRC' });

@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, type SvgProps, Text } from 'react-native-svg';
+import { Path, Text, TSpan } from 'react-native-svg';
 
 import type { Drawing } from '../../utils/insights/drawing/shapes';
 import { FONT_FAMILIES } from '../../utils/tokens/metrics';
+import { DrawingSurface, type DrawingSurfaceProps } from './DrawingSurface';
 
-export function DrawingView({ drawing, ...svgProps }: SvgProps & { drawing: Drawing; width: number }): ReactNode {
+interface DrawingViewProps extends Omit<DrawingSurfaceProps, 'height'> {
+  drawing: Drawing;
+  /** Defaults to the height of `drawing`. */
+  height?: '100%';
+}
+
+/** All texts are spans of one `Text`, because each `Text` is two native views. */
+export function DrawingView({ drawing, ...svgProps }: DrawingViewProps): ReactNode {
   return (
-    <Svg height={drawing.height} {...svgProps}>
+    <DrawingSurface height={drawing.height} {...svgProps}>
       {drawing.paths.map(({ id, ...path }) => path.d !== '' && <Path key={id} testID={id} {...path} />)}
-      {drawing.texts.map(({ text, isBold, ...attributes }, index) => (
-        <Text key={index} fontFamily={FONT_FAMILIES[isBold ? 'bold' : 'regular']} {...attributes}>
-          {text}
-        </Text>
-      ))}
-    </Svg>
+{drawing.texts.length > 0 && <Text fontFamily={FONT_FAMILIES.regular}>
+{drawing.texts.map(({ text, isBold, ...attributes }, index) => (
+<TSpan key={index} {...(isBold && { fontFamily: FONT_FAMILIES.bold })} {...attributes}>{text}</TSpan>
+))}
+</Text>}
+    </DrawingSurface>
   );
 }

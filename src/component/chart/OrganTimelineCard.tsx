@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { isInRange } from '../../utils/date/dateRange';
@@ -22,7 +21,6 @@ import { WrappingRow } from '../layout/Flex';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { Text } from '../theme/Text';
 import { DrawingView } from './DrawingView';
-import { createTapGesture } from './gestures';
 import { TimeAxis } from './TimeAxis';
 import { useCanvas } from './useCanvas';
 
@@ -48,6 +46,9 @@ const OrganButton = styled(Touchable)`
   column-gap: 8px;
 `;
 
+// `locationX` is relative to the touched view, which therefore must be the strip and none of its shapes.
+const STYLES = StyleSheet.create({ strip: { pointerEvents: 'box-only' } });
+
 const LegendSwatch = styled(Text)`
   padding: 1px 10px;
   border: 0.5px solid ${({ theme }) => theme.colors.outline};
@@ -61,11 +62,14 @@ function OrganRow({
 }: Omit<OrganTimelineCardProps, 'timeline'> & { row: TimelineRow; canvas: Canvas }): ReactNode {
   const name = ORGAN_FILTER_NAMES[organ];
   const summary = `Highest ${Math.max(...cells.map(cell => cell.severity))}`;
-  const tapGesture = createTapGesture(x => {
-    const date = fromDayNumber(canvas.time.getDayNumber(x));
+
+  function openCell({ nativeEvent }: GestureResponderEvent): void {
+    const date = fromDayNumber(canvas.time.getDayNumber(nativeEvent.locationX));
     const cell = cells.find(({ period }) => isInRange(date, period));
     if (cell) onPressCell(organ, cell);
-  });
+  }
+
+  // A plain responder mounts far faster than a gesture detector, and a scroll cancels it likewise.
   return (
     <>
       <OrganButton aria-label={`${name}, ${summary}`} onPress={() => onPressOrgan(organ)}>
@@ -74,11 +78,9 @@ function OrganRow({
         </Text>
         <Text variant="secondary">{summary}</Text>
       </OrganButton>
-      <GestureDetector gesture={tapGesture} touchAction="pan-y">
-        <View aria-hidden collapsable={false} testID={`${organ}-cells`}>
+<View aria-hidden testID={`${organ}-cells`} style={STYLES.strip} onStartShouldSetResponder={() => true} onResponderRelease={openCell}>
           <DrawingView width={canvas.width} drawing={drawOrganStrip(cells, canvas, STRIP_HEIGHT)} />
         </View>
-      </GestureDetector>
     </>
   );
 }

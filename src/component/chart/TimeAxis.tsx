@@ -1,6 +1,5 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import Svg, { Text } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { Text, TSpan } from 'react-native-svg';
 // victory-native wraps this component, but its only entry point bundles every chart of Victory.
 import { VictoryAxis } from 'victory-axis';
 
@@ -8,6 +7,7 @@ import { getTimeAxisHeight, listLabelledTicks } from '../../utils/insights/drawi
 import type { Canvas } from '../../utils/insights/drawing/shapes';
 import type { TimeTick } from '../../utils/insights/timeTicks';
 import { FONT_FAMILIES } from '../../utils/tokens/metrics';
+import { DrawingSurface } from './DrawingSurface';
 
 const HIDDEN_STYLE = { stroke: 'none' };
 
@@ -17,20 +17,8 @@ function Children({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Victory supplies `x` and `text`. */
-function TickLabel({ x, text, fontSize }: { x?: number; text?: string; fontSize: number }): ReactNode {
-  const fill = useTheme().colors.textSecondary;
-  return (
-    <Text
-      x={x}
-      y={fontSize * 1.1}
-      textAnchor="middle"
-      fill={fill}
-      fontFamily={FONT_FAMILIES.regular}
-      fontSize={fontSize}
-    >
-      {text}
-    </Text>
-  );
+function TickLabel({ x, text }: { x?: number; text?: string }): ReactNode {
+  return <TSpan x={x}>{text}</TSpan>;
 }
 
 interface TimeAxisProps {
@@ -45,7 +33,8 @@ export const TimeAxis = memo(function TimeAxis({ canvas, ticks }: TimeAxisProps)
   // Given no tick values, Victory would generate numeric ones.
   if (labelledTicks.length === 0) return null;
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <DrawingSurface aria-hidden width={width} height={height}>
+<Text y={fontSize * 1.1} textAnchor="middle" fill={canvas.palette.colors.textSecondary} fontFamily={FONT_FAMILIES.regular} fontSize={fontSize}>
       <VictoryAxis
         standalone={false}
         width={width}
@@ -56,9 +45,9 @@ export const TimeAxis = memo(function TimeAxis({ canvas, ticks }: TimeAxisProps)
         tickFormat={labelledTicks.map(tick => tick.label)}
         groupComponent={<Children />}
         axisComponent={<Children />}
-        tickLabelComponent={<TickLabel fontSize={fontSize} />}
+        tickLabelComponent={<TickLabel />}
         style={{ grid: HIDDEN_STYLE, ticks: HIDDEN_STYLE }}
       />
-    </Svg>
+</Text></DrawingSurface>
   );
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { HealthEvent } from '../../utils/care/event/types';
 import type { DateRange } from '../../utils/date/types';
@@ -15,7 +15,7 @@ import { Text } from '../theme/Text';
 import { ChartRow } from './ChartRow';
 import { useCursorDay, useMoveCursor } from './DayCursorProvider';
 import { DrawingView } from './DrawingView';
-import { createHorizontalDragGesture, createTapGesture } from './gestures';
+import { createCursorGesture } from './createCursorGesture';
 import { TimeAxis } from './TimeAxis';
 import { useCanvas } from './useCanvas';
 
@@ -57,7 +57,7 @@ export const Timeline = memo(function Timeline({ range, charts, events }: Timeli
 
   const moveCursorTo = (x: number): void =>
     moveCursor(snapToStop(charts, time.getDayNumber(x), SNAP_DISTANCE / time.dayWidth));
-  const gesture = Gesture.Race(createHorizontalDragGesture(moveCursorTo), createTapGesture(moveCursorTo));
+  const gesture = createCursorGesture(moveCursorTo);
 
   return (
     <View onLayout={updateLayout}>

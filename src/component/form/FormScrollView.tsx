@@ -17,8 +17,9 @@ export const FocusTrackerContext = createContext<FocusTracker | null>(null);
  */
 export function FormScrollView({
   scrollRef: externalScrollRef,
+  onScroll,
   children,
-}: PropsWithChildren<{ scrollRef?: RefObject<ScrollView | null> }>): ReactNode {
+}: PropsWithChildren<{ scrollRef?: RefObject<ScrollView | null>; onScroll?(offset: number): void }>): ReactNode {
   const internalScrollRef = useRef<ScrollView>(null);
   const scrollRef = externalScrollRef ?? internalScrollRef;
   const focusedFieldRef = useRef<View>(null);
@@ -48,7 +49,10 @@ export function FormScrollView({
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       scrollEventThrottle={16}
-      onScroll={event => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
+      onScroll={event => {
+scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+onScroll?.(scrollOffsetRef.current);
+}}
       onLayout={() => focusTracker.revealField(focusedFieldRef.current)}
     >
       <FocusTrackerContext value={focusTracker}>{children}</FocusTrackerContext>

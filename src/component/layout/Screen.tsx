@@ -18,6 +18,7 @@ export interface ScreenProps extends FixedScreenProps {
   /** Each increase scrolls to the topmost `Field` that has an error. */
   invalidSubmitCount?: number;
   scrollRef?: RefObject<ScrollView | null>;
+  onScroll?(offset: number): void;
 }
 
 const Background = styled(KeyboardAvoidingView)`
@@ -50,13 +51,14 @@ export function FixedScreen({ footer, children, ...headerProps }: PropsWithChild
 export function Screen({
   invalidSubmitCount = 0,
   scrollRef,
+  onScroll,
   children,
   ...props
 }: PropsWithChildren<ScreenProps>): ReactNode {
   const errorScroll = useErrorScroll(invalidSubmitCount, scrollRef);
   return (
     <FixedScreen {...props}>
-      <FormScrollView scrollRef={errorScroll.scrollRef}>
+      <FormScrollView scrollRef={errorScroll.scrollRef} onScroll={onScroll}>
         <View ref={errorScroll.contentRef} collapsable={false}>
           <ErrorScrollContext value={errorScroll.invalidFields}>
             <InvalidSubmitCountContext value={invalidSubmitCount}>

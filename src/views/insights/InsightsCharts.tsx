@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { IsOffScreenContext } from '../../component/chart/DrawingSurface';
 
 import type { Insights } from '../../api/insights/loadInsights';
 import { ChartCard } from '../../component/chart/ChartCard';
@@ -18,10 +20,18 @@ import { CumulativeDoseSection } from './CumulativeDoseSection';
 import { EventLegend } from './EventLegend';
 import { SecondarySections, type SecondarySectionsProps } from './SecondarySections';
 
-/** The lower sections neither query nor render until the timeline is on screen. */
-function DeferredSections({ props }: { props: SecondarySectionsProps }): ReactNode {
+/** The lower sections neither query nor render until the timeline is on screen, and draw only once they can be seen. */
+function DeferredSections({ props, isScrolled }: { props: SecondarySectionsProps; isScrolled: boolean }): ReactNode {
   const deferredProps = useDeferredValue<SecondarySectionsProps | null>(props, null);
-  return deferredProps && <SecondarySections {...deferredProps} />;
+  const windowHeight = useSafeAreaFrame().height;
+  const [isWithinWindow, setIsWithinWindow] = useState(false);
+  return (
+    <Column $gap={20} onLayout={({ nativeEvent }) => setIsWithinWindow(nativeEvent.layout.y < windowHeight)}>
+      <IsOffScreenContext value={!isWithinWindow && !isScrolled}>
+        {deferredProps && <SecondarySections {...deferredProps} />}
+      </IsOffScreenContext>
+    </Column>
+  );
 }
 
 function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): ReactNode {
@@ -31,7 +41,13 @@ function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): Rea
   return <Button variant="secondary" label="By dose" onPress={() => navigation.navigate('ByDose', params)} />;
 }
 
-export const InsightsCharts = memo(function InsightsCharts({ data }: { data: Insights }): ReactNode {
+interface InsightsChartsProps {
+  data: Insights;
+  /** Whether the user has scrolled down since choosing the range. */
+  isScrolled: boolean;
+}
+
+export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }: InsightsChartsProps): ReactNode {
   const { range, events, loggedDays, medications } = data;
   const { cumulativeDose } = data.doseTimeline;
   const { doseUnit } = useSettings();
@@ -59,7 +75,7 @@ export const InsightsCharts = memo(function InsightsCharts({ data }: { data: Ins
           {(doseChart || medications.length > 0) && <ByDoseButton rangeSelection={data.rangeSelection} />}
         </Column>
         {doseChart && cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={range} />}
-        <DeferredSections props={secondaryProps} />
+        <DeferredSections props={secondaryProps} isScrolled={isScrolled} />
       </Column>
     </DayCursorProvider>
   );

@@ -16,19 +16,28 @@ import { ChooseRowsButton } from './ChooseRowsButton';
 import { InsightsCharts } from './InsightsCharts';
 import { RangeControl } from './RangeControl';
 
+/** A smaller scroll offset reveals nothing that starts a window's height below the top of the timeline. */
+const MAX_TOP_OFFSET = 60;
+
 export function InsightsScreen(): ReactNode {
   const navigation = useNavigation();
   const [rangeSelection, setRangeSelection] = useState<RangeSelection>('30-days');
   const query = useGetInsightsQuery({ rangeSelection, today: useToday() }, { skip: !useIsTabSelected() });
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function chooseRange(selection: RangeSelection): void {
+    setRangeSelection(selection);
+    setIsScrolled(false);
+  }
 
   return (
-    <Screen title="Insights" accessory={query.data && <ChooseRowsButton insights={query.data} />}>
+    <Screen title="Insights" onScroll={offset => offset > MAX_TOP_OFFSET && setIsScrolled(true)} accessory={query.data && <ChooseRowsButton insights={query.data} />}>
       <Column>
-        <RangeControl selection={rangeSelection} range={query.data?.range} onChange={setRangeSelection} />
+        <RangeControl selection={rangeSelection} range={query.data?.range} onChange={chooseRange} />
         <QueryResult query={query}>
           {insights =>
             insights ? (
-              <InsightsCharts data={insights} />
+              <InsightsCharts data={insights} isScrolled={isScrolled} />
             ) : (
               <EmptyState icon={ChartLine} title="Log at least two days to see trends.">
                 <Button
