@@ -16,11 +16,15 @@ export function DrawingView({ drawing, ...svgProps }: DrawingViewProps): ReactNo
   return (
     <DrawingSurface height={drawing.height} {...svgProps}>
       {drawing.paths.map(({ id, ...path }) => path.d !== '' && <Path key={id} testID={id} {...path} />)}
-{drawing.texts.length > 0 && <Text fontFamily={FONT_FAMILIES.regular}>
-{drawing.texts.map(({ text, isBold, ...attributes }, index) => (
-<TSpan key={index} {...(isBold && { fontFamily: FONT_FAMILIES.bold })} {...attributes}>{text}</TSpan>
-))}
-</Text>}
+      {drawing.texts.length > 0 && (
+        <Text fontFamily={FONT_FAMILIES.regular}>
+          {drawing.texts.map(({ text, isBold, ...attributes }, index) => (
+            <TSpan key={index} {...(isBold && { fontFamily: FONT_FAMILIES.bold })} {...attributes}>
+              {text}
+            </TSpan>
+          ))}
+        </Text>
+      )}
     </DrawingSurface>
   );
 }

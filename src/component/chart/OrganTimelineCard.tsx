@@ -78,9 +78,15 @@ function OrganRow({
         </Text>
         <Text variant="secondary">{summary}</Text>
       </OrganButton>
-<View aria-hidden testID={`${organ}-cells`} style={STYLES.strip} onStartShouldSetResponder={() => true} onResponderRelease={openCell}>
-          <DrawingView width={canvas.width} drawing={drawOrganStrip(cells, canvas, STRIP_HEIGHT)} />
-        </View>
+      <View
+        aria-hidden
+        testID={`${organ}-cells`}
+        style={STYLES.strip}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={openCell}
+      >
+        <DrawingView width={canvas.width} drawing={drawOrganStrip(cells, canvas, STRIP_HEIGHT)} />
+      </View>
     </>
   );
 }

@@ -34,20 +34,27 @@ export const TimeAxis = memo(function TimeAxis({ canvas, ticks }: TimeAxisProps)
   if (labelledTicks.length === 0) return null;
   return (
     <DrawingSurface aria-hidden width={width} height={height}>
-<Text y={fontSize * 1.1} textAnchor="middle" fill={canvas.palette.colors.textSecondary} fontFamily={FONT_FAMILIES.regular} fontSize={fontSize}>
-      <VictoryAxis
-        standalone={false}
-        width={width}
-        height={height}
-        padding={{ left: time.left, right: width - time.right }}
-        domain={[time.firstDay - 0.5, time.lastDay + 0.5]}
-        tickValues={labelledTicks.map(tick => tick.position)}
-        tickFormat={labelledTicks.map(tick => tick.label)}
-        groupComponent={<Children />}
-        axisComponent={<Children />}
-        tickLabelComponent={<TickLabel />}
-        style={{ grid: HIDDEN_STYLE, ticks: HIDDEN_STYLE }}
-      />
-</Text></DrawingSurface>
+      <Text
+        y={fontSize * 1.1}
+        textAnchor="middle"
+        fill={canvas.palette.colors.textSecondary}
+        fontFamily={FONT_FAMILIES.regular}
+        fontSize={fontSize}
+      >
+        <VictoryAxis
+          standalone={false}
+          width={width}
+          height={height}
+          padding={{ left: time.left, right: width - time.right }}
+          domain={[time.firstDay - 0.5, time.lastDay + 0.5]}
+          tickValues={labelledTicks.map(tick => tick.position)}
+          tickFormat={labelledTicks.map(tick => tick.label)}
+          groupComponent={<Children />}
+          axisComponent={<Children />}
+          tickLabelComponent={<TickLabel />}
+          style={{ grid: HIDDEN_STYLE, ticks: HIDDEN_STYLE }}
+        />
+      </Text>
+    </DrawingSurface>
   );
 });

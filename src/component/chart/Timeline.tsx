@@ -13,9 +13,9 @@ import type { ChartDefinition } from '../../utils/insights/types';
 import { useDateFormatter } from '../platform/PlatformProvider';
 import { Text } from '../theme/Text';
 import { ChartRow } from './ChartRow';
+import { createCursorGesture } from './createCursorGesture';
 import { useCursorDay, useMoveCursor } from './DayCursorProvider';
 import { DrawingView } from './DrawingView';
-import { createCursorGesture } from './createCursorGesture';
 import { TimeAxis } from './TimeAxis';
 import { useCanvas } from './useCanvas';
 

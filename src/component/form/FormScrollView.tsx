@@ -50,9 +50,9 @@ export function FormScrollView({
       tabIndex={0}
       scrollEventThrottle={16}
       onScroll={event => {
-scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-onScroll?.(scrollOffsetRef.current);
-}}
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(scrollOffsetRef.current);
+      }}
       onLayout={() => focusTracker.revealField(focusedFieldRef.current)}
     >
       <FocusTrackerContext value={focusTracker}>{children}</FocusTrackerContext>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { IsOffScreenContext } from '../../component/chart/DrawingSurface';
 
 import type { Insights } from '../../api/insights/loadInsights';
 import { ChartCard } from '../../component/chart/ChartCard';
 import { DayCursorProvider } from '../../component/chart/DayCursorProvider';
+import { IsOffScreenContext } from '../../component/chart/DrawingSurface';
 import { Button } from '../../component/form/Button';
 import { Card } from '../../component/layout/Card';
 import { Column } from '../../component/layout/Flex';

@@ -31,7 +31,11 @@ export function InsightsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Insights" onScroll={offset => offset > MAX_TOP_OFFSET && setIsScrolled(true)} accessory={query.data && <ChooseRowsButton insights={query.data} />}>
+    <Screen
+      title="Insights"
+      onScroll={offset => offset > MAX_TOP_OFFSET && setIsScrolled(true)}
+      accessory={query.data && <ChooseRowsButton insights={query.data} />}
+    >
       <Column>
         <RangeControl selection={rangeSelection} range={query.data?.range} onChange={chooseRange} />
         <QueryResult query={query}>
