@@ -24,6 +24,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-share',
   'react-native-vision-camera',
   'react-native-watch-connectivity',
+  'react-native-webview',
   'react-native-zip-archive',
 ];
 

@@ -8,7 +8,7 @@ import { ROOT_TAG } from '../views/ViewTree';
 
 const DEFERRED_LIBRARY_PATTERNS = {
   chart: /^(victory|d3-)/,
-  pdf: /^(react-native-html-to-pdf|react-dom)$/,
+  pdf: /^react-native-html-to-pdf$/,
   csv: /^papaparse$/,
   workbook: /^read-excel-file$/,
   zip: /^(jszip|fflate|react-native-zip-archive)$/,

@@ -25,23 +25,23 @@ function listDeliveryTimes({ notifications }: Phone): string[] {
   return notifications.listPending().map(({ trigger }) => new Date(trigger.timestamp).toISOString().slice(0, 16));
 }
 
-testOnPhones('a tap on the daily reminder starts the app and opens the entry form once', {}, async phone => {
+testOnPhones('a tap on the daily reminder starts the app and opens the day log once', {}, async phone => {
   await enableReminder(await launchApp(phone), 'Daily log');
   const app = await launchFromNotification(phone);
-  app.getControl('button', 'All symptoms');
+  app.getControl('button', 'Add symptoms');
   await app.pressButton('Cancel');
   await runInBackground(app, () => undefined);
   app.getControl('button', 'Log symptom');
 });
 
-testOnPhones('a tap that starts the locked app opens the entry form only after the unlock', LOCKED, async phone => {
+testOnPhones('a tap that starts the locked app opens the day log only after the unlock', LOCKED, async phone => {
   await enableReminder(await launchApp(phone), 'Daily log');
   phone.biometrics.isCancelling = true;
   const app = await launchFromNotification(phone);
   assert.equal(app.getScreenText(), 'Firn is locked\nUnlock');
   phone.biometrics.isCancelling = false;
   await app.pressButton('Unlock');
-  app.getControl('button', 'All symptoms');
+  app.getControl('button', 'Add symptoms');
 });
 
 testOnPhones('"All taken" starts the app and records the 08:00 dose once', FOLIC_ACID, async phone => {
