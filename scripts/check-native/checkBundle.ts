@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 
 import { devDependencies } from '../../package.json';
 import { getBundlePath, listBundledModules } from './bundleFiles';
 import { PROJECT_ROOT } from './projectFiles';
-import { runReactNativeCli } from './reactNativeCli';
+import { createReleaseBundle } from './reactNativeCli';
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -22,19 +20,6 @@ function isDevelopmentModule(modulePath: string): boolean {
     /^(dev|test|bench|scripts)\/|^src\/.*\.test\./.test(modulePath) ||
     DEVELOPMENT_PACKAGES.some(name => modulePath.startsWith(`node_modules/${name}/`))
   );
-}
-
-function createReleaseBundle(platform: string, bundlePath: string): void {
-  mkdirSync(path.dirname(bundlePath), { recursive: true });
-  runReactNativeCli([
-    'bundle',
-    '--entry-file=index.js',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
 }
 
 /** Leaves the bundle in place for `npm run test:bundle`. */

@@ -20,7 +20,7 @@ function routeUnhandledRejection(reason: unknown, promise: Promise<unknown>): vo
 /** The JavaScript thread of one app process. */
 export class Runtime {
   readonly realm: Realm;
-  /** Real time spent in the bundle's own code. */
+  /** CPU time spent in the bundle's own code. Unlike elapsed time, it excludes the machine's other processes. */
   javaScriptMs = 0;
   isTerminated = false;
   private isInBundle = false;
@@ -92,7 +92,8 @@ export class Runtime {
   }
 
   private switchTimer(isInBundle: boolean): void {
-    const now = performance.now();
+    const { user, system } = process.cpuUsage();
+    const now = (user + system) / 1000;
     if (this.isInBundle) this.javaScriptMs += now - this.switchedAt;
     this.isInBundle = isInBundle;
     this.switchedAt = now;
