@@ -41,11 +41,6 @@ const LOCAL_TIME_SELECTORS = [
 function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isNativeAdapter = false }) {
   const matchLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
   const patterns = [
-    {
-      regex: '^lucide-react-native$',
-      allowTypeImports: true,
-      message: 'Metro does not tree-shake. Import lucide-react-native/icons/<name>.',
-    },
     { regex: '^zod$', message: 'Import zod/mini, which is cheaper to evaluate at launch.' },
     {
       regex: matchLayers([...forbiddenLayers, 'dev', 'test', 'bench']),

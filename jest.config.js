@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  'lucide-react-native',
   'd3-[^/]*',
   'immer',
   'react-redux',

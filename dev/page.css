@@ -17,6 +17,12 @@
   font-weight: 100 900;
 }
 
+@font-face {
+  font-family: 'lucide';
+  src: url('../assets/fonts/lucide.ttf');
+  font-weight: 100 900;
+}
+
 :root {
   color-scheme: light dark;
   --page: light-dark(#e9e5f3, #0b0913);

@@ -24,6 +24,7 @@ function readPackageNotice(packageName: string): string {
 
 const notices = {
   'Atkinson Hyperlegible Next': readParagraphs('assets/licenses/AtkinsonHyperlegibleNext-OFL.txt'),
+  Lucide: readParagraphs('assets/licenses/Lucide-ISC.txt'),
   ...Object.fromEntries(Object.keys(dependencies).map(name => [name, readPackageNotice(name)])),
 };
 fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -46,7 +44,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
       <IconButton
         isRepeatable
         label="Earlier day"
-        icon={ChevronLeft}
+        icon="chevron-left"
         isDisabled={previousDay === null}
         onPress={() => selectDay(previousDay)}
       />
@@ -58,7 +56,7 @@ export function DayStepper({ charts }: { charts: readonly ChartDefinition[] }): 
       <IconButton
         isRepeatable
         label="Later day"
-        icon={ChevronRight}
+        icon="chevron-right"
         isDisabled={nextDay === null}
         onPress={() => selectDay(nextDay)}
       />

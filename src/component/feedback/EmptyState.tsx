@@ -1,13 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
+import type { IconName } from '../../utils/tokens/icons';
 import { Column } from '../layout/Flex';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 
 export interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   message?: string;
 }

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { redactError } from '../../utils/settings/diagnostics/redactError';
@@ -27,7 +26,7 @@ export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: 
     if (!this.state.hasError) return this.props.children;
     return (
       <MessageScreen
-        icon={CircleAlert}
+        icon="circle-alert"
         title="Something went wrong"
         message="Firn could not show this screen. Everything you saved is still in your journal."
       >

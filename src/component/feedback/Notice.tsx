@@ -1,9 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
+import type { IconName } from '../../utils/tokens/icons';
 import { CONTROL_RADIUS } from '../../utils/tokens/metrics';
 import { Fill, Row, WrappingRow } from '../layout/Flex';
 import { Icon } from '../theme/Icon';
@@ -15,7 +13,7 @@ interface NoticeProps {
   isError?: boolean;
   /** Set it if the notice appears in response to an action. An error is always announced. */
   isAnnounced?: boolean;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 const Frame = styled(Row)<{ $isError: boolean }>`
@@ -47,7 +45,7 @@ export function Notice({
   return (
     <Frame role={isAnnounced ? 'alert' : undefined} $isError={isError}>
       {!isLargeText && (
-        <Icon glyph={icon ?? (isError ? CircleAlert : Info)} color={isError ? 'error' : 'primary'} size={20} />
+        <Icon glyph={icon ?? (isError ? 'circle-alert' : 'info')} color={isError ? 'error' : 'primary'} size={20} />
       )}
       <Fill>
         <Text variant="control">{message}</Text>

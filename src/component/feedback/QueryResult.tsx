@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -29,7 +28,7 @@ export function Spinner(): ReactNode {
 
 export function LoadError({ onRetry }: { onRetry(): void }): ReactNode {
   return (
-    <EmptyState icon={CircleAlert} title="This could not be loaded." message="Your journal has not been changed.">
+    <EmptyState icon="circle-alert" title="This could not be loaded." message="Your journal has not been changed.">
       <Button variant="secondary" label="Try again" onPress={onRetry} />
     </EmptyState>
   );

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -81,7 +80,7 @@ export function Sheet({
             <Fill>
               <Text variant="heading">{title}</Text>
             </Fill>
-            {dismissal === 'button' && <IconButton label="Close" icon={X} onPress={onClose} />}
+            {dismissal === 'button' && <IconButton label="Close" icon="x" onPress={onClose} />}
           </TitleRow>
         </ContentColumn>
         <FormScrollView>

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -32,7 +30,7 @@ export function Toast({ message, isError, action, onDismiss }: ToastContent & { 
   return (
     <Frame role={isError ? 'alert' : 'status'}>
       <Message onStartShouldSetResponder={() => true} onResponderRelease={onDismiss}>
-        <Icon glyph={isError ? CircleAlert : CircleCheck} color="inversePrimary" size={20} />
+        <Icon glyph={isError ? 'circle-alert' : 'circle-check'} color="inversePrimary" size={20} />
         <Text variant="control" color="onInverseSurface">
           {message}
         </Text>

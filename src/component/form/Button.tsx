@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../utils/tokens/colors';
+import type { IconName } from '../../utils/tokens/icons';
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
@@ -23,7 +23,7 @@ interface ButtonProps {
   /** Replaces `label` for screen readers where it is ambiguous. It must contain `label`. */
   accessibleName?: string;
   variant?: keyof typeof BUTTON_VARIANTS;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** For a button inside a card or beside another. */
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -31,7 +31,7 @@ interface ButtonProps {
 }
 
 type IconButtonProps = Pick<ButtonProps, 'label' | 'variant' | 'isDisabled' | 'onPress'> &
-  Pick<TouchableProps, 'isRepeatable'> & { icon: LucideIcon };
+  Pick<TouchableProps, 'isRepeatable'> & { icon: IconName };
 
 const Frame = styled(Touchable)<{ $fill: ColorName | null; $isCompact?: boolean }>`
   min-width: ${MIN_TARGET_SIZE}px;

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -16,5 +15,5 @@ const Box = styled.View<{ $isChecked: boolean }>`
 
 /** The box of a checkbox. The control around it carries the role, name and state. */
 export function CheckboxMark({ isChecked }: { isChecked: boolean }): ReactNode {
-  return <Box $isChecked={isChecked}>{isChecked && <Icon glyph={Check} color="onPrimary" size={18} />}</Box>;
+  return <Box $isChecked={isChecked}>{isChecked && <Icon glyph="check" color="onPrimary" size={18} />}</Box>;
 }

@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
+import type { IconName } from '../../utils/tokens/icons';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
@@ -13,8 +12,8 @@ interface ChipProps {
   accessibleName?: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  icon?: LucideIcon;
-  trailingIcon?: LucideIcon;
+  icon?: IconName;
+  trailingIcon?: IconName;
   onPress(): void;
 }
 
@@ -66,7 +65,7 @@ export function Chip({
     >
       {hasCheck && (
         <CheckSlot>
-          <Icon glyph={Check} color={color} size={15} />
+          <Icon glyph="check" color={color} size={15} />
         </CheckSlot>
       )}
       {icon && <Icon glyph={icon} color={color} size={18} />}

@@ -1,6 +1,3 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { isLocalDate } from '../../utils/date/localDate';
@@ -70,7 +67,7 @@ function OptionalField({
       {value === null ? (
         <Button
           variant="secondary"
-          icon={mode === 'date' ? CalendarPlus : Clock}
+          icon={mode === 'date' ? 'calendar-plus' : 'clock'}
           label={`Add ${label.toLowerCase()}`}
           onPress={() => onChange(defaultValue)}
         />
@@ -79,7 +76,7 @@ function OptionalField({
           <Fill>
             <DateTimeBox mode={mode} label={label} hasError={Boolean(error)} value={value} onChange={onChange} />
           </Fill>
-          <IconButton label={`Remove ${label.toLowerCase()}`} icon={X} onPress={() => onChange(null)} />
+          <IconButton label={`Remove ${label.toLowerCase()}`} icon="x" onPress={() => onChange(null)} />
         </Row>
       )}
     </Field>

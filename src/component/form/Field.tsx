@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +22,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useEffect(() => announceMessage(message), [message, invalidSubmitCount]);
   return (
     <Row $gap={6}>
-      <Icon glyph={CircleAlert} color="error" size={18} />
+      <Icon glyph="circle-alert" color="error" size={18} />
       <Text variant="secondary" weight="semibold" color="error">
         {message}
       </Text>

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -76,12 +74,12 @@ export function RangeCalendar({ range, onChange }: RangeCalendarProps): ReactNod
         dayLabelsWrapper={{ borderColor: colors.divider }}
         previousComponent={
           <ArrowTarget role="img" aria-label="Previous month">
-            <Icon glyph={ChevronLeft} color="primary" />
+            <Icon glyph="chevron-left" color="primary" />
           </ArrowTarget>
         }
         nextComponent={
           <ArrowTarget role="img" aria-label="Next month">
-            <Icon glyph={ChevronRight} color="primary" />
+            <Icon glyph="chevron-right" color="primary" />
           </ArrowTarget>
         }
       />

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, type View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -129,8 +127,8 @@ export function SearchField({ label, value, onChange }: Pick<TextBoxProps, 'labe
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
-      leading={<Icon glyph={Search} />}
-      trailing={value !== '' && <IconButton label="Clear search" icon={X} onPress={() => onChange('')} />}
+      leading={<Icon glyph="search" />}
+      trailing={value !== '' && <IconButton label="Clear search" icon="x" onPress={() => onChange('')} />}
     />
   );
 }

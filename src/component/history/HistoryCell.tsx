@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -74,7 +73,7 @@ export const HistoryCell = memo(function HistoryCell({
             aria-hidden
             style={[StyleSheet.absoluteFill, styles.deletePanel, { backgroundColor: colors.errorContainer }]}
           >
-            <Icon glyph={Trash} color="error" />
+            <Icon glyph="trash" color="error" />
             <Animated.View
               style={[StyleSheet.absoluteFill, surfaceStyle, { transform: [{ translateX: swipeOffset }] }]}
             >

@@ -1,18 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Flag from 'lucide-react-native/icons/flag';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pill from 'lucide-react-native/icons/pill';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Sun from 'lucide-react-native/icons/sun';
-import Tablets from 'lucide-react-native/icons/tablets';
-import Watch from 'lucide-react-native/icons/watch';
 import { type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -20,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import type { RowDescription } from '../../utils/history/describeHistoryItem';
 import { bindNumbers } from '../../utils/text/bindNumbers';
 import { createExcerpt } from '../../utils/text/textMatches';
+import type { IconName } from '../../utils/tokens/icons';
 import { Touchable } from '../form/Touchable';
 import { IconBadge, SeverityBadge } from '../layout/Badge';
 import { Text } from '../theme/Text';
@@ -27,21 +13,21 @@ import { HighlightedText, SearchTermsContext } from './HighlightedText';
 
 const NOTE_PREVIEW_LENGTH = 160;
 
-const ICONS: Record<RowDescription['icon'], LucideIcon> = {
-  'day-log': ListChecks,
-  entry: NotebookPen,
-  'symptom-free-day': Sun,
-  fss: BatteryLow,
-  'fatigue-rating': Watch,
-  dose: Pill,
-  course: CalendarRange,
-  medication: PillBottle,
-  intake: Tablets,
-  visit: Stethoscope,
-  'test-result': FlaskConical,
-  event: Flag,
-  upcoming: CalendarClock,
-  edit: Pencil,
+const ICONS: Record<RowDescription['icon'], IconName> = {
+  'day-log': 'list-checks',
+  entry: 'notebook-pen',
+  'symptom-free-day': 'sun',
+  fss: 'battery-low',
+  'fatigue-rating': 'watch',
+  dose: 'pill',
+  course: 'calendar-range',
+  medication: 'pill-bottle',
+  intake: 'tablets',
+  visit: 'stethoscope',
+  'test-result': 'flask-conical',
+  event: 'flag',
+  upcoming: 'calendar-clock',
+  edit: 'pencil',
 };
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];

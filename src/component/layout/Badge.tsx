@@ -1,9 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { getSeverityColors } from '../../utils/tokens/colors';
+import type { IconName } from '../../utils/tokens/icons';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 
@@ -35,7 +35,7 @@ export function SeverityBadge({ severity }: { severity: number }): ReactNode {
   );
 }
 
-export function IconBadge({ glyph }: { glyph: LucideIcon }): ReactNode {
+export function IconBadge({ glyph }: { glyph: IconName }): ReactNode {
   const { colors } = useTheme();
   return (
     <Square $fill="transparent" $border={colors.divider}>

@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
+import type { IconName } from '../../utils/tokens/icons';
 import { Touchable } from '../form/Touchable';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
@@ -13,7 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   /** Shown in a badge before the title, unless the text is large. */
-  icon?: LucideIcon;
+  icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron. It moves below the subtitle when the text is large. */
   trailing?: ReactNode;
@@ -51,7 +50,7 @@ export function ListRow({
         {children}
         {isLargeText && trailing}
       </Fill>
-      {!isLargeText && (trailing ?? (onPress && <Icon glyph={ChevronRight} size={20} />))}
+      {!isLargeText && (trailing ?? (onPress && <Icon glyph="chevron-right" size={20} />))}
     </RowFrame>
   );
   if (!onPress) return content;

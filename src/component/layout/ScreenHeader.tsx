@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
@@ -42,7 +41,7 @@ export function ScreenHeader({ title, onBack, onCancel, accessory }: ScreenHeade
     );
   }
   const closeButton = (
-    <Button variant="text" label={onBack ? 'Back' : 'Cancel'} icon={onBack && ChevronLeft} onPress={onClose} />
+    <Button variant="text" label={onBack ? 'Back' : 'Cancel'} icon={onBack && 'chevron-left'} onPress={onClose} />
   );
   return (
     <ContentColumn>

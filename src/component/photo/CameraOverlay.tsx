@@ -1,6 +1,3 @@
-import CameraIcon from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactNode, useRef, useState } from 'react';
 
 import type { TemporaryImage } from '../../utils/logging/photo/types';
@@ -49,17 +46,12 @@ export function CameraOverlay({ onCapture, onClose, onError }: CameraOverlayProp
       {status === 'failed' && <Notice isError message="The photo could not be taken. Try again." />}
       <Row>
         <Fill>
-          <Button
-            label="Take photo"
-            icon={CameraIcon}
-            isDisabled={isCapturing || isUnavailable}
-            onPress={capturePhoto}
-          />
+          <Button label="Take photo" icon="camera" isDisabled={isCapturing || isUnavailable} onPress={capturePhoto} />
         </Fill>
         <IconButton
           variant="secondary"
           label="Switch camera"
-          icon={SwitchCamera}
+          icon="switch-camera"
           isDisabled={isCapturing}
           onPress={switchCamera}
         />
@@ -71,7 +63,7 @@ export function CameraOverlay({ onCapture, onClose, onError }: CameraOverlayProp
     <PhotoOverlay title="Camera" footer={controls} onClose={onClose}>
       {isUnavailable ? (
         <EmptyState
-          icon={CameraOff}
+          icon="camera-off"
           title="This camera is not available."
           message="Switch camera or use the library."
         />

@@ -1,4 +1,3 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -26,7 +25,7 @@ export function PhotoImage({ uri, label, resizeMode }: PhotoImageProps): ReactNo
   if (uri === null || uri === failedUri) {
     return (
       <Frame>
-        <Icon glyph={ImageOff} />
+        <Icon glyph="image-off" />
         <Text variant="tab" color="textSecondary" align="center">
           Photo missing
         </Text>

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +42,7 @@ export function PhotoOverlay({ title, footer, onClose, children }: PropsWithChil
               <Fill>
                 <Text variant="heading">{title}</Text>
               </Fill>
-              <IconButton variant="secondary" label="Close" icon={X} onPress={onClose} />
+              <IconButton variant="secondary" label="Close" icon="x" onPress={onClose} />
             </Row>
           </ContentColumn>
           <Fill>{children}</Fill>

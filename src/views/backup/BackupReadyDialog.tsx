@@ -1,6 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
-import FileLock from 'lucide-react-native/icons/file-lock';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import type { JournalArchive } from '../../api/backup/createArchives';
@@ -58,14 +55,14 @@ export function BackupReadyDialog({ backup, onClose }: { backup: JournalArchive;
       onClose={onClose}
       footer={
         <EqualColumns>
-          <Button variant="secondary" label="Share" icon={Share} onPress={() => deliverFile('share')} />
-          <Button label="Save file" icon={Download} onPress={() => deliverFile('save')} />
+          <Button variant="secondary" label="Share" icon="share" onPress={() => deliverFile('share')} />
+          <Button label="Save file" icon="download" onPress={() => deliverFile('save')} />
         </EqualColumns>
       }
     >
       <ListCard>
         <ListRow
-          icon={FileLock}
+          icon="file-lock"
           title={backup.name}
           subtitle={joinDetails([formatByteSize(backup.sizeBytes), 'Encrypted and checked'])}
         />

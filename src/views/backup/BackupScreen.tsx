@@ -1,4 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
 import { QueryResult } from '../../component/feedback/QueryResult';
@@ -18,7 +17,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
       <QueryResult query={recoveryCodeQuery}>{recoveryCode => <BackupSection {...recoveryCode} />}</QueryResult>
       <ListCard>
         <ListRow
-          icon={ArchiveRestore}
+          icon="archive-restore"
           title="Restore a backup"
           accessibleName="Restore a backup"
           subtitle="Adds what this phone is missing"

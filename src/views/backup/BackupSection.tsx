@@ -1,5 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 
 import type { JournalArchive } from '../../api/backup/createArchives';
@@ -44,13 +42,13 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
     <>
       <Card style={{ paddingTop: 0, paddingBottom: 0 }}>
         <EmptyState
-          icon={ShieldCheck}
+          icon="shield-check"
           title={lastBackupText}
           message="One encrypted file with every record and photo, in case this phone is lost."
         >
           {failureMessage && <Notice isError message={failureMessage} />}
           <Button label="Back up now" onPress={isConfirmed ? startBackup : showCode} />
-          {isConfirmed && <Button variant="secondary" label="Show recovery code" icon={KeyRound} onPress={showCode} />}
+          {isConfirmed && <Button variant="secondary" label="Show recovery code" icon="key-round" onPress={showCode} />}
         </EmptyState>
       </Card>
       {isCodeShown && (

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -33,7 +32,7 @@ function CopyCheck({ code }: { code: string }): ReactNode {
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parseRecoveryCode(text);
-  if (parsed.code === code) return <Notice isAnnounced icon={CircleCheck} message="Your copy is correct." />;
+  if (parsed.code === code) return <Notice isAnnounced icon="circle-check" message="Your copy is correct." />;
   const parseError = isSubmitted && text !== '' ? parsed.error : undefined;
   return (
     <RecoveryCodeField

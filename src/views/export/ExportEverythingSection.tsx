@@ -1,4 +1,3 @@
-import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
@@ -39,7 +38,7 @@ export function ExportEverythingSection(): ReactNode {
         </Text>
         {failureMessage && <Notice isError message={failureMessage} />}
         <MissingPhotosNotice count={missingPhotoCount} />
-        <Button variant="secondary" label="Export everything" icon={Package} onPress={exportEverything} />
+        <Button variant="secondary" label="Export everything" icon="package" onPress={exportEverything} />
       </Card>
       {progressDialog}
     </Section>

@@ -1,4 +1,3 @@
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
 import { LoadError, Spinner } from '../../component/feedback/QueryResult';
@@ -45,7 +44,7 @@ export function ReportPreviewScreen({ navigation, route }: RootScreenProps<'Repo
     <FixedScreen
       title="Preview"
       onBack={navigation.goBack}
-      footer={<Button label="Create and share" icon={Share} onPress={shareFile} />}
+      footer={<Button label="Create and share" icon="share" onPress={shareFile} />}
     >
       {isLoading && <Spinner />}
       {preview === 'failed' && <LoadError onRetry={() => setPreview('loading')} />}

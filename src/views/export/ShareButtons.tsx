@@ -1,4 +1,3 @@
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -27,7 +26,7 @@ export function ShareButtons({ label, secondaryAction, isDisabled, onShare }: Sh
         </Slot>
       )}
       <Slot>
-        <Button label={label} icon={Share} isDisabled={isDisabled} onPress={onShare} />
+        <Button label={label} icon="share" isDisabled={isDisabled} onPress={onShare} />
       </Slot>
     </WrappingRow>
   );

@@ -1,4 +1,3 @@
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
@@ -23,5 +22,5 @@ export function VisitNotice({
     previousVisitDate && `The one before was on ${formatDate(previousVisitDate, today)}.`,
     organNames.length > 0 && `The PDF puts your ${organNames.join(' and ')} first.`,
   ];
-  return <Notice icon={Stethoscope} message={sentences.filter(Boolean).join(' ')} />;
+  return <Notice icon="stethoscope" message={sentences.filter(Boolean).join(' ')} />;
 }

@@ -1,7 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
@@ -47,15 +43,15 @@ export function CalendarDialog({ filter, listedDate, onSelect, onClose }: Calend
     <Dialog title="Calendar" onClose={onClose}>
       <Column>
         <Row $gap={0}>
-          <IconButton label="Previous year" icon={ChevronsLeft} isRepeatable onPress={() => moveMonth(-12)} />
-          <IconButton label="Previous month" icon={ChevronLeft} isRepeatable onPress={() => moveMonth(-1)} />
+          <IconButton label="Previous year" icon="chevrons-left" isRepeatable onPress={() => moveMonth(-12)} />
+          <IconButton label="Previous month" icon="chevron-left" isRepeatable onPress={() => moveMonth(-1)} />
           <Fill>
             <Text variant="heading" align="center" aria-live="polite">
               {formatMonth(month.startDate)}
             </Text>
           </Fill>
-          <IconButton label="Next month" icon={ChevronRight} isRepeatable onPress={() => moveMonth(1)} />
-          <IconButton label="Next year" icon={ChevronsRight} isRepeatable onPress={() => moveMonth(12)} />
+          <IconButton label="Next month" icon="chevron-right" isRepeatable onPress={() => moveMonth(1)} />
+          <IconButton label="Next year" icon="chevrons-right" isRepeatable onPress={() => moveMonth(12)} />
         </Row>
         {isError ? (
           <LoadError onRetry={refetch} />

@@ -1,5 +1,3 @@
-import List from 'lucide-react-native/icons/list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode, useId, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -41,11 +39,11 @@ export const HistoryResults = memo(function HistoryResults({
   const searchTerms = useMemo(() => listSearchAlternatives(filter.searchText).flat(), [filter.searchText]);
 
   const emptyState = Object.values(filter).some(Boolean) ? (
-    <EmptyState icon={SearchX} title="Nothing matches these filters.">
+    <EmptyState icon="search-x" title="Nothing matches these filters.">
       <Button variant="secondary" label="Clear filters" onPress={onClearFilter} />
     </EmptyState>
   ) : (
-    <EmptyState icon={List} title="Your history is empty." message="Everything you log on Today is listed here." />
+    <EmptyState icon="list" title="Your history is empty." message="Everything you log on Today is listed here." />
   );
 
   return (

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Swipeable } from 'react-native-gesture-handler';
 import { styled, useTheme } from 'styled-components/native';
@@ -41,7 +40,7 @@ export function SwipeableRow({ item, actions }: { item: HistoryItem; actions: Hi
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={() => <DeletePanel>{wasSwiped && <Icon glyph={Trash} color="error" />}</DeletePanel>}
+      renderRightActions={() => <DeletePanel>{wasSwiped && <Icon glyph="trash" color="error" />}</DeletePanel>}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       onSwipeableOpenStartDrag={() => {
         isSwipingRef.current = true;

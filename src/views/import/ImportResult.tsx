@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../component/feedback/EmptyState';
@@ -23,7 +22,7 @@ export function ImportResult({ summary, onChooseSheet, onUndone, onClose }: Impo
   return (
     <Screen title="Import" onBack={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <EmptyState
-        icon={CircleCheck}
+        icon="circle-check"
         title={`Imported ${describeRecordCounts(entryCount, doseCount)}.`}
         message={
           existingRecordCount > 0

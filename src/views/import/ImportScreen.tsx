@@ -1,4 +1,3 @@
-import FileInput from 'lucide-react-native/icons/file-input';
 import { type ReactNode, useState } from 'react';
 
 import type { ImportFile, ImportSheet } from '../../api/import/readImportFile';
@@ -68,7 +67,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
           {failureMessage && <Notice isError message={failureMessage} />}
           {step.undoResult && <Notice isAnnounced message={describeUndoResult(step.undoResult)} />}
           <EmptyState
-            icon={FileInput}
+            icon="file-input"
             title="Bring your diary along"
             message="Firn reads exports from Bearable, Flaredown and Visible, and your own spreadsheet as an Excel workbook (.xlsx) or a CSV file. You see a preview before anything is stored."
           />

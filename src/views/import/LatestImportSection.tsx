@@ -1,4 +1,3 @@
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
@@ -49,7 +48,7 @@ export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult)
           variant="secondary"
           isCompact
           label="Undo import"
-          icon={Undo}
+          icon="undo-2"
           isDisabled={isLoading}
           onPress={confirmUndo}
         />

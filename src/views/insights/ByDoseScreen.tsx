@@ -1,4 +1,3 @@
-import Pill from 'lucide-react-native/icons/pill';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -74,7 +73,7 @@ const DrugPeriods = memo(function DrugPeriods({ insights }: { insights: Insights
   const drugs = useMemo(() => (insights ? listDrugs(insights) : []), [insights]);
   const drug = drugs.find(({ id }) => id === drugId) ?? drugs[0];
   if (!insights || !drug) {
-    return <EmptyState icon={Pill} title="No steroid or medication on these dates." message="Choose a longer range." />;
+    return <EmptyState icon="pill" title="No steroid or medication on these dates." message="Choose a longer range." />;
   }
   return (
     <>

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../component/feedback/EmptyState';
@@ -43,10 +41,10 @@ export function InsightsScreen(): ReactNode {
             insights ? (
               <InsightsCharts data={insights} isScrolled={isScrolled} />
             ) : (
-              <EmptyState icon={ChartLine} title="Log at least two days to see trends.">
+              <EmptyState icon="chart-line" title="Log at least two days to see trends.">
                 <Button
                   variant="secondary"
-                  icon={Plus}
+                  icon="plus"
                   label="Add an entry"
                   onPress={() => navigation.navigate('EntryForm')}
                 />

@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
@@ -22,7 +21,7 @@ export function SymptomChips(props: SymptomPickerProps): ReactNode {
     <>
       <CheckboxChips label="Symptoms" options={options} values={chosenIds} onChange={chooseSymptoms}>
         {options.length < symptoms.length && (
-          <Chip label="Other symptoms" icon={Search} onPress={() => setIsDialogOpen(true)} />
+          <Chip label="Other symptoms" icon="search" onPress={() => setIsDialogOpen(true)} />
         )}
       </CheckboxChips>
       {isDialogOpen && (

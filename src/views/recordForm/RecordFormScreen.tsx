@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Button } from '../../component/form/Button';
@@ -21,7 +20,7 @@ export function DeleteButton({ deletion, onDeleted }: { deletion: Deletion; onDe
     <Button
       variant="destructive"
       label="Delete"
-      icon={Trash}
+      icon="trash"
       onPress={async () => {
         if (await confirmAndDelete(deletion)) onDeleted();
       }}

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../component/form/Button';
@@ -42,7 +41,7 @@ export function SettingsScreen({ navigation: { goBack, navigate } }: RootScreenP
           <ListRow title="Error log" onPress={() => navigate('ErrorLog')} />
         </ListCard>
       </Section>
-      <Button variant="destructive" label="Delete all data" icon={Trash} onPress={() => navigate('DeleteAllData')} />
+      <Button variant="destructive" label="Delete all data" icon="trash" onPress={() => navigate('DeleteAllData')} />
     </Screen>
   );
 }

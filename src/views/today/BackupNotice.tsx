@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
@@ -21,7 +20,7 @@ export function BackupNotice(): ReactNode {
   // A phone's own backup can carry the settings too, and the new phone then skips first launch.
   if (!isOverdue) return <PreviousPhoneNotice hasActions />;
   return (
-    <Notice icon={Shield} message={`${lastBackupText}. Your recent entries are only on this phone.`}>
+    <Notice icon="shield" message={`${lastBackupText}. Your recent entries are only on this phone.`}>
       <Button variant="text" isCompact label="Back up" onPress={() => navigate('Backup')} />
       <Button
         variant="text"

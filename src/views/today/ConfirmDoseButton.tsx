@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
@@ -43,6 +42,6 @@ export function ConfirmDoseButton(): ReactNode {
 
   const doneLabel = day?.record?.isSingleDay && day.record.doseMg === 0 ? 'Dose skipped' : 'Dose confirmed';
   const doneProps = day &&
-    isDaySettled(day) && { label: doneLabel, accessibleName: `${LABEL}, ${doneLabel}`, icon: Check };
+    isDaySettled(day) && { label: doneLabel, accessibleName: `${LABEL}, ${doneLabel}`, icon: 'check' as const };
   return <Button variant="headerSecondary" isCompact label={LABEL} {...doneProps} onPress={confirmToday} />;
 }

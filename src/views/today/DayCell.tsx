@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -56,7 +55,7 @@ export const DayCell = memo(function DayCell({ date, severity }: DayCellProps): 
         {formatShortWeekday(date)}
       </Text>
       <Box $fill={severity === undefined ? null : fill}>
-        {severity === null && <Icon glyph={Check} color="primary" size={18} />}
+        {severity === null && <Icon glyph="check" color="primary" size={18} />}
         {typeof severity === 'number' && <Text style={[numberStyle, { color: text }]}>{severity}</Text>}
       </Box>
     </Target>

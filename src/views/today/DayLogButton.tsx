@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -51,7 +50,7 @@ export function DayLogButton(): ReactNode {
           {bindNumbers(summary)}
         </Text>
       </Text>
-      {!isLargeText && <Icon glyph={Pencil} color="primary" size={18} />}
+      {!isLargeText && <Icon glyph="pencil" color="primary" size={18} />}
     </SavedFrame>
   );
 }

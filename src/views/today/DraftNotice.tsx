@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 
 import type { DraftSummary } from '../../api/logging/draft/draftSummaries';
@@ -29,7 +28,7 @@ function LatestDraftNotice({ draft, draftCount }: { draft: DraftSummary; draftCo
     deleteRecord: () => discardDraft(draft).unwrap(),
   };
   return (
-    <Notice icon={PencilLine} message={`${heading}\n${details}`}>
+    <Notice icon="pencil-line" message={`${heading}\n${details}`}>
       <Button variant="text" label="Resume draft" onPress={openersByKind[draft.kind]} />
       <Button variant="text" label="Delete draft" onPress={() => confirmAndDelete(deletion)} />
     </Notice>

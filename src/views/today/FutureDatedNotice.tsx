@@ -1,4 +1,3 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
@@ -22,7 +21,7 @@ export function FutureDatedNotice(): ReactNode {
   return (
     <Section title="Dated in the future">
       <Notice
-        icon={CalendarClock}
+        icon="calendar-clock"
         message={`This phone says it is ${dateFormatter.formatFullDate(today)}. If its date or time is wrong, correct that in the phone’s settings. Otherwise open each record to redate or delete it. Until then it is not counted.`}
       />
       <ListCard>

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../component/feedback/EmptyState';
@@ -32,7 +30,7 @@ function SymptomFreeButton(): ReactNode {
     });
   }
 
-  return <Button variant="secondary" label="No symptoms today" icon={Sun} onPress={markSymptomFree} />;
+  return <Button variant="secondary" label="No symptoms today" icon="sun" onPress={markSymptomFree} />;
 }
 
 function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boolean }): ReactNode {
@@ -47,7 +45,7 @@ function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boole
   if (items.length === 0) {
     if (hasDayLog) return isDayUnrated && <SymptomFreeButton />;
     return (
-      <EmptyState icon={NotebookPen} title="No entries yet — log how you feel today.">
+      <EmptyState icon="notebook-pen" title="No entries yet — log how you feel today.">
         <SymptomFreeButton />
       </EmptyState>
     );

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -57,7 +56,7 @@ function TodayHeader(): ReactNode {
           onPress={() => navigate('MedicalSummary')}
         />
       </TitleRow>
-      <Button variant="headerPrimary" label="Log symptom" icon={Plus} onPress={() => navigate('EntryForm')} />
+      <Button variant="headerPrimary" label="Log symptom" icon="plus" onPress={() => navigate('EntryForm')} />
       <WrappingRow>
         <GrowingSlot>
           <Button variant="headerSecondary" isCompact label="FSS check-in" onPress={() => navigate('FssCheckIn')} />

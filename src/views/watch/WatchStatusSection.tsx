@@ -1,5 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 
 import type { WatchStatus } from '../../api/platform/WatchTransport';
@@ -37,9 +35,9 @@ export function WatchStatusSection(): ReactNode {
         {({ status, lastSyncTime, rejectedMessageCount }) => (
           <>
             <ListCard>
-              <ListRow icon={Watch} {...STATUS_TEXTS[status]} />
+              <ListRow icon="watch" {...STATUS_TEXTS[status]} />
               {(status === 'ready' || lastSyncTime) && (
-                <ListRow icon={RefreshCw} title="Last sync" subtitle={formatSyncTime(lastSyncTime)} />
+                <ListRow icon="refresh-cw" title="Last sync" subtitle={formatSyncTime(lastSyncTime)} />
               )}
             </ListCard>
             {rejectedMessageCount > 0 && (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -20,7 +19,7 @@ export function PreviousPhoneNotice({ hasActions = false }: { hasActions?: boole
   const [dismissNotice] = useDismissPreviousPhoneNoticeMutation();
   if (!isOnPreviousPhone) return null;
   return (
-    <Notice icon={Smartphone} message={MESSAGE}>
+    <Notice icon="smartphone" message={MESSAGE}>
       {hasActions && (
         <>
           <Button variant="text" isCompact label="Restore a backup" onPress={() => navigate('Restore')} />

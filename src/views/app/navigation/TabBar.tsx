@@ -1,23 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import List from 'lucide-react-native/icons/list';
-import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Touchable } from '../../../component/form/Touchable';
 import { Icon } from '../../../component/theme/Icon';
 import { Text } from '../../../component/theme/Text';
+import type { IconName } from '../../../utils/tokens/icons';
 import { MAX_CONTENT_WIDTH } from '../../../utils/tokens/metrics';
 import type { TabParams } from '../../routes/routeParams';
 
-const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
-  Today: Sun,
-  History: List,
-  Insights: ChartLine,
-  More: Ellipsis,
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Today: 'sun',
+  History: 'list',
+  Insights: 'chart-line',
+  More: 'ellipsis',
 };
 
 const Bar = styled.View`

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -51,7 +49,7 @@ export function JournalUnavailableScreen({
   }
 
   return (
-    <MessageScreen icon={CircleAlert} {...TEXTS_BY_ERROR_CODE[errorCode]}>
+    <MessageScreen icon="circle-alert" {...TEXTS_BY_ERROR_CODE[errorCode]}>
       {shareStatus === 'failed' && (
         <Notice isError message="Could not share the file. Check that the phone has free space, then try again." />
       )}
@@ -61,7 +59,7 @@ export function JournalUnavailableScreen({
           <Button
             variant="secondary"
             label={isSharing ? 'Preparing the file…' : 'Share journal file'}
-            icon={Share}
+            icon="share"
             isDisabled={isSharing}
             onPress={shareFiles}
           />

@@ -1,4 +1,3 @@
-import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -34,7 +33,7 @@ export function DamagedJournalScreen(): ReactNode {
   if (status === 'deleting') return <DeleteAllDataForm onBack={() => setStatus('idle')} />;
   return (
     <MessageScreen
-      icon={Wrench}
+      icon="wrench"
       title="Your journal is damaged"
       message="Part of its file on this phone cannot be read. Repairing keeps that file and your photos, and copies everything readable into a new journal. You can then restore a backup to bring back the rest."
     >

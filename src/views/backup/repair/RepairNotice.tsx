@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useEffect } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -20,7 +19,7 @@ export function RepairNotice(): ReactNode {
 
   return (
     state?.status === 'repaired' && (
-      <Notice icon={Wrench} message="Your journal was repaired, and no backup has been restored since.">
+      <Notice icon="wrench" message="Your journal was repaired, and no backup has been restored since.">
         <Button variant="text" isCompact label="Review the repair" onPress={() => navigate('RepairResult')} />
       </Notice>
     )

@@ -1,4 +1,3 @@
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -19,7 +18,7 @@ function ReportSections({ report }: { report: RepairReport }): ReactNode {
   return (
     <>
       <EmptyState
-        icon={Wrench}
+        icon="wrench"
         title={`Your journal is repaired, with ${formatCount(report.copiedRecordCount, 'record')}.`}
         message={
           losses.length === 0

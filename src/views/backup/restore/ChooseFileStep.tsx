@@ -1,4 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -14,7 +13,7 @@ export function ChooseFileStep({
     <RestoreStep actionLabel="Choose file" onAction={onChoose} onBack={onBack}>
       {failureMessage && <Notice isError message={failureMessage} />}
       <EmptyState
-        icon={ArchiveRestore}
+        icon="archive-restore"
         title="Choose your backup file"
         message="Its name starts with “firn-backup”. A file from “Export everything” works too. You will see what it holds before anything changes."
       />

@@ -1,4 +1,3 @@
-import FileLock from 'lucide-react-native/icons/file-lock';
 import { type ReactNode, useState } from 'react';
 
 import { ListCard } from '../../../component/layout/Card';
@@ -18,7 +17,7 @@ export function EnterCodeStep({ fileName, failureMessage, onBack, onSubmit }: En
   return (
     <RestoreStep actionLabel="Open backup" onAction={submitCode} onBack={onBack}>
       <ListCard>
-        <ListRow icon={FileLock} title={fileName} subtitle="Encrypted" />
+        <ListRow icon="file-lock" title={fileName} subtitle="Encrypted" />
       </ListCard>
       <RecoveryCodeField
         label="Recovery code"

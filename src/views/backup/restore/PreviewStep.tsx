@@ -1,4 +1,3 @@
-import FileCheck from 'lucide-react-native/icons/file-check';
 import { type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -63,7 +62,7 @@ export function PreviewStep({
     >
       <ListCard>
         <ListRow
-          icon={FileCheck}
+          icon="file-check"
           title={`Made on ${formatFullDate(getLocalDate(createdAt, clock))}`}
           subtitle={fileName}
         />

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 
 import { announceMessage } from '../../../component/feedback/announceMessage';
@@ -27,7 +26,7 @@ export function ResultStep({ result, onBack }: { result: RestoreResult; onBack()
       onAction={isFirstLaunch ? () => updateSettings({ firstLaunchCompletedAt: clock.getNow() }) : onBack}
       onBack={onBack}
     >
-      <EmptyState icon={CircleCheck} title={TITLE} message={message} />
+      <EmptyState icon="circle-check" title={TITLE} message={message} />
       <SettingsOffers {...result} />
     </RestoreStep>
   );

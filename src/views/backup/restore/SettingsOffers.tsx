@@ -1,4 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -41,7 +40,7 @@ export function SettingsOffers({ isAppLockOffered, offeredReminders, hasOtherRec
       <BlockedRemindersNotice />
       {hasOtherRecoveryCode && (
         <Notice
-          icon={KeyRound}
+          icon="key-round"
           message="You now have two recovery codes. Keep the one for this file. New backups use this phone’s own code."
         />
       )}

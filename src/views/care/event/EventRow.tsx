@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import Ambulance from 'lucide-react-native/icons/ambulance';
-import Flag from 'lucide-react-native/icons/flag';
-import Flame from 'lucide-react-native/icons/flame';
-import Hospital from 'lucide-react-native/icons/hospital';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../component/layout/ListRow';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { formatEventDates, getEventName } from '../../../utils/care/event/describeEvent';
 import type { EventKind, HealthEvent } from '../../../utils/care/event/types';
+import type { IconName } from '../../../utils/tokens/icons';
 
-const ICONS_BY_KIND: Record<EventKind, LucideIcon> = {
-  flare: Flame,
-  'hospital-stay': Hospital,
-  'emergency-visit': Ambulance,
-  infection: Thermometer,
-  procedure: ScanLine,
-  other: Flag,
+const ICONS_BY_KIND: Record<EventKind, IconName> = {
+  flare: 'flame',
+  'hospital-stay': 'hospital',
+  'emergency-visit': 'ambulance',
+  infection: 'thermometer',
+  procedure: 'scan-line',
+  other: 'flag',
 };
 
 export function EventRow({ event }: { event: HealthEvent }): ReactNode {

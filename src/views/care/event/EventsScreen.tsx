@@ -1,5 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -31,13 +29,13 @@ export function EventsScreen({ navigation }: RootScreenProps<'Events'>): ReactNo
     <Screen
       title="Events"
       onBack={navigation.goBack}
-      footer={<Button label="Add event" icon={Plus} onPress={() => navigation.navigate('EventForm')} />}
+      footer={<Button label="Add event" icon="plus" onPress={() => navigation.navigate('EventForm')} />}
     >
       <QueryResult query={useListEventsQuery()}>
         {events =>
           events.length === 0 ? (
             <EmptyState
-              icon={Flag}
+              icon="flag"
               title="No events yet"
               message="Add a flare, hospital stay, infection or procedure. It shows on your timeline, in reports and in your medical summary."
             />

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '../../../component/form/Button';
@@ -31,7 +30,7 @@ export function CompletedResults({ values, onEdit, onRemove }: CompletedResultsP
               <Fill>
                 <ListRow title={name} subtitle={valueText} trailing={false} onPress={() => onEdit(draft)} />
               </Fill>
-              <IconButton label={`Remove ${name}, ${valueText}`} icon={X} onPress={() => onRemove(draft)} />
+              <IconButton label={`Remove ${name}, ${valueText}`} icon="x" onPress={() => onRemove(draft)} />
             </Row>
           );
         })}

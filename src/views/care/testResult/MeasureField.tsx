@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
@@ -42,7 +41,7 @@ export function MeasureField({ measures, value, error, onChange }: MeasureFieldP
         value={value?.name ?? null}
         onChange={selectByName}
       >
-        <Chip label="Other test" icon={Plus} onPress={() => setIsDialogOpen(true)} />
+        <Chip label="Other test" icon="plus" onPress={() => setIsDialogOpen(true)} />
       </RadioChips>
       {isDialogOpen && (
         <NameDialog

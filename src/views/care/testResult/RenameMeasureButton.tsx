@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -20,7 +19,7 @@ export function RenameMeasureButton({ measure }: { measure: TestMeasure }): Reac
 
   return (
     <>
-      <Button variant="text" isCompact icon={Pencil} label="Rename test" onPress={() => setIsDialogOpen(true)} />
+      <Button variant="text" isCompact icon="pencil" label="Rename test" onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <NameDialog
           title="Rename test"

@@ -1,5 +1,3 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 
 import type { MeasureHistory } from '../../../api/care/testResult/loadMeasureHistory';
@@ -42,13 +40,13 @@ export function TestMeasureScreen({ navigation, route }: RootScreenProps<'TestMe
       title={measure?.name ?? 'Test'}
       onBack={navigation.goBack}
       footer={
-        <Button icon={Plus} label="Add result" onPress={() => navigation.navigate('TestResultForm', { measureId })} />
+        <Button icon="plus" label="Add result" onPress={() => navigation.navigate('TestResultForm', { measureId })} />
       }
     >
       <QueryResult query={query}>
         {history =>
           history.results.length === 0 ? (
-            <EmptyState icon={FlaskConical} title="This test has no results." />
+            <EmptyState icon="flask-conical" title="This test has no results." />
           ) : (
             <>
               <MeasureCharts history={history} />

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -97,7 +96,7 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
       {!storedResult && (
         <Button
           variant="secondary"
-          icon={Plus}
+          icon="plus"
           label="Add another result"
           onPress={() => switchToDraft(createResultDraft())}
         />

@@ -1,5 +1,3 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -18,13 +16,13 @@ export function TestResultsScreen({ navigation }: RootScreenProps<'TestResults'>
     <Screen
       title="Test results"
       onBack={navigation.goBack}
-      footer={<Button icon={Plus} label="Add test result" onPress={() => navigation.navigate('TestResultForm')} />}
+      footer={<Button icon="plus" label="Add test result" onPress={() => navigation.navigate('TestResultForm')} />}
     >
       <QueryResult query={useListRecentTestResultsQuery()}>
         {recentResults =>
           recentResults.length === 0 ? (
             <EmptyState
-              icon={FlaskConical}
+              icon="flask-conical"
               title="No test results yet."
               message="Copy in breathing tests, blood tests or your weight to see them beside your steroid dose."
             />

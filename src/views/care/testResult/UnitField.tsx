@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
@@ -40,7 +39,7 @@ export function UnitField({ knownUnits, value, error, onChange }: UnitFieldProps
       >
         <Chip
           label="Other unit"
-          icon={Pencil}
+          icon="pencil"
           onPress={() => {
             setIsOtherUnit(true);
             onChange('');

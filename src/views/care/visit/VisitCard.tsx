@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FileText from 'lucide-react-native/icons/file-text';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -30,7 +28,7 @@ export function VisitCard({ visit }: { visit: Visit }): ReactNode {
     <ActionCard
       row={
         <ListRow
-          icon={Stethoscope}
+          icon="stethoscope"
           title={label}
           subtitle={subtitle}
           onPress={() => navigate('VisitForm', { visitId: visit.id })}
@@ -46,7 +44,7 @@ export function VisitCard({ visit }: { visit: Visit }): ReactNode {
       <Button
         variant="secondary"
         isCompact
-        icon={FileText}
+        icon="file-text"
         label="Prepare report"
         accessibleName={`Prepare report, ${label}, ${dateText}`}
         onPress={() => navigate('Export', { visitId: visit.id })}

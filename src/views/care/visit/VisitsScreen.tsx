@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -40,13 +38,13 @@ export function VisitsScreen({ navigation }: RootScreenProps<'Visits'>): ReactNo
     <Screen
       title="Visits"
       onBack={navigation.goBack}
-      footer={<Button label="Add visit" icon={Plus} onPress={() => navigation.navigate('VisitForm')} />}
+      footer={<Button label="Add visit" icon="plus" onPress={() => navigation.navigate('VisitForm')} />}
     >
       <QueryResult query={useListVisitsQuery()}>
         {visits =>
           visits.length === 0 ? (
             <EmptyState
-              icon={Stethoscope}
+              icon="stethoscope"
               title="No visits yet"
               message="Add an appointment and what you want to ask. Firn then prepares a report for that specialist."
             />

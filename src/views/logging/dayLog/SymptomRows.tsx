@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -39,7 +37,7 @@ function RepeatButton(): ReactNode {
     <Button
       variant="secondary"
       label="Same as last time"
-      icon={Repeat}
+      icon="repeat"
       onPress={() => updateDraft(draft => changeRows(draft, rows, { isChecked: true }))}
     />
   );
@@ -49,7 +47,7 @@ export function SymptomRows({ error }: { error?: string }): ReactNode {
   const label = useRatingLabel(useDayLog().data.date);
   const rows = useDayLogSelector(listVisibleRows);
   const [isAdding, setIsAdding] = useState(false);
-  const addButtonProps = { label: 'Add symptoms', icon: Plus, onPress: () => setIsAdding(true) };
+  const addButtonProps = { label: 'Add symptoms', icon: 'plus', onPress: () => setIsAdding(true) } as const;
   return (
     <Field label={label} error={error}>
       <RepeatButton />

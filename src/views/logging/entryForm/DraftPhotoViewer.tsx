@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton } from '../../../component/form/Button';
@@ -47,14 +45,14 @@ export function DraftPhotoViewer({
             isRepeatable
             variant="secondary"
             label="Previous photo"
-            icon={ChevronLeft}
+            icon="chevron-left"
             onPress={() => onStep(-1)}
           />
           <IconButton
             isRepeatable
             variant="secondary"
             label="Next photo"
-            icon={ChevronRight}
+            icon="chevron-right"
             onPress={() => onStep(1)}
           />
         </>

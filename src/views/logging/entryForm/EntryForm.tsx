@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -68,7 +67,7 @@ export function EntryForm({ title, isPrefilled, onAddAnother }: EntryFormProps):
           <Button
             variant="secondary"
             label="Save and add another"
-            icon={ListPlus}
+            icon="list-plus"
             onPress={() => submitEntry(onAddAnother)}
           />
         )}

@@ -1,5 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -47,8 +45,8 @@ export function PhotosField({ countError }: { countError?: string }): ReactNode 
         </Notice>
       )}
       <EqualColumns>
-        <Button {...buttonProps} label="Add photo" icon={Camera} onPress={openCamera} />
-        <Button {...buttonProps} label="From library" icon={Images} onPress={openLibrary} />
+        <Button {...buttonProps} label="Add photo" icon="camera" onPress={openCamera} />
+        <Button {...buttonProps} label="From library" icon="images" onPress={openLibrary} />
       </EqualColumns>
       {isCameraOpen && (
         <CameraOverlay

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -65,7 +63,7 @@ function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): Reac
               variant="secondary"
               isCompact
               label={isConfirmed ? 'Confirmed' : 'Confirm'}
-              icon={isConfirmed ? Check : undefined}
+              icon={isConfirmed ? 'check' : undefined}
               isDisabled={isConfirmed}
               onPress={() => runIfTimeIsValid((records, context) => confirmDose(records, time, context))}
             />
@@ -73,7 +71,7 @@ function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): Reac
           </EqualColumns>
         </Card>
       ) : (
-        <Button variant="secondary" label="Add steroid dose" icon={Plus} onPress={openEditor} />
+        <Button variant="secondary" label="Add steroid dose" icon="plus" onPress={openEditor} />
       )}
       {planned && (
         <Button

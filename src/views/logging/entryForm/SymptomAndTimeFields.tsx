@@ -1,5 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -40,7 +38,7 @@ export function SymptomAndTimeFields({ symptomError, timeError }: SymptomAndTime
     <Button
       variant="text"
       isCompact
-      icon={Clock}
+      icon="clock"
       label={timeLabel}
       accessibleName={`${timeLabel}, change date and time`}
       onPress={() => setIsTimeExpanded(true)}
@@ -51,7 +49,7 @@ export function SymptomAndTimeFields({ symptomError, timeError }: SymptomAndTime
       {isTimeExpanded && <RecordTimeField value={time} error={timeError} onChange={setTime} />}
       <Field label="Symptom" error={symptomError} accessory={!isTimeExpanded && timeButton}>
         <SymptomChips label="Symptom" symptoms={symptoms} onSelect={setSymptom}>
-          <Chip label="All symptoms" icon={Search} onPress={() => setIsListOpen(true)} />
+          <Chip label="All symptoms" icon="search" onPress={() => setIsListOpen(true)} />
         </SymptomChips>
       </Field>
       {isListOpen && (

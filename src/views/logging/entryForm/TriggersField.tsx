@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { Chip } from '../../../component/form/Chip';
@@ -29,7 +28,7 @@ export function TriggersField(): ReactNode {
   return (
     <Field label="Triggers" accessory={<OptionalLabel />}>
       <CheckboxChips label="Triggers" options={toItemOptions(triggers)} values={triggerIds} onChange={setTriggerIds}>
-        <Chip label="New trigger" icon={Plus} onPress={() => setIsDialogOpen(true)} />
+        <Chip label="New trigger" icon="plus" onPress={() => setIsDialogOpen(true)} />
       </CheckboxChips>
       {isDialogOpen && (
         <NameDialog

@@ -1,6 +1,4 @@
 import Slider from '@react-native-community/slider';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -38,7 +36,7 @@ export function SeverityStepper({ symptomName, severity, onChange }: SeveritySte
         isRepeatable
         variant="secondary"
         label={qualifyLabel('Decrease severity')}
-        icon={Minus}
+        icon="minus"
         isDisabled={severity === 0}
         onPress={() => changeSeverity(severity - 1)}
       />
@@ -74,7 +72,7 @@ export function SeverityStepper({ symptomName, severity, onChange }: SeveritySte
         isRepeatable
         variant="secondary"
         label={qualifyLabel('Increase severity')}
-        icon={Plus}
+        icon="plus"
         isDisabled={severity === MAX_SEVERITY}
         onPress={() => changeSeverity(severity + 1)}
       />

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../../component/feedback/Dialog';
@@ -59,7 +57,7 @@ export function SymptomListDialog({
   function renderGroups(symptoms: Symptom[]): ReactNode {
     const groups = groupSymptoms(symptoms, searchText);
     if (groups.length === 0) {
-      return <EmptyState icon={SearchX} title="No symptom has that name." message="You can add it as your own." />;
+      return <EmptyState icon="search-x" title="No symptom has that name." message="You can add it as your own." />;
     }
     return groups.map(group => (
       <Section key={group.title} title={group.title}>
@@ -72,7 +70,7 @@ export function SymptomListDialog({
     <Button
       variant="secondary"
       label="Add custom symptom"
-      icon={Plus}
+      icon="plus"
       onPress={() => setNewSymptom({ ...createCustomItem(searchText), isRespiratory: false })}
     />
   );

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -48,7 +47,7 @@ export function PhotoTile({ item, isSelected, onPress }: PhotoTileProps): ReactN
       <PhotoCaption item={item} />
       {isSelectable && (
         <SelectionMark $isSelected={isSelected}>
-          {isSelected && <Icon glyph={Check} color="onPrimary" size={18} />}
+          {isSelected && <Icon glyph="check" color="onPrimary" size={18} />}
         </SelectionMark>
       )}
     </Frame>

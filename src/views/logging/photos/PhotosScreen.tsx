@@ -1,5 +1,3 @@
-import Columns from 'lucide-react-native/icons/columns-2';
-import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -39,7 +37,7 @@ function PhotoTimeline({ organs, onBack }: { organs: readonly OrganFilter[]; onB
       <Button variant="secondary" label="Cancel" onPress={() => setSelection(null)} />
     </SplitRow>
   ) : (
-    <Button label="Compare" icon={Columns} onPress={() => setSelection([])} />
+    <Button label="Compare" icon="columns-2" onPress={() => setSelection([])} />
   );
   return (
     <FixedScreen title={TITLE} footer={footer} onBack={onBack}>
@@ -62,7 +60,7 @@ export function PhotosScreen({ navigation: { goBack, navigate } }: RootScreenPro
       <QueryResult query={query}>
         {() => (
           <EmptyState
-            icon={Images}
+            icon="images"
             title="No photos yet."
             message="Photos that you add to an entry appear here, by organ and date."
           >

@@ -1,4 +1,3 @@
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, StatusBar } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -55,7 +54,7 @@ export function LockScreen({ isLocked, onUnlock }: { isLocked: boolean; onUnlock
             </Text>
           )}
         </Heading>
-        {isLocked && <Button variant="headerPrimary" label="Unlock" icon={LockOpen} onPress={onUnlock} />}
+        {isLocked && <Button variant="headerPrimary" label="Unlock" icon="lock-open" onPress={onUnlock} />}
       </Content>
     </Background>
   );

@@ -2,5 +2,5 @@ import { dependencies } from '../../../../package.json';
 import licenseNotices from './licenseNotices.json';
 
 test('every dependency has a notice (run `npm run generate:licenses` after changing them)', () => {
-  expect(Object.keys(licenseNotices)).toEqual(['Atkinson Hyperlegible Next', ...Object.keys(dependencies)]);
+  expect(Object.keys(licenseNotices)).toEqual(['Atkinson Hyperlegible Next', 'Lucide', ...Object.keys(dependencies)]);
 });

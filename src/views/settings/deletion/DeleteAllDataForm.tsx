@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -48,7 +47,7 @@ export function DeleteAllDataForm({ onBack, onBackUp }: { onBack(): void; onBack
         <Button
           variant="destructive"
           label="Delete all data"
-          icon={Trash}
+          icon="trash"
           isDisabled={isDeleting || typedWord.trim() !== CONFIRMATION_WORD}
           onPress={deleteData}
         />
@@ -79,7 +78,7 @@ export function DeleteAllDataForm({ onBack, onBackUp }: { onBack(): void; onBack
       {hasFailed && <Notice isError message="Could not delete your data. Nothing was changed, so you can try again." />}
       {isDeleting && (
         <Overlay label={PROGRESS_TITLE} onClose={() => undefined}>
-          <MessageScreen icon={Trash} title={PROGRESS_TITLE}>
+          <MessageScreen icon="trash" title={PROGRESS_TITLE}>
             <Spinner />
           </MessageScreen>
         </Overlay>

@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -53,7 +52,7 @@ export function ErrorLogScreen({ navigation }: RootScreenProps<'ErrorLog'>): Rea
       <QueryResult query={query}>
         {entries =>
           entries.length === 0 ? (
-            <EmptyState icon={CircleCheck} title="No errors recorded." />
+            <EmptyState icon="circle-check" title="No errors recorded." />
           ) : (
             entries.map((entry, index) => (
               <Card key={index}>

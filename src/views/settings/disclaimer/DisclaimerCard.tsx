@@ -1,6 +1,3 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../component/layout/Card';
@@ -9,21 +6,21 @@ import { Text } from '../../../component/theme/Text';
 
 const STATEMENTS = [
   {
-    icon: NotebookPen,
+    icon: 'notebook-pen',
     title: 'Firn is not a medical device',
     text: 'It is a personal journal. It gives no advice, diagnosis or treatment.',
   },
   {
-    icon: Stethoscope,
+    icon: 'stethoscope',
     title: 'Your care team comes first',
     text: 'Ask them before you change a medicine. In an emergency, call your local emergency number.',
   },
   {
-    icon: Smartphone,
+    icon: 'smartphone',
     title: 'Your journal lives only on this phone',
     text: 'There is no account and nothing you log is uploaded, so make a backup now and then.',
   },
-];
+] as const;
 
 export function DisclaimerCard(): ReactNode {
   return (

@@ -1,4 +1,3 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -12,7 +11,7 @@ import { POLICY_SECTIONS, POLICY_SUMMARY } from './privacyPolicy';
 export function PrivacyPolicyScreen({ navigation }: RootScreenProps<'PrivacyPolicy'>): ReactNode {
   return (
     <Screen title="Privacy policy" onBack={navigation.goBack}>
-      <Notice icon={ShieldCheck} message={POLICY_SUMMARY} />
+      <Notice icon="shield-check" message={POLICY_SUMMARY} />
       {POLICY_SECTIONS.map(({ title, paragraphs }) => (
         <Section key={title} title={title}>
           <Card>

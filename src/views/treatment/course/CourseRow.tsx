@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../component/layout/ListRow';
@@ -11,7 +10,7 @@ export function CourseRow({ course }: { course: TreatmentCourse }): ReactNode {
   const { navigate } = useNavigation();
   return (
     <ListRow
-      icon={CalendarRange}
+      icon="calendar-range"
       title={course.name}
       subtitle={describeCourseProgress(course, useToday(), useDateFormatter())}
       onPress={() => navigate('Course', { courseId: course.id })}

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -32,7 +31,7 @@ function CourseSummary({ course, onEdit }: { course: TreatmentCourse; onEdit(): 
         )}
       </View>
       {taperNotes !== '' && <Text>{taperNotes}</Text>}
-      <Button variant="secondary" isCompact label="Edit course" icon={Pencil} onPress={onEdit} />
+      <Button variant="secondary" isCompact label="Edit course" icon="pencil" onPress={onEdit} />
     </Card>
   );
 }

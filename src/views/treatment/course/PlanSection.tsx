@@ -1,9 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { type ReactNode, useState } from 'react';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
@@ -33,11 +28,11 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
   if (!planRange) {
     return (
       <EmptyState
-        icon={TrendingDown}
+        icon="trending-down"
         title="No taper plan"
         message="Enter the steroid plan from your prescriber, and Today shows each day’s planned dose and the next change."
       >
-        <Button label="Add taper plan" icon={Plus} onPress={editPlan} />
+        <Button label="Add taper plan" icon="plus" onPress={editPlan} />
       </EmptyState>
     );
   }
@@ -49,19 +44,19 @@ export function PlanSection({ detail }: { detail: CourseDetail }): ReactNode {
         <ListCard>
           {currentIndex >= 0 && (
             <ListRow
-              icon={Pause}
+              icon="pause"
               title="Hold this step"
               subtitle="Postpones the later steps"
               onPress={() => setHeldIndex(currentIndex)}
             />
           )}
           <ListRow
-            icon={CalendarSync}
+            icon="calendar-sync"
             title="Replace plan from this date"
             subtitle="For a new prescription"
             onPress={() => navigate('TaperPlan', { courseId, replaceFromDate: today })}
           />
-          <ListRow icon={Pencil} title="Edit plan" subtitle="Correct, add or remove steps" onPress={editPlan} />
+          <ListRow icon="pencil" title="Edit plan" subtitle="Correct, add or remove steps" onPress={editPlan} />
         </ListCard>
       </Section>
       <StepList steps={steps} onSelectStep={setHeldIndex} />

@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -51,7 +50,7 @@ export function StepList({ steps, onSelectStep, onSwapStep }: StepListProps): Re
                 <Button
                   variant="text"
                   isCompact
-                  icon={ArrowLeftRight}
+                  icon="arrow-left-right"
                   label={`Swap: start with ${formatDoseMg(step.alternateDoseMg)} mg`}
                   accessibleName={`Swap: start with ${formatDoseMg(step.alternateDoseMg)} mg, ${formatRange(step)}`}
                   onPress={() => onSwapStep(index)}

@@ -1,9 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Clock from 'lucide-react-native/icons/clock';
-import List from 'lucide-react-native/icons/list';
-import Pill from 'lucide-react-native/icons/pill';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -79,32 +74,32 @@ export function SteroidScreen({ navigation }: RootScreenProps<'Steroid'>): React
               <SummaryCard summary={summary} />
             ) : (
               <EmptyState
-                icon={Pill}
+                icon="pill"
                 title="No steroid dose yet"
                 message="Record your dose once, and Today lists it every day."
               >
-                <Button label="Add steroid dose" icon={Plus} onPress={() => navigation.navigate('DoseEditor')} />
+                <Button label="Add steroid dose" icon="plus" onPress={() => navigation.navigate('DoseEditor')} />
               </EmptyState>
             )}
             <DoseReviewLink range={{ startDate: MIN_LOCAL_DATE, endDate: today }} />
             <ListCard>
               {summary && (
                 <ListRow
-                  icon={Clock}
+                  icon="clock"
                   title="Times of day"
                   subtitle={summary.times.map(formatTime).join(', ')}
                   onPress={() => setIsEditingTimes(true)}
                 />
               )}
               <ListRow
-                icon={CalendarPlus}
+                icon="calendar-plus"
                 title="Add earlier doses"
                 subtitle="Months or years at a time"
                 onPress={() => navigation.navigate('EarlierDoses')}
               />
               {summary && (
                 <ListRow
-                  icon={List}
+                  icon="list"
                   title="Dose records"
                   subtitle="Open History to correct one"
                   onPress={() =>

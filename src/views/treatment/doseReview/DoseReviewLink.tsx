@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../component/layout/Card';
@@ -13,7 +12,7 @@ export function DoseReviewRow({ range, spans }: { range: DateRange; spans: reado
   const { navigate } = useNavigation();
   return (
     <ListRow
-      icon={ListChecks}
+      icon="list-checks"
       title="Review days with no record"
       subtitle={describeSpanDays(spans)}
       onPress={() => navigate('DoseReview', { range })}

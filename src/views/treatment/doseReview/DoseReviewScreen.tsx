@@ -1,4 +1,3 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
@@ -125,7 +124,7 @@ export function DoseReviewScreen({ route, navigation }: RootScreenProps<'DoseRev
             <SpanList range={range} spans={spans} />
           ) : (
             <EmptyState
-              icon={CalendarCheck}
+              icon="calendar-check"
               title="Nothing left to review"
               message="Each of these days has a dose that you confirmed."
             >

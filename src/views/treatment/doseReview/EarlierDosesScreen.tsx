@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -79,7 +78,7 @@ function EarlierDosesForm({ range, drug }: { range: DateRange; drug: string }): 
           onReplace={replaceRow}
         />
       ))}
-      <Button variant="secondary" label="Add period" icon={Plus} onPress={addRow} />
+      <Button variant="secondary" label="Add period" icon="plus" onPress={addRow} />
     </RecordFormScreen>
   );
 }

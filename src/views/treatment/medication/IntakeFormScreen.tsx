@@ -1,4 +1,3 @@
-import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 
 import type { IntakeFormData } from '../../../api/treatment/medication/loadIntakeForm';
@@ -60,7 +59,7 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   return (
     <RecordFormScreen title={TITLE} form={form} deletion={storedIntake && getDeletion('intake', storedIntake.id)}>
       <ListCard>
-        <ListRow icon={Tablets} title={medication.name} subtitle={getPeriodForDate(medication, date).dose} />
+        <ListRow icon="tablets" title={medication.name} subtitle={getPeriodForDate(medication, date).dose} />
       </ListCard>
       <Field label="Status">
         <RadioChips

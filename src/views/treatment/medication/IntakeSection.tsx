@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../component/form/Button';
@@ -58,16 +55,16 @@ export function IntakeSection({ log }: { log: MedicationLog }): ReactNode {
     <Section title="Schedule">
       <ListCard>
         {isMedicationStopped(log, today) ? (
-          <ListRow icon={CalendarClock} title="Nothing is due" />
+          <ListRow icon="calendar-clock" title="Nothing is due" />
         ) : (
           <ListRow
-            icon={CalendarClock}
+            icon="calendar-clock"
             title={schedule ? describeSchedule(schedule, formatTime) : 'No schedule'}
             subtitle={nextSlot && describeNextSlot(nextSlot)}
           />
         )}
         <ListRow
-          icon={Check}
+          icon="check"
           title="Last taken"
           subtitle={
             lastTakenDate === null ? 'Not recorded yet' : lastTakenDate && formatRelativeDate(lastTakenDate, today)
@@ -75,7 +72,7 @@ export function IntakeSection({ log }: { log: MedicationLog }): ReactNode {
         />
         {nextSlot && reminders && (
           <ListRow
-            icon={Bell}
+            icon="bell"
             title="Reminders"
             subtitle={reminders.settings.isDueEnabled && !reminders.isBlocked ? 'On' : 'Off'}
             onPress={() => navigate('Reminders')}

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '../../../component/form/Button';
@@ -37,7 +35,7 @@ export function TimesField({ times, isSingle, error, onChange }: TimesFieldProps
           {hasSeveralTimes && (
             <IconButton
               label={`Remove time ${index + 1}`}
-              icon={X}
+              icon="x"
               onPress={() => onChange(times.filter((_, otherIndex) => otherIndex !== index))}
             />
           )}
@@ -45,7 +43,7 @@ export function TimesField({ times, isSingle, error, onChange }: TimesFieldProps
       ))}
       {additionalTime && (
         <Row>
-          <Button variant="text" label="Add a time" icon={Plus} onPress={() => onChange([...times, additionalTime])} />
+          <Button variant="text" label="Add a time" icon="plus" onPress={() => onChange([...times, additionalTime])} />
         </Row>
       )}
     </Field>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { QueryResult } from '../../../component/feedback/QueryResult';
@@ -32,7 +31,7 @@ export function CoursesSection(): ReactNode {
           )
         }
       </QueryResult>
-      <Button variant="secondary" label="Add course" icon={Plus} onPress={() => navigate('CourseForm')} />
+      <Button variant="secondary" label="Add course" icon="plus" onPress={() => navigate('CourseForm')} />
     </Section>
   );
 }

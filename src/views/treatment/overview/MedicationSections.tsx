@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pill from 'lucide-react-native/icons/pill';
-import Plus from 'lucide-react-native/icons/plus';
-import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 
 import type { ListedDrug } from '../../../api/treatment/overview/loadDrugLists';
@@ -24,7 +21,7 @@ interface DrugListProps {
 function SteroidRow({ summary }: { summary: SteroidSummary }): ReactNode {
   const { navigate } = useNavigation();
   const { title, details } = describeSteroidSummary(summary, useToday(), useDateFormatter());
-  return <ListRow icon={Pill} title={title} subtitle={details} onPress={() => navigate('Steroid')} />;
+  return <ListRow icon="pill" title={title} subtitle={details} onPress={() => navigate('Steroid')} />;
 }
 
 function MedicationRow({ log }: { log: MedicationLog }): ReactNode {
@@ -36,7 +33,7 @@ function MedicationRow({ log }: { log: MedicationLog }): ReactNode {
   const status = describeMedicationStatus(log, today, formatDate);
   return (
     <ListRow
-      icon={Tablets}
+      icon="tablets"
       title={name}
       subtitle={regimen}
       accessibleName={[name, regimen, status].filter(Boolean).join(', ')}
@@ -77,9 +74,9 @@ export function CurrentMedicationsSection({ drugs, hasSteroid }: DrugListProps &
           </Text>
         </Card>
       )}
-      <Button variant="secondary" label="Add medication" icon={Plus} onPress={() => navigate('MedicationForm')} />
+      <Button variant="secondary" label="Add medication" icon="plus" onPress={() => navigate('MedicationForm')} />
       {!hasSteroid && (
-        <Button variant="secondary" label="Add steroid tablets" icon={Plus} onPress={() => navigate('Steroid')} />
+        <Button variant="secondary" label="Add steroid tablets" icon="plus" onPress={() => navigate('Steroid')} />
       )}
     </Section>
   );

@@ -1,4 +1,3 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -15,7 +14,7 @@ export function BlockedRemindersNotice(): ReactNode {
   if (!useGetReminderStateQuery().data?.isBlocked) return null;
 
   return (
-    <Notice icon={BellOff} message="Your reminders cannot appear, because notifications are turned off for Firn.">
+    <Notice icon="bell-off" message="Your reminders cannot appear, because notifications are turned off for Firn.">
       <Button variant="text" label="Open settings" onPress={openSettings} />
       <Button
         variant="text"

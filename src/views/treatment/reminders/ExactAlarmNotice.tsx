@@ -1,4 +1,3 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
@@ -10,7 +9,7 @@ export function ExactAlarmNotice(): ReactNode {
   const openSettings = useSettingsOpener(openExactAlarmSettings);
   return (
     <Notice
-      icon={AlarmClock}
+      icon="alarm-clock"
       message="Your phone may deliver reminders up to an hour late. To get them on time, allow alarms and reminders for Firn."
     >
       <Button variant="text" label="Allow exact alarms" onPress={openSettings} />

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -49,7 +48,7 @@ export function RoutineGroupCard({ routine, group, isCollapsible, actions }: Rou
                 {`  ${titles}`}
               </Text>
             </Fill>
-            <Icon glyph={ChevronDown} size={20} />
+            <Icon glyph="chevron-down" size={20} />
           </RowFrame>
         </Touchable>
       </ListCard>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -109,7 +108,7 @@ function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode 
             }
           />
         ))}
-        <Button variant="secondary" label="Add phase" icon={Plus} onPress={addPhase} />
+        <Button variant="secondary" label="Add phase" icon="plus" onPress={addPhase} />
       </Field>
       {preview?.isValid && (
         <PlanPreviewDialog
