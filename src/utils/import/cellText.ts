@@ -51,7 +51,8 @@ export function memoizeParser<Result>(parseCell: (cell: string) => Result): (cel
     if (cell.length > MAX_KEYWORD_LENGTH) return parseCell(cell);
     let result = results.get(cell);
     if (result === undefined) {
-      if (results.size === MAX_CACHE_SIZE) results.clear();
+      // Evicting would turn a column of distinct cells into long-lived garbage.
+      if (results.size === MAX_CACHE_SIZE) return parseCell(cell);
       // An engine can store a substring as a reference to its parent. A copy does not retain the file's chunk.
       const copy = ` ${cell}`.slice(1);
       results.set(copy, (result = parseCell(copy)));
