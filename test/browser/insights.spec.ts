@@ -45,13 +45,21 @@ test('the Insights cursor follows a tap and a horizontal drag, a vertical drag s
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
 
+  // A trial click waits until the closed sheet no longer covers the cells.
+  await lungCells.click({ trial: true });
+  const cellsBox = (await lungCells.boundingBox())!;
+  await dragByTouch(page, { x: center.x, y: cellsBox.y + 15 }, 0, -60);
+  await lungCells.click({ trial: true });
+  await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toHaveCount(0);
+
   // All digits of one colour are one element, whose last digit is that of the latest such cell.
   const digits = lungCells
-    .locator('text')
+    .locator('tspan')
     .filter({ hasText: /[1-9]$/ })
     .last();
   const severity = (await digits.textContent())!.at(-1);
-  await digits.click({ position: { x: (await digits.boundingBox())!.width - 3, y: 6 } });
+  const digitsBox = (await digits.boundingBox())!;
+  await page.touchscreen.tap(digitsBox.x + digitsBox.width - 3, digitsBox.y + 6);
   await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Dates: \d+ Jan 2027$/ })).toBeVisible();
   await expect(page.getByRole('button', { name: `, severity ${severity},` }).first()).toBeVisible();

@@ -14,7 +14,7 @@ const PROPERTY_OPTIONS = { seed: 7, numRuns: 40 };
 
 // With these sizes a row of bars spans x = 20 to 320, and severity 10 to 0 spans y = 5 to 105.
 const WIDTH = 324;
-const UNIT_HEIGHT = 110;
+const UNIT_HEIGHT = 111;
 
 const createRange = dayCount => ({
   startDate: fromDayNumber(FIRST_DAY),
@@ -95,7 +95,7 @@ test('drawChart covers every day of ten years with a bar at least as high as its
 
 test.each([
   ['fss-line', points => defineFssChart({ range: createRange(TEN_YEARS), fssSeries: { points } }), GAPS, 5, 105],
-  ['dose-line', defineDose, fc.constant(1), 13, 215],
+  ['dose-line', defineDose, fc.constant(1), 13, 216],
 ])('drawChart loses no peak and no trough of the %s over ten years', (pathId, defineChart, gaps, top, bottom) => {
   fc.assert(
     fc.property(generatePoints(gaps, 1, 7), points => {

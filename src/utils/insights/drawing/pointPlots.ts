@@ -82,8 +82,7 @@ function createLinePaths(id: string, plot: PointPlot, { time, seriesColors }: Ca
 
 /** The size of the paths depends on the canvas's width, not on the length of its range. */
 export function drawPointPlot(id: string, plot: PointPlot, canvas: Canvas, height: number): Drawing {
-  const padding = Math.ceil(canvas.fontSize / 2);
-  const { getY, paths, texts } = drawValueAxis(canvas, plot.bounds, padding, height - padding);
+  const { getY, paths, texts } = drawValueAxis(canvas, plot.bounds, Math.ceil(canvas.fontSize / 2), height);
   const createPaths = plot.kind === 'bars' ? createBarPaths : createLinePaths;
   return { height, paths: [...paths, ...createPaths(id, plot, canvas, getY)], texts };
 }

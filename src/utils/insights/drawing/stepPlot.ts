@@ -70,7 +70,7 @@ function positionLabels(labels: StepPlot['labels'], canvas: Canvas, { getY }: Va
 export function drawStepPlot({ bounds, steps, labels, drugSpans }: StepPlot, canvas: Canvas, height: number): Drawing {
   const { time, fontSize, palette } = canvas;
   const plotHeight = height - (drugSpans.length > 0 ? getPeriodPlotHeight(fontSize) : 0);
-  const axis = drawValueAxis(canvas, bounds, Math.ceil(fontSize) + LABEL_GAP, plotHeight - Math.ceil(fontSize / 2));
+  const axis = drawValueAxis(canvas, bounds, Math.ceil(fontSize) + LABEL_GAP, plotHeight);
   const drugs = drawPeriodPlot('drug', { kind: 'periods', periods: drugSpans, markers: [] }, canvas, plotHeight);
   const color = canvas.seriesColors.magenta;
   const { line, area } = createStepPaths(steps.dose, time, axis);

@@ -4,17 +4,21 @@ import { BASELINE_OFFSET, type Canvas, type Drawing, roundCoordinate } from './s
 
 const LABEL_PADDING = 4;
 
+/** Holds the lower half of the lowest label, in multiples of the font size. */
+const BOTTOM_PADDING = 0.6;
+
 export interface ValueAxis extends Pick<Drawing, 'paths' | 'texts'> {
   getY(value: number): number;
 }
 
-/** Returns the baseline and the labels of `bounds`, which lie at `bottom` and `top`. */
+/** Returns the baseline and the labels of `bounds`, for a plot whose maximum lies at `top`. */
 export function drawValueAxis(
   { time, fontSize, palette: { colors } }: Canvas,
   bounds: ValueBounds,
   top: number,
-  bottom: number,
+  height: number,
 ): ValueAxis {
+  const bottom = height - Math.ceil(fontSize * BOTTOM_PADDING);
   const [minValue, maxValue] = bounds;
   const unitHeight = (bottom - top) / (maxValue - minValue);
   const getY = (value: number): number => roundCoordinate(bottom - (value - minValue) * unitHeight);
