@@ -95,7 +95,8 @@ function expectLossesNamed({ before, backup, after, preview }) {
 test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   'restore keeps its five rules through random use of two phones, with seed %d',
   async seed => {
-    const { nextInteger, pickItem } = createRandom(seed);
+    const { nextInteger } = createRandom(seed);
+    const pickItem = items => items[nextInteger(0, items.length - 1)];
     let today = '2027-01-07';
     const phones = [createPhone(today), createPhone(today)];
     const backups = [];
