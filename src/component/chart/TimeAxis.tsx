@@ -1,7 +1,7 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { Text, TSpan } from 'react-native-svg';
-// victory-native wraps this component, but its only entry point bundles every chart of Victory.
-import { VictoryAxis } from 'victory-axis';
+// Metro does not tree-shake, so the package's index would bundle and evaluate every chart of Victory.
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 
 import { getTimeAxisHeight, listLabelledTicks } from '../../utils/insights/drawing/backdrop';
 import type { Canvas } from '../../utils/insights/drawing/shapes';

@@ -21,10 +21,13 @@ async function getReadableVersion(source: SqlExecutor): Promise<number | null> {
 
 async function salvageRows(source: SqlExecutor, transaction: SqlExecutor, task: TaskOptions): Promise<LostRowCounts> {
   const damagedRowCounts = await copyReadableRows(source, transaction, task);
-  const originalCounts = { ...(await countRowsByTable(transaction)), ...Object.fromEntries(damagedRowCounts) };
+  const copiedCounts = await countRowsByTable(transaction);
+  const originalCounts = { ...copiedCounts, ...Object.fromEntries(damagedRowCounts) };
   await repairReferences(transaction);
   const lostRowCounts: LostRowCounts = new Map();
-  for (const [table, rowCount] of Object.entries(await countRowsByTable(transaction))) {
+  for (const [table, finalCount] of Object.entries(await countRowsByTable(transaction))) {
+    // A placeholder does not count as a row that was read.
+    const rowCount = Math.min(finalCount, copiedCounts[table] ?? 0);
     const originalCount = originalCounts[table] ?? null;
     if (originalCount === null || originalCount > rowCount)
       lostRowCounts.set(table, originalCount && originalCount - rowCount);

@@ -32,7 +32,7 @@ export async function queryReadableRows<Row = SqlRow>(
   }
 }
 
-/** Reads in key order from beyond `startKey`, until the table ends or the next row is unreadable. */
+/** Reads in key order from beyond `startKey`, until the table ends or the next row is unreadable. `lastKey` is the last one read. */
 async function scanUntilDamage(
   source: SqlExecutor,
   { name, keyColumns }: ScannedTable,
@@ -42,17 +42,21 @@ async function scanUntilDamage(
   const columns = keyColumns ?? ['rowid'];
   const condition = `WHERE (${columns.join()}) ${order === 'ASC' ? '>' : '<'} (${columns.map(() => '?').join()})`;
   const ordering = columns.map(column => `${column} ${order}`).join();
-  let lastKey = startKey;
+  const visitedKeys = new Set<string>();
+  let lastKey: SqlValue[] | undefined;
   // A failed statement returns none of its rows, so the limit shrinks until it fits before the damage.
   for (let limit = 1; limit >= 1;) {
     const rows = await queryReadableRows(
       source,
-      `SELECT ${keyColumns ? '*' : 'rowid, *'} FROM ${name} NOT INDEXED ${lastKey ? condition : ''} ORDER BY ${ordering} LIMIT ${limit}`,
-      lastKey,
+      `SELECT ${keyColumns ? '*' : 'rowid, *'} FROM ${name} NOT INDEXED ${(lastKey ?? startKey) ? condition : ''} ORDER BY ${ordering} LIMIT ${limit}`,
+      lastKey ?? startKey,
     );
     if (rows?.length === 0) return { isComplete: true, lastKey };
     if (rows) {
       lastKey = columns.map(column => rows.at(-1)?.[column] ?? null);
+      // A damaged page can return keys out of order, and so lead back to rows already read.
+      if (visitedKeys.has(String(lastKey))) break;
+      visitedKeys.add(String(lastKey));
       await consumeRows(rows.map(({ rowid, ...row }) => row));
     }
     limit = rows ? Math.min(2 * limit, BATCH_SIZE) : limit / 2;
@@ -82,7 +86,7 @@ export async function scanReadableRows(
   ) {
     const startRowid = lastReadRowid + gap;
     const { lastKey } = await scanUntilDamage(source, table, { order: 'ASC', startKey: [startRowid] }, consumeRows);
-    if (!lastKey) continue;
+    if (!lastKey || Number(lastKey[0]) <= startRowid) continue;
     await scanUntilDamage(source, table, { order: 'DESC', startKey: [startRowid + 1] }, consumeRows);
     lastReadRowid = Number(lastKey[0]);
     gap = 0;

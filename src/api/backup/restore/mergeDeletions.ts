@@ -43,7 +43,8 @@ export async function applyArchiveDeletions(merge: Merge): Promise<void> {
   const { transaction, choices, now } = merge;
   const selection = choices.selections.backup;
   const matchDeleted = (table: string, id: string): string =>
-    `(${id} IN (SELECT id FROM archive.tombstone) AND ${id} NOT IN (SELECT id FROM archive.${table}))`;
+    `(${id} IN (SELECT id FROM archive.tombstone) AND ${id} NOT IN (SELECT id FROM archive.${table})
+      AND ${id} NOT IN (SELECT id FROM archive.catalog_alias))`;
   for (const table of RECORD_TABLES) {
     const { name } = table;
     const owners = await listOwnerReferences(transaction, name);
