@@ -1,7 +1,7 @@
 import { groupBy } from '../../../utils/collection/groupBy';
 import type { SqlExecutor } from '../../database/Database';
 import { NEVER_EDITED } from '../../database/recordRepository';
-import { CATALOG_TABLES, JOURNAL_TABLES } from '../../database/tableRegistry';
+import { CATALOG_TABLES, JOURNAL_TABLES, RECORD_TABLES } from '../../database/tableRegistry';
 
 interface KeyColumn {
   id: number;
@@ -25,7 +25,10 @@ function createRepairStatement(
     return `INSERT INTO ${parent} (id, updated_at, name, name_key, is_custom)
       SELECT DISTINCT ${source}, ${NEVER_EDITED}, ${name}, lower(${name}), 1 FROM ${table} WHERE ${isDangling}`;
   }
-  return `${is_required ? `DELETE FROM ${table}` : `UPDATE ${table} SET ${source} = NULL`} WHERE ${isDangling}`;
+  if (is_required || !RECORD_TABLES.some(({ name }) => name === table))
+    return `DELETE FROM ${table} WHERE ${isDangling}`;
+  // The lower version lets a restore bring the reference back.
+  return `UPDATE ${table} SET ${source} = NULL, updated_at = max(updated_at - 1, ${NEVER_EDITED}) WHERE ${isDangling}`;
 }
 
 /** Resolves every reference to a lost row. */
