@@ -4,6 +4,7 @@ import { dayLogRepository } from '../../src/api/logging/dayLog/dayLogRepository'
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { listDefaultSections } from '../../src/utils/export/sections';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
+import { storeProfile } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
 import { buildMedication, storeMedications } from '../medicationBuilders';
 import { loadTreatmentJournal, TREATMENT_RANGE } from '../treatmentJournal';
@@ -161,6 +162,14 @@ test('page 1 of 70 new medications keeps the event, counts the overflow and cont
   expect(firstPage).toContain(`${70 - countStarts(firstPage)} more, continued on page 2.`);
   expect(countStarts(firstPage) + countStarts(laterPages)).toBe(70);
   expect(laterPages).toMatch(/^Taking now, continued .* In this period, continued/);
+});
+
+test('page 1 of 40 long allergies shortens the diagnosis line, and page 2 has all of them', async () => {
+  const allergies = Array.from({ length: 40 }, (_, index) => `Allergen${index} ${'with a rash '.repeat(10)}`.trim());
+  await storeProfile(context, { allergies });
+  const { firstPage, laterPages } = await createReportText();
+  expect(firstPage).toMatch(/Allergies: Allergen0 .{300,600}… All devices and allergies are on page 2\./);
+  expect(laterPages.match(/Allergen\d+/g)).toHaveLength(40);
 });
 
 test('the report counts what the user could do on page 1 and by month', async () => {

@@ -124,6 +124,15 @@ test('loadInsights charts the three symptoms present on the most days, until oth
   expect(Object.keys(await loadRows('all'))).toEqual(['Fever', 'Cough']);
 });
 
+test('loadInsights gives the row of a merged symptom to the symptom that it was merged into', async () => {
+  await storeEntries(context, [buildEntry('2027-01-05'), buildEntry('2027-01-06', { symptomId: 'fatigue' })]);
+  await chooseRows({ symptomIds: ['tiredness'] });
+  await context.database.execute(
+    `INSERT INTO catalog_alias (table_name, id, item_id, updated_at) VALUES ('symptom', 'tiredness', 'fatigue', 0)`,
+  );
+  expect(Object.keys(await loadRows())).toEqual(['Fatigue']);
+});
+
 test('loadInsights charts a medication that is added after another was unticked', async () => {
   await storeSymptomFreeDays(['2027-01-05', '2027-01-06']);
   const folicAcid = buildMedication('2026-01-01', { name: 'Folic acid' });

@@ -8,7 +8,8 @@ import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
 import { MAX_CHARTED_SYMPTOMS } from '../../utils/insights/rowSelection';
 import type { SymptomFrequency } from '../../utils/insights/types';
-import { getNameKey } from '../../utils/text/names';
+import { BUILT_IN_SYMPTOMS } from '../../utils/logging/catalog/builtInSymptoms';
+import { searchItems } from '../../utils/record/builtInItems';
 
 const MAX_COUNT_WITHOUT_SEARCH = 12;
 
@@ -36,8 +37,7 @@ export function useSymptomLimit(onChange: SymptomPickerProps['onChange']): Sympt
 export function SymptomPicker({ symptoms, chosenIds, onChange }: SymptomPickerProps): ReactNode {
   const chooseSymptoms = useSymptomLimit(onChange);
   const [searchText, setSearchText] = useState('');
-  const searchKey = getNameKey(searchText);
-  const matches = symptoms.filter(symptom => getNameKey(symptom.name).includes(searchKey));
+  const matches = searchItems(symptoms, BUILT_IN_SYMPTOMS, searchText);
   const renderGroup = (title: string, isInRange: boolean): ReactNode => {
     const options = matches.filter(symptom => symptom.dayCount > 0 === isInRange).map(toChipOption);
     return (

@@ -4,7 +4,7 @@ import { buildDoseSummary } from './doseSummary';
 import { createPeriodList, createQuestionList, createTakingList, createTestList } from './firstPageLists';
 import { joinMarkup, type Markup, markup } from './markup';
 import { buildFocusSummary } from './organSections';
-import { buildFooter, buildHeader } from './pageFrame';
+import { buildFooter, buildHeader, shortenDiagnosisLine } from './pageFrame';
 import { buildColumns, buildHeading, createListPair, splitList } from './pageList';
 import type { ReportContext } from './reportContext';
 import { BLOCK_GAP } from './styles';
@@ -150,6 +150,10 @@ export function buildFirstPage(context: ReportContext): FirstPage {
   while (unitHeight > MIN_UNIT_HEIGHT && !isFitting(layout, unitHeight)) unitHeight--;
 
   const continuations = [
+    {
+      title: 'Diagnosis, devices and allergies',
+      body: shortenDiagnosisLine(context) ? markup`<p>${context.diagnosisLine}</p>` : null,
+    },
     ...(Object.entries({ taking, questions, tests, period }) as [keyof Allocation, typeof taking][]).map(
       ([key, list]) => ({
         title: `${list.title}, continued`,

@@ -2,13 +2,16 @@ import { getVisitTitle } from '../../care/visit/specialties';
 import { describeCoverage } from '../../insights/statistics';
 import { FSS_WORDING, MMRC_WORDING } from '../../logging/scales/scaleWording';
 import { joinDetails } from '../../text/format';
+import { truncateToWidth } from '../../text/textMetrics';
 import { describeLimitedDays } from './activitySection';
 import { buildParagraph, buildSmallPrint, type OptionalBlock, stackBlocks } from './blocks';
 import { markup } from './markup';
 import type { ReportContext } from './reportContext';
-import { TITLE_HEIGHT } from './styles';
+import { BODY_FONT, TITLE_HEIGHT } from './styles';
 
 export const REPORT_TITLE = 'Sarcoidosis journal report';
+
+const MAX_DIAGNOSIS_LINE_COUNT = 4;
 
 function describeLogging(context: ReportContext): string {
   const { range, chartRange, timeline, symptomFreeDayCount, dateFormatter, isIncluded } = context;
@@ -23,6 +26,12 @@ function describeLogging(context: ReportContext): string {
   ]);
 }
 
+/** Returns null if the diagnosis line fits on page 1. Otherwise page 2 must have all of it. */
+export function shortenDiagnosisLine({ diagnosisLine, page }: ReportContext): string | null {
+  const text = truncateToWidth(diagnosisLine, BODY_FONT.size, MAX_DIAGNOSIS_LINE_COUNT * page.width);
+  return text === diagnosisLine ? null : `${text} All devices and allergies are on page 2.`;
+}
+
 export function buildHeader(context: ReportContext): OptionalBlock {
   const { range, visit, patientName, diagnosisLine, page } = context;
   const { formatFullDate } = context.dateFormatter;
@@ -32,7 +41,7 @@ export function buildHeader(context: ReportContext): OptionalBlock {
     [
       { ...markup`<div class="title"><h1>${title}</h1><b>Firn</b></div>`, height: TITLE_HEIGHT },
       patientName !== '' && buildParagraph('Name:', patientName, page.width),
-      diagnosisLine !== '' && context.isIncluded('diagnosis') && buildParagraph('', diagnosisLine, page.width),
+      diagnosisLine !== '' && buildParagraph('', shortenDiagnosisLine(context) ?? diagnosisLine, page.width),
       buildParagraph(dates, `· ${describeLogging(context)}`, page.width),
     ],
     'header',

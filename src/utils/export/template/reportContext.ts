@@ -14,7 +14,7 @@ import { createPrintCanvas, type PrintCanvas } from './svg';
 
 const DAYS_PER_YEAR = 365;
 
-/** Everything that the parts of the template read. `timeline` and `symptoms` hold only what is switched on. */
+/** What the parts of the template read. `diagnosisLine`, `symptoms` and `timeline` hold only what is switched on. */
 export interface ReportContext extends ReportData, ReportOptions {
   page: PrintableArea;
   specialty: SpecialtyProfile;
@@ -57,6 +57,7 @@ export function createReportContext(
     ...options,
     page,
     specialty: SPECIALTIES[options.visit?.specialty ?? 'other'],
+    diagnosisLine: isIncluded('diagnosis') ? data.diagnosisLine : '',
     symptoms: isIncluded('symptoms') ? data.symptoms : [],
     timeline,
     chartedTimeline: { ...timeline, range: data.chartRange, doseTimeline: { ...timeline.doseTimeline, plannedDoses } },
