@@ -13,7 +13,7 @@ async function createSourceDirectory() {
   return { archiver, fileStore, sourceDirectory, archivePath, outputDirectory: `${fileStore.cacheDirectory}/output` };
 }
 
-test.each([undefined, 'secret'])('round-trips a directory with password %s', async password => {
+test.each([undefined, 'secret'])('zipArchiver round-trips a directory with password %s', async password => {
   const { archiver, fileStore, sourceDirectory, archivePath, outputDirectory } = await createSourceDirectory();
   await archiver.createArchive(sourceDirectory, archivePath, { password });
   await archiver.extractArchive(archivePath, outputDirectory, { password });
@@ -28,7 +28,7 @@ test.each([undefined, 'secret'])('round-trips a directory with password %s', asy
   }
 });
 
-test('distinguishes a wrong password from a truncated archive', async () => {
+test('zipArchiver rejects a wrong password and a truncated archive with different codes', async () => {
   const { archiver, sourceDirectory, archivePath, outputDirectory } = await createSourceDirectory();
   await archiver.createArchive(sourceDirectory, archivePath, { password: 'secret' });
   await expect(archiver.extractArchive(archivePath, outputDirectory, { password: 'other' })).rejects.toMatchObject({
@@ -39,7 +39,7 @@ test('distinguishes a wrong password from a truncated archive', async () => {
   await expect(archiver.listEntries(archivePath)).rejects.toMatchObject({ code: 'unreadable' });
 });
 
-test('rejects with AbortError once the signal is aborted', async () => {
+test('zipArchiver rejects with AbortError once the signal is aborted', async () => {
   const { archiver, sourceDirectory, archivePath } = await createSourceDirectory();
   const controller = new AbortController();
   const task = { signal: controller.signal, onProgress: () => controller.abort() };

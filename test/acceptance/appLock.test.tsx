@@ -11,7 +11,7 @@ async function setLifecycleState({ device }: TestContext, state) {
   await flushUpdates();
 }
 
-test('the lock is off until the owner turns it on, and then guards the next launch', async () => {
+test('Settings starts with the app lock off, and switching it on locks the next launch', async () => {
   const context = await renderApp();
   const { hasPasscode, shouldSucceed, promptTitles } = context.authenticator;
   await setLifecycleState(context, 'background');
@@ -42,7 +42,7 @@ test('the lock is off until the owner turns it on, and then guards the next laun
   expect(screen.getByText('Log symptom')).toBeVisible();
 });
 
-test('an open form and its dialog survive the lock, and a watch entry arrives while it is locked', async () => {
+test('LockScreen keeps an open form and its dialog, and a watch entry is stored while it shows', async () => {
   const context = createTestContext();
   await context.settingsStore.updateSettings({ isAppLockEnabled: true });
   await renderApp({ context });

@@ -30,7 +30,7 @@ async function resumeAt({ clock, device }: TestContext, now: string) {
   await flushUpdates();
 }
 
-test('the first backup needs a confirmed code, and counts only once the file is delivered', async () => {
+test('BackupScreen requires a confirmed code for the first backup, and records it only after delivery', async () => {
   const context = createTestContext();
   await openBackupScreen(context);
   await pressButton('Back up now');
@@ -56,7 +56,7 @@ test('the first backup needs a confirmed code, and counts only once the file is 
   expect(await screen.findByRole('button', { name: 'Backup & restore, Last backup 7 January' })).toBeOnTheScreen();
 });
 
-test('a deleted entry is listed apart and returns when chosen, and leaving the preview removes its files', async () => {
+test('Restore lists a deleted entry separately and restores it when selected, and leaving the preview removes its files', async () => {
   const context = createTestContext();
   const entry = buildEntry('2027-01-07', { symptomId: 'fever' });
   await storeEntries(context, [entry]);
@@ -84,7 +84,7 @@ test('a deleted entry is listed apart and returns when chosen, and leaving the p
   expect(listFiles(context.fileStore.cacheDirectory)).toEqual([]);
 });
 
-test('Today suggests a backup 30 days after the first entry that none holds, and 30 days after a dismissal', async () => {
+test('Today suggests a backup 30 days after the first entry that is in no backup, and 30 days after a dismissal', async () => {
   const context = createTestContext();
   await context.settingsStore.updateSettings({ lastBackupAt: Date.parse('2026-10-01T13:00:00Z') });
   await storeEntries(context, [buildEntry('2026-10-01'), buildEntry('2026-12-09')]);
@@ -100,7 +100,7 @@ test('Today suggests a backup 30 days after the first entry that none holds, and
   expect(await screen.findByText(OVERDUE_TEXT)).toBeOnTheScreen();
 });
 
-test('a phone with the marker and no journal points to the old phone until the notice is dismissed', async () => {
+test('Today with the backup marker and no journal shows the old-phone notice until it is dismissed', async () => {
   const oldPhone = await renderApp();
   await storeEntries(oldPhone, [buildEntry('2027-01-07')]);
   await resumeAt(oldPhone, '2027-01-07T15:00:00Z');
@@ -122,7 +122,7 @@ test.each([
   ['cancelled', 'Yes, it was sent', expect.any(Number)],
   ['completed', 'No, or not sure', null],
 ])(
-  'on Android a share that reports %s counts as a backup by the answer "%s"',
+  'BackupScreen on Android records a share that reports %s according to the answer "%s"',
   async (outcome, answer, expectedTime) => {
     const context = createTestContext();
     context.device.operatingSystem = 'android';

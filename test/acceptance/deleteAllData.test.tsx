@@ -72,7 +72,7 @@ test('"Delete all data" empties every list and leaves a note in no byte of any f
   expect(notificationScheduler.schedule.get()).not.toEqual([]);
 });
 
-test('a deletion that cannot begin says that nothing changed', async () => {
+test('"Delete all data" that fails before its marker is written says that nothing changed', async () => {
   const context = await openDeletionScreen();
   const stateBefore = await readJournalState(context);
   jest.spyOn(context.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
@@ -81,7 +81,7 @@ test('a deletion that cannot begin says that nothing changed', async () => {
   expect(await readJournalState(context)).toEqual(stateBefore);
 });
 
-test('a deletion that fails half-way blocks the journal until a retry finishes it', async () => {
+test('"Delete all data" that fails half-way blocks the journal until a retry completes', async () => {
   const context = await openDeletionScreen();
   const removePath = jest.spyOn(context.fileStore, 'removePath').mockRejectedValue(new Error('EIO'));
   await confirmDeletion();

@@ -79,7 +79,7 @@ test('the entry form resumes an edit after a restart, and deleting the draft lea
   expect(await listStoredEntries(context)).toMatchObject([entry]);
 });
 
-test('a keystroke in Notes re-renders that field alone', async () => {
+test('the entry form after a keystroke in Notes re-renders only that field', async () => {
   // Every field, button and row renders a Text, so its calls show what re-rendered.
   const renderText = jest.spyOn(textModule, 'Text');
   await renderWithEntries([buildEntry('2026-12-01', { symptomId: 'cough', organIds: ['lungs'] })]);

@@ -36,26 +36,29 @@ test('"Log again: Cough" back-dated to before that Breathlessness copies grade 0
 test.each([
   [false, 2],
   [true, null],
-])('editing a note after "Affects breathing" became %s keeps grade %s', async (isRespiratory, mmrc) => {
-  const context = createTestContext();
-  const symptom = { ...buildCatalogItem('Air hunger'), isRespiratory };
-  await storeRecords(context, symptomRepository, [symptom]);
-  await renderWithEntries(
-    [buildEntry('2027-01-07', { symptomId: symptom.id, organIds: ['whole-body'], mmrc })],
-    context,
-  );
-  await editNote('Air hunger, severity 5');
-  expect(await listStoredEntries(context)).toMatchObject([{ mmrc, notes: 'On the stairs' }]);
-});
+])(
+  'the entry form with an edited note, after "Affects breathing" became %s, keeps grade %s',
+  async (isRespiratory, mmrc) => {
+    const context = createTestContext();
+    const symptom = { ...buildCatalogItem('Air hunger'), isRespiratory };
+    await storeRecords(context, symptomRepository, [symptom]);
+    await renderWithEntries(
+      [buildEntry('2027-01-07', { symptomId: symptom.id, organIds: ['whole-body'], mmrc })],
+      context,
+    );
+    await editNote('Air hunger, severity 5');
+    expect(await listStoredEntries(context)).toMatchObject([{ mmrc, notes: 'On the stairs' }]);
+  },
+);
 
-test('adding only a note to a watch entry of cough saves it without an organ or grade', async () => {
+test('the entry form saves a watch entry of cough with only a note added, without an organ or grade', async () => {
   const entry = buildEntry('2027-01-07', { symptomId: 'cough', organIds: [], source: 'watch' });
   const context = await renderWithEntries([entry]);
   await editNote('Cough, severity 5');
   expect(await listStoredEntries(context)).toMatchObject([{ ...entry, notes: 'On the stairs' }]);
 });
 
-test('saving an old edit draft after restoring a newer version with a photo applies only the drafted note', async () => {
+test('the entry form with an edit draft older than a restored version saves only the drafted note, and keeps the photo', async () => {
   const entry = buildEntry('2027-01-07');
   const context = await renderWithEntries([entry]);
   await pressButton('Joint pain, severity 5');

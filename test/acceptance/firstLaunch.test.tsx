@@ -4,7 +4,7 @@ import { pressButton, pressControl, renderApp } from '../renderApp';
 
 const EMPTY_TEXT = 'No entries yet — log how you feel today.';
 
-test('the disclaimer must be accepted once, and Today is then empty', async () => {
+test('FirstLaunchScreen requires the disclaimer once, and then opens an empty Today', async () => {
   const context = await renderApp({ isFirstLaunch: true });
   expect(screen.getByText('Firn is not a medical device')).toBeOnTheScreen();
   expect(screen.queryByRole('tab')).toBeNull();
@@ -22,7 +22,7 @@ test('the disclaimer must be accepted once, and Today is then empty', async () =
   expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
-test('the opt-out of first launch shows in Settings, beside the accepted disclaimer', async () => {
+test('Settings shows the opt-out and the accepted disclaimer of first launch', async () => {
   await renderApp({ isFirstLaunch: true });
   await pressButton('I understand');
   await pressControl('switch', 'Share anonymous usage counts');

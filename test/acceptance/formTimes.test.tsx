@@ -41,7 +41,7 @@ test('the entry form keeps a time that the user set through the night', async ()
   expect(await listStoredEntries(context)).toMatchObject([{ time: buildTime('2027-01-07T20:15') }]);
 });
 
-test('an entry of 17:01 in Tokyo, changed to 16:00 in Los Angeles at noon, is saved at +09:00', async () => {
+test('the entry form saves 17:01 in Tokyo, changed to 16:00 in Los Angeles at noon, at +09:00', async () => {
   const context = await renderWithEntries([buildEntry('2027-01-07T17:01+09:00')], createTestContext(LOS_ANGELES_NOON));
   for (const name of ['Joint pain, severity 5', 'Today, 17:01']) await pressButton(name);
   await enterText('Time', '16:00');
@@ -49,7 +49,7 @@ test('an entry of 17:01 in Tokyo, changed to 16:00 in Los Angeles at noon, is sa
   expect(await listStoredEntries(context)).toMatchObject([{ time: buildTime('2027-01-07T16:00+09:00') }]);
 });
 
-test('a fatigue rating of 17:01 in Tokyo, changed to 16:00 in Los Angeles at noon, is saved at +09:00', async () => {
+test('the fatigue form saves 17:01 in Tokyo, changed to 16:00 in Los Angeles at noon, at +09:00', async () => {
   const context = createTestContext(LOS_ANGELES_NOON);
   const rating = { id: 'rating', time: buildTime('2027-01-07T17:01+09:00'), rating: 3, source: 'watch' };
   await storeRecords(context, fatigueRatingRepository, [rating]);

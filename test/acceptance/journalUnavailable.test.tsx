@@ -13,33 +13,36 @@ import { pressButton, renderApp } from '../renderApp';
 test.each([
   ['This journal needs a newer Firn', path => executeUnchecked(path, 'PRAGMA user_version = 99')],
   ['Your journal could not be opened', path => executeUnchecked(path, 'PRAGMA user_version = -1')],
-])('"%s" shares the untouched files with the owner only, and can be retried', async (title, alterFile) => {
-  const context = createTestContext();
-  const { authenticator, database, fileStore, settingsStore, shareSheet } = context;
-  const photo = await writePhoto(context);
-  await confirmRecoveryCode(fileStore, RECOVERY_CODE);
-  await settingsStore.updateSettings({ isAppLockEnabled: true });
-  await database.open();
-  await database.close();
-  const path = getJournalPath(fileStore, DATABASE_FILE_NAME);
-  const validBytes = fs.readFileSync(path);
-  alterFile(path);
-  const alteredBytes = fs.readFileSync(path);
+])(
+  'the "%s" screen shares the unmodified files only after authentication, and opens the journal on a retry',
+  async (title, alterFile) => {
+    const context = createTestContext();
+    const { authenticator, database, fileStore, settingsStore, shareSheet } = context;
+    const photo = await writePhoto(context);
+    await confirmRecoveryCode(fileStore, RECOVERY_CODE);
+    await settingsStore.updateSettings({ isAppLockEnabled: true });
+    await database.open();
+    await database.close();
+    const path = getJournalPath(fileStore, DATABASE_FILE_NAME);
+    const validBytes = fs.readFileSync(path);
+    alterFile(path);
+    const alteredBytes = fs.readFileSync(path);
 
-  await renderApp({ context });
-  expect(screen.getByText(title)).toBeOnTheScreen();
-  authenticator.shouldSucceed.set(false);
-  await pressButton('Share journal file');
-  expect(await fileStore.listDirectory(fileStore.cacheDirectory)).toEqual([]);
+    await renderApp({ context });
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    authenticator.shouldSucceed.set(false);
+    await pressButton('Share journal file');
+    expect(await fileStore.listDirectory(fileStore.cacheDirectory)).toEqual([]);
 
-  authenticator.shouldSucceed.set(true);
-  await pressButton('Share journal file');
-  await waitFor(() => expect(shareSheet.deliveredFiles).toHaveLength(1));
-  const zip = await JSZip.loadAsync(shareSheet.deliveredFiles[0].bytes);
-  expect(Object.keys(zip.files)).toEqual([DATABASE_FILE_NAME, photo.relativePath]);
-  expect(alteredBytes.equals(await zip.file(DATABASE_FILE_NAME).async('uint8array'))).toBe(true);
+    authenticator.shouldSucceed.set(true);
+    await pressButton('Share journal file');
+    await waitFor(() => expect(shareSheet.deliveredFiles).toHaveLength(1));
+    const zip = await JSZip.loadAsync(shareSheet.deliveredFiles[0].bytes);
+    expect(Object.keys(zip.files)).toEqual([DATABASE_FILE_NAME, photo.relativePath]);
+    expect(alteredBytes.equals(await zip.file(DATABASE_FILE_NAME).async('uint8array'))).toBe(true);
 
-  fs.writeFileSync(path, validBytes);
-  await pressButton('Try again');
-  expect(await screen.findByRole('button', { name: 'Log symptom' })).toBeOnTheScreen();
-});
+    fs.writeFileSync(path, validBytes);
+    await pressButton('Try again');
+    expect(await screen.findByRole('button', { name: 'Log symptom' })).toBeOnTheScreen();
+  },
+);

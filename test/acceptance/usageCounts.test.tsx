@@ -47,7 +47,7 @@ async function receiveBatches() {
   return bodies;
 }
 
-test('a walk through every screen with distinctive health values sends only installId, screen and event', async () => {
+test('usage counts of every screen, with marked health values, hold only installId, screen and event', async () => {
   const routeSpy = jest.spyOn(analyticsScreens, 'getAnalyticsScreen');
   await loadSampleJournal(context, { entryCount: 500 });
   await renderApp({ context });
@@ -71,7 +71,7 @@ test('a walk through every screen with distinctive health values sends only inst
   }
 }, 600_000);
 
-test('nothing is queued before first launch is complete, or after opting out there', async () => {
+test('usage counts are not queued before first launch is complete, or after an opt-out there', async () => {
   await renderApp({ context, isFirstLaunch: true });
   await pressButton('I understand');
   expect(await context.keyValueStore.getAllKeys()).toEqual(['settings']);

@@ -14,7 +14,7 @@ const listEntryNames = () =>
     .queryAllByRole('button', { name: /^[\w ]+, severity \d/ })
     .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
 
-test('two taps made while the phone is unreachable appear exactly once', async () => {
+test('Today and History list each of two watch taps, made while the phone is unreachable, once', async () => {
   const { watch, watchTransport, clock, database } = await renderAppWithWatch();
   watch.isPhoneReachable.set(false);
   watch.logSymptom('cough', 5);
@@ -52,7 +52,7 @@ test('"Add details" completes an entry whose symptom was unknown, and keeps its 
   await waitFor(() => expect(listEntryNames()).toEqual(['Joint pain, severity 6, 14:32, Joints']));
 });
 
-test('a fatigue rating can be edited and deleted, and a repeat does not bring it back', async () => {
+test('History edits and deletes a fatigue rating, and a repeated delivery does not restore it', async () => {
   const { watch, watchTransport, database, sqlDatabase } = await renderAppWithWatch();
   const listRatings = () => fatigueRatingRepository.selectRecords(database, '');
   watch.logFatigue(4);

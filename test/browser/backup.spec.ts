@@ -16,7 +16,7 @@ async function readContentFiles(bytes: Buffer, password?: string): Promise<Recor
   return Object.fromEntries(entries.map(([path, content]) => [path, content.toString('latin1')]));
 }
 
-test('a backup restores every record and photo to a fresh install', async ({ page }) => {
+test('Restore of a backup onto a fresh install returns every record and photo', async ({ page }) => {
   await openApp(page, { sample: 120 });
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, 'Backup & restore, No backup yet');
@@ -58,7 +58,7 @@ test('a backup restores every record and photo to a fresh install', async ({ pag
   expect(restoredFiles).toEqual(await readContentFiles(backup.bytes, code));
 });
 
-test('while the app is locked, the journal is hidden and takes no keyboard focus', async ({ page }) => {
+test('the lock screen hides the journal and keeps keyboard focus out of it', async ({ page }) => {
   await openApp(page, { sample: 0 });
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, 'Settings');

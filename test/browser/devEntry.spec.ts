@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 
 const PDF_PATH = '/api/pdf?pageWidth=595&pageHeight=842&pageMargin=36';
 
-test('the sample loads only into an empty journal, and survives a reload', async ({ page }) => {
+test('the dev panel loads the sample only into an empty journal, and it persists across a reload', async ({ page }) => {
   const rows = page.getByRole('button', { name: /, severity \d/ });
   await openApp(page, { sample: 2 });
   await reloadApp(page);
@@ -20,7 +20,7 @@ test('the sample loads only into an empty journal, and survives a reload', async
   await expect(rows).toHaveCount(2);
 });
 
-test('a second tab waits until the first is closed', async ({ page, context }) => {
+test('the dev entry in a second tab waits until the first is closed', async ({ page, context }) => {
   await openApp(page, { sample: 2 });
   const secondPage = await context.newPage();
   await secondPage.goto('/');

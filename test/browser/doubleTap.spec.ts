@@ -18,7 +18,7 @@ async function tapTwice(page, control, firstTapResult) {
 }
 
 for (const viewport of [{ width: 390, height: 844 }, DESKTOP_VIEWPORT]) {
-  test(`the second tap of a double tap does not press what replaces the control, at ${viewport.width} px`, async ({
+  test(`a double tap on a control at ${viewport.width} px does not press the control that replaces it`, async ({
     page,
   }) => {
     const getButton = name => page.getByRole('button', { name, exact: true });
@@ -38,7 +38,7 @@ for (const viewport of [{ width: 390, height: 844 }, DESKTOP_VIEWPORT]) {
   });
 }
 
-test('a double tap records one medication, and rates one FSS statement', async ({ page }) => {
+test('a double tap records one medication on Today, and rates one statement in the FSS form', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { sample: 500 });
   const checkbox = page.getByRole('checkbox', { name: 'Taken, Folic acid' });

@@ -52,7 +52,7 @@ test('with no network, typed values survive a reload and reach the charts, the P
   await pressButton('Done');
   await reloadApp(page);
 
-  await test.step('charts', async () => {
+  await test.step('read the charts', async () => {
     await page.getByRole('tab', { name: 'Insights' }).click();
     await page.getByRole('button', { name: 'Show values' }).first().click();
     await expect(page.getByRole('row')).toHaveText(
@@ -76,7 +76,7 @@ test('with no network, typed values survive a reload and reach the charts, the P
   await pressButton(/^Export/);
   await page.getByRole('radio', { name: '30 days' }).click();
 
-  await test.step('PDF', async () => {
+  await test.step('read the PDF', async () => {
     const [firstPage, secondPage] = await readPdfPages(await shareReport());
     expect(firstPage).toContain('3 of 30 days logged');
     expect(firstPage).toContain('Prednisone, mg a day First 20 4 Jan Highest 20 4 Jan Latest 17.5 7 Jan');
@@ -89,7 +89,7 @@ test('with no network, typed values survive a reload and reach the charts, the P
     expect(secondPage).toContain('4 Jan 2027 6 Jan 2027 3 Prednisone 20 mg');
   });
 
-  await test.step('CSV', async () => {
+  await test.step('read the CSV files', async () => {
     await page.getByRole('combobox', { name: 'Report type' }).selectOption({ label: 'CSV' });
     const files = await readCsvZip(await shareReport());
     expect(files['symptom_entries.csv']).toMatchObject(

@@ -8,7 +8,7 @@ import { startTapCount } from './support/tapCount';
 
 const getButton = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
 
-test('a new symptom with organ and mMRC takes 5 taps on a fresh install, and repeating it takes 2', async ({
+test('the entry form takes 5 taps for a first symptom with organ and mMRC, and "Log again" takes 2', async ({
   page,
 }) => {
   await openApp(page, { sample: 0 });
@@ -72,7 +72,7 @@ test('Save scrolls to the first missing field, and a reload keeps the draft', as
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('After the stairs');
 });
 
-test('a rotated 4032×3024 JPEG with a GPS position is stored at 1200×1600 without EXIF', async ({ page }) => {
+test('"Add photo" stores a rotated 4032×3024 JPEG with a GPS position at 1200×1600 without EXIF', async ({ page }) => {
   const buffer = await sharp({ create: { width: 4032, height: 3024, channels: 3, background: 'tan' } })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })

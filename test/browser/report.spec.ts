@@ -71,7 +71,9 @@ test('the sample journal’s visit report has one page 1, whose numbers follow f
   }
 });
 
-test('an extreme journal keeps page 1 to one page and drops no symptom, question, event or dose', async ({ page }) => {
+test('the report of an extreme journal keeps page 1 to one page and drops no symptom, question, event or dose', async ({
+  page,
+}) => {
   await openApp(page, { sample: 0 });
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, 'Backup & restore');

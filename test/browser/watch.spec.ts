@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
-test('two taps made while the phone is unreachable appear exactly once', async ({ page }) => {
+test('Today lists each of two simulated watch taps, made while the phone is unreachable, once', async ({ page }) => {
   const watch = page.getByRole('region', { name: 'Watch' });
   const reachability = watch.getByRole('switch', { name: 'Phone reachable' });
   const rows = page.getByRole('button', { name: /, severity \d/ });

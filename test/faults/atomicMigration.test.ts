@@ -22,7 +22,7 @@ async function readUnmigratedState({ clock, fileStore, sqlDatabase }: TestContex
   return state;
 }
 
-describe.each(['error', 'crash'] as const)('with fault mode %s at each operation', mode => {
+describe.each(['error', 'crash'] as const)('migrateDatabase with fault mode %s at each operation', mode => {
   test.each([
     ['the first migration', MIGRATIONS.slice(0, 1), async () => undefined],
     ['an upgrade', [...MIGRATIONS, NEXT_MIGRATION], context => fillJournal(context, 3)],

@@ -6,7 +6,7 @@ import { buildEntry, storeEntries, storeRecords } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { expectAtomic } from './expectAtomic';
 
-test.each(['error', 'crash'] as const)('with fault mode %s at each operation, a restore is atomic', async mode => {
+test.each(['error', 'crash'] as const)('restore is atomic with fault mode %s at each operation', async mode => {
   const template = createTestContext();
   const entry = buildEntry('2027-01-06', { photos: [await writePhoto(template)] });
   await storeEntries(template, [entry]);

@@ -41,22 +41,22 @@ describe.each(['error', 'crash'] as const)('with fault mode %s at each operation
   const expectReportedAtomically = async runOperation =>
     expect(await expectAtomic({ template, runOperation }, mode)).toEqual(REPORTED_OUTCOMES);
 
-  test('saving an entry with photos is atomic', () => {
+  test('saveEntry of a new entry with photos is atomic', () => {
     const entry = buildEntry('2027-01-07', { organIds: ['skin', 'eyes'], triggerIds: ['heat'] });
     return expectReportedAtomically(async context =>
       saveEntry(context, { ...entry, photos: await addPhotos(context) }),
     );
   });
 
-  test('an edit that replaces a photo is atomic', () =>
+  test('saveEntry of an edit that replaces a photo is atomic', () =>
     expectReportedAtomically(async context => {
       const photos = [storedEntry.photos[1], ...(await addPhotos(context))];
       await saveEntry(context, { ...storedEntry, severity: 9, organIds: ['skin'], triggerIds: [], photos });
     }));
 
-  test('deleting an entry is atomic', () => expectReportedAtomically(context => deleteEntry(context, storedEntry.id)));
+  test('deleteEntry is atomic', () => expectReportedAtomically(context => deleteEntry(context, storedEntry.id)));
 
-  test('a watch delivery is atomic, and is acknowledged only if it is stored', () => {
+  test('handleWatchMessages is atomic, and acknowledges only a stored message', () => {
     const at = '2027-01-07T09:00:00+00:00';
     const messages = [
       { uuid: ids.createId(), kind: 'symptom', symptomId: 'not-in-catalog', value: 7, at },
@@ -69,7 +69,7 @@ describe.each(['error', 'crash'] as const)('with fault mode %s at each operation
     });
   });
 
-  test('"Delete all data" either has not begun or is finished by the next launch', async () => {
+  test('deleteAllData either changes nothing or is completed by the next launch', async () => {
     const { installId } = await template.settingsStore.updateSettings({ firstLaunchCompletedAt: 1 });
     await updateReminderSettings(template.keyValueStore, { isLogEnabled: true });
     await template.fileStore.writeText(getJournalPath(template.fileStore, 'recovery-code.txt'), 'code');

@@ -25,7 +25,7 @@ async function runAndKillWriter(rootDirectory: string, firstStepIndex: number, d
   return Number(output.trim().split('\n').at(-1)) + 1;
 }
 
-test('a writer that is killed at random moments loses no committed write and leaves no partial one', async () => {
+test('the journal after a writer is killed at random times has every committed write and no partial one', async () => {
   const context = createTestContext();
   const { database, fileStore, rootDirectory } = context;
   let stepCount = 0;

@@ -215,8 +215,8 @@ test('loadExportOverview offers the sections that print, each can be switched of
   expect(laterPages).toBe('');
 });
 
-describe('appendices', () => {
-  test('a dermatology report has lesion types and photos, and marks a missing file', async () => {
+describe('the report’s appendices', () => {
+  test('for dermatology have lesion types and photos, and mark a missing file', async () => {
     await storePhotos(24, 3);
     fs.rmSync(getJournalPath(context.fileStore, 'photos/0.jpg'));
     expect(await createReportHtml(context, JUNE)).not.toContain('<img');
@@ -239,7 +239,7 @@ describe('appendices', () => {
     ['9.1 MB of photos, and a report holds up to 9 MB', () => storePhotos(2, 4_500_001)],
     ['2,001 notes, and a report holds up to 2,000 notes', () => storeNotes(2001, 1)],
     ['300,002 characters of notes, and a report holds up to 300,000', () => storeNotes(2, 150_001)],
-  ])('refuses %s, before reading any', async (message, storeData) => {
+  ])('are refused for %s before any is read', async (message, storeData) => {
     await storeData();
     const readBase64 = jest.spyOn(context.fileStore, 'readBase64');
     await expect(createReportHtml(context, JUNE, { sectionIds: SECTION_IDS })).rejects.toThrow(message);

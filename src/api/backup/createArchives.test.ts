@@ -27,7 +27,7 @@ async function readZip(bytes: Buffer): Promise<Record<string, Buffer>> {
   return Object.fromEntries(await Promise.all(files.map(async file => [file.name, await file.async('nodebuffer')])));
 }
 
-test('an export has the database, CSV files and referenced photos, each with its hash in the manifest', async () => {
+test('createFullExport packs the database, CSV files and referenced photos, each with its hash in the manifest', async () => {
   const { photoHashes } = await readJournalState(context);
   const unreferencedPhoto = await writePhoto(context);
   const { 'manifest.json': manifestBytes, ...files } = await readZip(await createExportBytes(context));
@@ -48,7 +48,7 @@ test('an export has the database, CSV files and referenced photos, each with its
   expect(files[unreferencedPhoto.relativePath]).toBeUndefined();
 });
 
-test('an entry that arrives after the snapshot is in no part of the archive', async () => {
+test('createFullExport omits an entry stored after the snapshot from every file', async () => {
   const lateEntry = buildEntry('2027-01-07', { photos: [await writePhoto(context)] });
   let pendingWrite: Promise<void> | undefined;
   const onProgress = () => void (pendingWrite ??= storeEntries(context, [lateEntry]));
@@ -60,7 +60,7 @@ test('an entry that arrives after the snapshot is in no part of the archive', as
   expect(Object.keys(files).filter(path => files[path].includes(lateEntry.id))).toEqual([]);
 });
 
-test('the recovery code is generated once, and is stored only in the journal directory', async () => {
+test('loadUnconfirmedCode generates one code, and stores it only in the journal directory', async () => {
   const code = await loadUnconfirmedCode(context.fileStore);
   expect(await loadUnconfirmedCode(context.fileStore)).toBe(code);
   await confirmRecoveryCode(context.fileStore, code);
@@ -71,7 +71,7 @@ test('the recovery code is generated once, and is stored only in the journal dir
   expect(findFilesContaining(context.rootDirectory, code)).toEqual(['documents/journal/recovery-code.txt']);
 });
 
-test('a backup encrypts every entry, leaves no other file, and reports increasing progress', async () => {
+test('createBackup encrypts every entry, leaves no other file, and reports increasing progress', async () => {
   const fractions: number[] = [];
   const backup = await createBackup(context, RECOVERY_CODE, { onProgress: fraction => fractions.push(fraction) });
 
@@ -82,7 +82,7 @@ test('a backup encrypts every entry, leaves no other file, and reports increasin
   expect(fractions.at(-1)).toBe(1);
 });
 
-test('a missing photo file is reported, and the rest is backed up and restored', async () => {
+test('createBackup with a missing photo file reports it, and the rest restores', async () => {
   const [missingPath, keptPath] = (await listPhotoFiles(context.fileStore)).keys();
   fs.rmSync(getJournalPath(context.fileStore, missingPath));
   const backup = await createBackup(context, RECOVERY_CODE, {});
@@ -93,10 +93,10 @@ test('a missing photo file is reported, and the rest is backed up and restored',
   expect([...(await listPhotoFiles(target.fileStore)).keys()]).toEqual([keptPath]);
 });
 
-describe('an unfinished backup leaves no file', () => {
+describe('createBackup', () => {
   const expectEmptyCache = () => expect(listFiles(context.fileStore.cacheDirectory)).toEqual([]);
 
-  test.each([0, 0.1, 0.25, 0.5, 0.7, 0.9, 0.99])('when it is cancelled at progress %d', async threshold => {
+  test.each([0, 0.1, 0.25, 0.5, 0.7, 0.9, 0.99])('cancelled at progress %d leaves no file', async threshold => {
     const controller = new AbortController();
     const onProgress = fraction => fraction >= threshold && controller.abort();
     const task = { signal: controller.signal, onProgress };
@@ -104,7 +104,7 @@ describe('an unfinished backup leaves no file', () => {
     expectEmptyCache();
   });
 
-  test('when a photo is copied incompletely without an error', async () => {
+  test('with a silently truncated photo copy rejects and leaves no file', async () => {
     jest
       .spyOn(context.fileStore, 'copyFile')
       .mockImplementationOnce(async (_source, path) => fs.writeFileSync(path, 'Q'));
@@ -112,7 +112,7 @@ describe('an unfinished backup leaves no file', () => {
     expectEmptyCache();
   });
 
-  test('when there is too little free space', async () => {
+  test('with too little free space rejects and leaves no file', async () => {
     jest.spyOn(context.fileStore, 'getFreeBytes').mockResolvedValue(1000);
     await expect(createBackup(context, RECOVERY_CODE, {})).rejects.toThrow(InsufficientSpaceError);
     expectEmptyCache();

@@ -14,18 +14,18 @@ async function createContextWithOutdatedName() {
   return context;
 }
 
-test.each(CATALOG_TABLES)('the migrations insert into %s exactly the ids that the code names', async table => {
+test.each(CATALOG_TABLES)('MIGRATIONS insert into %s exactly the built-in ids', async table => {
   const rows = await createTestContext().database.queryRows(`SELECT id FROM ${table} ORDER BY id`);
   expect(rows.map(row => row.id)).toEqual(Object.keys(BUILT_IN_ITEMS_BY_TABLE[table]).sort());
 });
 
-test('opening a journal that stores another name for a built-in id gives it the name in the code', async () => {
+test('syncBuiltInNames on opening replaces another stored name of a built-in id', async () => {
   const { database } = await createContextWithOutdatedName();
   await database.close();
   expect(await selectEntries(database, '')).toMatchObject([{ symptomName: 'Cough' }]);
 });
 
-test('restoring a backup that stores another name for a built-in id keeps the name in the code', async () => {
+test('syncBuiltInNames after a restore replaces the backup’s name of a built-in id', async () => {
   const target = createTestContext();
   await restoreBytes(target, await createExportBytes(await createContextWithOutdatedName()));
   expect(await selectEntries(target.database, '')).toMatchObject([{ symptomName: 'Cough' }]);

@@ -2,7 +2,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { listColumnNames, listReferences, listTableNames } from './schemaInfo';
 import { JOURNAL_TABLES, RECORD_TABLES } from './tableRegistry';
 
-test('the registry lists every table of the schema, after the tables that it references', async () => {
+test('JOURNAL_TABLES lists every table of the schema, after the tables that it references', async () => {
   const { database } = createTestContext();
   expect([...JOURNAL_TABLES].sort()).toEqual(await listTableNames(database));
   for (const [index, table] of JOURNAL_TABLES.entries()) {
@@ -11,7 +11,7 @@ test('the registry lists every table of the schema, after the tables that it ref
   }
 });
 
-test.each(RECORD_TABLES)('records of $name from two phones can conflict only by id', async ({ name }) => {
+test.each(RECORD_TABLES)('table $name has updated_at and no unique index without id', async ({ name }) => {
   const { database } = createTestContext();
   const columns = await listColumnNames(database, name);
   expect(columns).toEqual(expect.arrayContaining(['id', 'updated_at']));

@@ -1,7 +1,7 @@
 import { createFakeKeyValueStore } from '../../../test/platform/fakeKeyValueStore';
 import { createSettingsStore, SETTINGS_KEY } from './settingsStore';
 
-test('concurrent updates are all kept', async () => {
+test('updateSettings called concurrently stores every update', async () => {
   const store = createSettingsStore(createFakeKeyValueStore());
   await Promise.all([store.updateSettings({ doseUnit: 'as-taken' }), store.updateSettings({ analyticsOptOut: true })]);
   expect(await store.loadSettings()).toMatchObject({
@@ -11,7 +11,7 @@ test('concurrent updates are all kept', async () => {
   });
 });
 
-test('corrupt settings never switch tracking on or the lock off', async () => {
+test('loadSettings with corrupt settings leaves tracking off and the lock on', async () => {
   const keyValueStore = createFakeKeyValueStore();
   await keyValueStore.setItem(SETTINGS_KEY, '{"installId":');
   expect(await createSettingsStore(keyValueStore).loadSettings()).toMatchObject({
@@ -20,7 +20,7 @@ test('corrupt settings never switch tracking on or the lock off', async () => {
   });
 });
 
-test('a failed read is not followed by a write', async () => {
+test('updateSettings after a failed read writes nothing', async () => {
   const keyValueStore = { getItem: () => Promise.reject(new Error('I/O error')), setItem: jest.fn() };
   await expect(createSettingsStore(keyValueStore).loadSettings()).rejects.toThrow('I/O error');
   expect(keyValueStore.setItem).not.toHaveBeenCalled();

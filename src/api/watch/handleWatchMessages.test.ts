@@ -23,7 +23,7 @@ beforeEach(() => {
   context = createTestContext({ now: NOW });
 });
 
-test('stores a symptom tap on the day of the watch, and invents no detail', async () => {
+test('handleWatchMessages stores a symptom tap on the watch’s local date, with no organ or grade', async () => {
   const message = createMessage({ value: 0, at: '2027-01-06T23:30:00-03:30' });
   await handleWatchMessages(context, [message]);
   expect(await listEntries()).toMatchObject([
@@ -39,7 +39,7 @@ test('stores a symptom tap on the day of the watch, and invents no detail', asyn
   expect(listAckedUuids()).toEqual([message.uuid]);
 });
 
-test('stores a fatigue tap as a rating and not as an entry', async () => {
+test('handleWatchMessages stores a fatigue tap as a rating and not as an entry', async () => {
   await handleWatchMessages(context, [createMessage({ kind: 'fatigue', symptomId: undefined, value: 4 })]);
   expect(await fatigueRatingRepository.selectRecords(context.database, '')).toMatchObject([
     { rating: 4, source: 'watch' },
@@ -47,7 +47,7 @@ test('stores a fatigue tap as a rating and not as an entry', async () => {
   expect(await listEntries()).toEqual([]);
 });
 
-test('stores a repeat once and acknowledges it again, whatever the case of its uuid', async () => {
+test('handleWatchMessages stores a repeated uuid in either case once, and acknowledges it again', async () => {
   const message = createMessage();
   const lowerCaseUuid = message.uuid.toLowerCase();
   expect(await handleWatchMessages(context, [message, message])).toBe(1);
@@ -55,14 +55,14 @@ test('stores a repeat once and acknowledges it again, whatever the case of its u
   expect(listAckedUuids()).toEqual([message.uuid, lowerCaseUuid]);
 });
 
-test('treats a record that has no receipt as a duplicate', async () => {
+test('handleWatchMessages treats a stored record without a receipt as a duplicate', async () => {
   const message = createMessage();
   await handleWatchMessages(context, [message]);
   await context.database.execute('DELETE FROM watch_receipt');
   expect(await handleWatchMessages(context, [message, createMessage()])).toBe(1);
 });
 
-test('does not acknowledge a failed write, and stores the next delivery', async () => {
+test('handleWatchMessages does not acknowledge a failed write, and stores the next delivery', async () => {
   const message = createMessage();
   await context.database.open();
   context.sqlDatabase.shouldFailNextWrite.set(true);
@@ -85,25 +85,30 @@ test.each([
   { at: '2026-02-30T09:00:00Z' },
   { at: '0001-01-01T00:00:00Z' },
   { at: '2027-01-07T09:00:00+23:00' },
-])('keeps a message with %j raw, acknowledges it and stores its neighbour', async fields => {
-  const [malformed, valid] = [createMessage(fields), createMessage()];
-  const reordered = Object.fromEntries(Object.entries(malformed).reverse());
-  expect(await handleWatchMessages(context, [malformed, valid, reordered])).toBe(1);
-  expect((await listRejectedMessages(context.database)).map(({ payload }) => JSON.parse(payload))).toEqual([malformed]);
-  expect(listAckedUuids()).toEqual([malformed.uuid, valid.uuid]);
-});
+])(
+  'handleWatchMessages keeps a message with %j raw, acknowledges it and stores the rest of the batch',
+  async fields => {
+    const [malformed, valid] = [createMessage(fields), createMessage()];
+    const reordered = Object.fromEntries(Object.entries(malformed).reverse());
+    expect(await handleWatchMessages(context, [malformed, valid, reordered])).toBe(1);
+    expect((await listRejectedMessages(context.database)).map(({ payload }) => JSON.parse(payload))).toEqual([
+      malformed,
+    ]);
+    expect(listAckedUuids()).toEqual([malformed.uuid, valid.uuid]);
+  },
+);
 
-test('keeps messages that are not dictionaries', async () => {
+test('handleWatchMessages keeps messages that are not dictionaries as rejected', async () => {
   expect(await handleWatchMessages(context, [null, undefined, 7, 'text', [], createMessage()])).toBe(1);
   expect(await listRejectedMessages(context.database)).toHaveLength(4);
 });
 
-test('stores an unknown symptomId as "Unknown symptom"', async () => {
+test('handleWatchMessages stores an unknown symptomId as "Unknown symptom"', async () => {
   await handleWatchMessages(context, [createMessage({ symptomId: 'absent' }), createMessage({ symptomId: 'other' })]);
   expect((await listEntries()).map(entry => entry.symptomName)).toEqual(['Unknown symptom', 'Unknown symptom']);
 });
 
-test('stores a time more than 5 minutes ahead as the time of receipt', async () => {
+test('handleWatchMessages stores a time more than 5 minutes ahead as the time of receipt', async () => {
   await handleWatchMessages(context, [
     createMessage({ value: 1, at: '2027-01-07T14:37:00Z' }),
     createMessage({ value: 2, at: '2027-01-07T14:37:01Z' }),
@@ -111,7 +116,7 @@ test('stores a time more than 5 minutes ahead as the time of receipt', async () 
   expect((await listEntries()).map(entry => entry.time.instant)).toEqual([NOW + 300_000, NOW]);
 });
 
-test('acknowledges and drops taps from before "Delete all data", malformed ones included', async () => {
+test('handleWatchMessages acknowledges and drops taps from before "Delete all data", malformed ones included', async () => {
   await setProperty(context.database, 'all-data-deleted-at', String(Date.parse('2027-01-07T10:00:00Z')));
   const messages = [
     createMessage(),
@@ -124,12 +129,12 @@ test('acknowledges and drops taps from before "Delete all data", malformed ones 
   expect(listAckedUuids()).toEqual(messages.map(message => message.uuid));
 });
 
-test('keeps taps if "Delete all data" was dated by a clock that ran a year ahead', async () => {
+test('handleWatchMessages stores taps if "Delete all data" is dated a year ahead', async () => {
   await setProperty(context.database, 'all-data-deleted-at', String(Date.parse('2028-01-07T10:00:00Z')));
   expect(await handleWatchMessages(context, [createMessage()])).toBe(1);
 });
 
-test('recovers a message that an earlier version rejected, and keeps one that is still unreadable', async () => {
+test('recoverRejectedMessages stores a rejected message that is now valid, and keeps an invalid one', async () => {
   const receivedAt = NOW - 86_400_000;
   await insertRejectedMessages(context.database, [createMessage(), createMessage({ kind: 'sleep' })], receivedAt);
   expect(await recoverRejectedMessages(context)).toBe(1);

@@ -107,7 +107,7 @@ async function runSchedule(baseContext: TestContext, steps: [StepName, number][]
 
 afterEach(() => jest.useRealTimers());
 
-test('1,000 fault schedules end with each tap stored once, no deleted record back and an empty outbox', async () => {
+test('handleWatchMessages under 1,000 fault schedules stores each tap once, restores no deleted record and empties the outbox', async () => {
   jest.useFakeTimers();
   const context = createTestContext();
   await context.database.execute('PRAGMA synchronous = OFF');

@@ -28,7 +28,7 @@ async function startSync() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('publishes the defaults, then the recent symptoms each time they change', async () => {
+test('startWatchSync publishes the default symptoms, then the recent ones after each change', async () => {
   const { context, watch, publishedNames } = await startSync();
   for (const symptomId of ['rash', 'rash', 'joint-pain']) {
     context.clock.advanceTime(1000);
@@ -42,7 +42,7 @@ test('publishes the defaults, then the recent symptoms each time they change', a
   ]);
 });
 
-test('stores a backlog of 1,000 entries in five transactions and refreshes queries once', async () => {
+test('startWatchSync stores a backlog of 1,000 entries in five transactions and refreshes queries once', async () => {
   const { context, dispatch, watch } = await startSync();
   const observedRows: unknown[] = [];
   const { endpoints } = journalApi.injectEndpoints({

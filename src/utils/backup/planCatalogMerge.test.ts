@@ -4,17 +4,17 @@ import { type CatalogVersion, planCatalogMerge } from './planCatalogMerge';
 
 const buildItem = (id: string, nameKey: string, updatedAt = 1): CatalogVersion => ({ id, nameKey, updatedAt });
 
-test('a rename that frees a name lets a new item take it', () => {
+test('planCatalogMerge inserts a new item under a name that a rename frees', () => {
   const plan = planCatalogMerge([buildItem('a', 'x')], [buildItem('b', 'x'), buildItem('a', 'y', 2)]);
   expect(plan).toEqual({ acceptedIds: ['a', 'b'], localIdsByIncomingId: new Map() });
 });
 
-test('a rename to the name of another local item is skipped, with the renames that depend on it', () => {
+test('planCatalogMerge skips a rename to the name of another local item, and the renames that depend on it', () => {
   const localItems = [buildItem('a', 'x'), buildItem('b', 'y'), buildItem('c', 'z')];
   expect(planCatalogMerge(localItems, [buildItem('a', 'y', 2), buildItem('b', 'z', 2)]).acceptedIds).toEqual([]);
 });
 
-test('any merge keeps names unique, resolves every incoming id, and is idempotent', () => {
+test('planCatalogMerge of any catalogs keeps names unique, resolves every incoming id, and is idempotent', () => {
   const catalog = fc
     .tuple(
       fc.shuffledSubarray([...'abcde']),

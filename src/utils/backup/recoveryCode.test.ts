@@ -1,6 +1,6 @@
 import { generateRecoveryCode, parseRecoveryCode } from './recoveryCode';
 
-test('a generated code is five groups of four, drawn from the whole base32 alphabet', () => {
+test('generateRecoveryCode returns five groups of four from the whole base32 alphabet', () => {
   const codes = Array.from({ length: 200 }, generateRecoveryCode);
   for (const code of codes) {
     expect(code).toMatch(/^([A-Z2-7]{4}-){4}[A-Z2-7]{4}$/);
@@ -15,7 +15,7 @@ test.each([
   ' ABCD EFGH\tIJKL MNOP 2345\n',
   'AB-CD–EFGH—IJKL−MNOP\u00a02345',
   'A8CD-EFGH-1JKL-MN0P-2345',
-])('%j parses to the code as it is shown', text => {
+])('parseRecoveryCode reads %j as the displayed code', text => {
   expect(parseRecoveryCode(text)).toEqual({ code: 'ABCD-EFGH-IJKL-MNOP-2345' });
 });
 
@@ -23,6 +23,6 @@ test.each([
   [' - ', 'Enter your recovery code.'],
   ['ABCD-EFGH', 'A recovery code has 20 letters and digits. This has 8.'],
   ['ABCD-EFGH-IJKL-MNOP-2349', 'A recovery code never contains “9”.'],
-])('%j is refused with its cause', (text, error) => {
+])('parseRecoveryCode rejects %j with its cause', (text, error) => {
   expect(parseRecoveryCode(text)).toEqual({ error });
 });

@@ -5,13 +5,13 @@ test.each([
   ['90-days', '2026-10-10', 90],
   ['1-year', '2026-01-08', 365],
   ['all', '2027-01-07', 1],
-])('%s starts on %s and has %i days', (preset, startDate, dayCount) => {
+])('resolveRangePreset for %s starts on %s and spans %i days', (preset, startDate, dayCount) => {
   const range = resolveRangePreset(preset, '2027-01-07', null);
   expect(range).toEqual({ startDate, endDate: '2027-01-07' });
   expect(countDays(range)).toBe(dayCount);
 });
 
-test('a range extends to a record that is dated after today', () => {
+test('resolveRangePreset extends the range to a record dated after today', () => {
   const journalRange = { startDate: '2020-02-29', endDate: '2027-01-08' };
   expect(resolveRangePreset('30-days', '2027-01-07', journalRange)).toEqual({
     startDate: '2026-12-09',
@@ -20,7 +20,7 @@ test('a range extends to a record that is dated after today', () => {
   expect(resolveRangePreset('all', '2027-01-07', journalRange)).toEqual(journalRange);
 });
 
-test('a reversed range is refused by name', () => {
+test('validateDateRange returns a message for a reversed range, and none for a single day', () => {
   expect(validateDateRange({ startDate: '2027-01-02', endDate: '2027-01-01' })).toBe(
     'The “To” date is before the “From” date.',
   );

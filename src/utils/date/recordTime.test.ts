@@ -9,17 +9,20 @@ test.each([
   ['America/New_York', '2026-03-08', '03:30', '2026-03-08T07:30Z', '03:30'],
   ['Pacific/Auckland', '2026-09-27', '08:00', '2026-09-26T19:00Z', '08:00'],
   ['Asia/Kathmandu', '2026-01-01', '00:10', '2025-12-31T18:25Z', '00:10'],
-])('in %s, %s %s is the instant %s and reads %s', (timeZone, date, time, expectedInstant, expectedTime) => {
-  const recordTime = resolveRecordTime(date, time, createFakeClock(0, timeZone));
-  expect(recordTime).toMatchObject({ instant: Date.parse(expectedInstant), localDate: date });
-  expect(getLocalTime(recordTime)).toBe(expectedTime);
-});
+])(
+  'resolveRecordTime in %s maps %s %s to the instant %s, formatted as %s',
+  (timeZone, date, time, expectedInstant, expectedTime) => {
+    const recordTime = resolveRecordTime(date, time, createFakeClock(0, timeZone));
+    expect(recordTime).toMatchObject({ instant: Date.parse(expectedInstant), localDate: date });
+    expect(getLocalTime(recordTime)).toBe(expectedTime);
+  },
+);
 
-test('today is the local day, not the UTC day', () => {
+test('getToday returns the local date when the UTC date differs', () => {
   expect(getToday(createFakeClock('2026-03-01T02:00:00Z', 'America/Los_Angeles'))).toBe('2026-02-28');
 });
 
-test('the future limit is exactly 5 minutes', () => {
+test('isBeyondFutureLimit is false at 5 minutes ahead and true 1 ms later', () => {
   expect(isBeyondFutureLimit(300_000, 0)).toBe(false);
   expect(isBeyondFutureLimit(300_001, 0)).toBe(true);
 });

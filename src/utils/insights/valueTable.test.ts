@@ -1,6 +1,6 @@
 import { listValuePages } from './valueTable';
 
-test('pages cover ten years of days without a gap or an overlap', () => {
+test('listValuePages covers ten years of days without a gap or an overlap', () => {
   const rows = Array.from({ length: 3653 }, (_, day) => ({ firstDay: day, lastDay: day }));
   const pages = listValuePages(rows);
   expect(pages).toHaveLength(118);
@@ -9,7 +9,7 @@ test('pages cover ten years of days without a gap or an overlap', () => {
   expect(pages.slice(1).map(page => page.lastDay + 1)).toEqual(pages.slice(0, -1).map(page => page.firstDay));
 });
 
-test('a few rows are one page however far apart they are', () => {
+test('listValuePages returns one page for a few rows that are years apart', () => {
   const rows = [
     { firstDay: 10, lastDay: 10 },
     { firstDay: 900, lastDay: 3000 },

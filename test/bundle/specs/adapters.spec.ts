@@ -80,7 +80,7 @@ testOnPhones('openJournal replaces a native connection that outlived a JavaScrip
 });
 
 testOnPhones(
-  'a journal with an overwritten header is recognised as damaged, and usable after its repair',
+  'launch with an overwritten database header reports damage, and the journal is usable after its repair',
   { fillJournal: fillSampleJournal },
   async phone => {
     fs.writeFileSync(`${phone.journalDirectory}/${DATABASE_FILE_NAME}`, Buffer.alloc(100, 0xff), { flag: 'r+' });

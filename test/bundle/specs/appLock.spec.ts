@@ -7,19 +7,23 @@ import { pressBackButton, runInBackground, startEntry } from '../userActions';
 const LOCKED = { settings: { isAppLockEnabled: true } };
 const LOCK_SCREEN_TEXT = 'Firn is locked\nUnlock';
 
-testOnPhones('a cancelled unlock keeps the journal hidden, and prompts again only on "Unlock"', LOCKED, async phone => {
-  phone.biometrics.isCancelling = true;
-  const app = await launchApp(phone);
-  assert.equal(app.getScreenText(), LOCK_SCREEN_TEXT);
-  assert.equal(phone.biometrics.promptCount, 1);
+testOnPhones(
+  'the lock screen after a cancelled unlock hides the journal, and prompts again only on "Unlock"',
+  LOCKED,
+  async phone => {
+    phone.biometrics.isCancelling = true;
+    const app = await launchApp(phone);
+    assert.equal(app.getScreenText(), LOCK_SCREEN_TEXT);
+    assert.equal(phone.biometrics.promptCount, 1);
 
-  phone.biometrics.isCancelling = false;
-  await app.pressButton('Unlock');
-  app.getControl('button', 'Log symptom');
-  assert.equal(phone.biometrics.promptCount, 2);
-});
+    phone.biometrics.isCancelling = false;
+    await app.pressButton('Unlock');
+    app.getControl('button', 'Log symptom');
+    assert.equal(phone.biometrics.promptCount, 2);
+  },
+);
 
-testOnPhones('the lock covers an open dialog, which keeps its text after unlocking', LOCKED, async phone => {
+testOnPhones('the lock screen covers an open dialog, which keeps its text after unlocking', LOCKED, async phone => {
   const app = await launchApp(phone);
   await startEntry(app);
   await app.pressButton('New trigger');

@@ -41,21 +41,25 @@ for (const { name, code, isFatal } of UNCAUGHT_CASES) {
   });
 }
 
-testOnPhones('a render error shows the recovery screen, and its message is in no log', {}, async phone => {
-  const app: AppDriver = await launchAppWithModuleHook(phone, (modulePath, exports) => {
-    if (!modulePath.endsWith('/DisclaimerCard.tsx')) return;
-    Reflect.set(
-      exports,
-      'DisclaimerCard',
-      vm.runInContext(`() => { throw ${ERROR_EXPRESSION} }`, app.process.runtime.realm),
-    );
-  });
-  await openFromMore(app, 'Settings', 'Disclaimer');
-  await app.pressButton('Back to Today');
-  app.getControl('button', 'Log symptom');
-  assertNoValueInSystemLogs(app);
-  assert.match(takeFailures(phone).join(), /Error log: .*\nRangeError/);
-});
+testOnPhones(
+  'ErrorBoundary shows the recovery screen for a render error, whose message is in no log',
+  {},
+  async phone => {
+    const app: AppDriver = await launchAppWithModuleHook(phone, (modulePath, exports) => {
+      if (!modulePath.endsWith('/DisclaimerCard.tsx')) return;
+      Reflect.set(
+        exports,
+        'DisclaimerCard',
+        vm.runInContext(`() => { throw ${ERROR_EXPRESSION} }`, app.process.runtime.realm),
+      );
+    });
+    await openFromMore(app, 'Settings', 'Disclaimer');
+    await app.pressButton('Back to Today');
+    app.getControl('button', 'Log symptom');
+    assertNoValueInSystemLogs(app);
+    assert.match(takeFailures(phone).join(), /Error log: .*\nRangeError/);
+  },
+);
 
 const HOST_CASES = [
   ['[2, 1].toSorted()', /toSorted is not a function/],

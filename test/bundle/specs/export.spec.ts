@@ -40,7 +40,7 @@ testOnPhones(
 );
 
 testOnPhones(
-  'a cancelled share sheet leaves Export unchanged and does not lock the app',
+  'Export after a cancelled share sheet is unchanged and not locked',
   { ...WITH_SAMPLE, settings: { isAppLockEnabled: true } },
   async phone => {
     phone.documents.isCancellingDelivery = true;
@@ -55,7 +55,7 @@ testOnPhones(
 
 for (const fault of ['load', 'write'] as const) {
   testOnPhones(
-    `a PDF whose ${fault} fails silently is not shared, and "Retry" shares it`,
+    `Export shares no PDF whose ${fault} fails silently, and "Retry" shares one`,
     { ...WITH_SAMPLE, platform: 'ios' },
     async phone => {
       phone.pdf.fault = fault;
@@ -89,7 +89,7 @@ testOnPhones(
 );
 
 testOnPhones(
-  'choosing CSV in the native picker shares a zip of CSV files with byte-order marks',
+  'Export with CSV chosen in the native picker shares a zip of CSV files with byte-order marks',
   WITH_SAMPLE,
   async phone => {
     const app = await openExport(phone);

@@ -19,33 +19,37 @@ async function startBackup(app: AppDriver): Promise<string> {
   return code;
 }
 
-testOnPhones('a saved backup restores every entry and photo on the other platform', WITH_SAMPLE, async phone => {
-  const app = await launchApp(phone);
-  const code = await startBackup(app);
-  await app.pressButton('Save file');
-  assert.ok(isBackupRecorded(phone));
+testOnPhones(
+  'Restore of a backup saved on the other platform returns every entry and photo',
+  WITH_SAMPLE,
+  async phone => {
+    const app = await launchApp(phone);
+    const code = await startBackup(app);
+    await app.pressButton('Save file');
+    assert.ok(isBackupRecorded(phone));
 
-  const newPhone = createPhone({ platform: phone.system.isIos ? 'android' : 'ios' });
-  try {
-    newPhone.documents.selection = phone.documents.deliveredFiles[0] ?? null;
-    const newApp = await launchApp(newPhone);
-    await openFromMore(newApp, 'Backup & restore', 'Restore a backup', 'Choose file');
-    await newApp.enterText(/code/i, code);
-    await newApp.pressButton('Open backup');
-    await newApp.pressButton('Restore');
+    const newPhone = createPhone({ platform: phone.system.isIos ? 'android' : 'ios' });
+    try {
+      newPhone.documents.selection = phone.documents.deliveredFiles[0] ?? null;
+      const newApp = await launchApp(newPhone);
+      await openFromMore(newApp, 'Backup & restore', 'Restore a backup', 'Choose file');
+      await newApp.enterText(/code/i, code);
+      await newApp.pressButton('Open backup');
+      await newApp.pressButton('Restore');
 
-    const readContents = ({ sqlite, system, journalDirectory }: Phone) => [
-      sqlite.queryJournal('SELECT * FROM symptom_entry ORDER BY id'),
-      system.sandbox.listFiles(`${journalDirectory}/photos`),
-    ];
-    assert.deepEqual(readContents(newPhone), readContents(phone));
-    assert.deepEqual([...listCacheFiles(newPhone), ...takeFailures(newPhone)], []);
-  } finally {
-    disposePhone(newPhone);
-  }
-});
+      const readContents = ({ sqlite, system, journalDirectory }: Phone) => [
+        sqlite.queryJournal('SELECT * FROM symptom_entry ORDER BY id'),
+        system.sandbox.listFiles(`${journalDirectory}/photos`),
+      ];
+      assert.deepEqual(readContents(newPhone), readContents(phone));
+      assert.deepEqual([...listCacheFiles(newPhone), ...takeFailures(newPhone)], []);
+    } finally {
+      disposePhone(newPhone);
+    }
+  },
+);
 
-testOnPhones('a backup whose save and share are cancelled is not recorded as made', WITH_SAMPLE, async phone => {
+testOnPhones('BackupScreen records no backup after a cancelled save and share', WITH_SAMPLE, async phone => {
   phone.documents.isCancellingDelivery = true;
   const app = await launchApp(phone);
   await startBackup(app);
@@ -55,7 +59,7 @@ testOnPhones('a backup whose save and share are cancelled is not recorded as mad
   assert.doesNotMatch(app.getScreenText(), /Could not/);
 });
 
-testOnPhones('a backup that is cancelled while the zip worker runs leaves no file', WITH_SAMPLE, async phone => {
+testOnPhones('BackupScreen cancelled while the zip worker runs leaves no file', WITH_SAMPLE, async phone => {
   phone.zip.workerDelayMs = 10_000;
   const app = await launchApp(phone);
   await startBackup(app);
@@ -65,7 +69,7 @@ testOnPhones('a backup that is cancelled while the zip worker runs leaves no fil
   app.getControl('button', 'Back up now');
 });
 
-testOnPhones('a backup with 1 MB of free space says how much to free', WITH_SAMPLE, async phone => {
+testOnPhones('BackupScreen with 1 MB of free space says how much to free', WITH_SAMPLE, async phone => {
   const app = await launchApp(phone);
   phone.system.sandbox.freeBytes = 1e6;
   await startBackup(app);
@@ -89,16 +93,12 @@ for (const buttonNames of [['Backup & restore', 'Restore a backup'], ['Import']]
   );
 }
 
-testOnPhones(
-  'a backup that the destination fails to store shows the failure and is not recorded as made',
-  {},
-  async phone => {
-    phone.documents.writeError = 'No data was copied';
-    const app = await launchApp(phone);
-    await startBackup(app);
-    await app.pressButton('Save file');
-    assert.match(app.getScreenText(), /Could not save the backup/);
-    assert.equal(isBackupRecorded(phone), false);
-    assert.match(takeFailures(phone).join(), /^Error log:/);
-  },
-);
+testOnPhones('BackupScreen shows a failed write at the destination, and records no backup', {}, async phone => {
+  phone.documents.writeError = 'No data was copied';
+  const app = await launchApp(phone);
+  await startBackup(app);
+  await app.pressButton('Save file');
+  assert.match(app.getScreenText(), /Could not save the backup/);
+  assert.equal(isBackupRecorded(phone), false);
+  assert.match(takeFailures(phone).join(), /^Error log:/);
+});

@@ -29,17 +29,21 @@ testOnPhones('"Take photo" stores a portrait capture upright at 1200 × 1600 and
   assert.equal(phone.camera.isSessionRunning, false);
 });
 
-testOnPhones('a refused camera permission offers the system settings, and the entry still saves', {}, async phone => {
-  phone.camera.isPermissionGranted = false;
-  const app = await launchApp(phone);
-  await startEntry(app);
-  await app.pressButton('Add photo');
-  assert.match(app.getScreenText(), /does not have permission to use the camera/);
-  await app.pressButton('Open settings');
-  assert.equal(phone.core.settingsOpenCount, 1);
-  await app.pressButton('Save');
-  assert.equal(phone.sqlite.queryJournal('SELECT id FROM symptom_entry').length, 1);
-});
+testOnPhones(
+  '"Take photo" with the permission denied offers the system settings, and the entry still saves',
+  {},
+  async phone => {
+    phone.camera.isPermissionGranted = false;
+    const app = await launchApp(phone);
+    await startEntry(app);
+    await app.pressButton('Add photo');
+    assert.match(app.getScreenText(), /does not have permission to use the camera/);
+    await app.pressButton('Open settings');
+    assert.equal(phone.core.settingsOpenCount, 1);
+    await app.pressButton('Save');
+    assert.equal(phone.sqlite.queryJournal('SELECT id FROM symptom_entry').length, 1);
+  },
+);
 
 testOnPhones(
   '"From library" stores a photo without its location, counts unusable files and leaves no copy',
@@ -70,7 +74,7 @@ testOnPhones(
 );
 
 testOnPhones(
-  'a cancelled photo picker leaves the form unchanged and does not lock the app',
+  'the entry form after a cancelled photo picker is unchanged and not locked',
   { settings: { isAppLockEnabled: true } },
   async phone => {
     const app = await launchApp(phone);

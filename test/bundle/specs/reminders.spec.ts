@@ -98,7 +98,7 @@ testOnPhones(
 );
 
 testOnPhones(
-  'four doses a day, every reminder and a snooze stay within the 64 notifications of iOS',
+  'replaceSchedule with four doses a day, every reminder and a snooze stays within the 64 notifications of iOS',
   { ...createFolicAcidOptions('08:00', '12:00', '16:00', '22:00'), platform: 'ios' },
   async phone => {
     const app = await launchApp(phone);
@@ -110,7 +110,7 @@ testOnPhones(
 );
 
 testOnPhones(
-  'a refused notification permission schedules nothing until it is granted in the system settings',
+  'RemindersScreen with the permission denied schedules nothing until it is granted in the system settings',
   {},
   async phone => {
     phone.notifications.isGrantingPermission = false;

@@ -9,7 +9,7 @@ import { enableReminder, logEntry, runInBackground } from '../userActions';
 const OSLO_AFTER_MIDNIGHT = { timeZone: 'Europe/Oslo', now: '2027-01-08T00:30:00+01:00' };
 
 testOnPhones(
-  'an entry logged after travel from Oslo to New York gets the date and offset of New York',
+  'the entry form after travel from Oslo to New York stores the date and offset of New York',
   OSLO_AFTER_MIDNIGHT,
   async phone => {
     const app = await launchApp(phone);

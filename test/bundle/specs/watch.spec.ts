@@ -34,22 +34,26 @@ for (const isAppLockEnabled of [false, true]) {
   });
 }
 
-testOnPhones('a watch message on a full disk is not acknowledged, and its repeat is stored', IPHONE, async phone => {
-  const message = createMessage(4);
-  const app = await launchApp(phone);
-  phone.system.sandbox.freeBytes = 0;
-  phone.watch.receiveUserInfo(message);
-  await app.waitUntilIdle();
-  assert.equal(getAcknowledgedIds(phone).size, 0);
+testOnPhones(
+  'handleWatchMessages on a full disk acknowledges nothing, and stores the repeated message',
+  IPHONE,
+  async phone => {
+    const message = createMessage(4);
+    const app = await launchApp(phone);
+    phone.system.sandbox.freeBytes = 0;
+    phone.watch.receiveUserInfo(message);
+    await app.waitUntilIdle();
+    assert.equal(getAcknowledgedIds(phone).size, 0);
 
-  phone.system.sandbox.freeBytes = 1e9;
-  phone.watch.receiveUserInfo(message);
-  await app.waitUntilIdle();
-  assert.deepEqual(getAcknowledgedIds(phone), new Set([message.uuid]));
-  app.getControl('button', /^Cough, severity 4/);
-});
+    phone.system.sandbox.freeBytes = 1e9;
+    phone.watch.receiveUserInfo(message);
+    await app.waitUntilIdle();
+    assert.deepEqual(getAcknowledgedIds(phone), new Set([message.uuid]));
+    app.getControl('button', /^Cough, severity 4/);
+  },
+);
 
-testOnPhones('installing the watch app publishes the recent symptoms to it', IPHONE, async phone => {
+testOnPhones('startWatchSync publishes the recent symptoms once the watch app is installed', IPHONE, async phone => {
   const app = await launchApp(phone);
   await logEntry(app);
   phone.watch.installWatchApp();

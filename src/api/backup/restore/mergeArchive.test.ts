@@ -51,7 +51,7 @@ async function restoreTwice(options = {}) {
   return { ...result, state };
 }
 
-test('a fresh install receives every table and photo, but for the state of the old phone itself', async () => {
+test('restore onto a fresh install copies every table and photo, except device state', async () => {
   await fillJournal(source);
   const { tables, photoHashes } = await readJournalState(source);
   const { tables: installedTables } = await readJournalState(target);
@@ -66,7 +66,7 @@ test('a fresh install receives every table and photo, but for the state of the o
   expect(listFiles(target.fileStore.cacheDirectory)).toEqual([]);
 });
 
-describe('a record on both phones', () => {
+describe('restore of a record that both phones have stored', () => {
   let entry;
 
   beforeEach(async () => {
@@ -76,7 +76,7 @@ describe('a record on both phones', () => {
     await restoreBytes(target, await createExportBytes(source));
   });
 
-  test('is replaced whole by a newer version, with its organs, triggers and photos', async () => {
+  test('replaces it with a newer version, with that version’s organs, triggers and photos', async () => {
     const photos = [entry.photos[1], await writePhoto(source)];
     const changes = { time: buildTime('2027-01-02'), severity: 9, organIds: ['heart'], triggerIds: ['heat'], photos };
     await writeLater(source, upsertEntry, { ...entry, ...changes });
@@ -88,20 +88,20 @@ describe('a record on both phones', () => {
     expect(Object.keys(state.photoHashes)).toEqual(photos.map(photo => photo.relativePath));
   });
 
-  test('is kept if this phone has the newer version, and the file adds no photo to it', async () => {
+  test('keeps a newer local version, and adds no photo to it', async () => {
     await writeLater(target, upsertEntry, { ...entry, severity: 1, photos: [] });
     fs.rmSync(getJournalPath(target.fileStore, 'photos'), { recursive: true });
     const stateBefore = await readJournalState(target);
     expect((await restoreTwice()).state).toEqual(stateBefore);
   });
 
-  test('is kept if only the other phone deleted it', async () => {
+  test('keeps it if only the other phone deleted it', async () => {
     await deleteEntry(source, entry.id);
     const stateBefore = await readJournalState(target);
     expect((await restoreTwice()).state).toEqual(stateBefore);
   });
 
-  test('is listed apart if this phone deleted it, and returns only when chosen', async () => {
+  test('lists it separately if this phone deleted it, and inserts it only when selected', async () => {
     await deleteEntry(target, entry.id);
     const { preview, state } = await restoreTwice();
     expect(preview.deletedRecords.phone.records).toMatchObject([
@@ -112,13 +112,13 @@ describe('a record on both phones', () => {
     expect((await restoreTwice({ selections: { phone: ALL_RECORDS } })).state).toEqual(await readJournalState(source));
   });
 
-  test('regains a photo file that was lost', async () => {
+  test('copies its missing photo file', async () => {
     fs.rmSync(getJournalPath(target.fileStore, entry.photos[0].relativePath));
     expect(await restoreTwice()).toMatchObject({ photoCount: 1, state: await readJournalState(source) });
   });
 });
 
-test('a newer course replaces all of its taper steps', async () => {
+test('restore of a newer course replaces all of its taper steps', async () => {
   await fillJournal(source);
   await restoreBytes(target, await createExportBytes(source));
   await source.database.execute('DELETE FROM taper_step WHERE start_date = (SELECT max(start_date) FROM taper_step)');
@@ -128,7 +128,7 @@ test('a newer course replaces all of its taper steps', async () => {
   );
 });
 
-test('custom names that differ only in case or normalization form become one item', async () => {
+test('restore merges custom names that differ only in case or normalization form', async () => {
   const [localItem, incomingItem] = [buildCatalogItem('Löfgren ankle'), buildCatalogItem('LO\u0308FGREN ANKLE')];
   for (const repository of [symptomRepository, triggerRepository]) {
     await storeRecords(target, repository, [localItem]);
@@ -146,7 +146,7 @@ test('custom names that differ only in case or normalization form become one ite
   });
 });
 
-test('two triggers of one entry that merge into one name are stored once', async () => {
+test('restore stores two triggers of one entry once if they merge into one name', async () => {
   const [sharedItem, incomingItem] = [buildCatalogItem('Grass'), buildCatalogItem('Pollen')];
   await storeRecords(source, triggerRepository, [sharedItem, incomingItem]);
   await writeLater(target, triggerRepository.saveRecord, { ...sharedItem, name: 'Pollen' });
@@ -157,7 +157,7 @@ test('two triggers of one entry that merge into one name are stored once', async
   ]);
 });
 
-test('two custom items can swap names', async () => {
+test('restore swaps the names of two custom items', async () => {
   const [first, second] = [buildCatalogItem('Left ear'), buildCatalogItem('Right ear')];
   await storeRecords(target, symptomRepository, [first, second]);
   await writeLater(source, symptomRepository.insertRecords, [
@@ -167,7 +167,7 @@ test('two custom items can swap names', async () => {
   expect((await restoreTwice()).state).toEqual(await readJournalState(source));
 });
 
-test('an intake of a medication that this phone deleted returns only with the medication', async () => {
+test('restore inserts an intake of a locally deleted medication only with that medication', async () => {
   const medication = buildMedication('2026-12-01');
   for (const context of [source, target]) await storeMedications(context, [medication]);
   await writeLater(target, deleteMedication, medication.id);
@@ -193,14 +193,14 @@ test('restore keeps one intake of a slot that both phones answered', async () =>
   expect((await restoreTwice()).state.tables.medication_intake).toHaveLength(1);
 });
 
-describe('settings', () => {
+describe('restore of settings', () => {
   beforeEach(async () => {
     await storeEntries(source, [buildEntry('2027-01-01')]);
     await source.settingsStore.updateSettings({ doseUnit: 'as-taken', isAppLockEnabled: true });
     await updateReminderSettings(source.keyValueStore, { isLogEnabled: true });
   });
 
-  test('a new phone takes the code, dose unit, opt-out and reminders, and keeps its installId', async () => {
+  test('onto a new phone copies the code, dose unit, opt-out and reminders, and keeps installId', async () => {
     await source.settingsStore.updateSettings({ analyticsOptOut: true });
     const settingsBefore = await target.settingsStore.loadSettings();
     await restoreBytes(target, await createBackupBytes(source));
@@ -215,7 +215,7 @@ describe('settings', () => {
     expect(await loadReminderSettings(target.keyValueStore)).toMatchObject({ isLogEnabled: true });
   });
 
-  test('a phone in use keeps its own code and settings, and usage counts stay off', async () => {
+  test('onto a phone in use keeps its code and settings, and leaves usage counts off', async () => {
     const ownCode = 'ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ';
     await confirmRecoveryCode(target.fileStore, ownCode);
     await storeEntries(target, [buildEntry('2027-01-02')]);
@@ -227,7 +227,7 @@ describe('settings', () => {
   });
 });
 
-test('a restore that fails or is cancelled half-way leaves the journal as it was', async () => {
+test('restore that fails or is cancelled half-way leaves the journal unchanged', async () => {
   await fillJournal(source, 10);
   await storeEntries(target, [buildEntry('2027-01-02', { photos: [await writePhoto(target)] })]);
   const bytes = await createExportBytes(source);
@@ -245,7 +245,7 @@ test('a restore that fails or is cancelled half-way leaves the journal as it was
   expect(await restoreBytes(target, bytes)).toMatchObject({ photoCount: 2 });
 });
 
-test('a watch tap on a custom symptom that arrives before the restore gets its name from it', async () => {
+test('restore names the custom symptom of a watch tap that arrived before it', async () => {
   const symptom = buildCatalogItem('Ear ache');
   await storeRecords(source, symptomRepository, [symptom]);
   const uuid = createId();

@@ -68,12 +68,12 @@ function editDatabase(editFile: (path: string) => void): Promise<Buffer> {
   });
 }
 
-test('a rezipped export with directory entries is accepted', async () => {
+test('openRestoreSession accepts a rezipped export with directory entries', async () => {
   expect(await restoreBytes(context, await editExport(zip => zip.folder('photos')))).toMatchObject({ photoCount: 2 });
   expect(await restoreBytes(context, await editDatabase(() => undefined))).toMatchObject({ addedCount: 0 });
 });
 
-test('a wrong code is refused', () =>
+test('openRestoreSession rejects a wrong recovery code', () =>
   expectRefusal(backupBytes, 'This code does not open the backup', { recoveryCode: 'ZZZZ-ZZZZ-ZZZZ-ZZZZ-ZZZZ' }));
 
 test.each([
@@ -102,7 +102,9 @@ test.each([
     () => editDatabase(path => fs.writeFileSync(path, fs.readFileSync(path).fill(7, 8192, 12_288))),
     DAMAGED,
   ],
-])('%s is refused', async (_name, createBytes, expectedMessage) => expectRefusal(await createBytes(), expectedMessage));
+])('openRestoreSession rejects %s', async (_name, createBytes, expectedMessage) =>
+  expectRefusal(await createBytes(), expectedMessage),
+);
 
 test.each([
   '../escape.txt',
@@ -111,7 +113,7 @@ test.each([
   'photos\\a.jpg',
   'notes.txt',
   'photos/unlisted.jpg',
-])('an entry named %s is refused', async path =>
+])('openRestoreSession rejects an entry named %s', async path =>
   expectRefusal(await editExport(zip => zip.file(path, 'text', { createFolders: false })), UNEXPECTED),
 );
 
@@ -131,11 +133,11 @@ test.each([
   ['a photo outside its directory', `UPDATE photo SET relative_path = 'photos/../../' || id`],
   ['an instant that no date can hold', 'UPDATE steroid_dose SET occurred_at = 9000000000000000'],
   ['a malformed schedule', `UPDATE medication_period SET schedule = '{"kind":"daily"}'`],
-])('a database with %s is refused', async (_name, sql) =>
+])('openRestoreSession rejects a database with %s', async (_name, sql) =>
   expectRefusal(await editDatabase(path => executeUnchecked(path, sql)), DAMAGED),
 );
 
-describe('before extraction', () => {
+describe('openRestoreSession before extraction', () => {
   const buildEntries = (count, overrides) =>
     Array.from({ length: count }, (_, index) => ({
       path: `photos/${index}.jpg`,
@@ -151,7 +153,7 @@ describe('before extraction', () => {
     ['a duplicate name', 1, { path: 'journal.sqlite' }, UNEXPECTED],
     ['an unencrypted entry', 1, { isEncrypted: false }, DAMAGED],
     ['more than the free space', 1, { uncompressedBytes: 1e9 }, 'Free up about 1.1 GB'],
-  ])('a backup that lists %s is refused', async (_name, count, overrides, expectedMessage) => {
+  ])('rejects a backup that lists %s', async (_name, count, overrides, expectedMessage) => {
     const { listEntries } = context.archiver;
     context.archiver.listEntries = async path => (await listEntries(path)).concat(buildEntries(count, overrides));
     context.fileStore.getFreeBytes = async () => 1e9;
@@ -163,7 +165,7 @@ describe('before extraction', () => {
   test.each([
     [21e9, TOO_LARGE],
     [2e9, 'not enough free space'],
-  ])('a file of %d bytes is refused without being copied', async (sizeBytes, expectedMessage) => {
+  ])('rejects a file of %d bytes without copying it', async (sizeBytes, expectedMessage) => {
     context.fileStore.getFreeBytes = async () => 1e9;
     const pickedDocument = { ...createPickedDocument(backupBytes), sizeBytes, copyToPath: jest.fn() };
     expect(await openRestoreSession(context, pickedDocument, {}).catch(describeRestoreFailure)).toContain(

@@ -17,7 +17,7 @@ async function createFilledContext() {
   return { context, applyStep, stateBefore: await readJournalState(context) };
 }
 
-test('rebuilding the entry table keeps its organ, trigger and photo rows', async () => {
+test('migrateDatabase with a rebuilt entry table keeps its organ, trigger and photo rows', async () => {
   const { context, applyStep, stateBefore } = await createFilledContext();
   const [table, ...indexes] = await context.database.queryRows<{ sql: string }>(
     `SELECT sql FROM sqlite_schema WHERE tbl_name = 'symptom_entry' AND sql IS NOT NULL ORDER BY type DESC`,
@@ -37,18 +37,21 @@ test.each([
   ['fails', 'SELECT missing_column FROM visit', 'no such column'],
   ['loses rows', 'DELETE FROM photo', 'reduced table photo from 2 to 0 rows'],
   ['breaks a reference', `UPDATE symptom_entry SET symptom_id = 'missing'`, 'foreign key of table symptom_entry'],
-])('a migration that %s half-way leaves the journal as it was', async (_name, statement, message) => {
-  const { context, applyStep, stateBefore } = await createFilledContext();
-  const step = ['ALTER TABLE visit ADD COLUMN clinic TEXT', `UPDATE symptom_entry SET notes = ''`, statement];
-  await expect(applyStep(step)).rejects.toThrow(message);
-  expect(await getSchemaVersion(context.database)).toBe(MIGRATIONS.length);
-  expect(await readJournalState(context)).toEqual(stateBefore);
-});
+])(
+  'migrateDatabase with a migration that %s half-way leaves the journal unchanged',
+  async (_name, statement, message) => {
+    const { context, applyStep, stateBefore } = await createFilledContext();
+    const step = ['ALTER TABLE visit ADD COLUMN clinic TEXT', `UPDATE symptom_entry SET notes = ''`, statement];
+    await expect(applyStep(step)).rejects.toThrow(message);
+    expect(await getSchemaVersion(context.database)).toBe(MIGRATIONS.length);
+    expect(await readJournalState(context)).toEqual(stateBefore);
+  },
+);
 
 test.each([
   ['from a newer version', path => executeUnchecked(path, 'PRAGMA user_version = 999'), NewerSchemaError],
   ['with a corrupt header', path => fs.writeFileSync(path, 'corrupt', { flag: 'r+' }), 'not a database'],
-])('a database %s is refused and no byte of it changes', async (_name, alterFile, expectedError) => {
+])('migrateDatabase rejects a database %s and changes no byte of it', async (_name, alterFile, expectedError) => {
   const { context } = await createFilledContext();
   await context.database.close();
   const path = getJournalPath(context.fileStore, DATABASE_FILE_NAME);

@@ -160,7 +160,7 @@ test('forEachCsvPage seeks to the key of a dated table and needs no sort', async
   }
 });
 
-describe('on the sample journal', () => {
+describe('CSV export of the sample journal', () => {
   const range = { startDate: '2020-01-01', endDate: '2027-01-07' };
   let context;
   let zipPath;

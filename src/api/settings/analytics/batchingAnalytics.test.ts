@@ -47,19 +47,19 @@ afterEach(async () => {
   await server.close();
 });
 
-test('posts one batch that holds the installId, screens and events, and nothing else', async () => {
+test('createBatchingAnalytics posts tracked screens and events as one batch with only installId added', async () => {
   trackHomeViewed().track('form', 'saved');
   const { url, headers, body } = await server.waitForRequest();
   expect(body).toEqual({ installId: INSTALL_ID, events: [HOME_VIEWED, FORM_SAVED] });
   expect([url, headers.cookie, headers.authorization]).toEqual(['/usage', undefined, undefined]);
 });
 
-test('drops a name that is outside the closed lists', async () => {
+test('createBatchingAnalytics drops a name that is outside the closed lists', async () => {
   trackHomeViewed().track('cough' as AnalyticsScreen, 'saved');
   expect(await acceptBatch()).toEqual([HOME_VIEWED]);
 });
 
-test('retries a refused connection and error statuses, then sends no event twice', async () => {
+test('createBatchingAnalytics retries a refused connection and error statuses, and sends no event twice', async () => {
   const refusal = server.refuseNextConnection();
   const analytics = trackHomeViewed();
   await refusal;
@@ -70,41 +70,44 @@ test('retries a refused connection and error statuses, then sends no event twice
   expect(await acceptBatch()).toEqual([FORM_SAVED]);
 });
 
-test('abandons a request after requestTimeoutMs and sends its events again', async () => {
+test('createBatchingAnalytics aborts a request after requestTimeoutMs and resends its events', async () => {
   trackHomeViewed({ requestTimeoutMs: 200 });
   await server.waitForRequest();
   expect(await acceptBatch()).toEqual([HOME_VIEWED]);
 });
 
-test('doubles the delay after each failure, up to one hour', () => {
+test('createBatchingAnalytics doubles the delay after each failure, up to one hour', () => {
   const delays = [0, 1, 2, 8, 5000].map(failureCount => getSendDelay(15_000, failureCount));
   expect(delays).toEqual([15_000, 30_000, 60_000, ONE_HOUR_MS, ONE_HOUR_MS]);
 });
 
-test.each([204, 503])('keeps the newest 500 events tracked during a slow request that ends in %i', async status => {
-  const analytics = trackHomeViewed();
-  const { response } = await server.waitForRequest();
-  analytics.track('list', 'deleted');
-  for (let index = 0; index < 500; index++) analytics.track('form', 'saved');
-  response.writeHead(status).end();
-  expect(await acceptBatch()).toEqual(Array(500).fill(FORM_SAVED));
-});
+test.each([204, 503])(
+  'createBatchingAnalytics keeps the newest 500 events tracked during a slow request that ends in %i',
+  async status => {
+    const analytics = trackHomeViewed();
+    const { response } = await server.waitForRequest();
+    analytics.track('list', 'deleted');
+    for (let index = 0; index < 500; index++) analytics.track('form', 'saved');
+    response.writeHead(status).end();
+    expect(await acceptBatch()).toEqual(Array(500).fill(FORM_SAVED));
+  },
+);
 
-test('sends the stored queue after a restart', async () => {
+test('createBatchingAnalytics sends the stored queue after a restart', async () => {
   trackHomeViewed({ batchDelayMs: ONE_HOUR_MS });
   await flushMicrotasks();
   createAnalytics().enableTracking(INSTALL_ID);
   expect(await acceptBatch()).toEqual([HOME_VIEWED]);
 });
 
-test('never sends stored events under a new installId', async () => {
+test('createBatchingAnalytics sends no stored event under a new installId', async () => {
   const analytics = trackHomeViewed();
   analytics.enableTracking('new-id');
   analytics.track('form', 'saved');
   expect((await server.waitForRequest()).body).toEqual({ installId: 'new-id', events: [FORM_SAVED] });
 });
 
-test('opting out aborts the request in flight, empties the queue and discards later events', async () => {
+test('createBatchingAnalytics on opt-out aborts the pending request, empties the queue and discards later events', async () => {
   const analytics = trackHomeViewed({ requestTimeoutMs: ONE_HOUR_MS });
   const { response } = await server.waitForRequest();
   await Promise.all([once(response, 'close'), analytics.disableTracking()]);
@@ -117,14 +120,14 @@ test('opting out aborts the request in flight, empties the queue and discards la
   expect(await acceptBatch()).toEqual([FORM_SAVED]);
 });
 
-test('queues nothing without an endpoint, or before tracking is enabled', async () => {
+test('createBatchingAnalytics queues nothing without an endpoint, or before tracking is enabled', async () => {
   trackHomeViewed({ endpointUrl: null });
   createAnalytics().track('home', 'viewed');
   await flushMicrotasks();
   expect(keyValueStore.items.size).toBe(0);
 });
 
-test('continues after a corrupt queue and a failed write', async () => {
+test('createBatchingAnalytics sends events after a corrupt queue and a failed write', async () => {
   keyValueStore.items.set('analytics-queue', '{"events":');
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
   trackHomeViewed().track('form', 'saved');

@@ -16,7 +16,7 @@ function startAppLock(initialStatus: AppLockStatus, services = createTestContext
   return { services, context, appLock, statuses, setLifecycleStates, promptTitles: context.authenticator.promptTitles };
 }
 
-test('a launch in the background prompts only once the app is active', async () => {
+test('createAppLock launched in the background prompts only once the app is active', async () => {
   const services = createTestContext();
   services.device.setLifecycleState('background');
   const { statuses, setLifecycleStates, promptTitles } = startAppLock('locked', services);
@@ -26,7 +26,7 @@ test('a launch in the background prompts only once the app is active', async () 
   expect(statuses).toEqual(['locked', 'unlocked']);
 });
 
-test('the background state locks, and the inactive state does not', async () => {
+test('createAppLock locks in the background state, and not in the inactive state', async () => {
   const { statuses, setLifecycleStates } = startAppLock('unlocked');
   await setLifecycleStates('inactive', 'active');
   expect(statuses).toEqual(['unlocked']);
@@ -37,21 +37,24 @@ test('the background state locks, and the inactive state does not', async () => 
 test.each([
   [true, 'unlocked'],
   [false, 'locked'],
-])('a prompt that backgrounds the app and resolves to %s is not repeated', async (isOwner, expectedStatus) => {
-  const services = createTestContext();
-  const authenticateUser = jest.spyOn(services.authenticator, 'authenticateUser').mockImplementation(async () => {
-    services.device.setLifecycleState('background');
-    return isOwner;
-  });
-  const { statuses, setLifecycleStates } = startAppLock('locked', services);
-  await flushPromises();
-  expect(statuses).not.toContain('unlocked');
-  await setLifecycleStates('active');
-  expect(statuses.at(-1)).toBe(expectedStatus);
-  expect(authenticateUser).toHaveBeenCalledTimes(1);
-});
+])(
+  'createAppLock does not repeat a prompt that backgrounds the app and resolves to %s',
+  async (isOwner, expectedStatus) => {
+    const services = createTestContext();
+    const authenticateUser = jest.spyOn(services.authenticator, 'authenticateUser').mockImplementation(async () => {
+      services.device.setLifecycleState('background');
+      return isOwner;
+    });
+    const { statuses, setLifecycleStates } = startAppLock('locked', services);
+    await flushPromises();
+    expect(statuses).not.toContain('unlocked');
+    await setLifecycleStates('active');
+    expect(statuses.at(-1)).toBe(expectedStatus);
+    expect(authenticateUser).toHaveBeenCalledTimes(1);
+  },
+);
 
-test('removing the device passcode does not lock the user out', async () => {
+test('createAppLock unlocks after the device passcode is removed', async () => {
   const services = createTestContext();
   services.authenticator.hasPasscode.set(false);
   const { statuses } = startAppLock('locked', services);
@@ -67,11 +70,11 @@ describe.each([
   ['photoPicker', 'pickFromLibrary'],
   ['photoPicker', 'requestCameraPermission'],
   ['shareSheet', 'shareFile'],
-])('while %s.%s is pending', (service, method) => {
+])('createAppLock while %s.%s is pending', (service, method) => {
   test.each([
     [SYSTEM_DIALOG_TIMEOUT_MS, 'unlocked'],
     [SYSTEM_DIALOG_TIMEOUT_MS + 1, 'locked'],
-  ])('a return after %d ms leaves the app %s', async (elapsedMs, expectedStatus) => {
+  ])('after %d ms in the background is %s', async (elapsedMs, expectedStatus) => {
     const { services, context, statuses, setLifecycleStates } = startAppLock('unlocked');
     services.authenticator.shouldSucceed.set(false);
     jest.spyOn(services[service], method).mockReturnValueOnce(new Promise(() => undefined));

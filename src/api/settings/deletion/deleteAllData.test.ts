@@ -10,7 +10,7 @@ import { confirmRecoveryCode } from '../../backup/recoveryCodeStore';
 import { updateReminderSettings } from '../../treatment/reminders/reminderSettingsStore';
 import { deleteAllData } from './deleteAllData';
 
-test('every table returns to its installed state, but for watch receipts and the time of deletion', async () => {
+test('deleteAllData resets every table, except watch receipts and the time of deletion', async () => {
   const context = createTestContext();
   await fillJournal(context);
   await context.database.execute(`INSERT INTO entry_draft (entry_id, content, updated_at) VALUES ('draft', '{}', 1)`);
@@ -26,7 +26,7 @@ test('every table returns to its installed state, but for watch receipts and the
   });
 });
 
-test('no file keeps a byte of the journal, even while the database is still open', async () => {
+test('deleteAllData leaves no byte of the journal in any file while the database is open', async () => {
   const context = createTestContext();
   const { fileStore, rootDirectory } = context;
   await fillJournal(context);
@@ -42,29 +42,32 @@ test('no file keeps a byte of the journal, even while the database is still open
   expect(listFiles(rootDirectory).filter(path => !path.startsWith('documents/journal/journal.sqlite'))).toEqual([]);
 });
 
-test.each([true, false])('settings, reminders and events are cleared, and analyticsOptOut stays %s', async optOut => {
-  const context = createTestContext();
-  const { analytics, clock, keyValueStore, notificationScheduler, settingsStore } = context;
-  const defaults = await settingsStore.loadSettings();
-  await settingsStore.updateSettings({ analyticsOptOut: optOut, isAppLockEnabled: true, firstLaunchCompletedAt: 1 });
-  await updateReminderSettings(keyValueStore, { isLogEnabled: true });
-  await notificationScheduler.replaceSchedule([
-    { id: 'log', title: 'Firn', body: 'Reminder', deliverAt: clock.getNow() + 1000, repeat: 'daily' },
-  ]);
-  analytics.enableTracking(defaults.installId);
-  analytics.track('home', 'viewed');
+test.each([true, false])(
+  'deleteAllData clears settings, reminders and events, and keeps analyticsOptOut %s',
+  async optOut => {
+    const context = createTestContext();
+    const { analytics, clock, keyValueStore, notificationScheduler, settingsStore } = context;
+    const defaults = await settingsStore.loadSettings();
+    await settingsStore.updateSettings({ analyticsOptOut: optOut, isAppLockEnabled: true, firstLaunchCompletedAt: 1 });
+    await updateReminderSettings(keyValueStore, { isLogEnabled: true });
+    await notificationScheduler.replaceSchedule([
+      { id: 'log', title: 'Firn', body: 'Reminder', deliverAt: clock.getNow() + 1000, repeat: 'daily' },
+    ]);
+    analytics.enableTracking(defaults.installId);
+    analytics.track('home', 'viewed');
 
-  await deleteAllData(context);
+    await deleteAllData(context);
 
-  const settings = await settingsStore.loadSettings();
-  expect(settings).toEqual({ ...defaults, analyticsOptOut: optOut, installId: expect.any(String) });
-  expect(settings.installId).not.toBe(defaults.installId);
-  expect(await keyValueStore.getAllKeys()).toEqual(['settings']);
-  expect(notificationScheduler.schedule.get()).toEqual([]);
-  expect(analytics.events.get()).toEqual([]);
-});
+    const settings = await settingsStore.loadSettings();
+    expect(settings).toEqual({ ...defaults, analyticsOptOut: optOut, installId: expect.any(String) });
+    expect(settings.installId).not.toBe(defaults.installId);
+    expect(await keyValueStore.getAllKeys()).toEqual(['settings']);
+    expect(notificationScheduler.schedule.get()).toEqual([]);
+    expect(analytics.events.get()).toEqual([]);
+  },
+);
 
-test('the new journal enforces foreign keys, and survives the next launch', async () => {
+test('deleteAllData leaves a journal that enforces foreign keys and persists across a restart', async () => {
   const context = createTestContext();
   await deleteAllData(context);
   await expect(storeEntries(context, [buildEntry('2027-01-07', { symptomId: 'missing' })])).rejects.toThrow(

@@ -267,7 +267,7 @@ test.each([
   ['2026-09-14,4\n2026-09-15,5', 'no date column'],
   ['Date,Symptom\n2026-09-14,Cough', 'Choose the columns that hold symptom ratings'],
   ['Date,Cough,Notes\n2026-09-14,1,"open\n2026-09-15,2,', 'Line 2 has a quotation mark'],
-])('importing %j is refused with “%s”', async (text, expectedMessage) => {
+])('parseDiary refuses %j with “%s”', async (text, expectedMessage) => {
   await expect(previewContent(text)).rejects.toThrow(expectedMessage);
 });
 

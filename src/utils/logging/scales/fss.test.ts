@@ -8,7 +8,7 @@ test.each([
   [38, '4.22', true],
   [41, '4.56', true],
   [63, '7.00', true],
-])('total %i has mean %s, and reaching the reference value is %s', (total, expectedMean, isAtReference) => {
+])('formatFssMean(%i) is %s, and isAtFssReference is %s', (total, expectedMean, isAtReference) => {
   expect(formatFssMean(total)).toBe(expectedMean);
   expect(isAtFssReference(total)).toBe(isAtReference);
 });

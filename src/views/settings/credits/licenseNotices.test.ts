@@ -1,6 +1,6 @@
 import { dependencies } from '../../../../package.json';
 import licenseNotices from './licenseNotices.json';
 
-test('every dependency has a notice (run `npm run generate:licenses` after changing them)', () => {
+test('licenseNotices has every dependency (run `npm run generate:licenses` after changing them)', () => {
   expect(Object.keys(licenseNotices)).toEqual(['Atkinson Hyperlegible Next', 'Lucide', ...Object.keys(dependencies)]);
 });
