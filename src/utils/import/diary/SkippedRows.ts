@@ -16,8 +16,8 @@ export class SkippedRows {
     const groups = this.lineNumbersByReason;
     const key = groups.size < MAX_REASON_COUNT || groups.has(reason) ? reason : OVERFLOW_REASON;
     const lineNumbers = groups.get(key);
-    if (lineNumbers) lineNumbers.push(lineNumber);
-    else groups.set(key, [lineNumber]);
+    if (!lineNumbers) groups.set(key, [lineNumber]);
+    else if (lineNumbers.at(-1) !== lineNumber) lineNumbers.push(lineNumber);
     this.count += 1;
   }
 

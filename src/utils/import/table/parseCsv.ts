@@ -7,7 +7,7 @@ import { createTable } from './createTable';
 import { locateHeader, SEARCHED_ROW_COUNT } from './locateHeader';
 import type { ImportTable, RowChunk } from './types';
 
-const CHUNK_CHARACTER_COUNT = 16 * 1024;
+const CHUNK_CHARACTER_COUNT = 48 * 1024;
 
 const DELIMITERS = [',', ';', '\t'];
 
