@@ -52,15 +52,16 @@ test('the Insights cursor follows a tap and a horizontal drag, a vertical drag s
   await lungCells.click({ trial: true });
   await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toHaveCount(0);
 
-  // All digits of one colour are one element, whose last digit is that of the latest such cell.
-  const digits = lungCells
+  // All digits of one colour are one span, so today's digit is the last of the span that ends furthest right.
+  const severity = await lungCells
     .locator('tspan')
-    .filter({ hasText: /[1-9]$/ })
-    .last();
-  const severity = (await digits.textContent())!.at(-1);
-  const digitsBox = (await digits.boundingBox())!;
-  await page.touchscreen.tap(digitsBox.x + digitsBox.width - 3, digitsBox.y + 6);
+    .evaluateAll(spans =>
+      spans
+        .sort((left, right) => right.getBoundingClientRect().right - left.getBoundingClientRect().right)[0]
+        .textContent.at(-1),
+    );
+  await lungCells.tap({ position: { x: cellsBox.width - 8, y: 15 } });
   await expect(page.getByRole('button', { name: 'Organ: Lungs' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Dates: \d+ Jan 2027$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Dates: 7 Jan 2027' })).toBeVisible();
   await expect(page.getByRole('button', { name: `, severity ${severity},` }).first()).toBeVisible();
 });

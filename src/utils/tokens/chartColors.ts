@@ -1,6 +1,5 @@
 export const LIGHT_CHART_COLORS = {
   violet: '#5B3DC4',
-  orange: '#B45309',
   teal: '#0B7285',
   magenta: '#A3256F',
   blue: '#1A5FC2',
@@ -13,7 +12,6 @@ export type ChartColors = Record<ChartColorName, string>;
 
 export const DARK_CHART_COLORS: ChartColors = {
   violet: '#B9A5FF',
-  orange: '#F6AD62',
   teal: '#5ED0DD',
   magenta: '#F58FC6',
   blue: '#84B6FF',
