@@ -15,7 +15,7 @@ interface ReactNativeConfig {
 
 let cachedConfig: ReactNativeConfig | undefined;
 
-export function runReactNativeCli(cliArguments: readonly string[], projectDirectory = PROJECT_ROOT): string {
+function runReactNativeCli(cliArguments: readonly string[], projectDirectory = PROJECT_ROOT): string {
   return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...cliArguments], {
     cwd: projectDirectory,
     encoding: 'utf8',

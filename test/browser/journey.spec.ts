@@ -11,10 +11,7 @@ const DAYS = [
   { date: '2027-01-07', severity: 3, mmrc: 1, dose: '17,5', notes: '' },
 ];
 
-test('with no network, typed values survive a reload and reach the charts, the PDF and the CSV files', async ({
-  page,
-  baseURL,
-}) => {
+test('Insights, the PDF and the CSV files show values typed offline, after a reload', async ({ page, baseURL }) => {
   const externalUrls = [];
   await page.route(
     url => url.origin !== baseURL,

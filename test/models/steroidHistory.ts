@@ -59,7 +59,7 @@ export const historyArbitrary = fc.array(prescriptionArbitrary, { minLength: 3, 
   return { days, steps };
 });
 
-export function listDayIndexes({ startDate, endDate }) {
+function listDayIndexes({ startDate, endDate }) {
   return Array.from(
     { length: toDayIndex(endDate) - toDayIndex(startDate) + 1 },
     (_, index) => toDayIndex(startDate) + index,

@@ -6,6 +6,9 @@ import { insertRows } from './insertRows';
 /** The `updated_at` of a row that the user has never saved. Any edit wins over it on restore. */
 export const NEVER_EDITED: Instant = 0;
 
+/** An upsert's assignment of `updated_at`. Restore keeps the higher value, so it increases even if the clock was set back. */
+export const INCREASE_VERSION = 'updated_at = max(excluded.updated_at, updated_at + 1)';
+
 /** A watch or imported row can reach a second phone after it was edited on the first, and must not count as newer. */
 export function addInitialVersion(row: SqlRow, now: Instant): SqlRow {
   // The spread comes last, because a key added after it costs a new hidden class per row.
@@ -30,10 +33,7 @@ export interface RecordRepository<Value, Row> extends RecordMapping<Value, Row> 
   deleteById(transaction: SqlExecutor, id: string, now: Instant): Promise<void>;
 }
 
-/**
- * Inserts `row`, or updates the row with its id while keeping `created_at`, and removes any tombstone of that id.
- * `updated_at` increases even if the clock was set back, because restore keeps the version with the higher value.
- */
+/** Inserts `row`, or updates the row with its id while keeping `created_at`, and removes any tombstone of that id. */
 export async function upsertRow(
   transaction: SqlExecutor,
   table: string,
@@ -47,7 +47,7 @@ export async function upsertRow(
     transaction,
     table,
     [{ ...row, updated_at: now }],
-    `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}, updated_at = max(excluded.updated_at, updated_at + 1)`,
+    `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}, ${INCREASE_VERSION}`,
   );
   await transaction.execute('DELETE FROM tombstone WHERE id = ?', [row.id]);
 }

@@ -1,5 +1,6 @@
 import { getFutureLimit } from '../../utils/date/recordTime';
-import type { LocalDate, RecordTime } from '../../utils/date/types';
+import type { DateRange, LocalDate, RecordTime } from '../../utils/date/types';
+import type { SqlValue } from '../platform/SqlDatabase';
 import type { SqlExecutor } from './Database';
 
 export type TimeColumns = {
@@ -28,4 +29,14 @@ export function excludeFutureDated({ clock }: SqlExecutor, instantColumn = 'occu
 /** Selects `column`, an `updated_at`. One from a wrong clock ranks below every real edit, and above no edit. */
 export function selectTrustedVersion(executor: SqlExecutor, column = 'updated_at'): string {
   return `iif(${excludeFutureDated(executor, column)}, ${column}, 1)`;
+}
+
+/** Returns the condition for the timed rows that count in a range. It binds the start date and then the end date. */
+export function matchTimedRange(executor: SqlExecutor): string {
+  return `local_date BETWEEN ? AND ? AND ${excludeFutureDated(executor)}`;
+}
+
+/** Returns the parameters of `count` consecutive conditions from `matchTimedRange`. */
+export function bindRange({ startDate, endDate }: DateRange, count = 1): SqlValue[] {
+  return Array.from({ length: count }, () => [startDate, endDate]).flat();
 }

@@ -3,7 +3,7 @@ import type { ReportOptions } from '../../utils/export/types';
 import type { NamedSymptomEntry } from '../../utils/logging/entry/types';
 import { listTimelinePhotos, type TimelinePhoto } from '../../utils/logging/photo/timeline';
 import type { SqlExecutor } from '../database/Database';
-import { excludeFutureDated, OLDEST_FIRST } from '../database/timeColumns';
+import { bindRange, matchTimedRange, OLDEST_FIRST } from '../database/timeColumns';
 import { selectEntries } from '../logging/entry/entryRepository';
 
 export type PhotoScope = Pick<ReportOptions, 'range' | 'visit' | 'photoIds'>;
@@ -27,9 +27,9 @@ export async function listRangePhotos(
     `SELECT photo.id, relative_path AS relativePath, EXISTS (
        SELECT 1 FROM entry_organ WHERE entry_id = entry.id AND +organ_id IN (SELECT value FROM json_each(?))) AS hasOrgan
      FROM photo CROSS JOIN symptom_entry AS entry ON entry.id = photo.entry_id
-     WHERE local_date BETWEEN ? AND ? AND ${excludeFutureDated(executor)}
+     WHERE ${matchTimedRange(executor)}
      ORDER BY local_date DESC, occurred_at DESC, entry.id DESC, sort_index`,
-    [JSON.stringify(specialty?.organIds ?? []), range.startDate, range.endDate],
+    [JSON.stringify(specialty?.organIds ?? []), ...bindRange(range)],
   );
   const chosenIds = photoIds && new Set(photoIds);
   return rows.map(({ id, relativePath, hasOrgan }) => ({

@@ -12,6 +12,7 @@ import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRep
 import { selectEntries } from '../logging/entry/entryRepository';
 import { symptomFreeDayRepository } from '../logging/entry/symptomFreeDayRepository';
 import { fssRepository } from '../logging/fss/fssRepository';
+import { matchOverriddenMark } from '../logging/loggedDays';
 import { courseRepository } from '../treatment/course/courseRepository';
 import { loadDoseHistoryItems } from '../treatment/dose/loadDoseHistoryItems';
 import { intakeRepository, selectFromIntakePeriod } from '../treatment/medication/intakeRepository';
@@ -53,11 +54,12 @@ const ITEM_LOADERS: Record<RecordKind, ItemLoader> = {
   },
   entry: async (executor, idsJson) =>
     (await selectEntries(executor, WHERE_ID_IS_LISTED, [idsJson])).map(record => ({ kind: 'entry', record })),
-  'symptom-free-day': createLoader(
-    symptomFreeDayRepository,
-    (record, hasEntry) => ({ kind: 'symptom-free-day', record, isOverridden: hasEntry === '1' }),
-    'EXISTS (SELECT 1 FROM symptom_entry WHERE local_date = record.local_date)',
-  ),
+  'symptom-free-day': (executor, idsJson) =>
+    createLoader(
+      symptomFreeDayRepository,
+      (record, hasEntry) => ({ kind: 'symptom-free-day', record, isOverridden: hasEntry === '1' }),
+      matchOverriddenMark(executor, 'record'),
+    )(executor, idsJson),
   fss: createLoader(fssRepository, record => ({ kind: 'fss', record })),
   'fatigue-rating': createLoader(fatigueRatingRepository, record => ({ kind: 'fatigue-rating', record })),
   dose: loadDoseHistoryItems,

@@ -169,6 +169,14 @@ test('loadHistoryPage marks a replaced dose and an overridden symptom-free day',
   ]);
 });
 
+test('loadHistoryPage does not mark a symptom-free day as overridden by a rating of 0, which the report also counts', async () => {
+  const context = createTestContext();
+  await storeRecords(context, symptomFreeDayRepository, [createSymptomFreeDay(buildTime('2027-01-04'))]);
+  await storeEntries(context, [buildEntry('2027-01-04T18:00', { severity: 0 })]);
+  const { items } = await loadHistoryPage(context.database, { kinds: ['symptom-free-day'] }, NEWEST_PAGE);
+  expect(items).toMatchObject([{ isOverridden: false }]);
+});
+
 test.each([
   [{}, 'standalone_entry_by_time'],
   [{}, 'medication_intake_by_time'],

@@ -2,15 +2,14 @@ import type { DateRange } from '../../utils/date/types';
 import type { Day, SeriesPoint, SparseSeries } from '../../utils/insights/types';
 import { getFssMean } from '../../utils/logging/scales/fss';
 import type { SqlExecutor } from '../database/Database';
-import { excludeFutureDated, NEWEST_FIRST, OLDEST_FIRST } from '../database/timeColumns';
-import { bindRange, DAY_NUMBER_COLUMN, matchTimedRange, queryPoints } from './queryPoints';
-
-const LOGGED_DAY_TABLES = ['symptom_entry', 'symptom_free_day', 'day_log'];
+import { bindRange, excludeFutureDated, matchTimedRange, NEWEST_FIRST, OLDEST_FIRST } from '../database/timeColumns';
+import { LOGGED_DAY_TABLES } from '../logging/loggedDays';
+import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';
 
 /** Returns the days with an entry, a day log or a symptom-free mark. */
 export function listLoggedDays(executor: SqlExecutor, range: DateRange): Promise<Day[]> {
   const dates = LOGGED_DAY_TABLES.map(
-    table => `SELECT DISTINCT local_date FROM ${table} WHERE ${matchTimedRange(executor)}`,
+    ({ name }) => `SELECT DISTINCT local_date FROM ${name} WHERE ${matchTimedRange(executor)}`,
   );
   return queryPoints(
     executor,

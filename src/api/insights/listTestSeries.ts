@@ -2,7 +2,8 @@ import { groupBy } from '../../utils/collection/groupBy';
 import type { DateRange } from '../../utils/date/types';
 import type { TestPoint, TestSeries } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
-import { bindRange, DAY_NUMBER_COLUMN } from './queryPoints';
+import { bindRange } from '../database/timeColumns';
+import { DAY_NUMBER_COLUMN } from './queryPoints';
 
 type ResultRow = Pick<TestSeries, 'measureId' | 'unit'> & TestPoint;
 

@@ -2,8 +2,7 @@ import type { DateRange } from '../../utils/date/types';
 import { createOrganRows, getPeriodUnit, listPeriods, type OrganTimeline } from '../../utils/insights/organTimeline';
 import { ORGAN_FILTER_NAMES, type OrganFilter } from '../../utils/logging/entry/organs';
 import type { SqlExecutor } from '../database/Database';
-import { excludeFutureDated } from '../database/timeColumns';
-import { bindRange } from './queryPoints';
+import { bindRange, excludeFutureDated } from '../database/timeColumns';
 
 const WITH_PERIODS = `WITH period AS MATERIALIZED (
   SELECT key AS periodIndex, value ->> 'startDate' AS start_date, value ->> 'endDate' AS end_date FROM json_each(?))`;

@@ -1,10 +1,10 @@
 import type { DateRange } from '../../utils/date/types';
 import type { SecondaryChartData, TriggerCount } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
+import { bindRange, matchTimedRange } from '../database/timeColumns';
 import { listFatigueRatingPoints, listSleepPoints } from './dailySeries';
 import { listTestSeries } from './listTestSeries';
 import { loadOrganTimeline } from './loadOrganTimeline';
-import { bindRange, matchTimedRange } from './queryPoints';
 
 function listTriggerCounts(executor: SqlExecutor, range: DateRange): Promise<TriggerCount[]> {
   return executor.queryRows<TriggerCount>(

@@ -1,21 +1,9 @@
-import type { DateRange } from '../../utils/date/types';
 import type { SeriesPoint } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
-import { excludeFutureDated } from '../database/timeColumns';
 import type { SqlValue } from '../platform/SqlDatabase';
 
 /** The SQL equivalent of `toDayNumber`, which saves parsing each date in JavaScript. */
 export const DAY_NUMBER_COLUMN = 'unixepoch(local_date) / 86400 AS dayNumber';
-
-/** Returns the condition for the timed rows that count in a range. It binds the start date and then the end date. */
-export function matchTimedRange(executor: SqlExecutor): string {
-  return `local_date BETWEEN ? AND ? AND ${excludeFutureDated(executor)}`;
-}
-
-/** Returns the parameters of `count` consecutive conditions from `matchTimedRange`. */
-export function bindRange({ startDate, endDate }: DateRange, count = 1): SqlValue[] {
-  return Array.from({ length: count }, () => [startDate, endDate]).flat();
-}
 
 /**
  * Returns the rows of `sql`, which selects `dayNumber` and `value`. They leave SQLite as one JSON value, because the

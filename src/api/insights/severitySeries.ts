@@ -1,13 +1,13 @@
 import type { DateRange } from '../../utils/date/types';
 import type { SymptomFrequency, SymptomSeries } from '../../utils/insights/types';
 import type { SqlExecutor } from '../database/Database';
-import { excludeFutureDated } from '../database/timeColumns';
-import { bindRange, DAY_NUMBER_COLUMN, matchTimedRange, queryPoints } from './queryPoints';
+import { bindRange, excludeFutureDated, matchTimedRange } from '../database/timeColumns';
+import { matchOverriddenMark } from '../logging/loggedDays';
+import { DAY_NUMBER_COLUMN, queryPoints } from './queryPoints';
 
 /** Returns the FROM and WHERE clauses of the symptom-free days of a range on which no entry has a severity above 0. */
 export function selectSymptomFreeDays(executor: SqlExecutor): string {
-  return `FROM symptom_free_day WHERE ${matchTimedRange(executor)} AND NOT EXISTS (SELECT 1 FROM symptom_entry
-    WHERE local_date = symptom_free_day.local_date AND severity > 0 AND ${excludeFutureDated(executor)})`;
+  return `FROM symptom_free_day WHERE ${matchTimedRange(executor)} AND NOT ${matchOverriddenMark(executor, 'symptom_free_day')}`;
 }
 
 function matchLoggedSymptoms(executor: SqlExecutor): string {

@@ -15,9 +15,9 @@ export function classifyStartupError(error: unknown): StartupErrorCode {
 
 /** Resolves to whether the user passed the app lock, if it is on. No lock screen precedes a failed startup. */
 export function applyAppLock(reason: string): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { authenticator, errorReporter, settingsStore }) => {
-    const settings = await settingsStore.loadSettings().catch(errorReporter.reportError);
-    return settings?.isAppLockEnabled === false || verifyOwner(authenticator, reason);
+  return async (_dispatch, _getState, context) => {
+    const settings = await context.settingsStore.loadSettings().catch(context.errorReporter.reportError);
+    return settings?.isAppLockEnabled === false || verifyOwner(context, reason);
   };
 }
 

@@ -12,9 +12,9 @@ export function connectAppLock(
 
 /** Both directions need the owner, so that someone who is handed the open app cannot remove the lock. */
 export function setAppLockEnabled(isEnabled: boolean): AppThunk<Promise<'changed' | 'cancelled' | 'no-passcode'>> {
-  return async (dispatch, _getState, { authenticator }) => {
-    if (isEnabled && !(await authenticator.isDeviceSecure())) return 'no-passcode';
-    if (!(await verifyOwner(authenticator, isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return 'cancelled';
+  return async (dispatch, _getState, context) => {
+    if (isEnabled && !(await context.authenticator.isDeviceSecure())) return 'no-passcode';
+    if (!(await verifyOwner(context, isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return 'cancelled';
     await dispatch(settingsApi.endpoints.updateSettings.initiate({ isAppLockEnabled: isEnabled })).unwrap();
     return 'changed';
   };

@@ -7,7 +7,7 @@ export const { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } = journa
     getFatigueRating: build.query<FatigueRating, string>({
       ...defineStaticQuery(async ({ database }, id) => {
         const rating = await fatigueRatingRepository.getById(database, id);
-        if (!rating) throw new Error(`fatigue_rating has no row with id ${id}`);
+        if (!rating) throw new Error(`id must identify a fatigue rating, received ${id}`);
         return rating;
       }),
       keepUnusedDataFor: 0,

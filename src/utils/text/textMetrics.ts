@@ -29,7 +29,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 /** Returns the lines that items of `itemWidths` fill. An item wider than a line starts a new one and then wraps. */
-export function countWrappedLines(itemWidths: readonly number[], lineWidth: number): number {
+function countWrappedLines(itemWidths: readonly number[], lineWidth: number): number {
   let lineCount = 1;
   let usedWidth = 0;
   for (const itemWidth of itemWidths) {

@@ -1,11 +1,12 @@
 import type { MedicalSummary } from '../../../utils/care/summary/types';
 import { MIN_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getLocalDate, getToday } from '../../../utils/date/recordTime';
+import { listRecordedDays } from '../../../utils/treatment/dose/effectiveDoses';
 import type { SteroidDose } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
-import { excludeFutureDated, NEWEST_FIRST, OLDEST_FIRST } from '../../database/timeColumns';
+import { OLDEST_FIRST } from '../../database/timeColumns';
 import type { JournalContext } from '../../JournalContext';
-import { doseRepository } from '../../treatment/dose/doseRepository';
+import { doseRepository, listDoses } from '../../treatment/dose/doseRepository';
 import { listMedications } from '../../treatment/medication/medicationRepository';
 import { listEvents } from '../event/eventRepository';
 import { getProfileEditedAt, loadProfile } from '../profile/profileRepository';
@@ -16,11 +17,13 @@ import { loadTakingNow } from './loadTakingNow';
 const MAX_RESULTS_PER_DAY = 3;
 
 async function getSingleDayDose(executor: SqlExecutor, startDate = MIN_LOCAL_DATE): Promise<SteroidDose | null> {
-  const isReplaced = `EXISTS (SELECT 1 FROM steroid_dose AS later WHERE local_date = dose.local_date
-    AND (occurred_at, id) > (dose.occurred_at, dose.id) AND ${excludeFutureDated(executor)})`;
-  const clauses = `AS dose WHERE local_date >= ? AND is_single_day AND dose_mg > 0 AND ${excludeFutureDated(executor)}
-    AND NOT ${isReplaced} ORDER BY ${NEWEST_FIRST} LIMIT 1`;
-  return (await doseRepository.selectRecords(executor, clauses, [startDate]))[0] ?? null;
+  const doses = await listDoses(
+    executor,
+    'local_date IN (SELECT local_date FROM steroid_dose WHERE local_date >= ? AND is_single_day AND dose_mg > 0)',
+    [startDate],
+  );
+  const effectiveDoses = listRecordedDays(doses).map(day => day.lastDose);
+  return effectiveDoses.filter(dose => dose.isSingleDay && dose.doseMg > 0).at(-1) ?? null;
 }
 
 export async function loadMedicalSummary({ database, clock, settingsStore }: JournalContext): Promise<MedicalSummary> {

@@ -7,7 +7,7 @@ import { getMedian } from '../../../utils/insights/statistics';
 import { COUGH_CHARACTERS, LESION_TYPES } from '../../../utils/logging/entry/characteristics';
 import { ORGAN_FILTER_NAMES } from '../../../utils/logging/entry/organs';
 import type { SqlExecutor } from '../../database/Database';
-import { bindRange, matchTimedRange } from '../../insights/queryPoints';
+import { bindRange, matchTimedRange } from '../../database/timeColumns';
 import { selectSymptomFreeDays } from '../../insights/severitySeries';
 
 type SymptomRow = Pick<SymptomSummary, 'id' | 'name' | 'lastDate'> & {

@@ -8,28 +8,32 @@ import {
 import type { ReportData, ReportNote, ReportOptions, ReportPhoto } from '../../../utils/export/types';
 import { reportProgress, type TaskOptions } from '../../../utils/task/task';
 import type { SqlExecutor } from '../../database/Database';
-import { excludeFutureDated, fromTimeColumns, OLDEST_FIRST, type TimeColumns } from '../../database/timeColumns';
+import {
+  bindRange,
+  fromTimeColumns,
+  matchTimedRange,
+  OLDEST_FIRST,
+  type TimeColumns,
+} from '../../database/timeColumns';
 import { getJournalPath } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import type { FileStore } from '../../platform/FileStore';
 import { listPhotoEntries, listRangePhotos } from '../photoSelection';
 
-/** Returns the subquery of the notes of entries and day logs, and its parameters. */
-function selectNotes(executor: SqlExecutor, { startDate, endDate }: DateRange): [sql: string, parameters: string[]] {
+/** Returns the subquery of the notes of entries and day logs. It binds the range twice. */
+function selectNotes(executor: SqlExecutor): string {
   const columns = 'id, occurred_at, utc_offset_minutes, local_date, notes';
-  const condition = `local_date BETWEEN ? AND ? AND notes <> '' AND ${excludeFutureDated(executor)}`;
-  const sql = `(SELECT ${columns}, symptom_id, severity FROM symptom_entry WHERE ${condition}
+  const condition = `${matchTimedRange(executor)} AND notes <> ''`;
+  return `(SELECT ${columns}, symptom_id, severity FROM symptom_entry WHERE ${condition}
     UNION ALL SELECT ${columns}, NULL, NULL FROM day_log WHERE ${condition})`;
-  return [sql, [startDate, endDate, startDate, endDate]];
 }
 
 async function listNotes(executor: SqlExecutor, range: DateRange): Promise<ReportNote[]> {
-  const [source, parameters] = selectNotes(executor, range);
   const rows = await executor.queryRows<TimeColumns & Omit<ReportNote, 'time'>>(
     `SELECT occurred_at, utc_offset_minutes, local_date, severity, notes AS text,
        (SELECT name FROM symptom WHERE symptom.id = symptom_id) AS symptomName
-     FROM ${source} ORDER BY ${OLDEST_FIRST}`,
-    parameters,
+     FROM ${selectNotes(executor)} ORDER BY ${OLDEST_FIRST}`,
+    bindRange(range, 2),
   );
   return rows.map(({ symptomName, severity, text, ...row }) => ({
     time: fromTimeColumns(row),
@@ -44,10 +48,9 @@ export async function measureAppendices(
   range: DateRange,
   chosenPhotos: readonly { relativePath: string }[],
 ): Promise<AppendixSizes> {
-  const [source, parameters] = selectNotes(database, range);
   const notes = await database.queryRow<Pick<AppendixSizes, 'noteCount' | 'noteCharacterCount'>>(
-    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM ${source}`,
-    parameters,
+    `SELECT count(*) AS noteCount, total(length(notes)) AS noteCharacterCount FROM ${selectNotes(database)}`,
+    bindRange(range, 2),
   );
   const fileSizes = await Promise.all(
     chosenPhotos

@@ -8,7 +8,13 @@ import {
 import type { NamedSymptomEntry } from '../../../utils/logging/entry/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
-import { excludeFutureDated, fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
+import {
+  bindRange,
+  fromTimeColumns,
+  matchTimedRange,
+  type TimeColumns,
+  toTimeColumns,
+} from '../../database/timeColumns';
 import { selectEntries } from '../entry/entryRepository';
 import { getSymptomOrder } from '../entry/symptomOrder';
 
@@ -51,9 +57,9 @@ export async function countActivityByMonth(executor: SqlExecutor, range: DateRan
   const rows = await executor.queryRows<{ month: string } & MonthlyActivity['dayCounts']>(
     `SELECT substr(local_date, 1, 8) || '01' AS month,
        ${ACTIVITY_LEVELS.map(level => `sum(activity_level = '${level}') AS "${level}"`).join(', ')}
-     FROM day_log WHERE local_date BETWEEN ? AND ? AND activity_level IS NOT NULL AND ${excludeFutureDated(executor)}
+     FROM day_log WHERE ${matchTimedRange(executor)} AND activity_level IS NOT NULL
      GROUP BY month ORDER BY month`,
-    [range.startDate, range.endDate],
+    bindRange(range),
   );
   return rows.map(({ month, ...dayCounts }) => ({ month, dayCounts }));
 }

@@ -7,12 +7,13 @@ import { excludeFutureDated } from '../../database/timeColumns';
 import { symptomRepository } from '../catalog/symptomRepository';
 import { selectLastCompleteEntryId } from '../entry/lastCompleteEntry';
 import { getSymptomOrder } from '../entry/symptomOrder';
+import { LOGGED_DAY_TABLES } from '../loggedDays';
 
 const RECENT_LOGGED_DAY_COUNT = 14;
 /** Someone who fills in a missed day expects the symptoms that they have logged since. */
 const LATER_DAY_COUNT = 7;
 
-interface HistoryRow {
+interface SymptomHistoryRow {
   id: string;
   is_recent: number;
   last_date: LocalDate | null;
@@ -24,8 +25,8 @@ interface HistoryRow {
 /** Returns the first of the latest logged days before `date`, or `date` if there is none. */
 async function getRecentStartDate(executor: SqlExecutor, date: LocalDate): Promise<LocalDate> {
   const latestDays = `ORDER BY local_date DESC LIMIT ${RECENT_LOGGED_DAY_COUNT}`;
-  const selects = ['symptom_entry', 'symptom_free_day', 'day_log'].map(
-    table => `SELECT * FROM (SELECT DISTINCT local_date FROM ${table} WHERE local_date < ? ${latestDays})`,
+  const selects = LOGGED_DAY_TABLES.map(
+    ({ name }) => `SELECT * FROM (SELECT DISTINCT local_date FROM ${name} WHERE local_date < ? ${latestDays})`,
   );
   const row = await executor.queryRow<{ start_date: LocalDate | null }>(
     `SELECT min(local_date) AS start_date FROM (${selects.join(' UNION ')} ${latestDays})`,
@@ -40,7 +41,7 @@ export async function listSymptomHistories(executor: SqlExecutor, date: LocalDat
   const lastDate = `(SELECT local_date ${ownEntries} AND local_date < log_date ORDER BY local_date DESC LIMIT 1)`;
   const selectLastEntry = (endDate: string): string =>
     selectLastCompleteEntryId(executor, `symptom_id = symptom.id AND local_date <= ${endDate}`);
-  const rows = await executor.queryRows<HistoryRow>(
+  const rows = await executor.queryRows<SymptomHistoryRow>(
     `SELECT id,
        EXISTS (SELECT 1 ${ownEntries} AND local_date BETWEEN start_date AND end_date AND severity > 0) AS is_recent,
        ${lastDate} AS last_date,

@@ -17,10 +17,11 @@ export interface AppLock {
 }
 
 export function createAppLock(
-  { authenticator, clock, device, isSystemDialogOpen }: JournalContext,
+  context: JournalContext,
   initialStatus: AppLockStatus,
   onStatusChange: (status: AppLockStatus) => void,
 ): AppLock {
+  const { clock, device, isSystemDialogOpen } = context;
   let status = initialStatus;
   let shouldPrompt = status === 'locked';
   let isPrompting = false;
@@ -36,7 +37,7 @@ export function createAppLock(
     if (isPrompting) return;
     isPrompting = true;
     shouldPrompt = false;
-    const isOwner = await verifyOwner(authenticator, 'Unlock Firn');
+    const isOwner = await verifyOwner(context, 'Unlock Firn');
     isPrompting = false;
     if (!isOwner) return;
     // Android can deliver the result while its passcode screen still has Firn in the background.

@@ -35,6 +35,6 @@ export async function resetDatabase(database: Database, deletedAt: Instant): Pro
     }
     await executor.execute('VACUUM');
     const checkpoint = await executor.queryRow<{ busy: number }>('PRAGMA wal_checkpoint(TRUNCATE)');
-    if (checkpoint?.busy) throw new Error('wal_checkpoint(TRUNCATE) was blocked by another connection');
+    if (checkpoint?.busy) throw new Error(`wal_checkpoint(TRUNCATE) must return busy 0, received ${checkpoint.busy}`);
   });
 }

@@ -2,7 +2,7 @@ import { addDays } from '../../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../../utils/date/types';
 import type { MedicationIntake } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
-import { excludeFutureDated } from '../../database/timeColumns';
+import { bindRange, excludeFutureDated, matchTimedRange } from '../../database/timeColumns';
 import { intakeRepository } from './intakeRepository';
 
 /** The stored records of one period or, if `periodId` is null, of the days that no period includes. */
@@ -33,9 +33,8 @@ export async function listTakenDates(
 ): Promise<LocalDate[]> {
   const rows = await executor.queryRows<{ local_date: LocalDate }>(
     `SELECT DISTINCT local_date FROM medication_intake
-     WHERE medication_id = ? AND status = 'taken' AND local_date BETWEEN ? AND ? AND ${excludeFutureDated(executor)}
-     ORDER BY local_date`,
-    [medicationId, range.startDate, range.endDate],
+     WHERE medication_id = ? AND status = 'taken' AND ${matchTimedRange(executor)} ORDER BY local_date`,
+    [medicationId, ...bindRange(range)],
   );
   return rows.map(row => row.local_date);
 }

@@ -6,7 +6,7 @@ import { clipPeriod } from '../../../utils/treatment/medication/periods';
 import type { Medication, MedicationPeriod, MedicationSchedule } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
-import { deleteRows, upsertRow } from '../../database/recordRepository';
+import { deleteRows, INCREASE_VERSION, upsertRow } from '../../database/recordRepository';
 
 type PeriodRow = {
   id: string;
@@ -88,7 +88,7 @@ export async function saveMedication(transaction: SqlExecutor, medication: Medic
     'medication',
     [{ id, updated_at: now, name, start_date: periods[0].startDate }],
     `ON CONFLICT (id) DO UPDATE SET name = excluded.name, start_date = excluded.start_date,
-       updated_at = max(excluded.updated_at, updated_at + 1)`,
+       ${INCREASE_VERSION}`,
   );
   const storedRows = new Set(storedPeriods.map(period => JSON.stringify(toPeriodRow(id, period))));
   for (const row of periods.map(period => toPeriodRow(id, period))) {

@@ -1,3 +1,4 @@
+import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { LocalDate } from '../../../utils/date/types';
 import {
@@ -10,6 +11,7 @@ import { hasEnabledReminder, type ReminderSettings } from '../../../utils/treatm
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated } from '../../database/timeColumns';
 import type { JournalContext } from '../../JournalContext';
+import { listDaySeverities } from '../../logging/entry/listDaySeverities';
 import { loadTreatmentRecords } from '../routine/loadRoutine';
 import { loadReminderSettings } from './reminderSettingsStore';
 
@@ -25,23 +27,13 @@ export interface ReminderState {
 }
 
 async function loadReminderSources(executor: SqlExecutor, today: LocalDate): Promise<ReminderSources> {
-  async function listRecordDates(table: string): Promise<LocalDate[]> {
-    const rows = await executor.queryRows<{ local_date: LocalDate }>(
-      `SELECT DISTINCT local_date FROM ${table} WHERE local_date >= ? AND ${excludeFutureDated(executor)}`,
-      [today],
-    );
-    return rows.map(row => row.local_date);
-  }
+  const loggedDays = await listDaySeverities(executor, { startDate: today, endDate: MAX_LOCAL_DATE });
 
   const lastCheckIn = await executor.queryRow<{ date: LocalDate | null }>(
     `SELECT max(local_date) AS date FROM fss_check_in WHERE ${excludeFutureDated(executor)}`,
   );
   return {
-    loggedDates: [
-      ...(await listRecordDates('symptom_entry')),
-      ...(await listRecordDates('symptom_free_day')),
-      ...(await listRecordDates('day_log')),
-    ],
+    loggedDates: loggedDays.map(day => day.date),
     lastCheckInDate: lastCheckIn?.date ?? null,
     ...(await loadTreatmentRecords(executor, today)),
   };

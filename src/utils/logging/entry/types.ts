@@ -41,5 +41,5 @@ export interface NamedSymptomEntry extends SymptomEntry {
   triggerNames: string[];
 }
 
-/** A "No symptoms today" mark. An entry on the same day overrides it. */
+/** A "No symptoms today" mark. An entry above 0 on the same day overrides it. */
 export type SymptomFreeDay = TimedRecord;

@@ -13,11 +13,6 @@ export interface DoseRegimen {
   alternateDoseMg: number | null;
 }
 
-/** A regimen whose `doseMg` applies on `localDate`. */
-export interface DatedRegimen extends DoseRegimen {
-  localDate: LocalDate;
-}
-
 /** A regimen whose `doseMg` applies on the day of `time`. */
 export interface TimedRegimen extends TimedRecord, DoseRegimen {}
 

@@ -18,7 +18,7 @@ export function getAnswerableRange(medication: Medication, date: LocalDate): Dat
   return { startDate: addDays(date, -Math.max(1, reachDays)), endDate: addDays(date, reachDays) };
 }
 
-export function listAnswerableSlots(log: MedicationLog, date: LocalDate): MedicationSlot[] {
+function listAnswerableSlots(log: MedicationLog, date: LocalDate): MedicationSlot[] {
   const { startDate, endDate } = getAnswerableRange(log.medication, date);
   return listOpenSlots(log, startDate, endDate);
 }
