@@ -1,6 +1,6 @@
 import type { Analytics } from '../../src/api/platform/Analytics';
 import type { AnalyticsEvent, AnalyticsScreen } from '../../src/utils/settings/analyticsEvents';
-import { createObservable, type Observable } from './observable';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 
 interface RecordedEvent {
   installId: string;

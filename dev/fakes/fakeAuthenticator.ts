@@ -1,5 +1,5 @@
 import type { Authenticator } from '../../src/api/platform/Authenticator';
-import { createObservable, type Observable } from './observable';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 
 export interface FakeAuthenticator extends Authenticator {
   hasPasscode: Observable<boolean>;

@@ -1,5 +1,5 @@
 import type { Device, DevicePreferences, LifecycleState } from '../../src/utils/device/types';
-import { createObservable } from './observable';
+import { createObservable } from '../../src/utils/state/observable';
 
 export interface FakeDevice extends Device {
   haptics: string[];

@@ -5,8 +5,8 @@ import type {
   ScheduledNotification,
 } from '../../src/api/platform/NotificationScheduler';
 import type { Clock } from '../../src/utils/date/types';
+import { createEmitter, createObservable, type Observable } from '../../src/utils/state/observable';
 import { type ReminderAction, SNOOZE_MS } from '../../src/utils/treatment/reminders/reminderKinds';
-import { createEmitter, createObservable, type Observable } from './observable';
 
 export interface FakeNotificationScheduler extends NotificationScheduler {
   /** A request turns `undetermined` into `granted` and leaves `denied` as it is. */

@@ -5,7 +5,7 @@ import type {
   WatchTransport,
 } from '../../src/api/platform/WatchTransport';
 import type { Unsubscribe } from '../../src/utils/device/types';
-import { createEmitter, createObservable, type Observable } from './observable';
+import { createEmitter, createObservable, type Observable } from '../../src/utils/state/observable';
 
 /** The watch's end of a transport. */
 export interface WatchLink {

@@ -1,5 +1,6 @@
 import type { SqlDatabase } from '../../src/api/platform/SqlDatabase';
-import { consumeFlag, createObservable, type Observable } from './observable';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
+import { consumeFlag } from './consumeFlag';
 
 export interface FailableSqlDatabase extends SqlDatabase {
   /** If true, the journal's next COMMIT fails once. Statements outside a transaction are unaffected. */

@@ -2,9 +2,9 @@ import moment from 'moment';
 import { v4 as createRandomUuid } from 'uuid';
 
 import type { Clock } from '../../src/utils/date/types';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 import type { WatchQuickEntry } from '../../src/utils/watch/watchQuickEntry';
 import type { WatchLink } from './fakeWatchTransport';
-import { createObservable, type Observable } from './observable';
 
 /** The watch's side of the protocol, without the delay for Undo. */
 export interface SimulatedWatch {

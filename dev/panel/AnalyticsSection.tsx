@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useObservable } from '../../src/component/platform/useObservable';
 import type { FakeAnalytics } from '../fakes/fakeAnalytics';
 import { PanelSection } from './PanelSection';
-import { useObservable } from './useObservable';
 
 export function AnalyticsSection({ analytics }: { analytics: FakeAnalytics }): ReactNode {
   const events = useObservable(analytics.events);

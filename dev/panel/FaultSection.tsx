@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useObservable } from '../../src/component/platform/useObservable';
 import type { BrowserServices } from '../services/createBrowserServices';
 import { PanelSection } from './PanelSection';
 import { FlagSwitch, Switch } from './Switch';
-import { useObservable } from './useObservable';
 
 export function FaultSection({ services }: { services: BrowserServices }): ReactNode {
   const { permission } = services.notificationScheduler;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useObservable } from '../../src/component/platform/useObservable';
 import { REMINDER_ACTION_LABELS } from '../../src/utils/treatment/reminders/reminderKinds';
 import type { FakeNotificationScheduler } from '../fakes/fakeNotificationScheduler';
 import { PanelSection } from './PanelSection';
-import { useObservable } from './useObservable';
 
 const deliveryFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
 

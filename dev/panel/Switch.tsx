@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { Observable } from '../fakes/observable';
-import { useObservable } from './useObservable';
+import { useObservable } from '../../src/component/platform/useObservable';
+import type { Observable } from '../../src/utils/state/observable';
 
 interface SwitchProps {
   label: string;

@@ -3,12 +3,12 @@ import './watch.css';
 import { type ReactNode, useState } from 'react';
 
 import type { WatchStatus } from '../../src/api/platform/WatchTransport';
+import { useObservable } from '../../src/component/platform/useObservable';
 import { MAX_SEVERITY } from '../../src/utils/logging/entry/types';
 import { FATIGUE_RATINGS } from '../../src/utils/watch/fatigueRating';
 import type { BrowserServices } from '../services/createBrowserServices';
 import { PanelSection } from './PanelSection';
 import { FlagSwitch } from './Switch';
-import { useObservable } from './useObservable';
 
 const DEFAULT_SEVERITY = 5;
 

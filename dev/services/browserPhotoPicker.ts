@@ -1,6 +1,6 @@
 import type { PhotoPicker } from '../../src/api/platform/PhotoPicker';
 import type { TemporaryImage } from '../../src/utils/logging/photo/types';
-import { createObservable, type Observable } from '../fakes/observable';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 import { chooseFiles } from './chooseFiles';
 import { writeTemporaryImage } from './writeTemporaryImage';
 

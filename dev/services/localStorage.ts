@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../../src/api/platform/KeyValueStore';
-import type { Observable } from '../fakes/observable';
+import type { Observable } from '../../src/utils/state/observable';
 
 const APP_PREFIX = 'firn:';
 const DEV_PREFIX = 'firn-dev:';

@@ -1,5 +1,6 @@
 import { type PdfRenderer, PdfRendererUnavailableError } from '../../src/api/platform/PdfRenderer';
-import { consumeFlag, createObservable, type Observable } from '../fakes/observable';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
+import { consumeFlag } from '../fakes/consumeFlag';
 import { writeFile } from './opfs';
 
 export interface ServerPdfRenderer extends PdfRenderer {

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import { basename } from 'node:path';
 
-import { createObservable, type Observable } from '../../dev/fakes/observable';
 import type { DocumentPicker, PickedDocument } from '../../src/api/platform/DocumentPicker';
 import type { DeliveryOutcome, OutgoingFile, ShareSheet } from '../../src/api/platform/ShareSheet';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 
 export interface DeliveredFile extends OutgoingFile {
   name: string;

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 
-import { consumeFlag, createObservable, type Observable } from '../../dev/fakes/observable';
+import { consumeFlag } from '../../dev/fakes/consumeFlag';
 import type { PdfRenderer, PdfRequest } from '../../src/api/platform/PdfRenderer';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 
 export interface FakePdfRenderer extends PdfRenderer {
   /** Every rendered request, with its HTML. */

@@ -1,5 +1,5 @@
-import { createObservable, type Observable } from '../../dev/fakes/observable';
 import type { PhotoPicker, PhotoPickResult } from '../../src/api/platform/PhotoPicker';
+import { createObservable, type Observable } from '../../src/utils/state/observable';
 
 export interface FakePhotoPicker extends PhotoPicker {
   isCameraDenied: Observable<boolean>;

@@ -14,6 +14,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 
 import type { Instant } from '../../utils/date/types';
+import { createEmitter } from '../../utils/state/observable';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import { REMINDER_ACTION_LABELS, SNOOZE_MS } from '../../utils/treatment/reminders/reminderKinds';
 import type {
@@ -22,7 +23,6 @@ import type {
   NotificationScheduler,
   ScheduledNotification,
 } from '../platform/NotificationScheduler';
-import { createBufferedEmitter } from './createBufferedEmitter';
 
 const ANDROID_CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
 
@@ -95,7 +95,7 @@ async function listSnoozed(ids: readonly string[]): Promise<ScheduledNotificatio
 /** Call it while the bundle loads: Android delivers background events without mounting a component. */
 export function createNotificationScheduler(): NotificationScheduler {
   const enqueue = createSerialQueue();
-  const responseEmitter = createBufferedEmitter<NotificationResponse>();
+  const responseEmitter = createEmitter<NotificationResponse>({ shouldBuffer: true });
   let hasHandledPress = false;
 
   async function handlePress({ notification, pressAction }: Event['detail']): Promise<void> {

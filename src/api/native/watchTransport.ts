@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
+import { createEmitter } from '../../utils/state/observable';
 import type { WatchContext, WatchTransport } from '../platform/WatchTransport';
-import { createBufferedEmitter } from './createBufferedEmitter';
 
 const unsupportedTransport: WatchTransport = {
   subscribeToMessages: () => () => undefined,
@@ -12,8 +12,8 @@ const unsupportedTransport: WatchTransport = {
 };
 
 function createWatchConnectivityTransport(): WatchTransport {
-  const messageEmitter = createBufferedEmitter<unknown[]>();
-  const statusEmitter = createBufferedEmitter<void>();
+  const messageEmitter = createEmitter<unknown[]>({ shouldBuffer: true });
+  const statusEmitter = createEmitter<void>({ shouldBuffer: true });
   let latestContext: WatchContext | null = null;
 
   const libraryPromise = import('react-native-watch-connectivity').then(library => {

@@ -1,9 +1,20 @@
-import { Fragment, type PropsWithChildren, type ReactNode, useEffect, useId, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  Fragment,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createObservable, type Observable } from '../../utils/state/observable';
 import { ContentColumn } from '../layout/Flex';
 import { createRequiredContext } from '../platform/createRequiredContext';
+import { useObservable } from '../platform/useObservable';
 import { announceMessage } from './announceMessage';
 import { ChoiceDialog, type ChoiceRequest } from './ChoiceDialog';
 import { Toast, type ToastContent } from './Toast';
@@ -32,118 +43,130 @@ interface Feedback {
 
 /** Values by the id of the mounted component that registered them, in order of registration. */
 type Registry<Value> = ReadonlyMap<string, Value>;
-type RegistryUpdater<Value> = (update: (registry: Registry<Value>) => Registry<Value>) => void;
 
-interface FeedbackControls extends Feedback {
-  updateOutlets: RegistryUpdater<true>;
-  updateInsets: RegistryUpdater<number>;
+/** Each part is an observable, because a new context value would make React visit every mounted screen. */
+interface FeedbackStore extends Feedback {
+  toast: Observable<ToastContent | null>;
+  dialog: Observable<ReactNode>;
+  outlets: Observable<Registry<true>>;
+  insets: Observable<Registry<number>>;
 }
 
-interface FeedbackState {
-  toast: ToastContent | null;
-  dialog: ReactNode;
-  topOutletId: string | undefined;
-  toastInset: number;
+const [StoreContext, useFeedbackStore] = createRequiredContext<FeedbackStore>('FeedbackProvider');
+
+export const useFeedback: () => Feedback = useFeedbackStore;
+
+function createFeedbackStore(): FeedbackStore {
+  const toast = createObservable<ToastContent | null>(null);
+  const dialog = createObservable<ReactNode>(null);
+  let dialogCount = 0;
+  const requestDialog: Feedback['requestDialog'] = renderDialog =>
+    new Promise(resolve => {
+      const content = renderDialog(value => {
+        dialog.set(null);
+        resolve(value);
+      });
+      // The key keeps a dialog that directly follows another from inheriting its state.
+      dialog.set(<Fragment key={++dialogCount}>{content}</Fragment>);
+    });
+  const requestChoice: Feedback['requestChoice'] = request =>
+    requestDialog(closeDialog => <ChoiceDialog {...request} onChoose={closeDialog} />);
+  return {
+    toast,
+    dialog,
+    outlets: createObservable<Registry<true>>(new Map()),
+    insets: createObservable<Registry<number>>(new Map()),
+    showToast: toast.set,
+    dismissToast: () => toast.set(null),
+    requestDialog,
+    requestChoice,
+    requestConfirmation: async ({ confirmLabel, isDestructive, ...request }) =>
+      (await requestChoice({ ...request, choices: [{ value: true, label: confirmLabel, isDestructive }] })) === true,
+  };
 }
 
-const [ControlsContext, useControls] = createRequiredContext<FeedbackControls>('FeedbackProvider');
-const [StateContext, useFeedbackState] = createRequiredContext<FeedbackState>('FeedbackProvider');
-
-export const useFeedback: () => Feedback = useControls;
-
-/** Keeps `value` in a registry while the calling component is mounted and `value` is not null. Returns its id. */
-function useRegistration<Value>(updateRegistry: RegistryUpdater<Value>, value: Value | null): string {
-  const id = useId();
-  useEffect(() => {
-    if (value === null) return undefined;
-    updateRegistry(registry => new Map(registry).set(id, value));
-    return () => updateRegistry(registry => new Map([...registry].filter(([otherId]) => otherId !== id)));
-  }, [id, value, updateRegistry]);
-  return id;
+/** Sets the value of `id`, or removes it if `value` is null. */
+function updateRegistry<Value>(registry: Observable<Registry<Value>>, id: string, value: Value | null): void {
+  const values = new Map(registry.get());
+  if (value === null) values.delete(id);
+  else values.set(id, value);
+  registry.set(values);
 }
 
 export function useIsDialogOpen(): boolean {
-  const { dialog, topOutletId } = useFeedbackState();
-  return dialog !== null || topOutletId !== undefined;
+  const { dialog, outlets } = useFeedbackStore();
+  const hasOutlet = useSyncExternalStore(outlets.subscribe, () => outlets.get().size > 0);
+  return useObservable(dialog) !== null || hasOutlet;
 }
 
-/** Keeps toasts above a footer of `height` dp. */
-export function useToastInset(height: number): void {
-  useRegistration(useControls().updateInsets, height || null);
+/** Returns the `onLayout` handler of a footer that toasts must stay above. */
+export function useToastInset(): (event: LayoutChangeEvent) => void {
+  const { insets } = useFeedbackStore();
+  const id = useId();
+  useLayoutEffect(() => {
+    updateRegistry(insets, id, 0);
+    return () => updateRegistry(insets, id, null);
+  }, [insets, id]);
+  return ({ nativeEvent }) => {
+    // A layout event can arrive after the footer has unmounted.
+    if (insets.get().has(id)) updateRegistry(insets, id, nativeEvent.layout.height);
+  };
+}
+
+function ToastLayer({ toast, isInOverlay }: { toast: ToastContent; isInOverlay: boolean }): ReactNode {
+  const { insets, dismissToast } = useFeedbackStore();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearance = useSyncExternalStore(insets.subscribe, () =>
+    Math.max(bottom + TAB_BAR_CLEARANCE, ...insets.get().values()),
+  );
+  return (
+    <ContentColumn style={[styles.toastLayer, isInOverlay ? { top: top + 8 } : { bottom: clearance + 8 }]}>
+      <Toast {...toast} onDismiss={dismissToast} />
+    </ContentColumn>
+  );
 }
 
 /** Renders the current toast and choice dialog if it is the topmost outlet. A dialog covers the root's, so it has its own. */
 export function FeedbackOutlet({ isInOverlay = false }: { isInOverlay?: boolean }): ReactNode {
-  const { updateOutlets, dismissToast } = useControls();
-  const { toast, dialog, topOutletId, toastInset } = useFeedbackState();
-  const id = useRegistration(updateOutlets, isInOverlay || null);
-  const insets = useSafeAreaInsets();
-  if (topOutletId !== (isInOverlay ? id : undefined)) return null;
-
-  const position = isInOverlay
-    ? { top: insets.top + 8 }
-    : { bottom: Math.max(toastInset, insets.bottom + TAB_BAR_CLEARANCE) + 8 };
+  const { outlets, ...store } = useFeedbackStore();
+  const toast = useObservable(store.toast);
+  const dialog = useObservable(store.dialog);
+  const id = useId();
+  useEffect(() => {
+    if (!isInOverlay) return undefined;
+    updateRegistry(outlets, id, true);
+    return () => updateRegistry(outlets, id, null);
+  }, [outlets, id, isInOverlay]);
+  const isActive = useSyncExternalStore(
+    outlets.subscribe,
+    () => (toast ?? dialog) !== null && [...outlets.get().keys()].at(-1) === (isInOverlay ? id : undefined),
+  );
   return (
-    <>
-      {toast && (
-        <ContentColumn style={[styles.toastLayer, position]}>
-          <Toast {...toast} onDismiss={dismissToast} />
-        </ContentColumn>
-      )}
-      {dialog}
-    </>
+    isActive && (
+      <>
+        {toast && <ToastLayer toast={toast} isInOverlay={isInOverlay} />}
+        {dialog}
+      </>
+    )
   );
 }
 
 export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
-  const [toast, setToast] = useState<ToastContent | null>(null);
-  const [dialog, setDialog] = useState<ReactNode>(null);
-  const [outlets, updateOutlets] = useState<Registry<true>>(new Map());
-  const [insets, updateInsets] = useState<Registry<number>>(new Map());
+  const [store] = useState(createFeedbackStore);
+  const toast = useObservable(store.toast);
 
   useEffect(() => {
     if (!toast) return undefined;
     announceMessage(toast.message);
-    const timeout = setTimeout(
-      () => setToast(null),
-      toast.action || toast.isError ? EXTENDED_TOAST_MS : BRIEF_TOAST_MS,
-    );
+    const timeout = setTimeout(store.dismissToast, toast.action || toast.isError ? EXTENDED_TOAST_MS : BRIEF_TOAST_MS);
     return () => clearTimeout(timeout);
-  }, [toast]);
+  }, [store, toast]);
 
-  const controls = useMemo((): FeedbackControls => {
-    let dialogCount = 0;
-    const requestDialog: Feedback['requestDialog'] = renderDialog =>
-      new Promise(resolve => {
-        const content = renderDialog(value => {
-          setDialog(null);
-          resolve(value);
-        });
-        // The key keeps a dialog that directly follows another from inheriting its state.
-        setDialog(<Fragment key={++dialogCount}>{content}</Fragment>);
-      });
-    const requestChoice: Feedback['requestChoice'] = request =>
-      requestDialog(closeDialog => <ChoiceDialog {...request} onChoose={closeDialog} />);
-    return {
-      showToast: setToast,
-      dismissToast: () => setToast(null),
-      requestDialog,
-      requestChoice,
-      requestConfirmation: async ({ confirmLabel, isDestructive, ...request }) =>
-        (await requestChoice({ ...request, choices: [{ value: true, label: confirmLabel, isDestructive }] })) === true,
-      updateOutlets,
-      updateInsets,
-    };
-  }, []);
-
-  const state = { toast, dialog, topOutletId: [...outlets.keys()].at(-1), toastInset: Math.max(0, ...insets.values()) };
   return (
-    <ControlsContext value={controls}>
-      <StateContext value={state}>
-        {children}
-        <FeedbackOutlet />
-      </StateContext>
-    </ControlsContext>
+    <StoreContext value={store}>
+      {children}
+      <FeedbackOutlet />
+    </StoreContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -13,17 +13,22 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
-/** Appears only after a delay, because most local queries finish within a frame. */
-export function Spinner(): ReactNode {
-  const { colors } = useTheme();
+/** Mounts `children` only after a delay, because most local queries finish within a frame. */
+export function LoadingDelay({ children }: PropsWithChildren): ReactNode {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timeout = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
     return () => clearTimeout(timeout);
   }, []);
-  return (
-    isVisible && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} style={{ margin: 32 }} />
+  return isVisible && children;
+}
+
+export function Spinner({ isImmediate }: { isImmediate?: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const indicator = (
+    <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} style={{ margin: 32 }} />
   );
+  return isImmediate ? indicator : <LoadingDelay>{indicator}</LoadingDelay>;
 }
 
 export function LoadError({ onRetry }: { onRetry(): void }): ReactNode {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../utils/tokens/colors';
 import type { IconName } from '../../utils/tokens/icons';
@@ -18,6 +19,16 @@ const BUTTON_VARIANTS = {
   headerSecondary: { fill: 'headerButton', content: 'onHeader' },
 } as const satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 
+const FRAME_STYLE = {
+  minWidth: MIN_TARGET_SIZE,
+  maxWidth: '100%',
+  minHeight: MIN_TARGET_SIZE,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: CONTROL_RADIUS,
+} as const;
+
 interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers where it is ambiguous. It must contain `label`. */
@@ -33,24 +44,6 @@ interface ButtonProps {
 type IconButtonProps = Pick<ButtonProps, 'label' | 'variant' | 'isDisabled' | 'onPress'> &
   Pick<TouchableProps, 'isRepeatable'> & { icon: IconName };
 
-const Frame = styled(Touchable)<{ $fill: ColorName | null; $isCompact?: boolean }>`
-  min-width: ${MIN_TARGET_SIZE}px;
-  max-width: 100%;
-  min-height: ${({ $fill, $isCompact }) => ($fill && !$isCompact ? 52 : MIN_TARGET_SIZE)}px;
-  padding: 6px ${({ $fill }) => ($fill ? 14 : 0)}px;
-  gap: ${({ $fill }) => ($fill ? 8 : 4)}px;
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${CONTROL_RADIUS}px;
-  background-color: ${({ theme, $fill }) => ($fill ? theme.colors[$fill] : 'transparent')};
-`;
-
-const RoundFrame = styled(Frame)`
-  padding: 0;
-  border-radius: ${MIN_TARGET_SIZE / 2}px;
-`;
-
 export function Button({
   label,
   accessibleName,
@@ -60,29 +53,41 @@ export function Button({
   isDisabled,
   onPress,
 }: ButtonProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { fill, content } = BUTTON_VARIANTS[variant];
   return (
-    <Frame
+    <Touchable
       aria-label={accessibleName ?? label}
       disabled={isDisabled}
       onPress={onPress}
-      $fill={fill}
-      $isCompact={isCompact}
+      style={fill ? [styles.filled, !isCompact && styles.tall, { backgroundColor: colors[fill] }] : styles.text}
     >
       {icon && !isLargeText && <Icon glyph={icon} color={content} size={20} />}
       <Text variant={isCompact ? 'control' : 'label'} weight="semibold" color={content} align="center">
         {label}
       </Text>
-    </Frame>
+    </Touchable>
   );
 }
 
 export function IconButton({ label, icon, variant = 'text', isDisabled, ...props }: IconButtonProps): ReactNode {
   const { fill, content } = BUTTON_VARIANTS[variant];
+  const { colors } = useTheme();
   return (
-    <RoundFrame aria-label={label} disabled={isDisabled} {...props} $fill={fill} $isCompact>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      {...props}
+      style={[styles.round, fill && { backgroundColor: colors[fill] }]}
+    >
       <Icon glyph={icon} color={content} />
-    </RoundFrame>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { ...FRAME_STYLE, paddingVertical: 6, gap: 4 },
+  filled: { ...FRAME_STYLE, paddingVertical: 6, paddingHorizontal: 14, gap: 8 },
+  tall: { minHeight: 52 },
+  round: { ...FRAME_STYLE, borderRadius: MIN_TARGET_SIZE / 2 },
+});

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import type { IconName } from '../../utils/tokens/icons';
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
+import { getOptionColors } from './getOptionColors';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -17,32 +19,6 @@ interface ChipProps {
   onPress(): void;
 }
 
-const Frame = styled(Touchable)<{ $isSelected: boolean; $hasCheck: boolean }>`
-  min-width: ${MIN_TARGET_SIZE}px;
-  min-height: ${MIN_TARGET_SIZE}px;
-  max-width: 100%;
-  padding: ${({ $hasCheck }) => ($hasCheck ? '4px 9px 4px 25px' : '4px 17px')};
-  gap: 6px;
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${MIN_TARGET_SIZE / 2}px;
-  border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.outline)};
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.surface)};
-`;
-
-// The check mark lies in the padding, so that selecting a chip never changes its width or moves its neighbours.
-const CheckSlot = styled.View`
-  position: absolute;
-  left: 7px;
-  width: 16px;
-  align-items: center;
-`;
-
-const TrailingSlot = styled.View`
-  margin-right: -5px;
-`;
-
 export function Chip({
   label,
   accessibleName,
@@ -52,31 +28,51 @@ export function Chip({
   trailingIcon,
   onPress,
 }: ChipProps): ReactNode {
+  const { colors } = useTheme();
   const color = isSelected ? 'onPrimary' : 'text';
   const hasCheck = isSelected && role !== 'button';
   return (
-    <Frame
+    <Touchable
       role={role}
       aria-label={accessibleName ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      $isSelected={isSelected}
-      $hasCheck={hasCheck}
+      style={[styles.chip, hasCheck && styles.checkedChip, getOptionColors(colors, isSelected)]}
     >
       {hasCheck && (
-        <CheckSlot>
+        <View style={styles.checkSlot}>
           <Icon glyph="check" color={color} size={15} />
-        </CheckSlot>
+        </View>
       )}
       {icon && <Icon glyph={icon} color={color} size={18} />}
       <Text variant="control" color={color}>
         {label}
       </Text>
       {trailingIcon && (
-        <TrailingSlot>
+        <View style={styles.trailingSlot}>
           <Icon glyph={trailingIcon} color={color} size={16} />
-        </TrailingSlot>
+        </View>
       )}
-    </Frame>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 4,
+    paddingHorizontal: 17,
+    gap: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MIN_TARGET_SIZE / 2,
+    borderWidth: 1,
+  },
+  // The check mark lies in the padding, so that selecting a chip never changes its width or moves its neighbours.
+  checkedChip: { paddingLeft: 25, paddingRight: 9 },
+  checkSlot: { position: 'absolute', left: 7, width: 16, alignItems: 'center' },
+  trailingSlot: { marginRight: -5 },
+});

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { announceMessage } from '../feedback/announceMessage';
 import { Row } from '../layout/Flex';
@@ -44,12 +44,10 @@ export function Field({ label, hint, error, accessory, children }: PropsWithChil
   }, [hasError, invalidFields]);
 
   return (
-    <View ref={viewRef} collapsable={false}>
-      <Section title={label} accessory={accessory}>
-        {error ? <FieldError message={error} /> : null}
-        {children}
-        {hint ? <Text variant="secondary">{hint}</Text> : null}
-      </Section>
-    </View>
+    <Section ref={viewRef} title={label} accessory={accessory}>
+      {error ? <FieldError message={error} /> : null}
+      {children}
+      {hint ? <Text variant="secondary">{hint}</Text> : null}
+    </Section>
   );
 }

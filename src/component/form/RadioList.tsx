@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { Tag } from '../layout/Badge';
 import { ListCard } from '../layout/Card';
-import { Fill, WrappingRow } from '../layout/Flex';
-import { RowFrame } from '../layout/ListRow';
+import { WrappingRow } from '../layout/Flex';
+import { rowStyles } from '../layout/ListRow';
 import { Text } from '../theme/Text';
 import type { Option, SingleChoiceProps } from './options';
 import { Touchable } from './Touchable';
@@ -14,13 +15,16 @@ export interface DescribedOption<Value> extends Option<Value> {
   tag?: string;
 }
 
-const Indicator = styled.View<{ $isSelected: boolean }>`
-  width: 22px;
-  height: 22px;
-  border-radius: 11px;
-  border-width: ${({ $isSelected }) => ($isSelected ? 7 : 2)}px;
-  border-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.outline)};
-`;
+function renderTitle({ label, tag }: DescribedOption<unknown>): ReactNode {
+  const title = <Text variant="label">{label}</Text>;
+  if (!tag) return title;
+  return (
+    <WrappingRow $gap={6}>
+      {title}
+      <Tag label={tag} />
+    </WrappingRow>
+  );
+}
 
 export function RadioList<Value extends string | number>({
   label,
@@ -28,6 +32,7 @@ export function RadioList<Value extends string | number>({
   value,
   onChange,
 }: SingleChoiceProps<Value, DescribedOption<Value>>): ReactNode {
+  const { colors } = useTheme();
   return (
     <ListCard role="radiogroup" aria-label={label}>
       {options.map(option => (
@@ -36,20 +41,27 @@ export function RadioList<Value extends string | number>({
           role="radio"
           aria-label={[option.label, option.tag, option.description].filter(Boolean).join(', ')}
           aria-checked={option.value === value}
+          style={rowStyles.frame}
           onPress={() => onChange(option.value)}
         >
-          <RowFrame>
-            <Indicator $isSelected={option.value === value} />
-            <Fill>
-              <WrappingRow $gap={6}>
-                <Text variant="label">{option.label}</Text>
-                {option.tag ? <Tag label={option.tag} /> : null}
-              </WrappingRow>
-              {option.description ? <Text variant="secondary">{option.description}</Text> : null}
-            </Fill>
-          </RowFrame>
+          <View
+            style={[
+              styles.indicator,
+              option.value === value
+                ? { borderWidth: 7, borderColor: colors.primary }
+                : { borderWidth: 2, borderColor: colors.outline },
+            ]}
+          />
+          <View style={rowStyles.lines}>
+            {renderTitle(option)}
+            {option.description ? <Text variant="secondary">{option.description}</Text> : null}
+          </View>
         </Touchable>
       ))}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: 22, height: 22, borderRadius: 11 },
+});

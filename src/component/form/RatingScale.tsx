@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
-import { Column, SplitRow, WrappingRow } from '../layout/Flex';
+import { Column, SplitRow } from '../layout/Flex';
 import { Text } from '../theme/Text';
+import { getOptionColors } from './getOptionColors';
 import { Touchable } from './Touchable';
 
 interface RatingScaleProps {
@@ -16,32 +18,6 @@ interface RatingScaleProps {
   onChange(rating: number): void;
 }
 
-// The negative margin fits seven targets on a 360 dp screen.
-const Track = styled(WrappingRow)`
-  gap: 0;
-  margin: 0 -4px;
-`;
-
-// On a narrower screen, the scale wraps between its two halves.
-const Half = styled.View<{ $ratingCount: number }>`
-  flex: ${({ $ratingCount }) => `${$ratingCount} 0 ${$ratingCount * MIN_TARGET_SIZE}px`};
-  flex-direction: row;
-`;
-
-const Target = styled(Touchable)`
-  flex: 1;
-  padding: 3px;
-`;
-
-const Face = styled.View<{ $isSelected: boolean }>`
-  min-height: ${MIN_TARGET_SIZE}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${CONTROL_RADIUS}px;
-  border: 1px solid ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'outline']};
-  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'primary' : 'surface']};
-`;
-
 /** Radio buttons from 1 to `maxRating`, with the meaning of both ends. */
 export function RatingScale({
   label,
@@ -51,33 +27,40 @@ export function RatingScale({
   value,
   onChange,
 }: RatingScaleProps): ReactNode {
+  const { colors } = useTheme();
   const ratings = Array.from({ length: maxRating }, (_, index) => index + 1);
   const middleIndex = Math.ceil(maxRating / 2);
   const hints = { 1: lowestLabel, [maxRating]: highestLabel };
 
   const renderRating = (rating: number): ReactNode => (
-    <Target
+    <Touchable
       key={rating}
       role="radio"
       aria-label={String(rating)}
       aria-checked={rating === value}
       accessibilityHint={hints[rating]}
+      style={styles.target}
       onPress={() => onChange(rating)}
     >
-      <Face $isSelected={rating === value}>
+      <View style={[styles.face, getOptionColors(colors, rating === value)]}>
         <Text variant="label" color={rating === value ? 'onPrimary' : 'text'}>
           {rating}
         </Text>
-      </Face>
-    </Target>
+      </View>
+    </Touchable>
+  );
+  const renderHalf = (half: number[]): ReactNode => (
+    <View style={{ flexDirection: 'row', flexGrow: half.length, flexBasis: half.length * MIN_TARGET_SIZE }}>
+      {half.map(renderRating)}
+    </View>
   );
 
   return (
     <Column $gap={2}>
-      <Track role="radiogroup" aria-label={label}>
-        <Half $ratingCount={middleIndex}>{ratings.slice(0, middleIndex).map(renderRating)}</Half>
-        <Half $ratingCount={maxRating - middleIndex}>{ratings.slice(middleIndex).map(renderRating)}</Half>
-      </Track>
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {renderHalf(ratings.slice(0, middleIndex))}
+        {renderHalf(ratings.slice(middleIndex))}
+      </View>
       <SplitRow>
         <Text variant="secondary">{`1 = ${lowestLabel}`}</Text>
         <Text variant="secondary">{`${maxRating} = ${highestLabel}`}</Text>
@@ -85,3 +68,16 @@ export function RatingScale({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin fits seven targets on a 360 dp screen. On a narrower one, the scale wraps between its halves.
+  track: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -4 },
+  target: { flex: 1, padding: 3 },
+  face: {
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+  },
+});

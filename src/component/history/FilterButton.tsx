@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
+import { getOptionColors } from '../form/getOptionColors';
 import { Touchable } from '../form/Touchable';
 import { Text } from '../theme/Text';
 
@@ -16,9 +17,7 @@ interface FilterButtonProps {
 /** A chip that is narrow enough for four to share a line of a 320 dp screen, and grows to fill it. */
 export function FilterButton({ name, valueLabel, onPress }: FilterButtonProps): ReactNode {
   const { colors, isLargeText } = useTheme();
-  const colorStyle = valueLabel
-    ? { borderColor: colors.primary, backgroundColor: colors.primary }
-    : { borderColor: colors.outline, backgroundColor: colors.surface };
+  const colorStyle = getOptionColors(colors, Boolean(valueLabel));
   return (
     <Touchable
       aria-label={valueLabel ? `${name}: ${valueLabel}` : name}

@@ -8,6 +8,7 @@ import { createExcerpt } from '../../utils/text/textMatches';
 import type { IconName } from '../../utils/tokens/icons';
 import { Touchable } from '../form/Touchable';
 import { IconBadge, SeverityBadge } from '../layout/Badge';
+import { rowStyles } from '../layout/ListRow';
 import { Text } from '../theme/Text';
 import { HighlightedText, SearchTermsContext } from './HighlightedText';
 
@@ -68,12 +69,12 @@ export function RecordRow({ description, isExpanded, isNested, onPress, onDelete
         .join(', ')}
       aria-expanded={isExpanded}
       accessibilityActions={onDelete && DELETE_ACTIONS}
-      style={[styles.row, isNested && styles.nestedRow]}
+      style={[rowStyles.frame, isNested && styles.nestedRow]}
       onAccessibilityAction={onDelete}
       onPress={onPress}
     >
       {hasSeverity ? <SeverityBadge severity={severity} /> : !isLargeText && <IconBadge glyph={ICONS[icon]} />}
-      <View style={styles.lines}>
+      <View style={rowStyles.lines}>
         <Text variant="label">{renderText(title)}</Text>
         {details ? <Text variant="secondary">{renderText(bindNumbers(details))}</Text> : null}
         {noteText ? (
@@ -98,16 +99,7 @@ export function RecordRow({ description, isExpanded, isNested, onPress, onDelete
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    paddingVertical: 11,
-    paddingHorizontal: 16,
-    gap: 12,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
   nestedRow: { paddingLeft: 32, paddingVertical: 8 },
-  lines: { flex: 1 },
   chevron: {
     width: 10,
     height: 10,

@@ -1,22 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { getSeverityColors } from '../../utils/tokens/colors';
 import type { IconName } from '../../utils/tokens/icons';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
-
-const Square = styled(View)<{ $fill: string; $border: string }>`
-  min-width: 42px;
-  min-height: 42px;
-  padding: 0 4px;
-  border-radius: 12px;
-  border: 1px solid ${({ $border }) => $border};
-  background-color: ${({ $fill }) => $fill};
-  align-items: center;
-  justify-content: center;
-`;
 
 const TagFrame = styled(View)`
   padding: 2px 8px;
@@ -27,20 +16,20 @@ const TagFrame = styled(View)`
 export function SeverityBadge({ severity }: { severity: number }): ReactNode {
   const { fill, text } = getSeverityColors(useTheme(), severity);
   return (
-    <Square $fill={fill} $border={fill}>
+    <View style={[styles.square, { borderColor: fill, backgroundColor: fill }]}>
       <Text weight="bold" style={{ color: text }}>
         {severity}
       </Text>
-    </Square>
+    </View>
   );
 }
 
 export function IconBadge({ glyph }: { glyph: IconName }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Square $fill="transparent" $border={colors.divider}>
+    <View style={[styles.square, { borderColor: colors.divider }]}>
       <Icon glyph={glyph} />
-    </Square>
+    </View>
   );
 }
 
@@ -54,3 +43,15 @@ export function Tag({ label }: { label: string }): ReactNode {
     </TagFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  square: {
+    minWidth: 42,
+    minHeight: 42,
+    paddingHorizontal: 4,
+    borderRadius: 12,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,6 +1,6 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { CARD_RADIUS } from '../../utils/tokens/metrics';
 
@@ -15,11 +15,9 @@ export const Card = styled(Surface)<{ $gap?: number }>`
   gap: ${({ $gap = 12 }) => $gap}px;
 `;
 
-export const Divider = styled(View)`
-  height: 1px;
-  margin: 0 16px;
-  background-color: ${({ theme }) => theme.colors.divider};
-`;
+export const Divider = memo(function Divider(): ReactNode {
+  return <View style={{ height: 1, marginHorizontal: 16, backgroundColor: useTheme().colors.divider }} />;
+});
 
 /** A card of rows with a divider between each two. */
 export function ListCard({ children, ...props }: ViewProps): ReactNode {
@@ -27,12 +25,7 @@ export function ListCard({ children, ...props }: ViewProps): ReactNode {
     <Surface {...props}>
       {Children.toArray(children)
         .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
+        .flatMap((child, index) => (index > 0 ? [<Divider key={`divider${child.key}`} />, child] : child))}
     </Surface>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import type { IconName } from '../../utils/tokens/icons';
 import { Touchable } from '../form/Touchable';
 import { Icon } from '../theme/Icon';
 import { Text } from '../theme/Text';
 import { IconBadge } from './Badge';
-import { Fill, Row } from './Flex';
 
 interface ListRowProps {
   title: string;
@@ -23,11 +23,18 @@ interface ListRowProps {
   onPress?(): void;
 }
 
-export const RowFrame = styled(Row)`
-  min-height: 60px;
-  padding: 11px 16px;
-  gap: 12px;
-`;
+/** The layout of a row of a `ListCard`. */
+export const rowStyles = StyleSheet.create({
+  frame: {
+    minHeight: 60,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+    gap: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  lines: { flex: 1 },
+});
 
 export function ListRow({
   title,
@@ -41,21 +48,25 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { isLargeText } = useTheme();
   const content = (
-    <RowFrame>
+    <>
       {icon && !isLargeText && <IconBadge glyph={icon} />}
       {leading}
-      <Fill>
+      <View style={rowStyles.lines}>
         <Text variant="label">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
         {isLargeText && trailing}
-      </Fill>
+      </View>
       {!isLargeText && (trailing ?? (onPress && <Icon glyph="chevron-right" size={20} />))}
-    </RowFrame>
+    </>
   );
-  if (!onPress) return content;
+  if (!onPress) return <View style={rowStyles.frame}>{content}</View>;
   return (
-    <Touchable aria-label={accessibleName ?? [title, subtitle].filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable
+      aria-label={accessibleName ?? [title, subtitle].filter(Boolean).join(', ')}
+      style={rowStyles.frame}
+      onPress={onPress}
+    >
       {content}
     </Touchable>
   );

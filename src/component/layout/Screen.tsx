@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -59,13 +59,13 @@ export function Screen({
   return (
     <FixedScreen {...props}>
       <FormScrollView scrollRef={errorScroll.scrollRef} onScroll={onScroll}>
-        <View ref={errorScroll.contentRef} collapsable={false}>
-          <ErrorScrollContext value={errorScroll.invalidFields}>
-            <InvalidSubmitCountContext value={invalidSubmitCount}>
-              <ScreenContent>{children}</ScreenContent>
-            </InvalidSubmitCountContext>
-          </ErrorScrollContext>
-        </View>
+        <ErrorScrollContext value={errorScroll.invalidFields}>
+          <InvalidSubmitCountContext value={invalidSubmitCount}>
+            <ScreenContent ref={errorScroll.contentRef} collapsable={false}>
+              {children}
+            </ScreenContent>
+          </InvalidSubmitCountContext>
+        </ErrorScrollContext>
       </FormScrollView>
     </FixedScreen>
   );

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -14,10 +14,8 @@ const Footer = styled.View<{ $bottomInset: number }>`
 
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
-  useToastInset(height);
   return (
-    <Footer $bottomInset={insets.bottom} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+    <Footer $bottomInset={insets.bottom} onLayout={useToastInset()}>
       <ContentColumn>{children}</ContentColumn>
     </Footer>
   );

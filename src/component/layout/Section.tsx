@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 
 import { Text } from '../theme/Text';
 import { Column, SplitRow } from './Flex';
@@ -7,15 +8,21 @@ interface SectionProps {
   title: string;
   /** A value or text button at the end of the title line. */
   accessory?: ReactNode;
+  ref?: Ref<View>;
 }
 
-export function Section({ title, accessory, children }: PropsWithChildren<SectionProps>): ReactNode {
+export function Section({ title, accessory, ref, children }: PropsWithChildren<SectionProps>): ReactNode {
+  const heading = <Text variant="heading">{title}</Text>;
   return (
-    <Column>
-      <SplitRow>
-        <Text variant="heading">{title}</Text>
-        {accessory}
-      </SplitRow>
+    <Column ref={ref} collapsable={!ref}>
+      {accessory === undefined ? (
+        heading
+      ) : (
+        <SplitRow>
+          {heading}
+          {accessory}
+        </SplitRow>
+      )}
       {children}
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { type DefaultTheme, useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../utils/tokens/colors';
 import { FONT_FAMILIES, type FontWeight } from '../../utils/tokens/metrics';
@@ -35,20 +35,26 @@ export function getFontStyle(variant: TextVariant, fontScale: number, weight?: F
   return { fontFamily: FONT_FAMILIES[weight ?? definition.weight], fontSize, lineHeight: Math.round(fontSize * 1.3) };
 }
 
+const stylesByTheme = new WeakMap<DefaultTheme, Record<string, TextStyle>>();
+
 /** Applies the system text size through the theme, so that layouts can adapt to the same value. */
 export function Text({ variant = 'body', weight, color, align, style, ...props }: TextProps): ReactNode {
-  const { colors, fontScale } = useTheme();
-  const colorName = color ?? (variant === 'secondary' ? 'textSecondary' : 'text');
+  const theme = useTheme();
+  let styles = stylesByTheme.get(theme);
+  if (!styles) stylesByTheme.set(theme, (styles = {}));
+  const baseStyle = (styles[`${variant} ${weight} ${color} ${align}`] ??= {
+    ...getFontStyle(variant, theme.fontScale, weight),
+    color: theme.colors[color ?? (variant === 'secondary' ? 'textSecondary' : 'text')],
+    textAlign: align,
+    flexShrink: 1,
+    maxWidth: '100%',
+  });
   const Component = props['aria-live'] ? LiveText : NativeText;
   return (
     <Component
       allowFontScaling={false}
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
-      style={[
-        getFontStyle(variant, fontScale, weight),
-        { color: colors[colorName], textAlign: align, flexShrink: 1, maxWidth: '100%' },
-        style,
-      ]}
+      style={style ? [baseStyle, style] : baseStyle}
       {...props}
     />
   );

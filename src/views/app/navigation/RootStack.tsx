@@ -3,14 +3,22 @@ import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useIsMotionReduced } from '../../../component/theme/useIsMotionReduced';
+import { BackupScreen } from '../../backup/BackupScreen';
 import { RepairResultScreen } from '../../backup/repair/RepairResultScreen';
+import { RestoreScreen } from '../../backup/restore/RestoreScreen';
 import { EventFormScreen } from '../../care/event/EventFormScreen';
 import { EventsScreen } from '../../care/event/EventsScreen';
 import { ProfileFormScreen } from '../../care/profile/ProfileFormScreen';
 import { MedicalSummaryScreen } from '../../care/summary/MedicalSummaryScreen';
+import { TestMeasureScreen } from '../../care/testResult/TestMeasureScreen';
 import { TestResultFormScreen } from '../../care/testResult/TestResultFormScreen';
+import { TestResultsScreen } from '../../care/testResult/TestResultsScreen';
 import { VisitFormScreen } from '../../care/visit/VisitFormScreen';
 import { VisitsScreen } from '../../care/visit/VisitsScreen';
+import { ExportScreen } from '../../export/ExportScreen';
+import { ReportPreviewScreen } from '../../export/ReportPreviewScreen';
+import { ImportScreen } from '../../import/ImportScreen';
+import { ByDoseScreen } from '../../insights/ByDoseScreen';
 import { CustomListsScreen } from '../../logging/customLists/CustomListsScreen';
 import { DayLogScreen } from '../../logging/dayLog/DayLogScreen';
 import { EntryFormScreen } from '../../logging/entryForm/EntryFormScreen';
@@ -25,6 +33,7 @@ import { PrivacyPolicyScreen } from '../../settings/privacy/PrivacyPolicyScreen'
 import { SettingsScreen } from '../../settings/SettingsScreen';
 import { useSettings } from '../../settings/useSettings';
 import { CourseFormScreen } from '../../treatment/course/CourseFormScreen';
+import { CourseScreen } from '../../treatment/course/CourseScreen';
 import { DoseEditorScreen } from '../../treatment/dose/DoseEditorScreen';
 import { SteroidScreen } from '../../treatment/dose/SteroidScreen';
 import { DoseReviewScreen } from '../../treatment/doseReview/DoseReviewScreen';
@@ -34,32 +43,12 @@ import { MedicationScreen } from '../../treatment/medication/MedicationScreen';
 import { MedicationFormScreen } from '../../treatment/medicationForm/MedicationFormScreen';
 import { TreatmentsScreen } from '../../treatment/overview/TreatmentsScreen';
 import { RemindersScreen } from '../../treatment/reminders/RemindersScreen';
+import { TaperPlanScreen } from '../../treatment/taper/TaperPlanScreen';
 import { FatigueRatingScreen } from '../../watch/FatigueRatingScreen';
 import { FirstLaunchScreen } from '../firstLaunch/FirstLaunchScreen';
-import { createLazyScreen } from './createLazyScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootParams>();
-
-// These screens import the chart, PDF, CSV or zip libraries, which must not be evaluated at launch.
-const TaperPlanScreen = createLazyScreen(
-  async () => (await import('../../treatment/taper/TaperPlanScreen')).TaperPlanScreen,
-);
-const CourseScreen = createLazyScreen(async () => (await import('../../treatment/course/CourseScreen')).CourseScreen);
-const TestResultsScreen = createLazyScreen(
-  async () => (await import('../../care/testResult/TestResultsScreen')).TestResultsScreen,
-);
-const TestMeasureScreen = createLazyScreen(
-  async () => (await import('../../care/testResult/TestMeasureScreen')).TestMeasureScreen,
-);
-const ByDoseScreen = createLazyScreen(async () => (await import('../../insights/ByDoseScreen')).ByDoseScreen);
-const ExportScreen = createLazyScreen(async () => (await import('../../export/ExportScreen')).ExportScreen);
-const ReportPreviewScreen = createLazyScreen(
-  async () => (await import('../../export/ReportPreviewScreen')).ReportPreviewScreen,
-);
-const BackupScreen = createLazyScreen(async () => (await import('../../backup/BackupScreen')).BackupScreen);
-const ImportScreen = createLazyScreen(async () => (await import('../../import/ImportScreen')).ImportScreen);
-const RestoreScreen = createLazyScreen(async () => (await import('../../backup/restore/RestoreScreen')).RestoreScreen);
 
 /** Dismisses an earlier toast, because "Entry saved" above a new form would suggest that this one is saved. */
 function FormLayout({ children }: PropsWithChildren): ReactNode {
@@ -68,6 +57,7 @@ function FormLayout({ children }: PropsWithChildren): ReactNode {
   return children;
 }
 
+/** Metro inlines each import at its use, so `getComponent` evaluates a screen's modules when it first opens. */
 export function RootStack(): ReactNode {
   const { firstLaunchCompletedAt } = useSettings();
   const isMotionReduced = useIsMotionReduced();
@@ -84,21 +74,21 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Photos" getComponent={() => PhotosScreen} />
           <Stack.Screen name="Steroid" getComponent={() => SteroidScreen} />
           <Stack.Screen name="DoseReview" getComponent={() => DoseReviewScreen} />
-          <Stack.Screen name="ByDose" component={ByDoseScreen} />
-          <Stack.Screen name="Course" component={CourseScreen} />
+          <Stack.Screen name="ByDose" getComponent={() => ByDoseScreen} />
+          <Stack.Screen name="Course" getComponent={() => CourseScreen} />
           <Stack.Screen name="Treatments" getComponent={() => TreatmentsScreen} />
           <Stack.Screen name="Medication" getComponent={() => MedicationScreen} />
           <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
           <Stack.Screen name="Visits" getComponent={() => VisitsScreen} />
-          <Stack.Screen name="TestResults" component={TestResultsScreen} />
-          <Stack.Screen name="TestMeasure" component={TestMeasureScreen} />
+          <Stack.Screen name="TestResults" getComponent={() => TestResultsScreen} />
+          <Stack.Screen name="TestMeasure" getComponent={() => TestMeasureScreen} />
           <Stack.Screen name="Events" getComponent={() => EventsScreen} />
           <Stack.Screen name="MedicalSummary" getComponent={() => MedicalSummaryScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
-          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
+          <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
           <Stack.Screen name="RepairResult" getComponent={() => RepairResultScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="CustomLists" getComponent={() => CustomListsScreen} />
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
@@ -116,7 +106,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="DoseEditor" getComponent={() => DoseEditorScreen} />
             <Stack.Screen name="EarlierDoses" getComponent={() => EarlierDosesScreen} />
             <Stack.Screen name="CourseForm" getComponent={() => CourseFormScreen} />
-            <Stack.Screen name="TaperPlan" component={TaperPlanScreen} />
+            <Stack.Screen name="TaperPlan" getComponent={() => TaperPlanScreen} />
             <Stack.Screen name="MedicationForm" getComponent={() => MedicationFormScreen} />
             <Stack.Screen name="IntakeForm" getComponent={() => IntakeFormScreen} />
             <Stack.Screen name="VisitForm" getComponent={() => VisitFormScreen} />
@@ -126,7 +116,7 @@ export function RootStack(): ReactNode {
           </Stack.Group>
         </>
       )}
-      <Stack.Screen name="Restore" navigationKey={String(isFirstLaunch)} component={RestoreScreen} />
+      <Stack.Screen name="Restore" navigationKey={String(isFirstLaunch)} getComponent={() => RestoreScreen} />
       <Stack.Screen
         name="PrivacyPolicy"
         navigationKey={String(isFirstLaunch)}

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Touchable } from '../../../component/form/Touchable';
@@ -34,30 +34,35 @@ const Tab = styled(Touchable)`
   justify-content: center;
 `;
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ navigation, route, isSelected }: TabButtonProps): ReactNode {
+  const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab(): void {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <Tab role="tab" aria-label={route.name} aria-selected={isSelected} onPress={selectTab}>
+      <Icon glyph={TAB_ICONS[route.name as keyof TabParams]} color={color} size={24} />
+      <Text variant="tab" weight={isSelected ? 'bold' : 'regular'} color={color}>
+        {route.name}
+      </Text>
+    </Tab>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Tab
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name, route.params);
-            }}
-          >
-            <Icon glyph={TAB_ICONS[route.name as keyof TabParams]} color={color} size={24} />
-            <Text variant="tab" weight={isSelected ? 'bold' : 'regular'} color={color}>
-              {route.name}
-            </Text>
-          </Tab>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton key={route.key} navigation={navigation} route={route} isSelected={index === state.index} />
+      ))}
     </Bar>
   );
 }

@@ -2,16 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { HistoryScreen } from '../../history/HistoryScreen';
+import { InsightsScreen } from '../../insights/InsightsScreen';
 import type { TabParams } from '../../routes/routeParams';
 import { TodayScreen } from '../../today/TodayScreen';
 import { ReminderResponder } from '../../treatment/reminders/ReminderResponder';
 import { MoreScreen } from '../more/MoreScreen';
-import { createLazyScreen } from './createLazyScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
-
-const InsightsScreen = createLazyScreen(async () => (await import('../../insights/InsightsScreen')).InsightsScreen);
 
 export function TabNavigator(): ReactNode {
   return (
@@ -19,7 +17,7 @@ export function TabNavigator(): ReactNode {
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
         <Tabs.Screen name="Today" component={TodayScreen} />
         <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
-        <Tabs.Screen name="Insights" component={InsightsScreen} />
+        <Tabs.Screen name="Insights" getComponent={() => InsightsScreen} />
         <Tabs.Screen name="More" getComponent={() => MoreScreen} />
       </Tabs.Navigator>
       <ReminderResponder />

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Field } from '../../../component/form/Field';
 import { RadioList } from '../../../component/form/RadioList';
 import { Card, ListCard } from '../../../component/layout/Card';
-import { ListRow, RowFrame } from '../../../component/layout/ListRow';
+import { ListRow, rowStyles } from '../../../component/layout/ListRow';
 import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
 import { useDateFormatter, usePlatform } from '../../../component/platform/PlatformProvider';
@@ -98,9 +99,9 @@ export function PreviewStep({
             items={omissions}
             pluralNoun="changes"
             renderItem={(omission, index) => (
-              <RowFrame key={index}>
+              <View key={index} style={rowStyles.frame}>
                 <Text variant="control">{omission}</Text>
-              </RowFrame>
+              </View>
             )}
           />
         </Section>

@@ -1,7 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { LoadError, Spinner } from '../../../component/feedback/QueryResult';
-import { Screen } from '../../../component/layout/Screen';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { useAppStore } from '../../../redux/hooks';
 import { invalidateQueries } from '../../../redux/journalApi';
@@ -11,6 +9,7 @@ import type { LocalDate } from '../../../utils/date/types';
 import { getDefaultLogDate } from '../../../utils/logging/dayLog/dayLogTime';
 import { createId } from '../../../utils/record/createId';
 import { useClockTick } from '../../hooks/useClockTick';
+import { FormFallback } from '../../recordForm/FormLoader';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { DAY_LOG_TITLE, DayLogForm } from './DayLogForm';
 import { DayLogProvider } from './DayLogProvider';
@@ -54,13 +53,7 @@ export function DayLogScreen({ navigation, route }: RootScreenProps<'DayLog'>): 
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [navigation, refetch]);
 
-  if (!data || isError) {
-    return (
-      <Screen title={DAY_LOG_TITLE} onCancel={navigation.goBack}>
-        {isError ? <LoadError onRetry={refetch} /> : <Spinner />}
-      </Screen>
-    );
-  }
+  if (!data || isError) return <FormFallback title={DAY_LOG_TITLE} isError={isError} onRetry={refetch} />;
   return (
     <DayLogProvider data={data} reloadData={refetch}>
       <DayLogForm

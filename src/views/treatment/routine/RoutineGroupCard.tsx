@@ -5,7 +5,7 @@ import { Button } from '../../../component/form/Button';
 import { Touchable } from '../../../component/form/Touchable';
 import { ListCard } from '../../../component/layout/Card';
 import { Fill, SplitRow } from '../../../component/layout/Flex';
-import { RowFrame } from '../../../component/layout/ListRow';
+import { rowStyles } from '../../../component/layout/ListRow';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Icon } from '../../../component/theme/Icon';
 import { Text } from '../../../component/theme/Text';
@@ -40,16 +40,19 @@ export function RoutineGroupCard({ routine, group, isCollapsible, actions }: Rou
     const titles = rows.map(row => row.text.title).join(', ');
     return (
       <ListCard>
-        <Touchable aria-label={`${timeText}, ${titles}`} aria-expanded={false} onPress={() => setIsExpanded(true)}>
-          <RowFrame>
-            <Fill>
-              <Text variant="control">
-                <Text weight="bold">{timeText}</Text>
-                {`  ${titles}`}
-              </Text>
-            </Fill>
-            <Icon glyph="chevron-down" size={20} />
-          </RowFrame>
+        <Touchable
+          aria-label={`${timeText}, ${titles}`}
+          aria-expanded={false}
+          style={rowStyles.frame}
+          onPress={() => setIsExpanded(true)}
+        >
+          <Fill>
+            <Text variant="control">
+              <Text weight="bold">{timeText}</Text>
+              {`  ${titles}`}
+            </Text>
+          </Fill>
+          <Icon glyph="chevron-down" size={20} />
         </Touchable>
       </ListCard>
     );

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/utils/device/types';
+import type { Unsubscribe } from '../device/types';
 
 export interface Emitter<Value> {
   emit(value: Value): void;
@@ -39,11 +39,4 @@ export function createObservable<Value>(initialValue: Value): Observable<Value> 
     },
     subscribe,
   };
-}
-
-/** Returns the value of `flag` and resets it to false. */
-export function consumeFlag(flag: Observable<boolean>): boolean {
-  const wasSet = flag.get();
-  if (wasSet) flag.set(false);
-  return wasSet;
 }
