@@ -1,7 +1,7 @@
 import moment from 'moment';
 
-import { addDays, getDayDifference, isLocalDate } from './localDate';
-import type { DateRange, LocalDate } from './types';
+import { addDays, getDayDifference, getEarlierDate, getLaterDate, isLocalDate } from './localDate';
+import type { DateInterval, DateRange, LocalDate } from './types';
 
 export const RANGE_PRESET_OPTIONS = [
   { value: '30-days', label: '30 days' },
@@ -17,7 +17,7 @@ export type RangePreset = (typeof RANGE_PRESET_OPTIONS)[number]['value'];
  * After westward travel a record can be dated later than `today`; the range then extends to include it.
  */
 export function resolveRangePreset(preset: RangePreset, today: LocalDate, journalRange: DateRange | null): DateRange {
-  const endDate = journalRange && journalRange.endDate > today ? journalRange.endDate : today;
+  const endDate = getLaterDate(journalRange?.endDate ?? today, today);
   switch (preset) {
     case '30-days':
       return { startDate: addDays(today, -29), endDate };
@@ -26,7 +26,7 @@ export function resolveRangePreset(preset: RangePreset, today: LocalDate, journa
     case '1-year':
       return { startDate: moment.utc(today).subtract(1, 'year').add(1, 'day').format('YYYY-MM-DD'), endDate };
     case 'all':
-      return { startDate: journalRange && journalRange.startDate < today ? journalRange.startDate : today, endDate };
+      return { startDate: getEarlierDate(journalRange?.startDate ?? today, today), endDate };
   }
 }
 
@@ -36,6 +36,13 @@ export function countDays({ startDate, endDate }: DateRange): number {
 
 export function isInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
   return date >= startDate && date <= endDate;
+}
+
+/** Returns the days that `interval` and `range` share, or null if there are none. */
+export function clipInterval(interval: DateInterval, range: DateRange): DateRange | null {
+  const startDate = getLaterDate(interval.startDate, range.startDate);
+  const endDate = getEarlierDate(interval.endDate ?? range.endDate, range.endDate);
+  return startDate <= endDate ? { startDate, endDate } : null;
 }
 
 /** Returns the user-facing error of a typed `range`, or undefined if it is valid. */

@@ -36,3 +36,16 @@ export function getIsoWeekday(date: LocalDate): number {
 export function isLocalDate(text: string): boolean {
   return text >= MIN_LOCAL_DATE && text <= MAX_LOCAL_DATE && moment.utc(text, 'YYYY-MM-DD', true).isValid();
 }
+
+export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}
+
+/** Orders dates chronologically. `localeCompare` would be a native call on Hermes. */
+export function compareDates(left: LocalDate, right: LocalDate): number {
+  return Number(left > right) - Number(left < right);
+}

@@ -13,6 +13,12 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+/** Includes both dates. A null `endDate` means that it continues. */
+export interface DateInterval {
+  startDate: LocalDate;
+  endDate: LocalDate | null;
+}
+
 /** When a record happened. Fixed at save time, so travel and daylight saving never move a record. */
 export interface RecordTime {
   instant: Instant;

@@ -1,6 +1,7 @@
 import { getEventName } from '../care/event/describeEvent';
 import type { HealthEvent } from '../care/event/types';
 import { countDays } from '../date/dateRange';
+import { compareDates } from '../date/localDate';
 import type { LocalDate } from '../date/types';
 import { capitalizeFirstLetter, formatCount } from '../text/format';
 import { formatAmounts, formatRegimen } from '../treatment/dose/formatDose';
@@ -117,7 +118,7 @@ export function listJournalChanges(data: TimelineData): JournalChange[] {
     event,
     eventNumber: index + 1,
   }));
-  return [...events, ...listSteroidItems(data), ...listMedicationItems(data)].sort(
-    (left, right) => Number(left.date > right.date) - Number(left.date < right.date),
+  return [...events, ...listSteroidItems(data), ...listMedicationItems(data)].sort((left, right) =>
+    compareDates(left.date, right.date),
   );
 }

@@ -8,7 +8,7 @@ import { isStopped } from '../treatment/dose/regimen';
 import type { Medication } from '../treatment/medication/types';
 import type { JournalChange } from './changes';
 import { formatPeriodDose } from './medicationChart';
-import { clipToRange, slicePoints, toDateRange } from './points';
+import { clipToDaySpan, slicePoints, toDateRange } from './points';
 import { getMedian } from './statistics';
 import { listSteroidPeriods, STEROID_DRUG_ID, type SteroidPeriod } from './steroidPeriods';
 import type { SeriesPoint, TimelineData } from './types';
@@ -65,7 +65,7 @@ function createMedicationDrug(medication: Medication, range: DateRange): Drug {
   const { id, name } = medication;
   const periods: DosePeriod[] = [];
   const addPeriod = (title: string, startDate: LocalDate, endDate: LocalDate | null): void => {
-    const span = clipToRange({ startDate, endDate }, range);
+    const span = clipToDaySpan({ startDate, endDate }, range);
     if (span) periods.push({ ...toDateRange(span), drugId: id, title, exceptionCount: 0 });
   };
   addPeriod('Before it started', range.startDate, addDays(medication.periods[0].startDate, -1));
@@ -88,7 +88,7 @@ export function listDrugs(data: TimelineData): Drug[] {
 function listPeriodNotes(period: DosePeriod, allChanges: readonly JournalChange[]): string[] {
   const changes = allChanges.filter(change =>
     change.kind === 'event'
-      ? change.event.datePrecision !== 'year' && clipToRange(change.event, period)
+      ? change.event.datePrecision !== 'year' && clipToDaySpan(change.event, period)
       : change.drugId !== period.drugId && isInRange(change.date, period),
   );
   const doseChanges = groupBy(changes, change => (change.kind === 'dose-change' ? change.drugName : ''));

@@ -2,7 +2,7 @@ import { toDayNumber } from '../date/localDate';
 import type { DateRange } from '../date/types';
 import { describeFrequency } from '../treatment/medication/describeSchedule';
 import type { Medication, MedicationOverview, MedicationPeriod } from '../treatment/medication/types';
-import { clipToRange, slicePoints } from './points';
+import { clipToDaySpan, slicePoints } from './points';
 import type { ChartDefinition, TimelineData } from './types';
 
 /** Returns the dose of `period`, and also its frequency if that tells the periods of `medication` apart. */
@@ -14,7 +14,7 @@ export function formatPeriodDose({ periods }: Medication, period: MedicationPeri
 
 function defineMedicationChart(range: DateRange, { medication, takenDates }: MedicationOverview): ChartDefinition {
   const periods = medication.periods.flatMap(period => {
-    const span = clipToRange(period, range);
+    const span = clipToDaySpan(period, range);
     return span ? { ...span, label: formatPeriodDose(medication, period) } : [];
   });
   const markers = takenDates.map(date => ({ dayNumber: toDayNumber(date) }));

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { countDays } from '../date/dateRange';
-import { addDays } from '../date/localDate';
+import { addDays, getEarlierDate } from '../date/localDate';
 import type { DateRange, LocalDate } from '../date/types';
 import { ORGAN_IDS, ORGAN_NAMES, type OrganFilter } from '../logging/entry/organs';
 
@@ -48,7 +48,7 @@ export function listPeriods(range: DateRange, unit: PeriodUnit): DateRange[] {
   const periods: DateRange[] = [];
   for (let startDate = range.startDate; startDate <= range.endDate;) {
     const periodEndDate = getPeriodEndDate(startDate, unit);
-    periods.push({ startDate, endDate: periodEndDate < range.endDate ? periodEndDate : range.endDate });
+    periods.push({ startDate, endDate: getEarlierDate(periodEndDate, range.endDate) });
     startDate = addDays(periodEndDate, 1);
   }
   return periods;

@@ -1,5 +1,6 @@
+import { clipInterval } from '../date/dateRange';
 import { fromDayNumber, toDayNumber } from '../date/localDate';
-import type { DateRange, LocalDate } from '../date/types';
+import type { DateInterval, DateRange } from '../date/types';
 import type { Day, DaySpan } from './types';
 
 /** Returns the index of the first of `days` on or after `dayNumber`, or `days.length` if there is none. */
@@ -56,12 +57,8 @@ export function toDateRange({ firstDay, lastDay }: DaySpan): DateRange {
   return { startDate: fromDayNumber(firstDay), endDate: fromDayNumber(lastDay) };
 }
 
-/** Returns the days that `period` shares with `range`, or null if there are none. A null `endDate` is open. */
-export function clipToRange(
-  period: { startDate: LocalDate; endDate: LocalDate | null },
-  range: DateRange,
-): DaySpan | null {
-  const firstDay = Math.max(toDayNumber(period.startDate), toDayNumber(range.startDate));
-  const lastDay = Math.min(toDayNumber(period.endDate ?? range.endDate), toDayNumber(range.endDate));
-  return firstDay <= lastDay ? { firstDay, lastDay } : null;
+/** Returns the result of `clipInterval` as day numbers. */
+export function clipToDaySpan(interval: DateInterval, range: DateRange): DaySpan | null {
+  const clipped = clipInterval(interval, range);
+  return clipped && { firstDay: toDayNumber(clipped.startDate), lastDay: toDayNumber(clipped.endDate) };
 }

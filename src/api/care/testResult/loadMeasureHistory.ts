@@ -1,5 +1,6 @@
 import type { TestResult } from '../../../utils/care/testResult/types';
 import { resolveRangePreset } from '../../../utils/date/dateRange';
+import { getEarlierDate } from '../../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../../utils/date/types';
 import type { ChartedDoses, TestSeries } from '../../../utils/insights/types';
 import type { SqlExecutor } from '../../database/Database';
@@ -29,7 +30,7 @@ export async function loadMeasureHistory(
   const results = await listMeasureResults(executor, measureId);
   const { startDate, endDate } = resolveRangePreset('90-days', today, await getJournalRange(executor));
   const firstDate = results.at(-1)?.localDate ?? today;
-  const range = { startDate: firstDate < startDate ? firstDate : startDate, endDate };
+  const range = { startDate: getEarlierDate(firstDate, startDate), endDate };
   return {
     range,
     results,

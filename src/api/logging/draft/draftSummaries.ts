@@ -1,3 +1,4 @@
+import { compareDates } from '../../../utils/date/localDate';
 import { getLocalTime } from '../../../utils/date/recordTime';
 import type { LocalDate, LocalTime } from '../../../utils/date/types';
 import type { TimedRecord } from '../../../utils/record/types';
@@ -34,7 +35,7 @@ export async function listDraftSummaries(executor: SqlExecutor): Promise<DraftSu
     })),
     ...(await listDrafts(executor)).map(draft => summarizeTimedDraft('entry', draft, draft.symptom?.name)),
     ...(await fssDraftStore.listDrafts(executor)).map(draft => summarizeTimedDraft('fss', draft, 'FSS check-in')),
-  ].sort((left, right) => Date.parse(right.date) - Date.parse(left.date));
+  ].sort((left, right) => compareDates(right.date, left.date));
 }
 
 export function discardDraft(context: JournalContext, { kind, id }: DraftSummary): Promise<void> {

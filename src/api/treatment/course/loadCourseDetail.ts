@@ -1,4 +1,4 @@
-import { addDays, MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '../../../utils/date/localDate';
+import { addDays, getEarlierDate, MAX_LOCAL_DATE, MIN_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';
 import { carryOverDoses, MAX_CARRY_OVER_DAYS } from '../../../utils/treatment/dose/carryOver';
@@ -28,7 +28,7 @@ export async function loadCourseDetail(executor: SqlExecutor, courseId: string):
   const steps = allSteps.filter(step => step.courseId === courseId);
   const today = getToday(executor.clock);
   const range = {
-    startDate: addDays(course.startDate < today ? course.startDate : today, -MAX_CARRY_OVER_DAYS),
+    startDate: addDays(getEarlierDate(course.startDate, today), -MAX_CARRY_OVER_DAYS),
     endDate: course.endDate !== null && course.endDate < today ? course.endDate : today,
   };
   const { runs } = carryOverDoses(await loadSteroidRecords(executor, range), range);

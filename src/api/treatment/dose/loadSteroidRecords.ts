@@ -1,4 +1,4 @@
-import { addDays, MAX_LOCAL_DATE } from '../../../utils/date/localDate';
+import { addDays, getEarlierDate, MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
 import type { SteroidRecords } from '../../../utils/treatment/dose/types';
@@ -24,6 +24,6 @@ export async function loadSteroidRecords(
       dose.confirmedUntilDate = null;
   }
   const firstDoseDate = doses[0]?.time.localDate ?? startDate;
-  const stepRange = { startDate: firstDoseDate < startDate ? firstDoseDate : startDate, endDate: MAX_LOCAL_DATE };
+  const stepRange = { startDate: getEarlierDate(firstDoseDate, startDate), endDate: MAX_LOCAL_DATE };
   return { doses, steps: await listTaperSteps(executor, stepRange), times: await loadSteroidTimes(executor) };
 }

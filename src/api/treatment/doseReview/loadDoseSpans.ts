@@ -1,3 +1,4 @@
+import { getLaterDate } from '../../../utils/date/localDate';
 import { getToday } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
 import { getElapsedRange } from '../../../utils/treatment/dose/steroidDay';
@@ -11,7 +12,7 @@ export async function loadDoseSpans(executor: SqlExecutor, range: DateRange): Pr
   const [firstDate] = [records.doses[0]?.time.localDate, records.steps[0]?.startDate].sort();
   const { startDate, endDate } = getElapsedRange(records, range, getToday(executor.clock));
   if (!firstDate || firstDate > endDate) return [];
-  return listDoseSpans(records, { startDate: firstDate > startDate ? firstDate : startDate, endDate }).filter(
+  return listDoseSpans(records, { startDate: getLaterDate(firstDate, startDate), endDate }).filter(
     span => !span.isDoseFreeDay,
   );
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../utils/collection/groupBy';
+import { clipInterval } from '../../../utils/date/dateRange';
 import { addDays } from '../../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../../utils/date/types';
-import { clipPeriod } from '../../../utils/treatment/medication/periods';
 import { DAYS_PER_WEEK } from '../../../utils/treatment/medication/recurrence';
 import { getIntervalDays } from '../../../utils/treatment/medication/schedule';
 import type { Medication, MedicationLog } from '../../../utils/treatment/medication/types';
@@ -20,7 +20,7 @@ interface IntakeWindow extends DateRange {
 function getIntakeWindow({ id, periods }: Medication, range: DateRange): IntakeWindow {
   // Later periods count too, because the upcoming slots of a log follow from the same intakes.
   const schedules = periods
-    .filter(period => period.startDate > range.endDate || clipPeriod(period, range))
+    .filter(period => period.startDate > range.endDate || clipInterval(period, range))
     .map(period => period.schedule);
   const marginDays = Math.max(1, ...schedules.map(schedule => getIntervalDays(schedule) ?? 0));
   return {

@@ -1,8 +1,8 @@
 import { groupBy } from '../../../utils/collection/groupBy';
+import { clipInterval } from '../../../utils/date/dateRange';
 import type { DateRange, Instant } from '../../../utils/date/types';
 import { compareByName } from '../../../utils/text/names';
 import { findOverlap } from '../../../utils/treatment/findOverlap';
-import { clipPeriod } from '../../../utils/treatment/medication/periods';
 import type { Medication, MedicationPeriod, MedicationSchedule } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
@@ -69,7 +69,7 @@ async function selectMedications(executor: SqlExecutor, id: string | null = null
 /** Returns the medications that have a day in `range`, or all, in order of name. Each has all its periods. */
 export async function listMedications(executor: SqlExecutor, range?: DateRange): Promise<Medication[]> {
   const medications = await selectMedications(executor);
-  return medications.filter(({ periods }) => !range || periods.some(period => clipPeriod(period, range)));
+  return medications.filter(({ periods }) => !range || periods.some(period => clipInterval(period, range)));
 }
 
 export async function getMedication(executor: SqlExecutor, id: string): Promise<Medication | null> {

@@ -1,4 +1,5 @@
 import type { DateFormatter } from '../../date/dateFormatter';
+import { compareDates } from '../../date/localDate';
 import { findActivePeriod, findChangedPeriod, listPeriodsUntilStop } from '../../treatment/medication/periods';
 import { formatEventDates, getEventName } from '../event/describeEvent';
 import { formatProfileOrgans } from '../profile/describeProfile';
@@ -39,7 +40,7 @@ function listFormerMedicationRows(
         return { endDate, row: { text: `${medication.name} ${dose}`.trim(), cells } };
       }),
     )
-    .sort((left, right) => right.endDate.localeCompare(left.endDate))
+    .sort((left, right) => compareDates(right.endDate, left.endDate))
     .map(({ row }) => row);
 }
 
@@ -51,7 +52,7 @@ function listEventRows({ events }: MedicalSummary, dateFormatter: DateFormatter)
 
 function listResultRows({ testResults }: MedicalSummary, { formatMediumDate }: DateFormatter): SummaryRow[] {
   return [...testResults]
-    .sort((left, right) => right.results[0].localDate.localeCompare(left.results[0].localDate))
+    .sort((left, right) => compareDates(right.results[0].localDate, left.results[0].localDate))
     .map(({ measure, results }) => {
       const [{ localDate }] = results;
       const values = results.filter(result => result.localDate === localDate).map(formatTestValue);

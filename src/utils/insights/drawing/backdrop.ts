@@ -1,6 +1,6 @@
 import type { HealthEvent } from '../../care/event/types';
 import { estimateTextWidth } from '../../text/textMetrics';
-import { clipToRange, toDateRange } from '../points';
+import { clipToDaySpan, toDateRange } from '../points';
 import type { TimeTick } from '../timeTicks';
 import {
   BASELINE_OFFSET,
@@ -29,7 +29,7 @@ interface Marker extends Extent {
 function listBands(events: readonly HealthEvent[], { time }: Canvas): Band[] {
   const range = toDateRange(time);
   return events.flatMap((event, index) => {
-    const span = event.datePrecision !== 'year' && clipToRange(event, range);
+    const span = event.datePrecision !== 'year' && clipToDaySpan(event, range);
     return span ? { ...getExtent(time, span, MIN_BAND_WIDTH), eventNumber: index + 1 } : [];
   });
 }

@@ -1,3 +1,4 @@
+import { compareDates } from '../../date/localDate';
 import type { RecordTime } from '../../date/types';
 import { joinDetails } from '../../text/format';
 import { listEntryDetails } from '../entry/listEntryDetails';
@@ -31,6 +32,6 @@ export function listTimelinePhotos(entry: NamedSymptomEntry): TimelinePhoto[] {
 
 export function sortOldestFirst(items: readonly TimelinePhoto[]): TimelinePhoto[] {
   return [...items].sort(
-    ({ time: left }, { time: right }) => left.localDate.localeCompare(right.localDate) || left.instant - right.instant,
+    ({ time: left }, { time: right }) => compareDates(left.localDate, right.localDate) || left.instant - right.instant,
   );
 }

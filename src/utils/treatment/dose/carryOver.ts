@@ -1,5 +1,5 @@
 import { listDates } from '../../date/listDates';
-import { addDays, getDayDifference } from '../../date/localDate';
+import { addDays, getDayDifference, getEarlierDate } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import { clipSteps, listPlanEndDates } from '../taper/plannedDoses';
 import { findRegularDose, getLastConfirmedDate, listRecordedDays } from './effectiveDoses';
@@ -43,7 +43,7 @@ function getLastCarriedDate(dose: SteroidDose, steps: readonly StoredTaperStep[]
   return [
     ...listPlanEndDates(nearbySteps),
     ...unacknowledgedSteps.flatMap(step => listLastMatchingDate(step, dose)),
-  ].reduce((earliestDate, date) => (date < earliestDate ? date : earliestDate), limitDate);
+  ].reduce((earliestDate, date) => getEarlierDate(date, earliestDate), limitDate);
 }
 
 /** Returns a function that gives the status of a day that has no record and takes the regular `dose`. */

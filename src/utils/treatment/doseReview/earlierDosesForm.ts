@@ -1,4 +1,5 @@
-import { addDays } from '../../date/localDate';
+import { validateDateRange } from '../../date/dateRange';
+import { addDays, compareDates } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import { prefixRowErrors } from '../../form/rowErrors';
 import type { ValidationResult } from '../../form/validation';
@@ -32,11 +33,6 @@ export function createNextPeriodValues(previous: PeriodValues, lastDate: LocalDa
   return createPeriodValues(getChosenDrug(previous), { startDate, endDate: startDate <= lastDate ? lastDate : today });
 }
 
-function validateEndDate({ startDate, endDate }: DateRange, today: LocalDate): string | undefined {
-  if (endDate > today) return 'The date cannot be in the future.';
-  return endDate < startDate ? 'The “To” date is before the “From” date.' : undefined;
-}
-
 /** Returns the periods of `rows`, which can be in any order, oldest first. */
 export function validateEarlierDoses(
   rows: readonly PeriodValues[],
@@ -46,7 +42,7 @@ export function validateEarlierDoses(
   const periods: RegimenPeriod[] = [];
   for (const row of rows) {
     const regimen = validateRegimen(row);
-    errors[`${row.id}.endDate`] = validateEndDate(row, today);
+    errors[`${row.id}.endDate`] = row.endDate > today ? 'The date cannot be in the future.' : validateDateRange(row);
     if (regimen.isValid) periods.push({ ...regimen.value, startDate: row.startDate, endDate: row.endDate });
     else Object.assign(errors, prefixRowErrors(regimen.errors, row.id));
   }
@@ -57,5 +53,5 @@ export function validateEarlierDoses(
   }
   return Object.values(errors).some(Boolean)
     ? { isValid: false, errors }
-    : { isValid: true, value: periods.sort((left, right) => left.startDate.localeCompare(right.startDate)) };
+    : { isValid: true, value: periods.sort((left, right) => compareDates(left.startDate, right.startDate)) };
 }

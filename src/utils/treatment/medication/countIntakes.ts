@@ -1,15 +1,15 @@
-import { isInRange } from '../../date/dateRange';
+import { clipInterval, isInRange } from '../../date/dateRange';
 import { getLocalTime } from '../../date/recordTime';
 import type { DateRange, RecordTime } from '../../date/types';
 import { getIntakeDate } from './intakes';
-import { clipPeriod, findActivePeriod } from './periods';
+import { findActivePeriod } from './periods';
 import { listSlots } from './slots';
 import type { IntakeCounts, MedicationLog, PeriodCounts } from './types';
 
 /** Counts the slots and doses of `range`. An open slot counts only once it is due at `now`. */
 export function countIntakes(log: MedicationLog, range: DateRange, now: RecordTime): IntakeCounts {
   const countsByPeriodId = new Map<string, PeriodCounts>();
-  for (const { id } of log.medication.periods.filter(period => clipPeriod(period, range))) {
+  for (const { id } of log.medication.periods.filter(period => clipInterval(period, range))) {
     const zeroCounts = { scheduledCount: 0, takenCount: 0, skippedCount: 0, unansweredCount: 0, unscheduledCount: 0 };
     countsByPeriodId.set(id, { periodId: id, ...zeroCounts });
   }

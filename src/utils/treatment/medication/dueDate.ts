@@ -1,13 +1,10 @@
+import { getLaterDate } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
 import type { MedicationEdit } from './medicationEdit';
 import { NO_END, upsertPeriod } from './periods';
 import { getIntervalDays } from './schedule';
 import { findNextSlot } from './slots';
 import type { MedicationPeriod } from './types';
-
-function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
-  return left > right ? left : right;
-}
 
 /** Returns the stored `dueDate` of `period`, unless an edit of its schedule or start has made that void. */
 function getRetainedDueDate({ period: storedPeriod }: MedicationEdit, period: MedicationPeriod): LocalDate | null {

@@ -1,5 +1,5 @@
 import { isInRange } from '../../date/dateRange';
-import { addDays, getDayDifference } from '../../date/localDate';
+import { addDays, compareDates, getDayDifference } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import { getIntakeDate, isTakenNear } from './intakes';
 import { advanceRecurrence, DAYS_PER_WEEK } from './recurrence';
@@ -48,7 +48,7 @@ export function listIntervalSlots(
     dueDate = addDays(dueDate, intervalDays);
   }
 
-  const intakes = [...log.intakes].sort((left, right) => getDayDifference(getIntakeDate(right), getIntakeDate(left)));
+  const intakes = [...log.intakes].sort((left, right) => compareDates(getIntakeDate(left), getIntakeDate(right)));
   for (const intake of intakes) {
     const date = getIntakeDate(intake);
     while (dueDate < date && !isAnswerToDueDate(intake)) addOpenSlot();

@@ -1,5 +1,5 @@
 import { isInRange } from '../../date/dateRange';
-import { getDayDifference } from '../../date/localDate';
+import { compareDates } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import type { Medication, MedicationPeriod } from './types';
 
@@ -29,5 +29,5 @@ export function listMedicationChanges(medications: readonly Medication[], range?
   return medications
     .flatMap(listChanges)
     .filter(change => !range || isInRange(change.date, range))
-    .sort((left, right) => getDayDifference(right.date, left.date));
+    .sort((left, right) => compareDates(left.date, right.date));
 }

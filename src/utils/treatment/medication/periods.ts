@@ -1,5 +1,5 @@
 import { addDays } from '../../date/localDate';
-import type { DateRange, LocalDate } from '../../date/types';
+import type { LocalDate } from '../../date/types';
 import type { Medication, MedicationPeriod, PeriodEnd } from './types';
 
 export const NO_END: PeriodEnd = { endDate: null, endKind: null, endReason: '' };
@@ -17,13 +17,6 @@ export function findActivePeriod(medication: Medication, date: LocalDate): Medic
 
 export function getLastPeriod({ periods }: Medication): MedicationPeriod {
   return periods.at(-1) ?? periods[0];
-}
-
-/** Returns the days that `period` and `range` share, or null if there are none. */
-export function clipPeriod(period: MedicationPeriod, range: DateRange): DateRange | null {
-  const startDate = period.startDate > range.startDate ? period.startDate : range.startDate;
-  const endDate = period.endDate !== null && period.endDate < range.endDate ? period.endDate : range.endDate;
-  return startDate <= endDate ? { startDate, endDate } : null;
 }
 
 /** Returns `period` and the dose changes that follow it, up to the next stop. */

@@ -1,8 +1,9 @@
+import { clipInterval } from '../../date/dateRange';
 import { addDays, MAX_LOCAL_DATE } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import { listCalendarSlots } from './calendarSlots';
 import { listIntervalSlots } from './intervalSlots';
-import { clipPeriod, findActivePeriod } from './periods';
+import { findActivePeriod } from './periods';
 import { DAYS_PER_WEEK } from './recurrence';
 import { getIntervalDays } from './schedule';
 import type { MedicationLog, MedicationPeriod, MedicationSlot } from './types';
@@ -13,7 +14,7 @@ function listPeriodSlots(
   range: DateRange,
 ): MedicationSlot[] {
   const { schedule } = period;
-  const periodRange = clipPeriod(period, range);
+  const periodRange = clipInterval(period, range);
   if (!periodRange || !schedule || schedule.kind === 'as-needed') return [];
   const log = { medication, intakes: intakes.filter(intake => !intake.isExtra) };
   return schedule.kind === 'every-n-weeks'
@@ -48,7 +49,7 @@ export function findOverdueSlot(log: MedicationLog, date: LocalDate): Medication
 export function listUpcomingSlots(log: MedicationLog, today: LocalDate, count: number): MedicationSlot[] {
   const slots: MedicationSlot[] = [];
   for (const period of log.medication.periods) {
-    const startDate = clipPeriod(period, { startDate: today, endDate: MAX_LOCAL_DATE })?.startDate;
+    const startDate = clipInterval(period, { startDate: today, endDate: MAX_LOCAL_DATE })?.startDate;
     if (!startDate || slots.length >= count) continue;
     const maxGapDays = period.schedule?.kind === 'weekdays' ? DAYS_PER_WEEK : (getIntervalDays(period.schedule) ?? 0);
     const firstDate = period.dueDate && period.dueDate > startDate ? period.dueDate : startDate;

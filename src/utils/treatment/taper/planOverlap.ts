@@ -1,3 +1,4 @@
+import { getEarlierDate } from '../../date/localDate';
 import type { DateRange } from '../../date/types';
 import { findOverlap } from '../findOverlap';
 
@@ -11,6 +12,6 @@ export function findPlanOverlap<Step extends DateRange>(steps: readonly Step[]):
   const pair = findOverlap(steps);
   if (!pair) return null;
   const [earlier, later] = pair;
-  const endDate = earlier.endDate < later.endDate ? earlier.endDate : later.endDate;
+  const endDate = getEarlierDate(earlier.endDate, later.endDate);
   return { steps: [earlier, later], startDate: later.startDate, endDate };
 }

@@ -1,3 +1,4 @@
+import { clipInterval } from '../../date/dateRange';
 import { listDates } from '../../date/listDates';
 import { addDays, getDayDifference } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
@@ -12,13 +13,10 @@ export function getPlannedRegimen(step: TaperStep, date: LocalDate): DoseRegimen
 
 /** Returns the parts of `steps` that lie in `range`. */
 export function clipSteps<Step extends TaperStep>(steps: readonly Step[], range: DateRange): Step[] {
-  return steps
-    .filter(step => step.startDate <= range.endDate && step.endDate >= range.startDate)
-    .map(step => {
-      const startDate = step.startDate > range.startDate ? step.startDate : range.startDate;
-      const endDate = step.endDate < range.endDate ? step.endDate : range.endDate;
-      return { ...step, ...getPlannedRegimen(step, startDate), startDate, endDate };
-    });
+  return steps.flatMap(step => {
+    const clipped = clipInterval(step, range);
+    return clipped ? { ...step, ...getPlannedRegimen(step, clipped.startDate), ...clipped } : [];
+  });
 }
 
 /** Returns one amount for each day of `range` that has exactly one step. `steps` are ordered by start date. */

@@ -7,6 +7,7 @@ import { DateField, OptionalDateField } from '../../../component/form/DateTimeFi
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { useGetCourseDetailQuery, useSaveCourseMutation } from '../../../redux/treatment/courseEndpoints';
+import { getLaterDate } from '../../../utils/date/localDate';
 import { createId } from '../../../utils/record/createId';
 import { validateCourse } from '../../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';
@@ -68,7 +69,7 @@ function CourseForm({ title, detail, onCreated }: CourseFormProps): ReactNode {
       <OptionalDateField
         label="End date"
         value={values.endDate}
-        defaultDate={values.startDate > today ? values.startDate : today}
+        defaultDate={getLaterDate(values.startDate, today)}
         error={errors.endDate}
         onChange={endDate => updateValues({ endDate })}
       />

@@ -7,6 +7,7 @@ import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { useKeepCurrentPlanMutation } from '../../../redux/treatment/courseEndpoints';
+import { getLaterDate } from '../../../utils/date/localDate';
 import { formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { PlanOverlap } from '../../../utils/treatment/taper/planOverlap';
 import type { CourseTaperStep } from '../../../utils/treatment/taper/types';
@@ -55,7 +56,7 @@ export function PlanOverlapCard({ overlap }: { overlap: PlanOverlap<CourseTaperS
       <Column $gap={4}>
         <Text variant="heading">Which plan is current?</Text>
         <Text variant="secondary">
-          {`Two plans cover ${formatDate(overlap.startDate > today ? overlap.startDate : today, today)}. Firn follows neither until you choose.`}
+          {`Two plans cover ${formatDate(getLaterDate(overlap.startDate, today), today)}. Firn follows neither until you choose.`}
         </Text>
       </Column>
       {renderChoice(first, second)}

@@ -7,6 +7,7 @@ import { DateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { useDeletePeriodMutation, useSaveMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
+import { getEarlierDate } from '../../../utils/date/localDate';
 import { getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
 import { getPeriodDeletionText } from '../../../utils/treatment/medication/deletionTexts';
 import type { MedicationEdit } from '../../../utils/treatment/medication/medicationEdit';
@@ -58,7 +59,7 @@ export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; othe
   const previousDose = `${storedMedication.name} ${period.dose}`.trim();
 
   function openDoseEditor(drug: string): void {
-    const time = getDefaultDoseTime(values.startDate < today ? values.startDate : today, clock);
+    const time = getDefaultDoseTime(getEarlierDate(values.startDate, today), clock);
     const params = { drug, time, dose: values.dose.replace(/\s*mg\s*$/i, '') };
     form.closeForm(() => navigation.dispatch(StackActions.replace('DoseEditor', params)));
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { OptionalDateField } from '../../../component/form/DateTimeFields';
 import { useToday } from '../../../component/platform/PlatformProvider';
+import { getLaterDate } from '../../../utils/date/localDate';
 import type { MedicationEdit } from '../../../utils/treatment/medication/medicationEdit';
 import type { MedicationValues } from '../../../utils/treatment/medication/medicationForm';
 import { LaterDosesNotice } from '../medication/LaterDosesNotice';
@@ -24,7 +25,7 @@ export function StopFields({ edit: { kind, log, period }, values, error, onChang
         hint={period.endKind === 'changed' ? 'Only if you stopped before the next dose started.' : undefined}
         error={error}
         value={stopDate}
-        defaultDate={period.endDate ?? (startDate > today ? startDate : today)}
+        defaultDate={period.endDate ?? getLaterDate(startDate, today)}
         onChange={date => onChange({ stopDate: date })}
       />
       {stopDate !== null && kind === 'edit' && (
