@@ -14,14 +14,14 @@ export interface AnalyticsRequest {
 /** Starts a loopback endpoint that hands each request to the test to answer. */
 export async function startAnalyticsServer() {
   const requests: AnalyticsRequest[] = [];
-  const arrivals = new EventEmitter();
+  const requestEmitter = new EventEmitter();
   let nextIndex = 0;
 
   const server = createServer(async (request, response) => {
     const bodyText = await text(request).catch(() => null);
     if (bodyText === null) return;
     requests.push({ url: request.url, headers: request.headers, body: JSON.parse(bodyText), response });
-    arrivals.emit('request');
+    requestEmitter.emit('request');
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
@@ -30,7 +30,7 @@ export async function startAnalyticsServer() {
     url: `http://127.0.0.1:${port}/usage`,
     requests,
     async waitForRequest(): Promise<AnalyticsRequest> {
-      if (nextIndex === requests.length) await once(arrivals, 'request');
+      if (nextIndex === requests.length) await once(requestEmitter, 'request');
       return requests[nextIndex++]!;
     },
     /** Resolves once the next new connection has been reset, before any of its request is read. */

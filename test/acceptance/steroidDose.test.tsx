@@ -188,7 +188,7 @@ test.each([
   },
 );
 
-test('DoseEditorScreen keeps the rhythm when an alternate-day dose is back-dated by a day', async () => {
+test('DoseEditorScreen keeps the parity when an alternate-day dose is back-dated by a day', async () => {
   const context = await renderAppWithDoses([buildDose('2027-01-05', 10, { alternateDoseMg: 0 })]);
   await pressButton('Prednisone, 10 mg today');
   await enterText('Date', '2027-01-06');

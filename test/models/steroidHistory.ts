@@ -21,7 +21,7 @@ const dayArbitrary = fc.record({
     'none',
   ),
   exceptionMg: fc.constantFrom(...Array(14).fill(null), 0, 50),
-  isUnsure: fc.constantFrom(false, false, false, true),
+  isAnswerUnknown: fc.constantFrom(false, false, false, true),
 });
 
 /** One prescription. Its plan may be missing or wrong, and the patient may not open the app for its first days. */
@@ -77,12 +77,12 @@ export function listTruePeriods(days, range) {
   return periods;
 }
 
-export function isUsualRegimen({ usual }, regimen) {
+export function isRegularRegimen({ usual }, regimen) {
   return regimen?.doseMg === usual.doseMg && regimen.alternateDoseMg === usual.alternateDoseMg;
 }
 
-/** Returns the answers of a patient who remembers `days`. With `isUnsure`, they postpone each gap to a review. */
-export function createTruthfulAnswers(days, isUnsure = false) {
+/** Returns the answers of a patient who remembers `days`. With `isAnswerUnknown`, they postpone each gap to a review. */
+export function createTruthfulAnswers(days, isAnswerUnknown = false) {
   const isTaken = ({ doseMg, alternateDoseMg }, firstDate, range) =>
     listDayIndexes(range).every(
       dayIndex =>
@@ -91,16 +91,16 @@ export function createTruthfulAnswers(days, isUnsure = false) {
     );
   // The 0 mg day of alternate days is not a planned stop.
   const isFollowed = step =>
-    isUsualRegimen(days[toDayIndex(step.startDate)], step) && isTaken(step, step.startDate, step);
+    isRegularRegimen(days[toDayIndex(step.startDate)], step) && isTaken(step, step.startDate, step);
   return {
     async askWhichDose({ date, planned, carried }) {
       const day = days[toDayIndex(date)];
-      if (isUsualRegimen(day, planned)) return 'planned';
-      return isUsualRegimen(day, carried) ? 'carried' : 'other-dose';
+      if (isRegularRegimen(day, planned)) return 'planned';
+      return isRegularRegimen(day, carried) ? 'carried' : 'other-dose';
     },
     async askAboutSpan(span) {
       const { dose, steps, endDate } = span;
-      if (isUnsure) return 'not-sure';
+      if (isAnswerUnknown) return 'not-sure';
       if (isTaken(dose ?? { doseMg: 0 }, dose?.time.localDate ?? endDate, span)) return 'every-day';
       if (steps.length > 0 && steps.every(isFollowed)) return 'as-planned';
       const { usual, takenMg } = days[toDayIndex(endDate)];
@@ -111,13 +111,13 @@ export function createTruthfulAnswers(days, isUnsure = false) {
       const lastDoseIndex = listDayIndexes(range).findLast(dayIndex => days[dayIndex].takenMg > 0);
       return lastDoseIndex === undefined ? range.startDate : toDate(lastDoseIndex + 1);
     },
-    askDayTotal: async (_usual, date) => days[toDayIndex(date)].takenMg,
+    askDayTotal: async (_regularRegimen, date) => days[toDayIndex(date)].takenMg,
     askAboutPeriodEnds: async () => 'not-sure',
     askIfStillTaken: async ({ endDate }) =>
-      !isUsualRegimen(days[toDayIndex(endDate) + 1], { doseMg: 0, alternateDoseMg: null }),
+      !isRegularRegimen(days[toDayIndex(endDate) + 1], { doseMg: 0, alternateDoseMg: null }),
     confirmReplacement: async () => true,
     confirmLargeChange: async () => true,
-    chooseRhythm: async entered => entered,
+    chooseParity: async entered => entered,
     chooseCorrections: async (_dose, copies) => copies,
   };
 }

@@ -9,7 +9,7 @@ import { createSteroidJournal } from '../steroidJournal';
 import {
   createTruthfulAnswers,
   historyArbitrary,
-  isUsualRegimen,
+  isRegularRegimen,
   listTruePeriods,
   toDate,
   toDayIndex,
@@ -68,7 +68,7 @@ async function addOmittedExtraDoses(journal, days) {
 async function simulateDay(journal, days, dayIndex) {
   const day = days[dayIndex];
   const { action, exceptionMg, usual, takenMg } = day;
-  const answers = createTruthfulAnswers(days, day.isUnsure);
+  const answers = createTruthfulAnswers(days, day.isAnswerUnknown);
   const runAction = async update => completeFollowUp(journal, days, await update);
   const buildTodayDose = overrides => buildDose(`${toDate(dayIndex)}T09:00`, 0, overrides);
   const listDueSlots = async () => (await journal.loadDay()).slots.filter(slot => slot.status === 'due');
@@ -85,7 +85,7 @@ async function simulateDay(journal, days, dayIndex) {
     await runAction(journal.editDose({ ...dose, ...usual }, answers));
   } else {
     const { due, isPlanUnanswered, slots } = await journal.loadDay();
-    if (!isPlanUnanswered && !isUsualRegimen(day, due))
+    if (!isPlanUnanswered && !isRegularRegimen(day, due))
       await runAction(journal.editDose(buildTodayDose(usual), answers));
     else if (action === 'confirm' || slots.length === 0) await runAction(journal.confirmDose(answers));
   }

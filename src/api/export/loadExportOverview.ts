@@ -59,9 +59,9 @@ export async function loadExportOverview(
     RECORD_TABLES.some(({ kind, name }) => SECTIONS_BY_KIND[kind] === sectionId && tables.includes(name));
   const availability: Record<SectionId, boolean> = {
     diagnosis: diagnosisLine !== '',
-    events: events.length > 0,
+    events: hasRecords('events'),
     byDose: doseRow !== null || hasRecords('medications'),
-    ability: tables.includes('day_log'),
+    activity: hasRecords('activity'),
     eventNotes: eventNoteCount > 0,
     symptoms: hasRecords('symptoms'),
     fss: hasRecords('fss'),
@@ -69,7 +69,7 @@ export async function loadExportOverview(
     dose: doseRow !== null || tables.includes('taper_step'),
     questions: visit !== null && listQuestions(visit.questions).length > 0,
     organs: tables.includes('symptom_entry'),
-    timeline: tables.includes('symptom_entry'),
+    organTimeline: tables.includes('symptom_entry'),
     steroidHistory: doseRow !== null,
     taperPlan: tables.includes('taper_step'),
     medications: tables.includes('medication_period'),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { isLocalDate } from '../../utils/date/localDate';
-import { getLocalTime, hasForeignOffset, isLocalTime, moveRecordTime } from '../../utils/date/recordTime';
+import { getLocalTime, hasDifferentOffset, isLocalTime, moveRecordTime } from '../../utils/date/recordTime';
 import type { LocalDate, LocalTime, RecordTime } from '../../utils/date/types';
 import { EqualColumns } from '../layout/EqualColumns';
 import { Fill, Row } from '../layout/Flex';
@@ -107,7 +107,7 @@ export function RecordTimeField({
     <Field
       label={label}
       error={error}
-      hint={hasForeignOffset(value, clock) ? 'In the time zone where you logged it.' : undefined}
+      hint={hasDifferentOffset(value, clock) ? 'In the time zone where you logged it.' : undefined}
     >
       <EqualColumns>
         <DateTimeBox

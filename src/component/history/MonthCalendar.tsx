@@ -4,10 +4,10 @@ import { useTheme } from 'styled-components/native';
 
 import { isMondayFirst, listWeeks } from '../../utils/date/calendarMonth';
 import type { DateRange, LocalDate } from '../../utils/date/types';
+import { WEEKDAY_OPTIONS } from '../../utils/date/weekdays';
 import type { CalendarDay } from '../../utils/history/types';
 import { getSeverityColors } from '../../utils/tokens/colors';
 import { SCREEN_MARGIN } from '../../utils/tokens/metrics';
-import { WEEKDAY_OPTIONS } from '../../utils/treatment/medication/weekdays';
 import { Touchable } from '../form/Touchable';
 import { useDateFormatter, useDevicePreferences, useToday } from '../platform/PlatformProvider';
 import { getFontStyle, Text } from '../theme/Text';

@@ -9,8 +9,8 @@ import {
   type IntakeFormData,
   type IntakeFormRequest,
   loadIntakeForm,
-  loadNearbyLog,
-  type NearbyLogRequest,
+  loadLogForDate,
+  type LogForDateRequest,
 } from '../../api/treatment/medication/loadIntakeForm';
 import { loadCurrentLogs } from '../../api/treatment/medication/loadMedicationLogs';
 import { saveMedication } from '../../api/treatment/medication/medicationRepository';
@@ -49,8 +49,8 @@ const medicationApi = journalApi.injectEndpoints({
       ),
       keepUnusedDataFor: 0,
     }),
-    getNearbyLog: build.query<MedicationLog, NearbyLogRequest>(
-      defineQuery(({ database }, request) => loadNearbyLog(database, request)),
+    getLogForDate: build.query<MedicationLog, LogForDateRequest>(
+      defineQuery(({ database }, request) => loadLogForDate(database, request)),
     ),
     saveMedication: build.mutation<void, Medication>(defineTransaction(saveMedication)),
     stopMedication: build.mutation<void, MedicationStop>(defineTransaction(stopMedication)),
@@ -67,8 +67,8 @@ export const {
   useCountRecordsByPeriodQuery,
   useCountTakenDosesQuery,
   useGetIntakeFormQuery,
-  useGetNearbyLogQuery,
-  useLazyGetNearbyLogQuery,
+  useGetLogForDateQuery,
+  useLazyGetLogForDateQuery,
   useSaveMedicationMutation,
   useStopMedicationMutation,
   useDeletePeriodMutation,

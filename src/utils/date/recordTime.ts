@@ -45,7 +45,7 @@ export function resolveRecordTime(date: LocalDate, time: LocalTime, clock: Clock
 }
 
 /** Returns whether `time` was recorded at another offset than the time zone of `clock` has at that instant. */
-export function hasForeignOffset(time: RecordTime, clock: Clock): boolean {
+export function hasDifferentOffset(time: RecordTime, clock: Clock): boolean {
   return clock.getUtcOffsetMinutes(time.instant) !== time.utcOffsetMinutes;
 }
 
@@ -55,7 +55,7 @@ export function hasForeignOffset(time: RecordTime, clock: Clock): boolean {
  */
 export function moveRecordTime(original: RecordTime, date: LocalDate, time: LocalTime, clock: Clock): RecordTime {
   const moved = resolveRecordTime(date, time, { ...clock, getUtcOffsetMinutes: () => original.utcOffsetMinutes });
-  return hasForeignOffset(moved, clock) && !hasForeignOffset(original, clock)
+  return hasDifferentOffset(moved, clock) && !hasDifferentOffset(original, clock)
     ? resolveRecordTime(date, time, clock)
     : moved;
 }

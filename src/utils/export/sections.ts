@@ -16,9 +16,9 @@ export const REPORT_SECTIONS = {
   testResults: { label: 'Test results', group: 'firstPage' },
   questions: { label: 'Questions', group: 'firstPage' },
   byDose: { label: 'By dose', group: 'laterPages' },
-  ability: { label: 'Daily activity', group: 'laterPages' },
+  activity: { label: 'Daily activity', group: 'laterPages' },
   organs: { label: 'Organ involvement', group: 'laterPages' },
-  timeline: { label: 'Whole-body timeline', group: 'laterPages' },
+  organTimeline: { label: 'Whole-body timeline', group: 'laterPages' },
   triggers: { label: 'Triggers', group: 'laterPages' },
   sleep: { label: 'Sleep', group: 'laterPages' },
   steroidHistory: { label: 'Steroid history', group: 'laterPages' },
@@ -36,7 +36,7 @@ export const SECTION_IDS = Object.keys(REPORT_SECTIONS) as SectionId[];
 
 /** The section that prints each kind of record. */
 export const SECTIONS_BY_KIND: Record<RecordKind, SectionId> = {
-  'day-log': 'ability',
+  'day-log': 'activity',
   entry: 'symptoms',
   'symptom-free-day': 'symptoms',
   fss: 'fss',
@@ -47,7 +47,7 @@ export const SECTIONS_BY_KIND: Record<RecordKind, SectionId> = {
   intake: 'medications',
   visit: 'questions',
   'test-result': 'testResults',
-  event: 'timeline',
+  event: 'events',
 };
 
 /** Appendices start switched off, except the photos of a specialty that asks for them. */

@@ -37,14 +37,14 @@ export function formatAmount({ value, unit }: DoseStep): string {
 }
 
 /** Joins the last three of `labels` if they are one dose that a single lower day, such as a skipped one, interrupts. */
-function mergeAcrossDip(labels: StepPlot['labels']): void {
-  const [before, dip, after] = labels.slice(-3);
+function mergeInterruptedLabels(labels: StepPlot['labels']): void {
+  const [before, interruption, after] = labels.slice(-3);
   if (
     before &&
-    dip &&
+    interruption &&
     after?.label === before.label &&
     after.firstDay === before.lastDay + 2 &&
-    dip.value < before.value
+    interruption.value < before.value
   ) {
     labels.splice(-3, 3, { ...before, lastDay: after.lastDay });
   }
@@ -70,7 +70,7 @@ export function listStepLabels(steps: readonly DoseStep[]): StepPlot['labels'] {
       value: (amounts[0] as DoseStep).value,
       label: amounts.map(formatAmount).join('/'),
     });
-    mergeAcrossDip(labels);
+    mergeInterruptedLabels(labels);
     index += isAlternating ? count : 1;
   }
   return labels;

@@ -1,7 +1,7 @@
 import { foldText } from './foldText';
 
-const EXCERPT_LEAD_LENGTH = 30;
-const EXCERPT_TAIL_LENGTH = 60;
+const EXCERPT_PREFIX_LENGTH = 30;
+const EXCERPT_SUFFIX_LENGTH = 60;
 
 /** `end` is exclusive. */
 interface TextRange {
@@ -59,19 +59,19 @@ export function splitAtMatches(text: string, terms: readonly string[]): string[]
 
 /** Widens `match` by some context, up to a space if there is one, and never into half of a surrogate pair. */
 function addContext(text: string, match: TextRange): TextRange {
-  const [start, end] = [match.start - EXCERPT_LEAD_LENGTH, match.end + EXCERPT_TAIL_LENGTH];
-  const [lead, tail] = [text.slice(start, match.start), text.slice(match.end, end)];
+  const [start, end] = [match.start - EXCERPT_PREFIX_LENGTH, match.end + EXCERPT_SUFFIX_LENGTH];
+  const [prefix, suffix] = [text.slice(start, match.start), text.slice(match.end, end)];
   return {
-    start: start <= 0 ? 0 : match.start - lead.replace(/^\S*\s|^[\udc00-\udfff]/, '').length,
-    end: end >= text.length ? text.length : match.end + tail.replace(/\s\S*$|[\ud800-\udbff]$/, '').length,
+    start: start <= 0 ? 0 : match.start - prefix.replace(/^\S*\s|^[\udc00-\udfff]/, '').length,
+    end: end >= text.length ? text.length : match.end + suffix.replace(/\s\S*$|[\ud800-\udbff]$/, '').length,
   };
 }
 
 /** Returns the passages of `text` around the first match of each of the folded `terms`, or null if none matches. */
 export function createExcerpt(text: string, terms: readonly string[]): string | null {
-  const passages = mergeRanges(findMatches(text, terms, 1).map(match => addContext(text, match)));
-  const lastPassage = passages.at(-1);
-  if (!lastPassage) return null;
-  const excerpt = passages.map(({ start, end }) => `${start > 0 ? '… ' : ''}${text.slice(start, end)}`).join(' ');
-  return lastPassage.end < text.length ? `${excerpt} …` : excerpt;
+  const ranges = mergeRanges(findMatches(text, terms, 1).map(match => addContext(text, match)));
+  const lastRange = ranges.at(-1);
+  if (!lastRange) return null;
+  const excerpt = ranges.map(({ start, end }) => `${start > 0 ? '… ' : ''}${text.slice(start, end)}`).join(' ');
+  return lastRange.end < text.length ? `${excerpt} …` : excerpt;
 }

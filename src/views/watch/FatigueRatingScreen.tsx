@@ -20,7 +20,7 @@ const TITLE = 'Fatigue rating';
 function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
   const { clock } = usePlatform();
   const [saveRating] = useSaveFatigueRatingMutation();
-  const createDeletion = useRecordDeletion();
+  const getDeletion = useRecordDeletion();
   const form = useRecordForm({
     getInitialValues: () => record,
     validateValues: values =>
@@ -31,7 +31,7 @@ function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
   const { values, errors, updateValues } = form;
 
   return (
-    <RecordFormScreen title={TITLE} form={form} deletion={createDeletion('fatigue-rating', record.id)}>
+    <RecordFormScreen title={TITLE} form={form} deletion={getDeletion('fatigue-rating', record.id)}>
       <Field label="Fatigue" hint="A quick rating from your watch. It is kept apart from your FSS check-ins.">
         <RatingScale
           label="Fatigue"

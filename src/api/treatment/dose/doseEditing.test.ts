@@ -70,7 +70,7 @@ test('editDose of 5 and 0 mg on the day after a 10 mg day offers to start with 0
   const { amounts } = await applyEdit(
     [buildDose('2026-06-01', 10, { alternateDoseMg: 0 })],
     buildDose('2026-06-08', 5, { alternateDoseMg: 0 }),
-    [['chooseRhythm', (_entered, inRhythm) => inRhythm]],
+    [['chooseParity', (_entered, aligned) => aligned]],
   );
   expect(amounts).toEqual([10, 0]);
 });

@@ -51,15 +51,16 @@ async function claimSlot(
   now: Instant,
 ): Promise<void> {
   if (!slot) return;
-  const isHolder = 'medication_id = ? AND scheduled_date = ? AND scheduled_time = ? AND id <> ?';
+  const conflictCondition = 'medication_id = ? AND scheduled_date = ? AND scheduled_time = ? AND id <> ?';
   const parameters = [medicationId, slot.date, slot.time, id];
-  const holder = await transaction.queryRow<{ id: string }>(
-    `SELECT id FROM medication_intake WHERE ${isHolder} AND ${excludeFutureDated(transaction)}`,
+  const conflictingIntake = await transaction.queryRow<{ id: string }>(
+    `SELECT id FROM medication_intake WHERE ${conflictCondition} AND ${excludeFutureDated(transaction)}`,
     parameters,
   );
-  if (holder) throw new Error(`slot ${getSlotKey(slot)} must be open, but intake ${holder.id} answers it`);
+  if (conflictingIntake)
+    throw new Error(`slot ${getSlotKey(slot)} must be open, but intake ${conflictingIntake.id} answers it`);
   await transaction.execute(
-    `UPDATE medication_intake SET scheduled_date = NULL, updated_at = max(?, updated_at + 1) WHERE ${isHolder}`,
+    `UPDATE medication_intake SET scheduled_date = NULL, updated_at = max(?, updated_at + 1) WHERE ${conflictCondition}`,
     [now, ...parameters],
   );
 }

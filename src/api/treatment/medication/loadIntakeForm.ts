@@ -16,7 +16,7 @@ export interface IntakeFormData {
   storedIntake: MedicationIntake | null;
 }
 
-export interface NearbyLogRequest {
+export interface LogForDateRequest {
   medication: Medication;
   date: LocalDate;
   /** The intake being edited, whose own slot must appear open. */
@@ -36,9 +36,9 @@ export async function loadIntakeForm(
 }
 
 /** Loads the intakes that decide which slots an intake on `date` can answer. */
-export async function loadNearbyLog(
+export async function loadLogForDate(
   executor: SqlExecutor,
-  { medication, date, excludedIntakeId }: NearbyLogRequest,
+  { medication, date, excludedIntakeId }: LogForDateRequest,
 ): Promise<MedicationLog> {
   const { intakes } = await loadMedicationLog(executor, medication, getAnswerableRange(medication, date));
   return { medication, intakes: intakes.filter(({ id }) => id !== excludedIntakeId) };

@@ -12,11 +12,11 @@ import { listMedications } from './medicationRepository';
 export async function loadMedicationOverviews(executor: SqlExecutor, range: DateRange): Promise<MedicationOverview[]> {
   const overviews: MedicationOverview[] = [];
   for (const medication of await listMedications(executor, range)) {
-    const hasRareDoses = medication.periods.some(period => isWeeklyOrRarer(period.schedule));
+    const hasInfrequentPeriod = medication.periods.some(period => isWeeklyOrRarer(period.schedule));
     overviews.push({
       medication,
       lastTakenDate: await getLastTakenDate(executor, medication.id, range.endDate),
-      takenDates: hasRareDoses ? await listTakenDates(executor, medication.id, range) : [],
+      takenDates: hasInfrequentPeriod ? await listTakenDates(executor, medication.id, range) : [],
     });
   }
   return overviews;

@@ -13,7 +13,7 @@ import { toMedicationValues, validateMedication } from '../../../utils/treatment
 import { getLastPeriod } from '../../../utils/treatment/medication/periods';
 import { listRoutineGroups } from '../../../utils/treatment/routine/routineGroups';
 import { addIntake } from '../medication/intakeRepository';
-import { loadNearbyLog } from '../medication/loadIntakeForm';
+import { loadLogForDate } from '../medication/loadIntakeForm';
 import { loadCurrentLogs } from '../medication/loadMedicationLogs';
 import { loadMedicationSummaries } from '../medication/loadMedicationSummaries';
 import { saveMedication } from '../medication/medicationRepository';
@@ -53,7 +53,7 @@ const PRESCRIPTIONS = [
 
 /** Simulates a patient who takes whatever Today offers, and returns the dosing day of each dose that they took. */
 async function simulatePatient({ database, clock }, prescription, random) {
-  const truth = {
+  const expected = {
     doseDates: [],
     isStopped: false,
     restartDate: null,
@@ -84,7 +84,7 @@ async function simulatePatient({ database, clock }, prescription, random) {
   async function recordAnswer({ medication, ...slot }, status, isOnlySlot) {
     const time = getCurrentRecordTime(clock);
     if (isOnlySlot && random.nextBoolean(0.3)) {
-      const log = await loadNearbyLog(database, { medication, date: time.localDate });
+      const log = await loadLogForDate(database, { medication, date: time.localDate });
       return runWrite(addIntake, toIntake({ status, time, slotKey: null }, log, null));
     }
     const changes = { deletedIntakes: [], addedIntakes: [createIntake(medication.id, slot, status, time)] };
@@ -95,14 +95,14 @@ async function simulatePatient({ database, clock }, prescription, random) {
   async function followToday(date, maxTime) {
     const slots = (await listDueSlots()).filter(slot => slot.date <= date && slot.time <= maxTime);
     for (const slot of slots) {
-      const gapDays = getDayDifference(truth.doseDates.findLast(other => other < date) ?? '2000-01-01', date);
-      expect({ date, isStopped: truth.isStopped }).toEqual({ date, isStopped: false });
-      expect(truth.doseDates.filter(other => other === date).length).toBeLessThan(prescription.dosesPerDay);
+      const gapDays = getDayDifference(expected.doseDates.findLast(other => other < date) ?? '2000-01-01', date);
+      expect({ date, isStopped: expected.isStopped }).toEqual({ date, isStopped: false });
+      expect(expected.doseDates.filter(other => other === date).length).toBeLessThan(prescription.dosesPerDay);
       expect(gapDays).toBeGreaterThanOrEqual(prescription.minGapDays);
-      truth.lastOfferDate = date;
+      expected.lastOfferDate = date;
       if (random.nextBoolean(0.3)) continue;
       const status = random.nextBoolean(0.85) ? 'taken' : 'skipped';
-      if (status === 'taken') truth.doseDates.push(date);
+      if (status === 'taken') expected.doseDates.push(date);
       await recordAnswer(slot, status, slots.length === 1 && slot.time < '12:00' === maxTime < '13:00');
     }
   }
@@ -110,12 +110,12 @@ async function simulatePatient({ database, clock }, prescription, random) {
   async function pauseTreatment(date) {
     const { medication } = await loadLog();
     await runWrite(stopMedication, { medication, stopDate: date, reason: '', skippedSlots: await listDueSlots() });
-    Object.assign(truth, { isStopped: true, restartDate: addDays(date, random.nextInteger(1, 20)) });
+    Object.assign(expected, { isStopped: true, restartDate: addDays(date, random.nextInteger(1, 20)) });
     await submitForm(startNextPeriod(await loadLog(), date), {});
-    if (random.nextBoolean(0.5)) return editLastPeriod({ startDate: truth.restartDate });
+    if (random.nextBoolean(0.5)) return editLastPeriod({ startDate: expected.restartDate });
     const restarted = (await loadLog()).medication;
     await runWrite(deletePeriod, { medication: restarted, period: getLastPeriod(restarted) });
-    return submitForm(startNextPeriod(await loadLog(), date), { startDate: truth.restartDate });
+    return submitForm(startNextPeriod(await loadLog(), date), { startDate: expected.restartDate });
   }
 
   const edits = [
@@ -131,23 +131,23 @@ async function simulatePatient({ database, clock }, prescription, random) {
   await submitForm(startNewMedication(START_DATE), { name: 'Drug', ...prescription.values });
   for (let dayIndex = 0; dayIndex < prescription.dayCount; dayIndex++) {
     const date = addDays(START_DATE, dayIndex);
-    if (date === truth.restartDate) Object.assign(truth, { isStopped: false, lastOfferDate: date });
+    if (date === expected.restartDate) Object.assign(expected, { isStopped: false, lastOfferDate: date });
     clock.setNow(`${date}T09:00Z`);
     await followToday(date, '12:00');
     clock.setNow(`${date}T20:00Z`);
     await followToday(date, '23:59');
-    if (!truth.isStopped && truth.lastOfferDate > truth.lastEditDate && random.nextBoolean(0.25)) {
-      truth.lastEditDate = date;
+    if (!expected.isStopped && expected.lastOfferDate > expected.lastEditDate && random.nextBoolean(0.25)) {
+      expected.lastEditDate = date;
       await edits[random.nextInteger(0, edits.length - 1)](date);
     }
     for (const time of [`${date}T23:00Z`, `${addDays(date, 1)}T00:30Z`]) {
       clock.setNow(time);
       await followToday(date, '23:59');
     }
-    const waitDays = truth.isStopped ? 0 : getDayDifference(truth.lastOfferDate, date);
+    const waitDays = expected.isStopped ? 0 : getDayDifference(expected.lastOfferDate, date);
     expect(waitDays).toBeLessThanOrEqual(prescription.maxGapDays);
   }
-  return truth.doseDates;
+  return expected.doseDates;
 }
 
 describe.each(PRESCRIPTIONS)('a simulated patient on a $name drug', prescription => {

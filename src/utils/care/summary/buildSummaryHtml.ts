@@ -33,17 +33,17 @@ const SUMMARY_STYLES = `
 .summary .cells > * { padding-right: ${CELL_GAP}px }
 `;
 
-function buildRow({ lead = '', text, cells }: SummaryRow, font: typeof ROW_FONT, width: number): Block {
-  const content = markup`${lead && markup`<b><bdi>${lead}</bdi></b> `}<bdi>${text}</bdi>`;
+function buildRow({ boldPrefix = '', text, cells }: SummaryRow, font: typeof ROW_FONT, width: number): Block {
+  const content = markup`${boldPrefix && markup`<b><bdi>${boldPrefix}</bdi></b> `}<bdi>${text}</bdi>`;
   if (!cells) {
     return {
       ...markup`<p>${content}</p>`,
-      height: estimateLineCount(`${lead} ${text}`, font.size, width, lead.length) * font.lineHeight,
+      height: estimateLineCount(`${boldPrefix} ${text}`, font.size, width, boldPrefix.length) * font.lineHeight,
     };
   }
   const getWidth = (index: number): number => Math.floor(width * (COLUMN_FRACTIONS[index] ?? 0));
-  const lineCounts = [`${lead} ${text}`, ...cells].map((cell, index) =>
-    estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP, index === 0 ? lead.length : 0),
+  const lineCounts = [`${boldPrefix} ${text}`, ...cells].map((cell, index) =>
+    estimateLineCount(cell, font.size, getWidth(index) - CELL_GAP, index === 0 ? boldPrefix.length : 0),
   );
   const columns = [content, ...cells].map((cell, index) => markup`<p style="width:${getWidth(index)}px">${cell}</p>`);
   return { ...markup`<div class="cells">${columns}</div>`, height: Math.max(...lineCounts) * font.lineHeight };

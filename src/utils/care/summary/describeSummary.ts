@@ -15,9 +15,9 @@ export const SUMMARY_DISCLAIMER =
 function listDiagnosisRows({ profile }: MedicalSummary): SummaryRow[] {
   const { diagnosis, diagnosisYear, diagnosisBasis } = profile;
   return [
-    { lead: 'Condition:', text: diagnosis || NOT_ENTERED },
-    { lead: 'Diagnosed:', text: [diagnosisYear, diagnosisBasis].filter(Boolean).join(' · ') || NOT_ENTERED },
-    { lead: 'Organs:', text: formatProfileOrgans(profile) || NOT_ENTERED },
+    { boldPrefix: 'Condition:', text: diagnosis || NOT_ENTERED },
+    { boldPrefix: 'Diagnosed:', text: [diagnosisYear, diagnosisBasis].filter(Boolean).join(' · ') || NOT_ENTERED },
+    { boldPrefix: 'Organs:', text: formatProfileOrgans(profile) || NOT_ENTERED },
   ];
 }
 
@@ -71,8 +71,8 @@ export function describeSummary(summary: MedicalSummary, dateFormatter: DateForm
   const drugRows = describeTakingNow(takingNow, { dateFormatter, doseUnit });
   return {
     identityRows: [
-      { lead: 'Name:', text: profile.name || NOT_ENTERED },
-      { lead: 'Birth date:', text: profile.birthDate ? formatFullDate(profile.birthDate) : NOT_ENTERED },
+      { boldPrefix: 'Name:', text: profile.name || NOT_ENTERED },
+      { boldPrefix: 'Birth date:', text: profile.birthDate ? formatFullDate(profile.birthDate) : NOT_ENTERED },
     ],
     editedText: profileEditedDate && `Profile last edited ${formatFullDate(profileEditedDate)}`,
     sections: [

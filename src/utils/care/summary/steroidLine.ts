@@ -30,7 +30,7 @@ export function describeSteroidLine(
   const singleDayText =
     singleDayDose &&
     `${singleDayDose.drug} ${formatAmounts(singleDayDose)} on ${formatFullDate(singleDayDose.time.localDate)}, for that day only.`;
-  const [lead, text, furtherText] =
+  const [boldPrefix, text, additionalText] =
     steroid && !steroid.stopDate && !steroid.isUnconfirmed
       ? ['Takes a steroid:', regularText, singleDayText && `Last recorded dose: ${singleDayText}`]
       : [
@@ -39,8 +39,8 @@ export function describeSteroidLine(
           singleDayText && regularText && `Before that: ${regularText}`,
         ];
   return text
-    ? { lead, text: [text, furtherText].filter(Boolean).join(' ') }
-    : { lead: 'Steroid dose:', text: NOT_ENTERED };
+    ? { boldPrefix, text: [text, additionalText].filter(Boolean).join(' ') }
+    : { boldPrefix: 'Steroid dose:', text: NOT_ENTERED };
 }
 
 /** An oral steroid can be entered as a medication, and the steroid line alone would then suggest that none is taken. */
@@ -48,7 +48,7 @@ export function listSteroidMedicationRows({ date, medications }: TakingNow): Sum
   return medications
     .filter(({ medication }) => findSteroidDrug(medication.name))
     .map(({ medication }) => ({
-      lead: 'Steroid among current medications:',
+      boldPrefix: 'Steroid among current medications:',
       text: `${medication.name} ${getPeriodForDate(medication, date).dose}`.trim(),
     }));
 }

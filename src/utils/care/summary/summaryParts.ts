@@ -8,7 +8,9 @@ export const NOT_ENTERED = 'Not entered';
 type Nouns = [singular: string, plural?: string];
 
 function listOmissionRows(omittedCount: number, nouns: Nouns): SummaryRow[] {
-  return omittedCount > 0 ? [{ lead: `Left out for space: ${formatCount(omittedCount, ...nouns)}.`, text: '' }] : [];
+  return omittedCount > 0
+    ? [{ boldPrefix: `Left out for space: ${formatCount(omittedCount, ...nouns)}.`, text: '' }]
+    : [];
 }
 
 export function createFixedPart(...rows: SummaryRow[]): SummaryPart {
@@ -26,24 +28,24 @@ export function createRowPart(rows: SummaryRow[], priority: SummaryPart['priorit
 
 /** Returns a part with all `items` in one row. */
 export function createListPart(
-  lead: string,
+  boldPrefix: string,
   items: string[],
   priority: SummaryPart['priority'],
   ...nouns: Nouns
 ): SummaryPart {
-  if (items.length === 0) return createFixedPart({ lead, text: NOT_ENTERED });
+  if (items.length === 0) return createFixedPart({ boldPrefix, text: NOT_ENTERED });
   return {
     priority,
     itemCount: items.length,
     listRows: visibleCount => [
-      { lead, text: joinProfileItems(items.slice(0, visibleCount)) },
+      { boldPrefix, text: joinProfileItems(items.slice(0, visibleCount)) },
       ...listOmissionRows(items.length - visibleCount, nouns),
     ],
   };
 }
 
 /** Returns a part with a row per contact, so that no phone number runs into the next name. */
-export function createContactPart(lead: string, contacts: string[], ...nouns: Nouns): SummaryPart {
-  const rows = contacts.map(text => ({ lead, text }));
-  return rows.length > 0 ? createRowPart(rows, 1, ...nouns) : createFixedPart({ lead, text: NOT_ENTERED });
+export function createContactPart(boldPrefix: string, contacts: string[], ...nouns: Nouns): SummaryPart {
+  const rows = contacts.map(text => ({ boldPrefix, text }));
+  return rows.length > 0 ? createRowPart(rows, 1, ...nouns) : createFixedPart({ boldPrefix, text: NOT_ENTERED });
 }

@@ -13,7 +13,7 @@ import type { TakingNow } from './types';
 export interface TakingNowLine {
   kind: 'steroid' | 'medication';
   /** The drug and its dose, which precede `text` in bold. */
-  lead: string;
+  boldPrefix: string;
   text: string;
 }
 
@@ -37,7 +37,7 @@ function describeSteroid(
   if (!steroid || steroid.stopDate) {
     if (!plannedStep || plannedStep.startDate > date || (steroid?.stopDate ?? '') > plannedStep.startDate) return [];
     const text = `is planned and not recorded as taken: ${formatAmounts(plannedStep)} from ${formatDate(plannedStep.startDate)}`;
-    return [{ kind: 'steroid', lead: capitalizeFirstLetter(plannedStep.drug), text }];
+    return [{ kind: 'steroid', boldPrefix: capitalizeFirstLetter(plannedStep.drug), text }];
   }
   const { regimen, isUnconfirmed } = steroid;
   const recordedDate = formatDate(steroid.lastConfirmedDate);
@@ -45,7 +45,7 @@ function describeSteroid(
   const formatStep = plannedStep?.drug === regimen.drug ? formatAmounts : formatRegimen;
   const planText = plannedStep && `Planned: ${formatStep(plannedStep)} from ${formatDate(plannedStep.startDate)}`;
   const text = joinWords([joinWords([describeSteroidFrequency(regimen, doseUnit), recordText], ', '), planText], '. ');
-  return [{ kind: 'steroid', lead: formatRegimen(regimen), text }];
+  return [{ kind: 'steroid', boldPrefix: formatRegimen(regimen), text }];
 }
 
 function describeMedication(
@@ -65,7 +65,7 @@ function describeMedication(
   const planText = nextPeriod && nextDose ? `Planned: ${nextDose} from ${formatDate(nextPeriod.startDate)}` : null;
   return {
     kind: 'medication',
-    lead: joinWords([medication.name, period.dose]),
+    boldPrefix: joinWords([medication.name, period.dose]),
     text: joinWords([joinWords(details, ', '), planText], '. '),
   };
 }

@@ -33,7 +33,7 @@ export interface MedicalSummary {
 
 export interface SummaryRow {
   /** Precedes `text`, in bold. */
-  lead?: string;
+  boldPrefix?: string;
   text: string;
   /** Further columns on paper, and a second line on screen. */
   cells?: string[];

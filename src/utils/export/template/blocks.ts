@@ -19,10 +19,10 @@ export function stackBlocks(blocks: OptionalBlock[], tagName: 'div' | 'header' |
   return { ...markup`<${tagName}>${blocks}</${tagName}>`, height: sumHeights(blocks) };
 }
 
-/** Returns a paragraph that starts with `lead` in bold. */
-export function buildParagraph(lead: string, text: string, width: number): Block {
-  const lineCount = estimateLineCount(`${lead} ${text}`, BODY_FONT.size, width, lead.length);
-  return { ...markup`<p><b>${lead}</b> ${text}</p>`, height: lineCount * BODY_FONT.lineHeight };
+/** Returns a paragraph that starts with `boldPrefix` in bold. */
+export function buildParagraph(boldPrefix: string, text: string, width: number): Block {
+  const lineCount = estimateLineCount(`${boldPrefix} ${text}`, BODY_FONT.size, width, boldPrefix.length);
+  return { ...markup`<p><b>${boldPrefix}</b> ${text}</p>`, height: lineCount * BODY_FONT.lineHeight };
 }
 
 export function buildSmallPrint(text: string, width: number): Block {

@@ -14,7 +14,7 @@ import { buildOrganTable, buildOrganTimeline } from './organSections';
 import { REPORT_TITLE } from './pageFrame';
 import type { ReportContext } from './reportContext';
 import { buildStyleSheet } from './styles';
-import { keepShortTogether } from './table';
+import { avoidPageBreakIfShort } from './table';
 import { buildCourseTable, buildSteroidHistory, buildTaperPlans } from './treatmentSections';
 
 /** In print order. Each returns null if it has nothing to print. A section that is only on page 1 has none. */
@@ -31,10 +31,10 @@ const LATER_SECTION_BUILDERS: Record<SectionId, ((context: ReportContext) => Mar
   taperPlan: buildTaperPlans,
   courses: buildCourseTable,
   events: buildEventTable,
-  ability: buildActivityTable,
+  activity: buildActivityTable,
   testResults: buildTestResults,
   organs: buildOrganTable,
-  timeline: buildOrganTimeline,
+  organTimeline: buildOrganTimeline,
   triggers: buildTriggerCounts,
   sleep: buildSleepChart,
   fatigueRatings: buildFatigueRatings,
@@ -48,7 +48,7 @@ function buildSection(title: string, body: Markup | null, isAppendix = false): M
   const content = markup`<h2>${title}</h2>${body}`;
   return isAppendix
     ? markup`<section class="appendix">${content}</section>`
-    : markup`<section>${keepShortTogether(content)}</section>`;
+    : markup`<section>${avoidPageBreakIfShort(content)}</section>`;
 }
 
 async function buildLaterPages(

@@ -10,7 +10,7 @@ import {
 import { formatDecimal, joinDetails } from '../../text/format';
 import { type Content, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
-import { buildTable, keepShortTogether, type TableColumn } from './table';
+import { avoidPageBreakIfShort, buildTable, type TableColumn } from './table';
 
 /** Further symptoms get another table. */
 const MAX_MEDIAN_COLUMN_COUNT = 7;
@@ -40,7 +40,7 @@ function buildDrugTables(context: ReportContext, { name, periods }: Drug): Marku
     const table = buildTable([...periodColumns, ...columns], summaries, row =>
       joinDetails([formatDates(row), ...(index === 0 ? row.notes : [])]),
     );
-    return keepShortTogether(markup`<div class="dose-periods">${table}</div>`);
+    return avoidPageBreakIfShort(markup`<div class="dose-periods">${table}</div>`);
   });
 }
 

@@ -8,7 +8,7 @@ import { buildFooter, buildHeader, shortenDiagnosisLine } from './pageFrame';
 import { buildColumns, buildHeading, createListPair, splitList } from './pageList';
 import type { ReportContext } from './reportContext';
 import { BLOCK_GAP } from './styles';
-import { buildBriefSymptomList, buildSymptomTable } from './symptomSummary';
+import { buildInlineSymptomList, buildSymptomTable } from './symptomSummary';
 import {
   buildTimelineFigures,
   createTimelineFigure,
@@ -104,7 +104,7 @@ export function buildFirstPage(context: ReportContext): FirstPage {
       remainingRows.length > 0
         ? `Over time (${formatCount(remainingRows.length, 'more row')}, continued on page 2)`
         : 'Over time';
-    const otherSymptoms = buildBriefSymptomList(
+    const otherSymptoms = buildInlineSymptomList(
       context,
       listSymptomsWithout(visibleSymptomRows),
       counts.otherSymptomLines,

@@ -29,7 +29,7 @@ export function createTakingList(context: ReportContext, width: number): PageLis
     title: range.endDate < today ? `Taking on ${dateFormatter.formatMediumDate(range.endDate)}` : 'Taking now',
     items: describeTakingNow(context.takingNow, { dateFormatter, doseUnit })
       .filter(({ kind }) => isIncluded(kind === 'steroid' ? 'dose' : 'medications'))
-      .map(({ lead, text }) => buildListItem([{ lead, text: ` ${text}` }], width)),
+      .map(({ boldPrefix, text }) => buildListItem([{ boldPrefix, text: ` ${text}` }], width)),
   };
 }
 
@@ -55,7 +55,7 @@ export function createPeriodList(context: ReportContext, width: number): PageLis
   const rows = changes.map((change): ItemCell & { date: string } => {
     if (change.kind !== 'event') return { date: context.formatCompactDate(change.date), text: change.text };
     const [date, text] = describeEventDates(context, change.event);
-    return { date, badge: change.eventNumber, lead: change.text, text };
+    return { date, badge: change.eventNumber, boldPrefix: change.text, text };
   });
   const dateWidth = getColumnWidth(rows.map(row => row.date));
   return {
@@ -79,13 +79,13 @@ export function createTestList(context: ReportContext, width: number): PageList 
       return {
         name: unit ? `${measureName}, ${unit}` : measureName,
         previous: previous ? formatTestNumber(previous) + formatDate(previous) : '',
-        latest: { lead: formatTestNumber(latest), text: formatDate(latest) },
+        latest: { boldPrefix: formatTestNumber(latest), text: formatDate(latest) },
       };
     });
   const hasPrevious = rows.some(row => row.previous !== '');
   const getValueWidth = (texts: string[]): number => Math.min(getColumnWidth(texts), width * 0.3);
   const previousWidth = getValueWidth(rows.map(row => row.previous));
-  const latestWidth = getValueWidth(rows.map(({ latest }) => latest.lead + latest.text));
+  const latestWidth = getValueWidth(rows.map(({ latest }) => latest.boldPrefix + latest.text));
   return {
     title: hasPrevious ? 'Test results: previous, latest' : 'Test results',
     items: rows.map(({ name, previous, latest }) => {

@@ -22,7 +22,7 @@ function describeLogging(context: ReportContext): string {
     symptomFreeDayCount > 0 && isIncluded('symptoms')
       ? `${coverage}, ${symptomFreeDayCount} marked “No symptoms”`
       : coverage,
-    isIncluded('ability') && describeLimitedDays(context.monthlyActivity),
+    isIncluded('activity') && describeLimitedDays(context.monthlyActivity),
   ]);
 }
 

@@ -18,7 +18,7 @@ export interface ItemCell {
   /** The number of an event's band. */
   badge?: number;
   /** Precedes `text` in bold. */
-  lead?: string;
+  boldPrefix?: string;
   text?: string;
 }
 
@@ -28,13 +28,13 @@ export function buildHeading(title: string): Block {
 
 export function buildListItem(cells: readonly ItemCell[], itemWidth: number): Block {
   const remainingWidth = cells.reduce((remainder, { width }) => remainder - (width ? width + CELL_GAP : 0), itemWidth);
-  const lineCounts = cells.map(({ width = remainingWidth, badge, lead = '', text = '' }) => {
-    const boldText = (badge ? `(${badge}) ` : '') + lead;
+  const lineCounts = cells.map(({ width = remainingWidth, badge, boldPrefix = '', text = '' }) => {
+    const boldText = (badge ? `(${badge}) ` : '') + boldPrefix;
     return estimateLineCount(boldText + text, BODY_FONT.size, width, boldText.length);
   });
   const paragraphs = cells.map(
-    ({ width, badge, lead, text }) =>
-      markup`<p style="flex:${width ? `0 0 ${width}px` : 1}">${badge && markup`<b class="badge">${badge}</b> `}${lead && markup`<b>${lead}</b>`}${text}</p>`,
+    ({ width, badge, boldPrefix, text }) =>
+      markup`<p style="flex:${width ? `0 0 ${width}px` : 1}">${badge && markup`<b class="badge">${badge}</b> `}${boldPrefix && markup`<b>${boldPrefix}</b>`}${text}</p>`,
   );
   return {
     ...markup`<div class="item">${paragraphs}</div>`,

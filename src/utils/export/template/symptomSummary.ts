@@ -28,7 +28,7 @@ export function buildSymptomTable(context: ReportContext, symptoms: readonly Sym
 }
 
 /** Names as many of `symptoms` as fit in `maxLineCount` lines. */
-export function buildBriefSymptomList(
+export function buildInlineSymptomList(
   { page }: ReportContext,
   symptoms: readonly SymptomSummary[],
   maxLineCount: number,

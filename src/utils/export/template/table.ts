@@ -3,7 +3,7 @@ import { type Content, type Markup, markup } from './markup';
 export const DATE_COLUMN_WIDTH = 78;
 
 const NO_VALUE = '–';
-const MAX_UNBROKEN_ROW_COUNT = 14;
+const MAX_SINGLE_PAGE_ROW_COUNT = 14;
 
 export interface TableColumn<Row> {
   header: string;
@@ -42,7 +42,7 @@ export function buildTable<Row>(
 }
 
 /** Keeps `content` on one page if it has few table, list and chart rows. Moving a long table to the next page would leave most of this one blank. */
-export function keepShortTogether(content: Markup): Markup {
-  const isShort = content.html.split(/<tr>|<div class="item">|<g /).length <= MAX_UNBROKEN_ROW_COUNT;
+export function avoidPageBreakIfShort(content: Markup): Markup {
+  const isShort = content.html.split(/<tr>|<div class="item">|<g /).length <= MAX_SINGLE_PAGE_ROW_COUNT;
   return isShort ? markup`<div class="unbroken">${content}</div>` : content;
 }

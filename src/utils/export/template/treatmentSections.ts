@@ -65,11 +65,11 @@ export function buildSteroidHistory(context: ReportContext): Markup | null {
 }
 
 export function buildTaperPlans(context: ReportContext): Markup | null {
-  const caveat = 'planned doses as entered by the patient, not a record of doses taken.';
+  const disclaimer = 'planned doses as entered by the patient, not a record of doses taken.';
   const plans = splitSegments(context.taperSteps, (previous, next) => previous.courseId !== next.courseId).map(
     steps => {
       const table = buildTable(defineRegimenColumns(context, 'Planned daily dose', steps), steps);
-      return markup`<div class="unbroken plan"><p><b>${steps[0].courseName}:</b> ${caveat}</p>${table}</div>`;
+      return markup`<div class="unbroken plan"><p><b>${steps[0].courseName}:</b> ${disclaimer}</p>${table}</div>`;
     },
   );
   return joinMarkup(plans);

@@ -41,7 +41,7 @@ export function createDateOrderSurvey(today: LocalDate): DateOrderSurvey {
     'month-first': createStatistics(),
     'year-first': createStatistics(),
   };
-  const provenOrders = new Set<DateOrder>();
+  const unambiguousOrders = new Set<DateOrder>();
   let hasSwappableDate = false;
   let example: DateExample | undefined;
   let currentLineNumber = 0;
@@ -60,7 +60,7 @@ export function createDateOrderSurvey(today: LocalDate): DateOrderSurvey {
       };
     }
     const [dayFirstDate, monthFirstDate] = dates;
-    if (!dayFirstDate !== !monthFirstDate) provenOrders.add(dayFirstDate ? 'day-first' : 'month-first');
+    if (!dayFirstDate !== !monthFirstDate) unambiguousOrders.add(dayFirstDate ? 'day-first' : 'month-first');
     else hasSwappableDate ||= dayFirstDate !== monthFirstDate;
     const candidate = { text: cleanText(text), lineNumber: currentLineNumber, readings };
     if (countDistinctDates(candidate) > (example ? countDistinctDates(example) : 0)) example = candidate;
@@ -84,9 +84,9 @@ export function createDateOrderSurvey(today: LocalDate): DateOrderSurvey {
     },
     inferOrder() {
       if (!example) return null;
-      const [order = 'day-first'] = provenOrders;
+      const [order = 'day-first'] = unambiguousOrders;
       const isAmbiguous =
-        (provenOrders.size !== 1 && hasSwappableDate) || mayBeYearFirst(statistics[order], example.text);
+        (unambiguousOrders.size !== 1 && hasSwappableDate) || mayBeYearFirst(statistics[order], example.text);
       return { order: isAmbiguous ? null : order, example };
     },
   };

@@ -68,12 +68,12 @@ export function findNameValueColumns(
     .sort((left, right) => countDistinctCells(right) - countDistinctCells(left));
   const hasSymptomNames = ({ samples }: ColumnProfile): boolean =>
     samples.filter(findSymptom).length * 4 >= samples.length;
-  const evidentNameColumn =
+  const detectedNameColumn =
     symptomColumn ??
     textColumns.find(({ name }) => ITEM_HEADER_PATTERN.test(name)) ??
     textColumns.find(hasSymptomNames);
   const nameColumn =
-    evidentNameColumn ?? textColumns.find(({ name }) => !CATEGORY_HEADER_PATTERN.test(name)) ?? textColumns[0];
+    detectedNameColumn ?? textColumns.find(({ name }) => !CATEGORY_HEADER_PATTERN.test(name)) ?? textColumns[0];
   if (!nameColumn) return null;
 
   const otherColumns = textColumns.filter(column => column !== nameColumn);
@@ -84,15 +84,15 @@ export function findNameValueColumns(
     groupingColumns.find(({ name }) => CATEGORY_HEADER_PATTERN.test(name)) ??
     groupingColumns.find(column => isGroupingOf(column, nameColumn, rows));
   // The plural often heads free text.
-  const hasEvidentNames =
-    evidentNameColumn !== undefined && (nameColumn.name !== 'symptoms' || hasSymptomNames(nameColumn));
+  const hasDetectedNames =
+    detectedNameColumn !== undefined && (nameColumn.name !== 'symptoms' || hasSymptomNames(nameColumn));
   const otherRatingIndexes = ratingColumns.filter(column => column !== valueColumn).map(({ index }) => index);
-  if (otherRatingIndexes.length > 0 && !hasEvidentNames && !(symptomColumn && severityColumn)) return null;
+  if (otherRatingIndexes.length > 0 && !hasDetectedNames && !(symptomColumn && severityColumn)) return null;
   return {
     columns: { nameIndex: nameColumn.index, valueIndex: valueColumn.index, otherRatingIndexes },
     categoryIndex: categoryColumn?.index,
     isCertain: Boolean(
-      otherRatingIndexes.length > 0 ? symptomColumn && severityColumn : hasEvidentNames || severityColumn,
+      otherRatingIndexes.length > 0 ? symptomColumn && severityColumn : hasDetectedNames || severityColumn,
     ),
   };
 }

@@ -106,8 +106,8 @@ test.each([
       );
       const isEnclosed = ({ dayNumber, value }) => {
         const expectedY = bottom - ((bottom - top) * (value - minValue)) / (maxValue - minValue);
-        const nearbyYs = vertices.filter(([x]) => Math.abs(x - getX(dayNumber)) <= 3.1).map(([, y]) => y);
-        return Math.min(...nearbyYs) <= expectedY + 0.01 && Math.max(...nearbyYs) >= expectedY - 0.01;
+        const adjacentYs = vertices.filter(([x]) => Math.abs(x - getX(dayNumber)) <= 3.1).map(([, y]) => y);
+        return Math.min(...adjacentYs) <= expectedY + 0.01 && Math.max(...adjacentYs) >= expectedY - 0.01;
       };
       expect(points.filter(point => !isEnclosed(point))).toEqual([]);
       expect(vertices.length).toBeLessThan(8 * WIDTH);

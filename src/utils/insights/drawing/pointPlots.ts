@@ -6,7 +6,7 @@ import { drawValueAxis } from './valueAxis';
 
 const MIN_BAR_WIDTH = 1.25;
 /** A bar with no neighbour is widened to this, so that a lone day stays visible. */
-const MIN_LONE_BAR_WIDTH = 2.5;
+const MIN_ISOLATED_BAR_WIDTH = 2.5;
 const MIN_DAY_WIDTH_FOR_GAPS = 5;
 const MAX_BAR_WIDTH = 24;
 const ZERO_MARK_HEIGHT = 3;
@@ -44,10 +44,10 @@ function createBarPaths(id: string, plot: PointPlot, canvas: Canvas, getY: Value
   let zeroPath = '';
   bars.forEach((bar, index) => {
     const [previous, next] = [bars[index - 1], bars[index + 1]];
-    const hasNeighbour =
+    const hasAdjacentBar =
       (previous?.lastDay === bar.firstDay - 1 && previous.value > 0) ||
       (next?.firstDay === bar.lastDay + 1 && next.value > 0);
-    const { left, right } = getExtent(time, bar, hasNeighbour ? MIN_BAR_WIDTH : MIN_LONE_BAR_WIDTH);
+    const { left, right } = getExtent(time, bar, hasAdjacentBar ? MIN_BAR_WIDTH : MIN_ISOLATED_BAR_WIDTH);
     const extent = { left: roundCoordinate(left + inset), right: roundCoordinate(right - inset) };
     if (bar.value > 0) barPath += createRectanglePath(extent, getY(bar.value), baseline);
     else zeroPath += createRectanglePath(extent, baseline + 1, baseline + ZERO_MARK_HEIGHT);

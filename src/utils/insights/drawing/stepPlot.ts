@@ -38,23 +38,23 @@ function positionLabels(labels: StepPlot['labels'], canvas: Canvas, { getY }: Va
   const candidates = [...steps]
     .sort((left, right) => right.priority - left.priority)
     .slice(0, MAX_LABEL_CANDIDATE_COUNT);
-  const placedLabels: (Extent & { y: number; text: string })[] = [];
+  const positionedLabels: (Extent & { y: number; text: string })[] = [];
   for (const { left: stepLeft, right: stepRight, y, text, priority } of candidates) {
     const width = estimateTextWidth(text, fontSize * BOLD_WIDTH_FACTOR);
     // A label that is much wider than its step could be read as that of a neighbour.
     if (priority < width / 2) continue;
     const isFree = (left: number): boolean =>
       !steps.some(other => other.y < y - LABEL_GAP && other.left < left + width && other.right > left) &&
-      !placedLabels.some(
+      !positionedLabels.some(
         other =>
           Math.abs(other.y - y) < fontSize && other.left < left + width + LABEL_GAP && other.right > left - LABEL_GAP,
       );
     const left = [(stepLeft + stepRight - width) / 2, stepLeft + 1, stepRight - width - 1]
       .map(position => Math.min(Math.max(position, time.left), canvasWidth - width))
       .find(isFree);
-    if (left !== undefined) placedLabels.push({ left, right: left + width, y, text });
+    if (left !== undefined) positionedLabels.push({ left, right: left + width, y, text });
   }
-  return placedLabels
+  return positionedLabels
     .sort((left, right) => left.left - right.left)
     .map(({ left, right, y, text }) => ({
       text,

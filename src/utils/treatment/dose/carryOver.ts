@@ -34,14 +34,14 @@ function listLastMatchingDate(step: TaperStep, dose: SteroidDose): LocalDate[] {
 function getLastCarriedDate(dose: SteroidDose, steps: readonly StoredTaperStep[]): LocalDate {
   const confirmedDate = getLastConfirmedDate(dose);
   const limitDate = addDays(confirmedDate, MAX_CARRY_OVER_DAYS);
-  const nearbySteps = steps.filter(step => step.endDate >= confirmedDate && step.startDate <= limitDate);
-  if (nearbySteps.length === 0) return limitDate;
+  const overlappingSteps = steps.filter(step => step.endDate >= confirmedDate && step.startDate <= limitDate);
+  if (overlappingSteps.length === 0) return limitDate;
   const unacknowledgedSteps = clipSteps(
-    nearbySteps.filter(step => step.key !== dose.acknowledgedStepKey),
+    overlappingSteps.filter(step => step.key !== dose.acknowledgedStepKey),
     { startDate: addDays(confirmedDate, 1), endDate: limitDate },
   );
   return [
-    ...listPlanEndDates(nearbySteps),
+    ...listPlanEndDates(overlappingSteps),
     ...unacknowledgedSteps.flatMap(step => listLastMatchingDate(step, dose)),
   ].reduce((earliestDate, date) => getEarlierDate(date, earliestDate), limitDate);
 }

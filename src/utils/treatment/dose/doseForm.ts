@@ -40,7 +40,7 @@ export function createDoseFormValues(
 }
 
 /** Returns the changes that move `values` to `time` while each calendar day keeps its alternate-day amount. */
-export function moveInRhythm(values: DoseFormValues, time: RecordTime): Partial<DoseFormValues> {
+export function moveKeepingParity(values: DoseFormValues, time: RecordTime): Partial<DoseFormValues> {
   const isOddMove = getDayDifference(values.time.localDate, time.localDate) % 2 !== 0;
   const shouldSwap = isOddMove && values.isAlternating && !values.isSingleDay;
   return shouldSwap ? { time, dose: values.alternateDose, alternateDose: values.dose } : { time };

@@ -8,7 +8,7 @@ import type { DoseCommandContext, DoseUpdate } from './doseQuestions';
 import { findRegularDose } from './effectiveDoses';
 import { getLargeChangeQuestion } from './largeChange';
 import { recordDose } from './recordDose';
-import { getCarriedRegimen, hasOppositeRhythm, isContinuation, isSameRegimen, shiftRegimen } from './regimen';
+import { getCarriedRegimen, hasOppositeParity, isContinuation, isSameRegimen, shiftRegimen } from './regimen';
 import { getSteroidDay } from './steroidDay';
 import { getSlotAnswerId } from './steroidSlots';
 import type { DoseRegimen, SteroidDose, SteroidRecords, TimedRegimen } from './types';
@@ -16,8 +16,8 @@ import type { DoseRegimen, SteroidDose, SteroidRecords, TimedRegimen } from './t
 /** Each resolves to null or false if the user returns to the form. */
 export interface DoseEditQuestions {
   confirmLargeChange(question: string): Promise<boolean>;
-  /** Resolves to `entered`, or to `inRhythm`, which continues the alternate days before it. */
-  chooseRhythm(entered: TimedRegimen, inRhythm: DoseRegimen): Promise<DoseRegimen | null>;
+  /** Resolves to `entered`, or to `aligned`, which continues the alternate days before it. */
+  chooseParity(entered: TimedRegimen, aligned: DoseRegimen): Promise<DoseRegimen | null>;
   /** Resolves to `correctedCopies`, or to none of them. */
   chooseCorrections(
     dose: SteroidDose,
@@ -67,14 +67,14 @@ function listCorrectedCopies(
   return correctedCopies;
 }
 
-async function resolveRhythm(
+async function resolveParity(
   records: SteroidRecords,
   { edit, editQuestions }: DoseEditRequest,
 ): Promise<DoseRegimen | null> {
   const { carried, status } = getSteroidDay(records, addDays(edit.time.localDate, -1));
-  const isOutOfRhythm =
-    carried !== null && status !== 'unconfirmed' && hasOppositeRhythm(edit, shiftRegimen(carried, 1));
-  return isOutOfRhythm ? editQuestions.chooseRhythm(edit, shiftRegimen(edit, 1)) : edit;
+  const hasParityMismatch =
+    carried !== null && status !== 'unconfirmed' && hasOppositeParity(edit, shiftRegimen(carried, 1));
+  return hasParityMismatch ? editQuestions.chooseParity(edit, shiftRegimen(edit, 1)) : edit;
 }
 
 /** Stores the editor's result after the questions that it raises. `storedRecords` hold the record, unless it is new. */
@@ -101,7 +101,7 @@ export async function editDose(
   const sources = [previousDose ?? [], original ?? []].flat();
   const question = sources[0] && !isSameDose ? getLargeChangeQuestion(sources[0], edit) : null;
   if (question && !(await editQuestions.confirmLargeChange(question))) return null;
-  const regimen = await resolveRhythm(records, request);
+  const regimen = await resolveParity(records, request);
   if (!regimen) return null;
 
   const dose = { ...entered, doseMg: regimen.doseMg, alternateDoseMg: regimen.alternateDoseMg };

@@ -36,7 +36,7 @@ export function isStopped({ doseMg, alternateDoseMg }: DoseRegimen): boolean {
 }
 
 /** Returns whether both regimens alternate, and one starts with its higher amount while the other starts with its lower. */
-export function hasOppositeRhythm(left: DoseRegimen, right: DoseRegimen): boolean {
+export function hasOppositeParity(left: DoseRegimen, right: DoseRegimen): boolean {
   if (left.alternateDoseMg === null || right.alternateDoseMg === null) return false;
   const leftSign = Math.sign(left.doseMg - left.alternateDoseMg);
   return leftSign !== Math.sign(right.doseMg - right.alternateDoseMg);

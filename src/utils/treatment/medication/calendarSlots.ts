@@ -12,7 +12,7 @@ import type { MedicationIntake, MedicationLog, MedicationPeriod, MedicationSched
 type CalendarSchedule = Extract<MedicationSchedule, { times: LocalTime[] }>;
 
 /** The days within half a week, nearest first. */
-const NEARBY_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
+const HALF_WEEK_DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 
 /** Gives each of `intakes` the slot with its stored time or else, as after an edit of that time, the nearest open one. */
 function assignIntakes(daySlots: readonly MedicationSlot[], intakes: readonly MedicationIntake[]): void {
@@ -46,9 +46,9 @@ export function listCalendarSlots(
   const intakesByDate = groupBy(intakes, getIntakeDate);
   const intakesByDayNumber = groupBy(isWeekly ? intakes : [], intake => toDayNumber(intake.time.localDate));
 
-  function listNearbyIntakes(date: LocalDate): MedicationIntake[] {
+  function listIntakesWithinHalfWeek(date: LocalDate): MedicationIntake[] {
     const dayNumber = toDayNumber(date);
-    return NEARBY_DAY_OFFSETS.flatMap(offset => intakesByDayNumber.get(dayNumber + offset) ?? []).filter(
+    return HALF_WEEK_DAY_OFFSETS.flatMap(offset => intakesByDayNumber.get(dayNumber + offset) ?? []).filter(
       intake => getIntakeDate(intake) !== date && isTakenNear(medication, intake, date, DAYS_PER_WEEK),
     );
   }
@@ -56,7 +56,7 @@ export function listCalendarSlots(
   return listDueDates(schedule, range).flatMap(date => {
     const daySlots = schedule.times.map((time): MedicationSlot => ({ date, time, period, intake: null }));
     assignIntakes(daySlots, intakesByDate.get(date) ?? []);
-    if (isWeekly) assignIntakes(daySlots, listNearbyIntakes(date));
+    if (isWeekly) assignIntakes(daySlots, listIntakesWithinHalfWeek(date));
     return daySlots;
   });
 }

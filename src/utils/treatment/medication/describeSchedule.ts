@@ -1,7 +1,7 @@
 import type { DateFormatter } from '../../date/dateFormatter';
+import { WEEKDAY_OPTIONS } from '../../date/weekdays';
 import { joinDetails } from '../../text/format';
 import type { MedicationPeriod, MedicationSchedule } from './types';
-import { WEEKDAY_OPTIONS } from './weekdays';
 
 export function formatList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

@@ -26,11 +26,11 @@ function listAnswerableSlots(log: MedicationLog, date: LocalDate): MedicationSlo
 function proposeSlot(log: MedicationLog, time: RecordTime): MedicationSlot | undefined {
   const slots = listAnswerableSlots(log, time.localDate);
   const getDayOffset = (slot: MedicationSlot): number => getDayDifference(time.localDate, slot.date);
-  const isDisplaced = (slot: MedicationSlot): boolean => isOvernight(time) && isEveningTime(slot.time);
-  const lastNightSlot = slots.filter(slot => getDayOffset(slot) === -1 && isDisplaced(slot)).at(-1);
+  const isOvernightEveningSlot = (slot: MedicationSlot): boolean => isOvernight(time) && isEveningTime(slot.time);
+  const lastNightSlot = slots.filter(slot => getDayOffset(slot) === -1 && isOvernightEveningSlot(slot)).at(-1);
   const nearSlots = slots.filter(slot => {
     const intervalDays = getIntervalDays(slot.period.schedule) ?? 1;
-    return Math.abs(getDayOffset(slot)) < intervalDays / 2 && !(intervalDays === 1 && isDisplaced(slot));
+    return Math.abs(getDayOffset(slot)) < intervalDays / 2 && !(intervalDays === 1 && isOvernightEveningSlot(slot));
   });
   const [nearestSlot] = matchToTimes([getLocalTime(time)], nearSlots, slot => slot.time).values();
   return findOverdueSlot(log, time.localDate) ?? lastNightSlot ?? nearestSlot;

@@ -4,7 +4,7 @@ import type { LocalDate } from '../../date/types';
 import { roundDose } from '../dose/parseDose';
 import { createRegimen, shiftRegimen } from '../dose/regimen';
 import type { TaperStep } from '../dose/types';
-import { isOutOfRhythm, type RhythmSources } from './rhythm';
+import { hasParityMismatch, type ParitySources } from './parity';
 import type { TaperPhase } from './types';
 
 const MIN_STEPS_PER_DECREASE = 3;
@@ -19,8 +19,8 @@ export function listPhaseAmounts({ doseMg, decrease }: TaperPhase): number[] {
   return [...amounts, decrease.targetMg];
 }
 
-/** Returns the consecutive steps of `phases`. Alternate days keep their rhythm, except where the user swapped a step. */
-export function expandPhases(phases: readonly TaperPhase[], firstDate: LocalDate, sources: RhythmSources): TaperStep[] {
+/** Returns the consecutive steps of `phases`. Alternate days keep their parity, except where the user swapped a step. */
+export function expandPhases(phases: readonly TaperPhase[], firstDate: LocalDate, sources: ParitySources): TaperStep[] {
   const steps: TaperStep[] = [];
   for (const phase of phases) {
     for (const [index, doseMg] of listPhaseAmounts(phase).entries()) {
@@ -28,7 +28,7 @@ export function expandPhases(phases: readonly TaperPhase[], firstDate: LocalDate
       const startDate = previousStep ? addDays(previousStep.endDate, 1) : firstDate;
       const endDate = addDays(startDate, phase.stepDayCount - 1);
       const step = { ...createRegimen(phase.drug, doseMg, phase.alternateDoseMg), startDate, endDate };
-      const shouldSwap = isOutOfRhythm(step, previousStep, sources) !== phase.swappedStepIndexes.includes(index);
+      const shouldSwap = hasParityMismatch(step, previousStep, sources) !== phase.swappedStepIndexes.includes(index);
       steps.push({ ...step, ...shiftRegimen(step, Number(shouldSwap)) });
     }
   }
@@ -43,7 +43,7 @@ function getDecrement(step: TaperStep | undefined, next: TaperStep | undefined):
 }
 
 /** The inverse of `expandPhases`, for editing a stored plan. `steps` must be consecutive. */
-export function groupIntoPhases(steps: readonly TaperStep[], sources: RhythmSources): TaperPhase[] {
+export function groupIntoPhases(steps: readonly TaperStep[], sources: ParitySources): TaperPhase[] {
   const phases: TaperPhase[] = [];
   let nextIndex = 0;
   for (const [index, step] of steps.entries()) {
@@ -56,7 +56,7 @@ export function groupIntoPhases(steps: readonly TaperStep[], sources: RhythmSour
     }
     const targetMg = roundDose(doseMg - roundDose(decrementMg * (stepCount - 1)));
     const decrease = stepCount >= MIN_STEPS_PER_DECREASE ? { decrementMg, targetMg } : null;
-    const swappedStepIndexes = isOutOfRhythm(step, steps[index - 1], sources) ? [0] : [];
+    const swappedStepIndexes = hasParityMismatch(step, steps[index - 1], sources) ? [0] : [];
     phases.push({ drug, doseMg, alternateDoseMg, stepDayCount: countDays(step), decrease, swappedStepIndexes });
     nextIndex = index + (decrease ? stepCount : 1);
   }

@@ -122,12 +122,12 @@ test('listPlanChanges omits a step that repeats the previous dose', () => {
   expect(listPlanChanges(steps).map(step => step.startDate)).toEqual(['2027-01-01', '2027-01-15', '2027-02-12']);
 });
 
-test('validatePlanForm keeps the rhythm from 10/0 mg for 7 days into a phase of 5/0 mg', () => {
+test('validatePlanForm keeps the parity from 10/0 mg for 7 days into a phase of 5/0 mg', () => {
   const { value: steps } = validatePhases([buildAlternating('10', '7'), buildAlternating('5', '4')]);
   expect(listAmounts(steps)).toEqual([10, 0, 10, 0, 10, 0, 10, 0, 5, 0, 5]);
 });
 
-test('validatePlanForm keeps the rhythm when an edit shortens a stored step, and when a plan is replaced', () => {
+test('validatePlanForm keeps the parity when an edit shortens a stored step, and when a plan is replaced', () => {
   const { value: steps } = validatePhases([buildAlternating('10', '4'), buildAlternating('5', '2')]);
   const values = toPlanValues({ steps, recordedPeriods: [] });
   values.phases[0].dayCount = '3';
@@ -149,7 +149,7 @@ test.each([
   );
 });
 
-test('swapStepAmounts swaps one step and those that follow its rhythm, which toPlanValues then preserves', () => {
+test('swapStepAmounts swaps one step and those that follow its parity, which toPlanValues then preserves', () => {
   const phases = [
     buildAlternating('20', '2'),
     { dose: '15', dayCount: '2', target: '5', isAlternating: true, alternateDose: '0' },

@@ -44,7 +44,7 @@ export function toPlanValues({ steps, recordedPeriods }: PlanSources): PlanValue
   return startDate ? { retainedSteps: earlierSteps, recordedPeriods, startDate, phases } : null;
 }
 
-/** Returns the valid `phases` with the first amount of their step at `stepIndex` swapped. Later steps follow its rhythm. */
+/** Returns the valid `phases` with the first amount of their step at `stepIndex` swapped. Later steps follow its parity. */
 export function swapStepAmounts(phases: readonly PhaseValues[], stepIndex: number): PhaseValues[] {
   let earlierStepCount = 0;
   return phases.map(phase => {

@@ -11,6 +11,6 @@ export interface TaperPhase extends DoseRegimen {
   stepDayCount: number;
   /** Null for a phase of one step. `decrementMg` is positive and `targetMg` is at most `doseMg`. */
   decrease: { decrementMg: number; targetMg: number } | null;
-  /** The steps of the phase that start with the other amount than the alternate-day rhythm gives. */
+  /** The steps of the phase that start with the other amount than the alternate-day parity gives. */
   swappedStepIndexes: number[];
 }

@@ -19,11 +19,11 @@ const OutlinedCard = styled(Card)`
 `;
 
 function renderRows(rows: readonly SummaryRow[], variant: TextVariant): ReactNode {
-  return rows.map(({ lead, text, cells }, index) => (
+  return rows.map(({ boldPrefix, text, cells }, index) => (
     <Text key={index} variant={variant}>
-      {lead && (
+      {boldPrefix && (
         <Text variant={variant} weight="bold">
-          {`${lead} `}
+          {`${boldPrefix} `}
         </Text>
       )}
       {text}

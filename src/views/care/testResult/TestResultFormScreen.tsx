@@ -35,7 +35,7 @@ interface TestResultFormProps extends TestResultFormData {
 function TestResultForm({ title, measures, storedResult, presetMeasureId }: TestResultFormProps): ReactNode {
   const today = useToday();
   const [saveTestResults] = useSaveTestResultsMutation();
-  const describeDeletion = useRecordDeletion();
+  const getDeletion = useRecordDeletion();
   // `form.invalidSubmitCount` when the user last moved to another result, which shows no error before the next one.
   const [acknowledgedSubmitCount, setAcknowledgedSubmitCount] = useState<number | null>(null);
   // After westward travel a stored date can be later than today.
@@ -70,11 +70,7 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
   }
 
   return (
-    <RecordFormScreen
-      title={title}
-      form={form}
-      deletion={storedResult && describeDeletion('test-result', storedResult.id)}
-    >
+    <RecordFormScreen title={title} form={form} deletion={storedResult && getDeletion('test-result', storedResult.id)}>
       <DateField
         label="Date"
         value={localDate}

@@ -22,7 +22,7 @@ import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { useClockTick } from '../../hooks/useClockTick';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
 
-const DOSE_STAYS_MESSAGE =
+const DOSE_RETAINED_MESSAGE =
   'Only the symptom entry is discarded. The steroid dose that you recorded stays in your journal.';
 
 interface EntryFormContext extends EntryFormData {
@@ -61,7 +61,7 @@ export function EntryFormProvider({
   const closeForm = useCloseGuard(hasChanges, {
     keepDraft: () => dispatch(storeDraft(formId)),
     discardDraft: () => dispatch(discardOpenDraft(formId, data.initialDraft.id)),
-    loadMessage: async () => ((await dispatch(checkIsDoseAdded(data.lastDoseId))) ? DOSE_STAYS_MESSAGE : undefined),
+    loadMessage: async () => ((await dispatch(checkIsDoseAdded(data.lastDoseId))) ? DOSE_RETAINED_MESSAGE : undefined),
   });
   useClockTick(() => void dispatch(advanceDraftTime(formId)));
 

@@ -36,10 +36,10 @@ function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): Reac
   const dose = record ?? day.regularDose;
   const regimen = record ?? day.carried;
   // A record at `time` would change nothing if the day has a later or a single-day one.
-  const isOverruled = record !== null && (record.isSingleDay || record.time.instant - time.instant >= MS_PER_MINUTE);
+  const isSuperseded = record !== null && (record.isSingleDay || record.time.instant - time.instant >= MS_PER_MINUTE);
   const isConfirmed =
-    isOverruled || (record?.confirmedFromPrevious && record.time.instant >= Math.min(time.instant, openedAt));
-  const planned = isOverruled || (regimen && day.planned && isSameRegimen(regimen, day.planned)) ? null : day.planned;
+    isSuperseded || (record?.confirmedFromPrevious && record.time.instant >= Math.min(time.instant, openedAt));
+  const planned = isSuperseded || (regimen && day.planned && isSameRegimen(regimen, day.planned)) ? null : day.planned;
   const openEditor = (): void => navigate('DoseEditor', { time });
 
   function runIfTimeIsValid(command: DoseCommand): void {

@@ -13,7 +13,7 @@ import type { LocalTime } from '../../../utils/date/types';
 import {
   type DoseEdit,
   type DoseFormValues,
-  moveInRhythm,
+  moveKeepingParity,
   validateDoseForm,
 } from '../../../utils/treatment/dose/doseForm';
 import { editDose } from '../../../utils/treatment/dose/editDose';
@@ -77,7 +77,7 @@ function DoseForm({ title, initialValues, isStored, isTimePreset, isDateUnknown,
       value={time}
       error={errors.time}
       onChange={newTime =>
-        updateValues(initialValues.isAlternating ? moveInRhythm(values, newTime) : { time: newTime })
+        updateValues(initialValues.isAlternating ? moveKeepingParity(values, newTime) : { time: newTime })
       }
     />
   );

@@ -29,16 +29,16 @@ export function useDoseEditQuestions(): DoseEditQuestions {
       return isAccepted;
     },
 
-    chooseRhythm: (entered, inRhythm) =>
+    chooseParity: (entered, aligned) =>
       requestChoice({
         title: `Which amount is for ${formatWeekdayDate(entered.time.localDate, today)}?`,
         message:
-          entered.doseMg > inRhythm.doseMg
+          entered.doseMg > aligned.doseMg
             ? 'The day before had the higher amount too. As entered, two higher days follow each other.'
             : 'The day before had the lower amount too. As entered, two lower days follow each other.',
         isNeutral: true,
         choices: [
-          { value: inRhythm, label: `In turn: ${formatDayRegimen(inRhythm)}` },
+          { value: aligned, label: `In turn: ${formatDayRegimen(aligned)}` },
           { value: entered, label: `As entered: ${formatDayRegimen(entered)}` },
         ],
         cancelLabel,

@@ -9,7 +9,7 @@ import { createOptions } from '../../../component/form/options';
 import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
-import { useGetIntakeFormQuery, useGetNearbyLogQuery } from '../../../redux/treatment/medicationEndpoints';
+import { useGetIntakeFormQuery, useGetLogForDateQuery } from '../../../redux/treatment/medicationEndpoints';
 import { getCurrentRecordTime, validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
 import { toValidationResult } from '../../../utils/form/validation';
@@ -48,7 +48,7 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   });
   const { values, errors, updateValues } = form;
   const { localDate } = values.time;
-  const log = useGetNearbyLogQuery({ medication, date: localDate, excludedIntakeId: storedIntake?.id }).currentData;
+  const log = useGetLogForDateQuery({ medication, date: localDate, excludedIntakeId: storedIntake?.id }).currentData;
   const slot = log ? toIntake(values, log, storedIntake).slot : null;
   const date = slot?.date ?? localDate;
 

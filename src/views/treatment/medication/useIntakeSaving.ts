@@ -1,6 +1,6 @@
 import {
   useAddIntakeMutation,
-  useLazyGetNearbyLogQuery,
+  useLazyGetLogForDateQuery,
   useUpdateIntakeMutation,
 } from '../../../redux/treatment/medicationEndpoints';
 import { type IntakeValues, toIntake } from '../../../utils/treatment/medication/intakeForm';
@@ -17,13 +17,13 @@ type IntakeSaver = (
 /** Saves an intake against the journal as it is at that moment, and asks first if it may repeat a dose. */
 export function useIntakeSaving(): IntakeSaver {
   const confirmRepeat = useRepeatConfirmation();
-  const [loadNearbyLog] = useLazyGetNearbyLogQuery();
+  const [loadLogForDate] = useLazyGetLogForDateQuery();
   const [addIntake] = useAddIntakeMutation();
   const [updateIntake] = useUpdateIntakeMutation();
 
   return async (medication, values, storedIntake) => {
     const date = values.time.localDate;
-    const log = await loadNearbyLog({ medication, date, excludedIntakeId: storedIntake?.id }).unwrap();
+    const log = await loadLogForDate({ medication, date, excludedIntakeId: storedIntake?.id }).unwrap();
     const intake = toIntake(values, log, storedIntake);
     const isSameDose = storedIntake?.status === values.status && storedIntake.time.localDate === date;
     if (!isSameDose && !(await confirmRepeat(log, intake))) return false;

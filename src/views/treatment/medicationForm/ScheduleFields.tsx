@@ -4,9 +4,9 @@ import { CheckboxChips, RadioChips } from '../../../component/form/ChipGroup';
 import { Field } from '../../../component/form/Field';
 import { createOptions } from '../../../component/form/options';
 import { TextField } from '../../../component/form/TextField';
+import { WEEKDAY_OPTIONS } from '../../../utils/date/weekdays';
 import type { FieldErrors } from '../../../utils/form/validation';
 import type { ScheduleField, ScheduleValues } from '../../../utils/treatment/medication/scheduleForm';
-import { WEEKDAY_OPTIONS } from '../../../utils/treatment/medication/weekdays';
 import { TimesField } from './TimesField';
 
 const SCHEDULE_KIND_OPTIONS = createOptions<ScheduleValues['scheduleKind']>({

@@ -18,7 +18,7 @@ interface DrugListProps {
   drugs: readonly ListedDrug[];
 }
 
-function SteroidRow({ summary }: { summary: SteroidSummary }): ReactNode {
+function SteroidSummaryRow({ summary }: { summary: SteroidSummary }): ReactNode {
   const { navigate } = useNavigation();
   const { title, details } = describeSteroidSummary(summary, useToday(), useDateFormatter());
   return <ListRow icon="pill" title={title} subtitle={details} onPress={() => navigate('Steroid')} />;
@@ -53,7 +53,7 @@ function DrugList({ drugs }: DrugListProps): ReactNode {
         'medication' in drug ? (
           <MedicationRow key={drug.medication.id} log={drug} />
         ) : (
-          <SteroidRow key="steroid" summary={drug} />
+          <SteroidSummaryRow key="steroid" summary={drug} />
         )
       }
     />

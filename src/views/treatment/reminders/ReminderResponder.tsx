@@ -13,7 +13,7 @@ function getResponseKey(response: ReminderResponse): string {
 }
 
 /** Calls `callback` after the first render in which `isReady` holds, and never again. */
-function useOnceWhen(isReady: boolean, callback: () => void): void {
+function useEffectOnceReady(isReady: boolean, callback: () => void): void {
   const hasRunRef = useRef(false);
   useEffect(() => {
     if (!isReady || hasRunRef.current) return;
@@ -30,14 +30,14 @@ function ResponseHandler({ response, onDone }: { response: ReminderResponse; onD
   const recordReminder = useReminderRecording();
   const isAllTaken = response.action === 'all-taken';
 
-  useOnceWhen(isUnlocked, () => {
+  useEffectOnceReady(isUnlocked, () => {
     if (response.action === 'snooze') showToast({ message: 'Firn will remind you again in 30 minutes' });
     else if (response.kind === 'paused') showToast({ message: 'Your reminders are running again' });
     else openReminder(response.kind);
     if (!isAllTaken) onDone();
   });
   // Recording can ask a question, which must not replace one that is open.
-  useOnceWhen(isAllTaken && isUnlocked && !isDialogOpen, () => void recordReminder(response).then(onDone));
+  useEffectOnceReady(isAllTaken && isUnlocked && !isDialogOpen, () => void recordReminder(response).then(onDone));
   return null;
 }
 

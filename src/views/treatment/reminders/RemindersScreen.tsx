@@ -8,7 +8,7 @@ import { Field } from '../../../component/form/Field';
 import { Screen } from '../../../component/layout/Screen';
 import { Text } from '../../../component/theme/Text';
 import { useGetReminderStateQuery } from '../../../redux/treatment/reminderEndpoints';
-import { WEEKDAY_OPTIONS } from '../../../utils/treatment/medication/weekdays';
+import { WEEKDAY_OPTIONS } from '../../../utils/date/weekdays';
 import { hasEnabledReminder } from '../../../utils/treatment/reminders/reminderSettings';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { BlockedRemindersNotice } from './BlockedRemindersNotice';

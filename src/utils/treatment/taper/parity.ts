@@ -1,11 +1,11 @@
 import { getDayDifference } from '../../date/localDate';
 import { MAX_CARRY_OVER_DAYS } from '../dose/carryOver';
-import { hasOppositeRhythm } from '../dose/regimen';
+import { hasOppositeParity } from '../dose/regimen';
 import type { RegimenPeriod, TaperStep } from '../dose/types';
 import { getPlannedRegimen } from './plannedDoses';
 
 /** What the alternate days of new steps must continue. Both lists are in date order. */
-export interface RhythmSources {
+export interface ParitySources {
   /** The steps of the plan before the new ones. */
   earlierSteps: readonly TaperStep[];
   /** The doses that the user has recorded. */
@@ -15,7 +15,7 @@ export interface RhythmSources {
 function findReference(
   step: TaperStep,
   previousStep: TaperStep | undefined,
-  { earlierSteps, recordedPeriods }: RhythmSources,
+  { earlierSteps, recordedPeriods }: ParitySources,
 ): RegimenPeriod | undefined {
   if (previousStep && previousStep.alternateDoseMg !== null) return previousStep;
   const concurrentPeriod = recordedPeriods.find(
@@ -28,7 +28,11 @@ function findReference(
 }
 
 /** Returns whether `step` must swap its amounts, so that two higher or two lower days do not follow each other. */
-export function isOutOfRhythm(step: TaperStep, previousStep: TaperStep | undefined, sources: RhythmSources): boolean {
+export function hasParityMismatch(
+  step: TaperStep,
+  previousStep: TaperStep | undefined,
+  sources: ParitySources,
+): boolean {
   const reference = findReference(step, previousStep, sources);
-  return reference !== undefined && hasOppositeRhythm(step, getPlannedRegimen(reference, step.startDate));
+  return reference !== undefined && hasOppositeParity(step, getPlannedRegimen(reference, step.startDate));
 }
