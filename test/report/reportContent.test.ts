@@ -116,6 +116,16 @@ test('a June report has the June medication dose, its start date and its June in
   expect(laterPages).not.toContain('20 mg');
 });
 
+test('the report’s medication table calls a stop after today planned, and a past one stopped', async () => {
+  await storeMedications(context, [
+    buildMedication('2026-03-01', { name: 'Azathioprine', endDate: '2027-03-01', endKind: 'stopped' }),
+    buildMedication('2026-03-01', { endDate: '2026-06-20', endKind: 'stopped' }),
+  ]);
+  const { laterPages } = await createReportText();
+  expect(laterPages).toContain('Azathioprine 15 mg 1 Mar 2026 1 Mar 2027 Weekly · Stop planned');
+  expect(laterPages).toContain('Methotrexate 15 mg 1 Mar 2026 20 Jun 2026 Weekly · Stopped');
+});
+
 describe('the report of steroid doses', () => {
   test('gives thirty days of 10 and 0 mg as one row and 150 mg, with no column of equivalents', async () => {
     await storeRecords(context, doseRepository, [buildDose('2026-06-01', 10, { alternateDoseMg: 0 })]);

@@ -1,19 +1,11 @@
-import type { Instant } from '../../utils/date/types';
 import type { Unsubscribe } from '../../utils/device/types';
+import type { Reminder } from '../../utils/treatment/reminders/buildReminderSchedule';
 import type { ReminderAction } from '../../utils/treatment/reminders/reminderKinds';
 
 export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
 
 /** No field may hold a health value: the system stores notifications outside the journal. */
-export interface ScheduledNotification {
-  id: string;
-  title: string;
-  body: string;
-  deliverAt: Instant;
-  repeat: 'none' | 'weekly';
-  /** Adds the buttons of REMINDER_ACTION_LABELS. */
-  hasActions: boolean;
-}
+export type ScheduledNotification = Reminder;
 
 export interface NotificationResponse {
   notificationId: string;

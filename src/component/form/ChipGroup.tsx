@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { toggleItem } from '../../utils/collection/toggleItem';
 import { WrappingRow } from '../layout/Flex';
 import { Chip } from './Chip';
 import type { Option, SingleChoiceProps } from './options';
@@ -44,8 +45,6 @@ export function CheckboxChips<Value extends string | number>({
   onChange,
   children,
 }: PropsWithChildren<CheckboxChipsProps<Value>>): ReactNode {
-  const toggleValue = (value: Value): void =>
-    onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value]);
   return (
     <WrappingRow role="group" aria-label={label}>
       {options.map(option => (
@@ -54,7 +53,7 @@ export function CheckboxChips<Value extends string | number>({
           role="checkbox"
           label={option.label}
           isSelected={values.includes(option.value)}
-          onPress={() => toggleValue(option.value)}
+          onPress={() => onChange(toggleItem(values, option.value))}
         />
       ))}
       {children}

@@ -15,3 +15,8 @@ export interface SingleChoiceProps<Value, Choice extends Option<Value> = Option<
 export function createOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
 }
+
+/** Returns one option per item, with its id as the value. */
+export function toItemOptions(items: readonly { id: string; name: string }[]): Option<string>[] {
+  return items.map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -7,6 +7,7 @@ import { Button } from '../../component/form/Button';
 import { SplitRow } from '../../component/layout/Flex';
 import { Text } from '../../component/theme/Text';
 import { useListCaptionedPhotosQuery } from '../../redux/export/exportEndpoints';
+import { toggleItem } from '../../utils/collection/toggleItem';
 import { describePhotoChoice, MAX_REPORT_PHOTO_COUNT } from '../../utils/export/appendixLimits';
 import { PhotoTile, TILE_PADDING } from '../logging/photos/PhotoTile';
 
@@ -34,8 +35,7 @@ export function PhotoChoiceDialog({ photoIds, initialChosenIds, onClose }: Photo
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const query = useListCaptionedPhotosQuery(photoIds.slice(0, visibleCount));
   const closeDialog = (): void => onClose(chosenIds);
-  const togglePhoto = (id: string): void =>
-    setChosenIds(ids => (ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id]));
+  const togglePhoto = (id: string): void => setChosenIds(ids => toggleItem(ids, id));
   return (
     <Dialog
       title="Photos in the report"

@@ -3,7 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { Dialog } from '../../component/feedback/Dialog';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { DateRangeDialog } from '../../component/form/DateRangeDialog';
-import { createOptions, type Option } from '../../component/form/options';
+import { createOptions, type Option, toItemOptions } from '../../component/form/options';
 import { RadioList } from '../../component/form/RadioList';
 import { FilterButton } from '../../component/history/FilterButton';
 import { WrappingRow } from '../../component/layout/Flex';
@@ -121,7 +121,7 @@ export const HistoryFilterBar = memo(function HistoryFilterBar({ filter, onChang
                 <FilterOptions
                   name={openName}
                   anyLabel="Any symptom"
-                  options={symptoms.map(({ id, name }) => ({ value: id, label: name }))}
+                  options={toItemOptions(symptoms)}
                   value={filter.symptomId}
                   onChange={symptomId => applyChanges({ symptomId })}
                 />

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { toggleItem } from '../../utils/collection/toggleItem';
 import { isInRange } from '../../utils/date/dateRange';
 import type { LocalDate } from '../../utils/date/types';
 import { getDayPosition } from '../../utils/history/listRows';
@@ -55,8 +56,7 @@ export function useHistoryState(params: TabParams['History'], today: LocalDate):
       updateFilter: (changes: HistoryFilter) =>
         setListing(({ id, filter }) => createListing(id + 1, { ...filter, ...changes })),
       clearFilter: () => replaceListing(),
-      toggleRow: (rowKey: string) =>
-        setExpandedKeys(keys => (keys.includes(rowKey) ? keys.filter(key => key !== rowKey) : [...keys, rowKey])),
+      toggleRow: (rowKey: string) => setExpandedKeys(keys => toggleItem(keys, rowKey)),
     }),
     [replaceListing],
   );

@@ -12,17 +12,20 @@ import { useErrorReporter } from './useErrorReporter';
 
 const SAVE_FAILURE_MESSAGE = 'Could not save. Nothing was changed, so you can try again.';
 
-export interface ActionOptions {
+interface ActionOptions<Result> {
   successMessage?: string;
   failureMessage?: string;
   /** Defaults to `saved`. */
   event?: AnalyticsEvent;
-  /** Adds "Undo" to the success toast. */
-  undo?(): Promise<unknown>;
+  /** Adds "Undo" to the success toast. It receives the result of the action. */
+  undo?(result: Result): Promise<unknown>;
 }
 
 /** `action` resolves to false if the user backed out. The result is whether the action took effect. */
-export type ActionRunner = (action: () => Promise<unknown>, options?: ActionOptions) => Promise<boolean>;
+export type ActionRunner = <Result>(
+  action: () => Promise<Result | false>,
+  options?: ActionOptions<Result>,
+) => Promise<boolean>;
 
 /** Returns a runner for writes. It ignores a tap while one is running, and reports the outcome in a toast. */
 export function useAction(): ActionRunner {
@@ -33,23 +36,24 @@ export function useAction(): ActionRunner {
   const reportError = useErrorReporter();
   const isRunningRef = useRef(false);
 
-  return useCallback<ActionRunner>(
-    async function runAction(
-      action,
-      { successMessage, failureMessage = SAVE_FAILURE_MESSAGE, event = 'saved', undo } = {},
+  return useCallback(
+    async function runAction<Result>(
+      action: () => Promise<Result | false>,
+      { successMessage, failureMessage = SAVE_FAILURE_MESSAGE, event = 'saved', undo }: ActionOptions<Result> = {},
     ): Promise<boolean> {
       if (isRunningRef.current) return false;
       isRunningRef.current = true;
       // The keyboard would cover the toast.
       Keyboard.dismiss();
       try {
-        if ((await action()) === false) return false;
+        const result = await action();
+        if (result === false) return false;
         dispatch(trackEvent(screen, event));
         if (successMessage) {
           device.triggerHaptic('success');
           const undoAction = undo && {
             label: 'Undo',
-            onPress: () => void runAction(undo, { successMessage: 'Undone' }),
+            onPress: () => void runAction(() => undo(result), { successMessage: 'Undone' }),
           };
           showToast({ message: successMessage, action: undoAction });
         }

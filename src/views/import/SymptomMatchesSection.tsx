@@ -4,7 +4,7 @@ import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
 import { CheckboxChips } from '../../component/form/ChipGroup';
 import { Field } from '../../component/form/Field';
-import { createOptions } from '../../component/form/options';
+import { createOptions, toItemOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
 import { ListRow } from '../../component/layout/ListRow';
 import { PagedListCard } from '../../component/layout/PagedListCard';
@@ -31,9 +31,7 @@ interface SymptomMatchesSectionProps extends PreviewResult {
 }
 
 function MatchDialog({ name, match, symptoms, onChange, onClose }: MatchDialogProps): ReactNode {
-  const options = symptoms
-    .filter(({ id, isHidden }) => !isHidden || id === match.symptomId)
-    .map(symptom => ({ value: symptom.id, label: symptom.name }));
+  const options = toItemOptions(symptoms.filter(({ id, isHidden }) => !isHidden || id === match.symptomId));
   // Names are unique, so a name that the journal has cannot become a new symptom.
   if (!findItemByName(symptoms, name)) options.unshift({ value: '', label: 'A new symptom' });
   return (

@@ -7,7 +7,7 @@ import { EmptyState } from '../../component/feedback/EmptyState';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Button } from '../../component/form/Button';
 import { RadioChips } from '../../component/form/ChipGroup';
-import type { SingleChoiceProps } from '../../component/form/options';
+import { type SingleChoiceProps, toItemOptions } from '../../component/form/options';
 import { SegmentedControl } from '../../component/form/SegmentedControl';
 import { SelectField } from '../../component/form/SelectField';
 import { Column } from '../../component/layout/Flex';
@@ -23,7 +23,6 @@ import type { RootScreenProps } from '../routes/routeParams';
 import { ChooseRowsButton } from './ChooseRowsButton';
 import { DosePeriodCard } from './DosePeriodCard';
 import { RangeControl } from './RangeControl';
-import { toChipOption } from './SymptomPicker';
 
 const PAGE_SIZE = 12;
 const MAX_SEGMENT_COUNT = 3;
@@ -77,7 +76,7 @@ const DrugPeriods = memo(function DrugPeriods({ insights }: { insights: Insights
   }
   return (
     <>
-      <DrugControl label="Drug" options={drugs.map(toChipOption)} value={drug.id} onChange={setDrugId} />
+      <DrugControl label="Drug" options={toItemOptions(drugs)} value={drug.id} onChange={setDrugId} />
       <Text variant="secondary">
         The middle value (median) of the days you rated each symptom, zeros included, for each dose in date order. FSS
         and mMRC are medians too.

@@ -4,6 +4,7 @@ import type { Insights } from '../../api/insights/loadInsights';
 import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
 import { CheckboxChips } from '../../component/form/ChipGroup';
+import { toItemOptions } from '../../component/form/options';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
 import { useSaveRowSelectionMutation } from '../../redux/insights/insightsEndpoints';
@@ -13,7 +14,7 @@ import {
   resolveChosenSymptomIds,
 } from '../../utils/insights/rowSelection';
 import { useAction } from '../hooks/useAction';
-import { SymptomPicker, toChipOption } from './SymptomPicker';
+import { SymptomPicker } from './SymptomPicker';
 
 /** Saves the choice when it closes, by any means. */
 function RowsDialog({ insights, onClose }: { insights: Insights; onClose(): void }): ReactNode {
@@ -50,7 +51,7 @@ function RowsDialog({ insights, onClose }: { insights: Insights; onClose(): void
         <Section title="Medications">
           <CheckboxChips
             label="Medications"
-            options={medications.map(toChipOption)}
+            options={toItemOptions(medications)}
             values={medicationIds}
             onChange={chooseMedications}
           />

@@ -4,7 +4,8 @@ import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
 import { Chip } from '../../component/form/Chip';
 import { CheckboxChips } from '../../component/form/ChipGroup';
-import { SymptomPicker, type SymptomPickerProps, toChipOption, useSymptomLimit } from './SymptomPicker';
+import { toItemOptions } from '../../component/form/options';
+import { SymptomPicker, type SymptomPickerProps, useSymptomLimit } from './SymptomPicker';
 
 const LEADING_CHIP_COUNT = 6;
 
@@ -14,9 +15,9 @@ export function SymptomChips(props: SymptomPickerProps): ReactNode {
   const chooseSymptoms = useSymptomLimit(onChange);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
-  const options = symptoms
-    .filter(({ id }, index) => index < LEADING_CHIP_COUNT || chosenIds.includes(id))
-    .map(toChipOption);
+  const options = toItemOptions(
+    symptoms.filter(({ id }, index) => index < LEADING_CHIP_COUNT || chosenIds.includes(id)),
+  );
   return (
     <>
       <CheckboxChips label="Symptoms" options={options} values={chosenIds} onChange={chooseSymptoms}>

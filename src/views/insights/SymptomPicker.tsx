@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { CheckboxChips } from '../../component/form/ChipGroup';
-import type { Option } from '../../component/form/options';
+import { toItemOptions } from '../../component/form/options';
 import { SearchField } from '../../component/form/TextField';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
@@ -20,10 +20,6 @@ export interface SymptomPickerProps {
   onChange(symptomIds: string[]): void;
 }
 
-export function toChipOption({ id, name }: { id: string; name: string }): Option<string> {
-  return { value: id, label: name };
-}
-
 /** Returns `onChange`, except that it refuses more than MAX_CHARTED_SYMPTOMS and says so. */
 export function useSymptomLimit(onChange: SymptomPickerProps['onChange']): SymptomPickerProps['onChange'] {
   const { showToast } = useFeedback();
@@ -39,7 +35,7 @@ export function SymptomPicker({ symptoms, chosenIds, onChange }: SymptomPickerPr
   const [searchText, setSearchText] = useState('');
   const matches = searchItems(symptoms, BUILT_IN_SYMPTOMS, searchText);
   const renderGroup = (title: string, isInRange: boolean): ReactNode => {
-    const options = matches.filter(symptom => symptom.dayCount > 0 === isInRange).map(toChipOption);
+    const options = toItemOptions(matches.filter(symptom => symptom.dayCount > 0 === isInRange));
     return (
       options.length > 0 && (
         <Section title={title}>

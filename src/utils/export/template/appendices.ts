@@ -1,7 +1,6 @@
 import { getLocalTime } from '../../date/recordTime';
 import type { RecordTime } from '../../date/types';
-import { listEntryDetails } from '../../logging/entry/listEntryDetails';
-import { joinDetails } from '../../text/format';
+import { summarizeEntry } from '../../logging/entry/listEntryDetails';
 import type { ReportPhoto } from '../types';
 import { joinMarkup, type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
@@ -27,7 +26,7 @@ export function buildNoteAppendix(context: ReportContext): Markup | null {
 
 function buildPhotoFigure(context: ReportContext, { entry, dataUri }: ReportPhoto): Markup {
   const image = dataUri ? markup`<img src="${dataUri}" alt="">` : markup`<p>This photo’s file is missing.</p>`;
-  const details = joinDetails([entry.symptomName, `severity ${entry.severity}`, ...listEntryDetails(entry)]);
+  const details = summarizeEntry(entry);
   return markup`<figure>${image}<figcaption><b>${formatEntryTime(context, entry)}</b><small>${details}</small></figcaption></figure>`;
 }
 

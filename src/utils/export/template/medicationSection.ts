@@ -4,6 +4,7 @@ import { capitalizeFirstLetter, formatCount, joinDetails } from '../../text/form
 import { formatAmounts } from '../../treatment/dose/formatDose';
 import { isStopped } from '../../treatment/dose/regimen';
 import { describeSchedule } from '../../treatment/medication/describeSchedule';
+import { describePeriodEnd } from '../../treatment/medication/medicationStatus';
 import type { MedicationSummary, PeriodCounts } from '../../treatment/medication/types';
 import { type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
@@ -46,7 +47,7 @@ function listSteroidRows({ timeline, range, dateFormatter: { formatMediumDate } 
   ];
 }
 
-function listPeriodRows({ dateFormatter }: ReportContext, summary: MedicationSummary): MedicationRow[] {
+function listPeriodRows({ dateFormatter, today }: ReportContext, summary: MedicationSummary): MedicationRow[] {
   const { medication, periodCounts, outsideCount } = summary;
   const formatDate = (date: LocalDate | null): string => (date ? dateFormatter.formatMediumDate(date) : 'Ongoing');
   return periodCounts.flatMap((counts, index) =>
@@ -60,8 +61,7 @@ function listPeriodRows({ dateFormatter }: ReportContext, summary: MedicationSum
         endText: formatDate(endDate),
         counts,
         note: joinDetails([
-          endKind === 'stopped' && (endReason ? `Stopped: ${endReason}` : 'Stopped'),
-          endKind === 'changed' && endReason && `Changed: ${endReason}`,
+          describePeriodEnd({ endDate, endKind, endReason }, today),
           index === periodCounts.length - 1 &&
             outsideCount > 0 &&
             `${formatCount(outsideCount, 'dose')} recorded outside this medication’s dates`,

@@ -5,7 +5,7 @@ import type { ImportMapping } from '../mapping/types';
 import type { FileSymptom, ImportAnalysis, SymptomMatch, SymptomMatches } from './types';
 
 type QuestionSubject =
-  | { kind: 'ambiguous-columns'; nameTitle: string; valueTitle: string }
+  | { kind: 'ambiguous-columns'; valueTitle: string }
   | ({ kind: 'date-order' } & DateOrderInference)
   | { kind: 'symptom-rows'; rowGroups: RowGroup[] }
   | { kind: 'steroid'; nameKey: string }
@@ -33,7 +33,6 @@ export function listQuestions(
     const nameTitle = getColumnTitle(table.headers[nameIndex], nameIndex);
     questions.push({
       kind: 'ambiguous-columns',
-      nameTitle,
       valueTitle: getColumnTitle(table.headers[valueIndex], valueIndex),
       title: `What is in the column “${nameTitle}”?`,
       description: `It starts with “${table.columnSamples[nameIndex]?.[0] ?? ''}”.`,

@@ -1,8 +1,7 @@
 import type { RecordTime } from '../../date/types';
 import { createId } from '../../record/createId';
-import { joinDetails } from '../../text/format';
 import { createEmptyDetails } from './createEmptyDetails';
-import { listEntryDetails } from './listEntryDetails';
+import { summarizeEntry } from './listEntryDetails';
 import { DEFAULT_SEVERITY, type NamedSymptomEntry, type Symptom, type SymptomEntry } from './types';
 import { clearHiddenFields } from './visibleFields';
 
@@ -34,6 +33,5 @@ export function createEditDraft(entry: NamedSymptomEntry, symptom: Symptom | nul
 
 /** Returns the clinical values that saving `draft` would store: `Cough · severity 4 · Lungs · dry · mMRC 1`. */
 export function summarizeDraft(draft: EntryDraft, stored: EntryDraft | null): string {
-  const details = listEntryDetails(clearHiddenFields(draft, stored));
-  return joinDetails([draft.symptom?.name, `severity ${draft.severity}`, ...details]);
+  return summarizeEntry({ ...clearHiddenFields(draft, stored), symptomName: draft.symptom?.name });
 }

@@ -1,7 +1,6 @@
 import { compareDates } from '../../date/localDate';
 import type { RecordTime } from '../../date/types';
-import { joinDetails } from '../../text/format';
-import { listEntryDetails } from '../entry/listEntryDetails';
+import { summarizeEntry } from '../entry/listEntryDetails';
 import type { NamedSymptomEntry } from '../entry/types';
 import type { Photo } from './types';
 
@@ -23,7 +22,7 @@ export interface PhotoPage {
 
 export function listTimelinePhotos(entry: NamedSymptomEntry): TimelinePhoto[] {
   const { id: entryId, time, photos } = entry;
-  const description = joinDetails([entry.symptomName, `severity ${entry.severity}`, ...listEntryDetails(entry)]);
+  const description = summarizeEntry(entry);
   return photos.map((photo, index) => {
     const title = photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : 'Photo';
     return { photo, entryId, time, title, description };

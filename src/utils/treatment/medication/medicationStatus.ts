@@ -3,7 +3,7 @@ import type { LocalDate } from '../../date/types';
 import { joinDetails } from '../../text/format';
 import { getLastPeriod } from './periods';
 import { listOpenSlots } from './slots';
-import type { MedicationLog, MedicationPeriod } from './types';
+import type { MedicationLog, MedicationPeriod, PeriodEnd } from './types';
 
 /** On its last day, a stopped period counts as ended once nothing is due. */
 function hasPeriodEnded(log: MedicationLog, { endDate, endKind }: MedicationPeriod, today: LocalDate): boolean {
@@ -44,7 +44,7 @@ export function describeMedicationStatus(
 }
 
 /** Returns text such as `Stopped: Side effects`. It is empty for a period that continues or changed without a reason. */
-export function describePeriodEnd({ endDate, endKind, endReason }: MedicationPeriod, today: LocalDate): string {
+export function describePeriodEnd({ endDate, endKind, endReason }: PeriodEnd, today: LocalDate): string {
   if (endKind !== 'stopped') return endReason && `Changed: ${endReason}`;
   const label = endDate !== null && endDate > today ? 'Stop planned' : 'Stopped';
   return endReason ? `${label}: ${endReason}` : label;

@@ -1,3 +1,4 @@
+import { toggleItem } from '../../collection/toggleItem';
 import { addDays } from '../../date/localDate';
 import type { LocalDate } from '../../date/types';
 import { prefixRowErrors } from '../../form/rowErrors';
@@ -52,11 +53,7 @@ export function swapStepAmounts(phases: readonly PhaseValues[], stepIndex: numbe
     const index = stepIndex - earlierStepCount;
     earlierStepCount += result.isValid ? listPhaseAmounts(result.value).length : 0;
     if (index < 0 || stepIndex >= earlierStepCount) return phase;
-    const otherIndexes = phase.swappedStepIndexes.filter(other => other !== index);
-    return {
-      ...phase,
-      swappedStepIndexes: phase.swappedStepIndexes.includes(index) ? otherIndexes : [...otherIndexes, index],
-    };
+    return { ...phase, swappedStepIndexes: toggleItem(phase.swappedStepIndexes, index) };
   });
 }
 

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
 import { CheckboxChips } from '../../../component/form/ChipGroup';
+import { toItemOptions } from '../../../component/form/options';
 import { changeRows, getRowValues } from '../../../utils/logging/dayLog/dayLogDraft';
 import type { Symptom } from '../../../utils/logging/entry/types';
-import { toItemOptions } from '../entryForm/useOfferedItems';
 import { SymptomListDialog } from '../fields/SymptomListDialog';
 import { useDayLog } from './DayLogProvider';
 

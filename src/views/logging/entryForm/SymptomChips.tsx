@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { RadioChips } from '../../../component/form/ChipGroup';
+import { toItemOptions } from '../../../component/form/options';
 import type { Symptom } from '../../../utils/logging/entry/types';
 import { useDraftSelector } from './EntryFormProvider';
-import { toItemOptions } from './useOfferedItems';
 
 interface SymptomChipsProps {
   label: string;

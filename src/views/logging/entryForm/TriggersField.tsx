@@ -4,12 +4,13 @@ import { Chip } from '../../../component/form/Chip';
 import { CheckboxChips } from '../../../component/form/ChipGroup';
 import { Field } from '../../../component/form/Field';
 import { NameDialog } from '../../../component/form/NameDialog';
+import { toItemOptions } from '../../../component/form/options';
 import { useAddTriggerMutation } from '../../../redux/logging/catalogEndpoints';
 import { createCustomItem } from '../../../utils/record/catalogNames';
 import { useAction } from '../../hooks/useAction';
 import { OptionalLabel } from '../fields/OptionalChoiceField';
 import { useDraftField, useEntryForm } from './EntryFormProvider';
-import { toItemOptions, useOfferedItems } from './useOfferedItems';
+import { useOfferedItems } from './useOfferedItems';
 
 export function TriggersField(): ReactNode {
   const [triggers, offerTrigger] = useOfferedItems(useEntryForm().triggers);

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 
-import type { Option } from '../../../component/form/options';
 import type { CatalogItem } from '../../../utils/record/types';
-
-export function toItemOptions(items: readonly CatalogItem[]): Option<string>[] {
-  return items.map(({ id, name }) => ({ value: id, label: name }));
-}
 
 /** Returns the distinct items to show as chips, and a function that appends one without moving the others. */
 export function useOfferedItems<Item extends CatalogItem>(

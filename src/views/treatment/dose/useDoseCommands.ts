@@ -63,10 +63,9 @@ export function useDoseCommands(): DoseCommands {
     ): Promise<void> {
       if (changes.savedDoses.length + changes.deletedIds.length === 0) return openFollowUp();
       const storeChanges = (writes: DoseChanges): Promise<DoseChanges> => dispatch(storeDoseChanges(writes));
-      let inverseChanges: DoseChanges;
-      const isStored = await runWrite(async () => (inverseChanges = await storeChanges(changes)), {
+      const isStored = await runWrite(() => storeChanges(changes), {
         successMessage: successMessage ?? (dose && describeSavedDose(dose)),
-        undo: () => storeChanges(inverseChanges),
+        undo: storeChanges,
       });
       if (isStored) openFollowUp();
     }

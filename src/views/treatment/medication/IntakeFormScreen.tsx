@@ -13,6 +13,7 @@ import { useGetIntakeFormQuery, useGetLogForDateQuery } from '../../../redux/tre
 import { getCurrentRecordTime, validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
 import { toValidationResult } from '../../../utils/form/validation';
+import { INTAKE_STATUS_LABELS } from '../../../utils/history/describeHistoryItem';
 import {
   type IntakeValues,
   listSlotChoices,
@@ -20,7 +21,6 @@ import {
   toIntakeValues,
 } from '../../../utils/treatment/medication/intakeForm';
 import { findActivePeriod, getPeriodForDate } from '../../../utils/treatment/medication/periods';
-import type { IntakeStatus } from '../../../utils/treatment/medication/types';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
@@ -30,7 +30,7 @@ import { SlotField } from './SlotField';
 import { useIntakeSaving } from './useIntakeSaving';
 
 const TITLE = 'Medication record';
-const STATUS_OPTIONS = createOptions<IntakeStatus>({ taken: 'Taken', skipped: 'Skipped' });
+const STATUS_OPTIONS = createOptions(INTAKE_STATUS_LABELS);
 
 function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   const { clock } = usePlatform();

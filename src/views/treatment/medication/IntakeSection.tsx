@@ -27,10 +27,9 @@ function TakenNowButton({ medication }: { medication: Medication }): ReactNode {
 
   function recordIntake(): void {
     const values = { status: 'taken', time: getCurrentRecordTime(clock), slotKey: null } as const;
-    let intakeId: string | false;
-    void runAction(async () => (intakeId = await saveIntake(medication, values, null)), {
+    void runAction(() => saveIntake(medication, values, null), {
       successMessage: `${medication.name} taken`,
-      undo: async () => intakeId && getDeletion('intake', intakeId).deleteRecord(),
+      undo: intakeId => getDeletion('intake', intakeId).deleteRecord(),
     });
   }
 
