@@ -41,7 +41,6 @@ const LOCAL_TIME_SELECTORS = [
 function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isNativeAdapter = false }) {
   const matchLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
   const patterns = [
-    { regex: '^zod$', message: 'Import zod/mini, which is cheaper to evaluate at launch.' },
     {
       regex: matchLayers([...forbiddenLayers, 'dev', 'test', 'bench']),
       message: 'See the import direction in docs/architecture.md.',

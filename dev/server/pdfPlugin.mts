@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import type { Browser } from '@playwright/test';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { findChromium, MISSING_CHROMIUM_MESSAGE, OFFLINE_ARGUMENTS } from './chromium.mts';
 
@@ -12,14 +12,14 @@ const RENDER_TIMEOUT_MS = 300_000;
 const POINTS_PER_INCH = 72;
 const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost|\[::1\])(:\d+)?$/;
 
-const pageLength = z.coerce.number().check(z.minimum(100), z.maximum(2000));
-const pageLayoutSchema = z.object({
+const pageLength = v.pipe(v.string(), v.toNumber(), v.minValue(100), v.maxValue(2000));
+const pageLayoutSchema = v.object({
   pageWidth: pageLength,
   pageHeight: pageLength,
-  pageMargin: z.coerce.number().check(z.minimum(0), z.maximum(200)),
+  pageMargin: v.pipe(v.string(), v.toNumber(), v.minValue(0), v.maxValue(200)),
 });
 
-async function printHtml(browser: Browser, html: string, layout: z.infer<typeof pageLayoutSchema>): Promise<Buffer> {
+async function printHtml(browser: Browser, html: string, layout: v.InferOutput<typeof pageLayoutSchema>): Promise<Buffer> {
   const formatInches = (points: number): string => `${points / POINTS_PER_INCH}in`;
   const margin = formatInches(layout.pageMargin);
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
@@ -65,7 +65,7 @@ export function createPdfPlugin(): Plugin {
     if (Number(contentLength) > MAX_REQUEST_BYTES) {
       return sendError(413, `Content-Length must be at most ${MAX_REQUEST_BYTES}, received ${contentLength}`);
     }
-    const layout = pageLayoutSchema.safeParse(Object.fromEntries(new URLSearchParams(request.url?.split('?')[1])));
+    const layout = v.safeParse(pageLayoutSchema, Object.fromEntries(new URLSearchParams(request.url?.split('?')[1])));
     if (!layout.success)
       return sendError(400, 'pageWidth and pageHeight must be in [100, 2000], pageMargin in [0, 200]');
     const executablePath = findChromium();
@@ -73,7 +73,7 @@ export function createPdfPlugin(): Plugin {
 
     try {
       const [html, browser] = await Promise.all([text(request), (browserPromise ??= launchBrowser(executablePath))]);
-      const pdf = await printHtml(browser, html, layout.data);
+      const pdf = await printHtml(browser, html, layout.output);
       response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
     } catch (error) {
       sendError(500, String(error));

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 
 import type { SgNode } from '@ast-grep/napi';
 import BetterSqlite from 'better-sqlite3';
-import { toJSONSchema } from 'zod/mini';
 
 import { CATALOG_SCHEMA } from '../../src/api/database/migrations/version1/catalogSchema';
 import { watchQuickEntrySchema } from '../../src/utils/watch/watchQuickEntry';
@@ -47,14 +46,12 @@ function getInterfaceFields(typeScriptRoot: SgNode, interfaceName: string): Fiel
 }
 
 function getQuickEntrySchemaFields(): FieldTypes {
-  const { properties = {}, required = [] } = toJSONSchema(watchQuickEntrySchema, { io: 'input' });
   return Object.fromEntries(
-    Object.entries(properties).map(([name, property]) => {
-      assert.ok(typeof property === 'object', `The schema of ${name} has no type`);
-      const jsonType = [property.type].flat().find(candidate => candidate !== 'null');
-      const type = property.enum?.join(' | ') ?? (jsonType === 'integer' ? 'number' : String(jsonType));
-      return [required.includes(name) ? name : `${name}?`, type];
-    }),
+    Object.entries(watchQuickEntrySchema.entries).map(([name, schema]) =>
+      schema.type === 'nullish'
+        ? [`${name}?`, schema.wrapped.type]
+        : [name, schema.type === 'picklist' ? schema.options.join(' | ') : schema.type],
+    ),
   );
 }
 

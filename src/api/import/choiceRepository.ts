@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Instant } from '../../utils/date/types';
 import { type StoredMapping, storedMappingSchema } from '../../utils/import/mapping/storedMapping';
@@ -13,7 +13,7 @@ const MAX_COMPARED_MAPPING_COUNT = 20;
 /** Restore keeps the higher version, so it increases even if the clock was set back. */
 const INCREASE_VERSION = 'updated_at = max(excluded.updated_at, updated_at + 1)';
 
-const organIdsSchema = z.array(z.enum(ORGAN_IDS));
+const organIdsSchema = v.array(v.picklist(ORGAN_IDS));
 
 /** Returns the match that each name had in its latest import, by the name's hash. */
 export async function loadStoredMatches(executor: SqlExecutor): Promise<Map<string, SymptomMatch>> {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Instant } from '../../utils/date/types';
 import type { LatestImport, UndoResult } from '../../utils/import/plan/types';
@@ -7,11 +7,11 @@ import type { SqlExecutor } from '../database/Database';
 import { deleteProperty, getProperty, setProperty } from '../database/propertyRepository';
 import { NEVER_EDITED } from '../database/recordRepository';
 
-const importLogSchema = z.object({
-  fileName: z.string(),
-  localDate: z.string(),
-  entryCount: z.number(),
-  doseCount: z.number(),
+const importLogSchema = v.object({
+  fileName: v.string(),
+  localDate: v.string(),
+  entryCount: v.number(),
+  doseCount: v.number(),
 });
 
 /** For each table that an import writes to, in deletion order, the condition under which nothing else needs a row. */

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 
 import { parseJson } from '../../utils/text/parseJson';
 import type { KeyValueStore } from '../platform/KeyValueStore';
@@ -7,7 +7,7 @@ import type { KeyValueStore } from '../platform/KeyValueStore';
 export async function readStoredJson<Value>(
   keyValueStore: KeyValueStore,
   key: string,
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | null> {
   const text = await keyValueStore.getItem(key);
   return text === null ? null : parseJson(text, schema);

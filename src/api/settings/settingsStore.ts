@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { v4 as createRandomUuid } from 'uuid';
 
 import { type Settings, settingsSchema } from '../../utils/settings/settings';
@@ -19,7 +20,7 @@ export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore
   const enqueue = createSerialQueue();
 
   async function writeSettings(values: Partial<Settings>): Promise<Settings> {
-    const settings = settingsSchema.parse({ installId: createRandomUuid(), ...values });
+    const settings = v.parse(settingsSchema, { installId: createRandomUuid(), ...values });
     await keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
     return settings;
   }

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { getCurrentRecordTime, isBeyondFutureLimit, toRecordTime } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
 import { parseJson } from '../../utils/text/parseJson';
@@ -34,8 +35,8 @@ export async function handleWatchMessages(
     const quickEntries: WatchQuickEntry[] = [];
     const malformedMessages: unknown[] = [];
     for (const message of await excludeErasedMessages(transaction, messages, receiptTime.instant)) {
-      const result = watchQuickEntrySchema.safeParse(message);
-      if (result.success) quickEntries.push(result.data);
+      const result = v.safeParse(watchQuickEntrySchema, message);
+      if (result.success) quickEntries.push(result.output);
       else malformedMessages.push(message);
     }
     await insertRejectedMessages(transaction, malformedMessages, receiptTime.instant);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { DateRange } from '../date/types';
 import { parseJson } from '../text/parseJson';
@@ -11,14 +11,14 @@ export const MAX_CHARTED_SYMPTOMS = 12;
 const DEFAULT_SYMPTOM_COUNT = 3;
 const DEFAULT_MEDICATION_COUNT = 4;
 
-const rowSelectionSchema = z.object({
+const rowSelectionSchema = v.object({
   /** Null until the user chooses, which charts the most frequent symptoms of the range. */
-  symptomIds: z.nullable(z.array(z.string())),
+  symptomIds: v.nullable(v.array(v.string())),
   /** Holds only the medications that the user switched, so that one added later can appear by itself. */
-  isChartedByMedicationId: z.record(z.string(), z.boolean()),
+  isChartedByMedicationId: v.record(v.string(), v.boolean()),
 });
 
-export type RowSelection = z.infer<typeof rowSelectionSchema>;
+export type RowSelection = v.InferOutput<typeof rowSelectionSchema>;
 
 export const DEFAULT_ROW_SELECTION: RowSelection = { symptomIds: null, isChartedByMedicationId: {} };
 

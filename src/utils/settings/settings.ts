@@ -1,20 +1,20 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { DOSE_UNITS } from '../treatment/dose/doseUnits';
 
-const optionalInstant = z.catch(z.nullable(z.number()), null);
+const optionalInstant = v.fallback(v.nullable(v.number()), null);
 
 /** Settings are stored outside the journal directory, so they hold no health value. */
-export const settingsSchema = z.object({
-  installId: z.uuid(),
-  doseUnit: z.catch(z.enum(DOSE_UNITS), 'prednisone-equivalent'),
+export const settingsSchema = v.object({
+  installId: v.pipe(v.string(), v.uuid()),
+  doseUnit: v.fallback(v.picklist(DOSE_UNITS), 'prednisone-equivalent'),
   disclaimerAcceptedAt: optionalInstant,
   firstLaunchCompletedAt: optionalInstant,
   // An unreadable value falls back to the private choice.
-  analyticsOptOut: z.catch(z._default(z.boolean(), false), true),
-  isAppLockEnabled: z.catch(z._default(z.boolean(), false), true),
+  analyticsOptOut: v.fallback(v.optional(v.boolean(), false), true),
+  isAppLockEnabled: v.fallback(v.optional(v.boolean(), false), true),
   lastBackupAt: optionalInstant,
   backupNoticeDismissedAt: optionalInstant,
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;

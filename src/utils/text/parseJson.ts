@@ -1,9 +1,9 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Returns the value in `text`, or null if it is not JSON or does not match `schema`. */
-export function parseJson<Value>(text: string, schema: z.ZodMiniType<Value>): Value | null {
+export function parseJson<Value>(text: string, schema: v.GenericSchema<unknown, Value>): Value | null {
   try {
-    return schema.parse(JSON.parse(text));
+    return v.parse(schema, JSON.parse(text));
   } catch {
     return null;
   }

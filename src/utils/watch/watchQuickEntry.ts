@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema, timestampSchema } from '../record/valueSchemas';
 
 import { MIN_LOCAL_DATE } from '../date/localDate';
 import { createRecordTime, isBeyondFutureLimit, parseUtcOffsetMinutes } from '../date/recordTime';
@@ -9,20 +10,18 @@ import { FATIGUE_RATINGS } from './fatigueRating';
 const MAX_UTC_OFFSET_MINUTES = 1080;
 
 /** One tap on the watch. Whatever passes must satisfy the tables' constraints, or it would fail its whole batch. */
-export const watchQuickEntrySchema = z
-  .object({
-    uuid: z.guid(),
-    kind: z.enum(['symptom', 'fatigue']),
-    symptomId: z.nullish(z.string()),
-    value: z.int().check(z.minimum(0), z.maximum(MAX_SEVERITY)),
-    at: z.iso.datetime({ offset: true }),
-  })
-  .check(
-    z.refine(({ kind, symptomId, value }) => (kind === 'symptom' ? symptomId : FATIGUE_RATINGS.includes(value))),
-    z.refine(({ at }) => at >= MIN_LOCAL_DATE && Math.abs(parseUtcOffsetMinutes(at)) <= MAX_UTC_OFFSET_MINUTES),
+export const watchQuickEntrySchema = v.pipe(v.object({
+    uuid: v.pipe(v.string(), v.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i)),
+    kind: v.picklist(['symptom', 'fatigue']),
+    symptomId: v.nullish(v.string()),
+    value: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_SEVERITY)),
+    at: timestampSchema,
+  }),
+    v.check(({ kind, symptomId, value }) => (kind === 'symptom' ? Boolean(symptomId) : FATIGUE_RATINGS.includes(value))),
+    v.check(({ at }) => at >= MIN_LOCAL_DATE && Math.abs(parseUtcOffsetMinutes(at)) <= MAX_UTC_OFFSET_MINUTES),
   );
 
-export type WatchQuickEntry = z.infer<typeof watchQuickEntrySchema>;
+export type WatchQuickEntry = v.InferOutput<typeof watchQuickEntrySchema>;
 
 /** UUIDs are case-insensitive, and the journal's ids are lower case. */
 export function getWatchRecordId({ uuid }: WatchQuickEntry): string {

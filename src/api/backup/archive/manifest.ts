@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema, timestampSchema } from '../../../utils/record/valueSchemas';
 
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
 import { settingsSchema } from '../../../utils/settings/settings';
@@ -10,43 +11,42 @@ export const ARCHIVE_FORMAT_NAME = 'firn-archive';
 export const ARCHIVE_FORMAT_VERSION = 1;
 
 /** The fields that every version of the format has. */
-const headerSchema = z.looseObject({ format: z.literal(ARCHIVE_FORMAT_NAME), formatVersion: z.int() });
+const headerSchema = v.looseObject({ format: v.literal(ARCHIVE_FORMAT_NAME), formatVersion: integerSchema });
 
-const manifestSchema = z.object({
-  ...headerSchema.shape,
-  createdAt: z.iso.datetime(),
-  settings: z.object({
-    doseUnit: settingsSchema.shape.doseUnit,
-    analyticsOptOut: settingsSchema.shape.analyticsOptOut,
+const manifestSchema = v.object({
+  ...headerSchema.entries,
+  createdAt: timestampSchema,
+  settings: v.object({
+    doseUnit: settingsSchema.entries.doseUnit,
+    analyticsOptOut: settingsSchema.entries.analyticsOptOut,
     /** Absent from the archives of 1.0.0. */
-    isAppLockEnabled: z.optional(z.boolean()),
-    reminders: z.catch(reminderSettingsSchema, DEFAULT_REMINDER_SETTINGS),
+    isAppLockEnabled: v.optional(v.boolean()),
+    reminders: v.fallback(reminderSettingsSchema, DEFAULT_REMINDER_SETTINGS),
   }),
   /** Row counts by table name. */
-  counts: z.record(z.string(), z.int()),
+  counts: v.record(v.string(), integerSchema),
   /** The SHA-256 of every other file, by path. */
-  files: z.record(z.string(), z.string()),
+  files: v.record(v.string(), v.string()),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
 
 export function parseManifest(text: string): Manifest {
-  const value = parseJson(text, z.unknown());
+  const value = parseJson(text, v.unknown());
   if (value === null)
     throw new ArchiveError('damaged', `text must be JSON, received ${JSON.stringify(text.slice(0, 80))}`);
-  const { data: header } = headerSchema.safeParse(value);
-  if (!header)
+  if (!v.is(headerSchema, value))
     throw new ArchiveError(
       'unrecognized-format',
       `format must be ${ARCHIVE_FORMAT_NAME}, with a formatVersion, received ${text.slice(0, 80)}`,
     );
-  if (header.formatVersion > ARCHIVE_FORMAT_VERSION) {
+  if (value.formatVersion > ARCHIVE_FORMAT_VERSION) {
     throw new ArchiveError(
       'newer-format',
-      `formatVersion must be at most ${ARCHIVE_FORMAT_VERSION}, received ${header.formatVersion}`,
+      `formatVersion must be at most ${ARCHIVE_FORMAT_VERSION}, received ${value.formatVersion}`,
     );
   }
-  const { data: manifest, error } = manifestSchema.safeParse(value);
-  if (!manifest) throw new ArchiveError('damaged', `The manifest must match its schema: ${error?.message}`);
-  return manifest;
+  const result = v.safeParse(manifestSchema, value);
+  if (!result.success) throw new ArchiveError('damaged', `The manifest must match its schema: ${v.summarize(result.issues)}`);
+  return result.output;
 }

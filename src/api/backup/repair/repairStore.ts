@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { RepairReport } from '../../../utils/backup/repairReport';
 import type { Unsubscribe } from '../../../utils/device/types';
@@ -30,7 +30,7 @@ export function createRepairStore(fileStore: FileStore): RepairStore {
   const loadState: RepairStore['loadState'] = async () => {
     if ((await fileStore.getFileSize(path)) === null) return null;
     // After an interrupted write the repair starts again, which loses nothing at any stage.
-    return parseJson(await fileStore.readText(path), z.custom<RepairState>()) ?? { status: 'damaged' };
+    return parseJson(await fileStore.readText(path), v.custom<RepairState>(() => true)) ?? { status: 'damaged' };
   };
 
   const saveState: RepairStore['saveState'] = async state => {

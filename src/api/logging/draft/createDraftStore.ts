@@ -1,9 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';
 
-export const recordTimeSchema = z.object({ instant: z.int(), utcOffsetMinutes: z.int(), localDate: z.iso.date() });
+export const recordTimeSchema = v.object({ instant: integerSchema, utcOffsetMinutes: integerSchema, localDate: localDateSchema });
 
 /** The unsaved values of one kind of form, by an id of the caller's choice. Content that is invalid is skipped. */
 export interface DraftStore<Draft> {
@@ -14,7 +15,7 @@ export interface DraftStore<Draft> {
   setDraft(executor: SqlExecutor, id: string, draft: Draft | null): Promise<void>;
 }
 
-export function createDraftStore<Draft>(formName: string, schema: z.ZodMiniType<Draft>): DraftStore<Draft> {
+export function createDraftStore<Draft>(formName: string, schema: v.GenericSchema<unknown, Draft>): DraftStore<Draft> {
   const getKey = (id: string): string => `${formName}/${id}`;
 
   async function selectDrafts(executor: SqlExecutor, condition: string, key: string): Promise<Draft[]> {

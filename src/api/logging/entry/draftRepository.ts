@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 
 import type { Instant } from '../../../utils/date/types';
 import {
@@ -18,36 +19,36 @@ import { symptomRepository } from '../catalog/symptomRepository';
 import { recordTimeSchema } from '../draft/createDraftStore';
 
 /** A draft of an earlier release lacks the keys that were added since, so each detail is optional. */
-const detailsSchema = z.partial(
-  z.object({
-    organIds: z.array(z.enum(ORGAN_IDS)),
-    mmrc: z.nullable(z.int()),
-    mmrcChosenDate: z.nullable(z.iso.date()),
-    coughCharacter: z.nullable(z.enum(Object.keys(COUGH_CHARACTERS) as CoughCharacter[])),
-    lesionType: z.nullable(z.enum(Object.keys(LESION_TYPES) as LesionType[])),
-    sleepQuality: z.nullable(z.int()),
-    triggerIds: z.array(z.string()),
-    photos: z.array(
-      z.object({ id: z.string(), relativePath: z.string(), width: z.int(), height: z.int(), takenAt: z.int() }),
+const detailsSchema = v.partial(
+  v.object({
+    organIds: v.array(v.picklist(ORGAN_IDS)),
+    mmrc: v.nullable(integerSchema),
+    mmrcChosenDate: v.nullable(localDateSchema),
+    coughCharacter: v.nullable(v.picklist(Object.keys(COUGH_CHARACTERS) as CoughCharacter[])),
+    lesionType: v.nullable(v.picklist(Object.keys(LESION_TYPES) as LesionType[])),
+    sleepQuality: v.nullable(integerSchema),
+    triggerIds: v.array(v.string()),
+    photos: v.array(
+      v.object({ id: v.string(), relativePath: v.string(), width: integerSchema, height: integerSchema, takenAt: integerSchema }),
     ),
-    notes: z.string(),
-    dayLogId: z.nullable(z.string()),
-  } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, z.ZodMiniType>),
+    notes: v.string(),
+    dayLogId: v.nullable(v.string()),
+  } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, v.GenericSchema>),
 );
 
-const valuesSchema = z.extend(detailsSchema, {
-  id: z.string(),
+const valuesSchema = v.object({ ...detailsSchema.entries,
+  id: v.string(),
   time: recordTimeSchema,
-  symptomId: z.nullish(z.string()),
-  severity: z.int(),
-  source: z.enum(['phone', 'watch', 'import']),
+  symptomId: v.nullish(v.string()),
+  severity: integerSchema,
+  source: v.picklist(['phone', 'watch', 'import']),
 });
 
 /** `base` holds the stored entry that the draft of an edit started from. */
-const contentSchema = z.extend(valuesSchema, { base: z.nullish(valuesSchema) });
+const contentSchema = v.object({ ...valuesSchema.entries, base: v.nullish(valuesSchema) });
 
-type StoredValues = z.infer<typeof valuesSchema>;
-type Content = z.infer<typeof contentSchema>;
+type StoredValues = v.InferOutput<typeof valuesSchema>;
+type Content = v.InferOutput<typeof contentSchema>;
 
 function toStoredValues({ symptom, ...values }: EntryDraft): StoredValues {
   return { ...values, symptomId: symptom?.id ?? null };

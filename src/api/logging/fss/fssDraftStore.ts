@@ -1,4 +1,5 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema } from '../../../utils/record/valueSchemas';
 
 import { FSS_ITEM_COUNT } from '../../../utils/logging/scales/fss';
 import type { FssAnswers } from '../../../utils/logging/scales/fssAnswers';
@@ -7,9 +8,9 @@ import { createDraftStore, recordTimeSchema } from '../draft/createDraftStore';
 /** The answers of a new check-in, by its id. */
 export const fssDraftStore = createDraftStore<FssAnswers>(
   'fss',
-  z.object({
-    id: z.string(),
+  v.object({
+    id: v.string(),
     time: recordTimeSchema,
-    items: z.array(z.nullable(z.int())).check(z.length(FSS_ITEM_COUNT)),
+    items: v.pipe(v.array(v.nullable(integerSchema)), v.length(FSS_ITEM_COUNT)),
   }),
 );

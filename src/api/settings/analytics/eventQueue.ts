@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { ANALYTICS_EVENTS, ANALYTICS_SCREENS } from '../../../utils/settings/analyticsEvents';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
@@ -8,17 +8,17 @@ import { readStoredJson } from '../readStoredJson';
 const QUEUE_KEY = 'analytics-queue';
 const MAX_QUEUED_EVENTS = 500;
 
-const usageEventSchema = z.object({ screen: z.enum(ANALYTICS_SCREENS), event: z.enum(ANALYTICS_EVENTS) });
+const usageEventSchema = v.object({ screen: v.picklist(ANALYTICS_SCREENS), event: v.picklist(ANALYTICS_EVENTS) });
 
-const storedQueueSchema = z.object({
-  installId: z.string(),
-  events: z.array(usageEventSchema),
+const storedQueueSchema = v.object({
+  installId: v.string(),
+  events: v.array(usageEventSchema),
   /** The number of events ever appended. It identifies a batch's end after the cap has dropped older events. */
-  endOffset: z.number(),
+  endOffset: v.number(),
 });
 
-type UsageEvent = z.infer<typeof usageEventSchema>;
-type EventBatch = z.infer<typeof storedQueueSchema>;
+type UsageEvent = v.InferOutput<typeof usageEventSchema>;
+type EventBatch = v.InferOutput<typeof storedQueueSchema>;
 
 /** A stored FIFO queue that keeps the newest MAX_QUEUED_EVENTS. Events stored under another installId are dropped. */
 interface EventQueue {
@@ -47,7 +47,7 @@ export function createEventQueue(keyValueStore: KeyValueStore): EventQueue {
     appendEvent: (installId, usageEvent) =>
       enqueue(async () => {
         const queue = await readQueue(installId);
-        const events = [...queue.events, usageEventSchema.parse(usageEvent)];
+        const events = [...queue.events, v.parse(usageEventSchema, usageEvent)];
         await writeQueue({ installId, events, endOffset: queue.endOffset + 1 }, MAX_QUEUED_EVENTS);
       }),
     readBatch: installId => enqueue(() => readQueue(installId)),

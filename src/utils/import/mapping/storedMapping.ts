@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { toKeyword } from '../cellText';
 import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole, getColumnTitle } from './columnRoles';
@@ -7,16 +7,16 @@ import { RATING_SCALE_IDS } from './ratingScales';
 import type { ImportMapping } from './types';
 
 /** The user's changes to a proposed mapping. The date order and the meaning of a blank dose are asked per file. */
-export const storedMappingSchema = z.object({
-  headerKeys: z.array(z.string()),
-  columnRoles: z.array(z.tuple([z.string(), z.enum(Object.keys(COLUMN_ROLE_LABELS) as ColumnRole[])])),
-  scale: z.nullable(z.enum(RATING_SCALE_IDS)),
-  hasNames: z.nullable(z.boolean()),
-  steroidDrugs: z.array(z.tuple([z.string(), z.string()])),
-  symptomGroups: z.array(z.tuple([z.string(), z.boolean()])),
+export const storedMappingSchema = v.object({
+  headerKeys: v.array(v.string()),
+  columnRoles: v.array(v.tuple([v.string(), v.picklist(Object.keys(COLUMN_ROLE_LABELS) as ColumnRole[])])),
+  scale: v.nullable(v.picklist(RATING_SCALE_IDS)),
+  hasNames: v.nullable(v.boolean()),
+  steroidDrugs: v.array(v.tuple([v.string(), v.string()])),
+  symptomGroups: v.array(v.tuple([v.string(), v.boolean()])),
 });
 
-export type StoredMapping = z.infer<typeof storedMappingSchema>;
+export type StoredMapping = v.InferOutput<typeof storedMappingSchema>;
 
 /** A later version of a diary can have added, removed or renamed columns. */
 const MIN_SHARED_HEADER_FRACTION = 0.6;

@@ -1,26 +1,25 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { isoWeekdaySchema, localTimeSchema } from '../../record/valueSchemas';
 
-import { isLocalTime } from '../../date/recordTime';
 
-const isEnabled = z.catch(z.boolean(), false);
-const localTime = z.string().check(z.refine(isLocalTime));
+const isEnabled = v.fallback(v.boolean(), false);
 
 /**
  * Stored outside the journal directory, so no key or value may reveal a symptom or treatment.
  * Each key has its own default, so that the settings of an earlier release stay valid.
  */
-export const reminderSettingsSchema = z.object({
+export const reminderSettingsSchema = v.object({
   isLogEnabled: isEnabled,
-  logTime: z.catch(localTime, '20:00'),
+  logTime: v.fallback(localTimeSchema, '20:00'),
   isCheckInEnabled: isEnabled,
-  checkInIsoWeekday: z.catch(z.int().check(z.gte(1), z.lte(7)), 7),
-  checkInTime: z.catch(localTime, '18:00'),
+  checkInIsoWeekday: v.fallback(isoWeekdaySchema, 7),
+  checkInTime: v.fallback(localTimeSchema, '18:00'),
   isDueEnabled: isEnabled,
   isPlanEnabled: isEnabled,
-  planTime: z.catch(localTime, '07:30'),
+  planTime: v.fallback(localTimeSchema, '07:30'),
 });
 
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+export type ReminderSettings = v.InferOutput<typeof reminderSettingsSchema>;
 
 export const DISABLED_REMINDERS = {
   isLogEnabled: false,
@@ -29,7 +28,7 @@ export const DISABLED_REMINDERS = {
   isPlanEnabled: false,
 };
 
-export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = reminderSettingsSchema.parse({});
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = v.parse(reminderSettingsSchema, {});
 
 export function hasEnabledReminder(settings: Partial<ReminderSettings>): boolean {
   return [settings.isLogEnabled, settings.isCheckInEnabled, settings.isDueEnabled, settings.isPlanEnabled].includes(
