@@ -2,8 +2,8 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import type { Browser } from '@playwright/test';
-import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import * as v from 'valibot';
+import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 
 import { findChromium, MISSING_CHROMIUM_MESSAGE, OFFLINE_ARGUMENTS } from './chromium.mts';
 
@@ -19,7 +19,11 @@ const pageLayoutSchema = v.object({
   pageMargin: v.pipe(v.string(), v.toNumber(), v.minValue(0), v.maxValue(200)),
 });
 
-async function printHtml(browser: Browser, html: string, layout: v.InferOutput<typeof pageLayoutSchema>): Promise<Buffer> {
+async function printHtml(
+  browser: Browser,
+  html: string,
+  layout: v.InferOutput<typeof pageLayoutSchema>,
+): Promise<Buffer> {
   const formatInches = (points: number): string => `${points / POINTS_PER_INCH}in`;
   const margin = formatInches(layout.pageMargin);
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });

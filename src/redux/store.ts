@@ -32,7 +32,7 @@ export function createStore(context: JournalContext): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(journalApi.middleware, createListenerMiddleware().middleware),
-    // The default waits for an animation frame, which is longer than a local query takes.
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+    // One render per frame: a query's start and result, and all the reloads after a write, then share a React pass.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'raf' } }),
   });
 }

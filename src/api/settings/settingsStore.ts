@@ -1,5 +1,5 @@
-import * as v from 'valibot';
 import { v4 as createRandomUuid } from 'uuid';
+import * as v from 'valibot';
 
 import { type Settings, settingsSchema } from '../../utils/settings/settings';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+
 import { getCurrentRecordTime, isBeyondFutureLimit, toRecordTime } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
 import { parseJson } from '../../utils/text/parseJson';

@@ -17,4 +17,6 @@ export const settingsApi = journalApi.injectEndpoints({
   }),
 });
 
-export const { useGetSettingsQuery, useUpdateSettingsMutation } = settingsApi;
+export const { useUpdateSettingsMutation } = settingsApi;
+
+export const selectSettingsQuery = settingsApi.endpoints.getSettings.select();

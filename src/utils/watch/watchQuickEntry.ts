@@ -1,25 +1,26 @@
 import * as v from 'valibot';
-import { integerSchema, timestampSchema } from '../record/valueSchemas';
 
 import { MIN_LOCAL_DATE } from '../date/localDate';
 import { createRecordTime, isBeyondFutureLimit, parseUtcOffsetMinutes } from '../date/recordTime';
 import type { RecordTime } from '../date/types';
 import { MAX_SEVERITY } from '../logging/entry/types';
+import { integerSchema, timestampSchema } from '../record/valueSchemas';
 import { FATIGUE_RATINGS } from './fatigueRating';
 
 const MAX_UTC_OFFSET_MINUTES = 1080;
 
 /** One tap on the watch. Whatever passes must satisfy the tables' constraints, or it would fail its whole batch. */
-export const watchQuickEntrySchema = v.pipe(v.object({
+export const watchQuickEntrySchema = v.pipe(
+  v.object({
     uuid: v.pipe(v.string(), v.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i)),
     kind: v.picklist(['symptom', 'fatigue']),
     symptomId: v.nullish(v.string()),
     value: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_SEVERITY)),
     at: timestampSchema,
   }),
-    v.check(({ kind, symptomId, value }) => (kind === 'symptom' ? Boolean(symptomId) : FATIGUE_RATINGS.includes(value))),
-    v.check(({ at }) => at >= MIN_LOCAL_DATE && Math.abs(parseUtcOffsetMinutes(at)) <= MAX_UTC_OFFSET_MINUTES),
-  );
+  v.check(({ kind, symptomId, value }) => (kind === 'symptom' ? Boolean(symptomId) : FATIGUE_RATINGS.includes(value))),
+  v.check(({ at }) => at >= MIN_LOCAL_DATE && Math.abs(parseUtcOffsetMinutes(at)) <= MAX_UTC_OFFSET_MINUTES),
+);
 
 export type WatchQuickEntry = v.InferOutput<typeof watchQuickEntrySchema>;
 

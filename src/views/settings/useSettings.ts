@@ -1,9 +1,10 @@
-import { useGetSettingsQuery } from '../../redux/settings/settingsEndpoints';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSettingsQuery } from '../../redux/settings/settingsEndpoints';
 import type { Settings } from '../../utils/settings/settings';
 
 /** Returns the settings, which `StartupGate` loads before any screen renders. */
 export function useSettings(): Settings {
-  const { data: settings } = useGetSettingsQuery();
+  const settings = useAppSelector(state => selectSettingsQuery(state).data);
   if (!settings) throw new Error('useSettings must be called inside StartupGate');
   return settings;
 }

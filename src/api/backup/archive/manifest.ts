@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { integerSchema, timestampSchema } from '../../../utils/record/valueSchemas';
 
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
+import { integerSchema, timestampSchema } from '../../../utils/record/valueSchemas';
 import { settingsSchema } from '../../../utils/settings/settings';
 import { parseJson } from '../../../utils/text/parseJson';
 import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../../../utils/treatment/reminders/reminderSettings';
@@ -47,6 +47,7 @@ export function parseManifest(text: string): Manifest {
     );
   }
   const result = v.safeParse(manifestSchema, value);
-  if (!result.success) throw new ArchiveError('damaged', `The manifest must match its schema: ${v.summarize(result.issues)}`);
+  if (!result.success)
+    throw new ArchiveError('damaged', `The manifest must match its schema: ${v.summarize(result.issues)}`);
   return result.output;
 }

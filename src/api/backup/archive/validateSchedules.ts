@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { integerSchema, isoWeekdaySchema, localTimeSchema } from '../../../utils/record/valueSchemas';
 
+import { integerSchema, isoWeekdaySchema, localTimeSchema } from '../../../utils/record/valueSchemas';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { MedicationSchedule } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
@@ -12,7 +12,11 @@ const times = v.array(time);
 const SCHEMAS_BY_KIND: { [Schedule in MedicationSchedule as Schedule['kind']]: v.GenericSchema<unknown, Schedule> } = {
   daily: v.object({ kind: v.literal('daily'), times }),
   weekdays: v.object({ kind: v.literal('weekdays'), times, isoWeekdays: v.array(isoWeekdaySchema) }),
-  'every-n-weeks': v.object({ kind: v.literal('every-n-weeks'), time, weekCount: v.pipe(integerSchema, v.minValue(1), v.maxValue(999)) }),
+  'every-n-weeks': v.object({
+    kind: v.literal('every-n-weeks'),
+    time,
+    weekCount: v.pipe(integerSchema, v.minValue(1), v.maxValue(999)),
+  }),
   'as-needed': v.object({ kind: v.literal('as-needed') }),
 };
 

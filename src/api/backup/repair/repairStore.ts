@@ -30,7 +30,12 @@ export function createRepairStore(fileStore: FileStore): RepairStore {
   const loadState: RepairStore['loadState'] = async () => {
     if ((await fileStore.getFileSize(path)) === null) return null;
     // After an interrupted write the repair starts again, which loses nothing at any stage.
-    return parseJson(await fileStore.readText(path), v.custom<RepairState>(() => true)) ?? { status: 'damaged' };
+    return (
+      parseJson(
+        await fileStore.readText(path),
+        v.custom<RepairState>(() => true),
+      ) ?? { status: 'damaged' }
+    );
   };
 
   const saveState: RepairStore['saveState'] = async state => {

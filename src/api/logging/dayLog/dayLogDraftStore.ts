@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 
 import type { DayLogDraft } from '../../../utils/logging/dayLog/dayLogDraft';
 import { ACTIVITY_LEVELS } from '../../../utils/logging/dayLog/types';
 import { ORGAN_IDS } from '../../../utils/logging/entry/organs';
+import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 import { createDraftStore } from '../draft/createDraftStore';
 
 const rowChangesSchema = v.object({

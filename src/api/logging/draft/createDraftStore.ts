@@ -1,10 +1,14 @@
 import * as v from 'valibot';
-import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 
+import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';
 
-export const recordTimeSchema = v.object({ instant: integerSchema, utcOffsetMinutes: integerSchema, localDate: localDateSchema });
+export const recordTimeSchema = v.object({
+  instant: integerSchema,
+  utcOffsetMinutes: integerSchema,
+  localDate: localDateSchema,
+});
 
 /** The unsaved values of one kind of form, by an id of the caller's choice. Content that is invalid is skipped. */
 export interface DraftStore<Draft> {

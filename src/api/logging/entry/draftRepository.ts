@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 
 import type { Instant } from '../../../utils/date/types';
 import {
@@ -12,6 +11,7 @@ import { createEmptyDetails } from '../../../utils/logging/entry/createEmptyDeta
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { ORGAN_IDS } from '../../../utils/logging/entry/organs';
 import { rebaseDraft } from '../../../utils/logging/entry/rebaseDraft';
+import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';
 import type { SqlValue } from '../../platform/SqlDatabase';
@@ -29,14 +29,21 @@ const detailsSchema = v.partial(
     sleepQuality: v.nullable(integerSchema),
     triggerIds: v.array(v.string()),
     photos: v.array(
-      v.object({ id: v.string(), relativePath: v.string(), width: integerSchema, height: integerSchema, takenAt: integerSchema }),
+      v.object({
+        id: v.string(),
+        relativePath: v.string(),
+        width: integerSchema,
+        height: integerSchema,
+        takenAt: integerSchema,
+      }),
     ),
     notes: v.string(),
     dayLogId: v.nullable(v.string()),
   } satisfies Record<keyof ReturnType<typeof createEmptyDetails>, v.GenericSchema>),
 );
 
-const valuesSchema = v.object({ ...detailsSchema.entries,
+const valuesSchema = v.object({
+  ...detailsSchema.entries,
   id: v.string(),
   time: recordTimeSchema,
   symptomId: v.nullish(v.string()),

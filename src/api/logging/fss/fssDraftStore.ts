@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { integerSchema } from '../../../utils/record/valueSchemas';
 
 import { FSS_ITEM_COUNT } from '../../../utils/logging/scales/fss';
 import type { FssAnswers } from '../../../utils/logging/scales/fssAnswers';
+import { integerSchema } from '../../../utils/record/valueSchemas';
 import { createDraftStore, recordTimeSchema } from '../draft/createDraftStore';
 
 /** The answers of a new check-in, by its id. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { isoWeekdaySchema, localTimeSchema } from '../../record/valueSchemas';
 
+import { isoWeekdaySchema, localTimeSchema } from '../../record/valueSchemas';
 
 const isEnabled = v.fallback(v.boolean(), false);
 
