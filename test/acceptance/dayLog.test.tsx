@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveEntry } from '../../src/api/logging/entry/saveEntry';
+import { listRepeatSymptoms } from '../../src/api/today/listRepeatSymptoms';
 import * as textModule from '../../src/component/theme/Text';
 import { writePhoto } from '../backup/fillJournal';
 import { buildEntry, buildTime, storeEntries } from '../builders';
@@ -175,6 +176,16 @@ test('"Log again" chips keep their order after one is used and after a day log',
     for (const name of [opener, 'Save']) await pressButton(name);
     expect(listChips()).toEqual(['Fatigue', 'Fever', 'Headache', 'Nausea']);
   }
+});
+
+test('"Log again" puts a new symptom at the index of the chip that it replaces', async () => {
+  const context = createTestContext();
+  await logDay(context, '2027-01-06', { fatigue: 4, fever: 2, headache: 3, nausea: 6, rash: 1, thirst: 5 });
+  const listNames = async () => (await listRepeatSymptoms(context.database, '2027-01-07')).map(({ name }) => name);
+  await logDay(context, '2027-01-07', { fatigue: 0 });
+  expect(await listNames()).toEqual(['Rash', 'Fever', 'Headache', 'Nausea']);
+  await saveEntry(context, buildEntry('2027-01-07T14:32', { symptomId: 'cough' }));
+  expect(await listNames()).toEqual(['Cough', 'Fever', 'Headache', 'Nausea']);
 });
 
 test('"Discard" in Log my day deletes the draft, and "Delete" deletes the log with its ratings', async () => {

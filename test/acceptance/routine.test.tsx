@@ -86,10 +86,10 @@ test('Today names a future-dated intake in the due row of its drug', async () =>
 });
 
 describe('20 mg of prednisone with azathioprine', () => {
-  async function renderSteroid(doseDate, plan = undefined) {
+  async function renderSteroid(doseDate, plan = undefined, doseMg = 20) {
     const context = createTestContext();
     const journal = createSteroidJournal('2027-01-07', context);
-    await journal.storeDoses([buildDose(doseDate, 20), buildDose('2027-03-01', 60)]);
+    await journal.storeDoses([buildDose(doseDate, doseMg), buildDose('2027-03-01', 60)]);
     if (plan) await journal.savePlan(plan);
     await storeMedications(context, [azathioprine]);
     await renderApp({ context });
@@ -121,6 +121,28 @@ describe('20 mg of prednisone with azathioprine', () => {
     await pressButton('All taken');
     expect(await screen.findByText(/^Azathioprine taken. Prednisone was not recorded/)).toBeOnTheScreen();
     expect((await journal.loadDay()).record).toBeNull();
+  });
+
+  test('Today after a plan’s end asks before it lists the steroid, and All taken names it as not recorded', async () => {
+    const journal = await renderSteroid('2027-01-06', buildPlan('2027-01-01', [[6, 20]]));
+    await pressButton('All taken');
+    expect(await screen.findByText(/^Azathioprine taken. Prednisone was not recorded/)).toBeOnTheScreen();
+    await pressControl('tab', 'More');
+    act(() => journal.notificationScheduler.tapNotification('question.2027-01-07T08:00'));
+    await flushUpdates();
+    expect(screen.getAllByRole('heading')[1]).toHaveTextContent('Still taking 20 mg?');
+    expect(await journal.loadDay()).toMatchObject({ record: null, slots: [] });
+    await pressButton('Yes');
+    expect(getCheckbox('Prednisone, 08:00, 20 mg')).not.toBeChecked();
+  });
+
+  test('Today lists the first dose of a plan that starts after a stop, and All taken asks before it records it', async () => {
+    const journal = await renderSteroid('2026-12-01', buildPlan('2027-01-07', [[7, 40]]), 0);
+    expect(getCheckbox('Prednisone, 08:00, 40 mg')).not.toBeChecked();
+    await pressButton('All taken');
+    expect((await journal.loadDay()).record).toBeNull();
+    await pressButton(/^Planned/);
+    expect((await journal.loadDay()).record).toMatchObject({ doseMg: 40 });
   });
 
   test('TreatmentsScreen lists the steroid first, and a reminder’s All taken closes Course and ticks it', async () => {

@@ -2,7 +2,12 @@ import type { SqlExecutor } from './Database';
 
 /** Single values that must stay inside the journal. Instants are stored as decimal text. */
 export type PropertyKey =
-  'steroid-times' | 'watch-last-sync-at' | 'all-data-deleted-at' | 'latest-import' | 'timeline-rows';
+  | 'steroid-times'
+  | 'watch-last-sync-at'
+  | 'all-data-deleted-at'
+  | 'latest-import'
+  | 'timeline-rows'
+  | 'repeat-symptoms';
 
 export async function getProperty(executor: SqlExecutor, key: PropertyKey): Promise<string | null> {
   const row = await executor.queryRow<{ value: string }>('SELECT value FROM journal_property WHERE key = ?', [key]);

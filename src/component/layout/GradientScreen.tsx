@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -32,14 +32,16 @@ const StatusBarBackdrop = styled.View`
 export function GradientScreen({
   header,
   footer,
+  scrollRef,
   children,
-}: PropsWithChildren<{ header: ReactNode; footer?: ReactNode }>): ReactNode {
+}: PropsWithChildren<{ header: ReactNode; footer?: ReactNode; scrollRef?: Ref<ScrollView> }>): ReactNode {
   const { GradientFill } = usePlatform().components;
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Background>
       <ScrollView
+        ref={scrollRef}
         bounces={false}
         tabIndex={0}
         scrollEventThrottle={32}

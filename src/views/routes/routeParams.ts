@@ -8,7 +8,7 @@ import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
 
 export type TabParams = {
-  Today: undefined;
+  Today: { shouldScrollToTop: boolean } | undefined;
   /** `date` opens the list at that day. */
   History: { filter?: HistoryFilter; date?: LocalDate } | undefined;
   Insights: undefined;

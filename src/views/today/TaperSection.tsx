@@ -16,7 +16,6 @@ import { isSameRegimen } from '../../utils/treatment/dose/regimen';
 import type { DoseRegimen, StoredTaperStep } from '../../utils/treatment/dose/types';
 import { listDoseSpans } from '../../utils/treatment/doseReview/doseSpans';
 import { listPlanChanges } from '../../utils/treatment/taper/plannedDoses';
-import { PlanOverlapCard } from '../treatment/course/PlanOverlapCard';
 import { useDoseCommands } from '../treatment/dose/useDoseCommands';
 import { type SteroidToday, useSteroidToday } from '../treatment/dose/useSteroidToday';
 import { DoseReviewRow } from '../treatment/doseReview/DoseReviewLink';
@@ -89,11 +88,10 @@ function TaperCard({ records, day, lastStep }: SteroidToday & { lastStep: Stored
 export function TaperSection(): ReactNode {
   const steroidToday = useSteroidToday();
   const lastStep = steroidToday?.records.steps.filter(step => step.endDate >= steroidToday.day.localDate).at(-1);
-  if (!steroidToday || !lastStep) return null;
-  const { planOverlap } = steroidToday.day;
+  if (!steroidToday || !lastStep || steroidToday.day.planOverlap) return null;
   return (
     <Section title="Taper plan">
-      {planOverlap ? <PlanOverlapCard overlap={planOverlap} /> : <TaperCard {...steroidToday} lastStep={lastStep} />}
+      <TaperCard {...steroidToday} lastStep={lastStep} />
     </Section>
   );
 }

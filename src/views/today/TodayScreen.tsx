@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollView, StatusBar, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
@@ -10,7 +10,7 @@ import { useDateFormatter, useToday } from '../../component/platform/PlatformPro
 import { Text } from '../../component/theme/Text';
 import { RepairNotice } from '../backup/repair/RepairNotice';
 import { OngoingEventsSection } from '../care/event/OngoingEventsSection';
-import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
+import type { TabParams } from '../routes/routeParams';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
 import { BackupNotice } from './BackupNotice';
 import { ConfirmDoseButton } from './ConfirmDoseButton';
@@ -20,6 +20,7 @@ import { FutureDatedNotice } from './FutureDatedNotice';
 import { LatestScores } from './LatestScores';
 import { LogAgainSection } from './LogAgainSection';
 import { NextVisitSection } from './NextVisitSection';
+import { SteroidQuestions } from './SteroidQuestions';
 import { TaperSection } from './TaperSection';
 import { TodayEntriesSection } from './TodayEntriesSection';
 import { WeekCard } from './WeekCard';
@@ -71,14 +72,20 @@ function TodayHeader(): ReactNode {
 
 /** Each section is absent when it has nothing to show. */
 export function TodayScreen(): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const { params } = useRoute<RouteProp<TabParams, 'Today'>>();
+  useEffect(() => {
+    if (params?.shouldScrollToTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [params]);
   return (
-    <GradientScreen header={<TodayHeader />}>
+    <GradientScreen header={<TodayHeader />} scrollRef={scrollRef}>
+      <SteroidQuestions isBlocking />
       <WeekCard />
       <LogAgainSection />
       <RepairNotice />
       <FutureDatedNotice />
       <DraftNotice />
-      <StaleDosePrompt />
+      <SteroidQuestions isBlocking={false} />
       <DueMedicationsSection />
       <TaperSection />
       <TodayEntriesSection />

@@ -10,6 +10,7 @@ const IS_PROPERTY_RESTORED: Record<PropertyKey, boolean> = {
   'all-data-deleted-at': false,
   'latest-import': false,
   'timeline-rows': true,
+  'repeat-symptoms': false,
 };
 
 const RESTORED_PROPERTY_KEYS = Object.entries(IS_PROPERTY_RESTORED).flatMap(([key, isRestored]) =>

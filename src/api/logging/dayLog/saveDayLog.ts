@@ -6,6 +6,7 @@ import type { SymptomEntry } from '../../../utils/logging/entry/types';
 import { createId } from '../../../utils/record/createId';
 import type { SqlExecutor } from '../../database/Database';
 import type { JournalContext } from '../../JournalContext';
+import { saveRepeatOrder } from '../../today/listRepeatSymptoms';
 import { markOrgansUsed } from '../catalog/organRepository';
 import { deleteEntries } from '../entry/deleteEntry';
 import { getEntryById, upsertEntry } from '../entry/entryRepository';
@@ -48,6 +49,7 @@ export async function saveDayLog(context: JournalContext, submission: DayLogSubm
   const now = context.clock.getNow();
   const { snapshot, photoPaths } = await context.database.runTransaction(async transaction => {
     const current = await loadSnapshot(transaction, dayLog.id);
+    await saveRepeatOrder(transaction);
     await writeChanges(transaction, current, submission, now);
     await markOrgansUsed(
       transaction,

@@ -1,5 +1,6 @@
 import type { SqlOperation } from '../../database/Database';
 import type { JournalContext } from '../../JournalContext';
+import { saveRepeatOrder } from '../../today/listRepeatSymptoms';
 import { listEntryPhotoPaths } from '../photo/photoRepository';
 import { removeUnreferencedPhotos } from '../photo/removeUnreferencedPhotos';
 import { deleteDraft } from './draftRepository';
@@ -16,6 +17,7 @@ export async function runEntryTransaction(
   const previousPaths = await context.database.runTransaction(async transaction => {
     const paths = await listEntryPhotoPaths(transaction, entryId);
     await deleteDraft(transaction, entryId);
+    if (operation) await saveRepeatOrder(transaction);
     await operation?.(transaction);
     return paths;
   });

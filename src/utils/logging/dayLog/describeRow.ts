@@ -9,7 +9,7 @@ export function describeRow(
   { lastRating, separateEntry }: DayLogRow,
   isChecked: boolean,
   today: LocalDate,
-  { formatDate, formatTime }: DateFormatter,
+  { formatDate, formatShortDate, formatTime }: DateFormatter,
 ): string {
   if (separateEntry) {
     return `Already logged: ${separateEntry.severity} at ${formatTime(getLocalTime(separateEntry.time))}`;
@@ -17,5 +17,5 @@ export function describeRow(
   if (!lastRating) return '';
   const { date, severity } = lastRating;
   if (getDayDifference(date, today) === 1) return isChecked ? `${severity} yesterday` : 'Last logged yesterday';
-  return isChecked ? `Rated ${severity} on ${formatDate(date, today)}` : `Last logged ${formatDate(date, today)}`;
+  return isChecked ? `${severity} on ${formatShortDate(date)}` : `Last logged ${formatDate(date, today)}`;
 }

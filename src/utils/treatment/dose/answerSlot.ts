@@ -92,6 +92,8 @@ export async function answerSlot(
   if ('kind' in choice) {
     return { records, followUp: choice.kind === 'other-dose' ? { ...choice, slotTime: time } : choice };
   }
+  // A day of 0 mg has no slot, so a tick that the user resolves to 0 mg only states the dose.
+  if (status === 'taken' && choice.doseMg === 0) return recordDose(clearedRecords, choice, context);
   return recordDose(clearedRecords, { ...choice, id: getSlotAnswerId(date, time), slot: { time, status } }, context);
 }
 

@@ -32,6 +32,8 @@ export interface SteroidDay {
   isPlanUnanswered: boolean;
   /** The user must say whether they still take `carried` before it is recorded together with other drugs. */
   isStale: boolean;
+  /** No dose is offered until the user says what follows `endedStep`, or which plan of `planOverlap` is current. */
+  isAwaitingAnswer: boolean;
   /** The dose that the day offers: the recorded one, or else an unanswered plan's, or else the carried one. */
   due: DoseRegimen | null;
   slots: SteroidSlot[];
@@ -42,6 +44,11 @@ export function isStepUnanswered(step: StoredTaperStep, dose: SteroidDose | null
   if (!dose) return true;
   const isAcknowledged = dose.acknowledgedStepKey === step.key && dose.acknowledgedPlanVersion === step.planVersion;
   return !isAcknowledged && !isSameRegimen(getPlannedRegimen(step, date), getCarriedRegimen(dose, date));
+}
+
+/** Returns whether the plan of `step` starts or resumes after `dose`. A stop recorded during a plan ends that plan's doses. */
+function isPlanAfterDose(step: StoredTaperStep, steps: readonly StoredTaperStep[], dose: SteroidDose | null): boolean {
+  return !dose || !steps.some(other => other.courseId === step.courseId && isInRange(dose.time.localDate, other));
 }
 
 /** Returns the recorded, carried and planned dose of `date`, and its slots. `records` must cover `date`. */
@@ -61,8 +68,9 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
   const endedStep = endedSteps.at(-1) ?? null;
   const isPlanUnanswered = step !== null && isStepUnanswered(step, regularDose, date);
 
-  const isConfirmed = confirmedDate >= date;
-  const isOffered = activeDose !== null && (isConfirmed || !(endedStep ?? isPlanAmbiguous));
+  const isConfirmed = activeDose !== null && confirmedDate >= date;
+  const isAwaitingAnswer = activeDose !== null && !isConfirmed && (endedStep !== null || isPlanAmbiguous);
+  const isOffered = activeDose ? !isAwaitingAnswer : step !== null && isPlanAfterDose(step, steps, regularDose);
   const offered = isPlanUnanswered && !isConfirmed ? planned : carried;
   const usual = isOffered ? offered : null;
   const due = record ? getCarriedRegimen(record, date) : usual;
@@ -84,6 +92,7 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
       !record &&
       !isConfirmed &&
       (isOld || endedStep !== null || activeDose.isContinuationUnknown),
+    isAwaitingAnswer: isAwaitingAnswer && !record,
     due,
     slots: listSteroidSlots({ date, times, dayDoses: doses.filter(dose => dose.time.localDate === date), due, usual }),
   };

@@ -60,16 +60,41 @@ test('buildReminderSchedule of a plan returns each change without a dose record,
   ]);
 });
 
-test('buildReminderSchedule of a steroid returns its dosing days, up to the end of its plan', () => {
+test('buildReminderSchedule of a steroid returns its dosing days, and after its plan a daily question without actions', () => {
   const schedule = buildSchedule({ isDueEnabled: true }, { steroid: TAPER });
-  expect(listUtcTimes(schedule)).toEqual([
-    '2027-01-08T08:00',
-    '2027-01-09T08:00',
-    '2027-01-11T08:00',
-    '2027-01-13T07:30',
+  expect(schedule.slice(0, 6).map(({ id, hasActions }) => [id, hasActions])).toEqual([
+    ['due.2027-01-08T08:00', true],
+    ['due.2027-01-09T08:00', true],
+    ['due.2027-01-11T08:00', true],
+    ['plan-end.2027-01-13T07:30', false],
+    ['question.2027-01-13T08:00', false],
+    ['question.2027-01-14T08:00', false],
   ]);
-  expect(schedule.map(reminder => reminder.hasActions)).toEqual([true, true, true, false]);
+  expect(schedule.at(-1).title).toBe('Your reminders are paused');
 });
+
+test('buildReminderSchedule of two overlapping plans returns a question on each day, and no due reminder', () => {
+  const otherStep = { ...TAPER.steps[0], endDate: '2027-01-12', doseMg: 30, courseId: 'other-course' };
+  const schedule = buildSchedule({ isDueEnabled: true }, { steroid: { ...TAPER, steps: [otherStep, ...TAPER.steps] } });
+  expect(schedule.slice(0, 2).map(({ id }) => id)).toEqual(['question.2027-01-08T08:00', 'question.2027-01-09T08:00']);
+  expect(schedule.some(reminder => reminder.hasActions)).toBe(false);
+});
+
+test.each([
+  ['no dose', [], ['due.2027-01-08T08:00', 'due.2027-01-09T08:00', 'due.2027-01-11T08:00']],
+  [
+    'a stop before it',
+    [buildDose('2026-12-01', 0)],
+    ['due.2027-01-08T08:00', 'due.2027-01-09T08:00', 'due.2027-01-11T08:00'],
+  ],
+  ['a stop during it', [buildDose('2027-01-07', 0)], []],
+])(
+  'buildReminderSchedule of a plan with %s returns its dosing days unless it was stopped',
+  (_description, doses, expectedIds) => {
+    const schedule = buildSchedule({ isDueEnabled: true }, { steroid: { ...TAPER, doses } });
+    expect(schedule.map(({ id }) => id)).toEqual([...expectedIds, 'plan-end.2027-01-13T07:30']);
+  },
+);
 
 test('buildReminderSchedule of an alternate-day steroid without a plan ends in the paused notice', () => {
   const steroid = { ...EMPTY_SOURCES.steroid, doses: [buildDose('2027-01-07', 10, { alternateDoseMg: 0 })] };
@@ -116,7 +141,7 @@ test('buildReminderSchedule of an open-ended schedule prompts for renewal, then 
 test('buildReminderSchedule names no drug, dose or symptom in an id or text', () => {
   const sources = { logs: [buildLog(buildDaily(['08:00']))], steroid: TAPER };
   const schedule = buildSchedule(ALL_ENABLED, sources);
-  expect(new Set(schedule.map(({ id }) => parseReminderId(id).kind)).size).toBe(6);
+  expect(new Set(schedule.map(({ id }) => parseReminderId(id).kind)).size).toBe(7);
   expect(JSON.stringify(schedule)).not.toMatch(
     /methotrexate|prednisone|\bmg\b|steroid|taper|fatigue|fss|symptom|sarcoid/i,
   );

@@ -59,12 +59,13 @@ const listCheckInOccurrences: OccurrenceLister = ({ checkInIsoWeekday, checkInTi
   return listRecurrenceDates(recurrence, SOURCE_DAY_COUNT).map(date => ({ kind: 'check-in', date, time: checkInTime }));
 };
 
-const listDueOccurrences: OccurrenceLister = (_settings, sources, today) =>
-  listUpcomingDoses(sources, today, SOURCE_DAY_COUNT + MAX_TIMES_PER_DAY).map(({ date, time }) => ({
-    kind: 'due',
-    date,
-    time,
-  }));
+const listDueOccurrences: OccurrenceLister = (_settings, sources, today) => {
+  const { dueSlots, withheldSlots } = listUpcomingDoses(sources, today, SOURCE_DAY_COUNT + MAX_TIMES_PER_DAY);
+  return [
+    ...dueSlots.map(({ date, time }) => ({ kind: 'due' as const, date, time })),
+    ...withheldSlots.map(({ date, time }) => ({ kind: 'question' as const, date, time })),
+  ];
+};
 
 const listPlanOccurrences: OccurrenceLister = ({ isPlanEnabled, planTime }, { steroid: { doses, steps } }, today) => {
   const toOccurrences = (kind: ReminderKind, dates: LocalDate[]): ReminderOccurrence[] =>

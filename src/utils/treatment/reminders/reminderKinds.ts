@@ -7,6 +7,7 @@ export const REMINDER_TEXTS = {
   log: { title: 'Daily log', body: 'How was today? Add it to your journal.' },
   'check-in': { title: 'Weekly check-in', body: 'Nine short statements about your week.' },
   due: { title: 'Medication reminder', body: 'Something on your list is due.' },
+  question: { title: 'Medication reminder', body: 'Tell Firn what you take now, so that it can list what is due.' },
   plan: { title: 'Your plan changes today', body: 'See the change on Today.' },
   'plan-end': { title: 'Your plan has ended', body: 'Open Firn to record what happens next.' },
   paused: { title: 'Your reminders are paused', body: 'Open Firn once to start them again.' },

@@ -75,10 +75,10 @@ export function describeSlot(
   return { name, amount, title: `${name} ${amount}`.trim(), notes: notes.flatMap(text => text || []) };
 }
 
-/** Names each drug that "All taken" recorded, and `omittedSlot` if it left one. */
-export function describeAllTaken(takenSlots: readonly TreatmentSlot[], omittedSlot: TreatmentSlot | undefined): string {
+/** Names each drug that "All taken" recorded, and `omittedDrug` if it left one. */
+export function describeAllTaken(takenSlots: readonly TreatmentSlot[], omittedDrug: string | undefined): string {
   const takenNames = formatList(takenSlots.map(getSlotName));
-  if (!omittedSlot) return takenNames ? `${takenNames} taken` : 'Nothing was recorded';
-  const omission = `${getSlotName(omittedSlot)} was not recorded. Check its dose on Today.`;
+  if (!omittedDrug) return takenNames ? `${takenNames} taken` : 'Nothing was recorded';
+  const omission = `${capitalizeFirstLetter(omittedDrug)} was not recorded. Check its dose on Today.`;
   return takenNames ? `${takenNames} taken. ${omission}` : omission;
 }

@@ -66,11 +66,26 @@ export function listOverdueSlots({ logs }: TreatmentRecords, date: LocalDate): M
   });
 }
 
-/** Returns the first `count` open slots of each drug from `today` on. */
-export function listUpcomingDoses({ steroid, logs }: TreatmentRecords, today: LocalDate, count: number): Slot[] {
+/** Returns the times at which the carried dose of `day` would be due if the day were not awaiting an answer. */
+export function listWithheldSlots({ times }: SteroidRecords, day: SteroidDay): Slot[] {
+  // While plans overlap, either may prescribe a dose for a day on which the carried regimen has none.
+  const isDosingDay = day.endedStep === null || Boolean(day.carried?.doseMg);
+  return day.isAwaitingAnswer && isDosingDay ? times.map(time => ({ date: day.localDate, time })) : [];
+}
+
+/** Returns the first `count` open slots of each drug from `today` on, and as many withheld slots of the steroid. */
+export function listUpcomingDoses(
+  { steroid, logs }: TreatmentRecords,
+  today: LocalDate,
+  count: number,
+): { dueSlots: Slot[]; withheldSlots: Slot[] } {
   // On alternate days, only every second day may have a slot.
   const steroidRange = { startDate: today, endDate: addDays(today, 2 * count) };
-  const steroidDays = steroid.doses.length > 0 ? listTreatmentDays({ steroid, logs: [] }, steroidRange) : [];
+  const hasSteroid = steroid.doses.length > 0 || steroid.steps.length > 0;
+  const steroidDays = hasSteroid ? listTreatmentDays({ steroid, logs: [] }, steroidRange) : [];
   const steroidSlots = steroidDays.flatMap(day => day.slots).filter(slot => slot.status === 'due');
-  return [...steroidSlots.slice(0, count), ...logs.flatMap(log => listUpcomingSlots(log, today, count))];
+  return {
+    dueSlots: [...steroidSlots.slice(0, count), ...logs.flatMap(log => listUpcomingSlots(log, today, count))],
+    withheldSlots: steroidDays.flatMap(day => listWithheldSlots(steroid, day.steroid)).slice(0, count),
+  };
 }

@@ -5,11 +5,19 @@ import type { LocalDate, LocalTime, RecordTime } from '../../date/types';
 import { getSlotKey } from '../medication/intakes';
 import { isEveningTime, isOvernightTime } from '../medication/overnight';
 import type { Slot } from '../medication/types';
-import { getTreatmentDay, listOverdueSlots, type TreatmentRecords, type TreatmentSlot } from './getTreatmentDay';
+import {
+  getTreatmentDay,
+  listOverdueSlots,
+  listWithheldSlots,
+  type TreatmentRecords,
+  type TreatmentSlot,
+} from './getTreatmentDay';
 
 /** The slots that share one date and time. */
 export interface RoutineGroup extends Slot {
   slots: TreatmentSlot[];
+  /** The steroid that would have a slot at this time if its day were not awaiting an answer. */
+  withheldDrug: string | undefined;
 }
 
 function isIntervalSlot(slot: TreatmentSlot): boolean {
@@ -21,12 +29,21 @@ export function listRoutineGroups(records: TreatmentRecords, today: LocalDate, t
   const isOvernight = isOvernightTime(time);
   const isFromYesterday = (slot: TreatmentSlot): boolean =>
     isOvernight && isEveningTime(slot.time) && !isIntervalSlot(slot);
-  const slots = (isOvernight ? [addDays(today, -1), today] : [today])
-    .flatMap(date => getTreatmentDay(records, date).slots)
+  const days = (isOvernight ? [addDays(today, -1), today] : [today]).map(date => getTreatmentDay(records, date));
+  const findWithheldDrug = (slotKey: string): string | undefined =>
+    days.find(day => listWithheldSlots(records.steroid, day.steroid).some(slot => getSlotKey(slot) === slotKey))
+      ?.steroid.carried?.drug;
+  const slots = days
+    .flatMap(day => day.slots)
     .filter(slot => (isFromYesterday(slot) ? slot.date < today : slot.date === today));
   return [...groupBy([...listOverdueSlots(records, today), ...slots], getSlotKey)]
     .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))
-    .map(([, groupSlots]) => ({ date: groupSlots[0].date, time: groupSlots[0].time, slots: groupSlots }));
+    .map(([slotKey, groupSlots]) => ({
+      date: groupSlots[0].date,
+      time: groupSlots[0].time,
+      slots: groupSlots,
+      withheldDrug: findWithheldDrug(slotKey),
+    }));
 }
 
 /** Returns the untouched groups after `time` that are not the day's first. Today shows each as one line. */

@@ -37,7 +37,8 @@ function StaleDoseCard({
         <Text variant="heading">{`Still taking ${formatAmounts(dose)}?`}</Text>
         <Text variant="secondary">
           {endedStep && `Your taper plan ended on ${formatDate(endedStep.endDate, today)}. `}
-          {`You last recorded ${dose.drug} on ${formatDate(getLastConfirmedDate(dose), today)}. Your answer keeps the dose in the report right.`}
+          {`You last recorded ${dose.drug} on ${formatDate(getLastConfirmedDate(dose), today)}. `}
+          {endedStep ? 'It is not listed as due until you answer.' : 'Your answer keeps the dose in the report right.'}
         </Text>
       </Column>
       <Column>

@@ -10,6 +10,7 @@ const FORM_ROUTES_BY_KIND: Record<ReminderKind, 'DayLog' | 'FssCheckIn' | null> 
   log: 'DayLog',
   'check-in': 'FssCheckIn',
   due: null,
+  question: null,
   plan: null,
   'plan-end': null,
   paused: null,
@@ -32,7 +33,8 @@ export function useReminderNavigation(): (kind: ReminderKind) => void {
     if (isDialogOpen || routes.some(route => preventedRoutes[route.key]?.preventRemove)) {
       showToast({ message: `${REMINDER_TEXTS[kind].title}. Go to Today when you have finished here.` });
     } else {
-      navigation.popTo('Tabs', { screen: 'Today' });
+      const shouldScrollToTop = kind === 'question' || kind === 'plan-end';
+      navigation.popTo('Tabs', { screen: 'Today', params: { shouldScrollToTop } });
       if (formRoute) navigation.navigate(formRoute);
     }
   };

@@ -40,7 +40,7 @@ export function useReminderRecording(): (reminder: Slot) => Promise<void> {
         }));
       if (isTaken) takenSlots.push(slot);
     }
-    await takeSlots(takenSlots);
+    await takeSlots(takenSlots, group.withheldDrug);
   }
 
   return reminder =>

@@ -68,7 +68,7 @@ export function RoutineGroupCard({ routine, group, isCollapsible, actions }: Rou
             isCompact
             label="All taken"
             accessibleName={`All taken, ${timeText}`}
-            onPress={() => actions.takeSlots(dueSlots)}
+            onPress={() => actions.takeSlots(dueSlots, group.withheldDrug)}
           />
         ) : (
           <Text variant="control" color="textSecondary">

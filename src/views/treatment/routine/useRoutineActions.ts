@@ -16,8 +16,11 @@ import { useRepeatConfirmation } from '../medication/useRepeatConfirmation';
 export interface RoutineActions {
   /** A null `status` removes the answer. */
   answerSlot(slot: TreatmentSlot, status: IntakeStatus | null): Promise<void>;
-  /** Records the open `slots` of one time as taken, in one transaction after any question about the steroid. */
-  takeSlots(slots: readonly TreatmentSlot[]): Promise<unknown>;
+  /**
+   * Records the open `slots` of one time as taken, in one transaction after any question about the steroid. The toast
+   * names `withheldDrug` as not recorded.
+   */
+  takeSlots(slots: readonly TreatmentSlot[], withheldDrug: string | undefined): Promise<unknown>;
 }
 
 export function useRoutineActions(): RoutineActions {
@@ -44,7 +47,7 @@ export function useRoutineActions(): RoutineActions {
     return !isRareSlot(slot) || (await confirmRepeat(slot, intake)) ? [intake] : [];
   }
 
-  async function recordAllTaken(slots: readonly TreatmentSlot[]): Promise<void> {
+  async function recordAllTaken(slots: readonly TreatmentSlot[], withheldDrug: string | undefined): Promise<void> {
     const steroidSlot = slots.find(slot => slot.kind === 'steroid');
     const tick = steroidSlot && (await steroidActions.prepareTick(steroidSlot));
     const takenSlots: TreatmentSlot[] = steroidSlot && tick?.dose ? [steroidSlot] : [];
@@ -54,7 +57,7 @@ export function useRoutineActions(): RoutineActions {
       if (intakes.length > 0) takenSlots.push(slot);
       addedIntakes.push(...intakes);
     }
-    const message = describeAllTaken(takenSlots, tick?.dose ? undefined : steroidSlot);
+    const message = describeAllTaken(takenSlots, tick?.dose ? undefined : (steroidSlot?.drug ?? withheldDrug));
     if (addedIntakes.length > 0 || tick?.changes.savedDoses.length) {
       if (!(await saveWithUndo({ doseChanges: tick?.changes, deletedIntakes: [], addedIntakes }, message))) return;
     } else if (!tick) {
@@ -82,6 +85,6 @@ export function useRoutineActions(): RoutineActions {
     },
 
     // The write reports its own outcome, whose message is known only after the questions.
-    takeSlots: slots => runPreparation(() => recordAllTaken(slots).then(() => false)),
+    takeSlots: (slots, withheldDrug) => runPreparation(() => recordAllTaken(slots, withheldDrug).then(() => false)),
   };
 }
