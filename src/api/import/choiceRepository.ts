@@ -8,10 +8,9 @@ import { ORGAN_IDS } from '../../utils/logging/entry/organs';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
 import { insertRows } from '../database/insertRows';
+import { INCREASE_VERSION } from '../database/recordRepository';
 
 const MAX_COMPARED_MAPPING_COUNT = 20;
-/** Restore keeps the higher version, so it increases even if the clock was set back. */
-const INCREASE_VERSION = 'updated_at = max(excluded.updated_at, updated_at + 1)';
 
 const organIdsSchema = v.array(v.picklist(ORGAN_IDS));
 
