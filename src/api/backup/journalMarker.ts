@@ -1,3 +1,4 @@
+import { writeJournalText } from '../files/journalTextFiles';
 import { getJournalPath } from '../files/paths';
 import type { JournalContext } from '../JournalContext';
 import type { FileStore } from '../platform/FileStore';
@@ -11,17 +12,13 @@ function getPortableMarkerPath(fileStore: FileStore): string {
   return `${fileStore.documentDirectory}/${MARKER_FILE_NAME}`;
 }
 
-/** This marker stays with the journal. */
-function getLocalMarkerPath(fileStore: FileStore): string {
-  return getJournalPath(fileStore, MARKER_FILE_NAME);
-}
-
 async function hasPortableMarker(fileStore: FileStore): Promise<boolean> {
   return (await fileStore.getFileSize(getPortableMarkerPath(fileStore))) !== null;
 }
 
+/** This marker stays with the journal. */
 export async function hasLocalMarker(fileStore: FileStore): Promise<boolean> {
-  return (await fileStore.getFileSize(getLocalMarkerPath(fileStore))) !== null;
+  return (await fileStore.getFileSize(getJournalPath(fileStore, MARKER_FILE_NAME))) !== null;
 }
 
 /** Returns whether this phone was set up from the system backup of one whose journal has not been restored here. */
@@ -30,9 +27,8 @@ export async function isJournalOnPreviousPhone(fileStore: FileStore): Promise<bo
 }
 
 /** Makes `isJournalOnPreviousPhone` false. */
-export async function writeLocalMarker(fileStore: FileStore): Promise<void> {
-  await fileStore.createDirectory(getJournalPath(fileStore, ''));
-  await fileStore.writeText(getLocalMarkerPath(fileStore), MARKER_TEXT);
+export function writeLocalMarker(fileStore: FileStore): Promise<void> {
+  return writeJournalText(fileStore, MARKER_FILE_NAME, MARKER_TEXT);
 }
 
 /** Writes both markers once the journal has its first record. */

@@ -1,4 +1,5 @@
 import { generateRecoveryCode, parseRecoveryCode } from '../../utils/backup/recoveryCode';
+import { readJournalText, writeJournalText } from '../files/journalTextFiles';
 import { getJournalPath } from '../files/paths';
 import type { FileStore } from '../platform/FileStore';
 
@@ -8,14 +9,8 @@ const UNCONFIRMED_FILE_NAME = 'recovery-code-unconfirmed.txt';
 
 /** Returns null if the file is missing or its write was interrupted. */
 async function readCodeFile(fileStore: FileStore, fileName: string): Promise<string | null> {
-  const path = getJournalPath(fileStore, fileName);
-  if ((await fileStore.getFileSize(path)) === null) return null;
-  return parseRecoveryCode(await fileStore.readText(path)).code ?? null;
-}
-
-async function writeCodeFile(fileStore: FileStore, fileName: string, code: string): Promise<void> {
-  await fileStore.createDirectory(getJournalPath(fileStore, ''));
-  await fileStore.writeText(getJournalPath(fileStore, fileName), code);
+  const text = await readJournalText(fileStore, fileName);
+  return text === null ? null : (parseRecoveryCode(text).code ?? null);
 }
 
 /** Returns the code that the user has confirmed keeping, or null if there is none. */
@@ -28,12 +23,12 @@ export async function loadUnconfirmedCode(fileStore: FileStore): Promise<string>
   const storedCode = await readCodeFile(fileStore, UNCONFIRMED_FILE_NAME);
   if (storedCode !== null) return storedCode;
   const code = generateRecoveryCode();
-  await writeCodeFile(fileStore, UNCONFIRMED_FILE_NAME, code);
+  await writeJournalText(fileStore, UNCONFIRMED_FILE_NAME, code);
   return code;
 }
 
 /** Stores `code` for every later backup, unless a code is already confirmed. */
 export async function confirmRecoveryCode(fileStore: FileStore, code: string): Promise<void> {
-  if ((await loadRecoveryCode(fileStore)) === null) await writeCodeFile(fileStore, CONFIRMED_FILE_NAME, code);
+  if ((await loadRecoveryCode(fileStore)) === null) await writeJournalText(fileStore, CONFIRMED_FILE_NAME, code);
   await fileStore.removePath(getJournalPath(fileStore, UNCONFIRMED_FILE_NAME));
 }

@@ -24,7 +24,7 @@ const CodeFrame = styled.View`
 `;
 
 /** Screen readers would otherwise pronounce each group as a word. */
-function spellCode(code: string): string {
+function formatCodeForScreenReader(code: string): string {
   return [...code].join(' ').replaceAll(' -', ',');
 }
 
@@ -51,7 +51,7 @@ export function RecoveryCodeDialog({ code, confirmLabel, onConfirm, onClose }: R
     <Dialog title="Your recovery code" onClose={onClose} footer={<Button label={confirmLabel} onPress={onConfirm} />}>
       <Card>
         <CodeFrame>
-          <Text variant="figure" color="primary" align="center" selectable aria-label={spellCode(code)}>
+          <Text variant="figure" color="primary" align="center" selectable aria-label={formatCodeForScreenReader(code)}>
             {code}
           </Text>
         </CodeFrame>

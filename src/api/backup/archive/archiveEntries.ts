@@ -47,12 +47,21 @@ export function validateArchiveEntries(entries: readonly ArchiveEntry[]): Archiv
   assertWithinLimit('manifestBytes', manifest.uncompressedBytes, MAX_MANIFEST_BYTES);
 
   const filePaths = files.map(file => file.path);
-  if (!entries.every(isAllowedEntry) || new Set(filePaths).size < filePaths.length) {
-    throw new ArchiveError('unexpected-entries', 'entries must have unique paths within the archive layout');
+  const unexpectedEntry = entries.find(entry => !isAllowedEntry(entry));
+  if (unexpectedEntry) {
+    throw new ArchiveError(
+      'unexpected-entries',
+      `path must be in the archive layout, received ${unexpectedEntry.path}`,
+    );
+  }
+  const duplicateCount = filePaths.length - new Set(filePaths).size;
+  if (duplicateCount > 0) {
+    throw new ArchiveError('unexpected-entries', `filePaths must be unique, received ${duplicateCount} duplicates`);
   }
   // Anyone can replace an entry of an encrypted archive with an unencrypted one.
-  if (files.some(file => file.isEncrypted !== manifest.isEncrypted)) {
-    throw new ArchiveError('damaged', 'entries must be all encrypted or all unencrypted');
+  const mismatchedFile = files.find(file => file.isEncrypted !== manifest.isEncrypted);
+  if (mismatchedFile) {
+    throw new ArchiveError('damaged', `isEncrypted of ${mismatchedFile.path} must be ${manifest.isEncrypted}`);
   }
   return { isEncrypted: manifest.isEncrypted, filePaths, totalBytes, databaseBytes: database.uncompressedBytes };
 }

@@ -18,6 +18,9 @@ const SNAPSHOT_PRAGMAS = [
 /** Outside these bounds, an instant has no four-digit year and cannot be formatted. */
 const INSTANT_BOUNDS = `${Date.parse('0001-01-01')} AND ${Date.parse('9999-01-01')}`;
 
+/** The texts of SQLITE_FULL and ENOSPC, which say nothing about the archive. */
+const DISK_FULL_PATTERN = /database or disk is full|ENOSPC/;
+
 async function assertNoRows(snapshot: SqlExecutor, source: string, constraint: string): Promise<void> {
   const row = await snapshot.queryRow(`SELECT * FROM ${source} LIMIT 1`);
   if (row) throw new Error(`${constraint}, received ${JSON.stringify(row)}`);
@@ -99,7 +102,7 @@ export async function prepareSnapshot(
     return snapshot;
   } catch (error) {
     await snapshot?.dispose();
-    if (isAbortError(error)) throw error;
+    if (isAbortError(error) || DISK_FULL_PATTERN.test(String(error))) throw error;
     throw new ArchiveError(error instanceof NewerSchemaError ? 'newer-format' : 'damaged', String(error));
   }
 }

@@ -1,6 +1,7 @@
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import { createSubtask, type TaskOptions } from '../../../utils/task/task';
+import { discardPaths } from '../../files/discardPaths';
 import { createTemporaryDirectory, DATABASE_FILE_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import { type ArchiveOptions, type Archiver, ArchiverError } from '../../platform/Archiver';
@@ -49,11 +50,13 @@ async function verifyFiles(
 ): Promise<Manifest> {
   const manifest = parseManifest(await fileStore.readText(`${directory}/${MANIFEST_FILE_NAME}`));
   const paths = filePaths.filter(path => path !== MANIFEST_FILE_NAME);
-  if (paths.some(path => manifest.files[path] === undefined)) {
-    throw new ArchiveError('unexpected-entries', 'The archive has a file that manifest.files does not list');
+  const unlistedPath = paths.find(path => manifest.files[path] === undefined);
+  if (unlistedPath !== undefined) {
+    throw new ArchiveError('unexpected-entries', `manifest.files must list ${unlistedPath}`);
   }
-  if (Object.keys(manifest.files).length !== paths.length) {
-    throw new ArchiveError('damaged', 'manifest.files lists a file that the archive lacks');
+  const listedCount = Object.keys(manifest.files).length;
+  if (listedCount !== paths.length) {
+    throw new ArchiveError('damaged', `manifest.files must list ${paths.length} paths, received ${listedCount}`);
   }
   await forEachWithProgress(paths, task, async path => {
     if ((await fileStore.hashFile(`${directory}/${path}`)) !== manifest.files[path]) {
@@ -79,7 +82,10 @@ export async function unpackArchive(
       directory,
       manifest,
       attachName: snapshot.attachName,
-      dispose: async () => void (await Promise.allSettled([snapshot.dispose(), fileStore.removePath(directory)])),
+      async dispose() {
+        await snapshot.dispose().catch(context.errorReporter.reportError);
+        await discardPaths(context, [directory]);
+      },
     };
   } catch (error) {
     await fileStore.removePath(directory);

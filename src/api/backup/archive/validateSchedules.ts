@@ -27,7 +27,8 @@ export async function validateSchedules(snapshot: SqlExecutor): Promise<void> {
   const rows = await snapshot.queryRows<{ schedule: string }>(
     'SELECT DISTINCT schedule FROM medication_period WHERE schedule IS NOT NULL',
   );
-  if (rows.some(row => parseJson(row.schedule, scheduleSchema) === null)) {
-    throw new Error('Column medication_period.schedule has a value that is not a MedicationSchedule');
+  const invalidRow = rows.find(row => parseJson(row.schedule, scheduleSchema) === null);
+  if (invalidRow) {
+    throw new Error(`medication_period.schedule must be a MedicationSchedule, received ${invalidRow.schedule}`);
   }
 }

@@ -19,7 +19,11 @@ async function getReadableVersion(source: SqlExecutor): Promise<number | null> {
   return version && MIGRATIONS[version - 1] ? version : null;
 }
 
-async function salvageRows(source: SqlExecutor, transaction: SqlExecutor, task: TaskOptions): Promise<LostRowCounts> {
+async function copyAndRepairRows(
+  source: SqlExecutor,
+  transaction: SqlExecutor,
+  task: TaskOptions,
+): Promise<LostRowCounts> {
   const damagedRowCounts = await copyReadableRows(source, transaction, task);
   const copiedCounts = await countRowsByTable(transaction);
   const originalCounts = { ...copiedCounts, ...Object.fromEntries(damagedRowCounts) };
@@ -55,7 +59,7 @@ export async function rebuildJournal(
     await target.execute('PRAGMA temp_store = MEMORY');
     await migrateDatabase(target, MIGRATIONS.slice(0, version ?? undefined));
     return source && version
-      ? await runInTransaction(target, transaction => salvageRows(source, transaction, task))
+      ? await runInTransaction(target, transaction => copyAndRepairRows(source, transaction, task))
       : null;
   } finally {
     await connection.close();

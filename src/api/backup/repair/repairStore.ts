@@ -3,8 +3,11 @@ import * as v from 'valibot';
 import type { RepairReport } from '../../../utils/backup/repairReport';
 import type { Unsubscribe } from '../../../utils/device/types';
 import { parseJson } from '../../../utils/text/parseJson';
+import { readJournalText, writeJournalText } from '../../files/journalTextFiles';
 import { getJournalPath } from '../../files/paths';
 import type { FileStore } from '../../platform/FileStore';
+
+const STATE_FILE_NAME = 'repair-state.json';
 
 export type RepairState =
   | { status: 'damaged' }
@@ -24,29 +27,27 @@ export interface RepairStore {
 }
 
 export function createRepairStore(fileStore: FileStore): RepairStore {
-  const path = getJournalPath(fileStore, 'repair-state.json');
   const listeners = new Set<() => void>();
 
   const loadState: RepairStore['loadState'] = async () => {
-    if ((await fileStore.getFileSize(path)) === null) return null;
+    const text = await readJournalText(fileStore, STATE_FILE_NAME);
+    if (text === null) return null;
     // After an interrupted write the repair starts again, which loses nothing at any stage.
     return (
       parseJson(
-        await fileStore.readText(path),
+        text,
         v.custom<RepairState>(() => true),
       ) ?? { status: 'damaged' }
     );
   };
 
-  const saveState: RepairStore['saveState'] = async state => {
-    await fileStore.createDirectory(getJournalPath(fileStore, ''));
-    await fileStore.writeText(path, JSON.stringify(state));
-  };
+  const saveState: RepairStore['saveState'] = state =>
+    writeJournalText(fileStore, STATE_FILE_NAME, JSON.stringify(state));
 
   return {
     loadState,
     saveState,
-    clearState: () => fileStore.removePath(path),
+    clearState: () => fileStore.removePath(getJournalPath(fileStore, STATE_FILE_NAME)),
     async markDamaged() {
       listeners.forEach(listener => listener());
       if ((await loadState())?.status !== 'copied') await saveState({ status: 'damaged' });

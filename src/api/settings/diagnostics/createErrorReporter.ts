@@ -1,6 +1,7 @@
 import { version as appVersion } from '../../../../package.json';
 import { formatLogEntry } from '../../../utils/settings/diagnostics/errorLog';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
+import { readJournalText, writeJournalText } from '../../files/journalTextFiles';
 import { getJournalPath } from '../../files/paths';
 import type { PlatformServices } from '../../platform/PlatformServices';
 
@@ -18,18 +19,17 @@ export interface ErrorReporter {
 }
 
 export function createErrorReporter({ clock, fileStore }: PlatformServices): ErrorReporter {
-  const path = getJournalPath(fileStore, ERROR_LOG_FILE_NAME);
   const enqueue = createSerialQueue();
   const reportedErrors = new WeakSet<object>();
 
   async function readEntries(): Promise<string[]> {
-    return (await fileStore.getFileSize(path)) ? (await fileStore.readText(path)).split(ENTRY_SEPARATOR) : [];
+    const text = await readJournalText(fileStore, ERROR_LOG_FILE_NAME);
+    return text ? text.split(ENTRY_SEPARATOR) : [];
   }
 
   async function prependEntry(entry: string): Promise<void> {
     const entries = [entry, ...(await readEntries())].slice(0, MAX_ENTRY_COUNT);
-    await fileStore.createDirectory(getJournalPath(fileStore, ''));
-    await fileStore.writeText(path, entries.join(ENTRY_SEPARATOR));
+    await writeJournalText(fileStore, ERROR_LOG_FILE_NAME, entries.join(ENTRY_SEPARATOR));
   }
 
   return {
@@ -42,6 +42,6 @@ export function createErrorReporter({ clock, fileStore }: PlatformServices): Err
       enqueue(() => prependEntry(entry)).catch(() => undefined);
     },
     listEntries: () => enqueue(readEntries),
-    clearEntries: () => enqueue(() => fileStore.removePath(path)),
+    clearEntries: () => enqueue(() => fileStore.removePath(getJournalPath(fileStore, ERROR_LOG_FILE_NAME))),
   };
 }

@@ -1,0 +1,9 @@
+import type { JournalContext } from '../JournalContext';
+
+/** Removes temporary or unreferenced files. A failure is reported and not thrown, because the next launch retries. */
+export async function discardPaths(
+  { errorReporter, fileStore }: JournalContext,
+  paths: readonly string[],
+): Promise<void> {
+  await Promise.all(paths.map(path => fileStore.removePath(path).catch(errorReporter.reportError)));
+}
