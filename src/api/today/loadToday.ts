@@ -1,6 +1,7 @@
+import type { HealthEvent } from '../../utils/care/event/types';
+import type { Visit } from '../../utils/care/visit/types';
 import { addDays } from '../../utils/date/localDate';
-import { isBeyondFutureLimit } from '../../utils/date/recordTime';
-import type { Instant, LocalDate } from '../../utils/date/types';
+import type { LocalDate } from '../../utils/date/types';
 import { type HistoryItem, type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
 import { getDayLogId } from '../../utils/logging/dayLog/dayLogIds';
 import { summarizeDayLog } from '../../utils/logging/dayLog/summarizeDayLog';
@@ -8,13 +9,22 @@ import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
 import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
 import { getWeekRange } from '../../utils/today/getWeekRange';
+import { isCourseActive } from '../../utils/treatment/course/courseRules';
+import type { TreatmentCourse } from '../../utils/treatment/course/types';
+import type { Routine } from '../../utils/treatment/routine/describeSlot';
+import { type BackupStatus, loadBackupStatus } from '../backup/loadBackupStatus';
+import { listOngoingEvents } from '../care/event/eventRepository';
+import { getNextVisit } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
+import type { JournalContext } from '../JournalContext';
 import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRepository';
 import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
 import { fssRepository } from '../logging/fss/fssRepository';
+import { listAllCourses } from '../treatment/course/courseRepository';
+import { loadRoutine } from '../treatment/routine/loadRoutine';
 import { listFutureDatedItems } from './listFutureDatedItems';
 import { listRepeatSymptoms } from './listRepeatSymptoms';
 
@@ -36,7 +46,7 @@ const IS_KIND_LISTED: Record<RecordKind, boolean> = {
 
 const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);
 
-export interface TodaySummary {
+interface TodayRecords {
   /** The logged days among the last seven. */
   daySeverities: DaySeverity[];
   /** The values of today's and yesterday's day logs, by date. */
@@ -47,11 +57,13 @@ export interface TodaySummary {
   entryPage: HistoryPage;
   futureDatedItems: HistoryItem[];
   latestFss: FssCheckIn | undefined;
+  routine: Routine;
+  ongoingEvents: HealthEvent[];
+  nextVisit: Visit | null;
+  activeCourses: TreatmentCourse[];
 }
 
-function isFutureDated({ record }: HistoryItem, now: Instant): boolean {
-  return 'time' in record && isBeyondFutureLimit(record.time.instant, now);
-}
+export type TodaySummary = TodayRecords & BackupStatus;
 
 async function loadDayLogSummaries(executor: SqlExecutor, today: LocalDate): Promise<Record<LocalDate, string>> {
   const ids = [today, addDays(today, -1)].map(getDayLogId);
@@ -68,7 +80,7 @@ async function loadDayLogSummaries(executor: SqlExecutor, today: LocalDate): Pro
   );
 }
 
-export async function loadToday(executor: SqlExecutor, today: LocalDate): Promise<TodaySummary> {
+async function loadRecords(executor: SqlExecutor, today: LocalDate): Promise<TodayRecords> {
   const [latestFss] = await fssRepository.selectRecords(
     executor,
     `WHERE ${excludeFutureDated(executor)} ORDER BY ${NEWEST_FIRST} LIMIT 1`,
@@ -81,8 +93,21 @@ export async function loadToday(executor: SqlExecutor, today: LocalDate): Promis
     dayLogSummaries: await loadDayLogSummaries(executor, today),
     repeatSymptoms: await listRepeatSymptoms(executor, today),
     drafts: await listDraftSummaries(executor),
-    entryPage: { ...entryPage, items: entryPage.items.filter(item => !isFutureDated(item, executor.clock.getNow())) },
+    entryPage: { ...entryPage, items: entryPage.items.filter(item => !item.isFutureDated) },
     futureDatedItems: await listFutureDatedItems(executor),
     latestFss,
+    routine: await loadRoutine(executor, today),
+    ongoingEvents: await listOngoingEvents(executor),
+    nextVisit: await getNextVisit(executor, today),
+    activeCourses: (await listAllCourses(executor)).filter(course => isCourseActive(course, today)),
   };
+}
+
+/** Loads every section of Today, so that the screen renders once. */
+export async function loadToday(context: JournalContext, today: LocalDate): Promise<TodaySummary> {
+  const [records, backupStatus] = await Promise.all([
+    context.database.runExclusive(executor => loadRecords(executor, today)),
+    loadBackupStatus(context, today),
+  ]);
+  return { ...records, ...backupStatus };
 }

@@ -1,17 +1,23 @@
 import { openJournal } from '../../api/app/openJournal';
 import { removeOrphanedPhotos } from '../../api/logging/photo/removeOrphanedPhotos';
+import { getToday } from '../../utils/date/recordTime';
 import type { Unsubscribe } from '../../utils/device/types';
 import { startMarkerSync } from '../backup/markerSync';
 import { settingsApi } from '../settings/settingsEndpoints';
 import type { AppThunk } from '../store';
+import { todayApi } from '../today/todayEndpoints';
 import { startReminderSync } from '../treatment/reminderSync';
 import { startWatchSync } from '../watch/watchSync';
 
-/** Opens the journal and loads the settings, which then stay subscribed for the life of the store. */
+/** Opens the journal and loads Today, and the settings, which stay subscribed for the life of the store. */
 export function startJournal(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     await openJournal(context);
-    await dispatch(settingsApi.endpoints.getSettings.initiate(undefined, { forceRefetch: true })).unwrap();
+    await Promise.all([
+      dispatch(settingsApi.endpoints.getSettings.initiate(undefined, { forceRefetch: true })).unwrap(),
+      // Today shows a failure of its own query, and logging remains possible.
+      dispatch(todayApi.endpoints.getToday.initiate(getToday(context.clock), { forceRefetch: true, subscribe: false })),
+    ]);
   };
 }
 

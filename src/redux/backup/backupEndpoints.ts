@@ -1,8 +1,5 @@
 import { isJournalOnPreviousPhone, writeLocalMarker } from '../../api/backup/journalMarker';
-import { hasRecordsAfter } from '../../api/backup/recordQueries';
 import { confirmRecoveryCode, loadRecoveryCode, loadUnconfirmedCode } from '../../api/backup/recoveryCodeStore';
-import { getOverdueRange } from '../../utils/backup/backupReminder';
-import type { LocalDate } from '../../utils/date/types';
 import { defineMutation, defineQuery, journalApi } from '../journalApi';
 
 export interface RecoveryCodeState {
@@ -12,13 +9,6 @@ export interface RecoveryCodeState {
 
 const backupApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getIsBackupOverdue: build.query<boolean, LocalDate>(
-      defineQuery(async ({ clock, database, settingsStore }, today) => {
-        const settings = await settingsStore.loadSettings();
-        const range = getOverdueRange(settings, today, clock);
-        return range !== null && hasRecordsAfter(database, settings.lastBackupAt ?? 0, range);
-      }),
-    ),
     getIsJournalOnPreviousPhone: build.query<boolean, void>(
       defineQuery(({ fileStore }) => isJournalOnPreviousPhone(fileStore)),
     ),
@@ -41,7 +31,6 @@ const backupApi = journalApi.injectEndpoints({
 export const {
   useConfirmRecoveryCodeMutation,
   useDismissPreviousPhoneNoticeMutation,
-  useGetIsBackupOverdueQuery,
   useGetIsJournalOnPreviousPhoneQuery,
   useGetRecoveryCodeQuery,
 } = backupApi;

@@ -1,11 +1,10 @@
-import { eventRepository, listEvents, listOngoingEvents } from '../../api/care/event/eventRepository';
+import { eventRepository, listEvents } from '../../api/care/event/eventRepository';
 import type { HealthEvent } from '../../utils/care/event/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const eventApi = journalApi.injectEndpoints({
   endpoints: build => ({
     listEvents: build.query<HealthEvent[], void>(defineQuery(({ database }) => listEvents(database))),
-    listOngoingEvents: build.query<HealthEvent[], void>(defineQuery(({ database }) => listOngoingEvents(database))),
     getEvent: build.query<HealthEvent | null, string>(
       defineQuery(({ database }, id) => eventRepository.getById(database, id)),
     ),
@@ -13,4 +12,4 @@ const eventApi = journalApi.injectEndpoints({
   }),
 });
 
-export const { useListEventsQuery, useListOngoingEventsQuery, useGetEventQuery, useSaveEventMutation } = eventApi;
+export const { useListEventsQuery, useGetEventQuery, useSaveEventMutation } = eventApi;

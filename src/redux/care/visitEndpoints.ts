@@ -1,6 +1,5 @@
-import { getNextVisit, listVisits, visitRepository } from '../../api/care/visit/visitRepository';
+import { listVisits, visitRepository } from '../../api/care/visit/visitRepository';
 import type { Visit } from '../../utils/care/visit/types';
-import type { LocalDate } from '../../utils/date/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const visitApi = journalApi.injectEndpoints({
@@ -9,11 +8,8 @@ const visitApi = journalApi.injectEndpoints({
     getVisit: build.query<Visit | null, string>(
       defineQuery(({ database }, id) => visitRepository.getById(database, id)),
     ),
-    getNextVisit: build.query<Visit | null, LocalDate>(
-      defineQuery(({ database }, today) => getNextVisit(database, today)),
-    ),
     saveVisit: build.mutation<void, Visit>(defineTransaction(visitRepository.saveRecord)),
   }),
 });
 
-export const { useListVisitsQuery, useGetVisitQuery, useGetNextVisitQuery, useSaveVisitMutation } = visitApi;
+export const { useListVisitsQuery, useGetVisitQuery, useSaveVisitMutation } = visitApi;

@@ -1,18 +1,27 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { discardDraft, type DraftSummary } from '../../api/logging/draft/draftSummaries';
 import { symptomFreeDayRepository } from '../../api/logging/entry/symptomFreeDayRepository';
 import { loadToday, type TodaySummary } from '../../api/today/loadToday';
 import type { LocalDate } from '../../utils/date/types';
 import type { SymptomFreeDay } from '../../utils/logging/entry/types';
 import { defineMutation, defineQuery, defineTransaction, journalApi } from '../journalApi';
+import type { RootState } from '../store';
 
-const todayApi = journalApi.injectEndpoints({
+export const todayApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getToday: build.query<TodaySummary, LocalDate>(
-      defineQuery(({ database }, today) => database.runExclusive(executor => loadToday(executor, today))),
-    ),
+    getToday: build.query<TodaySummary, LocalDate>(defineQuery(loadToday)),
     discardDraft: build.mutation<void, DraftSummary>(defineMutation(discardDraft)),
     saveSymptomFreeDay: build.mutation<void, SymptomFreeDay>(defineTransaction(symptomFreeDayRepository.saveRecord)),
   }),
 });
 
 export const { useGetTodayQuery, useDiscardDraftMutation, useSaveSymptomFreeDayMutation } = todayApi;
+
+const getQuerySelector = lruMemoize(todayApi.endpoints.getToday.select);
+
+/** Undefined after a failed reload too, because an outdated list of due medications would mislead. */
+export function selectTodaySummary(state: RootState, today: LocalDate): TodaySummary | undefined {
+  const { data, isError } = getQuerySelector(today)(state);
+  return isError ? undefined : data;
+}

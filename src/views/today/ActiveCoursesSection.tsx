@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
-import { useToday } from '../../component/platform/PlatformProvider';
-import { useListCoursesQuery } from '../../redux/treatment/courseEndpoints';
-import { isCourseActive } from '../../utils/treatment/course/courseRules';
 import { CourseRow } from '../treatment/course/CourseRow';
+import { useTodayValue } from './useTodayValue';
 
 export function ActiveCoursesSection(): ReactNode {
-  const today = useToday();
-  const activeCourses = useListCoursesQuery().data?.filter(course => isCourseActive(course, today));
+  const activeCourses = useTodayValue('activeCourses');
   if (!activeCourses?.length) return null;
   return (
     <Section title="Treatment courses">

@@ -3,22 +3,17 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
-import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
-import { useGetIsBackupOverdueQuery } from '../../redux/backup/backupEndpoints';
+import { usePlatform } from '../../component/platform/PlatformProvider';
 import { PreviousPhoneNotice } from '../app/firstLaunch/PreviousPhoneNotice';
 import { useLastBackupText } from '../backup/useLastBackupText';
-import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { useSettingsUpdate } from '../settings/useSettingsUpdate';
+import { useTodayValue } from './useTodayValue';
 
-export function BackupNotice(): ReactNode {
+function OverdueBackupNotice(): ReactNode {
   const { navigate } = useNavigation();
   const { clock } = usePlatform();
   const updateSettings = useSettingsUpdate();
   const lastBackupText = useLastBackupText();
-  const { data: isOverdue } = useGetIsBackupOverdueQuery(useToday(), { skip: !useIsTabSelected() });
-
-  // A phone's own backup can carry the settings too, and the new phone then skips first launch.
-  if (!isOverdue) return <PreviousPhoneNotice hasActions />;
   return (
     <Notice icon="shield" message={`${lastBackupText}. Your recent entries are only on this phone.`}>
       <Button variant="text" isCompact label="Back up" onPress={() => navigate('Backup')} />
@@ -31,4 +26,11 @@ export function BackupNotice(): ReactNode {
       />
     </Notice>
   );
+}
+
+export function BackupNotice(): ReactNode {
+  const isBackupOverdue = useTodayValue('isBackupOverdue');
+  // A phone's own backup can carry the settings too, and the new phone then skips first launch.
+  const isOnPreviousPhone = useTodayValue('isOnPreviousPhone');
+  return isBackupOverdue ? <OverdueBackupNotice /> : isOnPreviousPhone && <PreviousPhoneNotice hasActions />;
 }

@@ -4,18 +4,16 @@ import type { ReactNode } from 'react';
 import { EqualColumns } from '../../component/layout/EqualColumns';
 import { ScoreCard } from '../../component/layout/ScoreCard';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
-import { useGetTodayQuery } from '../../redux/today/todayEndpoints';
 import { formatFssMean, getFssTotal } from '../../utils/logging/scales/fss';
 import { DoseCard, useCurrentDose } from './DoseCard';
+import { useTodayValue } from './useTodayValue';
 
 export function LatestScores(): ReactNode {
   const { navigate } = useNavigation();
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const latestDose = useCurrentDose();
-  const { latestFss } = useGetTodayQuery(today, {
-    selectFromResult: ({ data }) => ({ latestFss: data?.latestFss }),
-  });
+  const latestFss = useTodayValue('latestFss');
   if (!latestFss && !latestDose) return null;
   return (
     <EqualColumns>

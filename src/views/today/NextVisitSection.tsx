@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Section } from '../../component/layout/Section';
-import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetNextVisitQuery } from '../../redux/care/visitEndpoints';
 import { VisitCard } from '../care/visit/VisitCard';
+import { useTodayValue } from './useTodayValue';
 
 export function NextVisitSection(): ReactNode {
-  const { data: visit } = useGetNextVisitQuery(useToday());
+  const visit = useTodayValue('nextVisit');
   if (!visit) return null;
   return (
     <Section title="Next visit">

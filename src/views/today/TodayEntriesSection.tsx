@@ -71,8 +71,7 @@ function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boole
 
 export function TodayEntriesSection(): ReactNode {
   const today = useToday();
-  // Storing a draft reloads no query, so the summary is reread when Today remounts after a render error.
-  const query = useGetTodayQuery(today, { refetchOnMountOrArgChange: true });
+  const query = useGetTodayQuery(today);
   return (
     <QueryResult query={query}>
       {({ entryPage, dayLogSummaries }) => <TodayEntries page={entryPage} hasDayLog={today in dayLogSummaries} />}

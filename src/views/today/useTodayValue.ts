@@ -1,8 +1,13 @@
 import type { TodaySummary } from '../../api/today/loadToday';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetTodayQuery } from '../../redux/today/todayEndpoints';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTodaySummary } from '../../redux/today/todayEndpoints';
 
-/** Returns one part of Today's query, or undefined until it has loaded. Other parts do not re-render the caller. */
+/**
+ * Returns one part of Today's query, or undefined unless it has loaded. Other parts do not re-render the caller.
+ * `TodayEntriesSection` subscribes to the query and shows its failure.
+ */
 export function useTodayValue<Name extends keyof TodaySummary>(name: Name): TodaySummary[Name] | undefined {
-  return useGetTodayQuery(useToday(), { selectFromResult: ({ data }) => ({ value: data?.[name] }) }).value;
+  const today = useToday();
+  return useAppSelector(state => selectTodaySummary(state, today)?.[name]);
 }

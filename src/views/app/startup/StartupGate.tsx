@@ -21,7 +21,8 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (status === 'starting') {
       dispatch(startJournal()).then(
-        () => setState({ status: 'ready' }),
+        // Loading Today can have revealed damage.
+        () => setState(previous => (previous.status === 'starting' ? { status: 'ready' } : previous)),
         (error: unknown) => {
           dispatch(reportError(error));
           setState({ status: 'failed', errorCode: classifyStartupError(error) });

@@ -1,27 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
+import type { RepairState } from '../../../api/backup/repair/repairStore';
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
-import { useGetRepairStateQuery, useSaveRepairStateMutation } from '../../../redux/backup/repairEndpoints';
+import { useSaveRepairStateMutation } from '../../../redux/backup/repairEndpoints';
+import { useTodayValue } from '../../today/useTodayValue';
 
-/** Opens a repair's report once, and leads back to it until the user has restored a backup or declined. */
-export function RepairNotice(): ReactNode {
+function RepairedNotice({ state }: { state: Extract<RepairState, { status: 'repaired' }> }): ReactNode {
   const { navigate } = useNavigation();
-  const { data: state } = useGetRepairStateQuery();
   const [saveState] = useSaveRepairStateMutation();
 
   useEffect(() => {
-    if (state?.status !== 'repaired' || state.isReportShown) return;
+    if (state.isReportShown) return;
     navigate('RepairResult');
     void saveState({ ...state, isReportShown: true });
   }, [navigate, saveState, state]);
 
   return (
-    state?.status === 'repaired' && (
-      <Notice icon="wrench" message="Your journal was repaired, and no backup has been restored since.">
-        <Button variant="text" isCompact label="Review the repair" onPress={() => navigate('RepairResult')} />
-      </Notice>
-    )
+    <Notice icon="wrench" message="Your journal was repaired, and no backup has been restored since.">
+      <Button variant="text" isCompact label="Review the repair" onPress={() => navigate('RepairResult')} />
+    </Notice>
   );
+}
+
+/** Opens a repair's report once, and leads back to it until the user has restored a backup or declined. */
+export function RepairNotice(): ReactNode {
+  const state = useTodayValue('repairState');
+  return state?.status === 'repaired' && <RepairedNotice state={state} />;
 }

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../../component/form/Button';
 import { Section } from '../../../component/layout/Section';
-import { useListOngoingEventsQuery } from '../../../redux/care/eventEndpoints';
 import { getEventName } from '../../../utils/care/event/describeEvent';
 import type { HealthEvent } from '../../../utils/care/event/types';
+import { useTodayValue } from '../../today/useTodayValue';
 import { ActionCard } from '../ActionCard';
 import { EndEventDialog } from './EndEventDialog';
 import { EventRow } from './EventRow';
 
 export function OngoingEventsSection(): ReactNode {
-  const { data: events } = useListOngoingEventsQuery();
+  const events = useTodayValue('ongoingEvents');
   const [endingEvent, setEndingEvent] = useState<HealthEvent | null>(null);
   return (
     <>

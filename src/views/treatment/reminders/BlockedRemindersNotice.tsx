@@ -7,12 +7,9 @@ import { DISABLED_REMINDERS } from '../../../utils/treatment/reminders/reminderS
 import { useReminderSettingsUpdate } from './useReminderSettingsUpdate';
 import { useSettingsOpener } from './useSettingsOpener';
 
-/** Shown while a reminder is enabled without the permission: it was refused or revoked, or a backup was restored. */
-export function BlockedRemindersNotice(): ReactNode {
+function PermissionNotice(): ReactNode {
   const openSettings = useSettingsOpener(openNotificationSettings);
   const updateSettings = useReminderSettingsUpdate();
-  if (!useGetReminderStateQuery().data?.isBlocked) return null;
-
   return (
     <Notice icon="bell-off" message="Your reminders cannot appear, because notifications are turned off for Firn.">
       <Button variant="text" label="Open settings" onPress={openSettings} />
@@ -24,4 +21,12 @@ export function BlockedRemindersNotice(): ReactNode {
       />
     </Notice>
   );
+}
+
+/** Shown while a reminder is enabled without the permission: it was refused or revoked, or a backup was restored. */
+export function BlockedRemindersNotice(): ReactNode {
+  const { isBlocked } = useGetReminderStateQuery(undefined, {
+    selectFromResult: ({ data }) => ({ isBlocked: data?.isBlocked ?? false }),
+  });
+  return isBlocked && <PermissionNotice />;
 }
