@@ -32,7 +32,7 @@ const prescriptionArbitrary = fc.record({
   days: fc.array(dayArbitrary, { maxLength: 6 }),
 });
 
-/** Generates one element per day, with the usual amounts as they read on that day, the amount taken and the user's action. */
+/** Generates one element per day, with the regular amounts as they read on that day, the amount taken and the user's action. */
 export const historyArbitrary = fc.array(prescriptionArbitrary, { minLength: 3, maxLength: 9 }).map(prescriptions => {
   const days = [];
   const steps = [];
@@ -44,7 +44,7 @@ export const historyArbitrary = fc.array(prescriptionArbitrary, { minLength: 3, 
     });
     for (const [index, day] of [...omittedDays, ...activeDays].entries()) {
       const [doseMg, alternateDoseMg = null] = index % 2 === 0 ? amounts : [...amounts].reverse();
-      days.push({ ...day, usual: { doseMg, alternateDoseMg }, takenMg: day.exceptionMg ?? doseMg });
+      days.push({ ...day, regularAmounts: { doseMg, alternateDoseMg }, takenMg: day.exceptionMg ?? doseMg });
     }
     if (plannedAmounts === null) continue;
     const [doseMg, alternateDoseMg = null] = plannedAmounts === 'same' ? amounts : plannedAmounts;
@@ -77,8 +77,8 @@ export function listTruePeriods(days, range) {
   return periods;
 }
 
-export function isRegularRegimen({ usual }, regimen) {
-  return regimen?.doseMg === usual.doseMg && regimen.alternateDoseMg === usual.alternateDoseMg;
+export function isRegularRegimen({ regularAmounts }, regimen) {
+  return regimen?.doseMg === regularAmounts.doseMg && regimen.alternateDoseMg === regularAmounts.alternateDoseMg;
 }
 
 /** Returns the answers of a patient who remembers `days`. With `isAnswerUnknown`, they postpone each gap to a review. */
@@ -103,8 +103,8 @@ export function createTruthfulAnswers(days, isAnswerUnknown = false) {
       if (isAnswerUnknown) return 'not-sure';
       if (isTaken(dose ?? { doseMg: 0 }, dose?.time.localDate ?? endDate, span)) return 'every-day';
       if (steps.length > 0 && steps.every(isFollowed)) return 'as-planned';
-      const { usual, takenMg } = days[toDayIndex(endDate)];
-      const hasStopped = takenMg === 0 && usual.doseMg === 0 && usual.alternateDoseMg === null;
+      const { regularAmounts, takenMg } = days[toDayIndex(endDate)];
+      const hasStopped = takenMg === 0 && regularAmounts.doseMg === 0 && regularAmounts.alternateDoseMg === null;
       return hasStopped && (dose?.doseMg || dose?.alternateDoseMg) ? 'stopped' : 'changed';
     },
     async askStopDate(range) {

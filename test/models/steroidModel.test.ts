@@ -24,7 +24,7 @@ async function completeFollowUp(journal, days, update) {
   if (followUp?.kind === 'earlier-doses') await journal.addEarlierDoses(listTruePeriods(days, followUp.range), answers);
   if (followUp?.kind === 'other-dose') {
     const { time, slotTime } = followUp;
-    const dose = buildDose(time.localDate, 0, { ...days[toDayIndex(time.localDate)].usual, time });
+    const dose = buildDose(time.localDate, 0, { ...days[toDayIndex(time.localDate)].regularAmounts, time });
     await completeFollowUp(journal, days, await journal.editDose(dose, answers, slotTime));
   }
 }
@@ -67,7 +67,7 @@ async function addOmittedExtraDoses(journal, days) {
 
 async function simulateDay(journal, days, dayIndex) {
   const day = days[dayIndex];
-  const { action, exceptionMg, usual, takenMg } = day;
+  const { action, exceptionMg, regularAmounts, takenMg } = day;
   const answers = createTruthfulAnswers(days, day.isAnswerUnknown);
   const runAction = async update => completeFollowUp(journal, days, await update);
   const buildTodayDose = overrides => buildDose(`${toDate(dayIndex)}T09:00`, 0, overrides);
@@ -82,11 +82,11 @@ async function simulateDay(journal, days, dayIndex) {
     const dose = buildTodayDose({ doseMg: 200 });
     await runAction(journal.editDose(dose, answers));
     await runAction(journal.confirmDose(answers));
-    await runAction(journal.editDose({ ...dose, ...usual }, answers));
+    await runAction(journal.editDose({ ...dose, ...regularAmounts }, answers));
   } else {
     const { due, isPlanUnanswered, slots } = await journal.loadDay();
     if (!isPlanUnanswered && !isRegularRegimen(day, due))
-      await runAction(journal.editDose(buildTodayDose(usual), answers));
+      await runAction(journal.editDose(buildTodayDose(regularAmounts), answers));
     else if (action === 'confirm' || slots.length === 0) await runAction(journal.confirmDose(answers));
   }
 
@@ -103,7 +103,7 @@ async function simulateDay(journal, days, dayIndex) {
   expect(due.doseMg).toBe(takenMg);
   expect(await listDueSlots()).toEqual([]);
   expect(slots.some(slot => slot.status === 'taken')).toBe(takenMg > 0);
-  if (exceptionMg === null && usual.doseMg === 0 && usual.alternateDoseMg === null) {
+  if (exceptionMg === null && regularAmounts.doseMg === 0 && regularAmounts.alternateDoseMg === null) {
     const laterDays = await Promise.all([1, 2, 10].map(offset => journal.loadDay(toDate(dayIndex + offset))));
     // A plan that starts after the stop ends it.
     const stoppedDays = laterDays.filter(laterDay => step !== null || laterDay.step === null);

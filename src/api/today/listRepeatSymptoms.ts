@@ -14,13 +14,13 @@ const SINGLE_ENTRY_PRIORITY_DAYS = 14;
 
 /** Symptoms with a recent single entry are selected first, so that a day log of many symptoms displaces none of them. */
 async function selectRepeatSymptoms(executor: SqlExecutor, today: LocalDate): Promise<Symptom[]> {
-  const singlyLogged = await executor.queryRows<{ id: string }>(
+  const singleEntrySymptoms = await executor.queryRows<{ id: string }>(
     `SELECT symptom.id FROM symptom CROSS JOIN symptom_entry ON symptom_id = symptom.id
      WHERE NOT is_hidden AND local_date >= ? AND day_log_id IS NULL AND ${excludeFutureDated(executor)}
      GROUP BY symptom.id ORDER BY max(occurred_at) DESC, max(symptom_entry.id) DESC`,
     [addDays(today, -SINGLE_ENTRY_PRIORITY_DAYS)],
   );
-  const candidates = [...singlyLogged, ...(await listRecentSymptoms(executor, RECENT_SYMPTOM_COUNT))];
+  const candidates = [...singleEntrySymptoms, ...(await listRecentSymptoms(executor, RECENT_SYMPTOM_COUNT))];
   const ids = [...new Set(candidates.map(({ id }) => id))].slice(0, RECENT_SYMPTOM_COUNT);
   return symptomRepository.selectRecords(
     executor,

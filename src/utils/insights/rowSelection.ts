@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { DateRange } from '../date/types';
 import { parseJson } from '../text/parseJson';
 import { listMedicationChanges } from '../treatment/medication/medicationChanges';
-import { isWeeklyOrRarer } from '../treatment/medication/schedule';
+import { isInfrequentSchedule } from '../treatment/medication/schedule';
 import type { Medication } from '../treatment/medication/types';
 import type { SymptomFrequency } from './types';
 
@@ -46,7 +46,7 @@ export function resolveChartedMedicationIds(
 ): string[] {
   const changedIds = new Set(listMedicationChanges(medications, range).map(change => change.medication.id));
   const getRank = ({ id, periods }: Medication): number =>
-    2 * Number(periods.some(({ schedule }) => isWeeklyOrRarer(schedule))) + Number(changedIds.has(id));
+    2 * Number(periods.some(({ schedule }) => isInfrequentSchedule(schedule))) + Number(changedIds.has(id));
   return [...medications]
     .sort((left, right) => getRank(right) - getRank(left))
     .filter(({ id }, index) => isChartedByMedicationId[id] ?? index < DEFAULT_MEDICATION_COUNT)

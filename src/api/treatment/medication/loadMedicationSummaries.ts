@@ -1,7 +1,7 @@
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
 import type { DateRange } from '../../../utils/date/types';
 import { countIntakes } from '../../../utils/treatment/medication/countIntakes';
-import { isWeeklyOrRarer } from '../../../utils/treatment/medication/schedule';
+import { isInfrequentSchedule } from '../../../utils/treatment/medication/schedule';
 import type { MedicationOverview, MedicationSummary } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { getLastTakenDate, listTakenDates } from './intakeQueries';
@@ -12,7 +12,7 @@ import { listMedications } from './medicationRepository';
 export async function loadMedicationOverviews(executor: SqlExecutor, range: DateRange): Promise<MedicationOverview[]> {
   const overviews: MedicationOverview[] = [];
   for (const medication of await listMedications(executor, range)) {
-    const hasInfrequentPeriod = medication.periods.some(period => isWeeklyOrRarer(period.schedule));
+    const hasInfrequentPeriod = medication.periods.some(period => isInfrequentSchedule(period.schedule));
     overviews.push({
       medication,
       lastTakenDate: await getLastTakenDate(executor, medication.id, range.endDate),

@@ -6,7 +6,7 @@ import { formatAmounts, formatConversion, formatRegimen } from '../../treatment/
 import type { DoseRegimen } from '../../treatment/dose/types';
 import { describeFrequency } from '../../treatment/medication/describeSchedule';
 import { getPeriodForDate, listPeriodsUntilStop } from '../../treatment/medication/periods';
-import { isWeeklyOrRarer } from '../../treatment/medication/schedule';
+import { isInfrequentSchedule } from '../../treatment/medication/schedule';
 import type { MedicationOverview } from '../../treatment/medication/types';
 import type { TakingNow } from './types';
 
@@ -55,7 +55,7 @@ function describeMedication(
 ): TakingNowLine {
   const period = getPeriodForDate(medication, date);
   const [, nextPeriod] = listPeriodsUntilStop(medication, period);
-  const isInfrequent = isWeeklyOrRarer(period.schedule) || period.schedule?.kind === 'as-needed';
+  const isInfrequent = isInfrequentSchedule(period.schedule) || period.schedule?.kind === 'as-needed';
   const details = [
     describeFrequency(period),
     isInfrequent && lastTakenDate && `last recorded ${formatDate(lastTakenDate)}`,
@@ -81,7 +81,7 @@ export function describeTakingNow(
       ? dateFormatter.formatShortDate(otherDate)
       : dateFormatter.formatMediumDate(otherDate);
   const getRank = ({ medication }: MedicationOverview): number =>
-    isWeeklyOrRarer(getPeriodForDate(medication, date).schedule) ? 0 : 1;
+    isInfrequentSchedule(getPeriodForDate(medication, date).schedule) ? 0 : 1;
   return [
     ...describeSteroid(takingNow, doseUnit, formatDate),
     ...[...medications]

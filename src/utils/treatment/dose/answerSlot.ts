@@ -37,13 +37,13 @@ async function clearSkip(
 
   const remainingDoses = clearedRecords.doses.filter(dose => !reducedDoses.includes(dose));
   const { due, record, isPlanUnanswered } = getSteroidDay({ ...records, doses: remainingDoses }, date);
-  const usual = due ?? createRegimen(slot.drug, slot.doseMg, null);
+  const regularRegimen = due ?? createRegimen(slot.drug, slot.doseMg, null);
   const hasOtherSkip = reducedDoses.some(dose => dose.slot?.status === 'skipped');
-  const totalMg = hasOtherSkip ? await questions.askDayTotal(usual, date) : usual.doseMg;
+  const totalMg = hasOtherSkip ? await questions.askDayTotal(regularRegimen, date) : regularRegimen.doseMg;
   if (totalMg === null) return null;
   // A planned amount that the user has not chosen must not become the regular dose.
   const isSingleDay = hasOtherSkip || !due || (record?.isSingleDay ?? isPlanUnanswered);
-  const regimen = isSingleDay ? createRegimen(usual.drug, totalMg, null) : usual;
+  const regimen = isSingleDay ? createRegimen(regularRegimen.drug, totalMg, null) : regularRegimen;
   return upsertDoses(
     clearedRecords,
     reducedDoses.map(dose => acknowledgePlan({ ...dose, ...regimen, isSingleDay }, records.steps)),
@@ -69,9 +69,9 @@ async function chooseSlotDose(
 
   const skippedCount = getSteroidDay(records, slot.date).slots.filter(other => other.status === 'skipped').length;
   const isDaySkipped = skippedCount === records.times.length - 1;
-  const usual = createRegimen(slot.drug, slot.doseMg, null);
-  const totalMg = isDaySkipped ? 0 : await context.questions.askDayTotal(usual, slot.date);
-  return totalMg === null ? null : { ...createDose({ ...usual, doseMg: totalMg }, time), isSingleDay: true };
+  const regularRegimen = createRegimen(slot.drug, slot.doseMg, null);
+  const totalMg = isDaySkipped ? 0 : await context.questions.askDayTotal(regularRegimen, slot.date);
+  return totalMg === null ? null : { ...createDose({ ...regularRegimen, doseMg: totalMg }, time), isSingleDay: true };
 }
 
 /** Ticks or skips the slot at `date` and `time`, or clears its answer if `status` is null. A tick also confirms the dose. */

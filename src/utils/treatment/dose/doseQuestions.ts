@@ -23,8 +23,8 @@ export interface DoseQuestions {
   askWhichDose(question: PlanQuestion): Promise<PlanAnswer | null>;
   askAboutSpan(span: DoseSpan): Promise<SpanAnswer | null>;
   askStopDate(question: StopQuestion): Promise<LocalDate | null>;
-  /** Asks for the total of a day on which only a part of `usual` is taken. */
-  askDayTotal(usual: DoseRegimen, date: LocalDate): Promise<number | null>;
+  /** Asks for the total of a day on which only a part of `regularRegimen` is taken. */
+  askDayTotal(regularRegimen: DoseRegimen, date: LocalDate): Promise<number | null>;
 }
 
 export interface DoseCommandContext {

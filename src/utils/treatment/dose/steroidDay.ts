@@ -72,8 +72,8 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
   const isAwaitingAnswer = activeDose !== null && !isConfirmed && (endedStep !== null || isPlanAmbiguous);
   const isOffered = activeDose ? !isAwaitingAnswer : step !== null && isPlanAfterDose(step, steps, regularDose);
   const offered = isPlanUnanswered && !isConfirmed ? planned : carried;
-  const usual = isOffered ? offered : null;
-  const due = record ? getCarriedRegimen(record, date) : usual;
+  const regularRegimen = isOffered ? offered : null;
+  const due = record ? getCarriedRegimen(record, date) : regularRegimen;
   const isOld = getDayDifference(confirmedDate, date) > STALE_DAY_COUNT;
 
   return {
@@ -94,7 +94,13 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
       (isOld || endedStep !== null || activeDose.isContinuationUnknown),
     isAwaitingAnswer: isAwaitingAnswer && !record,
     due,
-    slots: listSteroidSlots({ date, times, dayDoses: doses.filter(dose => dose.time.localDate === date), due, usual }),
+    slots: listSteroidSlots({
+      date,
+      times,
+      dayDoses: doses.filter(dose => dose.time.localDate === date),
+      due,
+      regularRegimen,
+    }),
   };
 }
 

@@ -31,17 +31,17 @@ interface SlotSources {
   /** The day's dose. Null if none is offered. */
   due: DoseRegimen | null;
   /** The day's dose without its single-day records, which a skipped slot names. */
-  usual: DoseRegimen | null;
+  regularRegimen: DoseRegimen | null;
 }
 
 /** Returns the answered slots of a day, and the unanswered ones if there is anything to take. */
-export function listSteroidSlots({ date, times, dayDoses, due, usual }: SlotSources): SteroidSlot[] {
+export function listSteroidSlots({ date, times, dayDoses, due, regularRegimen }: SlotSources): SteroidSlot[] {
   const answersByTime = matchToTimes(times, dayDoses, dose => dose.slot?.time);
   const skippedCount = [...answersByTime.values()].filter(answer => answer.slot?.status === 'skipped').length;
   return times.flatMap(time => {
     const answer = answersByTime.get(time);
     const isSkipped = answer?.slot?.status === 'skipped';
-    const regimen = [isSkipped ? usual : null, due].find(candidate => candidate?.doseMg) ?? answer;
+    const regimen = [isSkipped ? regularRegimen : null, due].find(candidate => candidate?.doseMg) ?? answer;
     if (!regimen) return [];
     return {
       date,

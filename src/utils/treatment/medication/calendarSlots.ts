@@ -6,7 +6,7 @@ import type { DateRange, LocalDate, LocalTime } from '../../date/types';
 import { matchToTimes } from '../matchToTimes';
 import { getIntakeDate, isTakenNear } from './intakes';
 import { DAYS_PER_WEEK } from './recurrence';
-import { isWeeklyOrRarer } from './schedule';
+import { isInfrequentSchedule } from './schedule';
 import type { MedicationIntake, MedicationLog, MedicationPeriod, MedicationSchedule, MedicationSlot } from './types';
 
 type CalendarSchedule = Extract<MedicationSchedule, { times: LocalTime[] }>;
@@ -42,7 +42,7 @@ export function listCalendarSlots(
   schedule: CalendarSchedule,
   range: DateRange,
 ): MedicationSlot[] {
-  const isWeekly = isWeeklyOrRarer(schedule);
+  const isWeekly = isInfrequentSchedule(schedule);
   const intakesByDate = groupBy(intakes, getIntakeDate);
   const intakesByDayNumber = groupBy(isWeekly ? intakes : [], intake => toDayNumber(intake.time.localDate));
 

@@ -16,6 +16,6 @@ export function getIntervalDays(schedule: MedicationSchedule | null): number | n
   }
 }
 
-export function isWeeklyOrRarer(schedule: MedicationSchedule | null): boolean {
+export function isInfrequentSchedule(schedule: MedicationSchedule | null): boolean {
   return (getIntervalDays(schedule) ?? 0) >= DAYS_PER_WEEK;
 }

@@ -6,7 +6,7 @@ import { capitalizeFirstLetter } from '../../text/format';
 import { describeSteroidSlot } from '../dose/describeDose';
 import { describeFrequency, formatList } from '../medication/describeSchedule';
 import { isEveningTime } from '../medication/overnight';
-import { isWeeklyOrRarer } from '../medication/schedule';
+import { isInfrequentSchedule } from '../medication/schedule';
 import type { MedicationIntake, Slot } from '../medication/types';
 import type { TreatmentRecords, TreatmentSlot } from './getTreatmentDay';
 
@@ -29,7 +29,7 @@ function getSlotName(slot: TreatmentSlot): string {
 }
 
 export function isRareSlot(slot: TreatmentSlot): boolean {
-  return slot.kind === 'medication' && isWeeklyOrRarer(slot.period.schedule);
+  return slot.kind === 'medication' && isInfrequentSchedule(slot.period.schedule);
 }
 
 /** Returns `08:00` for a slot of `today`, and otherwise `Last night, 22:00` or `Due 4 January`. */

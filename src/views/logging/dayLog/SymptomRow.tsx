@@ -10,7 +10,7 @@ import { useDateFormatter, useToday } from '../../../component/platform/Platform
 import { Text } from '../../../component/theme/Text';
 import { changeRows, getRowValues } from '../../../utils/logging/dayLog/dayLogDraft';
 import type { DayLogRow, RowValues } from '../../../utils/logging/dayLog/dayLogRows';
-import { describeRow } from '../../../utils/logging/dayLog/describeRow';
+import { describeDayLogRow } from '../../../utils/logging/dayLog/describeDayLogRow';
 import { ORGAN_NAMES } from '../../../utils/logging/entry/organs';
 import { SeverityStepper } from '../fields/SeverityStepper';
 import { useDayLog, useDayLogSelector } from './DayLogProvider';
@@ -46,7 +46,7 @@ export const SymptomRow = memo(function SymptomRow({ row }: { row: DayLogRow }):
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { isChecked, severity, organIds } = values;
   const { symptom, separateEntry } = row;
-  const description = describeRow(row, isChecked, useToday(), useDateFormatter());
+  const description = describeDayLogRow(row, isChecked, useToday(), useDateFormatter());
   const organNames = isChecked ? organIds.map(organId => ORGAN_NAMES[organId]).join(', ') : '';
   const changeValues = (changes: Partial<RowValues>): void => updateDraft(draft => changeRows(draft, [row], changes));
 

@@ -14,14 +14,14 @@ import { AmountField } from './RegimenFields';
 const TITLE = 'How much does that leave?';
 
 interface DayTotalDialogProps {
-  usual: DoseRegimen;
+  regularRegimen: DoseRegimen;
   date: LocalDate;
   /** Receives null on cancellation. */
   onClose(totalMg: number | null): void;
 }
 
 /** Asks for the total of a day on which one of several doses is skipped. */
-export function DayTotalDialog({ usual, date, onClose }: DayTotalDialogProps): ReactNode {
+export function DayTotalDialog({ regularRegimen, date, onClose }: DayTotalDialogProps): ReactNode {
   const dateText = useDateFormatter().formatWeekdayDate(date, useToday());
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -31,11 +31,11 @@ export function DayTotalDialog({ usual, date, onClose }: DayTotalDialogProps): R
   return (
     <Overlay label={TITLE} onClose={cancelSkip}>
       <Sheet title={TITLE} onClose={cancelSkip} footer={<Button label="Save" onPress={submitTotal} />}>
-        <Text>{`Firn does not know how you divide ${formatDoseMg(usual.doseMg)} mg. Enter the total without what you skip.`}</Text>
+        <Text>{`Firn does not know how you divide ${formatDoseMg(regularRegimen.doseMg)} mg. Enter the total without what you skip.`}</Text>
         <AmountField
           label="Dose, total for the day"
           hint={`It counts for ${dateText} only.`}
-          drug={usual.drug}
+          drug={regularRegimen.drug}
           value={text}
           error={hasSubmitted ? error : undefined}
           onChange={setText}

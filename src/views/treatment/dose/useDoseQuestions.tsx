@@ -52,8 +52,10 @@ export function useDoseQuestions(): DoseQuestions {
         }),
       askStopDate: question =>
         requestDialog(closeDialog => <StopDoseDialog question={question} onClose={closeDialog} />),
-      askDayTotal: (usual, date) =>
-        requestDialog(closeDialog => <DayTotalDialog usual={usual} date={date} onClose={closeDialog} />),
+      askDayTotal: (regularRegimen, date) =>
+        requestDialog(closeDialog => (
+          <DayTotalDialog regularRegimen={regularRegimen} date={date} onClose={closeDialog} />
+        )),
     }),
     [clock, formatter, requestChoice, requestDialog],
   );

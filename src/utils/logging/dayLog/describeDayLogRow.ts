@@ -5,7 +5,7 @@ import type { LocalDate } from '../../date/types';
 import type { DayLogRow } from './dayLogRows';
 
 /** Returns what the journal already holds for `row`: `4 yesterday`, `Last logged 29 December`, or '' for nothing. */
-export function describeRow(
+export function describeDayLogRow(
   { lastRating, separateEntry }: DayLogRow,
   isChecked: boolean,
   today: LocalDate,
