@@ -3,8 +3,10 @@ import type { LocalDate } from '../../utils/date/types';
 import { type RangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
 import { resolveChosenSymptomIds, type RowSelection } from '../../utils/insights/rowSelection';
 import type { SymptomFrequency } from '../../utils/insights/types';
+import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
 import type { SqlExecutor } from '../database/Database';
 import { getJournalRange } from '../database/getJournalRange';
+import { loadDoseSpans } from '../treatment/doseReview/loadDoseSpans';
 import { type LoadedTimelineData, loadTimelineData } from './loadTimelineData';
 import { loadRowSelection } from './rowSelectionRepository';
 import { listSymptomFrequencies } from './severitySeries';
@@ -19,6 +21,7 @@ export interface Insights extends LoadedTimelineData {
   symptoms: SymptomFrequency[];
   rangeSelection: RangeSelection;
   rowSelection: RowSelection;
+  doseSpans: DoseSpan[];
 }
 
 /** Returns null while the journal has records on fewer than two days. */
@@ -33,5 +36,5 @@ export async function loadInsights(
   const rowSelection = await loadRowSelection(executor);
   const symptomIds = resolveChosenSymptomIds(symptoms, rowSelection);
   const data = await loadTimelineData(executor, range, { ...rowSelection, symptomIds });
-  return { ...data, symptoms, rangeSelection, rowSelection };
+  return { ...data, symptoms, rangeSelection, rowSelection, doseSpans: await loadDoseSpans(executor, range) };
 }

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -91,7 +91,10 @@ function OrganRow({
   );
 }
 
-export function OrganTimelineCard({ timeline, ...handlers }: OrganTimelineCardProps): ReactNode {
+export const OrganTimelineCard = memo(function OrganTimelineCard({
+  timeline,
+  ...handlers
+}: OrganTimelineCardProps): ReactNode {
   const { range, unit, rows } = timeline;
   const [canvas, updateLayout] = useCanvas(range);
   const ticks = listTimeTicks(canvas.time, canvas.fontSize, useDateFormatter());
@@ -120,4 +123,4 @@ export function OrganTimelineCard({ timeline, ...handlers }: OrganTimelineCardPr
       {note !== null && <Text variant="secondary">{note}</Text>}
     </Card>
   );
-}
+});

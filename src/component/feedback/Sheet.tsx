@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -7,6 +6,7 @@ import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { IconButton } from '../form/Button';
 import { FormScrollView } from '../form/FormScrollView';
 import { ContentColumn, Fill, Row } from '../layout/Flex';
+import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { Text } from '../theme/Text';
 
 export interface SheetProps {
@@ -20,7 +20,7 @@ export interface SheetProps {
   onClose(): void;
 }
 
-const Scrim = styled(KeyboardAvoidingView)`
+const Scrim = styled(KeyboardAvoider)`
   flex: 1;
   justify-content: flex-end;
   background-color: ${({ theme }) => theme.colors.scrim};
@@ -72,7 +72,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Scrim behavior="padding">
+    <Scrim>
       {dismissal !== 'none' && <Backdrop onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />}
       <Panel $isTall={isTall} style={{ marginTop: insets.top + 16, paddingBottom: Math.max(insets.bottom, 16) }}>
         <ContentColumn>

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode, RefObject } from 'react';
-import { KeyboardAvoidingView, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { FormScrollView } from '../form/FormScrollView';
 import { ErrorScrollContext, InvalidSubmitCountContext, useErrorScroll } from '../form/useErrorScroll';
 import { ContentColumn, Fill } from './Flex';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -21,7 +22,7 @@ export interface ScreenProps extends FixedScreenProps {
   onScroll?(offset: number): void;
 }
 
-const Background = styled(KeyboardAvoidingView)`
+const Background = styled(KeyboardAvoider)`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.background};
 `;
@@ -37,10 +38,10 @@ export const ScreenContent = styled(ContentColumn)`
 export function FixedScreen({ footer, children, ...headerProps }: PropsWithChildren<FixedScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Background behavior="padding">
+    <Background>
       <Fill style={{ paddingTop: Math.max(insets.top, 4), paddingLeft: insets.left, paddingRight: insets.right }}>
         <ScreenHeader {...headerProps} />
-        <Fill>{children}</Fill>
+        {children}
       </Fill>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </Background>

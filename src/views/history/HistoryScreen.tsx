@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
@@ -23,17 +24,30 @@ const Controls = styled(ContentColumn)`
   padding-bottom: 4px;
 `;
 
+/**
+ * A view without layout loses its scroll offset, and FlashList would measure each row as 0. So the list is unmounted
+ * whenever a navigator hides the screen, which a stack without animation does, and returns at its last position.
+ */
+function ListSlot({ children }: PropsWithChildren): ReactNode {
+  const [hasLayout, setHasLayout] = useState(true);
+  const [isFocused, isTabSelected, isMotionReduced] = [useIsFocused(), useIsTabSelected(), useIsMotionReduced()];
+
+  function updateHasLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const hasWidth = nativeEvent.layout.width > 0;
+    if (hasWidth !== hasLayout) setHasLayout(hasWidth);
+  }
+
+  return (
+    <Fill onLayout={updateHasLayout}>{hasLayout && (isMotionReduced ? isFocused : isTabSelected) && children}</Fill>
+  );
+}
+
 export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'History'>): ReactNode {
   const today = useToday();
   const { listing, updateFilter, ...state } = useHistoryState(route.params, today);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [{ isLargeText }, isKeyboardVisible] = [useTheme(), useIsKeyboardVisible()];
 
-  // A view without layout loses its scroll offset, and FlashList would measure each row as 0. So the list is unmounted
-  // whenever a navigator hides the screen, which a stack without animation does, and returns at its last position.
-  const [hasLayout, setHasLayout] = useState(true);
-  const [isFocused, isTabSelected, isMotionReduced] = [useIsFocused(), useIsTabSelected(), useIsMotionReduced()];
-  const isListMounted = hasLayout && (isMotionReduced ? isFocused : isTabSelected);
   const savePosition = useCallback(
     (position: HistoryPosition | null) => navigation.isFocused() && listing.setPosition(position),
     [navigation, listing],
@@ -55,19 +69,17 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
         {/* Large filter buttons and the keyboard together would leave the results no room. */}
         {!(isLargeText && isKeyboardVisible) && <HistoryFilterBar filter={listing.filter} onChange={updateFilter} />}
       </Controls>
-      <Fill onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
-        {isListMounted && (
-          <HistoryResults
-            key={`${listing.id} ${today}`}
-            filter={listing.filter}
-            expandedKeys={state.expandedKeys}
-            getPosition={listing.getPosition}
-            onPositionChange={savePosition}
-            onToggle={state.toggleRow}
-            onClearFilter={state.clearFilter}
-          />
-        )}
-      </Fill>
+      <ListSlot>
+        <HistoryResults
+          key={`${listing.id} ${today}`}
+          filter={listing.filter}
+          expandedKeys={state.expandedKeys}
+          getPosition={listing.getPosition}
+          onPositionChange={savePosition}
+          onToggle={state.toggleRow}
+          onClearFilter={state.clearFilter}
+        />
+      </ListSlot>
       {isCalendarOpen && (
         <CalendarDialog
           filter={listing.filter}

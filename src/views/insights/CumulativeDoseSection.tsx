@@ -6,14 +6,16 @@ import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
 import type { DateRange } from '../../utils/date/types';
 import { type CumulativeDose, describeCumulativeDose } from '../../utils/treatment/dose/cumulativeDose';
-import { DoseReviewLink } from '../treatment/doseReview/DoseReviewLink';
+import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
+import { DoseReviewCard } from '../treatment/doseReview/DoseReviewLink';
 
 interface CumulativeDoseSectionProps {
   cumulativeDose: CumulativeDose;
   range: DateRange;
+  spans: readonly DoseSpan[];
 }
 
-export function CumulativeDoseSection({ cumulativeDose, range }: CumulativeDoseSectionProps): ReactNode {
+export function CumulativeDoseSection({ cumulativeDose, range, spans }: CumulativeDoseSectionProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const { total, notes } = describeCumulativeDose(cumulativeDose);
   return (
@@ -23,7 +25,7 @@ export function CumulativeDoseSection({ cumulativeDose, range }: CumulativeDoseS
         <Text>{total}</Text>
         {notes.length > 0 && <Text variant="secondary">{notes.join(' ')}</Text>}
       </Card>
-      <DoseReviewLink range={range} />
+      <DoseReviewCard range={range} spans={spans} />
     </Section>
   );
 }

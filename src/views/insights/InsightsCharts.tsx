@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Insights } from '../../api/insights/loadInsights';
@@ -20,15 +21,20 @@ import { CumulativeDoseSection } from './CumulativeDoseSection';
 import { EventLegend } from './EventLegend';
 import { SecondarySections, type SecondarySectionsProps } from './SecondarySections';
 
-/** The lower sections neither query nor render until the timeline is on screen, and draw only once they can be seen. */
-function DeferredSections({ props, isScrolled }: { props: SecondarySectionsProps; isScrolled: boolean }): ReactNode {
-  const deferredProps = useDeferredValue<SecondarySectionsProps | null>(props, null);
+/** The lower sections load after the timeline is on screen, and draw only once they can be seen. */
+function LowerSections({ isScrolled, ...props }: SecondarySectionsProps & { isScrolled: boolean }): ReactNode {
   const windowHeight = useSafeAreaFrame().height;
   const [isWithinWindow, setIsWithinWindow] = useState(false);
+
+  function updateIsWithinWindow({ nativeEvent }: LayoutChangeEvent): void {
+    const isAboveBottom = nativeEvent.layout.y < windowHeight;
+    if (isAboveBottom !== isWithinWindow) setIsWithinWindow(isAboveBottom);
+  }
+
   return (
-    <Column $gap={20} onLayout={({ nativeEvent }) => setIsWithinWindow(nativeEvent.layout.y < windowHeight)}>
+    <Column $gap={20} onLayout={updateIsWithinWindow}>
       <IsOffScreenContext value={!isWithinWindow && !isScrolled}>
-        {deferredProps && <SecondarySections {...deferredProps} />}
+        <SecondarySections {...props} />
       </IsOffScreenContext>
     </Column>
   );
@@ -54,7 +60,6 @@ export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }:
   const { formatRange } = useDateFormatter();
   const charts = useMemo(() => defineTimelineCharts(data, doseUnit), [data, doseUnit]);
   const doseChart = charts.find(chart => chart.plot.kind === 'steps');
-  const secondaryProps = useMemo(() => ({ range, doseChart }), [range, doseChart]);
   return (
     <DayCursorProvider range={range} defaultDay={findLastDay(charts)}>
       <Column $gap={20}>
@@ -74,8 +79,10 @@ export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }:
           )}
           {(doseChart || medications.length > 0) && <ByDoseButton rangeSelection={data.rangeSelection} />}
         </Column>
-        {doseChart && cumulativeDose && <CumulativeDoseSection cumulativeDose={cumulativeDose} range={range} />}
-        <DeferredSections props={secondaryProps} isScrolled={isScrolled} />
+        {doseChart && cumulativeDose && (
+          <CumulativeDoseSection cumulativeDose={cumulativeDose} range={range} spans={data.doseSpans} />
+        )}
+        <LowerSections range={range} doseChart={doseChart} isScrolled={isScrolled} />
       </Column>
     </DayCursorProvider>
   );

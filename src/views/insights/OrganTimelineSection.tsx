@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 
 import { OrganTimelineCard } from '../../component/chart/OrganTimelineCard';
 import { Dialog } from '../../component/feedback/Dialog';
@@ -23,14 +23,19 @@ export const OrganTimelineSection = memo(function OrganTimelineSection({
   const [openOrgan, setOpenOrgan] = useState<OrganFilter | null>(null);
   const openRow = timeline.rows.find(row => row.organ === openOrgan);
 
-  function openHistory(filter: HistoryFilter): void {
-    setOpenOrgan(null);
-    navigation.navigate('Tabs', { screen: 'History', params: { filter } });
-  }
+  const openHistory = useCallback(
+    (filter: HistoryFilter) => {
+      setOpenOrgan(null);
+      navigation.navigate('Tabs', { screen: 'History', params: { filter } });
+    },
+    [navigation],
+  );
 
-  function openCell(organ: OrganFilter, { period, hasEntries }: TimelineCell): void {
-    openHistory(hasEntries ? { organ, range: period } : { kinds: ['symptom-free-day'], range: period });
-  }
+  const openCell = useCallback(
+    (organ: OrganFilter, { period, hasEntries }: TimelineCell) =>
+      openHistory(hasEntries ? { organ, range: period } : { kinds: ['symptom-free-day'], range: period }),
+    [openHistory],
+  );
 
   return (
     <Section title="Whole-body timeline">

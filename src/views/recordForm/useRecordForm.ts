@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { isSameJson } from '../../utils/form/isSameJson';
 import type { FieldErrors, ValidationResult } from '../../utils/form/validation';
@@ -7,6 +7,8 @@ import { useCloseGuard } from '../hooks/useCloseGuard';
 import { useErrorReporter } from '../hooks/useErrorReporter';
 import { useInvalidSubmit } from './useInvalidSubmit';
 import { type LiveOptions, useLiveValues } from './useLiveValues';
+
+const NO_ERRORS = {};
 
 interface RecordFormOptions<Values, Valid, Field extends string> extends LiveOptions<Values> {
   /** Called once. A new record's id belongs in the result, so that a retried save cannot store it twice. */
@@ -34,7 +36,8 @@ export interface RecordForm<Values, Field extends string> extends RecordFormCont
   values: Values;
   /** Empty until the first invalid submit, and from then on updated with each change. */
   errors: FieldErrors<Field>;
-  updateValues(changes: Partial<Values>): void;
+  /** Its identity is stable, and so is that of empty `errors`, so that a long form can memoise its rows. */
+  updateValues(changes: Partial<Values> | ((values: Values) => Partial<Values>)): void;
 }
 
 /** The state of a form that edits one record. Render it with `RecordFormScreen`. */
@@ -63,6 +66,15 @@ export function useRecordForm<Values extends object, Valid, Field extends string
     if (changes) persistChanges();
   }, [changes]);
 
+  const updateValues = useCallback<RecordForm<Values, Field>['updateValues']>(
+    update =>
+      setChanges(previous => ({
+        ...previous,
+        ...(typeof update === 'function' ? update({ ...initialValues, ...previous }) : update),
+      })),
+    [initialValues],
+  );
+
   async function submitForm(): Promise<void> {
     if (isSavedRef.current) return;
     const result = validateValues(getCurrentValues());
@@ -77,8 +89,8 @@ export function useRecordForm<Values extends object, Valid, Field extends string
   const liveResult = invalidSubmitCount > 0 ? validateValues(values) : null;
   return {
     values,
-    errors: liveResult?.isValid === false ? liveResult.errors : {},
-    updateValues: newChanges => setChanges(previous => ({ ...previous, ...newChanges })),
+    errors: liveResult?.isValid === false ? liveResult.errors : NO_ERRORS,
+    updateValues,
     invalidSubmitCount,
     submitForm,
     closeForm,

@@ -78,7 +78,7 @@ for (const [code, expectedFailure] of HOST_CASES) {
 testOnPhones('the host reports a text view of height 0 as collapsed', { platform: 'ios' }, async phone => {
   const app = await launchApp(phone);
   const { tree } = app.process;
-  const textView = listNodes(app.getControl('button', 'Log symptom')).find(({ name }) => name === 'RCTText');
+  const textView = listNodes(app.getControl('button', 'Log symptom')).findLast(({ name }) => name === 'RCTText');
   assert.ok(textView);
   tree.commitTree([{ ...textView, tag: -1, props: { height: 0 } }]);
   await app.waitUntilIdle();

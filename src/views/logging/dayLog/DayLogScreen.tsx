@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { LoadingScreen } from '../../../component/layout/LoadingScreen';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { useAppStore } from '../../../redux/hooks';
 import { invalidateQueries } from '../../../redux/journalApi';
@@ -9,7 +10,6 @@ import type { LocalDate } from '../../../utils/date/types';
 import { getDefaultLogDate } from '../../../utils/logging/dayLog/dayLogTime';
 import { createId } from '../../../utils/record/createId';
 import { useClockTick } from '../../hooks/useClockTick';
-import { FormFallback } from '../../recordForm/FormLoader';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { DAY_LOG_TITLE, DayLogForm } from './DayLogForm';
 import { DayLogProvider } from './DayLogProvider';
@@ -24,7 +24,8 @@ export function DayLogScreen({ navigation, route }: RootScreenProps<'DayLog'>): 
   }));
   const [isDateLive, setIsDateLive] = useState(!route.params?.date);
   // While another day loads, `data` is still that of the previous one, so the screen stays in place.
-  const { data, isError, refetch } = useLoadDayLogFormQuery(request);
+  const query = useLoadDayLogFormQuery(request);
+  const { data, isError, refetch } = query;
   const isFormTouched = (): boolean => selectDayLogDraft(store.getState(), request.formId) !== undefined;
 
   function openDate(date: LocalDate): void {
@@ -53,7 +54,7 @@ export function DayLogScreen({ navigation, route }: RootScreenProps<'DayLog'>): 
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [navigation, refetch]);
 
-  if (!data || isError) return <FormFallback title={DAY_LOG_TITLE} isError={isError} onRetry={refetch} />;
+  if (!data || isError) return <LoadingScreen title={DAY_LOG_TITLE} query={query} onCancel={navigation.goBack} />;
   return (
     <DayLogProvider data={data} reloadData={refetch}>
       <DayLogForm

@@ -22,6 +22,25 @@ interface SymptomListDialogProps {
   onClose(): void;
 }
 
+function SymptomGroups({
+  searchText,
+  renderChoices,
+}: Pick<SymptomListDialogProps, 'renderChoices'> & { searchText: string }): ReactNode {
+  function renderGroups(symptoms: Symptom[]): ReactNode {
+    const groups = groupSymptoms(symptoms, searchText);
+    if (groups.length === 0) {
+      return <EmptyState icon="search-x" title="No symptom has that name." message="You can add it as your own." />;
+    }
+    return groups.map(group => (
+      <Section key={group.title} title={group.title}>
+        {renderChoices(group.title, group.symptoms)}
+      </Section>
+    ));
+  }
+
+  return <QueryResult query={useListSymptomsQuery()}>{renderGroups}</QueryResult>;
+}
+
 /** Every symptom by group, with a search field and a way to add a custom one. */
 export function SymptomListDialog({
   title,
@@ -30,7 +49,6 @@ export function SymptomListDialog({
   onCustomSymptomAdded,
   onClose,
 }: SymptomListDialogProps): ReactNode {
-  const query = useListSymptomsQuery();
   const [addSymptom] = useAddSymptomMutation();
   const runAction = useAction();
   const [searchText, setSearchText] = useState('');
@@ -54,18 +72,6 @@ export function SymptomListDialog({
     );
   }
 
-  function renderGroups(symptoms: Symptom[]): ReactNode {
-    const groups = groupSymptoms(symptoms, searchText);
-    if (groups.length === 0) {
-      return <EmptyState icon="search-x" title="No symptom has that name." message="You can add it as your own." />;
-    }
-    return groups.map(group => (
-      <Section key={group.title} title={group.title}>
-        {renderChoices(group.title, group.symptoms)}
-      </Section>
-    ));
-  }
-
   const addButton = (
     <Button
       variant="secondary"
@@ -77,7 +83,7 @@ export function SymptomListDialog({
   return (
     <Dialog title={title} isTall footer={footer ?? addButton} onClose={onClose}>
       <SearchField label="Search" value={searchText} onChange={setSearchText} />
-      <QueryResult query={query}>{renderGroups}</QueryResult>
+      <SymptomGroups searchText={searchText} renderChoices={renderChoices} />
       {footer && addButton}
     </Dialog>
   );

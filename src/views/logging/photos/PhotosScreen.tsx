@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '../../../component/feedback/EmptyState';
-import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Button } from '../../../component/form/Button';
 import { SplitRow } from '../../../component/layout/Flex';
+import { LoadingScreen } from '../../../component/layout/LoadingScreen';
 import { FixedScreen, Screen } from '../../../component/layout/Screen';
 import { Text } from '../../../component/theme/Text';
 import { useListPhotoOrgansQuery } from '../../../redux/logging/photoEndpoints';
@@ -54,20 +54,17 @@ function PhotoTimeline({ organs, onBack }: { organs: readonly OrganFilter[]; onB
 
 export function PhotosScreen({ navigation: { goBack, navigate } }: RootScreenProps<'Photos'>): ReactNode {
   const query = useListPhotoOrgansQuery();
-  if (query.data?.length) return <PhotoTimeline organs={query.data} onBack={goBack} />;
+  if (!query.data) return <LoadingScreen title={TITLE} query={query} onBack={goBack} />;
+  if (query.data.length > 0) return <PhotoTimeline organs={query.data} onBack={goBack} />;
   return (
     <Screen title={TITLE} onBack={goBack}>
-      <QueryResult query={query}>
-        {() => (
-          <EmptyState
-            icon="images"
-            title="No photos yet."
-            message="Photos that you add to an entry appear here, by organ and date."
-          >
-            <Button variant="secondary" label="Log symptom" onPress={() => navigate('EntryForm')} />
-          </EmptyState>
-        )}
-      </QueryResult>
+      <EmptyState
+        icon="images"
+        title="No photos yet."
+        message="Photos that you add to an entry appear here, by organ and date."
+      >
+        <Button variant="secondary" label="Log symptom" onPress={() => navigate('EntryForm')} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -8,7 +8,12 @@ import type { DateRange } from '../../../utils/date/types';
 import { describeSpanDays } from '../../../utils/treatment/doseReview/describeSpan';
 import type { DoseSpan } from '../../../utils/treatment/doseReview/doseSpans';
 
-export function DoseReviewRow({ range, spans }: { range: DateRange; spans: readonly DoseSpan[] }): ReactNode {
+interface DoseReviewProps {
+  range: DateRange;
+  spans: readonly DoseSpan[];
+}
+
+export function DoseReviewRow({ range, spans }: DoseReviewProps): ReactNode {
   const { navigate } = useNavigation();
   return (
     <ListRow
@@ -21,13 +26,17 @@ export function DoseReviewRow({ range, spans }: { range: DateRange; spans: reado
 }
 
 /** Leads to the review of `range`. It is absent if no day needs one. */
-export function DoseReviewLink({ range: { startDate, endDate } }: { range: DateRange }): ReactNode {
-  const range = { startDate, endDate };
-  const { currentData: spans } = useListDoseSpansQuery(range);
-  if (!spans?.length) return null;
+export function DoseReviewCard(props: DoseReviewProps): ReactNode {
+  if (props.spans.length === 0) return null;
   return (
     <ListCard>
-      <DoseReviewRow range={range} spans={spans} />
+      <DoseReviewRow {...props} />
     </ListCard>
   );
+}
+
+/** A `DoseReviewCard` that loads its own spans. */
+export function DoseReviewLink({ range: { startDate, endDate } }: { range: DateRange }): ReactNode {
+  const range = { startDate, endDate };
+  return <DoseReviewCard range={range} spans={useListDoseSpansQuery(range).currentData ?? []} />;
 }

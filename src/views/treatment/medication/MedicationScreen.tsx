@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 
 import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Screen } from '../../../component/layout/Screen';
@@ -17,12 +17,14 @@ export function MedicationScreen({ navigation, route }: RootScreenProps<'Medicat
   const query = useListCurrentLogsQuery(useToday());
   const getDeletion = useRecordDeletion();
   const log = query.data?.find(({ medication }) => medication.id === medicationId);
-  const shouldClose = useIsFocused() && query.isSuccess && !log;
+  const isDeleted = query.isSuccess && !log;
 
   // The medication can be deleted here or in its edit form.
-  useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [navigation, shouldClose]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.goBack();
+    }, [navigation, isDeleted]),
+  );
 
   return (
     <Screen title="Medication" onBack={navigation.goBack}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
@@ -16,16 +16,41 @@ import type { TaperStep } from '../../../utils/treatment/dose/types';
 import { createBlankPhaseValues } from '../../../utils/treatment/taper/phaseForm';
 import {
   createReplacementValues,
+  type PlanValues,
   swapStepAmounts,
   toPlanValues,
   validatePlanForm,
 } from '../../../utils/treatment/taper/planForm';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';
-import { useRecordForm } from '../../recordForm/useRecordForm';
+import { type RecordForm, useRecordForm } from '../../recordForm/useRecordForm';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { PhaseFields } from './PhaseFields';
 import { PlanPreviewDialog } from './PlanPreviewDialog';
+
+interface PhaseRowProps extends Pick<RecordForm<PlanValues, string>, 'errors' | 'updateValues'> {
+  phase: PlanValues['phases'][number];
+  index: number;
+  isRemovable: boolean;
+}
+
+const PhaseRow = memo(function PhaseRow({ phase, index, isRemovable, errors, updateValues }: PhaseRowProps): ReactNode {
+  const removePhase = (): void =>
+    updateValues(({ phases }) => ({ phases: phases.filter(({ id }) => id !== phase.id) }));
+  return (
+    <PhaseFields
+      title={`Phase ${index + 1}`}
+      values={phase}
+      errors={getRowErrors(errors, phase.id)}
+      onChange={changes =>
+        updateValues(({ phases }) => ({
+          phases: phases.map(other => (other.id === phase.id ? { ...other, ...changes } : other)),
+        }))
+      }
+      onRemove={isRemovable ? removePhase : undefined}
+    />
+  );
+});
 
 interface PlanFormProps {
   title: string;
@@ -95,17 +120,13 @@ function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode 
       />
       <Field label="Phases, in order" error={errors.phases}>
         {phases.map((phase, index) => (
-          <PhaseFields
+          <PhaseRow
             key={phase.id}
-            title={`Phase ${index + 1}`}
-            values={phase}
-            errors={getRowErrors(errors, phase.id)}
-            onChange={changes =>
-              updateValues({ phases: phases.map(other => (other === phase ? { ...phase, ...changes } : other)) })
-            }
-            onRemove={
-              phases.length > 1 ? () => updateValues({ phases: phases.filter(other => other !== phase) }) : undefined
-            }
+            phase={phase}
+            index={index}
+            isRemovable={phases.length > 1}
+            errors={errors}
+            updateValues={updateValues}
           />
         ))}
         <Button variant="secondary" label="Add phase" icon="plus" onPress={addPhase} />
