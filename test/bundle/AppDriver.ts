@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { name as appName } from '../../app.json';
 import { getBundlePath } from '../../scripts/check-native/bundleFiles';
 import { ERROR_LOG_FILE_NAME } from '../../src/api/settings/diagnostics/createErrorReporter';
-import { activate, type NavigationStep } from '../navigationPaths/steps';
+import { activateControl, type NavigationStep } from '../navigationPaths/steps';
 import type { Phone } from './createPhone';
 import { type AppProcess, startProcess } from './startProcess';
 import { getText, isText, type ViewNode } from './views/viewNode';
@@ -70,7 +70,7 @@ export class AppDriver {
 
   /** A string `name` matches a whole accessible name, or its part before a comma. */
   getControl(role: Role, name: string | RegExp): ViewNode {
-    const pattern = activate(role, name).name;
+    const pattern = activateControl(role, name).name;
     const controls = this.listViews().filter(node => getRole(node) === role);
     const control = controls.find(node => pattern.test(getAccessibleName(node)));
     if (control) return control;

@@ -1,6 +1,6 @@
 import { createWorkbook } from '../fixtures/createWorkbook';
 import { AMBIGUOUS_CSV, BEARABLE_CSV } from '../fixtures/importFiles';
-import { activate, DISCARD_FORM, press, visitDialog, visitForm, visitScreen } from './steps';
+import { activateControl, DISCARD_FORM, pressButton, visitDialog, visitForm, visitScreen } from './steps';
 
 const WORKBOOK = createWorkbook({
   May: [
@@ -11,7 +11,7 @@ const WORKBOOK = createWorkbook({
 });
 
 const chooseFile = (name: string, content: string | Uint8Array, view?: string) => ({
-  ...press('Choose a file', view),
+  ...pressButton('Choose a file', view),
   file: { name, bytes: Buffer.from(content) },
 });
 
@@ -21,17 +21,17 @@ export const IMPORT_STEPS = visitScreen(
   'import',
   chooseFile('diary.xlsx', WORKBOOK, 'import sheets'),
   ...visitForm('May', 'import rows question'),
-  press('Cancel'),
+  pressButton('Cancel'),
   chooseFile('diary.csv', AMBIGUOUS_CSV),
-  activate('radio', 'Prednisolone', 'import questions'),
+  activateControl('radio', 'Prednisolone', 'import questions'),
   ...DISCARD_FORM,
   chooseFile('bearable.csv', BEARABLE_CSV),
   ...visitDialog(/^Cramp/, 'import symptom'),
-  press('weekday', 'import column'),
-  press('Close', 'import preview'),
-  press(/^Import$/),
-  press('Undo import'),
-  press('Cancel', 'import result'),
-  press('Undo import'),
-  press('Remove records', 'import undone'),
+  pressButton('weekday', 'import column'),
+  pressButton('Close', 'import preview'),
+  pressButton(/^Import$/),
+  pressButton('Undo import'),
+  pressButton('Cancel', 'import result'),
+  pressButton('Undo import'),
+  pressButton('Remove records', 'import undone'),
 );

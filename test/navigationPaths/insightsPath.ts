@@ -1,12 +1,12 @@
-import { activate, press, visitDialog, visitScreen } from './steps';
+import { activateControl, pressButton, visitDialog, visitScreen } from './steps';
 
 export const INSIGHTS_PATH = [
-  activate('tab', 'Insights'),
-  activate('radio', '90 days', 'insights'),
+  activateControl('tab', 'Insights'),
+  activateControl('radio', '90 days', 'insights'),
   ...visitDialog('Show values', 'chart values'),
   ...visitDialog('Choose rows', 'timeline rows'),
-  activate('radio', 'Dates', 'insights dates'),
-  press('Close'),
+  activateControl('radio', 'Dates', 'insights dates'),
+  pressButton('Close'),
   ...visitScreen('By dose', 'by dose'),
   ...visitDialog('Lungs', 'timeline row'),
 ];

@@ -1,4 +1,13 @@
-import { activate, DISCARD_FORM, enterText, OPEN_MORE, press, visitDialog, visitForm, visitScreen } from './steps';
+import {
+  activateControl,
+  DISCARD_FORM,
+  enterText,
+  OPEN_MORE,
+  pressButton,
+  visitDialog,
+  visitForm,
+  visitScreen,
+} from './steps';
 
 export const REPORT_PATH = [
   ...visitScreen('Medical summary', 'medical summary', ...visitForm('Edit profile', 'profile form')),
@@ -12,10 +21,10 @@ export const REPORT_PATH = [
   ...visitScreen(
     'Test results',
     'test results',
-    press('Add test result', 'test result form'),
-    activate('radio', 'FVC'),
+    pressButton('Add test result', 'test result form'),
+    activateControl('radio', 'FVC'),
     enterText('Value', '76'),
-    press('Add another result', 'several test results'),
+    pressButton('Add another result', 'several test results'),
     ...DISCARD_FORM,
     ...visitScreen('FVC', 'test measure'),
   ),
@@ -23,20 +32,20 @@ export const REPORT_PATH = [
   ...visitScreen(
     'Export',
     'export',
-    activate('radio', 'All'),
-    activate('switch', 'Photos'),
+    activateControl('radio', 'All'),
+    activateControl('switch', 'Photos'),
     ...visitDialog('Choose photos', 'photo choice'),
     ...visitScreen('Preview', 'report preview'),
   ),
   ...visitScreen(
     'Events',
     'events',
-    press('Add event', 'event form'),
-    activate('radio', 'Month', 'event form by month'),
-    activate('radio', 'Day'),
-    activate('radio', 'Infection'),
-    press('Save'),
+    pressButton('Add event', 'event form'),
+    activateControl('radio', 'Month', 'event form by month'),
+    activateControl('radio', 'Day'),
+    activateControl('radio', 'Infection'),
+    pressButton('Save'),
   ),
-  activate('tab', 'Today'),
+  activateControl('tab', 'Today'),
   ...visitDialog('End event', 'end of an event'),
 ];

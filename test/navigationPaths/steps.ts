@@ -12,23 +12,23 @@ export interface NavigationStep {
 /** A string matches a whole accessible name, or its part before a comma. */
 type Name = string | RegExp;
 
-export function activate(role: NavigationStep['role'], name: Name, view?: string): NavigationStep {
+export function activateControl(role: NavigationStep['role'], name: Name, view?: string): NavigationStep {
   return { role, name: typeof name === 'string' ? new RegExp(`^${name}(,|$)`) : name, view };
 }
 
-export const press = (name: Name, view?: string) => activate('button', name, view);
-export const enterText = (name: Name, text: string) => ({ ...activate('textbox', name), text });
-export const visitDialog = (name: Name, view?: string) => [press(name, view), press('Close')];
-export const visitForm = (name: Name, view?: string) => [press(name, view), press('Cancel')];
+export const pressButton = (name: Name, view?: string) => activateControl('button', name, view);
+export const enterText = (name: Name, text: string) => ({ ...activateControl('textbox', name), text });
+export const visitDialog = (name: Name, view?: string) => [pressButton(name, view), pressButton('Close')];
+export const visitForm = (name: Name, view?: string) => [pressButton(name, view), pressButton('Cancel')];
 export const visitScreen = (name: Name, view?: string, ...steps: NavigationStep[]) => [
-  press(name, view),
+  pressButton(name, view),
   ...steps,
-  press('Back'),
+  pressButton('Back'),
 ];
 export const visitRecord = (kind: Name, name: Name, view?: string) => [
-  press(/^Type/),
-  activate('radio', kind),
+  pressButton(/^Type/),
+  activateControl('radio', kind),
   ...visitForm(name, view),
 ];
-export const DISCARD_FORM = [press('Cancel'), press('Discard')];
-export const OPEN_MORE = activate('tab', 'More');
+export const DISCARD_FORM = [pressButton('Cancel'), pressButton('Discard')];
+export const OPEN_MORE = activateControl('tab', 'More');

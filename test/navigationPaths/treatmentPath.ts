@@ -1,13 +1,13 @@
-import { activate, DISCARD_FORM, OPEN_MORE, press, visitDialog, visitForm, visitScreen } from './steps';
+import { activateControl, DISCARD_FORM, OPEN_MORE, pressButton, visitDialog, visitForm, visitScreen } from './steps';
 
 export const TREATMENT_PATH = [
   { ...OPEN_MORE, view: 'more' },
   ...visitScreen(
     'Meds & courses',
     'treatments',
-    press('Add medication'),
-    activate('radio', 'Certain days', 'medication form'),
-    activate('radio', 'Every few weeks', 'infusion form'),
+    pressButton('Add medication'),
+    activateControl('radio', 'Certain days', 'medication form'),
+    activateControl('radio', 'Every few weeks', 'infusion form'),
     ...DISCARD_FORM,
     ...visitScreen(
       'Methotrexate',
@@ -28,10 +28,10 @@ export const TREATMENT_PATH = [
         ...visitDialog('No, I stopped', 'stop date'),
         ...visitForm('It changed', 'earlier doses'),
       ),
-      press('Edit plan', 'taper plan'),
+      pressButton('Edit plan', 'taper plan'),
       ...visitDialog('Preview plan', 'plan preview'),
-      press('Cancel'),
+      pressButton('Cancel'),
     ),
   ),
-  ...visitScreen('Reminders', undefined, activate('switch', 'Weekly FSS check-in', 'reminders')),
+  ...visitScreen('Reminders', undefined, activateControl('switch', 'Weekly FSS check-in', 'reminders')),
 ];
