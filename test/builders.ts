@@ -30,6 +30,10 @@ export function buildEntry(time: string, overrides: Partial<SymptomEntry> = {}):
   };
 }
 
+export function buildCough(time: string, severity: number, mmrc: SymptomEntry['mmrc'] = null): SymptomEntry {
+  return buildEntry(time, { symptomId: 'cough', organIds: ['lungs'], severity, mmrc });
+}
+
 export function buildDose(time: string, doseMg: number, overrides: Partial<SteroidDose> = {}): SteroidDose {
   return {
     id: createId(),

@@ -4,7 +4,7 @@ import { fssRepository } from '../src/api/logging/fss/fssRepository';
 import { doseRepository } from '../src/api/treatment/dose/doseRepository';
 import { intakeRepository } from '../src/api/treatment/medication/intakeRepository';
 import { createSymptomFreeDay } from '../src/utils/logging/entry/createSymptomFreeDay';
-import { buildDose, buildEntry, buildFssCheckIn, buildTime, storeEntries, storeRecords } from './builders';
+import { buildCough, buildDose, buildFssCheckIn, buildTime, storeEntries, storeRecords } from './builders';
 import { appendPeriod, buildIntake, buildMedication, storeMedications } from './medicationBuilders';
 
 export const TREATMENT_RANGE = { startDate: '2026-12-09', endDate: '2027-01-07' };
@@ -14,8 +14,6 @@ export const TREATMENT_RANGE = { startDate: '2026-12-09', endDate: '2027-01-07' 
  * is in hospital and has an infusion, methotrexate doubles and infliximab starts.
  */
 export async function loadTreatmentJournal(context) {
-  const buildCough = (date, severity, mmrc = null) =>
-    buildEntry(date, { symptomId: 'cough', organIds: ['lungs'], severity, mmrc });
   await storeEntries(context, [
     buildCough('2026-12-10', 4, 1),
     buildCough('2026-12-11', 0),

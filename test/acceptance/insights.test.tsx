@@ -5,7 +5,8 @@ import { symptomRepository } from '../../src/api/logging/catalog/symptomReposito
 import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import * as chartDrawing from '../../src/utils/insights/drawing/drawChart';
-import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
+import { buildCough, buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
+import { buildVisit } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 import { loadTreatmentJournal } from '../treatmentJournal';
@@ -16,8 +17,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function createThreeDayJournal() {
   const context = createTestContext();
-  const buildCough = (date, severity, mmrc) =>
-    buildEntry(date, { symptomId: 'cough', organIds: ['lungs'], severity, mmrc });
+
   await storeEntries(context, [
     buildCough(DATES[0], 2, 1),
     ...DATES.map((date, index) => buildCough(date, 8 - 2 * index, 3 - index)),
@@ -133,16 +133,8 @@ describe('Insights of a month with a hospital stay and changes of three drugs', 
   });
 
   test('offers the time since the last visit under Dates', async () => {
-    const buildVisit = localDate => ({
-      id: localDate,
-      localDate,
-      localTime: null,
-      clinician: '',
-      specialty: 'pulmonology',
-      questions: '',
-      notes: '',
-    });
-    await storeRecords(context, visitRepository, ['2026-06-01', '2026-12-20', '2027-01-13'].map(buildVisit));
+    const visits = ['2026-06-01', '2026-12-20', '2027-01-13'].map(date => buildVisit(date, 'pulmonology'));
+    await storeRecords(context, visitRepository, visits);
     await openInsights(context);
     await pressControl('radio', 'Dates');
     await pressButton('Pulmonology visit, Since 20 December 2026');

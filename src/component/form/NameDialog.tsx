@@ -11,7 +11,6 @@ export interface NameDialogProps {
   title: string;
   saveLabel: string;
   initialName?: string;
-  hint?: string;
   /** The items whose names are refused. Omit it if `onSave` reuses an item of the same name. */
   otherItems?: readonly CatalogItem[];
   /** Receives a valid, normalized name. The caller closes the dialog, so that a failed write keeps the text. */
@@ -24,7 +23,6 @@ export function NameDialog({
   title,
   saveLabel,
   initialName = '',
-  hint,
   otherItems,
   onSave,
   onClose,
@@ -43,7 +41,6 @@ export function NameDialog({
     <Dialog title={title} footer={<Button label={saveLabel} onPress={submitName} />} onClose={onClose}>
       <TextField
         label="Name"
-        hint={hint}
         error={isSubmitted ? error : undefined}
         value={name}
         autoFocus

@@ -8,7 +8,7 @@ import { getCurrentRecordTime } from '../../utils/date/recordTime';
 import type { DoseCommand } from '../../utils/treatment/dose/doseQuestions';
 import { formatDayRegimen } from '../../utils/treatment/dose/formatDose';
 import { confirmDose } from '../../utils/treatment/dose/recordDose';
-import { getSteroidDay, isDaySettled } from '../../utils/treatment/dose/steroidDay';
+import { getSteroidDay, isDayDoseStated } from '../../utils/treatment/dose/steroidDay';
 import { useDoseCommands } from '../treatment/dose/useDoseCommands';
 import { useSteroidToday } from '../treatment/dose/useSteroidToday';
 
@@ -27,7 +27,7 @@ export function ConfirmDoseButton(): ReactNode {
     const confirmOnce: DoseCommand = async (records, context) => {
       const currentDay = getSteroidDay(records, time.localDate);
       const { record } = currentDay;
-      if (!record || !isDaySettled(currentDay) || !(record.confirmedFromPrevious || record.isSingleDay)) {
+      if (!record || !isDayDoseStated(currentDay) || !(record.confirmedFromPrevious || record.isSingleDay)) {
         return confirmDose(records, time, context);
       }
       // The second tap of a double tap must not replace the toast that offers Undo.
@@ -42,6 +42,6 @@ export function ConfirmDoseButton(): ReactNode {
 
   const doneLabel = day?.record?.isSingleDay && day.record.doseMg === 0 ? 'Dose skipped' : 'Dose confirmed';
   const doneProps = day &&
-    isDaySettled(day) && { label: doneLabel, accessibleName: `${LABEL}, ${doneLabel}`, icon: 'check' as const };
+    isDayDoseStated(day) && { label: doneLabel, accessibleName: `${LABEL}, ${doneLabel}`, icon: 'check' as const };
   return <Button variant="headerSecondary" isCompact label={LABEL} {...doneProps} onPress={confirmToday} />;
 }

@@ -16,6 +16,10 @@ export type RepairState =
   /** The journal is usable, and waits for the user to restore a backup or decline. */
   | { status: 'repaired'; copyDirectory: string; report: RepairReport; isReportShown: boolean };
 
+const statusSchema = v.object({ status: v.picklist(['damaged', 'copied', 'repaired']) });
+/** Only `saveState` writes the file, so a valid `status` implies the other fields. */
+const stateSchema = v.custom<RepairState>(value => v.is(statusSchema, value));
+
 /** The progress of a repair. It is a file, because the database cannot hold it. */
 export interface RepairStore {
   /** Resolves to null unless a repair is needed or unfinished. */
@@ -33,12 +37,7 @@ export function createRepairStore(fileStore: FileStore): RepairStore {
     const text = await readJournalText(fileStore, STATE_FILE_NAME);
     if (text === null) return null;
     // After an interrupted write the repair starts again, which loses nothing at any stage.
-    return (
-      parseJson(
-        text,
-        v.custom<RepairState>(() => true),
-      ) ?? { status: 'damaged' }
-    );
+    return parseJson(text, stateSchema) ?? { status: 'damaged' };
   };
 
   const saveState: RepairStore['saveState'] = state =>

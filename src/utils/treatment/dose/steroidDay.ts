@@ -105,7 +105,7 @@ export function getSteroidDay({ doses, steps, times }: SteroidRecords, date: Loc
 }
 
 /** Returns whether the user has stated the dose of `day`, and no later edit of the plan puts it in question. */
-export function isDaySettled({ status, record, isPlanUnanswered }: SteroidDay): boolean {
+export function isDayDoseStated({ status, record, isPlanUnanswered }: SteroidDay): boolean {
   return (status === 'recorded' || status === 'confirmed') && (record?.isSingleDay === true || !isPlanUnanswered);
 }
 

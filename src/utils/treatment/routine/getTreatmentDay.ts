@@ -1,7 +1,6 @@
-import { groupBy } from '../../collection/groupBy';
 import { listDates } from '../../date/listDates';
 import { addDays } from '../../date/localDate';
-import type { DateRange, LocalDate, RecordTime } from '../../date/types';
+import type { LocalDate, RecordTime } from '../../date/types';
 import { getSteroidDay, type SteroidDay } from '../dose/steroidDay';
 import type { SteroidSlot } from '../dose/steroidSlots';
 import type { SteroidRecords } from '../dose/types';
@@ -33,29 +32,16 @@ function toTreatmentSlot(log: MedicationLog, slot: MedicationSlot): MedicationTr
   return { ...slot, ...log, kind: 'medication', status: intake?.status ?? 'due', answerTime: intake?.time ?? null };
 }
 
-function listMedicationSlots({ logs }: TreatmentRecords, range: DateRange): TreatmentSlot[] {
-  return logs.flatMap(log => listSlots(log, range).map(slot => toTreatmentSlot(log, slot)));
-}
-
-function composeDay(steroid: SteroidDay, medicationSlots: readonly TreatmentSlot[] = []): TreatmentDay {
+/** Returns the steroid dose of `date`, as recorded, carried and planned, and the slots of every drug with their status. */
+export function getTreatmentDay(records: TreatmentRecords, date: LocalDate): TreatmentDay {
+  const steroid = getSteroidDay(records.steroid, date);
+  const medicationSlots = records.logs.flatMap(log =>
+    listSlots(log, { startDate: date, endDate: date }).map(slot => toTreatmentSlot(log, slot)),
+  );
   return {
     steroid,
     slots: [...steroid.slots.map(slot => ({ ...slot, kind: 'steroid' as const })), ...medicationSlots],
   };
-}
-
-/** Returns the steroid dose of `date`, as recorded, carried and planned, and the slots of every drug with their status. */
-export function getTreatmentDay(records: TreatmentRecords, date: LocalDate): TreatmentDay {
-  return composeDay(
-    getSteroidDay(records.steroid, date),
-    listMedicationSlots(records, { startDate: date, endDate: date }),
-  );
-}
-
-/** Returns `getTreatmentDay` of each date of `range`, in one pass over the intakes. */
-export function listTreatmentDays(records: TreatmentRecords, range: DateRange): TreatmentDay[] {
-  const slotsByDate = groupBy(listMedicationSlots(records, range), slot => slot.date);
-  return listDates(range).map(date => composeDay(getSteroidDay(records.steroid, date), slotsByDate.get(date)));
 }
 
 /** Returns the every-N-weeks slots of earlier days that are still due on `date`. */
@@ -82,10 +68,10 @@ export function listUpcomingDoses(
   // On alternate days, only every second day may have a slot.
   const steroidRange = { startDate: today, endDate: addDays(today, 2 * count) };
   const hasSteroid = steroid.doses.length > 0 || steroid.steps.length > 0;
-  const steroidDays = hasSteroid ? listTreatmentDays({ steroid, logs: [] }, steroidRange) : [];
+  const steroidDays = hasSteroid ? listDates(steroidRange).map(date => getSteroidDay(steroid, date)) : [];
   const steroidSlots = steroidDays.flatMap(day => day.slots).filter(slot => slot.status === 'due');
   return {
     dueSlots: [...steroidSlots.slice(0, count), ...logs.flatMap(log => listUpcomingSlots(log, today, count))],
-    withheldSlots: steroidDays.flatMap(day => listWithheldSlots(steroid, day.steroid)).slice(0, count),
+    withheldSlots: steroidDays.flatMap(day => listWithheldSlots(steroid, day)).slice(0, count),
   };
 }
