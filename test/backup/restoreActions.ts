@@ -1,14 +1,15 @@
 import { selectEntries, upsertEntry } from '../../src/api/logging/entry/entryRepository';
 import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { listAllCourses } from '../../src/api/treatment/course/courseRepository';
-import { endPlanBefore } from '../../src/api/treatment/course/saveCourse';
 import { listCourseSteps } from '../../src/api/treatment/course/taperStepRepository';
 import { addDays } from '../../src/utils/date/localDate';
 import { getCurrentRecordTime } from '../../src/utils/date/recordTime';
 import { createId } from '../../src/utils/record/createId';
 import { createDose } from '../../src/utils/treatment/dose/createDose';
 import { getLastPeriod, removePeriod, stopPeriods, updatePeriod } from '../../src/utils/treatment/medication/periods';
+import { truncatePlan } from '../../src/utils/treatment/taper/planEdits';
 import { buildEntry } from '../builders';
+import { logDay } from '../dayLogSteps';
 import { importContent } from '../importOperations';
 import { appendPeriod, buildMedication } from '../medicationBuilders';
 import { buildPlan } from '../steroidJournal';
@@ -73,7 +74,9 @@ export const ACTIONS = {
     ]),
   async replacePlan({ phone, pickItem, date }) {
     const courses = await listAllCourses(phone.database);
-    for (const { id } of courses) await phone.runWrite(endPlanBefore, { courseId: id, date });
+    for (const course of courses) {
+      await phone.savePlan({ course, steps: truncatePlan(await listCourseSteps(phone.database, course.id), addDays(date, -1)) });
+    }
     const plan = buildPlan(
       date,
       [40, 30, 20].map(doseMg => [pickItem([3, 7]), doseMg, pickItem([null, 0])]),
@@ -89,11 +92,19 @@ export const ACTIONS = {
     const entry = pickItem(await selectEntries(phone.database, 'ORDER BY rowid'));
     if (entry) await saveEntry(phone, { ...entry, severity: pickItem([1, 9]), photos: [await writePhoto(phone)] });
   },
+  async logDay({ phone, pickItem, today }) {
+    const date = addDays(today, pickItem([0, 0, -3]));
+    // The form has a row for each recently logged symptom.
+    await phone.runWrite(upsertEntry, buildEntry(addDays(today, -12), { symptomId: 'headache' }));
+    const answers = { notes: pickItem(['', 'Walked', 'Slept', 'Worked']), sleepQuality: pickItem([null, 2, 4]) };
+    await logDay(phone, date, { headache: pickItem([2, 7]) }, answers);
+  },
   importDiary: ({ phone, pickItem }) =>
     importContent(phone, `Date,Cough,Prednisone (mg)\n2026-12-0${pickItem([1, 2, 3])},4,30\n2026-12-15,6,25`),
   deleteMedication: createDeletion('medication', 'medication'),
   deleteIntake: createDeletion('intake', 'medication_intake'),
   deleteDose: createDeletion('dose', 'steroid_dose'),
   deleteCourse: createDeletion('course', 'treatment_course'),
+  deleteDayLog: createDeletion('day-log', 'day_log'),
   deleteEntry: createDeletion('entry', 'symptom_entry'),
 };

@@ -61,7 +61,7 @@ test.each([
   const days = await newPhone.listSteroidDays(42);
   expect(days.filter((_, index) => index % 7 === 0).map(day => day.planned?.doseMg)).toEqual(expectedDoses);
   expect((await newPhone.loadDay('2026-12-22')).planned.doseMg).toBe(40);
-  expect(preview.omissions).toEqual([expect.stringContaining('planned steps from')]);
+  expect(preview.omissions).toEqual([expect.stringContaining('planned steps from'), expect.stringContaining('ends on')]);
 });
 
 test.each(['2027-01-05', '2026-03-01'])(

@@ -66,8 +66,6 @@ export const CATALOG_TABLES: readonly string[] = ['symptom', 'symptom_trigger', 
 /** Tables that restore merges with one statement each, in `mergeMetadata.ts`. */
 export const METADATA_TABLES = [
   'organ',
-  // It precedes `tombstone`, because only this phone's tombstones keep an item from returning.
-  'profile_item',
   'tombstone',
   'journal_property',
   'watch_receipt',
@@ -82,6 +80,7 @@ export const JOURNAL_TABLES: readonly string[] = [
   ...METADATA_TABLES,
   ...CATALOG_TABLES,
   'catalog_alias',
+  'profile_item',
   'import_match',
   'import_mapping',
   ...RECORD_TABLES.flatMap(({ name, children = [] }) => [name, ...children.map(child => child.name)]),

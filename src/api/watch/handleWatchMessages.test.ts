@@ -116,6 +116,13 @@ test('handleWatchMessages stores a time more than 5 minutes ahead as the time of
   expect((await listEntries()).map(entry => entry.time.instant)).toEqual([NOW + 300_000, NOW]);
 });
 
+test('handleWatchMessages keeps the time of a tap that reaches a phone whose clock is a year behind', async () => {
+  context.clock.setNow('2026-01-07T14:32:00Z');
+  await handleWatchMessages(context, [createMessage({ at: '2027-01-07T14:32:00Z' })]);
+  context.clock.setNow(NOW);
+  expect((await listEntries()).map(entry => entry.time.instant)).toEqual([NOW]);
+});
+
 test('handleWatchMessages acknowledges and drops taps from before "Delete all data", malformed ones included', async () => {
   await setProperty(context.database, 'all-data-deleted-at', String(Date.parse('2027-01-07T10:00:00Z')));
   const messages = [

@@ -8,6 +8,7 @@ import { integerSchema, timestampSchema } from '../record/valueSchemas';
 import { FATIGUE_RATINGS } from './fatigueRating';
 
 const MAX_UTC_OFFSET_MINUTES = 1080;
+const MAX_CLOCK_SKEW_MS = 12 * 60 * 60 * 1000;
 
 /** One tap on the watch. Whatever passes must satisfy the tables' constraints, or it would fail its whole batch. */
 export const watchQuickEntrySchema = v.pipe(
@@ -29,10 +30,13 @@ export function getWatchRecordId({ uuid }: WatchQuickEntry): string {
   return uuid.toLowerCase();
 }
 
-/** Returns the watch's time with the watch's UTC offset, or `receiptTime` if the watch's clock was too far ahead. */
+/**
+ * Returns the watch's time with the watch's UTC offset, or `receiptTime` if the watch's clock runs fast. Beyond
+ * `MAX_CLOCK_SKEW_MS` either date can be the wrong one, so the record is kept as future-dated and Today asks.
+ */
 export function getWatchRecordTime({ at }: WatchQuickEntry, receiptTime: RecordTime): RecordTime {
   const instant = Date.parse(at);
-  return isBeyondFutureLimit(instant, receiptTime.instant)
+  return isBeyondFutureLimit(instant, receiptTime.instant) && instant - receiptTime.instant <= MAX_CLOCK_SKEW_MS
     ? receiptTime
     : createRecordTime(instant, parseUtcOffsetMinutes(at));
 }

@@ -6,6 +6,7 @@ import type {
   RestoreQuestion,
   RestoreSide,
 } from '../../../utils/backup/types';
+import { getFutureLimit } from '../../../utils/date/recordTime';
 import type { Instant } from '../../../utils/date/types';
 import type { DescriptionContext } from '../../../utils/history/describeHistoryItem';
 import type { SqlExecutor } from '../../database/Database';
@@ -42,6 +43,14 @@ export function selectChangedIds(table: string, ...statuses: ChangeStatus[]): st
 /** Returns the condition that `id` is selected. It binds `selection.toggledIds` as JSON. */
 export function matchSelection({ isAllSelected }: RecordSelection): string {
   return `id ${isAllSelected ? 'NOT IN' : 'IN'} (SELECT value FROM json_each(?))`;
+}
+
+/**
+ * Returns the condition that a wrong clock stamped `local` or `incoming`, so that `updated_at` cannot order the two.
+ * The archive's creation time exposes such a stamp even after the real time has passed it.
+ */
+export function matchUnorderedVersions({ now, archiveCreatedAt }: Merge): string {
+  return `(local.updated_at > ${getFutureLimit(now)} OR incoming.updated_at > ${getFutureLimit(Math.min(now, archiveCreatedAt))})`;
 }
 
 export async function setStatus(

@@ -3,10 +3,9 @@ import type { DeletedRecord } from '../../../utils/backup/types';
 import { joinDetails } from '../../../utils/text/format';
 import { listColumnNames } from '../../database/schemaInfo';
 import type { RecordTable } from '../../database/tableRegistry';
-import { excludeFutureDated } from '../../database/timeColumns';
 import { selectArchiveValues } from './copyArchiveRows';
 import { describeRecords } from './describeRecords';
-import { askQuestion, type Merge, setStatus } from './Merge';
+import { askQuestion, matchUnorderedVersions, type Merge, setStatus } from './Merge';
 import { applyLocalDeletions } from './mergeDeletions';
 
 /** Returns the condition that the journal lacks `source`, a row of `archive.<table>`, in any version. */
@@ -44,10 +43,10 @@ export async function classifyRecords(merge: Merge, table: RecordTable): Promise
 export async function askAboutFutureVersions(merge: Merge, table: RecordTable): Promise<void> {
   const { transaction, dateFormatter } = merge;
   const { kind, name } = table;
+  // With AND in place of iif, SQLite compares the content of every row first.
   const rows = await transaction.queryRows<{ id: string }>(
     `SELECT id FROM archive.${name} AS incoming JOIN main.${name} AS local USING (id)
-     WHERE NOT ${excludeFutureDated(transaction, 'max(incoming.updated_at, local.updated_at)')}
-       AND (${await matchAbsentRow(merge, name, 'incoming')} OR ${await matchAbsentChildren(merge, table)})`,
+     WHERE iif(${matchUnorderedVersions(merge)}, ${await matchAbsentRow(merge, name, 'incoming')} OR ${await matchAbsentChildren(merge, table)}, FALSE)`,
   );
   const ids = rows.map(row => row.id);
   const incomingRecords = await describeRecords(merge, 'backup', kind, ids);

@@ -1,4 +1,5 @@
 import type { RestoreSide } from '../../../utils/backup/types';
+import type { Instant } from '../../../utils/date/types';
 import type { SqlExecutor } from '../../database/Database';
 import { deleteRows } from '../../database/recordRepository';
 import { listReferences } from '../../database/schemaInfo';
@@ -13,6 +14,11 @@ async function listOwnerReferences(executor: SqlExecutor, table: string): Promis
   return [...(await listReferences(executor, table))].filter(([, owner]) =>
     RECORD_TABLES.some(({ name }) => name === owner),
   );
+}
+
+/** Ids derive from dates and slots, so a `record` that happened after `deleted_at` is a new one with the same id. */
+function excludeRecreated({ timing }: RecordTable, latestInstant: Instant): string {
+  return timing === 'timed' ? `record.occurred_at NOT BETWEEN deleted_at + 1 AND ${latestInstant}` : 'TRUE';
 }
 
 /** Lists the records of `source`, a FROM clause, as deleted by `deletingSide`. */
@@ -49,7 +55,8 @@ export async function applyArchiveDeletions(merge: Merge): Promise<void> {
     const { name } = table;
     const owners = await listOwnerReferences(transaction, name);
     const conditions = owners.map(([column, owner]) => `${matchDeleted(owner, column)} IS NOT TRUE`);
-    const source = `main.${name} WHERE ${[matchDeleted(name, 'id'), ...conditions].join(' AND ')}`;
+    conditions.push(`EXISTS (SELECT 1 FROM archive.tombstone WHERE id = record.id AND ${excludeRecreated(table, now)})`);
+    const source = `main.${name} AS record WHERE ${[matchDeleted(name, 'id'), ...conditions].join(' AND ')}`;
     await listDeletedRecords(merge, 'backup', table, source);
     const insert = `INSERT OR IGNORE INTO work.change SELECT '${name}', id, 'removed' FROM`;
     await transaction.execute(`${insert} ${source} AND ${matchSelection(selection)}`, [
@@ -73,16 +80,14 @@ export async function applyArchiveDeletions(merge: Merge): Promise<void> {
  */
 export async function applyLocalDeletions(merge: Merge, table: RecordTable): Promise<void> {
   const { transaction, choices, archiveCreatedAt, now } = merge;
-  const { name, timing } = table;
+  const { name } = table;
   const selection = choices.selections.phone;
   const exclude = `UPDATE work.change SET status = 'excluded' WHERE table_name = '${name}' AND id IN`;
   const conditions = [
     `tombstone.id IN (record.id, (SELECT item_id FROM main.catalog_alias WHERE table_name = '${name}' AND id = record.id
        AND item_id NOT IN (SELECT id FROM main.${name})))`,
+    excludeRecreated(table, Math.min(archiveCreatedAt, now)),
   ];
-  // Ids derive from dates and slots, so a record that happened after the deletion is a new one with the same id.
-  if (timing === 'timed')
-    conditions.push(`record.occurred_at NOT BETWEEN deleted_at + 1 AND ${Math.min(archiveCreatedAt, now)}`);
   for (const [column, owner] of await listOwnerReferences(transaction, name)) {
     await transaction.execute(
       `${exclude} (SELECT id FROM archive.${name} WHERE ${column} IN ${selectChangedIds(owner, 'excluded')})`,
@@ -90,8 +95,9 @@ export async function applyLocalDeletions(merge: Merge, table: RecordTable): Pro
     conditions.push(`NOT EXISTS (SELECT 1 FROM main.tombstone AS owner
       WHERE owner.id = record.${column} AND owner.deleted_at = tombstone.deleted_at AND owner.id IN ${selectChangedIds(owner, 'added')})`);
   }
-  const source = `archive.${name} AS record WHERE id IN ${selectChangedIds(name, 'added')}
-    AND EXISTS (SELECT 1 FROM main.tombstone WHERE ${conditions.join(' AND ')})`;
+  // The unary plus makes SQLite loop over the few tombstones, and not over every added record.
+  const source = `archive.${name} AS record WHERE id IN (SELECT id FROM main.tombstone UNION SELECT id FROM main.catalog_alias)
+    AND +id IN ${selectChangedIds(name, 'added')} AND EXISTS (SELECT 1 FROM main.tombstone WHERE ${conditions.join(' AND ')})`;
   await listDeletedRecords(merge, 'phone', table, source);
   await transaction.execute(`${exclude} (SELECT id FROM ${source} AND NOT ${matchSelection(selection)})`, [
     JSON.stringify(selection.toggledIds),

@@ -1,16 +1,6 @@
-import {
-  createSideOptions,
-  describeDatedPeriod,
-  describeRemainingPeriods,
-} from '../../../utils/backup/describeTreatment';
-import {
-  getOutlookKey,
-  listRemainingPeriods,
-  mergePeriods,
-  removeCoveredDays,
-} from '../../../utils/backup/mergePeriods';
+import { describeDatedPeriod } from '../../../utils/backup/describeTreatment';
+import { mergePeriods, removeCoveredDays } from '../../../utils/backup/mergePeriods';
 import { type MedicationPair, pairMedications } from '../../../utils/backup/pairMedications';
-import type { RestoreAnswer, RestoreSide } from '../../../utils/backup/types';
 import { addDays } from '../../../utils/date/localDate';
 import { getLocalDate } from '../../../utils/date/recordTime';
 import type { Instant } from '../../../utils/date/types';
@@ -19,18 +9,8 @@ import type { Medication, MedicationPeriod } from '../../../utils/treatment/medi
 import type { SqlExecutor } from '../../database/Database';
 import { selectTrustedVersion } from '../../database/timeColumns';
 import { getMedication, listMedications, saveMedication } from '../../treatment/medication/medicationRepository';
-import { askQuestion, type Merge, selectChangedIds, setStatus } from './Merge';
-
-/** One side's version of a medication. */
-interface MedicationVersion {
-  medication: Medication;
-  updatedAt: Instant;
-  periodVersions: Map<string, Instant>;
-  /** The periods of the other side that this one deleted. */
-  deletedPeriods: MedicationPeriod[];
-}
-
-type Versions = Record<RestoreSide, MedicationVersion>;
+import { chooseMedicationSide, type MedicationVersion, type MedicationVersions } from './chooseMedicationSide';
+import { type Merge, selectChangedIds, setStatus } from './Merge';
 
 async function loadVersion(
   executor: SqlExecutor,
@@ -53,40 +33,6 @@ async function loadVersion(
   };
 }
 
-/** Returns the side that decides the medication from today on. It asks unless both sides agree. */
-function chooseSide(merge: Merge, match: MedicationPair['match'], { phone, backup }: Versions): RestoreAnswer {
-  if (match === 'history') return 'phone';
-  const { today } = merge;
-  const isOutlookEqual = isSameJson(getOutlookKey(phone.medication, today), getOutlookKey(backup.medication, today));
-  if (match !== 'name' && isOutlookEqual && backup.deletedPeriods.length === 0) {
-    return match === 'record' && backup.updatedAt > phone.updatedAt ? 'backup' : 'phone';
-  }
-  const remainingPeriods = listRemainingPeriods(phone.medication, today);
-  const pastPeriods = backup.deletedPeriods.filter(period => !remainingPeriods.includes(period));
-  const options = createSideOptions({
-    phone: [
-      ...pastPeriods.map(period => describeDatedPeriod(period, merge)),
-      ...describeRemainingPeriods(phone.medication, merge),
-    ],
-    backup: [
-      ...describeRemainingPeriods(backup.medication, merge),
-      ...backup.deletedPeriods.map(period => `Deleted: ${describeDatedPeriod(period, merge)}`),
-    ],
-  });
-  if (match === 'name') {
-    options.push({
-      value: 'both',
-      label: 'Both',
-      description: 'They stay two medications, each with its own doses due.',
-    });
-  }
-  return askQuestion(merge, {
-    id: `medication-${backup.medication.id}`,
-    title: `Which is right for ${phone.medication.name}?`,
-    options,
-  });
-}
-
 function removePeriods(medication: Medication, removedPeriods: readonly MedicationPeriod[]): Medication | null {
   const [first, ...others] = medication.periods.filter(period => !removedPeriods.some(({ id }) => id === period.id));
   return first ? { ...medication, periods: [first, ...others] } : null;
@@ -96,7 +42,7 @@ function removePeriods(medication: Medication, removedPeriods: readonly Medicati
 async function saveCombinedMedication(
   { transaction, now }: Merge,
   medication: Medication,
-  { phone, backup }: Versions,
+  { phone, backup }: MedicationVersions,
 ): Promise<void> {
   await saveMedication(transaction, medication, now);
   const copiedPeriods = medication.periods.filter(period =>
@@ -126,7 +72,7 @@ async function combineMedications(
     phone: await loadVersion(transaction, local, incoming),
     backup: await loadVersion(archiveReader, incoming, local),
   };
-  const side = chooseSide(merge, match, versions);
+  const side = chooseMedicationSide(merge, match, versions);
   if (side === 'both') return;
   const otherSide = side === 'phone' ? 'backup' : 'phone';
 

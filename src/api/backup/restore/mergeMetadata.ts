@@ -1,4 +1,3 @@
-import { IS_PROFILE_ITEM_RESTORED } from '../../care/profile/profileRepository';
 import type { SqlExecutor } from '../../database/Database';
 import type { PropertyKey } from '../../database/propertyRepository';
 import { CATALOG_TABLES, METADATA_TABLES, RECORD_TABLES } from '../../database/tableRegistry';
@@ -24,8 +23,6 @@ function createUnionStatement(table: string, condition = 'true'): string {
 const MERGE_STATEMENTS: Record<(typeof METADATA_TABLES)[number], string> = {
   organ: `UPDATE main.organ AS local SET last_used_at = incoming.last_used_at FROM archive.organ AS incoming
     WHERE incoming.id = local.id AND incoming.last_used_at > ifnull(local.last_used_at, 0)`,
-  profile_item: `INSERT OR REPLACE INTO main.profile_item
-    SELECT * FROM archive.profile_item AS incoming WHERE ${IS_PROFILE_ITEM_RESTORED}`,
   tombstone: createUnionStatement('tombstone'),
   journal_property: createUnionStatement('journal_property', `key IN (${RESTORED_PROPERTY_KEYS.join()})`),
   watch_receipt: createUnionStatement('watch_receipt'),

@@ -10,7 +10,6 @@ import { getToday } from '../../../utils/date/recordTime';
 import type { RecordKind } from '../../../utils/record/recordKinds';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
 import type { TaskOptions } from '../../../utils/task/task';
-import { IS_PROFILE_ITEM_RESTORED } from '../../care/profile/profileRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { syncBuiltInNames } from '../../database/syncBuiltInNames';
 import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
@@ -23,14 +22,17 @@ import { createArchiveReader } from './attachArchive';
 import { askAboutFutureVersions, classifyRecords } from './classifyRecords';
 import { copyArchiveRows } from './copyArchiveRows';
 import { listOmittedPhotos } from './listOmittedPhotos';
+import { loadSteroidState } from './loadSteroidState';
 import { type Merge, selectChangedIds } from './Merge';
 import { mergeCatalog } from './mergeCatalog';
+import { alignRatingSleep, listReplacedRatings, mergeDayLogs } from './mergeDayLogs';
 import { applyArchiveDeletions } from './mergeDeletions';
 import { mergeImportChoices } from './mergeImportChoices';
 import { removeDuplicateIntakes } from './mergeIntakes';
 import { mergeMedications } from './mergeMedications';
 import { mergeMetadata } from './mergeMetadata';
-import { loadSteroidState, mergeSteroid } from './mergeSteroid';
+import { mergeProfile } from './mergeProfile';
+import { mergeSteroid } from './mergeSteroid';
 
 interface MergeRule {
   /** Whether the kind decides what is due, so that a preview must copy its rows too. */
@@ -42,8 +44,8 @@ interface MergeRule {
 const PLAIN_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVersions] };
 
 const RULES_BY_KIND: Record<RecordKind, MergeRule> = {
-  'day-log': PLAIN_RULE,
-  entry: { isTreatment: false, steps: [askAboutFutureVersions, listOmittedPhotos] },
+  'day-log': { isTreatment: false, steps: [askAboutFutureVersions, mergeDayLogs] },
+  entry: { isTreatment: false, steps: [askAboutFutureVersions, listReplacedRatings, listOmittedPhotos] },
   'symptom-free-day': PLAIN_RULE,
   fss: PLAIN_RULE,
   'fatigue-rating': PLAIN_RULE,
@@ -115,11 +117,11 @@ export async function runMerge(
     for (const runStep of [classifyRecords, ...steps]) await runStep(merge, table);
     if (isTreatment || !isPreview) await copyRecords(transaction, table);
   });
+  if (!isPreview) await alignRatingSleep(merge);
   await releaseSurplusSlots(transaction);
   await mergeSteroid(merge, phoneSteroid);
   await mergeImportChoices(transaction);
-  await transaction.execute(`INSERT INTO work.change SELECT 'profile_item', '', 'combined' FROM archive.profile_item AS incoming
-     WHERE ${IS_PROFILE_ITEM_RESTORED} LIMIT 1`);
+  await mergeProfile(merge);
   await mergeMetadata(transaction);
   await transaction.execute(`DELETE FROM main.tombstone WHERE id IN ${selectChangedIds('medication', 'added')}
      AND id NOT IN (SELECT id FROM archive.tombstone)`);

@@ -16,13 +16,6 @@ import { deleteRows, NEVER_EDITED, upsertRow } from '../../database/recordReposi
  */
 type ProfileRow = { id: string; field: ProfileField; sort_index: number; value: string };
 
-/** The condition on `incoming`, a row of `archive.profile_item`, under which restore stores it. */
-export const IS_PROFILE_ITEM_RESTORED = `
-  NOT EXISTS (SELECT 1 FROM main.tombstone WHERE id = incoming.id AND deleted_at >= incoming.updated_at)
-  AND NOT EXISTS (SELECT 1 FROM main.profile_item AS local
-    WHERE (local.id = incoming.id AND local.updated_at >= incoming.updated_at)
-      OR (local.field = incoming.field AND local.value = incoming.value COLLATE NOCASE))`;
-
 function listProfileRows(executor: SqlExecutor): Promise<ProfileRow[]> {
   return executor.queryRows('SELECT id, field, sort_index, value FROM profile_item ORDER BY sort_index, id');
 }
