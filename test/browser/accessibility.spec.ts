@@ -1,15 +1,8 @@
 import { NAVIGATION_PATHS } from '../navigationPaths';
-import { expectAccessible } from './support/accessibility';
 import { openApp } from './support/app';
+import { checkView, DISPLAYS } from './support/checkView';
 import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
-import { listLayoutFaults } from './support/layoutFaults';
-
-const DISPLAYS = [
-  { name: 'a phone, light', viewport: { width: 390, height: 844 }, colorScheme: 'light', textScale: 1 },
-  { name: '200% text on 320 dp, dark', viewport: { width: 320, height: 640 }, colorScheme: 'dark', textScale: 2 },
-  { name: 'a tablet, dark', viewport: { width: 1024, height: 768 }, colorScheme: 'dark', textScale: 1 },
-] as const;
 
 async function performStep(page, { role, name, text, file }) {
   const uncoveredElements = page.locator('[role=dialog] *, body:not(:has([role=dialog])) *');
@@ -21,15 +14,6 @@ async function performStep(page, { role, name, text, file }) {
       buffer: file.bytes,
     });
   else await (text ? control.fill(text) : control.click());
-}
-
-async function checkView(page, view) {
-  await test.step(view, async () => {
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await expectAccessible(page);
-    await expect.poll(() => listLayoutFaults(page)).toEqual([]);
-  });
 }
 
 for (const { name: displayName, textScale, ...options } of DISPLAYS) {

@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { expectAccessible } from './support/accessibility';
 import { openApp, reloadApp } from './support/app';
 import { setDevSwitch } from './support/devPanel';
 import { chooseFiles, readDownload, readZipEntries } from './support/files';
 import { expect, test } from './support/fixtures';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton, openBackupFile, readRecoveryCode } from './support/restoreSteps';
 
 /** Returns the CSV files and photos of an archive, which hold no creation time or page layout. */
 async function readContentFiles(bytes: Buffer, password?: string): Promise<Record<string, string>> {
@@ -21,7 +16,7 @@ test('Restore of a backup onto a fresh install returns every record and photo', 
   await page.getByRole('tab', { name: 'More' }).click();
   await clickButton(page, 'Backup & restore, No backup yet');
   await clickButton(page, 'Back up now');
-  const code = await page.getByText(/^([A-Z2-7]{4}-){4}[A-Z2-7]{4}$/).innerText();
+  const code = await readRecoveryCode(page);
   await expectAccessible(page);
   await clickButton(page, 'I have kept my code');
   const backup = await readDownload(page, () => clickButton(page, 'Save file'));
@@ -34,11 +29,7 @@ test('Restore of a backup onto a fresh install returns every record and photo', 
   await clickButton(page, 'Delete all data');
 
   await clickButton(page, 'I understand');
-  await clickButton(page, 'Restore a backup');
-  const file = { name: backup.name, mimeType: 'application/zip', buffer: backup.bytes };
-  await chooseFiles(page, () => clickButton(page, 'Choose file'), file);
-  await page.getByRole('textbox', { name: 'Recovery code' }).fill('A'.repeat(20));
-  await clickButton(page, 'Open backup');
+  await openBackupFile(page, backup.bytes, 'A'.repeat(20));
   await expect(page.getByText('This code does not open the backup.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(code.toLowerCase().replaceAll('-', ' '));
   await clickButton(page, 'Open backup');
