@@ -166,3 +166,17 @@ test('Restore requires a choice of dose, then offers the lock and reminders and 
     logTime: '21:15',
   });
 });
+
+test('Restore on a new phone lists the file’s treatment, and asks for the permission that its reminders need', async () => {
+  const [oldPhone, context] = [createTestContext(), createTestContext()];
+  await storeMedications(oldPhone, [buildMedication('2026-10-01')]);
+  await updateReminderSettings(oldPhone.keyValueStore, { isLogEnabled: true });
+  context.documentPicker.enqueueDocument('backup.zip', await createExportBytes(oldPhone));
+  await openBackupScreen(context);
+  await pressButton('Restore a backup');
+  await pressButton('Choose file');
+  expect(await screen.findByText('15 mg · Weekly')).toBeOnTheScreen();
+  await pressButton('Restore');
+  await pressButton('Allow reminders');
+  expect(await context.notificationScheduler.getPermission()).toBe('granted');
+});

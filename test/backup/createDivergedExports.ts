@@ -14,12 +14,22 @@ import { createExportBytes } from './archiveFiles';
 export async function createDivergedExports(): Promise<{ olderBytes: Buffer; newerBytes: Buffer }> {
   const context = createJournalContext(createTestServices({ now: '2027-01-06T18:00:00Z' }));
   const schedule = { kind: 'daily' as const, times: ['08:00'] };
-  const medication = appendPeriod(buildMedication('2026-10-01', { name: 'Azathioprine', dose: '50 mg', schedule }), '2027-01-20', { dose: '100 mg' });
+  const medication = appendPeriod(
+    buildMedication('2026-10-01', { name: 'Azathioprine', dose: '50 mg', schedule }),
+    '2027-01-20',
+    { dose: '100 mg' },
+  );
   const [mistypedDose, deletedEntry] = [buildDose('2027-01-06', 150), buildEntry('2027-01-03')];
   await storeMedications(context, [medication]);
-  await storePlan(context, [['2027-01-01', '2027-01-14', 15], ['2027-01-15', '2027-01-28', 10]]);
+  await storePlan(context, [
+    ['2027-01-01', '2027-01-14', 15],
+    ['2027-01-15', '2027-01-28', 10],
+  ]);
   await storeRecords(context, doseRepository, [buildDose('2027-01-05', 15), mistypedDose]);
-  await storeEntries(context, [deletedEntry, buildEntry('2027-01-05', { symptomId: 'headache', notes: 'Behind the left eye' })]);
+  await storeEntries(context, [
+    deletedEntry,
+    buildEntry('2027-01-05', { symptomId: 'headache', notes: 'Behind the left eye' }),
+  ]);
   const olderBytes = await createExportBytes(context);
 
   context.clock.advanceTime(60_000);

@@ -9,18 +9,26 @@ const isNamed = ({ preview }, ...texts) => preview.omissions.some(line => texts.
 /** Returns the rows of `table` in `state`, without those that the user chose to be without. */
 function listExpectedRows({ preview }, state, table) {
   const declinedIds = listDeclinedIds(preview);
-  const isDeclined = row => [row.id, row.medication_id, row.course_id, row.day_log_id].some(id => declinedIds.includes(id));
-  return state.tables[table].filter(row => !isDeclined(state.tables.symptom_entry.find(({ id }) => id === row.entry_id) ?? row));
+  const isDeclined = row =>
+    [row.id, row.medication_id, row.course_id, row.day_log_id].some(id => declinedIds.includes(id));
+  return state.tables[table].filter(
+    row => !isDeclined(state.tables.symptom_entry.find(({ id }) => id === row.entry_id) ?? row),
+  );
 }
 
 function listLostRows(restore, table, states = [restore.before, restore.backup]) {
   const getKey = row => row.id ?? JSON.stringify(row);
   const keptKeys = restore.after.tables[table].map(getKey);
-  return states.flatMap(state => listExpectedRows(restore, state, table)).filter(row => !keptKeys.includes(getKey(row)));
+  return states
+    .flatMap(state => listExpectedRows(restore, state, table))
+    .filter(row => !keptKeys.includes(getKey(row)));
 }
 
 /** A period is named with its dose and dates, or else an equal one of the other side continues it. */
-function isPeriodAccountedFor(restore, { medication_id: medicationId, dose, schedule, start_date: startDate, end_date: endDate }) {
+function isPeriodAccountedFor(
+  restore,
+  { medication_id: medicationId, dose, schedule, start_date: startDate, end_date: endDate },
+) {
   const datesText = endDate ? formatRange({ startDate, endDate }) : `from ${formatMediumDate(startDate)}`;
   const lastDate = endDate ?? [startDate, restore.today].sort()[1];
   const regimen = getRegimen(restore.after, getMergedId(restore.after, medicationId), lastDate);
@@ -33,7 +41,10 @@ function expectPeriodsNamed(restore) {
 }
 
 function expectStepsNamed(restore) {
-  for (const [state, sideText] of [[restore.before, 'on this phone'], [restore.backup, 'in the backup']]) {
+  for (const [state, sideText] of [
+    [restore.before, 'on this phone'],
+    [restore.backup, 'in the backup'],
+  ]) {
     for (const [courseId, rows] of groupBy(listLostRows(restore, 'taper_step', [state]), row => row.course_id)) {
       expect(restore.preview.omissions.join()).toContain(`${courseId} ${sideText}: ${rows.length} planned step`);
     }
@@ -57,14 +68,18 @@ function expectPhotosNamed(restore) {
     return !isNamed(restore, formatMediumDate(entry.local_date), `${rows.length} photo`);
   });
   expect(unnamedGroups).toEqual([]);
-  expect(Object.keys(restore.after.photoHashes)).toEqual(restore.after.tables.photo.map(row => row.relative_path).sort());
+  expect(Object.keys(restore.after.photoHashes)).toEqual(
+    restore.after.tables.photo.map(row => row.relative_path).sort(),
+  );
 }
 
 function expectDayLogsKept(restore) {
   const { before, backup, after } = restore;
   const getDayLog = id => after.tables.day_log.find(row => row.id === id);
   const rows = [before, backup].flatMap(state => listExpectedRows(restore, state, 'day_log'));
-  expect(rows.filter(({ id, notes }) => !getDayLog(id)?.notes.includes(notes) && !isNamed(restore, `“${notes}”`))).toEqual([]);
+  expect(
+    rows.filter(({ id, notes }) => !getDayLog(id)?.notes.includes(notes) && !isNamed(restore, `“${notes}”`)),
+  ).toEqual([]);
   const ratings = after.tables.symptom_entry.filter(row => row.day_log_id);
   expect(ratings.filter(row => row.sleep_quality !== getDayLog(row.day_log_id).sleep_quality)).toEqual([]);
 }
@@ -72,10 +87,17 @@ function expectDayLogsKept(restore) {
 /** Asserts that the preview named each row of either side that the restore dropped. */
 export function expectLossesNamed(restore) {
   for (const table of ['symptom_entry', 'steroid_dose']) {
-    const isNamedDose = row => isNamed(restore, `${row.dose_mg || 'Stopped'}`, formatMediumDate(row.local_date), 'is deleted');
+    const isNamedDose = row =>
+      isNamed(restore, `${row.dose_mg || 'Stopped'}`, formatMediumDate(row.local_date), 'is deleted');
     expect(listLostRows(restore, table).filter(row => table !== 'steroid_dose' || !isNamedDose(row))).toEqual([]);
   }
-  for (const expectNamed of [expectPeriodsNamed, expectStepsNamed, expectIntakesNamed, expectPhotosNamed, expectDayLogsKept]) {
+  for (const expectNamed of [
+    expectPeriodsNamed,
+    expectStepsNamed,
+    expectIntakesNamed,
+    expectPhotosNamed,
+    expectDayLogsKept,
+  ]) {
     expectNamed(restore);
   }
 }

@@ -75,7 +75,10 @@ export const ACTIONS = {
   async replacePlan({ phone, pickItem, date }) {
     const courses = await listAllCourses(phone.database);
     for (const course of courses) {
-      await phone.savePlan({ course, steps: truncatePlan(await listCourseSteps(phone.database, course.id), addDays(date, -1)) });
+      await phone.savePlan({
+        course,
+        steps: truncatePlan(await listCourseSteps(phone.database, course.id), addDays(date, -1)),
+      });
     }
     const plan = buildPlan(
       date,

@@ -33,13 +33,16 @@ test.each([
   ['phone', '2027-01-05', { old: '2027-01-04', revised: null }],
   ['backup', '2027-01-05', { old: null, revised: '2027-01-05' }],
   ['backup', TODAY, { old: null }],
-])('restore with the plan of the %s against one from %s leaves the course ends %j', async (answer, startDate, expectedEnds) => {
-  await oldPhone.savePlan(buildPlan('2026-12-21', [[40, 20]], 'old'));
-  await newPhone.savePlan(buildPlan(startDate, [[14, 25]], 'revised'));
-  await restoreOldPhone(answer);
-  const courses = await listAllCourses(newPhone.database);
-  expect(Object.fromEntries(courses.map(({ id, endDate }) => [id, endDate]))).toEqual(expectedEnds);
-});
+])(
+  'restore with the plan of the %s against one from %s leaves the course ends %j',
+  async (answer, startDate, expectedEnds) => {
+    await oldPhone.savePlan(buildPlan('2026-12-21', [[40, 20]], 'old'));
+    await newPhone.savePlan(buildPlan(startDate, [[14, 25]], 'revised'));
+    await restoreOldPhone(answer);
+    const courses = await listAllCourses(newPhone.database);
+    expect(Object.fromEntries(courses.map(({ id, endDate }) => [id, endDate]))).toEqual(expectedEnds);
+  },
+);
 
 test('restore keeps the backup’s stop and restart of a medication that this phone renamed later', async () => {
   const medication = buildDaily('2026-10-01', '08:00');
@@ -92,18 +95,21 @@ test('restore does not offer to delete a dose taken here after the backup untick
   expect(await newPhone.listDueDoses(1)).toEqual([]);
 });
 
-test.each([TODAY, '2027-01-05'])('restore combines two logs of %s with both notes, and names the replaced rating', async date => {
-  for (const phone of [oldPhone, newPhone]) await storeEntries(phone, [buildEntry('2027-01-02')]);
-  await logDay(oldPhone, date, { 'joint-pain': 4 }, { notes: 'Knees', sleepQuality: 2, activityLevel: 'usual' });
-  setClocks('20:00');
-  await logDay(newPhone, date, { 'joint-pain': 6 }, { notes: 'Ankles', activityLevel: 'reduced' });
+test.each([TODAY, '2027-01-05'])(
+  'restore combines two logs of %s with both notes, and names the replaced rating',
+  async date => {
+    for (const phone of [oldPhone, newPhone]) await storeEntries(phone, [buildEntry('2027-01-02')]);
+    await logDay(oldPhone, date, { 'joint-pain': 4 }, { notes: 'Knees', sleepQuality: 2, activityLevel: 'usual' });
+    setClocks('20:00');
+    await logDay(newPhone, date, { 'joint-pain': 6 }, { notes: 'Ankles', activityLevel: 'reduced' });
 
-  const { preview, tables } = await restoreOldPhone();
-  expect(tables.day_log).toMatchObject([{ notes: 'Knees\n\nAnkles', sleep_quality: 2, activity_level: 'reduced' }]);
-  expect(tables.symptom_entry.filter(row => row.day_log_id)).toMatchObject([{ severity: 6, sleep_quality: 2 }]);
-  expect(preview.omissions).toEqual([expect.stringContaining('logged twice'), expect.stringContaining('severity 4')]);
-  expect((await oldPhone.restoreTwice(await createExportBytes(newPhone))).tables.day_log).toEqual(tables.day_log);
-});
+    const { preview, tables } = await restoreOldPhone();
+    expect(tables.day_log).toMatchObject([{ notes: 'Knees\n\nAnkles', sleep_quality: 2, activity_level: 'reduced' }]);
+    expect(tables.symptom_entry.filter(row => row.day_log_id)).toMatchObject([{ severity: 6, sleep_quality: 2 }]);
+    expect(preview.omissions).toEqual([expect.stringContaining('logged twice'), expect.stringContaining('severity 4')]);
+    expect((await oldPhone.restoreTwice(await createExportBytes(newPhone))).tables.day_log).toEqual(tables.day_log);
+  },
+);
 
 test('restore names a day log’s note that a later edit replaced, and does not bring it back', async () => {
   await logDay(oldPhone, TODAY, {}, { notes: 'Knees' });

@@ -3,7 +3,13 @@ import { addDays } from '../../src/utils/date/localDate';
 import { createExportBytes } from './archiveFiles';
 import { expectLossesNamed } from './lossOracle';
 import { ACTIONS } from './restoreActions';
-import { expectNoOverlap, expectNoRepeatedDose, expectPickedRegimens, expectPreviewedChanges, observePhone } from './treatmentOracle';
+import {
+  expectNoOverlap,
+  expectNoRepeatedDose,
+  expectPickedRegimens,
+  expectPreviewedChanges,
+  observePhone,
+} from './treatmentOracle';
 import { createPhone } from './twoPhones';
 
 const FIRST_SEED = Number(process.env.FIRN_FIRST_SEED ?? 1);
@@ -44,7 +50,9 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index))(
       const pickSelection = ({ tables }) => ({
         isAllSelected: pickItem([true, false]),
         // Ids are random, so the time of deletion decides, to keep a seed repeatable.
-        toggledIds: tables.tombstone.filter(row => Math.floor(row.deleted_at / 60_000) % 3 === stepIndex % 3).map(row => row.id),
+        toggledIds: tables.tombstone
+          .filter(row => Math.floor(row.deleted_at / 60_000) % 3 === stepIndex % 3)
+          .map(row => row.id),
       });
       const answers = {};
       const { preview } = await target.restoreTwice(backup.bytes, {

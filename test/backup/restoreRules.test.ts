@@ -61,10 +61,13 @@ test.each([
   const days = await newPhone.listSteroidDays(42);
   expect(days.filter((_, index) => index % 7 === 0).map(day => day.planned?.doseMg)).toEqual(expectedDoses);
   expect((await newPhone.loadDay('2026-12-22')).planned.doseMg).toBe(40);
-  expect(preview.omissions).toEqual([expect.stringContaining('planned steps from'), expect.stringContaining('ends on')]);
+  expect(preview.omissions).toEqual([
+    expect.stringContaining('planned steps from'),
+    expect.stringContaining('ends on'),
+  ]);
 });
 
-test.each(['2027-01-05', '2026-03-01'])(
+test.each(['2027-01-05', '2026-10-01', '2026-03-01'])(
   'restore combines methotrexate re-entered from %s without a question, and keeps it taken',
   async startDate => {
     await oldPhone.saveMedication(
@@ -85,7 +88,7 @@ test.each(['2027-01-05', '2026-03-01'])(
     ]);
     expect(await newPhone.listDueDoses(14)).toEqual(['2027-01-14 15 mg']);
     expect(tables.medication_intake).toHaveLength(2);
-    expect(preview.treatmentChanges).toEqual([]);
+    expect(preview).toMatchObject({ treatmentChanges: [], omissions: [expect.stringContaining('becomes one')] });
   },
 );
 
@@ -157,7 +160,10 @@ test('restore offers a newer backup’s deletion of a 150 mg steroid dose', asyn
   await restoreOldPhone();
   await oldPhone.deleteRecord('dose', doses[1].id);
   const { preview } = await restoreOldPhone(answerWith('backup'));
-  expect(preview.deletedRecords.backup.records).toMatchObject([{ title: 'Prednisone 150 mg' }]);
+  expect(preview.omissions).toEqual([
+    'The dose record “Prednisone 150 mg” of 30 Dec 2026 is deleted, as in the backup.',
+  ]);
+  expect(preview.deletedRecords.backup).toEqual({ totalCount: 0, records: [] });
   expect((await newPhone.loadTotal('2026-12-29')).totalMg).toBe(10 * 15);
 });
 

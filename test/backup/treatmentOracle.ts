@@ -20,7 +20,9 @@ export async function observePhone(phone) {
 }
 
 export function getMergedId({ tables }, id) {
-  return tables.medication.some(row => row.id === id) ? id : tables.catalog_alias.find(alias => alias.id === id)?.item_id;
+  return tables.medication.some(row => row.id === id)
+    ? id
+    : tables.catalog_alias.find(alias => alias.id === id)?.item_id;
 }
 
 /** Returns the ids that the preview listed and the user chose to be without. */
@@ -46,8 +48,10 @@ export function expectPreviewedChanges({ before, backup, after, preview, answers
   }
   const declinedIds = listDeclinedIds(preview);
   for (const { id } of preview.questions.filter(question => question.id.startsWith('steroid-'))) {
-    const ownRows = id === 'steroid-dose' ? before.tables.steroid_dose : before.tables.treatment_course;
-    if (answers[id] === 'phone' && ownRows.some(row => declinedIds.includes(row.id))) continue;
+    const { tables } = answers[id] === 'phone' ? before : backup;
+    const pickedRows =
+      id === 'steroid-plan' ? tables.treatment_course : answers[id] === 'phone' ? tables.steroid_dose : [];
+    if (pickedRows.some(row => declinedIds.includes(row.id))) continue;
     const expectedDays = answers[id] === 'phone' ? before.dueById[id] : backup.dueById[id].slice(backup.ageDays);
     expect(after.dueById[id].slice(0, expectedDays.length)).toEqual(expectedDays);
   }
@@ -57,7 +61,8 @@ export function expectPreviewedChanges({ before, backup, after, preview, answers
 export function expectPickedRegimens({ before, backup, after, preview, today }) {
   const dates = listDates({ startDate: today, endDate: addDays(today, HORIZON_DAY_COUNT) });
   const listRegimens = (state, id) => dates.map(date => getRegimen(state, id, date));
-  const listKeptIds = ({ tables }) => tables.medication.map(row => row.id).filter(id => !listDeclinedIds(preview).includes(id));
+  const listKeptIds = ({ tables }) =>
+    tables.medication.map(row => row.id).filter(id => !listDeclinedIds(preview).includes(id));
   const getAnswer = id => preview.choices.answers[`medication-${id}`];
   const backupIdsByMergedId = groupBy(listKeptIds(backup), id => getMergedId(after, id));
   for (const id of listKeptIds(before)) {
@@ -72,7 +77,9 @@ export function expectPickedRegimens({ before, backup, after, preview, today }) 
 
 export function expectNoRepeatedDose({ before, backup, after, preview }) {
   const declinedIds = listDeclinedIds(preview);
-  const openKeys = after.slots.filter(slot => !slot.intake).map(({ medication, date, time }) => `${medication.id} ${date} ${time}`);
+  const openKeys = after.slots
+    .filter(slot => !slot.intake)
+    .map(({ medication, date, time }) => `${medication.id} ${date} ${time}`);
   const answeredKeys = [...before.slots, ...backup.slots]
     .filter(({ date, time, intake }) => intake?.slot?.date === date && intake.slot.time === time)
     .filter(({ medication, intake }) => !declinedIds.includes(intake.id) && !declinedIds.includes(medication.id))
@@ -85,6 +92,7 @@ export function expectNoOverlap({ after: { tables } }) {
   for (const rows of [tables.taper_step, ...groupBy(tables.medication_period, row => row.medication_id).values()]) {
     const dates = rows.flatMap(row => listDates({ startDate: row.start_date, endDate: row.end_date ?? '2027-04-30' }));
     expect(new Set(dates).size).toBe(dates.length);
-    for (const row of rows.filter(({ end_kind }) => end_kind === 'changed')) expect(dates).toContain(addDays(row.end_date, 1));
+    for (const row of rows.filter(({ end_kind }) => end_kind === 'changed'))
+      expect(dates).toContain(addDays(row.end_date, 1));
   }
 }

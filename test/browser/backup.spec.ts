@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { openApp, reloadApp } from './support/app';
 import { setDevSwitch } from './support/devPanel';
-import { chooseFiles, readDownload, readZipEntries } from './support/files';
+import { readDownload, readZipEntries } from './support/files';
 import { expect, test } from './support/fixtures';
 import { clickButton, openBackupFile, readRecoveryCode } from './support/restoreSteps';
 

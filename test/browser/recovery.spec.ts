@@ -24,7 +24,9 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS.slice(0, 2))
   test.describe(displayName, () => {
     test.use(options);
 
-    test('Repair of a damaged journal keeps its records, the damaged file and an entry in the error log', async ({ page }) => {
+    test('Repair of a damaged journal keeps its records, the damaged file and an entry in the error log', async ({
+      page,
+    }) => {
       const { newerBytes } = await createDivergedExports();
       await openApp(page, { textScale });
       await clickButton(page, 'I understand');
@@ -34,7 +36,7 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS.slice(0, 2))
       await reportDamage(page);
       await checkView(page, 'damaged journal');
       await clickButton(page, 'Repair journal');
-      await expect(page.getByText('4 records')).toBeVisible();
+      await expect(page.getByText('Nothing was lost. It has 4 records.')).toBeVisible();
       await checkView(page, 'repair report');
       await clickButton(page, 'Back');
       await checkView(page, 'repair notice');

@@ -40,7 +40,10 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS.slice(0, 2))
   test.describe(displayName, () => {
     test.use(options);
 
-    test('Restore over re-entered treatment leaves the picked taper and one methotrexate, taken', async ({ browser, page }) => {
+    test('Restore over re-entered treatment leaves the picked taper and one methotrexate, taken', async ({
+      browser,
+      page,
+    }) => {
       const oldPage = await browser.newPage();
       await openApp(oldPage, { sample: 0, textScale, os: 'android', now: '2027-01-07T09:00:00Z' });
       await enterTreatment(oldPage, '20');
@@ -66,7 +69,10 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS.slice(0, 2))
       await clickButton(page, 'I have kept my code');
       await readDownload(page, () => clickButton(page, 'Save file'));
       await openBackupFile(page, backup.bytes, recoveryCode);
-      await expect(page.getByRole('radio', { checked: false })).toHaveText([/On this phone.*25 mg/, /In the backup.*20 mg/]);
+      await expect(page.getByRole('radio', { checked: false })).toHaveText([
+        /On this phone.*25 mg/,
+        /In the backup.*20 mg/,
+      ]);
       await checkView(page, 'open question');
       await page.getByRole('radio', { name: 'On this phone' }).click();
       await expect(page.getByText('1 dose recorded both here and in the backup')).toBeVisible();
@@ -81,7 +87,9 @@ for (const { name: displayName, textScale, ...options } of DISPLAYS.slice(0, 2))
       await expect(page.getByRole('button', { name: 'Record planned dose: Prednisone 25 mg' })).toBeVisible();
     });
 
-    test('Restore of an older file and then a newer one applies its corrections and brings back one entry', async ({ page }) => {
+    test('Restore of an older file and then a newer one applies its corrections and brings back one entry', async ({
+      page,
+    }) => {
       const { olderBytes, newerBytes } = await createDivergedExports();
       await openApp(page, { textScale });
       await clickButton(page, 'I understand');

@@ -7,12 +7,12 @@ import { createTestContext } from '../createTestContext';
 import { expectAtomic } from './expectAtomic';
 
 test.each(['error', 'crash'] as const)('restore is atomic with fault mode %s at each operation', async mode => {
-  const template = createTestContext();
+  const template = createTestContext({ now: '2027-01-06T13:00:00Z' });
   const entry = buildEntry('2027-01-06', { photos: [await writePhoto(template)] });
   await storeEntries(template, [entry]);
   await template.database.close();
 
-  const source = createTestContext({ now: '2027-01-08T10:00:00Z' });
+  const source = createTestContext();
   const symptom = buildCatalogItem('Ear ache');
   await storeRecords(source, symptomRepository, [symptom]);
   await saveEntry(source, { ...entry, severity: 9, photos: [await writePhoto(source)] });

@@ -90,7 +90,7 @@ test('repairJournal and a restore return every record and photo, whichever page 
       damagedBytes.equals(fs.readFileSync(getJournalPath(context.fileStore, `${copyDirectory}/${DATABASE_FILE_NAME}`))),
     ).toBe(true);
 
-    await restoreBytes(context, archiveBytes);
+    await restoreBytes(context, archiveBytes, { getAnswer: () => 'backup' });
     expect({ pageNumber, ...(await readContent(context)) }).toEqual({ pageNumber, ...expectedContent });
     expect(await context.repairStore.loadState()).toBeNull();
     await context.database.close();

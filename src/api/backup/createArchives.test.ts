@@ -42,7 +42,12 @@ test('createFullExport packs the database, CSV files and referenced photos, each
     counts: { symptom_entry: 11, photo: 2 },
     files: photoHashes,
   });
-  expect(Object.keys(manifest.settings)).toEqual(['doseUnit', 'analyticsOptOut', 'reminders']);
+  expect(Object.keys(manifest.settings).sort()).toEqual([
+    'analyticsOptOut',
+    'doseUnit',
+    'isAppLockEnabled',
+    'reminders',
+  ]);
   expect(files['journal.sqlite'].includes(DISTINCTIVE_TEXT)).toBe(true);
   expect(files['csv/symptom_entries.csv'].includes(DISTINCTIVE_TEXT)).toBe(true);
   expect(files[unreferencedPhoto.relativePath]).toBeUndefined();

@@ -142,7 +142,7 @@ test('handleWatchMessages stores taps if "Delete all data" is dated a year ahead
 });
 
 test('recoverRejectedMessages stores a rejected message that is now valid, and keeps an invalid one', async () => {
-  const receivedAt = NOW - 86_400_000;
+  const receivedAt = Date.parse('2027-01-07T08:00:00Z');
   await insertRejectedMessages(context.database, [createMessage(), createMessage({ kind: 'sleep' })], receivedAt);
   expect(await recoverRejectedMessages(context)).toBe(1);
   expect(await listEntries()).toMatchObject([{ time: { instant: receivedAt } }]);

@@ -10,6 +10,8 @@ export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** Set it where the screen has no other heading. */
+  isHeading?: boolean;
 }
 
 const Frame = styled(Column)`
@@ -30,14 +32,20 @@ const IconCircle = styled.View`
 `;
 
 /** `children` are the buttons that say what to do next. */
-export function EmptyState({ icon, title, message, children }: PropsWithChildren<EmptyStateProps>): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isHeading,
+  children,
+}: PropsWithChildren<EmptyStateProps>): ReactNode {
   return (
     <Frame $gap={16}>
       <IconCircle>
         <Icon glyph={icon} color="primary" size={32} />
       </IconCircle>
       <Column>
-        <Text variant="label" align="center">
+        <Text variant={isHeading ? 'heading' : 'label'} align="center">
           {title}
         </Text>
         {message ? (

@@ -17,7 +17,7 @@ export function MessageScreen(props: PropsWithChildren<EmptyStateProps>): ReactN
     <Background>
       <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
         <ContentColumn>
-          <EmptyState {...props} />
+          <EmptyState isHeading {...props} />
         </ContentColumn>
       </ScrollView>
     </Background>

@@ -1,6 +1,7 @@
+import type { LocalDate } from '../date/types';
 import type { DescriptionContext } from '../history/describeHistoryItem';
 import { joinDetails } from '../text/format';
-import { formatDayRegimen, formatRegimen } from '../treatment/dose/formatDose';
+import { formatAmounts, formatDayRegimen, formatRegimen } from '../treatment/dose/formatDose';
 import { isStopped } from '../treatment/dose/regimen';
 import type { DoseRegimen, TaperStep } from '../treatment/dose/types';
 import { describePeriod } from '../treatment/medication/describeSchedule';
@@ -28,18 +29,55 @@ export function describeDatedPeriod(period: MedicationPeriod, { dateFormatter }:
   ]);
 }
 
+function formatBriefDate(date: LocalDate, { dateFormatter, today }: DescriptionContext): string {
+  return date.slice(0, 4) === today.slice(0, 4)
+    ? dateFormatter.formatShortDate(date)
+    : dateFormatter.formatMediumDate(date);
+}
+
+/** Returns `until 19 Jan`, `from 20 Jan` or `20 Jan to 3 Feb`, or null if the days have begun and have no end. */
+function describeRemainingDays(
+  { startDate, endDate }: Pick<MedicationPeriod, 'startDate' | 'endDate'>,
+  context: DescriptionContext,
+): string | null {
+  const endText = endDate && formatBriefDate(endDate, context);
+  if (startDate <= context.today) return endText && `until ${endText}`;
+  const startText = formatBriefDate(startDate, context);
+  if (!endText) return `from ${startText}`;
+  return startDate === endDate ? startText : `${startText} to ${endText}`;
+}
+
 /** Returns a line for each period from today on, or one for the stop. */
 export function describeRemainingPeriods(medication: Medication, context: DescriptionContext): string[] {
   const { endDate } = getLastPeriod(medication);
-  return endDate !== null && endDate < context.today
-    ? [`Stopped ${context.dateFormatter.formatMediumDate(endDate)}`]
-    : listRemainingPeriods(medication, context.today).map(period => describeDatedPeriod(period, context));
+  if (endDate !== null && endDate < context.today)
+    return [`Stopped ${context.dateFormatter.formatMediumDate(endDate)}`];
+  return listRemainingPeriods(medication, context.today).map(
+    period =>
+      joinDetails([describePeriod(period, context.dateFormatter.formatTime), describeRemainingDays(period, context)]) ||
+      'No dose entered',
+  );
 }
 
-export function describeSteps(steps: readonly TaperStep[], { dateFormatter }: DescriptionContext): string[] {
-  return steps.length === 0
-    ? ['No plan']
-    : steps.map(step => joinDetails([formatRegimen(step), dateFormatter.formatRange(step)]));
+/** Returns a line for each of the remaining `steps`. Only a step that changes the drug names it. */
+export function describeSteps(steps: readonly TaperStep[], context: DescriptionContext): string[] {
+  if (steps.length === 0) return ['No plan'];
+  return steps.map((step, index) =>
+    joinDetails([
+      step.drug === steps[index - 1]?.drug ? formatAmounts(step) : formatRegimen(step),
+      describeRemainingDays(step, context),
+    ]),
+  );
+}
+
+/** Returns the first of the remaining `steps`, and one line for all the others. */
+export function summarizeSteps(steps: readonly TaperStep[], context: DescriptionContext): string[] {
+  const lastStep = steps.slice(2).at(-1);
+  if (!lastStep) return describeSteps(steps, context);
+  return [
+    ...describeSteps(steps.slice(0, 1), context),
+    `${steps.length - 1} more steps, until ${formatBriefDate(lastStep.endDate, context)}`,
+  ];
 }
 
 export function describeCarriedDose(regimen: DoseRegimen | null): string {

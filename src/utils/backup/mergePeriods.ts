@@ -1,9 +1,15 @@
-import { addDays } from '../date/localDate';
+import { addDays, compareDates, getLaterDate, MAX_LOCAL_DATE } from '../date/localDate';
 import type { LocalDate } from '../date/types';
 import { isSameJson } from '../form/isSameJson';
 import { getNameKey } from '../text/names';
 import { findOverlap } from '../treatment/findOverlap';
-import { getLastPeriod, getPeriodForDate, updatePeriod, upsertPeriod } from '../treatment/medication/periods';
+import {
+  findActivePeriod,
+  getLastPeriod,
+  getPeriodForDate,
+  updatePeriod,
+  upsertPeriod,
+} from '../treatment/medication/periods';
 import type { Medication, MedicationPeriod, PeriodEnd } from '../treatment/medication/types';
 
 function getRegimen({ dose, frequency, schedule }: MedicationPeriod): unknown[] {
@@ -18,15 +24,25 @@ export function hasSameRegimen(left: MedicationPeriod, right: MedicationPeriod):
   return isSameJson(getRegimen(left), getRegimen(right));
 }
 
+/** Returns whether one period of `medication` has the regimen of `period` on each of its days. */
+export function isPeriodCovered(period: MedicationPeriod, medication: Medication): boolean {
+  const other = findActivePeriod(medication, period.startDate);
+  return (
+    other !== undefined &&
+    hasSameRegimen(period, other) &&
+    (other.endDate ?? MAX_LOCAL_DATE) >= (period.endDate ?? MAX_LOCAL_DATE)
+  );
+}
+
 export function listRemainingPeriods({ periods }: Medication, today: LocalDate): MedicationPeriod[] {
   return periods.filter(({ endDate }) => (endDate ?? today) >= today);
 }
 
 /** Returns a value that is equal for two medications exactly if their doses and schedules are, from `today` on. */
-export function getOutlookKey(medication: Medication, today: LocalDate): unknown[] {
+export function getRemainingScheduleKey(medication: Medication, today: LocalDate): unknown[] {
   return listRemainingPeriods(medication, today).map(period => [
     ...getRegimen(period),
-    period.startDate > today ? period.startDate : today,
+    getLaterDate(period.startDate, today),
     period.endDate,
   ]);
 }
@@ -68,13 +84,11 @@ function listEarlierPeriods(
         startDate < anchor.startDate && startDate < today && !current.periods.some(own => own.id === id),
     )
     .filter(({ startDate }) => !ownPeriods.some(own => own.startDate === startDate));
-  return [...ownPeriods, ...otherPeriods].sort(
-    (left, right) => Date.parse(left.startDate) - Date.parse(right.startDate),
-  );
+  return [...ownPeriods, ...otherPeriods].sort((left, right) => compareDates(left.startDate, right.startDate));
 }
 
-/** Returns `current` with the history of both sides. `absorbedIds` are the periods that continue the one before them. */
-export function mergePeriods(merge: PeriodMerge): { medication: Medication; absorbedIds: string[] } {
+/** Returns `current` with the history of both sides. `coalescedIds` are the periods that continue the one before them. */
+export function mergePeriods(merge: PeriodMerge): { medication: Medication; coalescedIds: string[] } {
   const { current, other, today } = merge;
   const anchor = getPeriodForDate(current, today);
   const yesterday = addDays(today, -1);
@@ -92,16 +106,16 @@ export function mergePeriods(merge: PeriodMerge): { medication: Medication; abso
     ...current.periods.slice(current.periods.indexOf(anchor)),
   ];
   let medication: Medication = { ...current, periods: [first] };
-  const absorbedIds: string[] = [];
+  const coalescedIds: string[] = [];
   for (const period of laterPeriods) {
     const previous = getLastPeriod(medication);
     const isEnteredTwice = isOnlyIn(other, previous) && isOnlyIn(current, period) && hasSameRegimen(previous, period);
     if (isEnteredTwice && previous.endKind !== 'stopped' && period.dueDate === null) {
       medication = updatePeriod(medication, previous.id, getEnd(period));
-      absorbedIds.push(period.id);
+      coalescedIds.push(period.id);
     } else if (period.startDate > previous.startDate) {
       medication = upsertPeriod(medication, period, medication.periods.length);
     }
   }
-  return { medication, absorbedIds };
+  return { medication, coalescedIds };
 }

@@ -1,4 +1,4 @@
-import { addDays } from '../date/localDate';
+import { addDays, getLaterDate } from '../date/localDate';
 import type { LocalDate } from '../date/types';
 import { isSameJson } from '../form/isSameJson';
 import { isSameRegimen } from '../treatment/dose/regimen';
@@ -19,7 +19,7 @@ export interface PlanVersions extends Record<RestoreSide, TaperStep[] | null> {
 export function listRemainingSteps(steps: readonly TaperStep[], today: LocalDate): TaperStep[] {
   const remainingSteps: TaperStep[] = [];
   for (const step of steps.filter(({ endDate }) => endDate >= today)) {
-    const startDate = step.startDate > today ? step.startDate : today;
+    const startDate = getLaterDate(step.startDate, today);
     const regimen = getPlannedRegimen(step, startDate);
     const previous = remainingSteps.at(-1);
     if (

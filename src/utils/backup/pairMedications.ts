@@ -25,11 +25,11 @@ export function pairMedications(
 
   function addPairs(match: MedicationPair['match'], isMatch: (left: Medication, right: Medication) => boolean): void {
     for (const medication of incoming.filter(candidate => !pairs.some(pair => pair.incoming === candidate))) {
-      const partner = local.find(
+      const localMatch = local.find(
         candidate =>
           isMatch(candidate, medication) && (match === 'history' || !pairs.some(pair => pair.localId === candidate.id)),
       );
-      if (partner) pairs.push({ localId: partner.id, incoming: medication, match });
+      if (localMatch) pairs.push({ localId: localMatch.id, incoming: medication, match });
     }
   }
 

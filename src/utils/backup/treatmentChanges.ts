@@ -5,26 +5,28 @@ import { getSteroidDay } from '../treatment/dose/steroidDay';
 import type { SteroidRecords } from '../treatment/dose/types';
 import { findNextSlot, listOpenSlots } from '../treatment/medication/slots';
 import type { MedicationLog } from '../treatment/medication/types';
-import { describeCarriedDose, describeRemainingPeriods, describeSteps } from './describeTreatment';
-import { getOutlookKey } from './mergePeriods';
+import { describeCarriedDose, describeRemainingPeriods, describeSteps, summarizeSteps } from './describeTreatment';
+import { getRemainingScheduleKey } from './mergePeriods';
 import { listRemainingSteps } from './mergePlans';
 import type { TreatmentChange } from './types';
 
 /** What is due or planned for one drug from today on. */
-export interface TreatmentOutlook {
+export interface TreatmentState {
   id: string;
   title: string;
   /** Compared for equality. It is empty if nothing is due or planned. */
   key: unknown[];
   lines: string[];
+  summaryLines: string[];
 }
 
 function describeDueTimes(slots: readonly { time: LocalTime }[], { dateFormatter }: DescriptionContext): string[] {
   return slots.map(({ time }) => `Due today at ${dateFormatter.formatTime(time)}`);
 }
 
-function getMedicationOutlook(log: MedicationLog, context: DescriptionContext): TreatmentOutlook {
+function getMedicationState(log: MedicationLog, context: DescriptionContext): TreatmentState {
   const { medication } = log;
+  const summaryLines = describeRemainingPeriods(medication, context);
   const nextDate = findNextSlot(log, context.today)?.date ?? context.today;
   const dueLines =
     nextDate === context.today
@@ -33,20 +35,24 @@ function getMedicationOutlook(log: MedicationLog, context: DescriptionContext): 
   return {
     id: medication.id,
     title: medication.name,
-    key: [...getOutlookKey(medication, context.today), ...dueLines],
-    lines: [...describeRemainingPeriods(medication, context), ...dueLines],
+    key: [...getRemainingScheduleKey(medication, context.today), ...dueLines],
+    lines: [...summaryLines, ...dueLines],
+    summaryLines,
   };
 }
 
-export function listTreatmentOutlooks(
+export function listTreatmentStates(
   steroid: SteroidRecords,
   logs: readonly MedicationLog[],
   context: DescriptionContext,
-): TreatmentOutlook[] {
+): TreatmentState[] {
   const { carried, due, slots } = getSteroidDay(steroid, context.today);
+  const summaryLines =
+    due && !isSameJson(due, carried)
+      ? [`Last regular dose: ${describeCarriedDose(carried)}`, `Today: ${describeCarriedDose(due)}`]
+      : [describeCarriedDose(carried)];
   const doseLines = [
-    describeCarriedDose(carried),
-    ...(due && !isSameJson(due, carried) ? [`Today: ${describeCarriedDose(due)}`] : []),
+    ...summaryLines,
     ...describeDueTimes(
       slots.filter(slot => slot.status === 'due'),
       context,
@@ -54,20 +60,32 @@ export function listTreatmentOutlooks(
   ];
   const steps = listRemainingSteps(steroid.steps, context.today);
   return [
-    { id: 'steroid-dose', title: 'Steroid dose', key: doseLines, lines: doseLines },
-    { id: 'steroid-plan', title: 'Steroid plan', key: steps, lines: describeSteps(steps, context) },
-    ...logs.map(log => getMedicationOutlook(log, context)),
+    { id: 'steroid-dose', title: 'Steroid dose', key: doseLines, lines: doseLines, summaryLines },
+    {
+      id: 'steroid-plan',
+      title: 'Steroid plan',
+      key: steps,
+      lines: describeSteps(steps, context),
+      summaryLines: summarizeSteps(steps, context),
+    },
+    ...logs.map(log => getMedicationState(log, context)),
   ];
 }
 
 export function listTreatmentChanges(
-  before: readonly TreatmentOutlook[],
-  after: readonly TreatmentOutlook[],
+  before: readonly TreatmentState[],
+  after: readonly TreatmentState[],
 ): TreatmentChange[] {
   const titlesById = new Map([...before, ...after].map(({ id, title }) => [id, title]));
   return [...titlesById].flatMap(([id, title]) => {
-    const [previous, next] = [before, after].map(outlooks => outlooks.find(outlook => outlook.id === id));
+    const [previous, next] = [before, after].map(states => states.find(state => state.id === id));
     if (isSameJson(previous?.key ?? [], next?.key ?? [])) return [];
-    return { id, title, before: previous?.lines ?? ['Not on this phone'], after: next?.lines ?? ['Deleted'] };
+    return {
+      id,
+      title,
+      before: previous?.lines ?? ['Not on this phone'],
+      after: next?.lines ?? ['Deleted'],
+      summaryLines: next?.summaryLines ?? [],
+    };
   });
 }

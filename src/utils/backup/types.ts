@@ -49,6 +49,8 @@ export interface TreatmentChange {
   title: string;
   before: string[];
   after: string[];
+  /** A short form of `after`, for a journal that has nothing to compare it with. */
+  summaryLines: string[];
 }
 
 export interface MergeCounts {
@@ -62,7 +64,7 @@ export interface MergeOutcome {
   counts: MergeCounts;
   questions: RestoreQuestion[];
   treatmentChanges: TreatmentChange[];
-  /** A sentence for each period, step, intake or photo of either side that is combined or left out. */
+  /** A sentence for each record, or part of one, that is combined or left out. */
   omissions: string[];
   /** By the side that deleted them. */
   deletedRecords: Record<RestoreSide, DeletedRecords>;
@@ -70,6 +72,8 @@ export interface MergeOutcome {
 
 export interface RestorePreview extends MergeOutcome {
   choices: RestoreChoices;
+  /** Whether the phone has no record yet. */
+  isNewJournal: boolean;
   createdAt: Instant;
   /** Null if the archive has no dated record. */
   range: DateRange | null;

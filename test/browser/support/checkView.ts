@@ -16,4 +16,3 @@ export async function checkView(page, view) {
     await expect.poll(() => listLayoutFaults(page)).toEqual([]);
   });
 }
-

@@ -21,7 +21,11 @@ export function readRecoveryCode(page: Page): Promise<string> {
 /** Goes from a screen with "Restore a backup" to the preview of `buffer`. */
 export async function openBackupFile(page: Page, buffer: Buffer, recoveryCode?: string): Promise<void> {
   await clickButton(page, 'Restore a backup');
-  await chooseFiles(page, () => clickButton(page, 'Choose file'), { name: 'firn-backup-2027-01-07.zip', mimeType: 'application/zip', buffer });
+  await chooseFiles(page, () => clickButton(page, 'Choose file'), {
+    name: 'firn-backup-2027-01-07.zip',
+    mimeType: 'application/zip',
+    buffer,
+  });
   if (!recoveryCode) return;
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
   await clickButton(page, 'Open backup');

@@ -1,5 +1,6 @@
-import type { Database, SqlExecutor, SqlOperation } from '../../database/Database';
+import type { SqlExecutor, SqlOperation } from '../../database/Database';
 import { JOURNAL_TABLES } from '../../database/tableRegistry';
+import type { JournalContext } from '../../JournalContext';
 
 const WORK_SCHEMA = [
   `CREATE TABLE work.change (table_name TEXT, id TEXT, status TEXT NOT NULL, PRIMARY KEY (table_name, id)) WITHOUT ROWID`,
@@ -8,7 +9,7 @@ const WORK_SCHEMA = [
 
 /** Runs `operation` with exclusive use of the journal, the database `attachName` as `archive`, and scratch tables in `work`. */
 export function runWithArchive<Result>(
-  database: Database,
+  { database, errorReporter }: JournalContext,
   attachName: string,
   operation: SqlOperation<Result>,
 ): Promise<Result> {
@@ -20,7 +21,7 @@ export function runWithArchive<Result>(
       return await operation(executor);
     } finally {
       // DETACH fails if the name is not attached, and must not turn a committed merge into a failure.
-      for (const name of ['archive', 'work']) await executor.execute(`DETACH ${name}`).catch(() => undefined);
+      for (const name of ['archive', 'work']) await executor.execute(`DETACH ${name}`).catch(errorReporter.reportError);
     }
   });
 }

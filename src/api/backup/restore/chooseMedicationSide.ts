@@ -1,5 +1,9 @@
-import { createSideOptions, describeDatedPeriod, describeRemainingPeriods } from '../../../utils/backup/describeTreatment';
-import { getOutlookKey, listRemainingPeriods } from '../../../utils/backup/mergePeriods';
+import {
+  createSideOptions,
+  describeDatedPeriod,
+  describeRemainingPeriods,
+} from '../../../utils/backup/describeTreatment';
+import { getRemainingScheduleKey, listRemainingPeriods } from '../../../utils/backup/mergePeriods';
 import type { MedicationPair } from '../../../utils/backup/pairMedications';
 import type { RestoreAnswer, RestoreSide } from '../../../utils/backup/types';
 import type { Instant } from '../../../utils/date/types';
@@ -31,14 +35,19 @@ function describeMovedDueDates(medication: Medication, other: Medication, { date
 }
 
 /** Returns the side that decides the medication from today on. It asks unless both sides agree. */
-export function chooseMedicationSide(merge: Merge, match: MedicationPair['match'], { phone, backup }: MedicationVersions): RestoreAnswer {
+export function chooseMedicationSide(
+  merge: Merge,
+  match: MedicationPair['match'],
+  { phone, backup }: MedicationVersions,
+): RestoreAnswer {
   if (match === 'history') return 'phone';
   const { today } = merge;
   const phoneDueLines = describeMovedDueDates(phone.medication, backup.medication, merge);
   const backupDueLines = describeMovedDueDates(backup.medication, phone.medication, merge);
-  const isOutlookEqual =
-    isSameJson(getOutlookKey(phone.medication, today), getOutlookKey(backup.medication, today)) && isSameJson(phoneDueLines, backupDueLines);
-  if (match !== 'name' && isOutlookEqual && backup.deletedPeriods.length === 0) {
+  const isScheduleEqual =
+    isSameJson(getRemainingScheduleKey(phone.medication, today), getRemainingScheduleKey(backup.medication, today)) &&
+    isSameJson(phoneDueLines, backupDueLines);
+  if (match !== 'name' && isScheduleEqual && backup.deletedPeriods.length === 0) {
     return match === 'record' && getLatestPeriodVersion(backup) > getLatestPeriodVersion(phone) ? 'backup' : 'phone';
   }
   const remainingPeriods = listRemainingPeriods(phone.medication, today);
@@ -56,7 +65,15 @@ export function chooseMedicationSide(merge: Merge, match: MedicationPair['match'
     ],
   });
   if (match === 'name') {
-    options.push({ value: 'both', label: 'Both', description: 'They stay two medications, each with its own doses due.' });
+    options.push({
+      value: 'both',
+      label: 'Both',
+      description: 'They stay two medications, each with its own doses due.',
+    });
   }
-  return askQuestion(merge, { id: `medication-${backup.medication.id}`, title: `Which is right for ${phone.medication.name}?`, options });
+  return askQuestion(merge, {
+    id: `medication-${backup.medication.id}`,
+    title: `Which is right for ${phone.medication.name}?`,
+    options,
+  });
 }

@@ -4,6 +4,7 @@ import { runInTransaction, type SqlExecutor } from '../../database/Database';
 import { RECORD_TABLES, TIMED_TABLES } from '../../database/tableRegistry';
 import type { JournalContext } from '../../JournalContext';
 import type { UnpackedArchive } from '../archive/unpackArchive';
+import { hasRecords } from '../recordQueries';
 import { runWithArchive } from './attachArchive';
 import { runMerge } from './runMerge';
 
@@ -26,7 +27,7 @@ export function loadRestorePreview(
   archive: UnpackedArchive,
   choices: RestoreChoices,
 ): Promise<RestorePreview> {
-  return runWithArchive(context.database, archive.attachName, async executor => {
+  return runWithArchive(context, archive.attachName, async executor => {
     const recordCounts: RestorePreview['recordCounts'] = [];
     for (const { name, kind } of RECORD_TABLES) {
       const count = await countArchiveRows(executor, name);
@@ -36,6 +37,7 @@ export function loadRestorePreview(
     return {
       ...(await runInTransaction(executor, transaction => runMerge(context, transaction, request), 'ROLLBACK')),
       choices,
+      isNewJournal: !(await hasRecords(executor)),
       createdAt: Date.parse(archive.manifest.createdAt),
       range: await getArchiveRange(executor),
       recordCounts,

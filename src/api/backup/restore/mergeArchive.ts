@@ -45,7 +45,7 @@ export async function mergeArchive(
   const localPaths = new Set((await listReferencedPhotoPaths(database)).filter(path => localFiles.get(path)));
   let addedPaths: string[] = [];
   try {
-    return await runWithArchive(database, archive.attachName, executor =>
+    return await runWithArchive(context, archive.attachName, executor =>
       runInTransaction(executor, async transaction => {
         const outcome = await runMerge(context, transaction, {
           archive,

@@ -1,7 +1,6 @@
 import { createSideOptions, describeSteps } from '../../../utils/backup/describeTreatment';
 import { listRemainingSteps, mergePlans, type PlanVersions } from '../../../utils/backup/mergePlans';
 import type { RestoreSide } from '../../../utils/backup/types';
-import { addDays } from '../../../utils/date/localDate';
 import type { LocalDate } from '../../../utils/date/types';
 import { isSameJson } from '../../../utils/form/isSameJson';
 import { formatCount } from '../../../utils/text/format';
@@ -24,15 +23,22 @@ function choosePlan(merge: Merge, { phone, backup }: SteroidStates): RestoreSide
   const [phoneSteps, backupSteps] = [listRemainingSteps(phone.steps, today), listRemainingSteps(backup.steps, today)];
   const isPhoneUnused = phone.dose === null && phone.coursesById.size === 0;
   const isPlanNewer =
-    backupSteps.length === 0 && !phone.steps.some(step => step.endDate >= today && backup.coursesById.has(step.courseId));
+    backupSteps.length === 0 &&
+    !phone.steps.some(step => step.endDate >= today && backup.coursesById.has(step.courseId));
   if (isSameJson(phoneSteps, backupSteps) || isPhoneUnused || isPlanNewer) return null;
-  const options = createSideOptions({ phone: describeSteps(phoneSteps, merge), backup: describeSteps(backupSteps, merge) });
+  const options = createSideOptions({
+    phone: describeSteps(phoneSteps, merge),
+    backup: describeSteps(backupSteps, merge),
+  });
   const answer = askQuestion(merge, { id: 'steroid-plan', title: 'Which steroid plan is current?', options });
   return answer === 'backup' ? 'backup' : 'phone';
 }
 
 /** Returns the end of a course whose plan gave way: its end on the picked side, or else its last remaining day. */
-function getSupersededEndDate({ course, steps }: TaperPlanUpdate, pickedCourse: TreatmentCourse | undefined): LocalDate | null {
+function getSupersededEndDate(
+  { course, steps }: TaperPlanUpdate,
+  pickedCourse: TreatmentCourse | undefined,
+): LocalDate | null {
   const lastDate = steps.at(-1)?.endDate ?? course.startDate;
   return pickedCourse && (pickedCourse.endDate ?? lastDate) >= lastDate ? pickedCourse.endDate : lastDate;
 }
@@ -75,14 +81,17 @@ export async function mergeCoursePlans(merge: Merge, { phone, backup: archived }
         // It leaves no tombstone, so that a later restore asks about its plan again.
         await transaction.execute(`DELETE FROM main.${TABLE} WHERE id = ?`, [course.id]);
         await setStatus(transaction, TABLE, course.id, plan.phone && 'removed');
-        omissions.push(`The course “${course.name}” has no day before today, and is left out with any notes.`);
+        omissions.push(`That plan’s course, “${course.name}”, is left out with any notes.`);
         continue;
       }
       course = { ...course, endDate: getSupersededEndDate({ course, steps }, pickedCourse) };
       if (course.endDate && course.endDate !== plan.course.endDate)
-        omissions.push(`The course “${course.name}” ends on ${dateFormatter.formatMediumDate(course.endDate)}.`);
+        omissions.push(
+          `That plan’s course, “${course.name}”, ends on ${dateFormatter.formatMediumDate(course.endDate)}.`,
+        );
     }
-    if (!isSameJson([course, steps], [plan.course, plan.latest])) await saveTaperPlan(transaction, { course, steps }, now);
+    if (!isSameJson([course, steps], [plan.course, plan.latest]))
+      await saveTaperPlan(transaction, { course, steps }, now);
     if (plan.phone && !isSameJson(steps, plan.phone)) await setStatus(transaction, TABLE, course.id, 'combined');
   }
 }

@@ -9,26 +9,34 @@ const SEPARATE_RATINGS = `archive.symptom_entry AS incoming_entry JOIN main.symp
   WHERE incoming_entry.day_log_id IS NOT NULL AND incoming_entry.source = 'phone' AND incoming_entry.created_at <> local_entry.created_at`;
 
 /** Combines the logs that each side made of one day. Of two versions of one log, it names a note that is replaced. */
-export async function mergeDayLogs({ transaction, archiveReader, dateFormatter, now, omissions }: Merge): Promise<void> {
-  const rows = await transaction.queryRows<{ id: string; is_updated: number; is_separate: number }>(
-    `SELECT id, id IN ${selectChangedIds('day_log', 'updated')} AS is_updated, incoming.occurred_at <> local.occurred_at
+export async function mergeDayLogs({
+  transaction,
+  archiveReader,
+  dateFormatter,
+  now,
+  omissions,
+}: Merge): Promise<void> {
+  const rows = await transaction.queryRows<{ id: string; version: number; is_updated: number; is_separate: number }>(
+    `SELECT id, incoming.updated_at AS version, id IN ${selectChangedIds('day_log', 'updated')} AS is_updated, incoming.occurred_at <> local.occurred_at
        OR EXISTS (SELECT 1 FROM ${SEPARATE_RATINGS} AND incoming_entry.day_log_id = incoming.id) AS is_separate
      FROM archive.day_log AS incoming JOIN main.day_log AS local USING (id)
      WHERE (incoming.notes, incoming.activity_level, incoming.sleep_quality) IS NOT (local.notes, local.activity_level, local.sleep_quality)
      ORDER BY id DESC`,
   );
-  for (const { id, is_updated: isUpdated, is_separate: isSeparate } of rows) {
+  for (const { id, version, is_updated: isUpdated, is_separate: isSeparate } of rows) {
     const local = await dayLogRepository.getById(transaction, id);
     const incoming = await dayLogRepository.getById(archiveReader, id);
     if (!local || !incoming) throw new Error(`id must name a day log on both sides, received ${id}`);
     const [newer, older] = isUpdated ? [incoming, local] : [local, incoming];
     const dateText = dateFormatter.formatMediumDate(local.time.localDate);
     if (isSeparate) {
-      omissions.push(`${dateText} was logged twice and becomes one day log. Every note is kept. Where answers differ, the later one stays.`);
+      omissions.push(
+        `${dateText} was logged twice and becomes one day log. Every note is kept. Where answers differ, the later one stays.`,
+      );
       const dayLog = combineDayLogs(newer, older);
       if (isSameJson(dayLog, newer)) continue;
       const isChanged = !isSameJson(dayLog, local);
-      if (isChanged) await dayLogRepository.saveRecord(transaction, dayLog, now);
+      if (isChanged) await dayLogRepository.saveRecord(transaction, dayLog, Math.max(now, version + 1));
       await setStatus(transaction, 'day_log', id, isChanged ? 'combined' : null);
     } else if (!newer.notes.includes(older.notes)) {
       omissions.push(`Day log, ${dateText}: a later version replaces the note “${older.notes}”.`);
@@ -45,7 +53,9 @@ export async function listReplacedRatings(merge: Merge): Promise<void> {
   for (const side of ['phone', 'backup'] as const) {
     const ids = rows.filter(row => row.side === side).map(row => row.id);
     for (const { title, date, details } of await describeRecords(merge, side, 'entry', ids)) {
-      merge.omissions.push(`${title}, ${merge.dateFormatter.formatMediumDate(date)}: that day’s later rating replaces “${details}”.`);
+      merge.omissions.push(
+        `${title}, ${merge.dateFormatter.formatMediumDate(date)}: that day’s later rating replaces “${details}”.`,
+      );
     }
   }
 }

@@ -1,4 +1,5 @@
 import type { RestoreSide } from '../../../utils/backup/types';
+import { compareDates } from '../../../utils/date/localDate';
 import type { Instant } from '../../../utils/date/types';
 import type { SqlExecutor } from '../../database/Database';
 import { deleteRows } from '../../database/recordRepository';
@@ -41,7 +42,7 @@ async function listDeletedRecords(
       rows.map(row => row.id),
     )),
   );
-  list.records.sort((left, right) => Date.parse(right.date) - Date.parse(left.date));
+  list.records.sort((left, right) => compareDates(right.date, left.date));
 }
 
 /** Offers to delete the records that the backup deleted, and deletes the selected ones with those that belong to them. */
@@ -55,7 +56,9 @@ export async function applyArchiveDeletions(merge: Merge): Promise<void> {
     const { name } = table;
     const owners = await listOwnerReferences(transaction, name);
     const conditions = owners.map(([column, owner]) => `${matchDeleted(owner, column)} IS NOT TRUE`);
-    conditions.push(`EXISTS (SELECT 1 FROM archive.tombstone WHERE id = record.id AND ${excludeRecreated(table, now)})`);
+    conditions.push(
+      `EXISTS (SELECT 1 FROM archive.tombstone WHERE id = record.id AND ${excludeRecreated(table, now)})`,
+    );
     const source = `main.${name} AS record WHERE ${[matchDeleted(name, 'id'), ...conditions].join(' AND ')}`;
     await listDeletedRecords(merge, 'backup', table, source);
     const insert = `INSERT OR IGNORE INTO work.change SELECT '${name}', id, 'removed' FROM`;
@@ -72,6 +75,13 @@ export async function applyArchiveDeletions(merge: Merge): Promise<void> {
   for (const { name } of [...RECORD_TABLES].reverse()) {
     await deleteRows(transaction, name, `id IN ${selectChangedIds(name, 'removed')}`, [], now);
   }
+}
+
+/** Removes the record `id` from those that the backup deleted, once an answer has decided about it. */
+export function removeDeletionOffer({ deletedRecords }: Merge, id: string): void {
+  const { records, totalCount } = deletedRecords.backup;
+  if (records.some(record => record.id === id))
+    deletedRecords.backup = { records: records.filter(record => record.id !== id), totalCount: totalCount - 1 };
 }
 
 /**

@@ -54,7 +54,9 @@ export async function removeDuplicateIntakes(merge: Merge): Promise<void> {
   const { transaction, now, omissions } = merge;
   const pairs = await listDuplicatePairs(merge);
   for (const { id, local_id: localId, is_replacement: isReplacement } of pairs) {
-    await (isReplacement ? intakeRepository.deleteById(transaction, localId, now) : setStatus(transaction, TABLE, id, null));
+    await (isReplacement
+      ? intakeRepository.deleteById(transaction, localId, now)
+      : setStatus(transaction, TABLE, id, null));
   }
   for (const [name, { length: pairCount }] of groupBy(pairs, pair => pair.name)) {
     omissions.push(`${name}: ${formatCount(pairCount, 'dose')} recorded both here and in the backup will count once.`);

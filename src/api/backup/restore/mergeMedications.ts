@@ -1,7 +1,7 @@
 import { describeDatedPeriod } from '../../../utils/backup/describeTreatment';
-import { mergePeriods, removeCoveredDays } from '../../../utils/backup/mergePeriods';
+import { isPeriodCovered, mergePeriods, removeCoveredDays } from '../../../utils/backup/mergePeriods';
 import { type MedicationPair, pairMedications } from '../../../utils/backup/pairMedications';
-import { addDays } from '../../../utils/date/localDate';
+import { addDays, getEarlierDate } from '../../../utils/date/localDate';
 import { getLocalDate } from '../../../utils/date/recordTime';
 import type { Instant } from '../../../utils/date/types';
 import { isSameJson } from '../../../utils/form/isSameJson';
@@ -19,9 +19,11 @@ async function loadVersion(
 ): Promise<MedicationVersion> {
   const selectVersions = (source: string): Promise<{ id: string; version: Instant }[]> =>
     executor.queryRows(`SELECT id, ${selectTrustedVersion(executor)} AS version FROM ${source}`, [medication.id]);
+  // The periods of a medication that was deleted whole follow the user's choice about that medication.
   const tombstones = await executor.queryRows<{ id: string }>(
-    'SELECT id FROM tombstone WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (SELECT id FROM medication_period)',
-    [JSON.stringify(other.periods.map(period => period.id))],
+    `SELECT id FROM tombstone WHERE id IN (SELECT value FROM json_each(?)) AND id NOT IN (SELECT id FROM medication_period)
+       AND ? NOT IN (SELECT id FROM tombstone EXCEPT SELECT id FROM medication EXCEPT SELECT id FROM catalog_alias)`,
+    [JSON.stringify(other.periods.map(period => period.id)), other.id],
   );
   return {
     medication,
@@ -63,7 +65,7 @@ async function saveCombinedMedication(
 async function combineMedications(
   merge: Merge,
   { localId, incoming, match }: MedicationPair,
-  heldPeriods: MedicationPeriod[],
+  foreignPeriods: MedicationPeriod[],
 ): Promise<void> {
   const { transaction, archiveReader, archiveCreatedAt, now, today, omissions } = merge;
   const local = await getMedication(transaction, localId);
@@ -77,16 +79,14 @@ async function combineMedications(
   const otherSide = side === 'phone' ? 'backup' : 'phone';
 
   const isReentered = match === 'regimen' || match === 'name';
-  const firstNewDate = [addDays(getLocalDate(archiveCreatedAt, transaction.clock), 1), today].sort()[0] ?? today;
+  const firstNewDate = getEarlierDate(addDays(getLocalDate(archiveCreatedAt, transaction.clock), 1), today);
   const sides = {
     phone: isReentered ? removeCoveredDays(local, incoming, firstNewDate) : local,
-    backup: removePeriods(incoming, heldPeriods) ?? local,
+    backup: removePeriods(incoming, foreignPeriods) ?? local,
   };
-  // A medication that is brought back returns with its periods.
-  const deletedPeriods = isReentered ? [] : versions[side].deletedPeriods;
-  const { medication: merged, absorbedIds } = mergePeriods({
+  const { medication: merged, coalescedIds } = mergePeriods({
     current: sides[side],
-    other: removePeriods(sides[otherSide], deletedPeriods) ?? sides[side],
+    other: removePeriods(sides[otherSide], versions[side].deletedPeriods) ?? sides[side],
     today,
     isOtherNewer: id =>
       (versions[otherSide].periodVersions.get(id) ?? 0) > (versions[side].periodVersions.get(id) ?? 0),
@@ -105,11 +105,11 @@ async function combineMedications(
   }
   if (isReentered) omissions.push(`${name} is on this phone and in the backup, and becomes one medication.`);
   for (const period of new Map([...incoming.periods, ...local.periods].map(item => [item.id, item])).values()) {
-    if ([...medication.periods, ...heldPeriods].some(({ id }) => id === period.id)) continue;
+    if ([...medication.periods, ...foreignPeriods].some(({ id }) => id === period.id)) continue;
     // The tombstone keeps a repeated restore from adding the period.
     await transaction.execute('INSERT OR IGNORE INTO main.tombstone (id, deleted_at) VALUES (?, ?)', [period.id, now]);
-    if (!absorbedIds.includes(period.id))
-      omissions.push(`${name}, ${describeDatedPeriod(period, merge)}, is left out.`);
+    if (!coalescedIds.includes(period.id) && !isPeriodCovered(period, medication))
+      omissions.push(`${name}: “${describeDatedPeriod(period, merge)}” is left out.`);
   }
 }
 

@@ -40,7 +40,10 @@ function isItemRestored(merge: Merge, item: ItemVersions): boolean {
   const answer = askQuestion(merge, {
     id: `version-${id}`,
     title: `“${FIELD_NAMES[field]}” in your profile was edited while a phone’s date was wrong. Which is right?`,
-    options: createSideOptions({ phone: [formatValue(merge, field, localValue)], backup: [formatValue(merge, field, value)] }),
+    options: createSideOptions({
+      phone: [formatValue(merge, field, localValue)],
+      backup: [formatValue(merge, field, value)],
+    }),
   });
   return answer === 'backup';
 }
@@ -59,5 +62,10 @@ export async function mergeProfile(merge: Merge): Promise<void> {
   const ids = items.filter(item => isItemRestored(merge, item)).map(item => item.id);
   if (ids.length === 0) return;
   await copyArchiveRows(transaction, 'profile_item', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
-  await setStatus(transaction, 'profile_item', '', items.some(item => item.local_value !== null) ? 'combined' : 'added');
+  await setStatus(
+    transaction,
+    'profile_item',
+    '',
+    items.some(item => item.local_value !== null) ? 'combined' : 'added',
+  );
 }

@@ -7,6 +7,7 @@ import { doseRepository } from '../../treatment/dose/doseRepository';
 import { loadLatestDose, loadSteroidState, type SteroidState, type SteroidStates } from './loadSteroidState';
 import { askQuestion, type Merge, setStatus } from './Merge';
 import { mergeCoursePlans } from './mergeCoursePlans';
+import { removeDeletionOffer } from './mergeDeletions';
 
 /** Makes the dose that the user picks the latest one: by the backup's own deletions, or else by recording it today. */
 async function mergeCurrentDose(merge: Merge, { phone, backup }: SteroidStates): Promise<void> {
@@ -27,6 +28,7 @@ async function mergeCurrentDose(merge: Merge, { phone, backup }: SteroidStates):
   while (isBackupPicked && dose && (await archiveReader.queryRow('SELECT 1 FROM tombstone WHERE id = ?', [dose.id]))) {
     await doseRepository.deleteById(transaction, dose.id, now);
     await setStatus(transaction, 'steroid_dose', dose.id, 'removed');
+    removeDeletionOffer(merge, dose.id);
     merge.omissions.push(
       `The dose record “${describeCarriedDose(dose)}” of ${dateFormatter.formatMediumDate(dose.time.localDate)} is deleted, as in the backup.`,
     );

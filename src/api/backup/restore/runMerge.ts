@@ -1,8 +1,4 @@
-import {
-  listTreatmentChanges,
-  listTreatmentOutlooks,
-  type TreatmentOutlook,
-} from '../../../utils/backup/treatmentChanges';
+import { listTreatmentChanges, listTreatmentStates, type TreatmentState } from '../../../utils/backup/treatmentChanges';
 import type { MergeCounts, MergeOutcome, RestoreChoices } from '../../../utils/backup/types';
 import { createDateFormatter } from '../../../utils/date/dateFormatter';
 import { MAX_LOCAL_DATE } from '../../../utils/date/localDate';
@@ -41,21 +37,21 @@ interface MergeRule {
   steps: ((merge: Merge, table: RecordTable) => Promise<void>)[];
 }
 
-const PLAIN_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVersions] };
+const DEFAULT_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVersions] };
 
 const RULES_BY_KIND: Record<RecordKind, MergeRule> = {
   'day-log': { isTreatment: false, steps: [askAboutFutureVersions, mergeDayLogs] },
   entry: { isTreatment: false, steps: [askAboutFutureVersions, listReplacedRatings, listOmittedPhotos] },
-  'symptom-free-day': PLAIN_RULE,
-  fss: PLAIN_RULE,
-  'fatigue-rating': PLAIN_RULE,
-  dose: { ...PLAIN_RULE, isTreatment: true },
-  course: { ...PLAIN_RULE, isTreatment: true },
+  'symptom-free-day': DEFAULT_RULE,
+  fss: DEFAULT_RULE,
+  'fatigue-rating': DEFAULT_RULE,
+  dose: { ...DEFAULT_RULE, isTreatment: true },
+  course: { ...DEFAULT_RULE, isTreatment: true },
   medication: { isTreatment: true, steps: [mergeMedications] },
   intake: { isTreatment: true, steps: [askAboutFutureVersions, removeDuplicateIntakes] },
-  visit: PLAIN_RULE,
-  'test-result': PLAIN_RULE,
-  event: PLAIN_RULE,
+  visit: DEFAULT_RULE,
+  'test-result': DEFAULT_RULE,
+  event: DEFAULT_RULE,
 };
 
 export interface MergeRequest {
@@ -74,10 +70,10 @@ async function copyRecords(transaction: SqlExecutor, { name: table, children = [
   for (const { name, parentColumn } of children) await copyArchiveRows(transaction, name, `${parentColumn} IN ${ids}`);
 }
 
-async function loadOutlooks(merge: Merge): Promise<TreatmentOutlook[]> {
+async function loadTreatmentStates(merge: Merge): Promise<TreatmentState[]> {
   const { transaction, today } = merge;
   const steroid = await loadSteroidRecords(transaction, { startDate: today, endDate: MAX_LOCAL_DATE });
-  return listTreatmentOutlooks(steroid, await loadCurrentLogs(transaction, today), merge);
+  return listTreatmentStates(steroid, await loadCurrentLogs(transaction, today), merge);
 }
 
 async function countChanges(executor: SqlExecutor): Promise<MergeCounts> {
@@ -107,7 +103,7 @@ export async function runMerge(
     omissions: [],
     deletedRecords: { phone: { totalCount: 0, records: [] }, backup: { totalCount: 0, records: [] } },
   };
-  const outlooksBefore = await loadOutlooks(merge);
+  const previousStates = await loadTreatmentStates(merge);
   for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
   await syncBuiltInNames(transaction);
   await applyArchiveDeletions(merge);
@@ -127,6 +123,6 @@ export async function runMerge(
      AND id NOT IN (SELECT id FROM archive.tombstone)`);
 
   const { questions, omissions, deletedRecords } = merge;
-  const treatmentChanges = listTreatmentChanges(outlooksBefore, await loadOutlooks(merge));
+  const treatmentChanges = listTreatmentChanges(previousStates, await loadTreatmentStates(merge));
   return { counts: await countChanges(transaction), questions, treatmentChanges, omissions, deletedRecords };
 }

@@ -19,6 +19,8 @@ export interface ReminderState {
   settings: ReminderSettings;
   /** A reminder is enabled, but the system does not allow notifications. */
   isBlocked: boolean;
+  /** It is blocked only because the system has never asked, as after a restore on a new phone. */
+  isPermissionUndetermined?: boolean;
   /** The system may deliver the scheduled reminders late. */
   isInexact: boolean;
   schedule: Reminder[];
@@ -44,7 +46,9 @@ export async function loadReminderState(context: JournalContext): Promise<Remind
   const settings = await loadReminderSettings(keyValueStore);
   const emptyState = { settings, isBlocked: false, isInexact: false, schedule: [], unansweredIds: [] };
   if (!hasEnabledReminder(settings)) return emptyState;
-  if ((await notificationScheduler.getPermission()) !== 'granted') return { ...emptyState, isBlocked: true };
+  const permission = await notificationScheduler.getPermission();
+  if (permission !== 'granted')
+    return { ...emptyState, isBlocked: true, isPermissionUndetermined: permission === 'undetermined' };
   const sources = await database.runExclusive(executor => loadReminderSources(executor, getToday(clock)));
   return {
     ...emptyState,

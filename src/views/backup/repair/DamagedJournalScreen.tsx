@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { FeedbackProvider } from '../../../component/feedback/FeedbackProvider';
 import { Notice } from '../../../component/feedback/Notice';
 import { ProgressBar } from '../../../component/feedback/ProgressDialog';
 import { Button } from '../../../component/form/Button';
@@ -30,12 +31,18 @@ export function DamagedJournalScreen(): ReactNode {
     if (await dispatch(applyAppLock('Delete all data'))) setStatus('deleting');
   }
 
-  if (status === 'deleting') return <DeleteAllDataForm onBack={() => setStatus('idle')} />;
+  if (status === 'deleting') {
+    return (
+      <FeedbackProvider>
+        <DeleteAllDataForm onBack={() => setStatus('idle')} />
+      </FeedbackProvider>
+    );
+  }
   return (
     <MessageScreen
       icon="wrench"
       title="Your journal is damaged"
-      message="Part of its file on this phone cannot be read. Repairing keeps that file and your photos, and copies everything readable into a new journal. You can then restore a backup to bring back the rest."
+      message="Firn can copy everything readable into a new journal. This deletes nothing, and a backup can then bring back the rest."
     >
       {status === 'failed' && (
         <Notice

@@ -15,15 +15,16 @@ import type { RootScreenProps } from '../../routes/routeParams';
 
 function ReportSections({ report }: { report: RepairReport }): ReactNode {
   const losses = listRepairLosses(report);
+  const countText = formatCount(report.copiedRecordCount, 'record');
   return (
     <>
       <EmptyState
-        icon="wrench"
-        title={`Your journal is repaired, with ${formatCount(report.copiedRecordCount, 'record')}.`}
+        icon={losses.length === 0 ? 'circle-check' : 'wrench'}
+        title={report.isFileUnreadable ? 'Firn has started a new journal' : 'Your journal is repaired'}
         message={
           losses.length === 0
-            ? 'Every record could be read.'
-            : 'Restoring a backup adds what is missing and keeps what is here. Check your doses and medications before you rely on Today.'
+            ? `Nothing was lost. It has ${countText}.`
+            : `It has ${countText}. Restoring a backup adds what is missing. Check your doses and medications before you rely on Today.`
         }
       />
       {losses.length > 0 && (
@@ -44,24 +45,35 @@ function ReportSections({ report }: { report: RepairReport }): ReactNode {
 
 export function RepairResultScreen({ navigation }: RootScreenProps<'RepairResult'>): ReactNode {
   const runAction = useAction();
+  const query = useGetRepairStateQuery();
   const [finishRepair] = useFinishRepairMutation();
 
   async function declineRestore(): Promise<void> {
     if (await runAction(() => finishRepair().unwrap())) navigation.goBack();
   }
 
+  const openRestore = (): void => navigation.replace('Restore');
+  const isLossless = query.data?.status === 'repaired' && listRepairLosses(query.data.report).length === 0;
+
   return (
     <Screen
       title="Repair"
       onBack={navigation.goBack}
       footer={
-        <>
-          <Button label="Restore a backup" onPress={() => navigation.replace('Restore')} />
-          <Button variant="text" label="Finish without restoring" onPress={declineRestore} />
-        </>
+        isLossless ? (
+          <>
+            <Button label="Done" onPress={declineRestore} />
+            <Button variant="text" label="Restore a backup" onPress={openRestore} />
+          </>
+        ) : (
+          <>
+            <Button label="Restore a backup" onPress={openRestore} />
+            <Button variant="text" label="Finish without restoring" onPress={declineRestore} />
+          </>
+        )
       }
     >
-      <QueryResult query={useGetRepairStateQuery()}>
+      <QueryResult query={query}>
         {state => state?.status === 'repaired' && <ReportSections report={state.report} />}
       </QueryResult>
     </Screen>

@@ -9,17 +9,18 @@ import { Section } from '../../../component/layout/Section';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import type { DeletedRecord, DeletedRecords, RecordSelection, RestoreSide } from '../../../utils/backup/types';
+import { toggleItem } from '../../../utils/collection/toggleItem';
 import { formatCount, joinDetails } from '../../../utils/text/format';
 
 const TEXTS_BY_SIDE: Record<RestoreSide, { title: string; hint: string; action: string }> = {
   phone: {
     title: 'Deleted on this phone',
-    hint: 'Tick any to bring back. A medication returns with its doses, and a day log with its ratings.',
+    hint: 'The backup still has these. Tick any to bring back.',
     action: 'Bring back',
   },
   backup: {
     title: 'Deleted in the backup',
-    hint: 'These are still on this phone. Tick any to delete here too. A medication goes with its doses, and a day log with its ratings.',
+    hint: 'This phone still has these. Tick any to delete here too.',
     action: 'Delete',
   },
 };
@@ -45,8 +46,7 @@ export function DeletedRecordsSection({
   const buttonLabel = canClear ? 'Select none' : 'Select all';
 
   function renderRecord({ id, title: name, date, details }: DeletedRecord): ReactElement {
-    const isToggled = toggledIds.includes(id);
-    const isChecked = isAllSelected !== isToggled;
+    const isChecked = isAllSelected !== toggledIds.includes(id);
     const subtitle = joinDetails([formatMediumDate(date), details]);
     return (
       <Touchable
@@ -54,12 +54,7 @@ export function DeletedRecordsSection({
         role="checkbox"
         aria-label={`${action}, ${name}, ${subtitle}`}
         aria-checked={isChecked}
-        onPress={() =>
-          onChange({
-            isAllSelected,
-            toggledIds: isToggled ? toggledIds.filter(other => other !== id) : [...toggledIds, id],
-          })
-        }
+        onPress={() => onChange({ isAllSelected, toggledIds: toggleItem(toggledIds, id) })}
       >
         <ListRow title={name} subtitle={subtitle} leading={<CheckboxMark isChecked={isChecked} />} />
       </Touchable>
@@ -81,6 +76,9 @@ export function DeletedRecordsSection({
     >
       <Text variant="secondary">{hint}</Text>
       <PagedListCard items={records} pluralNoun="deleted records" renderItem={renderRecord} />
+      {records.some(({ kind }) => kind === 'medication' || kind === 'day-log') && (
+        <Text variant="secondary">A medication includes its doses, and a day log its ratings.</Text>
+      )}
       {totalCount > records.length && (
         <Text variant="secondary">{`Only the latest are listed. “Select all” covers all ${formatCount(totalCount, 'record')}.`}</Text>
       )}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '../../../component/feedback/Notice';
 import { Field } from '../../../component/form/Field';
 import { RadioList } from '../../../component/form/RadioList';
-import { Card, ListCard } from '../../../component/layout/Card';
+import { ListCard } from '../../../component/layout/Card';
 import { ListRow, rowStyles } from '../../../component/layout/ListRow';
 import { PagedListCard } from '../../../component/layout/PagedListCard';
 import { Section } from '../../../component/layout/Section';
@@ -13,12 +13,11 @@ import { Text } from '../../../component/theme/Text';
 import { describePlannedChanges, listOpenQuestions } from '../../../utils/backup/describeRestore';
 import type { RestoreChoices, RestorePreview } from '../../../utils/backup/types';
 import { getLocalDate } from '../../../utils/date/recordTime';
-import { formatRecordCount } from '../../../utils/record/recordKinds';
-import { formatCount } from '../../../utils/text/format';
 import { useInvalidSubmit } from '../../recordForm/useInvalidSubmit';
 import { DeletedRecordsSection } from './DeletedRecordsSection';
+import { FileContentSection } from './FileContentSection';
 import { RestoreStep, type RestoreStepProps } from './RestoreStep';
-import { TreatmentChangesSection } from './TreatmentChangesSection';
+import { RestoredTreatmentSection, TreatmentChangesSection } from './TreatmentChangesSection';
 
 interface PreviewStepProps extends RestoreStepProps {
   fileName: string;
@@ -35,12 +34,13 @@ export function PreviewStep({
   onChange,
   onRestore,
 }: PreviewStepProps): ReactNode {
-  const { createdAt, range, recordCounts, photoCount, questions, omissions, deletedRecords } = preview;
+  const { createdAt, treatmentChanges, questions, omissions, deletedRecords } = preview;
   const { clock } = usePlatform();
-  const { formatFullDate, formatRange } = useDateFormatter();
+  const { formatFullDate } = useDateFormatter();
   const [choices, setChoices] = useState(preview.choices);
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const openQuestions = listOpenQuestions({ questions, choices });
+  const isFirstRestore = preview.isNewJournal && deletedRecords.phone.totalCount === 0;
   const summary =
     openQuestions.length > 0
       ? 'This phone and the backup differ. Choose what is right before you restore.'
@@ -68,7 +68,7 @@ export function PreviewStep({
           subtitle={fileName}
         />
       </ListCard>
-      <Notice isError={Boolean(failureMessage)} message={failureMessage ?? summary} />
+      {failureMessage ? <Notice isError message={failureMessage} /> : !isFirstRestore && <Notice message={summary} />}
       {questions.map(question => (
         <Field
           key={question.id}
@@ -92,7 +92,7 @@ export function PreviewStep({
           onChange={selection => updateChoices({ selections: { ...choices.selections, [side]: selection } })}
         />
       ))}
-      {openQuestions.length === 0 && <TreatmentChangesSection changes={preview.treatmentChanges} />}
+      {openQuestions.length === 0 && !isFirstRestore && <TreatmentChangesSection changes={treatmentChanges} />}
       {openQuestions.length === 0 && omissions.length > 0 && (
         <Section title="Combined or left out">
           <PagedListCard
@@ -106,16 +106,8 @@ export function PreviewStep({
           />
         </Section>
       )}
-      <Section title="In this file">
-        <Card $gap={6}>
-          {range && <Text variant="label">{formatRange(range)}</Text>}
-          {recordCounts.length === 0 && <Text>No records</Text>}
-          {recordCounts.map(({ kind, count }) => (
-            <Text key={kind}>{formatRecordCount(kind, count)}</Text>
-          ))}
-          {photoCount > 0 && <Text>{formatCount(photoCount, 'photo')}</Text>}
-        </Card>
-      </Section>
+      <FileContentSection {...preview} />
+      {isFirstRestore && <RestoredTreatmentSection changes={treatmentChanges} />}
     </RestoreStep>
   );
 }

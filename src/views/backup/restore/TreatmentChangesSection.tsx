@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../../../component/layout/Card';
+import { Card, ListCard } from '../../../component/layout/Card';
+import { ListRow } from '../../../component/layout/ListRow';
 import { Section } from '../../../component/layout/Section';
 import { Text } from '../../../component/theme/Text';
 import type { TreatmentChange } from '../../../utils/backup/types';
@@ -20,12 +21,27 @@ export function TreatmentChangesSection({ changes }: { changes: readonly Treatme
             Now
           </Text>
           <Text variant="secondary">{before.join('\n')}</Text>
-          <Text variant="secondary" weight="semibold" color="primary">
+          <Text variant="secondary" weight="semibold" color="primary" style={{ marginTop: 6 }}>
             After restoring
           </Text>
           <Text variant="control">{after.join('\n')}</Text>
         </Card>
       ))}
+    </Section>
+  );
+}
+
+/** Takes the place of `TreatmentChangesSection` on a phone without records. */
+export function RestoredTreatmentSection({ changes }: { changes: readonly TreatmentChange[] }): ReactNode {
+  if (changes.length === 0) return null;
+  return (
+    <Section title="Your treatment in this file">
+      <ListCard>
+        {changes.map(({ id, title, summaryLines }) => (
+          <ListRow key={id} title={title} subtitle={summaryLines.join('\n')} />
+        ))}
+      </ListCard>
+      <Text variant="secondary">If anything has changed since, restore first, then update it in Meds & courses.</Text>
     </Section>
   );
 }

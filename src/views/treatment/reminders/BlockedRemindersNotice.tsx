@@ -10,9 +10,12 @@ import { useSettingsOpener } from './useSettingsOpener';
 function PermissionNotice(): ReactNode {
   const openSettings = useSettingsOpener(openNotificationSettings);
   const updateSettings = useReminderSettingsUpdate();
+  const [message, actionLabel] = useGetReminderStateQuery().data?.isPermissionUndetermined
+    ? ['Your reminders need your permission to appear on this phone.', 'Allow reminders']
+    : ['Your reminders cannot appear, because notifications are turned off for Firn.', 'Open settings'];
   return (
-    <Notice icon="bell-off" message="Your reminders cannot appear, because notifications are turned off for Firn.">
-      <Button variant="text" label="Open settings" onPress={openSettings} />
+    <Notice icon="bell-off" message={message}>
+      <Button variant="text" label={actionLabel} onPress={openSettings} />
       <Button
         variant="text"
         label="Turn off"
