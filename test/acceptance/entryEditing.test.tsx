@@ -67,6 +67,7 @@ test('the entry form with an edit draft older than a restored version saves only
   const otherPhone = createTestContext({ now: '2027-01-07T16:00:00Z' });
   const newerEntry = { ...entry, severity: 8, triggerIds: ['stress'], photos: [await writePhoto(otherPhone)] };
   await saveEntry(otherPhone, newerEntry);
+  context.clock.setNow('2027-01-07T17:00:00Z');
   await restoreBytes(context, await createExportBytes(otherPhone));
   await restartApp(context, '2027-01-07T18:00:00Z');
   for (const name of ['Resume draft', 'Save']) await pressButton(name);

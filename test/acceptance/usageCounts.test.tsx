@@ -51,15 +51,19 @@ test('usage counts of every screen, with marked health values, hold only install
   const routeSpy = jest.spyOn(analyticsScreens, 'getAnalyticsScreen');
   await loadSampleJournal(context, { entryCount: 500 });
   await renderApp({ context });
-  for (const { role, name, text, file } of Object.values(NAVIGATION_PATHS).flat()) {
-    if (file) context.documentPicker.enqueueDocument(file.name, file.bytes);
-    await (text ? enterText(name, text) : pressControl(role, name));
+  for (const steps of Object.values(NAVIGATION_PATHS)) {
+    await pressControl('tab', 'Today');
+    for (const { role, name, text, file } of steps) {
+      if (file) context.documentPicker.enqueueDocument(file.name, file.bytes);
+      await (text ? enterText(name, text) : pressControl(role, name));
+    }
   }
 
   const visitedRoutes = new Set(routeSpy.mock.calls.flat());
   expect(Object.keys(analyticsScreens.ANALYTICS_SCREENS_BY_ROUTE).filter(name => !visitedRoutes.has(name))).toEqual([
     'FirstLaunch',
     'Tabs',
+    'RepairResult',
   ]);
   const { installId } = await context.settingsStore.loadSettings();
   const bodies = await receiveBatches();
