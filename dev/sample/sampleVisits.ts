@@ -23,7 +23,7 @@ const RECURRING_VISITS: (VisitContent & { latestDaysAgo: number; intervalDays: n
     specialty: 'pulmonology',
     localTime: '09:15',
     clinician: 'Sarcoidosis clinic',
-    latestDaysAgo: 69,
+    latestDaysAgo: 181,
     intervalDays: 182,
     questions: 'What did the scan show?\nIs it safe to fly?',
     notes: 'Breathing tests and bloods done. Letter to follow.',

@@ -80,6 +80,18 @@ test('Today asks before it ticks a weekly drug of which an extra dose was taken 
   expect(await loadIntakes(context)).toHaveLength(1);
 });
 
+test.each([
+  ['Monday 4 January', '2027-01-04'],
+  ['Today', '2027-01-07'],
+])('Today asks when an overdue infusion was given, and "%s" stores %s', async (answer, expectedDate) => {
+  const schedule = { kind: 'every-n-weeks', weekCount: 6, time: '10:00' };
+  const context = await renderRoutine([buildMedication('2027-01-04', { name: 'Infliximab', schedule })]);
+  await pressButton('All taken');
+  expect(await loadIntakes(context)).toEqual([]);
+  await pressButton(answer);
+  expect(await loadIntakes(context)).toMatchObject([{ time: { localDate: expectedDate }, slot: { date: '2027-01-04' } }]);
+});
+
 test('Today names a future-dated intake in the due row of its drug', async () => {
   await renderRoutine([methotrexate], { intakes: [buildIntake(methotrexate, '2027-01-09T19:00')] });
   expect(getCheckbox('Methotrexate, 19:00.*9 January, 19:00 is in the future')).not.toBeChecked();

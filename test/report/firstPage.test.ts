@@ -7,6 +7,7 @@ import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '..
 import { storeProfile } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
 import { buildMedication, storeMedications } from '../medicationBuilders';
+import { buildPlan, createSteroidJournal } from '../steroidJournal';
 import { loadTreatmentJournal, TREATMENT_RANGE } from '../treatmentJournal';
 import { createReportHtml, readReportText } from './createReportHtml';
 
@@ -204,4 +205,17 @@ test('the report from 2018 of a journal begun in December 2026 counts days from 
   await storeEntries(context, [buildEntry('2026-12-29')]);
   const { firstPage } = await createReportText({}, { startDate: '2018-01-01', endDate: '2027-01-07' });
   expect(firstPage).toContain('Journal kept since 29 Dec 2026 · 1 of 10 days logged');
+});
+
+test('the report of a medication that starts on the day of the first entry says "first recorded" and has no By dose table', async () => {
+  await storeEntries(context, [buildEntry('2026-12-20'), buildEntry('2026-12-27')]);
+  await storeMedications(context, [buildMedication('2026-12-20')]);
+  const { firstPage, laterPages } = await createReportText();
+  expect(firstPage).toContain('In this period 20 Dec Methotrexate 15 mg first recorded');
+  expect(laterPages).not.toContain('By dose');
+});
+
+test('the report of a course without taper notes has no such column', async () => {
+  await createSteroidJournal('2027-01-07', context).savePlan(buildPlan('2027-01-01', [[7, 20]]));
+  expect((await createReportText()).laterPages).toMatch(/Treatment courses Course From To (?!Taper notes)/);
 });

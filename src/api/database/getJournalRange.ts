@@ -1,19 +1,15 @@
-import { createRecordTime } from '../../utils/date/recordTime';
 import type { DateRange } from '../../utils/date/types';
 import type { SqlExecutor } from './Database';
 import { RECORD_TABLES } from './tableRegistry';
-import { excludeFutureDated } from './timeColumns';
-
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+import { excludeFutureDated, excludeFutureDates } from './timeColumns';
 
 /**
  * Returns the first and last day on which anything was recorded, or null for an empty journal. Plans and future-dated
- * records do not count. A record without an instant is future-dated if its date has begun in no time zone.
+ * records do not count.
  */
 export function getJournalRange(executor: SqlExecutor): Promise<DateRange | null> {
-  const latestDate = createRecordTime(executor.clock.getNow(), MAX_UTC_OFFSET_MINUTES).localDate;
   const boundaryDates = RECORD_TABLES.filter(table => !table.isPlannable).flatMap(({ name, dateColumn, timing }) => {
-    const rows = `FROM ${name} WHERE ${timing === 'timed' ? excludeFutureDated(executor) : `${dateColumn} <= '${latestDate}'`}`;
+    const rows = `FROM ${name} WHERE ${timing === 'timed' ? excludeFutureDated(executor) : excludeFutureDates(executor, dateColumn)}`;
     // SQLite answers min() or max() from the end of an index only when it is alone in its SELECT.
     return [`SELECT min(${dateColumn}) AS local_date ${rows}`, `SELECT max(${dateColumn}) ${rows}`];
   });

@@ -1,7 +1,9 @@
-import { getFutureLimit } from '../../utils/date/recordTime';
+import { createRecordTime, getFutureLimit } from '../../utils/date/recordTime';
 import type { DateRange, LocalDate, RecordTime } from '../../utils/date/types';
 import type { SqlValue } from '../platform/SqlDatabase';
 import type { SqlExecutor } from './Database';
+
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export type TimeColumns = {
   occurred_at: number;
@@ -24,6 +26,11 @@ export function fromTimeColumns(row: TimeColumns): RecordTime {
 /** Returns the SQL condition that omits future-dated rows, which count in no range, total, due list or reminder. */
 export function excludeFutureDated({ clock }: SqlExecutor, instantColumn = 'occurred_at'): string {
   return `${instantColumn} <= ${getFutureLimit(clock.getNow())}`;
+}
+
+/** `excludeFutureDated` for rows without an instant. Such a row is future-dated if its date has begun in no time zone. */
+export function excludeFutureDates({ clock }: SqlExecutor, dateColumn = 'local_date'): string {
+  return `${dateColumn} <= '${createRecordTime(clock.getNow(), MAX_UTC_OFFSET_MINUTES).localDate}'`;
 }
 
 /** Selects `column`, an `updated_at`. One from a wrong clock ranks below every real edit, and above no edit. */

@@ -1,5 +1,5 @@
 import { addDays } from '../../utils/date/localDate';
-import type { DateRange } from '../../utils/date/types';
+import type { DateRange, LocalDate } from '../../utils/date/types';
 import { resolveChartedMedicationIds, type RowSelection } from '../../utils/insights/rowSelection';
 import type { TimelineData } from '../../utils/insights/types';
 import { listEvents } from '../care/event/eventRepository';
@@ -20,8 +20,10 @@ export async function loadTimelineData(
 ): Promise<LoadedTimelineData> {
   const medications = await loadMedicationOverviews(executor, range);
   const previousDate = addDays(range.startDate, -1);
+  const firstEntry = await executor.queryRow<{ date: LocalDate | null }>('SELECT min(local_date) AS date FROM symptom_entry');
   return {
     range,
+    firstEntryDate: firstEntry?.date ?? null,
     loggedDays: await listLoggedDays(executor, range),
     severitySeries: await listSeveritySeries(executor, range, selection.symptomIds),
     fssSeries: await loadFssSeries(executor, range),

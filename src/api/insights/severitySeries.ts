@@ -14,14 +14,15 @@ function matchLoggedSymptoms(executor: SqlExecutor): string {
   return `EXISTS (SELECT 1 FROM symptom_entry WHERE symptom_id = symptom.id AND ${excludeFutureDated(executor)})`;
 }
 
-/** Returns every symptom that has ever been logged, with those present on the most days of `range` first. */
+/** Returns every symptom that has ever been logged, ordered by its days present in `range`, then by severity. */
 export function listSymptomFrequencies(executor: SqlExecutor, range: DateRange): Promise<SymptomFrequency[]> {
-  const days = `SELECT count(DISTINCT local_date) FROM symptom_entry
-    WHERE symptom_id = symptom.id AND ${matchTimedRange(executor)}`;
   return executor.queryRows<SymptomFrequency>(
-    `SELECT id, name, (${days}) AS dayCount, (${days} AND severity > 0) AS presentDayCount
-     FROM symptom WHERE ${matchLoggedSymptoms(executor)} ORDER BY presentDayCount DESC, dayCount DESC, name_key`,
-    bindRange(range, 2),
+    `SELECT symptom.id, name, count(DISTINCT local_date) AS dayCount,
+       count(DISTINCT local_date) FILTER (WHERE severity > 0) AS presentDayCount
+     FROM symptom LEFT JOIN symptom_entry ON symptom_id = symptom.id AND ${matchTimedRange(executor)}
+     GROUP BY symptom.id HAVING ${matchLoggedSymptoms(executor)}
+     ORDER BY presentDayCount DESC, total(severity) DESC, dayCount DESC, name_key`,
+    bindRange(range),
   );
 }
 

@@ -21,11 +21,15 @@ export type JournalChange = { date: LocalDate; text: string } & (
   | { kind: 'dose-change' | 'start-or-stop'; drugId: string; drugName: string }
 );
 
-function describeMedicationChange({ kind, medication, period, previousPeriod }: MedicationChange): string {
+function describeMedicationChange({ kind, medication, period, previousPeriod }: MedicationChange, firstEntryDate: LocalDate | null): string {
   const { name } = medication;
   const dose = formatPeriodDose(medication, period);
   switch (kind) {
     case 'started':
+      // The start date defaults to today, so on the journal's first day it need not be the start of the treatment.
+      if (period.startDate === firstEntryDate) {
+ return period.dose ? `${name} ${dose} first recorded` : `${name} first recorded`;
+}
       return period.dose ? `${name} started at ${dose}` : `${name} started`;
     case 'restarted':
       return period.dose ? `${name} restarted at ${dose}` : `${name} restarted`;
@@ -56,7 +60,7 @@ function describeShortCourse(change: MedicationChange): string {
   return endReason ? `${drug} for ${days} (${endReason})` : `${drug} for ${days}`;
 }
 
-function listMedicationItems({ medications, range }: TimelineData): JournalChange[] {
+function listMedicationItems({ medications, range, firstEntryDate }: TimelineData): JournalChange[] {
   const changes = listMedicationChanges(
     medications.map(item => item.medication),
     range,
@@ -74,7 +78,7 @@ function listMedicationItems({ medications, range }: TimelineData): JournalChang
       ...drug,
       kind: kind === 'changed' ? 'dose-change' : 'start-or-stop',
       date,
-      text: describeMedicationChange(change),
+      text: describeMedicationChange(change, firstEntryDate),
     };
   });
 }

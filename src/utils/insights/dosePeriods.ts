@@ -61,14 +61,16 @@ function listSteroidDrugs({ doseTimeline }: TimelineData): Drug[] {
   return [{ id: drugId, name, periods: periods.map(period => ({ ...period, drugId, title: getTitle(period) })) }];
 }
 
-function createMedicationDrug(medication: Medication, range: DateRange): Drug {
+function createMedicationDrug(medication: Medication, { range, loggedDays }: TimelineData): Drug {
   const { id, name } = medication;
   const periods: DosePeriod[] = [];
   const addPeriod = (title: string, startDate: LocalDate, endDate: LocalDate | null): void => {
     const span = clipToDaySpan({ startDate, endDate }, range);
     if (span) periods.push({ ...toDateRange(span), drugId: id, title, exceptionCount: 0 });
   };
-  addPeriod('Before it started', range.startDate, addDays(medication.periods[0].startDate, -1));
+  const priorDate = addDays(medication.periods[0].startDate, -1);
+  const hasPriorLog = slicePoints(loggedDays, toDayNumber(range.startDate), toDayNumber(priorDate)).length > 0;
+  if (hasPriorLog) addPeriod('Before it started', range.startDate, priorDate);
   medication.periods.forEach((period, index) => {
     const next = medication.periods[index + 1];
     addPeriod(capitalizeFirstLetter(formatPeriodDose(medication, period)), period.startDate, period.endDate);
@@ -81,7 +83,7 @@ function createMedicationDrug(medication: Medication, range: DateRange): Drug {
 export function listDrugs(data: TimelineData): Drug[] {
   const chartedIds = [...data.chartedMedicationIds].reverse();
   const getRank = ({ id }: Drug): number => chartedIds.indexOf(id);
-  const medications = data.medications.map(({ medication }) => createMedicationDrug(medication, data.range));
+  const medications = data.medications.map(({ medication }) => createMedicationDrug(medication, data));
   return [...listSteroidDrugs(data), ...medications.sort((left, right) => getRank(right) - getRank(left))];
 }
 

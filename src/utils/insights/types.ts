@@ -1,6 +1,6 @@
 import type { HealthEvent } from '../care/event/types';
 import type { TestResult } from '../care/testResult/types';
-import type { DateRange } from '../date/types';
+import type { DateRange, LocalDate } from '../date/types';
 import type { ChartColorName } from '../tokens/chartColors';
 import type { DailyAmount, DailyDose, DoseRegimen, DoseRun } from '../treatment/dose/types';
 import type { MedicationOverview } from '../treatment/medication/types';
@@ -72,6 +72,8 @@ export interface TimelineData {
   range: DateRange;
   /** The days with an entry, a day log or a symptom-free mark. */
   loggedDays: Day[];
+  /** The date of the journal's first symptom entry, whatever `range` is. */
+  firstEntryDate: LocalDate | null;
   severitySeries: SymptomSeries[];
   fssSeries: SparseSeries;
   mmrcPoints: SeriesPoint[];

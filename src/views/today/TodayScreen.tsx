@@ -34,13 +34,17 @@ const GrowingSlot = styled.View`
   max-width: 100%;
 `;
 
+function FocusedStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar barStyle="light-content" />;
+}
+
 function TodayHeader(): ReactNode {
   const { navigate } = useNavigation();
   const { formatWeekdayDate } = useDateFormatter();
   const today = useToday();
   return (
     <>
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <FocusedStatusBar />
       <TitleRow>
         <View>
           <Text variant="secondary" color="onHeader">

@@ -127,3 +127,17 @@ test('answerSlot with null keeps a new dose that the tick had stated', async () 
   await journal.answerSlot('08:00', null);
   expect(await summarizeDay(journal)).toEqual([15, 'due']);
 });
+
+test('loadDoseHistoryItems calls neither a Confirm nor the tick that follows it replaced', async () => {
+  const journal = await createJournal();
+  const ids = [(await journal.confirmDose()).dose.id, (await journal.answerSlot('08:00', 'taken')).dose.id];
+  const items = await loadDoseHistoryItems(journal.database, JSON.stringify(ids));
+  expect(items.map(item => item.isReplaced)).toEqual([false, false]);
+});
+
+test('loadDoseSpans omits the 0 mg day between 10 and 0 mg and 5 and 0 mg', async () => {
+  const journal = createSteroidJournal('2026-01-04');
+  const alternation = { alternateDoseMg: 0 };
+  await journal.storeDoses([buildDose('2026-01-01', 10, alternation), buildDose('2026-01-03', 5, alternation)]);
+  expect(await journal.loadSpans()).toEqual([]);
+});

@@ -19,8 +19,8 @@ export async function loadDoseHistoryItems(
   return records.map(record => {
     const day = days.find(({ localDate }) => localDate === record.time.localDate);
     const effectiveDose = (record.isSingleDay ? day?.lastDose : day?.regularDose) ?? record;
-    // A tick stays the answer to its slot while later records only repeat its amount.
-    const isRepeatedTick = record.slot !== null && isSameRegimen(record, effectiveDose);
+    // A tick and another record of the same amount state one dose, in whichever order they were stored.
+    const isRepeatedTick = (record.slot ?? effectiveDose.slot) !== null && isSameRegimen(record, effectiveDose);
     const isSuperseded = effectiveDose.id !== record.id && effectiveDose.time.instant >= record.time.instant;
     return { kind: 'dose', record, isReplaced: isSuperseded && !isRepeatedTick };
   });

@@ -80,7 +80,7 @@ export function buildCourseTable(context: ReportContext): Markup | null {
     [
       { header: 'Course', width: 180, getCell: row => row.name },
       ...definePeriodColumns<TreatmentCourse>(context, row => row.endDate),
-      { header: 'Taper notes', getCell: row => markup`<p class="multiline">${row.taperNotes}</p>` },
+      { header: 'Taper notes', getCell: row => row.taperNotes && markup`<p class="multiline">${row.taperNotes}</p>` },
     ],
     context.courses,
   );

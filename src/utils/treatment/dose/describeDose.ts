@@ -8,15 +8,16 @@ import { listPlanChanges } from '../taper/plannedDoses';
 import { DOSE_UNIT_LABELS, type DoseUnit } from './doseUnits';
 import { getLastConfirmedDate } from './effectiveDoses';
 import { formatAmounts, formatDayRegimen, formatDoseMg, formatRegimen } from './formatDose';
-import { getCarriedRegimen } from './regimen';
+import { getCarriedRegimen, isStopped } from './regimen';
 import { getCurrentDoseDate, getSteroidDay, type SteroidDay } from './steroidDay';
 import { toPrednisoneEquivalent } from './steroidDrugs';
 import type { SteroidSlot } from './steroidSlots';
 import type { DoseRegimen, SteroidDose, SteroidRecords } from './types';
 
-function getRecordVerb({ slot, confirmedFromPrevious, doseMg }: SteroidDose): string {
-  if (slot?.status === 'skipped' && doseMg === 0) return 'Skipped';
-  return confirmedFromPrevious ? 'Confirmed' : 'Recorded';
+function getRecordVerb(dose: SteroidDose): string {
+  if (dose.slot?.status === 'skipped' && dose.doseMg === 0) return 'Skipped';
+  if (dose.confirmedFromPrevious) return 'Confirmed';
+  return isStopped(dose) && !dose.isSingleDay ? 'Stopped' : 'Recorded';
 }
 
 /** Returns `Confirmed 08:05` for a record of `today`, and `Recorded 5 January` for one of another day. */

@@ -16,7 +16,7 @@ export function listSpanChoices(span: DoseSpan): { value: SpanAnswer; label: str
     return [...planChoices, { value: 'changed', label: 'It changed' }, { value: 'every-day', label: 'I took none' }];
   }
   return [
-    { value: 'every-day', label: 'Yes, every day' },
+    { value: 'every-day', label: span.startDate === span.endDate ? 'Yes' : 'Yes, every day' },
     ...planChoices,
     { value: 'changed', label: 'It changed' },
     { value: 'stopped', label: 'No, I stopped' },
@@ -31,8 +31,8 @@ export function getSpanQuestion(span: DoseSpan, today: LocalDate, { formatDate }
     return isOneDay ? `Did you take ${span.drug} on ${start}?` : `Did you take ${span.drug} from ${start} to ${end}?`;
   }
   if (isOneDay) {
-    const amount = formatAmounts({ ...getCarriedRegimen(span.dose, span.startDate), alternateDoseMg: null });
-    return `Did you take ${amount} on ${start}?`;
+    const regimen = { ...getCarriedRegimen(span.dose, span.startDate), alternateDoseMg: null };
+    return regimen.doseMg > 0 ? `Did you take ${formatAmounts(regimen)} on ${start}?` : `Was ${start} your day off ${span.drug}?`;
   }
   const amounts =
     span.dose.alternateDoseMg === null ? `${formatAmounts(span.dose)} every day` : formatAmounts(span.dose);

@@ -2,7 +2,7 @@ import { addDays, toDayNumber } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
 import { carryOverDoses } from '../dose/carryOver';
 import { getLastConfirmedDate, listRegularDoses } from '../dose/effectiveDoses';
-import { isContinuation, isStopped } from '../dose/regimen';
+import { getCarriedRegimen, isStopped } from '../dose/regimen';
 import type { DailyDose, SteroidDose, SteroidRecords, StoredTaperStep, TaperStep } from '../dose/types';
 import { clipSteps, listPlannedDoses } from '../taper/plannedDoses';
 import { findPlanOverlap } from '../taper/planOverlap';
@@ -54,7 +54,7 @@ function createSpan(
     firstDay === lastDay &&
     firstDay.doseMg === 0 &&
     counts.carriedDayCount === 1 &&
-    (!dose || !nextDose || isContinuation(dose, nextDose));
+    (!nextDose || getCarriedRegimen(nextDose, firstDay.localDate).doseMg === 0);
   return { ...range, ...counts, dose, isDoseFreeDay, drug: firstDay.drug, steps: findPlanOverlap(steps) ? [] : steps };
 }
 

@@ -20,7 +20,7 @@ export interface RoutineGroup extends Slot {
   withheldDrug: string | undefined;
 }
 
-function isIntervalSlot(slot: TreatmentSlot): boolean {
+export function isIntervalSlot(slot: TreatmentSlot): boolean {
   return slot.kind === 'medication' && slot.period.schedule?.kind === 'every-n-weeks';
 }
 

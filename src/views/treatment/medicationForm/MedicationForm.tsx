@@ -71,6 +71,7 @@ export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; othe
   const startDateField = (
     <DateField
       label="Start date"
+      hint={kind === 'add' ? 'When you first took it, even if that was years ago. Reports show this date.' : undefined}
       error={errors.startDate}
       value={values.startDate}
       onChange={startDate => updateValues({ startDate })}

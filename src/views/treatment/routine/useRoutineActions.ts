@@ -12,6 +12,7 @@ import type { MedicationTreatmentSlot, TreatmentSlot } from '../../../utils/trea
 import { useAction } from '../../hooks/useAction';
 import { useSteroidSlots } from '../dose/useSteroidSlots';
 import { useRepeatConfirmation } from '../medication/useRepeatConfirmation';
+import { useIntakeTimeQuestion } from './useIntakeTimeQuestion';
 
 export interface RoutineActions {
   /** A null `status` removes the answer. */
@@ -29,6 +30,7 @@ export function useRoutineActions(): RoutineActions {
   const { showToast } = useFeedback();
   const steroidActions = useSteroidSlots();
   const confirmRepeat = useRepeatConfirmation();
+  const requestIntakeTime = useIntakeTimeQuestion();
   const [saveChanges] = useSaveRoutineChangesMutation({ selectFromResult: () => ({}) });
   const runPreparation = useAction();
   const runWrite = useAction();
@@ -41,9 +43,11 @@ export function useRoutineActions(): RoutineActions {
     });
   }
 
-  /** Resolves to no intake if the user declines to record a second dose of a weekly or rarer drug. */
+  /** Resolves to no intake if the user declines a question about a weekly or rarer drug. */
   async function prepareAnswer(slot: MedicationTreatmentSlot, status: IntakeStatus): Promise<MedicationIntake[]> {
-    const intake = createIntake(slot.medication.id, slot, status, getCurrentRecordTime(clock));
+    const time = status === 'taken' ? await requestIntakeTime(slot) : getCurrentRecordTime(clock);
+    if (!time) return [];
+    const intake = createIntake(slot.medication.id, slot, status, time);
     return !isRareSlot(slot) || (await confirmRepeat(slot, intake)) ? [intake] : [];
   }
 
