@@ -182,3 +182,15 @@ test('MedicationForm closes the detail screen too when it deletes the only dose'
   for (const name of ['Edit', 'Delete', 'Delete']) await pressButton(name);
   expect(await screen.findByText(/^No current medications/)).toBeOnTheScreen();
 });
+
+test('MedicationForm restarts a 6-weekly infusion 39 days after its last dose, and after a skip it is due 6 weeks later', async () => {
+  const schedule = { kind: 'every-n-weeks', weekCount: 6, time: '10:00' };
+  const infusion = buildMedication('2026-11-29', { name: 'Infliximab', schedule, endDate: '2026-11-30' });
+  await openMedication(infusion, [buildIntake(infusion, '2026-11-29T10:00')]);
+  for (const name of ['Start again', 'Save', 'Back', 'Back']) await pressButton(name);
+  await pressControl('tab', 'Today');
+  await pressButton('Skip, Infliximab');
+  await pressControl('tab', 'More');
+  for (const name of ['Meds & courses', 'Infliximab']) await pressButton(name);
+  expect(await screen.findByText(/Next: Thursday 18 February/)).toBeOnTheScreen();
+});

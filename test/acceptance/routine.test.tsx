@@ -89,7 +89,9 @@ test.each([
   await pressButton('All taken');
   expect(await loadIntakes(context)).toEqual([]);
   await pressButton(answer);
-  expect(await loadIntakes(context)).toMatchObject([{ time: { localDate: expectedDate }, slot: { date: '2027-01-04' } }]);
+  expect(await loadIntakes(context)).toMatchObject([
+    { time: { localDate: expectedDate }, slot: { date: '2027-01-04' } },
+  ]);
 });
 
 test('Today names a future-dated intake in the due row of its drug', async () => {

@@ -20,7 +20,9 @@ export async function loadTimelineData(
 ): Promise<LoadedTimelineData> {
   const medications = await loadMedicationOverviews(executor, range);
   const previousDate = addDays(range.startDate, -1);
-  const firstEntry = await executor.queryRow<{ date: LocalDate | null }>('SELECT min(local_date) AS date FROM symptom_entry');
+  const firstEntry = await executor.queryRow<{ date: LocalDate | null }>(
+    'SELECT min(local_date) AS date FROM symptom_entry',
+  );
   return {
     range,
     firstEntryDate: firstEntry?.date ?? null,

@@ -21,15 +21,18 @@ export type JournalChange = { date: LocalDate; text: string } & (
   | { kind: 'dose-change' | 'start-or-stop'; drugId: string; drugName: string }
 );
 
-function describeMedicationChange({ kind, medication, period, previousPeriod }: MedicationChange, firstEntryDate: LocalDate | null): string {
+function describeMedicationChange(
+  { kind, medication, period, previousPeriod }: MedicationChange,
+  firstEntryDate: LocalDate | null,
+): string {
   const { name } = medication;
   const dose = formatPeriodDose(medication, period);
   switch (kind) {
     case 'started':
       // The start date defaults to today, so on the journal's first day it need not be the start of the treatment.
       if (period.startDate === firstEntryDate) {
- return period.dose ? `${name} ${dose} first recorded` : `${name} first recorded`;
-}
+        return period.dose ? `${name} ${dose} first recorded` : `${name} first recorded`;
+      }
       return period.dose ? `${name} started at ${dose}` : `${name} started`;
     case 'restarted':
       return period.dose ? `${name} restarted at ${dose}` : `${name} restarted`;

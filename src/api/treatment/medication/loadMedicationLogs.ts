@@ -13,8 +13,6 @@ import { listMedications } from './medicationRepository';
 /** The dates of the intakes that can answer the slots of a range. */
 interface IntakeWindow extends DateRange {
   medicationId: string;
-  /** Extends the window back to the last dose before it, from which every-N-weeks slots count. */
-  needsLastDose: boolean;
 }
 
 function getIntakeWindow({ id, periods }: Medication, range: DateRange): IntakeWindow {
@@ -27,11 +25,13 @@ function getIntakeWindow({ id, periods }: Medication, range: DateRange): IntakeW
     medicationId: id,
     startDate: addDays(range.startDate, -Math.min(marginDays, DAYS_PER_WEEK)),
     endDate: addDays(range.endDate, marginDays),
-    needsLastDose: schedules.some(schedule => schedule?.kind === 'every-n-weeks'),
   };
 }
 
-/** Returns each of `medications` with the intakes that decide its slots in `range`. */
+/**
+ * Returns each of `medications` with the intakes that decide its slots in `range`. They go back to the last dose before
+ * it whatever the schedule, because the form predicts every-N-weeks slots for a period that is not stored yet.
+ */
 export async function loadMedicationLogs(
   executor: SqlExecutor,
   medications: readonly Medication[],
@@ -45,11 +45,11 @@ export async function loadMedicationLogs(
        SELECT intake.rowid FROM json_each(?) CROSS JOIN medication_intake AS intake
        WHERE medication_id = value ->> 'medicationId' AND status IN ('taken', 'skipped')
          AND local_date <= value ->> 'endDate'
-         AND local_date >= iif(value ->> 'needsLastDose', (
+         AND local_date >= (
            SELECT ifnull(max(local_date), '') FROM medication_intake
            WHERE medication_id = value ->> 'medicationId' AND status = 'taken' AND local_date <= value ->> 'startDate'
              AND NOT is_extra AND ${isCounted}
-         ), value ->> 'startDate')
+         )
      ) AND ${isCounted} ORDER BY ${OLDEST_FIRST}`,
     [JSON.stringify(medications.map(medication => getIntakeWindow(medication, range)))],
   );

@@ -32,7 +32,9 @@ export function getSpanQuestion(span: DoseSpan, today: LocalDate, { formatDate }
   }
   if (isOneDay) {
     const regimen = { ...getCarriedRegimen(span.dose, span.startDate), alternateDoseMg: null };
-    return regimen.doseMg > 0 ? `Did you take ${formatAmounts(regimen)} on ${start}?` : `Was ${start} your day off ${span.drug}?`;
+    return regimen.doseMg > 0
+      ? `Did you take ${formatAmounts(regimen)} on ${start}?`
+      : `Was ${start} your day off ${span.drug}?`;
   }
   const amounts =
     span.dose.alternateDoseMg === null ? `${formatAmounts(span.dose)} every day` : formatAmounts(span.dose);

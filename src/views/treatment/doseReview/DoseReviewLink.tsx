@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
+import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { useListDoseSpansQuery } from '../../../redux/treatment/doseEndpoints';
 import type { DateRange } from '../../../utils/date/types';
+import { joinDetails } from '../../../utils/text/format';
 import { describeSpanDays } from '../../../utils/treatment/doseReview/describeSpan';
 import type { DoseSpan } from '../../../utils/treatment/doseReview/doseSpans';
 
@@ -15,11 +17,17 @@ interface DoseReviewProps {
 
 export function DoseReviewRow({ range, spans }: DoseReviewProps): ReactNode {
   const { navigate } = useNavigation();
+  const { formatMediumDate } = useDateFormatter();
+  // A span is reviewed whole, so its counts can exceed those of the total for `range`.
+  const firstDate = spans[0]?.startDate ?? range.startDate;
   return (
     <ListRow
       icon="list-checks"
       title="Review days with no record"
-      subtitle={describeSpanDays(spans)}
+      subtitle={joinDetails([
+        describeSpanDays(spans),
+        firstDate < range.startDate && `counted from ${formatMediumDate(firstDate)}`,
+      ])}
       onPress={() => navigate('DoseReview', { range })}
     />
   );
