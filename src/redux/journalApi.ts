@@ -1,9 +1,22 @@
 import { miniSerializeError, type SerializedError, type UnknownAction } from '@reduxjs/toolkit';
-import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryApi,
+  buildCreateApi,
+  coreModule,
+  fakeBaseQuery,
+  reactHooksModule,
+} from '@reduxjs/toolkit/query/react';
+import { useDispatch, type UseSelector, useStore } from 'react-redux';
 
 import type { SqlExecutor } from '../api/database/Database';
 import type { JournalContext } from '../api/JournalContext';
 import type { Instant } from '../utils/date/types';
+import { useResultSelector } from './useResultSelector';
+
+const createApi = buildCreateApi(
+  coreModule(),
+  reactHooksModule({ hooks: { useDispatch, useStore, useSelector: useResultSelector as UseSelector } }),
+);
 
 /** Every query provides this one tag and every write invalidates it, so no endpoint lists what it affects. */
 const TAGS = ['Journal'] as const;

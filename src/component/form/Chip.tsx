@@ -15,7 +15,6 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: IconName;
-  trailingIcon?: IconName;
   onPress(): void;
 }
 
@@ -25,7 +24,6 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
-  trailingIcon,
   onPress,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
@@ -48,11 +46,6 @@ export function Chip({
       <Text variant="control" color={color}>
         {label}
       </Text>
-      {trailingIcon && (
-        <View style={styles.trailingSlot}>
-          <Icon glyph={trailingIcon} color={color} size={16} />
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -74,5 +67,4 @@ const styles = StyleSheet.create({
   // The check mark lies in the padding, so that selecting a chip never changes its width or moves its neighbours.
   checkedChip: { paddingLeft: 25, paddingRight: 9 },
   checkSlot: { position: 'absolute', left: 7, width: 16, alignItems: 'center' },
-  trailingSlot: { marginRight: -5 },
 });

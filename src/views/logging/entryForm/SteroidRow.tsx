@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +24,7 @@ import { confirmDose, recordDose } from '../../../utils/treatment/dose/recordDos
 import { isSameRegimen } from '../../../utils/treatment/dose/regimen';
 import { getSteroidDay, type SteroidDay } from '../../../utils/treatment/dose/steroidDay';
 import { useDoseCommands } from '../../treatment/dose/useDoseCommands';
+import { useSteroidToday } from '../../treatment/dose/useSteroidToday';
 
 function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): ReactNode {
   const { navigate } = useNavigation();
@@ -89,10 +91,15 @@ function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): Reac
 
 /** Offers the dose of the day of `time`. A dose is its own record, so it is stored whether or not the entry is saved. */
 export function SteroidRow({ time }: { time: RecordTime }): ReactNode {
-  const query = useGetSteroidRecordsQuery({ startDate: time.localDate, endDate: time.localDate });
+  // Today's records are already loaded, so the row usually appears together with the form.
+  const steroidToday = useSteroidToday();
+  const todayRecords = steroidToday?.day.localDate === time.localDate ? steroidToday.records : undefined;
+  const query = useGetSteroidRecordsQuery(
+    todayRecords ? skipToken : { startDate: time.localDate, endDate: time.localDate },
+  );
   return (
     <Section title="Steroid dose">
-      <QueryResult query={query}>
+      <QueryResult query={{ ...query, data: todayRecords ?? query.data }}>
         {records => <DoseChoices day={getSteroidDay(records, time.localDate)} time={time} />}
       </QueryResult>
     </Section>
