@@ -6,6 +6,7 @@ import * as analyticsScreens from '../../src/views/routes/analyticsScreens';
 import { startAnalyticsServer } from '../analyticsServer';
 import { createTestContext } from '../createTestContext';
 import { NAVIGATION_PATHS } from '../navigationPaths';
+import { writeTemporaryImages } from '../photoFiles';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
@@ -49,7 +50,10 @@ async function receiveBatches() {
 
 test('usage counts of every screen, with marked health values, hold only installId, screen and event', async () => {
   const routeSpy = jest.spyOn(analyticsScreens, 'getAnalyticsScreen');
-  await loadSampleJournal(context, { entryCount: 500 });
+  await loadSampleJournal(context, {
+    entryCount: 500,
+    createImage: async () => (await writeTemporaryImages(context, 1))[0],
+  });
   await renderApp({ context });
   for (const steps of Object.values(NAVIGATION_PATHS)) {
     await pressControl('tab', 'Today');
