@@ -11,8 +11,6 @@ interface TableDefinition extends Timing {
   name: string;
   /** Whether a row can be dated in the future, or years before the journal. Such rows do not extend the journal's range. */
   isPlannable: boolean;
-  /** The column, or the reference to a catalog, that gives a row its name. */
-  nameColumn?: string;
   /** The tables whose rows are part of a record, and are replaced with it. */
   children?: readonly { name: string; parentColumn: string }[];
 }
@@ -28,31 +26,28 @@ export const TABLES_BY_KIND: Record<RecordKind, TableDefinition> = {
   entry: {
     name: 'symptom_entry',
     ...TIMED,
-    nameColumn: 'symptom_id',
     children: ['entry_organ', 'entry_trigger', 'photo'].map(name => ({ name, parentColumn: 'entry_id' })),
   },
   'symptom-free-day': { name: 'symptom_free_day', ...TIMED },
   fss: { name: 'fss_check_in', ...TIMED },
   'fatigue-rating': { name: 'fatigue_rating', ...TIMED },
-  dose: { name: 'steroid_dose', ...TIMED, nameColumn: 'drug' },
+  dose: { name: 'steroid_dose', ...TIMED },
   course: {
     name: 'treatment_course',
     ...INTERVAL,
     isPlannable: true,
-    nameColumn: 'name',
     children: [{ name: 'taper_step', parentColumn: 'course_id' }],
   },
   medication: {
     name: 'medication',
     ...INTERVAL,
     isPlannable: true,
-    nameColumn: 'name',
     children: [{ name: 'medication_period', parentColumn: 'medication_id' }],
   },
-  intake: { name: 'medication_intake', ...TIMED, nameColumn: 'medication_id' },
+  intake: { name: 'medication_intake', ...TIMED },
   visit: { name: 'visit', ...DATED, isPlannable: true },
-  'test-result': { name: 'test_result', ...DATED, isPlannable: false, nameColumn: 'measure_id' },
-  event: { name: 'health_event', ...INTERVAL, isPlannable: true, nameColumn: 'title' },
+  'test-result': { name: 'test_result', ...DATED, isPlannable: false },
+  event: { name: 'health_event', ...INTERVAL, isPlannable: true },
 };
 
 /** A table follows the tables that it references. */

@@ -174,3 +174,8 @@ describe('openRestoreSession before extraction', () => {
     expect(pickedDocument.copyToPath).not.toHaveBeenCalled();
   });
 });
+
+test('openRestoreSession with a full disk during validation offers a retry instead of reporting damage', async () => {
+  jest.spyOn(context.sqlDatabase, 'openSnapshot').mockRejectedValue(new Error('database or disk is full'));
+  await expectRefusal(backupBytes, 'Could not restore from this file');
+});

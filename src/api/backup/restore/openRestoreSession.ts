@@ -4,6 +4,7 @@ import { NO_CHOICES, type RestoreChoices, type RestorePreview, type RestoreResul
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import { createSubtask, reportProgress, type TaskOptions } from '../../../utils/task/task';
 import { assertIntegrity } from '../../database/corruption';
+import { discardPaths } from '../../files/discardPaths';
 import { createTemporaryDirectory } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
 import type { PickedDocument } from '../../platform/DocumentPicker';
@@ -72,7 +73,8 @@ function createSession(
       }),
     dispose: () =>
       enqueue(async () => {
-        await Promise.allSettled([content?.dispose(), context.fileStore.removePath(directory)]);
+        await content?.dispose();
+        await discardPaths(context, [directory]);
       }),
   };
 }

@@ -28,7 +28,7 @@ function getSlotName(slot: TreatmentSlot): string {
   return slot.kind === 'steroid' ? capitalizeFirstLetter(slot.drug) : slot.medication.name;
 }
 
-export function isRareSlot(slot: TreatmentSlot): boolean {
+export function isInfrequentSlot(slot: TreatmentSlot): boolean {
   return slot.kind === 'medication' && isInfrequentSchedule(slot.period.schedule);
 }
 
@@ -65,7 +65,7 @@ export function describeSlot(
       ? { ...describeSteroidSlot(routine.steroid, slot, formatter), futureTime: routine.futureDoseTime }
       : {
           amount: slot.period.dose,
-          note: isRareSlot(slot) ? capitalizeFirstLetter(describeFrequency(slot.period)) : null,
+          note: isInfrequentSlot(slot) ? capitalizeFirstLetter(describeFrequency(slot.period)) : null,
           futureTime: routine.futureIntakes.find(intake => intake.medicationId === slot.medication.id)?.time,
         };
   const notes =

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../../redux/hooks';
 import { readRoutine } from '../../../redux/treatment/routineEndpoints';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
 import type { Slot } from '../../../utils/treatment/medication/types';
-import { describeSlot, isRareSlot } from '../../../utils/treatment/routine/describeSlot';
+import { describeSlot, isInfrequentSlot } from '../../../utils/treatment/routine/describeSlot';
 import type { TreatmentSlot } from '../../../utils/treatment/routine/getTreatmentDay';
 import { listRemindableGroups } from '../../../utils/treatment/routine/routineGroups';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
@@ -31,7 +31,7 @@ export function useReminderRecording(): (reminder: Slot) => Promise<void> {
     for (const slot of dueSlots) {
       // The notification names no drug, so the user may not know that a weekly or rarer one is among them.
       const isTaken =
-        !isRareSlot(slot) ||
+        !isInfrequentSlot(slot) ||
         (await requestConfirmation({
           title: `Did you take ${describeSlot(routine, slot, now.localDate, formatter).title}?`,
           message: `It is not one of your daily medications. It was due at ${formatter.formatTime(time)}.`,

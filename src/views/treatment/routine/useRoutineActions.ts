@@ -7,7 +7,7 @@ import { useSaveRoutineChangesMutation } from '../../../redux/treatment/routineE
 import { getCurrentRecordTime, getToday } from '../../../utils/date/recordTime';
 import { createIntake } from '../../../utils/treatment/medication/intakes';
 import type { IntakeStatus, MedicationIntake } from '../../../utils/treatment/medication/types';
-import { describeAllTaken, isRareSlot } from '../../../utils/treatment/routine/describeSlot';
+import { describeAllTaken, isInfrequentSlot } from '../../../utils/treatment/routine/describeSlot';
 import type { MedicationTreatmentSlot, TreatmentSlot } from '../../../utils/treatment/routine/getTreatmentDay';
 import { useAction } from '../../hooks/useAction';
 import { useSteroidSlots } from '../dose/useSteroidSlots';
@@ -36,10 +36,9 @@ export function useRoutineActions(): RoutineActions {
   const runWrite = useAction();
 
   function saveWithUndo(changes: RoutineChanges, successMessage: string): Promise<boolean> {
-    let inverseChanges: RoutineChanges;
-    return runWrite(async () => (inverseChanges = await saveChanges(changes).unwrap()), {
+    return runWrite(() => saveChanges(changes).unwrap(), {
       successMessage,
-      undo: () => saveChanges(inverseChanges).unwrap(),
+      undo: inverseChanges => saveChanges(inverseChanges).unwrap(),
     });
   }
 
@@ -48,7 +47,7 @@ export function useRoutineActions(): RoutineActions {
     const time = status === 'taken' ? await requestIntakeTime(slot) : getCurrentRecordTime(clock);
     if (!time) return [];
     const intake = createIntake(slot.medication.id, slot, status, time);
-    return !isRareSlot(slot) || (await confirmRepeat(slot, intake)) ? [intake] : [];
+    return !isInfrequentSlot(slot) || (await confirmRepeat(slot, intake)) ? [intake] : [];
   }
 
   async function recordAllTaken(slots: readonly TreatmentSlot[], withheldDrug: string | undefined): Promise<void> {
