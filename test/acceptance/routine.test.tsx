@@ -59,6 +59,12 @@ test('Today leaves tonight due after last night’s dose is ticked at 00:15', as
   expect(getCheckbox('Amitriptyline, 22:00')).not.toBeChecked();
 });
 
+test('Today at 00:15 offers All taken for last night only, and the morning as one line', async () => {
+  await renderRoutine([azathioprine], { now: '2027-01-07T00:15Z' });
+  expect(screen.getByRole('button', { name: /^All taken/ })).toHaveAccessibleName('All taken, Last night, 22:00');
+  expect(screen.getByRole('button', { name: '08:00, Azathioprine 50 mg' })).toBeOnTheScreen();
+});
+
 test('Today shows a weekly dose moved by a day as taken, and a tap opens that record instead of deleting it', async () => {
   const moved = appendPeriod(methotrexate, '2027-01-08', { schedule: buildWeekly(5) });
   const context = await renderRoutine([moved], {

@@ -58,12 +58,12 @@ async function createExtremeArchive(): Promise<Buffer> {
 }
 
 test('the sample journal’s visit report has one page 1, whose numbers follow from the CSV files', async ({ page }) => {
-  await openApp(page, { sample: 1000 });
+  await openApp(page, { sample: 2000 });
   await clickButton(page, 'Prepare report');
   const reports = await createReports(page);
   const files = await exportAllCsvFiles(page);
   for (const pages of reports) {
-    expectNumbersFromCsv(pages, files, { startDate: '2026-10-30', endDate: '2027-01-07' });
+    expectNumbersFromCsv(pages, files, { startDate: '2026-07-10', endDate: '2027-01-07' });
     expect(pages[0]).toMatch(
       /Taking now.*In this period.*Over time.*mMRC grade.*FSS mean.*Prednisone, mg a day.*Methotrexate/,
     );

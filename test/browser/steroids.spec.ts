@@ -81,7 +81,7 @@ test('Today, Insights, the PDF and the CSV agree on a six-month taper that is re
     await expectAccessible(page);
 
     await openTodayAt(page, '2027-02-04T09:00:00Z');
-    await expect(page.getByText('Prednisone 30 mg', { exact: true })).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Taken, Prednisone, 08:00, 30 mg' })).toBeVisible();
     await expect(getButton(page, /^Next change: Thursday,? 11 February, Prednisone 20 mg/)).toBeVisible();
   });
 

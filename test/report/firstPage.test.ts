@@ -219,3 +219,9 @@ test('the report of a course without taper notes has no such column', async () =
   await createSteroidJournal('2027-01-07', context).savePlan(buildPlan('2027-01-01', [[7, 20]]));
   expect((await createReportText()).laterPages).toMatch(/Treatment courses Course From To (?!Taper notes)/);
 });
+
+test('the report from the day after a record of 10 and 5 mg lists that order among the medications', async () => {
+  await storeRecords(context, doseRepository, [buildDose('2026-12-15', 10, { alternateDoseMg: 5 })]);
+  const { laterPages } = await createReportText({}, { startDate: '2026-12-16', endDate: '2027-01-07' });
+  expect(laterPages).toContain('Prednisone 10 and 5 mg on alternate days Earlier');
+});

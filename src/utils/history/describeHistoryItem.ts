@@ -105,7 +105,7 @@ function describeContent(item: HistoryItem, { dateFormatter, today }: Descriptio
     case 'fatigue-rating':
       return { title: `Fatigue now: ${item.record.rating} of 5`, details: SOURCE_LABELS[item.record.source] ?? '' };
     case 'dose':
-      return describeDoseRecord(item.record, item.isReplaced);
+      return describeDoseRecord(item.record, item);
     case 'course':
       return {
         title: item.record.name,

@@ -27,7 +27,7 @@ interface HistoryContents {
   'symptom-free-day': { record: SymptomFreeDay; isOverridden: boolean };
   fss: { record: FssCheckIn };
   'fatigue-rating': { record: FatigueRating };
-  dose: { record: SteroidDose; isReplaced: boolean };
+  dose: { record: SteroidDose; isReplaced: boolean; isPartial: boolean };
   course: { record: TreatmentCourse; date: LocalDate; isEnd: boolean };
   medication: { record: Pick<Medication, 'id' | 'name'>; change: Omit<MedicationChange, 'medication'> };
   intake: { record: MedicationIntake; medicationName: string; medicationDose: string };

@@ -2,6 +2,7 @@ import { createExportBytes, restoreBytes } from '../../../../test/backup/archive
 import { buildDose } from '../../../../test/builders';
 import { buildPlan, createSteroidJournal } from '../../../../test/steroidJournal';
 import { tickCurrentSlot } from '../../../utils/treatment/dose/answerSlot';
+import { describeDoseRecord } from '../../../utils/treatment/dose/describeDose';
 import { loadDoseHistoryItems } from './loadDoseHistoryItems';
 import { saveSteroidTimes } from './steroidTimes';
 
@@ -140,4 +141,16 @@ test('loadDoseSpans omits the 0 mg day between 10 and 0 mg and 5 and 0 mg', asyn
   const alternation = { alternateDoseMg: 0 };
   await journal.storeDoses([buildDose('2026-01-01', 10, alternation), buildDose('2026-01-03', 5, alternation)]);
   expect(await journal.loadSpans()).toEqual([]);
+});
+
+test('describeDoseRecord titles each of two ticks of a day as a part of 20 mg', async () => {
+  const journal = await createJournal(['08:00', '20:00']);
+  const ids = [
+    (await journal.answerSlot('08:00', 'taken')).dose.id,
+    (await journal.answerSlot('20:00', 'taken')).dose.id,
+  ];
+  const items = await loadDoseHistoryItems(journal.database, JSON.stringify(ids));
+  expect(items.map(item => describeDoseRecord(item.record, item).title)).toEqual(
+    Array(2).fill('Prednisone, part of 20 mg'),
+  );
 });

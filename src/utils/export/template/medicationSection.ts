@@ -34,7 +34,7 @@ function listSteroidRows({ timeline, range, dateFormatter: { formatMediumDate } 
   return [
     {
       name: capitalizeFirstLetter(period.drug),
-      dose: formatAmounts(period),
+      dose: formatAmounts((hasEarlierStart && timeline.previousRegimen) || period),
       frequency: period.alternateDoseMg === null ? 'Every day' : '',
       startText: hasEarlierStart ? 'Earlier' : formatMediumDate(period.startDate),
       endText: next ? formatMediumDate(period.endDate) : 'Ongoing',

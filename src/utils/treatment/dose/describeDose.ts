@@ -38,12 +38,15 @@ export function describeSavedDose(dose: SteroidDose): string {
 }
 
 /** Describes `dose` as a row of History. */
-export function describeDoseRecord(dose: SteroidDose, isReplaced: boolean): { title: string; details: string } {
+export function describeDoseRecord(
+  dose: SteroidDose,
+  { isReplaced, isPartial }: { isReplaced: boolean; isPartial: boolean },
+): { title: string; details: string } {
   const { slot, source, isSingleDay, doseMg, time } = dose;
   const confirmedDayCount = countDays({ startDate: time.localDate, endDate: getLastConfirmedDate(dose) });
   const verb = slot?.status === 'taken' ? 'Taken' : getRecordVerb(dose);
   return {
-    title: formatRegimen(dose),
+    title: isPartial ? `${capitalizeFirstLetter(dose.drug)}, part of ${formatDoseMg(doseMg)} mg` : formatRegimen(dose),
     details: joinDetails([
       source === 'import' ? 'Imported' : verb,
       slot?.status === 'skipped'

@@ -46,11 +46,14 @@ export function listRoutineGroups(records: TreatmentRecords, today: LocalDate, t
     }));
 }
 
-/** Returns the untouched groups after `time` that are not the day's first. Today shows each as one line. */
+/**
+ * Returns the untouched groups after `time`, which Today shows as one line each. The day's first is among them only
+ * overnight, when it can be mistaken for the previous morning's.
+ */
 export function listLaterGroups(groups: readonly RoutineGroup[], today: LocalDate, time: LocalTime): RoutineGroup[] {
   return groups
     .filter(group => group.date === today)
-    .slice(1)
+    .slice(isOvernightTime(time) ? 0 : 1)
     .filter(group => group.time > time && group.slots.every(slot => slot.status === 'due'));
 }
 
