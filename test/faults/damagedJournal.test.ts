@@ -97,6 +97,25 @@ test('repairJournal and a restore return every record and photo, whichever page 
   }
 }, 900_000);
 
+test.each([
+  ['medication_period', 'medication'],
+  ['photo', 'symptom_entry'],
+])(
+  'restore after a repair returns the lost %s rows of a %s that was edited since the backup',
+  async (table, parentTable) => {
+    const context = createTestContext();
+    await fillJournal(context, 12);
+    const archiveBytes = await createExportBytes(context);
+    const { photoHashes, [table]: expectedRows } = await readContent(context);
+    await context.database.execute(`UPDATE ${parentTable} SET updated_at = updated_at + 1`);
+    const { rootpage } = await context.database.queryRow('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
+    await zeroPages(context, [rootpage]);
+    await repairJournal(context, {});
+    await restoreBytes(context, archiveBytes);
+    expect(await readContent(context)).toMatchObject({ photoHashes, [table]: expectedRows });
+  },
+);
+
 test('repairJournal copies the rows between two damaged pages and counts the lost entries', async () => {
   const context = await createNumberedJournal(1000);
   const lostCount = await zeroPagesContaining(context, '<300>', '<700>');

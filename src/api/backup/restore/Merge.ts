@@ -17,6 +17,8 @@ export interface Merge extends DescriptionContext {
   archiveReader: SqlExecutor;
   now: Instant;
   archiveCreatedAt: Instant;
+  /** The photo files that a repair, which awaits this restore, left without a row. */
+  orphanedPhotoPaths: string[];
   choices: RestoreChoices;
   questions: RestoreQuestion[];
   omissions: string[];

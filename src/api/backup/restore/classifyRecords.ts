@@ -29,12 +29,12 @@ async function matchAbsentChildren(merge: Merge, { children = [] }: RecordTable)
 /** Lists in `work.change` the archive's records of `table` that the journal lacks or has in an older version. */
 export async function classifyRecords(merge: Merge, table: RecordTable): Promise<void> {
   const { name } = table;
-  // An equal version is incomplete if a repair lost its children.
+  // An identical row is incomplete if a repair lost its children. Two imports of one line share only their version.
   await merge.transaction.execute(
     `INSERT OR IGNORE INTO work.change SELECT '${name}', incoming.id, iif(local.id IS NULL, 'added', 'updated')
      FROM archive.${name} AS incoming LEFT JOIN main.${name} AS local USING (id)
      WHERE local.id IS NULL OR incoming.updated_at > local.updated_at
-       OR (incoming.updated_at = local.updated_at AND ${await matchAbsentChildren(merge, table)})`,
+       OR (incoming.updated_at = local.updated_at AND iif(${await matchAbsentChildren(merge, table)}, NOT ${await matchAbsentRow(merge, name, 'incoming')}, FALSE))`,
   );
   await applyLocalDeletions(merge, table);
 }

@@ -1,6 +1,7 @@
 import { type Catalog, type CatalogAlias, planAliasMerge } from '../../../utils/backup/planAliasMerge';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
+import { NEVER_EDITED } from '../../database/recordRepository';
 import { listReferences } from '../../database/schemaInfo';
 import { JOURNAL_TABLES } from '../../database/tableRegistry';
 import { selectTrustedVersion } from '../../database/timeColumns';
@@ -16,6 +17,18 @@ async function loadCatalog(executor: SqlExecutor, schema: string, table: string)
        WHERE table_name = '${table}' AND item_id IN (SELECT id FROM ${schema}.${table})`,
     ),
   };
+}
+
+/** Returns an alias for each unedited item that an import created here, and that the same name created in the archive. */
+function listImportAliases(executor: SqlExecutor, table: string): Promise<CatalogAlias[]> {
+  return executor.queryRows(
+    `SELECT local.symptom_id AS id, min(incoming.symptom_id) AS itemId, ${NEVER_EDITED} AS updatedAt
+     FROM main.import_match AS local JOIN archive.import_match AS incoming USING (name_hash)
+     WHERE local.symptom_id IN (SELECT id FROM main.${table} WHERE updated_at = ${NEVER_EDITED}
+         EXCEPT SELECT id FROM archive.${table} EXCEPT SELECT id FROM archive.catalog_alias)
+       AND incoming.symptom_id IN (SELECT id FROM archive.${table} EXCEPT SELECT id FROM main.${table} EXCEPT SELECT id FROM main.catalog_alias)
+     GROUP BY local.symptom_id`,
+  );
 }
 
 /** Points the records and drafts of the item `id` at `itemId`, and deletes the item. */
@@ -37,7 +50,11 @@ async function replaceItem(transaction: SqlExecutor, catalog: string, { id, item
 /** Merges the catalog `table` and its aliases, and lists in `work.alias` the ids that incoming records must change. */
 export async function mergeCatalog(transaction: SqlExecutor, table: string): Promise<void> {
   const local = await loadCatalog(transaction, 'main', table);
-  const plan = planAliasMerge(local, await loadCatalog(transaction, 'archive', table));
+  const { items, aliases } = await loadCatalog(transaction, 'archive', table);
+  const plan = planAliasMerge(local, {
+    items,
+    aliases: [...aliases, ...(await listImportAliases(transaction, table))],
+  });
 
   const isAccepted = 'id IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(plan.acceptedIds)];

@@ -116,6 +116,11 @@ async function combineMedications(
 /** Combines each medication that both sides have. The others stay in `work.change`, to be copied whole. */
 export async function mergeMedications(merge: Merge): Promise<void> {
   const { transaction, archiveReader, today } = merge;
+  // A repair can leave a medication without periods, and any version that has some replaces it.
+  await transaction.execute(
+    `INSERT OR IGNORE INTO work.change SELECT 'medication', id, 'updated' FROM main.medication JOIN archive.medication USING (id)
+     WHERE id NOT IN (SELECT medication_id FROM main.medication_period)`,
+  );
   const excludedRows = await transaction.queryRows<{ id: string }>(
     `SELECT id FROM ${selectChangedIds('medication', 'excluded')}`,
   );

@@ -17,7 +17,6 @@ import type { UnpackedArchive } from '../archive/unpackArchive';
 import { createArchiveReader } from './attachArchive';
 import { askAboutFutureVersions, classifyRecords } from './classifyRecords';
 import { copyArchiveRows } from './copyArchiveRows';
-import { listOmittedPhotos } from './listOmittedPhotos';
 import { loadSteroidState } from './loadSteroidState';
 import { type Merge, selectChangedIds } from './Merge';
 import { mergeCatalog } from './mergeCatalog';
@@ -27,6 +26,7 @@ import { mergeImportChoices } from './mergeImportChoices';
 import { removeDuplicateIntakes } from './mergeIntakes';
 import { mergeMedications } from './mergeMedications';
 import { mergeMetadata } from './mergeMetadata';
+import { listOmittedPhotos, reattachOrphanedPhotos } from './mergePhotos';
 import { mergeProfile } from './mergeProfile';
 import { mergeSteroid } from './mergeSteroid';
 
@@ -41,7 +41,10 @@ const DEFAULT_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVers
 
 const RULES_BY_KIND: Record<RecordKind, MergeRule> = {
   'day-log': { isTreatment: false, steps: [askAboutFutureVersions, mergeDayLogs] },
-  entry: { isTreatment: false, steps: [askAboutFutureVersions, listReplacedRatings, listOmittedPhotos] },
+  entry: {
+    isTreatment: false,
+    steps: [askAboutFutureVersions, listReplacedRatings, reattachOrphanedPhotos, listOmittedPhotos],
+  },
   'symptom-free-day': DEFAULT_RULE,
   fss: DEFAULT_RULE,
   'fatigue-rating': DEFAULT_RULE,
@@ -87,10 +90,11 @@ async function countChanges(executor: SqlExecutor): Promise<MergeCounts> {
 
 /** Merges the attached archive into the journal. A preview runs the same steps, so it cannot differ from the restore. */
 export async function runMerge(
-  { clock, device }: JournalContext,
+  { clock, device, repairStore }: JournalContext,
   transaction: SqlExecutor,
   { archive, choices, isPreview, task }: MergeRequest,
 ): Promise<MergeOutcome> {
+  const repairState = await repairStore.loadState();
   const merge: Merge = {
     transaction,
     archiveReader: createArchiveReader(transaction),
@@ -98,6 +102,7 @@ export async function runMerge(
     today: getToday(clock),
     dateFormatter: createDateFormatter(device.getPreferences()),
     archiveCreatedAt: Date.parse(archive.manifest.createdAt),
+    orphanedPhotoPaths: repairState?.status === 'repaired' ? repairState.report.orphanedPhotoPaths : [],
     choices,
     questions: [],
     omissions: [],

@@ -2,6 +2,17 @@ import type { LocalDate } from '../../../utils/date/types';
 import { formatCount } from '../../../utils/text/format';
 import { type Merge, selectChangedIds } from './Merge';
 
+/** Restores the row of each photo that a repair left without one, even if its entry was edited after the backup. */
+export async function reattachOrphanedPhotos({ transaction, orphanedPhotoPaths }: Merge): Promise<void> {
+  const source = `archive.photo WHERE relative_path IN (SELECT value FROM json_each(?)) AND entry_id IN (SELECT id FROM main.symptom_entry)`;
+  const parameters = [JSON.stringify(orphanedPhotoPaths)];
+  await transaction.execute(`INSERT OR IGNORE INTO main.photo SELECT * FROM ${source}`, parameters);
+  await transaction.execute(
+    `INSERT OR IGNORE INTO work.change SELECT 'symptom_entry', entry_id, 'combined' FROM ${source}`,
+    parameters,
+  );
+}
+
 /** Names the photos that only the replaced version of an entry has. */
 export async function listOmittedPhotos({ transaction, dateFormatter, omissions }: Merge): Promise<void> {
   const updatedIds = selectChangedIds('symptom_entry', 'updated');
