@@ -12,8 +12,9 @@ import type { JournalContext } from '../api/JournalContext';
 import { journalApi } from './journalApi';
 import { dayLogDraftSlice } from './logging/dayLogDraftSlice';
 import { entryDraftSlice } from './logging/entryDraftSlice';
+import { settingsSlice } from './settings/settingsSlice';
 
-const rootReducer = combineSlices(journalApi, entryDraftSlice, dayLogDraftSlice);
+const rootReducer = combineSlices(journalApi, settingsSlice, entryDraftSlice, dayLogDraftSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, JournalContext, UnknownAction>;

@@ -1,7 +1,9 @@
 import { v4 as createRandomUuid } from 'uuid';
 import * as v from 'valibot';
 
+import type { Unsubscribe } from '../../utils/device/types';
 import { type Settings, settingsSchema } from '../../utils/settings/settings';
+import { createEmitter } from '../../utils/state/observable';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { KeyValueStore } from '../platform/KeyValueStore';
 import { readStoredJson } from './readStoredJson';
@@ -12,12 +14,14 @@ export interface SettingsStore {
   /** Stores and returns the defaults on a fresh install. */
   loadSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<Settings>;
+  subscribeToUpdates(listener: (settings: Settings) => void): Unsubscribe;
   /** Restores the defaults with a new installId. An analytics opt-out is kept. */
   resetSettings(): Promise<Settings>;
 }
 
 export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore {
   const enqueue = createSerialQueue();
+  const updateEmitter = createEmitter<Settings>();
 
   async function writeSettings(values: Partial<Settings>): Promise<Settings> {
     const settings = v.parse(settingsSchema, { installId: createRandomUuid(), ...values });
@@ -35,7 +39,13 @@ export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore
 
   return {
     loadSettings: () => enqueue(readSettings),
-    updateSettings: changes => enqueue(async () => writeSettings({ ...(await readSettings()), ...changes })),
+    updateSettings: changes =>
+      enqueue(async () => {
+        const settings = await writeSettings({ ...(await readSettings()), ...changes });
+        updateEmitter.emit(settings);
+        return settings;
+      }),
+    subscribeToUpdates: updateEmitter.subscribe,
     resetSettings: () =>
       enqueue(async () => writeSettings({ analyticsOptOut: (await readSettings()).analyticsOptOut })),
   };

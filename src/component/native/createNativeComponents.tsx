@@ -16,7 +16,8 @@ export function createNativeComponents(saveImage: SaveImage): PlatformComponents
         <LazyCamera {...props} saveImage={saveImage} />
       </Suspense>
     ),
-    DateTimeInput: NativeDateTimeInput,
+    // The wrapper defers the picker library's evaluation to its first use.
+    DateTimeInput: props => <NativeDateTimeInput {...props} />,
     DocumentView: props => (
       <Suspense>
         <LazyDocumentView {...props} />

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { fromDayNumber, MS_PER_DAY, MS_PER_MINUTE } from './localDate';
 import type { Clock, Instant, LocalDate, LocalTime, RecordTime } from './types';
 
-const FUTURE_LIMIT_MINUTES = 5;
+const FUTURE_LIMIT_MS = moment.duration(5, 'minutes').asMilliseconds();
 
 export function createRecordTime(instant: Instant, utcOffsetMinutes: number): RecordTime {
   const dayNumber = Math.floor((instant + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY);
@@ -85,7 +85,7 @@ export function isLocalTime(text: string): boolean {
 
 /** Returns the latest instant that a record of a past event can have. */
 export function getFutureLimit(now: Instant): Instant {
-  return moment.utc(now).add(FUTURE_LIMIT_MINUTES, 'minutes').valueOf();
+  return now + FUTURE_LIMIT_MS;
 }
 
 export function isBeyondFutureLimit(instant: Instant, now: Instant): boolean {

@@ -71,7 +71,7 @@ function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boole
 
 export function TodayEntriesSection(): ReactNode {
   const today = useToday();
-  const query = useGetTodayQuery(today);
+  const query = useGetTodayQuery(today, { selectFromResult: ({ data, isError }) => ({ data, isError }) });
   return (
     <QueryResult query={query}>
       {({ entryPage, dayLogSummaries }) => <TodayEntries page={entryPage} hasDayLog={today in dayLogSummaries} />}

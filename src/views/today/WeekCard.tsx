@@ -22,16 +22,22 @@ const Strip = styled.View`
   justify-content: center;
 `;
 
-export function WeekCard(): ReactNode {
+function WeekStrip(): ReactNode {
   const today = useToday();
   const daySeverities = useTodayValue('daySeverities');
   return (
+    <Strip role="group" aria-label="Last seven days">
+      {listDates(getWeekRange(today)).map(date => (
+        <DayCell key={date} date={date} severity={daySeverities?.find(day => day.date === date)?.severity} />
+      ))}
+    </Strip>
+  );
+}
+
+export function WeekCard(): ReactNode {
+  return (
     <Frame>
-      <Strip role="group" aria-label="Last seven days">
-        {listDates(getWeekRange(today)).map(date => (
-          <DayCell key={date} date={date} severity={daySeverities?.find(day => day.date === date)?.severity} />
-        ))}
-      </Strip>
+      <WeekStrip />
       <Text variant="secondary">Each day’s highest severity</Text>
       <DayLogButton />
     </Frame>

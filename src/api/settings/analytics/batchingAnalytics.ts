@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 import type { Analytics } from '../../platform/Analytics';
 import type { KeyValueStore } from '../../platform/KeyValueStore';
 import { createEventQueue } from './eventQueue';
@@ -44,6 +42,8 @@ export function createBatchingAnalytics({
     const batch = await queue.readBatch(installId);
     if (batch.events.length === 0) return false;
     const body = { installId, events: batch.events };
+    // A default import would be evaluated at launch.
+    const { default: axios } = await import('axios');
     await axios.post(url, body, { signal, timeout: requestTimeoutMs, withCredentials: false });
     if (!signal.aborted) await queue.removeBatch(batch);
     return true;
