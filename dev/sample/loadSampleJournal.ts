@@ -21,6 +21,8 @@ export interface SampleOptions {
   symptomCount?: number;
   /** Gives every entry a note of this many characters. By default, a few entries have a short one. */
   noteLength?: number;
+  /** The number of days before today that have medication intakes. */
+  intakeDayCount?: number;
   /** Without it, the sample has no photos. */
   createImage?: CreateSampleImage;
   photoCount?: number;
@@ -37,6 +39,7 @@ async function insertSampleRecords(
     seed = 1,
     symptomCount = BUILT_IN_PROFILE_COUNT,
     noteLength,
+    intakeDayCount = 120,
     createImage,
     photoCount = 5,
   }: SampleOptions,
@@ -61,15 +64,11 @@ async function insertSampleRecords(
     await transaction.execute(
       'UPDATE organ SET last_used_at = (SELECT max(occurred_at) FROM entry_organ WHERE organ_id = organ.id)',
     );
-    for (const insert of [
-      insertSampleCheckIns,
-      insertSampleTapers,
-      insertSampleMedications,
-      insertSampleVisits,
-      insertSampleEvents,
-    ]) {
-      await insert(transaction, timeline, now);
-    }
+    await insertSampleCheckIns(transaction, timeline, now);
+    await insertSampleTapers(transaction, timeline, now);
+    await insertSampleMedications(transaction, timeline, now, intakeDayCount);
+    await insertSampleVisits(transaction, timeline, now);
+    await insertSampleEvents(transaction, timeline, now);
   });
 }
 

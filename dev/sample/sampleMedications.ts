@@ -13,8 +13,6 @@ import type {
 } from '../../src/utils/treatment/medication/types';
 import type { Timeline } from './timeline';
 
-const INTAKE_DAY_COUNT = 120;
-
 interface PeriodContent {
   dose: string;
   schedule: MedicationSchedule;
@@ -78,10 +76,10 @@ function createMedications(timeline: Timeline): Medication[] {
 }
 
 /** Today's slots are left open. Tablets are sometimes skipped or not recorded, and infusions never. */
-function createIntakes(timeline: Timeline, medication: Medication): MedicationIntake[] {
+function createIntakes(timeline: Timeline, medication: Medication, dayCount: number): MedicationIntake[] {
   const { today, days, random } = timeline;
-  const range = { startDate: addDays(today, -INTAKE_DAY_COUNT), endDate: addDays(today, -1) };
-  const daysByDate = new Map(days.slice(-INTAKE_DAY_COUNT - 1).map(day => [day.localDate, day]));
+  const range = { startDate: addDays(today, -Math.min(dayCount, days.length)), endDate: addDays(today, -1) };
+  const daysByDate = new Map(days.slice(-dayCount - 1).map(day => [day.localDate, day]));
   const isInfusion = /infusion|Infliximab/.test(medication.name);
   return listSlots({ medication, intakes: [] }, range).flatMap(({ date, time }) => {
     const day = daysByDate.get(date);
@@ -101,9 +99,10 @@ export async function insertSampleMedications(
   transaction: SqlExecutor,
   timeline: Timeline,
   now: Instant,
+  intakeDayCount: number,
 ): Promise<void> {
   for (const medication of createMedications(timeline)) {
     await saveMedication(transaction, medication, now);
-    await intakeRepository.insertRecords(transaction, createIntakes(timeline, medication), now);
+    await intakeRepository.insertRecords(transaction, createIntakes(timeline, medication, intakeDayCount), now);
   }
 }
