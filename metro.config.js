@@ -1,3 +1,11 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's own cache key omits the Babel configuration.
+  cacheVersion: JSON.stringify(require('./babel.config')),
+  resolver: {
+    // Without `module`, Victory, d3 and Redux Toolkit are each bundled twice: as ES modules and as CommonJS.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+    unstable_conditionNames: ['react-native', 'module'],
+  },
+});

@@ -1,16 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 
 import { devDependencies } from '../../package.json';
 import { getBundlePath, listBundledModules } from './bundleFiles';
-import { PROJECT_ROOT } from './projectFiles';
+import { compileBytecode, MAX_BYTECODE_BYTES, RELEASE_FLAGS } from './compileBytecode';
 import { createReleaseBundle } from './reactNativeCli';
-
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
 
 /** Babel adds imports of its runtime helpers to every compiled module. */
 const DEVELOPMENT_PACKAGES = Object.keys(devDependencies).filter(name => name !== '@babel/runtime');
@@ -34,7 +27,9 @@ export function checkBundle(platform: 'ios' | 'android'): void {
     'victory-core is bundled more than once; align the victory-* versions in the overrides of package.json',
   );
 
-  const hermescPath = `${PROJECT_ROOT}/node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  // The bytecode is discarded, so -O0 skips the slow optimization passes.
-  execFileSync(hermescPath, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  const byteCount = compileBytecode(bundlePath, RELEASE_FLAGS);
+  assert.ok(
+    byteCount < MAX_BYTECODE_BYTES,
+    `The bytecode must be under ${MAX_BYTECODE_BYTES} bytes, but has ${byteCount}`,
+  );
 }

@@ -25,8 +25,8 @@ export function CreditsScreen({ navigation }: RootScreenProps<'Credits'>): React
         <PagedListCard
           items={Object.entries(licenseNotices)}
           pluralNoun="licences"
-          renderItem={([name, text]) => (
-            <ListRow key={name} title={name} onPress={() => setOpenNotice({ name, text })} />
+          renderItem={([name, paragraphs]) => (
+            <ListRow key={name} title={name} onPress={() => setOpenNotice({ name, text: paragraphs.join('\n\n') })} />
           )}
         />
       </Section>
