@@ -77,6 +77,8 @@ async function insertSampleRecords(
  * The same options and clock give the same records, ids included.
  */
 export async function loadSampleJournal(context: JournalContext, options: SampleOptions): Promise<void> {
+  // Photo files beside a database that was never opened would count as damage.
+  await context.database.open();
   if (options.entryCount > 0) await insertSampleRecords(context, options);
   const now = context.clock.getNow();
   await context.settingsStore.updateSettings({ disclaimerAcceptedAt: now, firstLaunchCompletedAt: now });

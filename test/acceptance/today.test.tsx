@@ -50,3 +50,16 @@ test('App after a render error shows a recovery screen that leads back to Today'
   expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
   consoleSpy.mockRestore();
 });
+
+test('Today with a failed query at launch still offers logging, and loads on "Try again"', async () => {
+  const context = createTestContext();
+  await context.database.execute('ALTER TABLE visit RENAME TO unreadable_visit');
+  await renderApp({ context });
+  expect(await screen.findByText('This could not be loaded.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Log symptom' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Log my day' })).toBeOnTheScreen();
+
+  await context.database.execute('ALTER TABLE unreadable_visit RENAME TO visit');
+  await pressButton('Try again');
+  expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
+});
