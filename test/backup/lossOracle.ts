@@ -57,8 +57,12 @@ function expectIntakesNamed(restore) {
   const namedCounts = preview.omissions.map(line => Number(/(\d+) doses? recorded both/.exec(line)?.[1] ?? 0));
   expect(lostRows).toHaveLength(namedCounts.reduce((sum, count) => sum + count, 0));
   for (const { medication_id: id, scheduled_date, status } of lostRows) {
-    const twin = { medication_id: getMergedId(after, id), scheduled_date, ...(status === 'taken' && { status }) };
-    expect(after.tables.medication_intake).toContainEqual(expect.objectContaining(twin));
+    const expectedIntake = {
+      medication_id: getMergedId(after, id),
+      scheduled_date,
+      ...(status === 'taken' && { status }),
+    };
+    expect(after.tables.medication_intake).toContainEqual(expect.objectContaining(expectedIntake));
   }
 }
 

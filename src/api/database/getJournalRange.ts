@@ -1,7 +1,7 @@
 import type { DateRange } from '../../utils/date/types';
 import type { SqlExecutor } from './Database';
 import { RECORD_TABLES } from './tableRegistry';
-import { excludeFutureDated, excludeFutureDates } from './timeColumns';
+import { excludeFutureDated, excludeFutureLocalDates } from './timeColumns';
 
 /**
  * Returns the first and last day on which anything was recorded, or null for an empty journal. Plans and future-dated
@@ -9,7 +9,7 @@ import { excludeFutureDated, excludeFutureDates } from './timeColumns';
  */
 export function getJournalRange(executor: SqlExecutor): Promise<DateRange | null> {
   const boundaryDates = RECORD_TABLES.filter(table => !table.isPlannable).flatMap(({ name, dateColumn, timing }) => {
-    const rows = `FROM ${name} WHERE ${timing === 'timed' ? excludeFutureDated(executor) : excludeFutureDates(executor, dateColumn)}`;
+    const rows = `FROM ${name} WHERE ${timing === 'timed' ? excludeFutureDated(executor) : excludeFutureLocalDates(executor, dateColumn)}`;
     // SQLite answers min() or max() from the end of an index only when it is alone in its SELECT.
     return [`SELECT min(${dateColumn}) AS local_date ${rows}`, `SELECT max(${dateColumn}) ${rows}`];
   });

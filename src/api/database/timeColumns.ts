@@ -29,7 +29,7 @@ export function excludeFutureDated({ clock }: SqlExecutor, instantColumn = 'occu
 }
 
 /** `excludeFutureDated` for rows without an instant. Such a row is future-dated if its date has begun in no time zone. */
-export function excludeFutureDates({ clock }: SqlExecutor, dateColumn = 'local_date'): string {
+export function excludeFutureLocalDates({ clock }: SqlExecutor, dateColumn = 'local_date'): string {
   return `${dateColumn} <= '${createRecordTime(clock.getNow(), MAX_UTC_OFFSET_MINUTES).localDate}'`;
 }
 

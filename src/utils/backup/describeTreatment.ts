@@ -1,4 +1,3 @@
-import type { LocalDate } from '../date/types';
 import type { DescriptionContext } from '../history/describeHistoryItem';
 import { joinDetails } from '../text/format';
 import { formatAmounts, formatDayRegimen, formatRegimen } from '../treatment/dose/formatDose';
@@ -29,20 +28,14 @@ export function describeDatedPeriod(period: MedicationPeriod, { dateFormatter }:
   ]);
 }
 
-function formatBriefDate(date: LocalDate, { dateFormatter, today }: DescriptionContext): string {
-  return date.slice(0, 4) === today.slice(0, 4)
-    ? dateFormatter.formatShortDate(date)
-    : dateFormatter.formatMediumDate(date);
-}
-
 /** Returns `until 19 Jan`, `from 20 Jan` or `20 Jan to 3 Feb`, or null if the days have begun and have no end. */
 function describeRemainingDays(
   { startDate, endDate }: Pick<MedicationPeriod, 'startDate' | 'endDate'>,
-  context: DescriptionContext,
+  { dateFormatter, today }: DescriptionContext,
 ): string | null {
-  const endText = endDate && formatBriefDate(endDate, context);
-  if (startDate <= context.today) return endText && `until ${endText}`;
-  const startText = formatBriefDate(startDate, context);
+  const endText = endDate && dateFormatter.formatBriefDate(endDate, today);
+  if (startDate <= today) return endText && `until ${endText}`;
+  const startText = dateFormatter.formatBriefDate(startDate, today);
   if (!endText) return `from ${startText}`;
   return startDate === endDate ? startText : `${startText} to ${endText}`;
 }
@@ -76,7 +69,7 @@ export function summarizeSteps(steps: readonly TaperStep[], context: Description
   if (!lastStep) return describeSteps(steps, context);
   return [
     ...describeSteps(steps.slice(0, 1), context),
-    `${steps.length - 1} more steps, until ${formatBriefDate(lastStep.endDate, context)}`,
+    `${steps.length - 1} more steps, until ${context.dateFormatter.formatBriefDate(lastStep.endDate, context.today)}`,
   ];
 }
 

@@ -15,6 +15,8 @@ export interface DateFormatter {
   formatMediumDate(date: LocalDate): string;
   /** `7 Jan` */
   formatShortDate(date: LocalDate): string;
+  /** `7 Jan`, with the year if it differs from that of `today`. */
+  formatBriefDate(date: LocalDate, today: LocalDate): string;
   /** `Thu` */
   formatShortWeekday(date: LocalDate): string;
   /** `Jan` */
@@ -56,6 +58,7 @@ export function createDateFormatter({ locale, uses24HourClock }: DateFormatPrefe
     formatFullDate: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     formatMediumDate,
     formatShortDate: createFormat({ day: 'numeric', month: 'short' }),
+    formatBriefDate: createOptionalYearFormat({ day: 'numeric', month: 'short' }),
     formatShortWeekday: createFormat({ weekday: 'short' }),
     formatMonthName: createFormat({ month: 'short' }),
     formatMonth: createFormat({ month: 'short', year: 'numeric' }),

@@ -14,7 +14,7 @@ import {
 } from '../../database/catalogRepository';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
-import { excludeFutureDates } from '../../database/timeColumns';
+import { excludeFutureLocalDates } from '../../database/timeColumns';
 
 const NEWEST_FIRST = 'local_date DESC, id DESC';
 
@@ -69,7 +69,7 @@ export async function listRecentResults(executor: SqlExecutor, resultCount: numb
     executor,
     `WHERE id IN (
        SELECT recent.id FROM test_measure CROSS JOIN test_result AS recent
-       ON recent.id IN (SELECT id FROM test_result WHERE measure_id = test_measure.id AND ${excludeFutureDates(executor)}
+       ON recent.id IN (SELECT id FROM test_result WHERE measure_id = test_measure.id AND ${excludeFutureLocalDates(executor)}
          ORDER BY ${NEWEST_FIRST} LIMIT ?))
      ORDER BY ${NEWEST_FIRST}`,
     [resultCount],

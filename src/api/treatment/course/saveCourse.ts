@@ -38,11 +38,7 @@ interface PlanEnd {
 }
 
 /** Removes the planned days of a course from `date` on. The course and every recorded dose stay. */
-export async function endPlanBefore(
-  transaction: SqlExecutor,
-  { courseId, date }: PlanEnd,
-  now: Instant,
-): Promise<void> {
+async function endPlanBefore(transaction: SqlExecutor, { courseId, date }: PlanEnd, now: Instant): Promise<void> {
   const course = await courseRepository.getById(transaction, courseId);
   if (!course) throw new Error(`courseId must be the id of a stored course, received ${courseId}`);
   const steps = truncatePlan(await listCourseSteps(transaction, courseId), addDays(date, -1));

@@ -76,10 +76,7 @@ export function describeTakingNow(
   { dateFormatter, doseUnit }: { dateFormatter: DateFormatter; doseUnit: DoseUnit },
 ): TakingNowLine[] {
   const { date, medications } = takingNow;
-  const formatDate: DateFormat = otherDate =>
-    otherDate.slice(0, 4) === date.slice(0, 4)
-      ? dateFormatter.formatShortDate(otherDate)
-      : dateFormatter.formatMediumDate(otherDate);
+  const formatDate: DateFormat = otherDate => dateFormatter.formatBriefDate(otherDate, date);
   const getRank = ({ medication }: MedicationOverview): number =>
     isInfrequentSchedule(getPeriodForDate(medication, date).schedule) ? 0 : 1;
   return [
