@@ -11,7 +11,7 @@ import { syncBuiltInNames } from '../../database/syncBuiltInNames';
 import { CATALOG_TABLES, RECORD_TABLES, type RecordTable } from '../../database/tableRegistry';
 import type { JournalContext } from '../../JournalContext';
 import { loadSteroidRecords } from '../../treatment/dose/loadSteroidRecords';
-import { releaseSurplusSlots } from '../../treatment/medication/intakeRepository';
+import { deduplicateSlotAnswers } from '../../treatment/medication/intakeRepository';
 import { loadCurrentLogs } from '../../treatment/medication/loadMedicationLogs';
 import type { UnpackedArchive } from '../archive/unpackArchive';
 import { createArchiveReader } from './attachArchive';
@@ -119,7 +119,7 @@ export async function runMerge(
     if (isTreatment || !isPreview) await copyRecords(transaction, table);
   });
   if (!isPreview) await alignRatingSleep(merge);
-  await releaseSurplusSlots(transaction);
+  await deduplicateSlotAnswers(transaction);
   await mergeSteroid(merge, phoneSteroid);
   await mergeImportChoices(transaction);
   await mergeProfile(merge);

@@ -87,7 +87,7 @@ export async function updateIntake(transaction: SqlExecutor, intake: MedicationI
 }
 
 /** Leaves each slot to one intake, the first taken or else the first skipped. The others become extra doses. */
-export async function releaseSurplusSlots(transaction: SqlExecutor): Promise<void> {
+export async function deduplicateSlotAnswers(transaction: SqlExecutor): Promise<void> {
   await transaction.execute(
     `UPDATE main.medication_intake SET scheduled_date = NULL, is_extra = 1 WHERE id IN (
        SELECT id FROM (

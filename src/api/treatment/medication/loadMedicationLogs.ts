@@ -1,8 +1,8 @@
 import { groupBy } from '../../../utils/collection/groupBy';
 import { clipInterval } from '../../../utils/date/dateRange';
 import { addDays } from '../../../utils/date/localDate';
+import { DAYS_PER_WEEK } from '../../../utils/date/recurrence';
 import type { DateRange, LocalDate } from '../../../utils/date/types';
-import { DAYS_PER_WEEK } from '../../../utils/treatment/medication/recurrence';
 import { getIntervalDays } from '../../../utils/treatment/medication/schedule';
 import type { Medication, MedicationLog } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';

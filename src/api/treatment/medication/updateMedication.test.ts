@@ -3,7 +3,7 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { appendPeriod, buildIntake, buildMedication, storeMedications } from '../../../../test/medicationBuilders';
 import { findNextSlot } from '../../../utils/treatment/medication/slots';
 import { countRecordsByPeriod, listFutureIntakes } from './intakeQueries';
-import { addIntake, intakeRepository, releaseSurplusSlots, updateIntake } from './intakeRepository';
+import { addIntake, deduplicateSlotAnswers, intakeRepository, updateIntake } from './intakeRepository';
 import { loadCurrentLogs } from './loadMedicationLogs';
 import { loadMedicationSummaries } from './loadMedicationSummaries';
 import { listMedications } from './medicationRepository';
@@ -83,13 +83,13 @@ test('updateIntake to another slot frees the first slot and its id', async () =>
   expect(await loadIntakes()).toHaveLength(2);
 });
 
-test('releaseSurplusSlots keeps both intakes of the morning and leaves the evening due', async () => {
+test('deduplicateSlotAnswers keeps both intakes of the morning and leaves the evening due', async () => {
   await storeRecords(
     context,
     intakeRepository,
     ['08:00', '08:05'].map(time => buildIntake(medication, `${TODAY}T${time}`, { id: time, slot: MORNING })),
   );
-  await runWrite(releaseSurplusSlots);
+  await runWrite(deduplicateSlotAnswers);
   expect(await loadIntakes()).toMatchObject([{ slot: MORNING }, { slot: null }]);
   expect(await loadNextSlot()).toMatchObject({ date: TODAY, time: '20:00' });
 });

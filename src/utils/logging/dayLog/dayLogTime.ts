@@ -1,7 +1,7 @@
 import { addDays } from '../../date/localDate';
+import { isOvernight } from '../../date/overnight';
 import { getCurrentRecordTime, resolveRecordTime } from '../../date/recordTime';
 import type { Clock, LocalDate, RecordTime } from '../../date/types';
-import { isOvernight } from '../../treatment/medication/overnight';
 
 /** Returns the day that "Log my day" opens. Someone who is still awake after midnight means the day that has ended. */
 export function getDefaultLogDate(clock: Clock): LocalDate {

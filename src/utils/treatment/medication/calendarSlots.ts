@@ -2,10 +2,10 @@ import { groupBy } from '../../collection/groupBy';
 import { listDates } from '../../date/listDates';
 import { getIsoWeekday, toDayNumber } from '../../date/localDate';
 import { getLocalTime } from '../../date/recordTime';
+import { DAYS_PER_WEEK } from '../../date/recurrence';
 import type { DateRange, LocalDate, LocalTime } from '../../date/types';
 import { matchToTimes } from '../matchToTimes';
 import { getIntakeDate, isTakenNear } from './intakes';
-import { DAYS_PER_WEEK } from './recurrence';
 import { isInfrequentSchedule } from './schedule';
 import type { MedicationIntake, MedicationLog, MedicationPeriod, MedicationSchedule, MedicationSlot } from './types';
 

@@ -1,9 +1,9 @@
 import { addDays, getDayDifference, MS_PER_MINUTE } from '../../date/localDate';
+import { isEveningTime, isOvernight } from '../../date/overnight';
 import { getLocalTime } from '../../date/recordTime';
 import type { DateRange, LocalDate, RecordTime } from '../../date/types';
 import { matchToTimes } from '../matchToTimes';
 import { createIntake, getIntakeDate, getSlotKey, isTakenNear } from './intakes';
-import { isEveningTime, isOvernight } from './overnight';
 import { getPeriodForDate } from './periods';
 import { getIntervalDays } from './schedule';
 import { findOverdueSlot, listOpenSlots } from './slots';

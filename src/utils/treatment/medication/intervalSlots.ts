@@ -1,8 +1,8 @@
 import { isInRange } from '../../date/dateRange';
 import { addDays, compareDates, getDayDifference } from '../../date/localDate';
+import { advanceRecurrence, DAYS_PER_WEEK } from '../../date/recurrence';
 import type { DateRange, LocalDate } from '../../date/types';
 import { getIntakeDate, isTakenNear } from './intakes';
-import { advanceRecurrence, DAYS_PER_WEEK } from './recurrence';
 import type { MedicationIntake, MedicationLog, MedicationPeriod, MedicationSchedule, MedicationSlot } from './types';
 
 type IntervalSchedule = Extract<MedicationSchedule, { kind: 'every-n-weeks' }>;

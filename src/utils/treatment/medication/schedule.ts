@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from './recurrence';
+import { DAYS_PER_WEEK } from '../../date/recurrence';
 import type { MedicationSchedule } from './types';
 
 /** Returns the days between the doses of `schedule`: 1 if it is more frequent than weekly, null if it has no slots. */

@@ -1,10 +1,10 @@
 import { clipInterval } from '../../date/dateRange';
 import { addDays, MAX_LOCAL_DATE } from '../../date/localDate';
+import { DAYS_PER_WEEK } from '../../date/recurrence';
 import type { DateRange, LocalDate } from '../../date/types';
 import { listCalendarSlots } from './calendarSlots';
 import { listIntervalSlots } from './intervalSlots';
 import { findActivePeriod } from './periods';
-import { DAYS_PER_WEEK } from './recurrence';
 import { getIntervalDays } from './schedule';
 import type { MedicationLog, MedicationPeriod, MedicationSlot } from './types';
 

@@ -1,8 +1,8 @@
 import { groupBy } from '../../collection/groupBy';
 import { addDays } from '../../date/localDate';
 import { getCurrentRecordTime, getToday, resolveRecordTime } from '../../date/recordTime';
+import { getWeeklyRecurrence, listRecurrenceDates } from '../../date/recurrence';
 import type { Clock, Instant, LocalDate } from '../../date/types';
-import { getWeeklyRecurrence, listRecurrenceDates } from '../medication/recurrence';
 import { MAX_TIMES_PER_DAY } from '../medication/scheduleForm';
 import { listUpcomingDoses, type TreatmentRecords } from '../routine/getTreatmentDay';
 import { listRemindableGroups } from '../routine/routineGroups';

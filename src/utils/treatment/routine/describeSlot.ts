@@ -1,11 +1,11 @@
 import type { DateFormatter } from '../../date/dateFormatter';
 import { addDays } from '../../date/localDate';
+import { isEveningTime } from '../../date/overnight';
 import { getLocalTime } from '../../date/recordTime';
 import type { LocalDate, RecordTime } from '../../date/types';
 import { capitalizeFirstLetter } from '../../text/format';
 import { describeSteroidSlot } from '../dose/describeDose';
 import { describeFrequency, formatList } from '../medication/describeSchedule';
-import { isEveningTime } from '../medication/overnight';
 import { isInfrequentSchedule } from '../medication/schedule';
 import type { MedicationIntake, Slot } from '../medication/types';
 import type { TreatmentRecords, TreatmentSlot } from './getTreatmentDay';

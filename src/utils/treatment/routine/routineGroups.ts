@@ -1,9 +1,9 @@
 import { groupBy } from '../../collection/groupBy';
 import { addDays } from '../../date/localDate';
+import { isEveningTime, isOvernightTime } from '../../date/overnight';
 import { getLocalTime } from '../../date/recordTime';
 import type { LocalDate, LocalTime, RecordTime } from '../../date/types';
 import { getSlotKey } from '../medication/intakes';
-import { isEveningTime, isOvernightTime } from '../medication/overnight';
 import type { Slot } from '../medication/types';
 import {
   getTreatmentDay,

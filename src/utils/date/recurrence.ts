@@ -1,5 +1,5 @@
-import { addDays, getDayDifference, getIsoWeekday } from '../../date/localDate';
-import type { LocalDate } from '../../date/types';
+import { addDays, getDayDifference, getIsoWeekday } from './localDate';
+import type { LocalDate } from './types';
 
 export const DAYS_PER_WEEK = 7;
 

@@ -1,5 +1,5 @@
-import { getLocalTime } from '../../date/recordTime';
-import type { LocalTime, RecordTime } from '../../date/types';
+import { getLocalTime } from './recordTime';
+import type { LocalTime, RecordTime } from './types';
 
 const EVENING_START_TIME: LocalTime = '18:00';
 const OVERNIGHT_END_TIME: LocalTime = '04:00';
