@@ -81,3 +81,16 @@ test('Export of June keeps the start date and the June dose of a medication that
     expect(csvFiles['medication_intakes.csv']).toMatchObject([{ localDate: '2026-06-29', status: 'taken' }]);
   });
 });
+
+test('a reminder tapped on Export scrolls Today to the doses of its time', async ({ page }) => {
+  await openApp(page, { sample: 100, now: '2027-01-07T18:50:00-08:00' });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Reminders' }).click();
+  await page.getByRole('switch', { name: 'Medications due' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: /^Export/ }).click();
+  await runInDevPanel(page, async panel => {
+    await panel.getByRole('button', { name: /^Medication reminder.*\D7 Jan 2027, 22:00/ }).click();
+    await expect(page.getByRole('button', { name: /^22:00, Omeprazole/ })).toBeInViewport({ ratio: 1 });
+  });
+});

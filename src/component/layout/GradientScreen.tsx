@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
+import { ScrollView, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -8,6 +8,11 @@ import { usePlatform } from '../platform/PlatformProvider';
 import { ContentColumn, Fill } from './Flex';
 import { ScreenContent } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
+
+const SCROLL_MARGIN = 48;
+
+/** Scrolls a descendant `view` of the enclosing `GradientScreen` to the top of the window. */
+export const ScrollToViewContext = createContext<((view: View, onDone: () => void) => void) | null>(null);
 
 const Background = styled(Fill)`
   background-color: ${({ theme }) => theme.colors.background};
@@ -32,12 +37,23 @@ const StatusBarBackdrop = styled.View`
 export function GradientScreen({
   header,
   footer,
-  scrollRef,
   children,
-}: PropsWithChildren<{ header: ReactNode; footer?: ReactNode; scrollRef?: Ref<ScrollView> }>): ReactNode {
+}: PropsWithChildren<{ header: ReactNode; footer?: ReactNode }>): ReactNode {
   const { GradientFill } = usePlatform().components;
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const headerRef = useRef<View>(null);
+  const scrollToView = useCallback(
+    (view: View, onDone: () => void): void =>
+      headerRef.current?.measureInWindow((_headerLeft, headerTop) =>
+        view.measureInWindow((_left, top) => {
+          scrollRef.current?.scrollTo({ y: top - headerTop - insets.top - SCROLL_MARGIN, animated: false });
+          onDone();
+        }),
+      ),
+    [insets.top],
+  );
   return (
     <Background>
       <ScrollView
@@ -47,11 +63,13 @@ export function GradientScreen({
         scrollEventThrottle={32}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 8)}
       >
-        <Header style={{ paddingTop: insets.top + 20 }}>
+        <Header ref={headerRef} style={{ paddingTop: insets.top + 20 }}>
           <GradientFill colors={HEADER_GRADIENT} />
           <ContentColumn>{header}</ContentColumn>
         </Header>
-        <ScreenContent>{children}</ScreenContent>
+        <ScrollToViewContext value={scrollToView}>
+          <ScreenContent>{children}</ScreenContent>
+        </ScrollToViewContext>
       </ScrollView>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
       {isScrolled && <StatusBarBackdrop style={{ height: insets.top }} />}

@@ -8,7 +8,8 @@ import type { ReportOptions } from '../../utils/export/types';
 import type { HistoryFilter } from '../../utils/history/types';
 
 export type TabParams = {
-  Today: { shouldScrollToTop: boolean } | undefined;
+  /** `anchorId` is the id of the `ScrollAnchor` to scroll to. */
+  Today: { anchorId?: string } | undefined;
   /** `date` opens the list at that day. */
   History: { filter?: HistoryFilter; date?: LocalDate } | undefined;
   Insights: undefined;

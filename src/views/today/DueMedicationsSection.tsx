@@ -9,6 +9,7 @@ import { BlockedRemindersNotice } from '../treatment/reminders/BlockedRemindersN
 import { RoutineGroupCard } from '../treatment/routine/RoutineGroupCard';
 import { useEndOfHour } from '../treatment/routine/useEndOfHour';
 import { useRoutineActions } from '../treatment/routine/useRoutineActions';
+import { ScrollAnchor } from './ScrollAnchor';
 import { useTodayValue } from './useTodayValue';
 
 function RoutineList({ routine }: { routine: Routine }): ReactNode {
@@ -21,13 +22,14 @@ function RoutineList({ routine }: { routine: Routine }): ReactNode {
   return (
     <Section title="Medications">
       {groups.map(group => (
-        <RoutineGroupCard
-          key={getSlotKey(group)}
-          routine={routine}
-          group={group}
-          isCollapsible={laterGroups.includes(group)}
-          actions={actions}
-        />
+        <ScrollAnchor key={getSlotKey(group)} id={getSlotKey(group)}>
+          <RoutineGroupCard
+            routine={routine}
+            group={group}
+            isCollapsible={laterGroups.includes(group)}
+            actions={actions}
+          />
+        </ScrollAnchor>
       ))}
     </Section>
   );

@@ -19,6 +19,7 @@ import { listPlanChanges } from '../../utils/treatment/taper/plannedDoses';
 import { useDoseCommands } from '../treatment/dose/useDoseCommands';
 import { type SteroidToday, useSteroidToday } from '../treatment/dose/useSteroidToday';
 import { DoseReviewRow } from '../treatment/doseReview/DoseReviewLink';
+import { ScrollAnchor } from './ScrollAnchor';
 
 function TaperCard({ records, day, lastStep }: SteroidToday & { lastStep: StoredTaperStep }): ReactNode {
   const { navigate } = useNavigation();
@@ -90,8 +91,10 @@ export function TaperSection(): ReactNode {
   const lastStep = steroidToday?.records.steps.filter(step => step.endDate >= steroidToday.day.localDate).at(-1);
   if (!steroidToday || !lastStep || steroidToday.day.planOverlap) return null;
   return (
-    <Section title="Taper plan">
-      <TaperCard {...steroidToday} lastStep={lastStep} />
-    </Section>
+    <ScrollAnchor id="taper-plan">
+      <Section title="Taper plan">
+        <TaperCard {...steroidToday} lastStep={lastStep} />
+      </Section>
+    </ScrollAnchor>
   );
 }

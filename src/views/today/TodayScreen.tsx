@@ -1,6 +1,6 @@
-import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type ScrollView, StatusBar, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
@@ -10,7 +10,6 @@ import { useDateFormatter, useToday } from '../../component/platform/PlatformPro
 import { Text } from '../../component/theme/Text';
 import { RepairNotice } from '../backup/repair/RepairNotice';
 import { OngoingEventsSection } from '../care/event/OngoingEventsSection';
-import type { TabParams } from '../routes/routeParams';
 import { ActiveCoursesSection } from './ActiveCoursesSection';
 import { BackupNotice } from './BackupNotice';
 import { ConfirmDoseButton } from './ConfirmDoseButton';
@@ -76,13 +75,8 @@ function TodayHeader(): ReactNode {
 
 /** Each section is absent when it has nothing to show. */
 export function TodayScreen(): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const { params } = useRoute<RouteProp<TabParams, 'Today'>>();
-  useEffect(() => {
-    if (params?.shouldScrollToTop) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [params]);
   return (
-    <GradientScreen header={<TodayHeader />} scrollRef={scrollRef}>
+    <GradientScreen header={<TodayHeader />}>
       <SteroidQuestions isBlocking />
       <WeekCard />
       <LogAgainSection />

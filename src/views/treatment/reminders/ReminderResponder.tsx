@@ -33,7 +33,7 @@ function ResponseHandler({ response, onDone }: { response: ReminderResponse; onD
   useEffectOnceReady(isUnlocked, () => {
     if (response.action === 'snooze') showToast({ message: 'Firn will remind you again in 30 minutes' });
     else if (response.kind === 'paused') showToast({ message: 'Your reminders are running again' });
-    else openReminder(response.kind);
+    else openReminder(response);
     if (!isAllTaken) onDone();
   });
   // Recording can ask a question, which must not replace one that is open.
