@@ -111,6 +111,7 @@ test('Today, Insights, the PDF and the CSV agree on a six-month taper that is re
     await openTodayAt(page, '2027-07-07T09:00:00+01:00');
     await page.getByRole('tab', { name: 'Insights' }).click();
     await page.getByRole('radio', { name: 'All' }).click();
+    await expect(page.getByText(/mg on \d+ of 182 days/)).toBeVisible();
     await getButton(page, 'Review days with no record').click();
     await getButton(page, 'All as planned').click();
     await getButton(page, 'Confirm 2 periods').click();
