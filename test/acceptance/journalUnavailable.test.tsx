@@ -46,3 +46,16 @@ test.each([
     expect(await screen.findByRole('button', { name: 'Log symptom' })).toBeOnTheScreen();
   },
 );
+
+test('App with a damaged table that only Today reads shows the damage screen at launch', async () => {
+  const context = createTestContext();
+  const { offset } = await context.database.queryRow(
+    "SELECT (rootpage - 1) * page_size AS offset FROM sqlite_schema, pragma_page_size WHERE name = 'entry_draft'",
+  );
+  await context.database.close();
+  const path = getJournalPath(context.fileStore, DATABASE_FILE_NAME);
+  fs.writeFileSync(path, fs.readFileSync(path).fill(0xff, offset, offset + 100));
+
+  await renderApp({ context });
+  expect(screen.getByText('Your journal is damaged')).toBeOnTheScreen();
+});
