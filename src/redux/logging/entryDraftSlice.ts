@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import type { EntryFormData } from '../../api/logging/entry/loadEntryForm';
 import type { RecordTime } from '../../utils/date/types';
@@ -30,10 +30,14 @@ export const entryDraftSlice = createSlice({
   name: 'entryDraft',
   initialState,
   reducers: {
-    formOpened(forms, { payload: { formId, data } }: FormAction<{ data: EntryFormData }>) {
-      const { initialDraft: draft, storedValues, isResumed, isTimeLive, isMmrcCopied, lastMmrc } = data;
-      const status = { isTimeLive, isMmrcCopied, isLocked: false, isAddingPhotos: false };
-      forms[formId] = { draft, baseline: isResumed ? null : draft, storedValues, lastMmrc, ...status };
+    formOpened: {
+      // The form already shows these values, so React need not hear of them at once.
+      prepare: prepareAutoBatched<{ formId: string; data: EntryFormData }>(),
+      reducer(forms, { payload: { formId, data } }: FormAction<{ data: EntryFormData }>) {
+        const { initialDraft: draft, storedValues, isResumed, isTimeLive, isMmrcCopied, lastMmrc } = data;
+        const status = { isTimeLive, isMmrcCopied, isLocked: false, isAddingPhotos: false };
+        forms[formId] = { draft, baseline: isResumed ? null : draft, storedValues, lastMmrc, ...status };
+      },
     },
     draftChanged(forms, { payload: { formId, changes } }: FormAction<{ changes: Partial<EntryDraft> }>) {
       const form = forms[formId];
