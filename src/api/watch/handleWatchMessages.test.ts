@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
+import { logDay } from '../../../test/dayLogSteps';
 import { setProperty } from '../database/propertyRepository';
 import { selectEntries } from '../logging/entry/entryRepository';
+import { listRepeatSymptoms } from '../today/listRepeatSymptoms';
 import { fatigueRatingRepository } from './fatigueRatingRepository';
 import { handleWatchMessages, recoverRejectedMessages } from './handleWatchMessages';
 import { insertRejectedMessages, listRejectedMessages } from './watchRepository';
@@ -147,4 +149,12 @@ test('recoverRejectedMessages stores a rejected message that is now valid, and k
   expect(await recoverRejectedMessages(context)).toBe(1);
   expect(await listEntries()).toMatchObject([{ time: { instant: receivedAt } }]);
   expect(await listRejectedMessages(context.database)).toMatchObject([{ payload: expect.stringContaining('sleep') }]);
+});
+
+test('handleWatchMessages with a fifth symptom keeps the index of the three remaining ones of listRepeatSymptoms', async () => {
+  await logDay(context, '2026-10-01', { rash: 2 });
+  await logDay(context, '2027-01-06', { fatigue: 4, fever: 2, headache: 3, nausea: 6 });
+  await handleWatchMessages(context, [createMessage({ symptomId: 'rash' })]);
+  const symptoms = await listRepeatSymptoms(context.database, '2027-01-07');
+  expect(symptoms.map(({ id }) => id)).toEqual(['fatigue', 'fever', 'headache', 'rash']);
 });

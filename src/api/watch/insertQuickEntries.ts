@@ -8,6 +8,7 @@ import { insertRows } from '../database/insertRows';
 import { NEVER_EDITED } from '../database/recordRepository';
 import { symptomRepository } from '../logging/catalog/symptomRepository';
 import { insertEntries } from '../logging/entry/entryRepository';
+import { saveRepeatOrder } from '../today/listRepeatSymptoms';
 import { fatigueRatingRepository } from './fatigueRatingRepository';
 import { insertReceipts } from './watchRepository';
 
@@ -50,6 +51,7 @@ export async function insertQuickEntries(
       entries.push({ ...record, symptomId: currentId, severity: value, ...createEmptyDetails() });
     }
   }
+  await saveRepeatOrder(transaction);
   await insertEntries(transaction, entries, now);
   await fatigueRatingRepository.insertRecords(transaction, ratings, now);
   return entries.length + ratings.length;
