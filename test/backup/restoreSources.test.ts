@@ -72,3 +72,22 @@ test('restore and the report count once a watch tap that both phones received', 
   expect(await listRatings(newPhone)).toEqual(['Ear ache 8']);
   expect(await readReport(newPhone)).toEqual(await readReport(oldPhone));
 });
+
+test.each([
+  ['left alone', () => undefined],
+  ['created again', () => newPhone.runWrite(symptomRepository.saveRecord, buildCatalogItem('Ear ache'))],
+  ['imported again', () => importContent(newPhone, DIARY)],
+])(
+  'restore names an imported symptom that a watch tap brought to a new phone, where it was %s',
+  async (_name, runAction) => {
+    await importContent(oldPhone, DIARY);
+    const { id: symptomId } = await symptomRepository.findByName(oldPhone.database, 'Ear ache');
+    await handleWatchMessages(newPhone, [
+      { uuid: createId(), kind: 'symptom', symptomId, value: 8, at: '2027-01-06T09:00:00Z' },
+    ]);
+    await runAction();
+    const { tables } = await newPhone.restoreTwice(await createExportBytes(oldPhone));
+    expect(await listRatings(newPhone)).toEqual(['Ear ache 2', 'Ear ache 4', 'Ear ache 8']);
+    expect(tables.symptom.map(row => row.name)).not.toContain('Unknown symptom');
+  },
+);

@@ -16,6 +16,7 @@ import { findFilesContaining, listFiles, readJournalState } from '../backup/jour
 import { buildEntry, storeEntries } from '../builders';
 import { createTestContext } from '../createTestContext';
 import { FORMATS_DIRECTORY } from '../fixtures/formats/fixturePaths';
+import { importContent, listStoredEntries } from '../importOperations';
 import { injectFaults } from './injectFaults';
 
 const PAGE_SIZE = 4096;
@@ -37,6 +38,11 @@ async function zeroPages(context, pageNumbers) {
   for (const pageNumber of pageNumbers) bytes.fill(0, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE);
   fs.writeFileSync(getDatabasePath(context), bytes);
   return bytes;
+}
+
+async function zeroRootPage(context, table) {
+  const { rootpage } = await context.database.queryRow('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
+  await zeroPages(context, [rootpage]);
 }
 
 /** Zeroes the table leaf pages that contain any of `texts`. Returns the number of rows on them. */
@@ -108,13 +114,22 @@ test.each([
     const archiveBytes = await createExportBytes(context);
     const { photoHashes, [table]: expectedRows } = await readContent(context);
     await context.database.execute(`UPDATE ${parentTable} SET updated_at = updated_at + 1`);
-    const { rootpage } = await context.database.queryRow('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
-    await zeroPages(context, [rootpage]);
+    await zeroRootPage(context, table);
     await repairJournal(context, {});
     await restoreBytes(context, archiveBytes);
     expect(await readContent(context)).toMatchObject({ photoHashes, [table]: expectedRows });
   },
 );
+
+test('restore after a repair returns the lost name of an imported symptom', async () => {
+  const context = createTestContext();
+  await importContent(context, 'Date,Ear ache\n2027-01-04,2');
+  const archiveBytes = await createExportBytes(context);
+  await zeroRootPage(context, 'symptom');
+  await repairJournal(context, {});
+  await restoreBytes(context, archiveBytes);
+  expect(await listStoredEntries(context)).toMatchObject([{ symptomName: 'Ear ache' }]);
+});
 
 test('repairJournal copies the rows between two damaged pages and counts the lost entries', async () => {
   const context = await createNumberedJournal(1000);

@@ -4,6 +4,8 @@ export interface CatalogVersion {
   id: string;
   nameKey: string;
   updatedAt: Instant;
+  /** Whether it stands in for an id whose name is unknown, after a watch tap or a repair. */
+  isPlaceholder?: boolean;
 }
 
 export interface CatalogMergePlan {
@@ -11,6 +13,11 @@ export interface CatalogMergePlan {
   acceptedIds: string[];
   /** The local id that replaces each incoming id whose name the journal already has. */
   localIdsByIncomingId: Map<string, string>;
+}
+
+/** A placeholder ranks below an imported item, although neither was ever edited. */
+function getRank({ updatedAt, isPlaceholder }: CatalogVersion): number {
+  return isPlaceholder ? -1 : updatedAt;
 }
 
 /** Returns the `updates` that can be applied together without giving two of `localItems` one name. */
@@ -28,15 +35,15 @@ export function planCatalogMerge(
   incomingItems: readonly CatalogVersion[],
 ): CatalogMergePlan {
   const itemsById = new Map(localItems.map(item => [item.id, item]));
-  const newerItems = incomingItems.filter(item => item.updatedAt > (itemsById.get(item.id)?.updatedAt ?? Infinity));
-  const acceptedItems = excludeNameConflicts(localItems, newerItems);
+  const isNewer = (item: CatalogVersion): boolean => getRank(item) > getRank(itemsById.get(item.id) ?? item);
+  const acceptedItems = excludeNameConflicts(localItems, incomingItems.filter(isNewer));
   for (const item of acceptedItems) itemsById.set(item.id, item);
 
   const idsByNameKey = new Map([...itemsById.values()].map(item => [item.nameKey, item.id]));
   const localIdsByIncomingId = new Map<string, string>();
-  // A placeholder for an unknown id has version 0. If its real name is taken, it joins the item that has that name.
-  const isUnmatched = ({ id, updatedAt }: CatalogVersion): boolean =>
-    !itemsById.has(id) || (itemsById.get(id)?.updatedAt === 0 && updatedAt > 0);
+  // If the new name of an item that was never edited here is taken, it joins the item that has that name.
+  const isUnmatched = (item: CatalogVersion): boolean =>
+    !itemsById.has(item.id) || (itemsById.get(item.id)?.updatedAt === 0 && isNewer(item));
   for (const item of incomingItems.filter(isUnmatched)) {
     const localId = idsByNameKey.get(item.nameKey);
     if (localId === undefined) acceptedItems.push(item);

@@ -23,7 +23,7 @@ function createRepairStatement(
     // The placeholder has the lost id, so that a restore gives it its name.
     const name = `'Lost name ' || substr(${source}, -6)`;
     return `INSERT INTO ${parent} (id, updated_at, name, name_key, is_custom)
-      SELECT DISTINCT ${source}, ${NEVER_EDITED}, ${name}, lower(${name}), 1 FROM ${table} WHERE ${isDangling}`;
+      SELECT DISTINCT ${source}, ${NEVER_EDITED}, ${name}, 'lost name ' || ${source}, 1 FROM ${table} WHERE ${isDangling}`;
   }
   if (is_required || !RECORD_TABLES.some(({ name }) => name === table))
     return `DELETE FROM ${table} WHERE ${isDangling}`;

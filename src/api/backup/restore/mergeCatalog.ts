@@ -1,4 +1,5 @@
 import { type Catalog, type CatalogAlias, planAliasMerge } from '../../../utils/backup/planAliasMerge';
+import type { CatalogVersion } from '../../../utils/backup/planCatalogMerge';
 import type { SqlExecutor } from '../../database/Database';
 import { insertRows } from '../../database/insertRows';
 import { NEVER_EDITED } from '../../database/recordRepository';
@@ -8,10 +9,15 @@ import { selectTrustedVersion } from '../../database/timeColumns';
 import { copyArchiveRows } from './copyArchiveRows';
 
 async function loadCatalog(executor: SqlExecutor, schema: string, table: string): Promise<Catalog> {
+  const items = await executor.queryRows<CatalogVersion>(
+    `SELECT id, name_key AS nameKey, ${selectTrustedVersion(executor)} AS updatedAt FROM ${schema}.${table}`,
+  );
   return {
-    items: await executor.queryRows(
-      `SELECT id, name_key AS nameKey, ${selectTrustedVersion(executor)} AS updatedAt FROM ${schema}.${table}`,
-    ),
+    // Only a placeholder has its id in its key.
+    items: items.map(item => ({
+      ...item,
+      isPlaceholder: item.updatedAt === NEVER_EDITED && item.nameKey.endsWith(` ${item.id}`),
+    })),
     aliases: await executor.queryRows(
       `SELECT id, item_id AS itemId, updated_at AS updatedAt FROM ${schema}.catalog_alias
        WHERE table_name = '${table}' AND item_id IN (SELECT id FROM ${schema}.${table})`,

@@ -15,7 +15,7 @@ import type { RootScreenProps } from '../../routes/routeParams';
 
 function ReportSections({ report }: { report: RepairReport }): ReactNode {
   const losses = listRepairLosses(report);
-  const countText = formatCount(report.copiedRecordCount, 'record');
+  const countText = report.copiedRecordCount === 0 ? 'no records' : formatCount(report.copiedRecordCount, 'record');
   return (
     <>
       <EmptyState
