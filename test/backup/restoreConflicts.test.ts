@@ -142,3 +142,20 @@ test('restore asks about an edit stamped a day ahead, also once that day has pas
   await newPhone.restoreTwice(bytes, { getAnswer: () => 'phone' });
   expect((await getEntryById(newPhone.database, entry.id)).severity).toBe(2);
 });
+
+test.each([
+  ['entered separately', async () => undefined],
+  [
+    'deleted and entered again',
+    medication => oldPhone.saveMedication(medication).then(() => oldPhone.deleteRecord('medication', medication.id)),
+  ],
+])('a repeated restore keeps this phone’s period of a medication that the backup %s', async (_name, runAction) => {
+  const schedule = { kind: 'every-n-weeks', weekCount: 2, time: '08:00' };
+  const medication = buildMedication('2026-12-01', { schedule, dueDate: '2026-12-01' });
+  await newPhone.saveMedication(medication);
+  await runAction(medication);
+  setClocks('10:00');
+  await oldPhone.saveMedication(buildMedication(TODAY, { schedule, dueDate: TODAY }));
+  await restoreOldPhone();
+  expect(await newPhone.listMedications()).toEqual([medication]);
+});

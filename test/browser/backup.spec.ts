@@ -57,7 +57,8 @@ test('the lock screen hides the journal and keeps keyboard focus out of it', asy
   await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
 
   await setDevSwitch(page, 'App in the background', true);
-  await expect(page.getByRole('button')).toHaveText(['Unlock']);
+  await expect(page.getByRole('button')).toHaveCount(1);
+  await expect(page.getByRole('button')).toHaveAccessibleName('Unlock');
   await page.getByRole('button', { name: 'Unlock' }).press('Shift+Tab');
   await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
   await expectAccessible(page);

@@ -48,7 +48,9 @@ export function chooseMedicationSide(
     isSameJson(getRemainingScheduleKey(phone.medication, today), getRemainingScheduleKey(backup.medication, today)) &&
     isSameJson(phoneDueLines, backupDueLines);
   if (match !== 'name' && isScheduleEqual && backup.deletedPeriods.length === 0) {
-    return match === 'record' && getLatestPeriodVersion(backup) > getLatestPeriodVersion(phone) ? 'backup' : 'phone';
+    // A period that was deleted here, by the user or by an earlier restore, must not return unasked.
+    if (match !== 'record' || phone.deletedPeriods.length > 0) return 'phone';
+    return getLatestPeriodVersion(backup) > getLatestPeriodVersion(phone) ? 'backup' : 'phone';
   }
   const remainingPeriods = listRemainingPeriods(phone.medication, today);
   const pastPeriods = backup.deletedPeriods.filter(period => !remainingPeriods.includes(period));
