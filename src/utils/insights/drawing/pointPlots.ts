@@ -1,7 +1,15 @@
 import type { TimeScale } from '../chartLayout';
 import { downsampleValues } from '../points';
 import type { PointPlot, SeriesPoint, Step } from '../types';
-import { type Canvas, createRectanglePath, type Drawing, getExtent, type PathShape, roundCoordinate } from './shapes';
+import {
+  BASELINE_OFFSET,
+  type Canvas,
+  createRectanglePath,
+  type Drawing,
+  getExtent,
+  type PathShape,
+  roundCoordinate,
+} from './shapes';
 import { drawValueAxis } from './valueAxis';
 
 const MIN_BAR_WIDTH = 1.25;
@@ -82,7 +90,9 @@ function createLinePaths(id: string, plot: PointPlot, { time, seriesColors }: Ca
 
 /** The size of the paths depends on the canvas's width, not on the length of its range. */
 export function drawPointPlot(id: string, plot: PointPlot, canvas: Canvas, height: number): Drawing {
-  const { getY, paths, texts } = drawValueAxis(canvas, plot.bounds, Math.ceil(canvas.fontSize / 2), height);
+  // The upper label is centred on `top`, and its line box extends one font size above its baseline.
+  const top = Math.floor(canvas.fontSize * (1 - BASELINE_OFFSET));
+  const { getY, paths, texts } = drawValueAxis(canvas, plot.bounds, top, height);
   const createPaths = plot.kind === 'bars' ? createBarPaths : createLinePaths;
   return { height, paths: [...paths, ...createPaths(id, plot, canvas, getY)], texts };
 }
