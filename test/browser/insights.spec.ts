@@ -65,3 +65,14 @@ test('the Insights cursor follows a tap and a horizontal drag, a vertical drag s
   await expect(page.getByRole('button', { name: 'Dates: 7 Jan 2027' })).toBeVisible();
   await expect(page.getByRole('button', { name: `, severity ${severity},` }).first()).toBeVisible();
 });
+
+test('Insights draws its lower charts without a scroll once the window is tall enough to show them', async ({
+  page,
+}) => {
+  await openApp(page, { sample: 500, frame: 'off' });
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  const lungCells = page.getByTestId('lungs-cells');
+  await expect(lungCells).toBeVisible();
+  await page.setViewportSize({ width: 390, height: 2400 });
+  await expect(lungCells.locator('svg')).toBeInViewport();
+});

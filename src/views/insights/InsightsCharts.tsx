@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useMemo, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { memo, type PropsWithChildren, type ReactNode, useMemo, useState, useSyncExternalStore } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Insights } from '../../api/insights/loadInsights';
@@ -15,25 +14,29 @@ import { Text } from '../../component/theme/Text';
 import { defineTimelineCharts } from '../../utils/insights/chartDefinitions';
 import { findLastDay } from '../../utils/insights/chartValues';
 import { describeCoverage } from '../../utils/insights/statistics';
+import { createObservable } from '../../utils/state/observable';
 import { joinDetails } from '../../utils/text/format';
 import { useSettings } from '../settings/useSettings';
 import { CumulativeDoseSection } from './CumulativeDoseSection';
 import { EventLegend } from './EventLegend';
 import { SecondarySections, type SecondarySectionsProps } from './SecondarySections';
 
-/** The lower sections load after the timeline is on screen, and draw only once they can be seen. */
-function LowerSections({ isScrolled, ...props }: SecondarySectionsProps & { isScrolled: boolean }): ReactNode {
+/** Shows `children`, then the lower sections, which draw only once they can be seen. */
+function Sections({
+  isScrolled,
+  children,
+  ...props
+}: PropsWithChildren<SecondarySectionsProps & { isScrolled: boolean }>): ReactNode {
   const windowHeight = useSafeAreaFrame().height;
-  const [isWithinWindow, setIsWithinWindow] = useState(false);
-
-  function updateIsWithinWindow({ nativeEvent }: LayoutChangeEvent): void {
-    const isAboveBottom = nativeEvent.layout.y < windowHeight;
-    if (isAboveBottom !== isWithinWindow) setIsWithinWindow(isAboveBottom);
-  }
-
+  // A new height renders nothing unless it changes `hasRoomBelow`.
+  const [upperHeight] = useState(() => createObservable(Infinity));
+  const hasRoomBelow = useSyncExternalStore(upperHeight.subscribe, () => upperHeight.get() < windowHeight);
   return (
-    <Column $gap={20} onLayout={updateIsWithinWindow}>
-      <IsOffScreenContext value={!isWithinWindow && !isScrolled}>
+    <Column $gap={20}>
+      <Column $gap={20} onLayout={({ nativeEvent }) => upperHeight.set(nativeEvent.layout.height)}>
+        {children}
+      </Column>
+      <IsOffScreenContext value={!hasRoomBelow && !isScrolled}>
         <SecondarySections {...props} />
       </IsOffScreenContext>
     </Column>
@@ -62,7 +65,7 @@ export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }:
   const doseChart = charts.find(chart => chart.plot.kind === 'steps');
   return (
     <DayCursorProvider range={range} defaultDay={findLastDay(charts)}>
-      <Column $gap={20}>
+      <Sections range={range} doseChart={doseChart} isScrolled={isScrolled}>
         <Column>
           <Text variant="secondary">
             {joinDetails([formatRange(range), describeCoverage(loggedDays.length, range)])}
@@ -82,8 +85,7 @@ export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }:
         {doseChart && cumulativeDose && (
           <CumulativeDoseSection cumulativeDose={cumulativeDose} range={range} spans={data.doseSpans} />
         )}
-        <LowerSections range={range} doseChart={doseChart} isScrolled={isScrolled} />
-      </Column>
+      </Sections>
     </DayCursorProvider>
   );
 });

@@ -12,9 +12,9 @@ const FIRST_DAY = 17_000;
 const TEN_YEARS = 3653;
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 40 };
 
-// With these sizes a row of bars spans x = 20 to 320, and severity 10 to 0 spans y = 5 to 105.
+// With these sizes a row of bars spans x = 20 to 320, and severity 10 to 0 spans y = 6 to 106.
 const WIDTH = 324;
-const UNIT_HEIGHT = 111;
+const UNIT_HEIGHT = 112;
 
 const createRange = dayCount => ({
   startDate: fromDayNumber(FIRST_DAY),
@@ -64,11 +64,11 @@ const { getX } = createCanvas(createRange(TEN_YEARS)).time;
 test('drawChart spaces days 1, 2 and 29 by time, and marks a 0 below the baseline', () => {
   const chart = defineCough(toPoints([4, 6, ...Array(26).fill(null), 0]), 30);
   expect(listRectangles(getPath(chart, 'cough-bars'))).toEqual([
-    { left: 20.75, right: 29.25, top: 65, bottom: 105 },
-    { left: 30.75, right: 39.25, top: 45, bottom: 105 },
+    { left: 20.75, right: 29.25, top: 66, bottom: 106 },
+    { left: 30.75, right: 39.25, top: 46, bottom: 106 },
   ]);
   expect(listRectangles(getPath(chart, 'cough-zeros'))).toEqual([
-    { left: 300.75, right: 309.25, top: 106, bottom: 108 },
+    { left: 300.75, right: 309.25, top: 107, bottom: 109 },
   ]);
 });
 
@@ -77,7 +77,7 @@ test.each([0, 1800, TEN_YEARS - 1])('drawChart gives a lone day %d of ten years 
     getPath(defineCough([{ dayNumber: FIRST_DAY + index, value: 10 }]), 'cough-bars'),
   );
   expect(bar.right - bar.left).toBeCloseTo(2.5, 1);
-  expect([bar.top, bar.left >= 20, bar.right <= 320, otherBars]).toEqual([5, true, true, []]);
+  expect([bar.top, bar.left >= 20, bar.right <= 320, otherBars]).toEqual([6, true, true, []]);
 });
 
 test('drawChart covers every day of ten years with a bar at least as high as its severity', () => {
@@ -85,7 +85,7 @@ test('drawChart covers every day of ten years with a bar at least as high as its
     fc.property(generatePoints(GAPS, 0, 10), points => {
       const bars = listRectangles(getPath(defineCough(points), 'cough-bars'));
       const isCovered = ({ dayNumber, value }) =>
-        bars.some(bar => bar.left <= getX(dayNumber) && bar.right >= getX(dayNumber) && bar.top <= 105 - 10 * value);
+        bars.some(bar => bar.left <= getX(dayNumber) && bar.right >= getX(dayNumber) && bar.top <= 106 - 10 * value);
       expect(points.filter(point => point.value > 0 && !isCovered(point))).toEqual([]);
       expect(bars.length).toBeLessThanOrEqual(240);
     }),
@@ -94,8 +94,8 @@ test('drawChart covers every day of ten years with a bar at least as high as its
 });
 
 test.each([
-  ['fss-line', points => defineFssChart({ range: createRange(TEN_YEARS), fssSeries: { points } }), GAPS, 5, 105],
-  ['dose-line', defineDose, fc.constant(1), 13, 216],
+  ['fss-line', points => defineFssChart({ range: createRange(TEN_YEARS), fssSeries: { points } }), GAPS, 6, 106],
+  ['dose-line', defineDose, fc.constant(1), 13, 218],
 ])('drawChart loses no peak and no trough of the %s over ten years', (pathId, defineChart, gaps, top, bottom) => {
   fc.assert(
     fc.property(generatePoints(gaps, 1, 7), points => {
