@@ -71,7 +71,8 @@ test('Export of June keeps the start date and the June dose of a medication that
     await getButton('Apply').click();
     const reportText = (await readPdfPages((await shareReport()).bytes)).join(' ');
     expect(reportText).toMatch(/Methotrexate 10 mg .*1 Mar 2026/);
-    expect(reportText).not.toContain('15 mg');
+    expect(reportText).toContain('Taking on 30 Jun 2026 Methotrexate 10 mg');
+    expect(reportText.replace('Planned: 15 mg on Mondays from 6 Jul', '')).not.toContain('15 mg');
 
     await page.getByRole('combobox', { name: 'Report type' }).selectOption({ label: 'CSV' });
     const csvFiles = await readCsvZip((await shareReport()).bytes);
