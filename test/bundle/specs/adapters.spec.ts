@@ -86,7 +86,7 @@ testOnPhones(
     fs.writeFileSync(`${phone.journalDirectory}/${DATABASE_FILE_NAME}`, Buffer.alloc(100, 0xff), { flag: 'r+' });
     const app = await launchApp(phone);
     await app.pressButton('Repair journal');
-    assert.match(app.getScreenText(), /repaired/);
+    assert.match(app.getScreenText(), /Nothing in the journal file could be read/);
     assert.deepEqual(phone.sqlite.queryJournal('PRAGMA integrity_check'), [{ integrity_check: 'ok' }]);
     assert.match(takeFailures(phone).join(), /^Error log:/);
   },
