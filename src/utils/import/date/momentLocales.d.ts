@@ -1,0 +1,2 @@
+// Moment ships its locales without type declarations.
+declare module 'moment/locale/*';
