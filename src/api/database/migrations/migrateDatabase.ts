@@ -13,7 +13,7 @@ export function assertSupportedVersion(version: number, latestVersion = MIGRATIO
 }
 
 export async function runMigrationSteps(executor: SqlExecutor, steps: Migration): Promise<void> {
-  for (const step of steps) await (typeof step === 'string' ? executor.execute(step) : step(executor));
+  for (const step of steps) await executor.execute(step);
 }
 
 async function applyMigration(executor: SqlExecutor, steps: Migration, version: number): Promise<void> {

@@ -1,4 +1,3 @@
-import type { SqlOperation } from '../Database';
 import { CATALOG_SCHEMA } from './version1/catalogSchema';
 import { DOSE_SCHEMA } from './version1/doseSchema';
 import { ENTRY_SCHEMA } from './version1/entrySchema';
@@ -17,8 +16,8 @@ import { HISTORY_SCHEMA } from './version2/historySchema';
 import { IMPORT_CHANGES } from './version2/importSchema';
 import { MEDICATION_PERIOD_STEPS } from './version2/medicationPeriods';
 
-/** SQL statements, one per string, and operations for what SQL cannot compute. */
-export type Migration = readonly (string | SqlOperation<void>)[];
+/** SQL statements, one per string. */
+export type Migration = readonly string[];
 
 /** The step at index N upgrades `user_version` N to N + 1. A released step never changes; append a new one. */
 export const MIGRATIONS: readonly Migration[] = [
