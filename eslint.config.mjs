@@ -28,6 +28,8 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-zip-archive',
 ];
 
+const TREE_SHAKEN_LIBRARIES = ['@reduxjs/toolkit', 'fflate', 'read-excel-file', 'valibot', 'victory-native'];
+
 const LOCAL_TIME_SELECTORS = [
   'CallExpression > MemberExpression.callee[property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|set(FullYear|Month|Date|Hours|Minutes)|to(Locale)?(Date|Time)String)$/]',
   'NewExpression[callee.name="Date"][arguments.length!=1]',
@@ -38,7 +40,10 @@ const LOCAL_TIME_SELECTORS = [
 ];
 
 /** Returns the config that limits the imports of `files` to the layers below them. */
-function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isNativeAdapter = false }) {
+function restrictImports(
+  files,
+  { forbiddenLayers = [], typeOnlyLayers = [], isNativeAdapter = false, isLibraryModule = false },
+) {
   const matchLayers = layers => `^(\\.\\./)+(${layers.join('|')})/`;
   const patterns = [
     {
@@ -51,6 +56,12 @@ function restrictImports(files, { forbiddenLayers = [], typeOnlyLayers = [], isN
       message: `Call ${layer} through redux.`,
     })),
   ];
+  if (!isLibraryModule) {
+    patterns.push({
+      regex: `^(${TREE_SHAKEN_LIBRARIES.join('|')})`,
+      message: 'Import it through utils/libraries, or the bundle holds a second, complete copy.',
+    });
+  }
   if (!isNativeAdapter) {
     patterns.push(
       { group: NATIVE_ONLY_LIBRARIES, message: 'Only api/native and component/native import a native-only library.' },
@@ -137,6 +148,10 @@ export default defineConfig(
   restrictImports('src/component/**', { forbiddenLayers: ['views', 'redux', 'api'] }),
   restrictImports('src/component/native/**', { forbiddenLayers: ['views', 'redux', 'api'], isNativeAdapter: true }),
   restrictImports('src/utils/**', { forbiddenLayers: ['views', 'component', 'redux', 'api'] }),
+  restrictImports('src/utils/libraries/**', {
+    forbiddenLayers: ['views', 'component', 'redux', 'api'],
+    isLibraryModule: true,
+  }),
   {
     files: ['**/*.{js,mjs}', ...TEST_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

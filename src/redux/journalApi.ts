@@ -1,16 +1,18 @@
-import { miniSerializeError, type SerializedError, type UnknownAction } from '@reduxjs/toolkit';
-import {
-  type BaseQueryApi,
-  buildCreateApi,
-  coreModule,
-  fakeBaseQuery,
-  reactHooksModule,
-} from '@reduxjs/toolkit/query/react';
 import { useDispatch, type UseSelector, useStore } from 'react-redux';
 
 import type { SqlExecutor } from '../api/database/Database';
 import type { JournalContext } from '../api/JournalContext';
 import type { Instant } from '../utils/date/types';
+import {
+  type BaseQueryApi,
+  buildCreateApi,
+  coreModule,
+  fakeBaseQuery,
+  miniSerializeError,
+  reactHooksModule,
+  type SerializedError,
+  type UnknownAction,
+} from '../utils/libraries/reduxToolkit';
 import { useResultSelector } from './useResultSelector';
 
 const createApi = buildCreateApi(

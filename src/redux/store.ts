@@ -1,3 +1,4 @@
+import type { JournalContext } from '../api/JournalContext';
 import {
   combineSlices,
   configureStore,
@@ -6,9 +7,7 @@ import {
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
-} from '@reduxjs/toolkit';
-
-import type { JournalContext } from '../api/JournalContext';
+} from '../utils/libraries/reduxToolkit';
 import { journalApi } from './journalApi';
 import { dayLogDraftSlice } from './logging/dayLogDraftSlice';
 import { entryDraftSlice } from './logging/entryDraftSlice';

@@ -1,6 +1,5 @@
-import { addListener } from '@reduxjs/toolkit';
-
 import type { Unsubscribe } from '../utils/device/types';
+import { addListener } from '../utils/libraries/reduxToolkit';
 import type { AppThunk, RootState } from './store';
 
 /** Calls `listener` each time the result of `selectValue` changes. It serves work that has no screen. */

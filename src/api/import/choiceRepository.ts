@@ -1,9 +1,8 @@
-import * as v from 'valibot';
-
 import type { Instant } from '../../utils/date/types';
 import { type StoredMapping, storedMappingSchema } from '../../utils/import/mapping/storedMapping';
 import { hashName } from '../../utils/import/plan/importIds';
 import type { SymptomMatch } from '../../utils/import/plan/types';
+import * as v from '../../utils/libraries/valibot';
 import { ORGAN_IDS } from '../../utils/logging/entry/organs';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';

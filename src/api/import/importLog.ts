@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
 import type { Instant } from '../../utils/date/types';
 import type { LatestImport, UndoResult } from '../../utils/import/plan/types';
+import * as v from '../../utils/libraries/valibot';
 import { parseJson } from '../../utils/text/parseJson';
 import type { SqlExecutor } from '../database/Database';
 import { deleteProperty, getProperty, setProperty } from '../database/propertyRepository';

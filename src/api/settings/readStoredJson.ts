@@ -1,5 +1,4 @@
-import type * as v from 'valibot';
-
+import type * as v from '../../utils/libraries/valibot';
 import { parseJson } from '../../utils/text/parseJson';
 import type { KeyValueStore } from '../platform/KeyValueStore';
 

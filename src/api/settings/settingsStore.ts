@@ -1,7 +1,7 @@
 import { v4 as createRandomUuid } from 'uuid';
-import * as v from 'valibot';
 
 import type { Unsubscribe } from '../../utils/device/types';
+import * as v from '../../utils/libraries/valibot';
 import { type Settings, settingsSchema } from '../../utils/settings/settings';
 import { createEmitter } from '../../utils/state/observable';
 import { createSerialQueue } from '../../utils/task/createSerialQueue';

@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
 import { getCurrentRecordTime, isBeyondFutureLimit, toRecordTime } from '../../utils/date/recordTime';
 import type { Instant } from '../../utils/date/types';
+import * as v from '../../utils/libraries/valibot';
 import { parseJson } from '../../utils/text/parseJson';
 import { readMessageField, type WatchQuickEntry, watchQuickEntrySchema } from '../../utils/watch/watchQuickEntry';
 import type { SqlExecutor } from '../database/Database';

@@ -1,11 +1,10 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { Text, TSpan } from 'react-native-svg';
-// Metro does not tree-shake, so the package's index would bundle and evaluate every chart of Victory.
-import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 
 import { getTimeAxisHeight, listLabelledTicks } from '../../utils/insights/drawing/backdrop';
 import type { Canvas } from '../../utils/insights/drawing/shapes';
 import type { TimeTick } from '../../utils/insights/timeTicks';
+import { VictoryAxis } from '../../utils/libraries/victory';
 import { FONT_FAMILIES } from '../../utils/tokens/metrics';
 import { DrawingSurface } from './DrawingSurface';
 

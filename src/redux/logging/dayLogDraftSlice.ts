@@ -1,5 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
+import { createSlice, type PayloadAction } from '../../utils/libraries/reduxToolkit';
 import type { DayLogDraft } from '../../utils/logging/dayLog/dayLogDraft';
 
 /** The draft of each open form that the user has changed, by form id. */

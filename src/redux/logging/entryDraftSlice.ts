@@ -1,8 +1,7 @@
-import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
-
 import type { EntryFormData } from '../../api/logging/entry/loadEntryForm';
 import type { RecordTime } from '../../utils/date/types';
 import { isSameJson } from '../../utils/form/isSameJson';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '../../utils/libraries/reduxToolkit';
 import type { EntryDraft } from '../../utils/logging/entry/entryDraft';
 import { copyMmrc, type MmrcChoice } from '../../utils/logging/scales/mmrc';
 

@@ -1,6 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
 import type { Unsubscribe } from '../../utils/device/types';
+import { createSlice, type PayloadAction } from '../../utils/libraries/reduxToolkit';
 import type { Settings } from '../../utils/settings/settings';
 import type { AppThunk } from '../store';
 import { applyAnalyticsConsent } from './analytics';

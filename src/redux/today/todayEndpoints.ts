@@ -1,9 +1,8 @@
-import { lruMemoize } from '@reduxjs/toolkit';
-
 import { discardDraft, type DraftSummary } from '../../api/logging/draft/draftSummaries';
 import { symptomFreeDayRepository } from '../../api/logging/entry/symptomFreeDayRepository';
 import { loadToday, type TodaySummary } from '../../api/today/loadToday';
 import type { LocalDate } from '../../utils/date/types';
+import { lruMemoize } from '../../utils/libraries/reduxToolkit';
 import type { SymptomFreeDay } from '../../utils/logging/entry/types';
 import { defineMutation, defineQuery, defineTransaction, journalApi } from '../journalApi';
 import type { RootState } from '../store';

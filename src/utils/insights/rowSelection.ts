@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { DateRange } from '../date/types';
+import * as v from '../libraries/valibot';
 import { parseJson } from '../text/parseJson';
 import { listMedicationChanges } from '../treatment/medication/medicationChanges';
 import { isInfrequentSchedule } from '../treatment/medication/schedule';

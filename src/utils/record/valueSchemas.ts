@@ -1,8 +1,8 @@
 import moment from 'moment';
-import * as v from 'valibot';
 
 import { isLocalDate } from '../date/localDate';
 import { isLocalTime } from '../date/recordTime';
+import * as v from '../libraries/valibot';
 
 export const integerSchema = v.pipe(v.number(), v.safeInteger());
 export const localDateSchema = v.pipe(v.string(), v.check(isLocalDate));

@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../libraries/valibot';
 import { DOSE_UNITS } from '../treatment/dose/doseUnits';
 
 const optionalInstant = v.fallback(v.nullable(v.number()), null);

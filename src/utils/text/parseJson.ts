@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '../libraries/valibot';
 
 /** Returns the value in `text`, or null if it is not JSON or does not match `schema`. */
 export function parseJson<Value>(text: string, schema: v.GenericSchema<unknown, Value>): Value | null {

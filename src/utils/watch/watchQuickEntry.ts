@@ -1,8 +1,7 @@
-import * as v from 'valibot';
-
 import { MIN_LOCAL_DATE } from '../date/localDate';
 import { createRecordTime, isBeyondFutureLimit, parseUtcOffsetMinutes } from '../date/recordTime';
 import type { RecordTime } from '../date/types';
+import * as v from '../libraries/valibot';
 import { MAX_SEVERITY } from '../logging/entry/types';
 import { integerSchema, timestampSchema } from '../record/valueSchemas';
 import { FATIGUE_RATINGS } from './fatigueRating';

@@ -7,11 +7,11 @@ import { logEntry } from '../userActions';
 import { ROOT_TAG } from '../views/ViewTree';
 
 const DEFERRED_LIBRARY_PATTERNS = {
-  chart: /^(victory|d3-)/,
+  chart: /^(victory|react-native-svg)$/,
   pdf: /^react-native-html-to-pdf$/,
   csv: /^papaparse$/,
-  workbook: /^read-excel-file$/,
-  zip: /^(jszip|fflate|react-native-zip-archive)$/,
+  workbook: /^workbook$/,
+  zip: /^(jszip|react-native-zip-archive)$/,
   webView: /^react-native-webview$/,
   camera: /^react-native-(vision-camera|nitro-image)$/,
 };
@@ -26,7 +26,7 @@ testOnPhones(
         packageNames.some(name => pattern.test(name)) ? kind : [],
       );
     const app = await launchAppWithModuleHook(phone, modulePath =>
-      packageNames.push(/^node_modules\/([^/]+)/.exec(modulePath)?.[1] ?? ''),
+      packageNames.push(/^(?:node_modules|src\/utils\/libraries)\/([^/.]+)/.exec(modulePath)?.[1] ?? ''),
     );
     assert.deepEqual(listEvaluatedKinds(), []);
 

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { ArchiveError } from '../../../utils/backup/ArchiveError';
+import * as v from '../../../utils/libraries/valibot';
 import { integerSchema, timestampSchema } from '../../../utils/record/valueSchemas';
 import { settingsSchema } from '../../../utils/settings/settings';
 import { parseJson } from '../../../utils/text/parseJson';

@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../../utils/libraries/valibot';
 import { integerSchema, isoWeekdaySchema, localTimeSchema } from '../../../utils/record/valueSchemas';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { MedicationSchedule } from '../../../utils/treatment/medication/types';

@@ -1,7 +1,6 @@
-import * as v from 'valibot';
-
 import type { RepairReport } from '../../../utils/backup/repairReport';
 import type { Unsubscribe } from '../../../utils/device/types';
+import * as v from '../../../utils/libraries/valibot';
 import { parseJson } from '../../../utils/text/parseJson';
 import { readJournalText, writeJournalText } from '../../files/journalTextFiles';
 import { getJournalPath } from '../../files/paths';

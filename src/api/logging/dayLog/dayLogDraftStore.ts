@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../../utils/libraries/valibot';
 import type { DayLogDraft } from '../../../utils/logging/dayLog/dayLogDraft';
 import { ACTIVITY_LEVELS } from '../../../utils/logging/dayLog/types';
 import { ORGAN_IDS } from '../../../utils/logging/entry/organs';

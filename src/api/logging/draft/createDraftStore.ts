@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../../utils/libraries/valibot';
 import { integerSchema, localDateSchema } from '../../../utils/record/valueSchemas';
 import { parseJson } from '../../../utils/text/parseJson';
 import type { SqlExecutor } from '../../database/Database';

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { Instant } from '../../../utils/date/types';
+import * as v from '../../../utils/libraries/valibot';
 import {
   COUGH_CHARACTERS,
   type CoughCharacter,

@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../../utils/libraries/valibot';
 import { FSS_ITEM_COUNT } from '../../../utils/logging/scales/fss';
 import type { FssAnswers } from '../../../utils/logging/scales/fssAnswers';
 import { integerSchema } from '../../../utils/record/valueSchemas';

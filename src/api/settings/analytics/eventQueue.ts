@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../../utils/libraries/valibot';
 import { ANALYTICS_EVENTS, ANALYTICS_SCREENS } from '../../../utils/settings/analyticsEvents';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import type { KeyValueStore } from '../../platform/KeyValueStore';

@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../libraries/valibot';
 import { toKeyword } from '../cellText';
 import { assignColumnRole, COLUMN_ROLE_LABELS, type ColumnRole, getColumnTitle } from './columnRoles';
 import { resolveAmbiguousColumns } from './proposeMapping';

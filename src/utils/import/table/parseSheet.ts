@@ -1,5 +1,4 @@
-import type { Row, SheetData } from 'read-excel-file/universal';
-
+import type { Row, SheetData } from '../../libraries/workbook';
 import type { TaskOptions } from '../../task/task';
 import { createTable } from './createTable';
 import { locateHeader, SEARCHED_ROW_COUNT } from './locateHeader';

@@ -1,6 +1,4 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
-import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
-
+import { readXlsxFile, type Sheet, strFromU8, unzipSync, zipSync } from '../../libraries/workbook';
 import { reportProgress, type TaskOptions } from '../../task/task';
 import {
   assertCountWithinLimit,

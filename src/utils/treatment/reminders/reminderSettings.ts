@@ -1,5 +1,4 @@
-import * as v from 'valibot';
-
+import * as v from '../../libraries/valibot';
 import { isoWeekdaySchema, localTimeSchema } from '../../record/valueSchemas';
 
 const isEnabled = v.fallback(v.boolean(), false);

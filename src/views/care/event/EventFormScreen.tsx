@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 
 import { RadioChips } from '../../../component/form/ChipGroup';
@@ -13,6 +12,7 @@ import { useGetEventQuery, useSaveEventMutation } from '../../../redux/care/even
 import { EVENT_KIND_LABELS } from '../../../utils/care/event/describeEvent';
 import { createEventDraft, getMaxEventDate, isDraftOngoing, validateEvent } from '../../../utils/care/event/eventForm';
 import type { DatePrecision, HealthEvent } from '../../../utils/care/event/types';
+import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';
 import { RecordFormScreen } from '../../recordForm/RecordFormScreen';

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 
 import { RadioChips } from '../../../component/form/ChipGroup';
@@ -10,6 +9,7 @@ import { useGetVisitQuery, useSaveVisitMutation } from '../../../redux/care/visi
 import { SPECIALTIES } from '../../../utils/care/visit/specialties';
 import type { Specialty, Visit } from '../../../utils/care/visit/types';
 import { validateVisit, type VisitDraft } from '../../../utils/care/visit/validateVisit';
+import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { createId } from '../../../utils/record/createId';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormLoader } from '../../recordForm/FormLoader';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { useGetSteroidRecordsQuery } from '../../../redux/treatment/doseEndpoint
 import { MS_PER_MINUTE } from '../../../utils/date/localDate';
 import { validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
+import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { joinDetails } from '../../../utils/text/format';
 import { createDose } from '../../../utils/treatment/dose/createDose';
 import { describeRecordTime } from '../../../utils/treatment/dose/describeDose';

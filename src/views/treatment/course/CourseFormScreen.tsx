@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 
 import type { CourseDetail } from '../../../api/treatment/course/loadCourseDetail';
@@ -8,6 +7,7 @@ import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { useGetCourseDetailQuery, useSaveCourseMutation } from '../../../redux/treatment/courseEndpoints';
 import { getLaterDate } from '../../../utils/date/localDate';
+import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { createId } from '../../../utils/record/createId';
 import { validateCourse } from '../../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../../utils/treatment/course/types';

@@ -1,9 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type ReactNode, useMemo } from 'react';
 
 import { DoseChartCard } from '../../../component/chart/DoseChartCard';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import { useListDailyDosesQuery } from '../../../redux/treatment/doseEndpoints';
+import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import type { DailyDose, TaperStep } from '../../../utils/treatment/dose/types';
 import { getPlanRange, truncatePlan } from '../../../utils/treatment/taper/planEdits';
 import { listPlannedDoses } from '../../../utils/treatment/taper/plannedDoses';

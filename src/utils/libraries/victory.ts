@@ -1,0 +1,1 @@
+export { VictoryAxis } from 'victory-native';
