@@ -13,6 +13,7 @@ import {
   type SerializedError,
   type UnknownAction,
 } from '../utils/libraries/reduxToolkit';
+import type { AppThunk } from './store';
 import { useResultSelector } from './useResultSelector';
 
 const createApi = buildCreateApi(
@@ -38,7 +39,6 @@ interface Endpoint<Argument, Result> {
 }
 
 type QueryEndpoint<Argument, Result> = Endpoint<Argument, Result> & { providesTags: typeof TAGS };
-type MutationEndpoint<Argument, Result> = Endpoint<Argument, Result> & { invalidatesTags: typeof TAGS };
 
 /** Reloads every subscribed query. A thunk that writes without a mutation dispatches it. */
 export function invalidateQueries(): UnknownAction {
@@ -68,16 +68,29 @@ export function defineQuery<Argument, Result>(operation: Operation<Argument, Res
   return { ...defineStaticQuery(operation), providesTags: TAGS };
 }
 
-export function defineMutation<Argument, Result>(
+/** A write as a thunk creator. RTK Query's own mutations would keep a state that renders each form twice more. */
+export type Mutation<Argument, Result> = (argument: Argument) => AppThunk<Promise<Result>>;
+
+/** Defines a write that logs its failure, and reloads the queries whether or not it succeeds. */
+export function defineMutation<Argument = void, Result = void>(
   operation: Operation<Argument, Result>,
-): MutationEndpoint<Argument, Result> {
-  return { ...defineStaticQuery(operation), invalidatesTags: TAGS };
+): Mutation<Argument, Result> {
+  return argument => async (dispatch, _getState, context) => {
+    try {
+      return await operation(context, argument);
+    } catch (error) {
+      context.errorReporter.reportError(error);
+      throw error;
+    } finally {
+      dispatch(invalidateQueries());
+    }
+  };
 }
 
 /** Defines a mutation that runs `operation` in one transaction. */
-export function defineTransaction<Argument, Result>(
+export function defineTransaction<Argument = void, Result = void>(
   operation: (transaction: SqlExecutor, argument: Argument, now: Instant) => Promise<Result>,
-): MutationEndpoint<Argument, Result> {
+): Mutation<Argument, Result> {
   return defineMutation(({ database, clock }, argument: Argument) =>
     database.runTransaction(transaction => operation(transaction, argument, clock.getNow())),
   );

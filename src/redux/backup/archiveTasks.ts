@@ -1,6 +1,6 @@
 import { createBackup, createFullExport, type JournalArchive } from '../../api/backup/createArchives';
 import type { TaskOptions } from '../../utils/task/task';
-import { settingsApi } from '../settings/settingsEndpoints';
+import { updateSettingsMutation } from '../settings/settingsEndpoints';
 import type { AppThunk } from '../store';
 
 export type DeliveryMethod = 'save' | 'share';
@@ -23,5 +23,6 @@ export function deliverArchive({ path, mimeType }: JournalArchive, method: Deliv
 
 /** Call it only once the file has left the phone. It is delivered even if this write fails, so it never rejects. */
 export function recordBackup({ createdAt }: JournalArchive): AppThunk<Promise<unknown>> {
-  return dispatch => dispatch(settingsApi.endpoints.updateSettings.initiate({ lastBackupAt: createdAt }));
+  return (dispatch, _getState, { errorReporter }) =>
+    dispatch(updateSettingsMutation({ lastBackupAt: createdAt })).catch(errorReporter.reportError);
 }

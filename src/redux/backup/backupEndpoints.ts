@@ -12,9 +12,6 @@ const backupApi = journalApi.injectEndpoints({
     getIsJournalOnPreviousPhone: build.query<boolean, void>(
       defineQuery(({ fileStore }) => isJournalOnPreviousPhone(fileStore)),
     ),
-    dismissPreviousPhoneNotice: build.mutation<void, void>(
-      defineMutation(({ fileStore }) => writeLocalMarker(fileStore)),
-    ),
     getRecoveryCode: build.query<RecoveryCodeState, void>({
       ...defineQuery(async ({ fileStore }) => {
         const code = await loadRecoveryCode(fileStore);
@@ -22,15 +19,12 @@ const backupApi = journalApi.injectEndpoints({
       }),
       keepUnusedDataFor: 0,
     }),
-    confirmRecoveryCode: build.mutation<void, string>(
-      defineMutation(({ fileStore }, code) => confirmRecoveryCode(fileStore, code)),
-    ),
   }),
 });
 
-export const {
-  useConfirmRecoveryCodeMutation,
-  useDismissPreviousPhoneNoticeMutation,
-  useGetIsJournalOnPreviousPhoneQuery,
-  useGetRecoveryCodeQuery,
-} = backupApi;
+export const { useGetIsJournalOnPreviousPhoneQuery, useGetRecoveryCodeQuery } = backupApi;
+
+export const dismissPreviousPhoneNoticeMutation = defineMutation(({ fileStore }) => writeLocalMarker(fileStore));
+export const confirmRecoveryCodeMutation = defineMutation(({ fileStore }, code: string) =>
+  confirmRecoveryCode(fileStore, code),
+);

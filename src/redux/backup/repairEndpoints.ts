@@ -6,23 +6,18 @@ import type { TaskOptions } from '../../utils/task/task';
 import { defineMutation, defineQuery, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
-export const {
-  useGetRepairStateQuery,
-  useSaveRepairStateMutation,
-  useFinishRepairMutation,
-  useGetHasDamagedCopiesQuery,
-  useRemoveDamagedCopiesMutation,
-} = journalApi.injectEndpoints({
+export const { useGetRepairStateQuery, useGetHasDamagedCopiesQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
     getRepairState: build.query<RepairState | null, void>(defineQuery(({ repairStore }) => repairStore.loadState())),
-    saveRepairState: build.mutation<void, RepairState>(
-      defineMutation(({ repairStore }, state) => repairStore.saveState(state)),
-    ),
-    finishRepair: build.mutation<void, void>(defineMutation(finishRepair)),
     getHasDamagedCopies: build.query<boolean, void>(defineQuery(hasDamagedCopies)),
-    removeDamagedCopies: build.mutation<void, void>(defineMutation(removeDamagedCopies)),
   }),
 });
+
+export const saveRepairStateMutation = defineMutation(({ repairStore }, state: RepairState) =>
+  repairStore.saveState(state),
+);
+export const finishRepairMutation = defineMutation(finishRepair);
+export const removeDamagedCopiesMutation = defineMutation(removeDamagedCopies);
 
 export function subscribeToDamage(listener: () => void): AppThunk<Unsubscribe> {
   return (_dispatch, _getState, { repairStore }) => repairStore.subscribeToDamage(listener);

@@ -8,8 +8,9 @@ const eventApi = journalApi.injectEndpoints({
     getEvent: build.query<HealthEvent | null, string>(
       defineQuery(({ database }, id) => eventRepository.getById(database, id)),
     ),
-    saveEvent: build.mutation<void, HealthEvent>(defineTransaction(eventRepository.saveRecord)),
   }),
 });
 
-export const { useListEventsQuery, useGetEventQuery, useSaveEventMutation } = eventApi;
+export const { useListEventsQuery, useGetEventQuery } = eventApi;
+
+export const saveEventMutation = defineTransaction(eventRepository.saveRecord);

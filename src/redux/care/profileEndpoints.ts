@@ -5,8 +5,9 @@ import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 const profileApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getProfile: build.query<Profile, void>(defineQuery(({ database }) => loadProfile(database))),
-    saveProfile: build.mutation<void, Partial<Profile>>(defineTransaction(saveProfile)),
   }),
 });
 
-export const { useGetProfileQuery, useSaveProfileMutation } = profileApi;
+export const { useGetProfileQuery } = profileApi;
+
+export const saveProfileMutation = defineTransaction(saveProfile);

@@ -10,13 +10,7 @@ import {
   testMeasureRepository,
   testResultRepository,
 } from '../../api/care/testResult/testResultRepository';
-import type {
-  MeasuredResult,
-  MeasureWithUnits,
-  RecentResults,
-  TestMeasure,
-  TestResult,
-} from '../../utils/care/testResult/types';
+import type { MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../utils/care/testResult/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
 const SPARKLINE_RESULT_COUNT = 12;
@@ -45,8 +39,6 @@ const testResultApi = journalApi.injectEndpoints({
         storedResult: resultId === null ? null : await testResultRepository.getById(database, resultId),
       })),
     ),
-    saveTestResults: build.mutation<void, MeasuredResult[]>(defineTransaction(saveMeasuredResults)),
-    saveTestMeasure: build.mutation<void, TestMeasure>(defineTransaction(testMeasureRepository.saveRecord)),
   }),
 });
 
@@ -55,6 +47,7 @@ export const {
   useListTestMeasuresQuery,
   useGetMeasureHistoryQuery,
   useGetTestResultFormDataQuery,
-  useSaveTestResultsMutation,
-  useSaveTestMeasureMutation,
 } = testResultApi;
+
+export const saveTestResultsMutation = defineTransaction(saveMeasuredResults);
+export const saveTestMeasureMutation = defineTransaction(testMeasureRepository.saveRecord);

@@ -8,8 +8,9 @@ const visitApi = journalApi.injectEndpoints({
     getVisit: build.query<Visit | null, string>(
       defineQuery(({ database }, id) => visitRepository.getById(database, id)),
     ),
-    saveVisit: build.mutation<void, Visit>(defineTransaction(visitRepository.saveRecord)),
   }),
 });
 
-export const { useListVisitsQuery, useGetVisitQuery, useSaveVisitMutation } = visitApi;
+export const { useListVisitsQuery, useGetVisitQuery } = visitApi;
+
+export const saveVisitMutation = defineTransaction(visitRepository.saveRecord);

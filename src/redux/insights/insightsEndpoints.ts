@@ -2,7 +2,6 @@ import { type Insights, type InsightsRequest, loadInsights } from '../../api/ins
 import { loadSecondaryChartData } from '../../api/insights/loadSecondaryChartData';
 import { saveRowSelection } from '../../api/insights/rowSelectionRepository';
 import type { DateRange } from '../../utils/date/types';
-import type { RowSelection } from '../../utils/insights/rowSelection';
 import type { SecondaryChartData } from '../../utils/insights/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
@@ -19,8 +18,9 @@ const insightsApi = journalApi.injectEndpoints({
         database.runExclusive(async executor => Object.freeze(await loadSecondaryChartData(executor, range))),
       ),
     ),
-    saveRowSelection: build.mutation<void, RowSelection>(defineTransaction(saveRowSelection)),
   }),
 });
 
-export const { useGetInsightsQuery, useGetSecondaryChartDataQuery, useSaveRowSelectionMutation } = insightsApi;
+export const { useGetInsightsQuery, useGetSecondaryChartDataQuery } = insightsApi;
+
+export const saveRowSelectionMutation = defineTransaction(saveRowSelection);

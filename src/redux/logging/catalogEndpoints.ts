@@ -6,19 +6,13 @@ import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 const catalogApi = journalApi.injectEndpoints({
   endpoints: build => ({
     listSymptoms: build.query<Symptom[], void>(defineQuery(({ database }) => symptomRepository.listItems(database))),
-    addSymptom: build.mutation<Symptom, Symptom>(defineTransaction(symptomRepository.addItem)),
-    updateSymptom: build.mutation<void, Symptom>(defineTransaction(symptomRepository.saveRecord)),
     listTriggers: build.query<Trigger[], void>(defineQuery(({ database }) => triggerRepository.listItems(database))),
-    addTrigger: build.mutation<Trigger, Trigger>(defineTransaction(triggerRepository.addItem)),
-    updateTrigger: build.mutation<void, Trigger>(defineTransaction(triggerRepository.saveRecord)),
   }),
 });
 
-export const {
-  useListSymptomsQuery,
-  useAddSymptomMutation,
-  useUpdateSymptomMutation,
-  useListTriggersQuery,
-  useAddTriggerMutation,
-  useUpdateTriggerMutation,
-} = catalogApi;
+export const { useListSymptomsQuery, useListTriggersQuery } = catalogApi;
+
+export const addSymptomMutation = defineTransaction(symptomRepository.addItem);
+export const updateSymptomMutation = defineTransaction(symptomRepository.saveRecord);
+export const addTriggerMutation = defineTransaction(triggerRepository.addItem);
+export const updateTriggerMutation = defineTransaction(triggerRepository.saveRecord);

@@ -1,12 +1,11 @@
 import { type DayLogFormData, loadDayLogForm } from '../../api/logging/dayLog/loadDayLogForm';
-import { type DayLogSnapshot, revertDayLog, saveDayLog } from '../../api/logging/dayLog/saveDayLog';
+import { revertDayLog, saveDayLog } from '../../api/logging/dayLog/saveDayLog';
 import type { LocalDate } from '../../utils/date/types';
-import type { DayLogSubmission } from '../../utils/logging/dayLog/dayLogSubmission';
 import { defineMutation, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
 export type OpenDayLog = DayLogFormData & { formId: string };
 
-export const dayLogApi = journalApi.injectEndpoints({
+const dayLogApi = journalApi.injectEndpoints({
   endpoints: build => ({
     // `formId` gives each form its own result. It is static, so that no row changes under the user's finger.
     loadDayLogForm: build.query<OpenDayLog, { date: LocalDate; formId: string }>({
@@ -16,9 +15,10 @@ export const dayLogApi = journalApi.injectEndpoints({
       })),
       keepUnusedDataFor: 0,
     }),
-    saveDayLog: build.mutation<DayLogSnapshot, DayLogSubmission>(defineMutation(saveDayLog)),
-    revertDayLog: build.mutation<void, DayLogSnapshot>(defineTransaction(revertDayLog)),
   }),
 });
 
 export const { useLoadDayLogFormQuery } = dayLogApi;
+
+export const saveDayLogMutation = defineMutation(saveDayLog);
+export const revertDayLogMutation = defineTransaction(revertDayLog);

@@ -2,10 +2,9 @@ import { resetOrganOrder } from '../../api/logging/catalog/organRepository';
 import { type EntryFormData, type EntryFormRequest, loadEntryForm } from '../../api/logging/entry/loadEntryForm';
 import { saveEntry } from '../../api/logging/entry/saveEntry';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
-import type { SymptomEntry } from '../../utils/logging/entry/types';
 import { defineMutation, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
-export const entryApi = journalApi.injectEndpoints({
+const entryApi = journalApi.injectEndpoints({
   endpoints: build => ({
     // `formId` gives each form its own result. It is static, so that chips never move while the form is open.
     loadEntryForm: build.query<EntryFormData, EntryFormRequest & { formId: string }>({
@@ -14,9 +13,10 @@ export const entryApi = journalApi.injectEndpoints({
       ),
       keepUnusedDataFor: 0,
     }),
-    saveEntry: build.mutation<void, SymptomEntry>(defineMutation(saveEntry)),
-    resetOrganOrder: build.mutation<void, void>(defineTransaction(resetOrganOrder)),
   }),
 });
 
-export const { useLoadEntryFormQuery, useResetOrganOrderMutation } = entryApi;
+export const { useLoadEntryFormQuery } = entryApi;
+
+export const saveEntryMutation = defineMutation(saveEntry);
+export const resetOrganOrderMutation = defineTransaction(resetOrganOrder);

@@ -10,13 +10,12 @@ const fssApi = journalApi.injectEndpoints({
       ...defineStaticQuery(({ database }, checkInId) => loadFssForm(database, checkInId)),
       keepUnusedDataFor: 0,
     }),
-    saveFssCheckIn: build.mutation<void, FssCheckIn>(
-      defineTransaction(async (transaction, checkIn, now) => {
-        await fssRepository.saveRecord(transaction, checkIn, now);
-        await fssDraftStore.setDraft(transaction, checkIn.id, null);
-      }),
-    ),
   }),
 });
 
-export const { useLoadFssFormQuery, useSaveFssCheckInMutation } = fssApi;
+export const { useLoadFssFormQuery } = fssApi;
+
+export const saveFssCheckInMutation = defineTransaction(async (transaction, checkIn: FssCheckIn, now) => {
+  await fssRepository.saveRecord(transaction, checkIn, now);
+  await fssDraftStore.setDraft(transaction, checkIn.id, null);
+});

@@ -1,9 +1,4 @@
 import { deleteRecord } from '../../api/record/deleteRecord';
-import type { RecordReference } from '../../utils/record/recordKinds';
-import { defineMutation, journalApi } from '../journalApi';
+import { defineMutation } from '../journalApi';
 
-export const { useDeleteRecordMutation } = journalApi.injectEndpoints({
-  endpoints: build => ({
-    deleteRecord: build.mutation<void, RecordReference>(defineMutation(deleteRecord)),
-  }),
-});
+export const deleteRecordMutation = defineMutation(deleteRecord);

@@ -1,7 +1,7 @@
 import { type AppLock, type AppLockStatus, createAppLock } from '../../api/settings/appLock/createAppLock';
 import { verifyOwner } from '../../api/settings/appLock/verifyOwner';
 import type { AppThunk } from '../store';
-import { settingsApi } from './settingsEndpoints';
+import { updateSettingsMutation } from './settingsEndpoints';
 
 export function connectAppLock(
   initialStatus: AppLockStatus,
@@ -15,7 +15,7 @@ export function setAppLockEnabled(isEnabled: boolean): AppThunk<Promise<'changed
   return async (dispatch, _getState, context) => {
     if (isEnabled && !(await context.authenticator.isDeviceSecure())) return 'no-passcode';
     if (!(await verifyOwner(context, isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return 'cancelled';
-    await dispatch(settingsApi.endpoints.updateSettings.initiate({ isAppLockEnabled: isEnabled })).unwrap();
+    await dispatch(updateSettingsMutation({ isAppLockEnabled: isEnabled }));
     return 'changed';
   };
 }

@@ -2,15 +2,16 @@ import { shareErrorLog } from '../../api/settings/diagnostics/shareErrorLog';
 import { defineMutation, defineQuery, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
-export const { useListErrorLogQuery, useClearErrorLogMutation } = journalApi.injectEndpoints({
+export const { useListErrorLogQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
     listErrorLog: build.query<string[], void>({
       ...defineQuery(({ errorReporter }) => errorReporter.listEntries()),
       keepUnusedDataFor: 0,
     }),
-    clearErrorLog: build.mutation<void, void>(defineMutation(({ errorReporter }) => errorReporter.clearEntries())),
   }),
 });
+
+export const clearErrorLogMutation = defineMutation(({ errorReporter }) => errorReporter.clearEntries());
 
 export function reportError(error: unknown): AppThunk {
   return (_dispatch, _getState, { errorReporter }) => errorReporter.reportError(error);

@@ -1,12 +1,6 @@
 import type { Settings } from '../../utils/settings/settings';
-import { defineMutation, journalApi } from '../journalApi';
+import { defineMutation } from '../journalApi';
 
-export const settingsApi = journalApi.injectEndpoints({
-  endpoints: build => ({
-    updateSettings: build.mutation<Settings, Partial<Settings>>(
-      defineMutation(({ settingsStore }, changes) => settingsStore.updateSettings(changes)),
-    ),
-  }),
-});
-
-export const { useUpdateSettingsMutation } = settingsApi;
+export const updateSettingsMutation = defineMutation(({ settingsStore }, changes: Partial<Settings>) =>
+  settingsStore.updateSettings(changes),
+);

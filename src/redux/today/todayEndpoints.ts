@@ -1,21 +1,21 @@
-import { discardDraft, type DraftSummary } from '../../api/logging/draft/draftSummaries';
+import { discardDraft } from '../../api/logging/draft/draftSummaries';
 import { symptomFreeDayRepository } from '../../api/logging/entry/symptomFreeDayRepository';
 import { loadToday, type TodaySummary } from '../../api/today/loadToday';
 import type { LocalDate } from '../../utils/date/types';
 import { lruMemoize } from '../../utils/libraries/reduxToolkit';
-import type { SymptomFreeDay } from '../../utils/logging/entry/types';
 import { defineMutation, defineQuery, defineTransaction, journalApi } from '../journalApi';
 import type { RootState } from '../store';
 
 export const todayApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getToday: build.query<TodaySummary, LocalDate>(defineQuery(loadToday)),
-    discardDraft: build.mutation<void, DraftSummary>(defineMutation(discardDraft)),
-    saveSymptomFreeDay: build.mutation<void, SymptomFreeDay>(defineTransaction(symptomFreeDayRepository.saveRecord)),
   }),
 });
 
-export const { useGetTodayQuery, useDiscardDraftMutation, useSaveSymptomFreeDayMutation } = todayApi;
+export const { useGetTodayQuery } = todayApi;
+
+export const discardDraftMutation = defineMutation(discardDraft);
+export const saveSymptomFreeDayMutation = defineTransaction(symptomFreeDayRepository.saveRecord);
 
 const getQuerySelector = lruMemoize(todayApi.endpoints.getToday.select);
 

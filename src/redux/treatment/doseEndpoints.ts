@@ -5,11 +5,11 @@ import { loadSteroidRecords } from '../../api/treatment/dose/loadSteroidRecords'
 import { loadSteroidSummary } from '../../api/treatment/dose/loadSteroidSummary';
 import { saveSteroidTimes } from '../../api/treatment/dose/steroidTimes';
 import { loadDoseSpans } from '../../api/treatment/doseReview/loadDoseSpans';
-import type { DateRange, LocalDate, LocalTime } from '../../utils/date/types';
+import type { DateRange, LocalDate } from '../../utils/date/types';
 import type { TimedRecord } from '../../utils/record/types';
 import type { DoseFormValues } from '../../utils/treatment/dose/doseForm';
 import type { SteroidSummary } from '../../utils/treatment/dose/steroidSummary';
-import type { DailyDose, DoseChanges, SteroidRecords } from '../../utils/treatment/dose/types';
+import type { DailyDose, SteroidRecords } from '../../utils/treatment/dose/types';
 import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
 import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
@@ -32,8 +32,6 @@ const doseApi = journalApi.injectEndpoints({
     listDoseSpans: build.query<DoseSpan[], DateRange>(
       defineQuery(({ database }, range) => loadDoseSpans(database, range)),
     ),
-    saveDoseChanges: build.mutation<DoseChanges, DoseChanges>(defineTransaction(saveDoseChanges)),
-    saveSteroidTimes: build.mutation<void, readonly LocalTime[]>(defineTransaction(saveSteroidTimes)),
   }),
 });
 
@@ -43,8 +41,11 @@ export const {
   useGetDoseFormValuesQuery,
   useListDailyDosesQuery,
   useListDoseSpansQuery,
-  useSaveSteroidTimesMutation,
 } = doseApi;
+
+/** Resolves to the changes that undo the stored ones. */
+export const saveDoseChangesMutation = defineTransaction(saveDoseChanges);
+export const saveSteroidTimesMutation = defineTransaction(saveSteroidTimes);
 
 /** The days that a command reads, or the record that it edits. */
 export type DoseCommandScope = DateRange | TimedRecord;
@@ -55,9 +56,4 @@ export function requestSteroidRecords(scope: DoseCommandScope): AppThunk<Promise
     database.runExclusive(executor =>
       'id' in scope ? loadRecordsForEdit(executor, scope) : loadSteroidRecords(executor, scope),
     );
-}
-
-/** Stores `changes` in one transaction, and resolves to the changes that undo them. */
-export function storeDoseChanges(changes: DoseChanges): AppThunk<Promise<DoseChanges>> {
-  return dispatch => dispatch(doseApi.endpoints.saveDoseChanges.initiate(changes, { track: false })).unwrap();
 }

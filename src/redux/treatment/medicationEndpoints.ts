@@ -14,16 +14,11 @@ import {
 } from '../../api/treatment/medication/loadIntakeForm';
 import { loadCurrentLogs } from '../../api/treatment/medication/loadMedicationLogs';
 import { saveMedication } from '../../api/treatment/medication/medicationRepository';
-import {
-  deletePeriod,
-  type MedicationStop,
-  type PeriodDeletion,
-  stopMedication,
-} from '../../api/treatment/medication/updateMedication';
+import { deletePeriod, stopMedication } from '../../api/treatment/medication/updateMedication';
 import { type DrugLists, loadDrugLists } from '../../api/treatment/overview/loadDrugLists';
 import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../utils/date/types';
-import type { Medication, MedicationIntake, MedicationLog } from '../../utils/treatment/medication/types';
+import type { MedicationLog } from '../../utils/treatment/medication/types';
 import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
 const medicationApi = journalApi.injectEndpoints({
@@ -52,11 +47,6 @@ const medicationApi = journalApi.injectEndpoints({
     getLogForDate: build.query<MedicationLog, LogForDateRequest>(
       defineQuery(({ database }, request) => loadLogForDate(database, request)),
     ),
-    saveMedication: build.mutation<void, Medication>(defineTransaction(saveMedication)),
-    stopMedication: build.mutation<void, MedicationStop>(defineTransaction(stopMedication)),
-    deletePeriod: build.mutation<void, PeriodDeletion>(defineTransaction(deletePeriod)),
-    addIntake: build.mutation<string, MedicationIntake>(defineTransaction(addIntake)),
-    updateIntake: build.mutation<string, MedicationIntake>(defineTransaction(updateIntake)),
   }),
 });
 
@@ -69,9 +59,10 @@ export const {
   useGetIntakeFormQuery,
   useGetLogForDateQuery,
   useLazyGetLogForDateQuery,
-  useSaveMedicationMutation,
-  useStopMedicationMutation,
-  useDeletePeriodMutation,
-  useAddIntakeMutation,
-  useUpdateIntakeMutation,
 } = medicationApi;
+
+export const saveMedicationMutation = defineTransaction(saveMedication);
+export const stopMedicationMutation = defineTransaction(stopMedication);
+export const deletePeriodMutation = defineTransaction(deletePeriod);
+export const addIntakeMutation = defineTransaction(addIntake);
+export const updateIntakeMutation = defineTransaction(updateIntake);

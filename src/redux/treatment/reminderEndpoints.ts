@@ -1,31 +1,26 @@
-import type { NotificationPermission } from '../../api/platform/NotificationScheduler';
 import { loadReminderState, type ReminderState } from '../../api/treatment/reminders/loadReminderState';
 import { updateReminderSettings } from '../../api/treatment/reminders/reminderSettingsStore';
 import type { Unsubscribe } from '../../utils/device/types';
 import { parseReminderId, type ReminderResponse } from '../../utils/treatment/reminders/reminderKinds';
 import type { ReminderSettings } from '../../utils/treatment/reminders/reminderSettings';
-import { defineMutation, defineQuery, invalidateQueries, journalApi } from '../journalApi';
+import { defineMutation, defineQuery, journalApi } from '../journalApi';
 import type { AppThunk } from '../store';
 
 export const reminderApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getReminderState: build.query<ReminderState, void>(defineQuery(loadReminderState)),
-    updateReminderSettings: build.mutation<void, Partial<ReminderSettings>>(
-      defineMutation(({ keyValueStore }, changes) => updateReminderSettings(keyValueStore, changes)),
-    ),
   }),
 });
 
-export const { useGetReminderStateQuery, useUpdateReminderSettingsMutation } = reminderApi;
+export const { useGetReminderStateQuery } = reminderApi;
 
-/** A thunk, because a pending mutation would delay every cache invalidation while the system prompt is open. */
-export function requestNotificationPermission(): AppThunk<Promise<NotificationPermission>> {
-  return async (dispatch, _getState, { notificationScheduler }) => {
-    const permission = await notificationScheduler.requestPermission();
-    dispatch(invalidateQueries());
-    return permission;
-  };
-}
+export const updateReminderSettingsMutation = defineMutation(({ keyValueStore }, changes: Partial<ReminderSettings>) =>
+  updateReminderSettings(keyValueStore, changes),
+);
+
+export const requestNotificationPermission = defineMutation(({ notificationScheduler }) =>
+  notificationScheduler.requestPermission(),
+);
 
 /** Requests the permission instead if it was never requested, since iOS lists no notification settings until then. */
 export function openNotificationSettings(): AppThunk<Promise<unknown>> {

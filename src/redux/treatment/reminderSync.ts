@@ -1,20 +1,11 @@
 import type { ReminderState } from '../../api/treatment/reminders/loadReminderState';
 import type { Unsubscribe } from '../../utils/device/types';
 import { invalidateQueries } from '../journalApi';
-import type { AppThunk, RootState } from '../store';
-import { subscribeToValue } from '../subscribeToValue';
+import type { AppThunk } from '../store';
+import { subscribeToQuery } from '../subscribeToQuery';
 import { reminderApi } from './reminderEndpoints';
 
 const RETRY_DELAY_MS = 10_000;
-
-const { getReminderState } = reminderApi.endpoints;
-const selectReminderQuery = getReminderState.select();
-
-/** Undefined during a reload, so that every reload notifies subscribers, even one with an equal result. */
-function selectLoadedState(state: RootState): ReminderState | undefined {
-  const query = selectReminderQuery(state);
-  return query.isSuccess ? query.data : undefined;
-}
 
 /** Keeps the system's pending notifications equal to the reminder schedule. */
 export function startReminderSync(): AppThunk<Unsubscribe> {
@@ -27,9 +18,8 @@ export function startReminderSync(): AppThunk<Unsubscribe> {
       dispatch(invalidateQueries());
     }
 
-    function applySchedule(state: ReminderState | undefined): void {
-      // RTK Query keeps the reference of a result that has not changed.
-      if (!state || state === appliedState) return;
+    function applySchedule(state: ReminderState): void {
+      if (state === appliedState) return;
       appliedState = state;
       notificationScheduler.replaceSchedule(state.schedule, state.unansweredIds).catch((error: unknown) => {
         errorReporter.reportError(error);
@@ -39,8 +29,7 @@ export function startReminderSync(): AppThunk<Unsubscribe> {
     }
 
     const unsubscribers = [
-      dispatch(subscribeToValue(selectLoadedState, applySchedule)),
-      dispatch(getReminderState.initiate(undefined, { forceRefetch: true })).unsubscribe,
+      dispatch(subscribeToQuery(reminderApi.endpoints.getReminderState, applySchedule)),
       // While the app is inactive, the time zone or the permission can change, and Android can drop its alarms.
       device.subscribeToLifecycle(state => state === 'active' && forceReschedule()),
       () => clearTimeout(retryTimeout),

@@ -2,7 +2,7 @@ import { fatigueRatingRepository } from '../../api/watch/fatigueRatingRepository
 import type { FatigueRating } from '../../utils/logging/scales/types';
 import { defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
 
-export const { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } = journalApi.injectEndpoints({
+export const { useGetFatigueRatingQuery } = journalApi.injectEndpoints({
   endpoints: build => ({
     getFatigueRating: build.query<FatigueRating, string>({
       ...defineStaticQuery(async ({ database }, id) => {
@@ -12,6 +12,7 @@ export const { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } = journa
       }),
       keepUnusedDataFor: 0,
     }),
-    saveFatigueRating: build.mutation<void, FatigueRating>(defineTransaction(fatigueRatingRepository.saveRecord)),
   }),
 });
+
+export const saveFatigueRatingMutation = defineTransaction(fatigueRatingRepository.saveRecord);

@@ -1,27 +1,21 @@
+import type { WatchContext } from '../../api/platform/WatchTransport';
 import { recoverRejectedMessages } from '../../api/watch/handleWatchMessages';
 import { startWatchReceiver } from '../../api/watch/startWatchReceiver';
 import type { Unsubscribe } from '../../utils/device/types';
 import { invalidateQueries } from '../journalApi';
 import type { AppThunk } from '../store';
-import { subscribeToValue } from '../subscribeToValue';
+import { subscribeToQuery } from '../subscribeToQuery';
 import { watchApi } from './watchEndpoints';
 
 /** Keeps the context query subscribed and publishes each result that differs from the previous one. */
 function startContextPublisher(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { watchTransport }) => {
-    const { initiate, select } = watchApi.endpoints.getWatchContext;
-    const selectQuery = select();
-    const subscription = dispatch(initiate());
-    const stopPublishing = dispatch(
-      subscribeToValue(
-        state => selectQuery(state).data,
-        watchContext => watchContext && watchTransport.publishContext(watchContext),
-      ),
+    let publishedContext: WatchContext | undefined;
+    return dispatch(
+      subscribeToQuery(watchApi.endpoints.getWatchContext, watchContext => {
+        if (watchContext !== publishedContext) watchTransport.publishContext((publishedContext = watchContext));
+      }),
     );
-    return () => {
-      stopPublishing();
-      subscription.unsubscribe();
-    };
   };
 }
 

@@ -6,8 +6,8 @@ import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
 import { Card } from '../../component/layout/Card';
 import { runBackup } from '../../redux/backup/archiveTasks';
-import { type RecoveryCodeState, useConfirmRecoveryCodeMutation } from '../../redux/backup/backupEndpoints';
-import { useAppDispatch } from '../../redux/hooks';
+import { confirmRecoveryCodeMutation, type RecoveryCodeState } from '../../redux/backup/backupEndpoints';
+import { useAppDispatch, useMutation } from '../../redux/hooks';
 import { describeArchivingFailure } from '../../utils/backup/failureMessages';
 import { useAction } from '../hooks/useAction';
 import { useTask } from '../hooks/useTask';
@@ -20,7 +20,7 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
   const runAction = useAction();
   const lastBackupText = useLastBackupText();
   const { progressDialog, failureMessage, runTask } = useTask(error => describeArchivingFailure(error, 'backup'));
-  const [confirmCode] = useConfirmRecoveryCodeMutation();
+  const confirmCode = useMutation(confirmRecoveryCodeMutation);
   const [isCodeShown, setIsCodeShown] = useState(false);
   const [backup, setBackup] = useState<JournalArchive>();
   const showCode = (): void => setIsCodeShown(true);
@@ -33,7 +33,7 @@ export function BackupSection({ code, isConfirmed }: RecoveryCodeState): ReactNo
   }
 
   async function confirmCodeAndBackUp(): Promise<void> {
-    if (!(await runAction(() => confirmCode(code).unwrap()))) return;
+    if (!(await runAction(() => confirmCode(code)))) return;
     hideCode();
     await startBackup();
   }

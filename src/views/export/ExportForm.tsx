@@ -8,10 +8,10 @@ import { createOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
 import { Screen } from '../../component/layout/Screen';
 import { useDevicePreferences, useToday } from '../../component/platform/PlatformProvider';
-import { useSaveProfileMutation } from '../../redux/care/profileEndpoints';
+import { saveProfileMutation } from '../../redux/care/profileEndpoints';
 import { useGetExportOverviewQuery } from '../../redux/export/exportEndpoints';
 import { runExport } from '../../redux/export/exportTasks';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useMutation } from '../../redux/hooks';
 import { validateAppendixSizes } from '../../utils/export/appendixLimits';
 import { getDefaultPaperSize } from '../../utils/export/paper';
 import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
@@ -56,7 +56,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     paperSize: getDefaultPaperSize(locale),
   }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
-  const [saveProfile] = useSaveProfileMutation();
+  const saveProfile = useMutation(saveProfileMutation);
 
   const range = resolveRangeSelection(selection, today, recordRange);
   const overviewQuery = useGetExportOverviewQuery({ range, visit, photoIds: pdfOptions.photoIds });

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
-import { useDeleteRecordMutation } from '../../redux/record/recordEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { deleteRecordMutation } from '../../redux/record/recordEndpoints';
 import type { RecordKind } from '../../utils/record/recordKinds';
 import { MEDICATION_DELETION_TEXT } from '../../utils/treatment/medication/deletionTexts';
 import type { Deletion } from './useDeletion';
@@ -33,9 +34,9 @@ const TEXTS_BY_KIND: Record<RecordKind, Omit<Deletion, 'deleteRecord'>> = {
 
 /** Returns a function that describes the deletion of a record. Editors, swipes and Undo share it. */
 export function useRecordDeletion(): (kind: RecordKind, id: string) => Deletion {
-  const [deleteRecord] = useDeleteRecordMutation();
+  const deleteRecord = useMutation(deleteRecordMutation);
   return useCallback(
-    (kind, id) => ({ ...TEXTS_BY_KIND[kind], deleteRecord: () => deleteRecord({ kind, id }).unwrap() }),
+    (kind, id) => ({ ...TEXTS_BY_KIND[kind], deleteRecord: () => deleteRecord({ kind, id }) }),
     [deleteRecord],
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { Button } from '../../component/form/Button';
@@ -7,7 +7,8 @@ import { Column } from '../../component/layout/Flex';
 import { Section } from '../../component/layout/Section';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { useGetLatestImportQuery, useUndoImportMutation } from '../../redux/import/importEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { undoImportMutation, useGetLatestImportQuery } from '../../redux/import/importEndpoints';
 import { describeRecordCounts } from '../../utils/import/plan/describeImport';
 import type { UndoResult } from '../../utils/import/plan/types';
 import { joinDetails } from '../../utils/text/format';
@@ -15,7 +16,8 @@ import { useAction } from '../hooks/useAction';
 
 export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult): void }): ReactNode {
   const { data: latestImport } = useGetLatestImportQuery();
-  const [undoImport, { isLoading }] = useUndoImportMutation();
+  const undoImport = useMutation(undoImportMutation);
+  const [isUndoing, setIsUndoing] = useState(false);
   const { requestConfirmation } = useFeedback();
   const { formatFullDate } = useDateFormatter();
   const runAction = useAction();
@@ -29,7 +31,10 @@ export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult)
       isDestructive: true,
     });
     const options = { successMessage: 'Import undone', failureMessage: 'Could not undo the import. Try again.' };
-    if (isConfirmed) await runAction(async () => onUndone(await undoImport().unwrap()), options);
+    if (!isConfirmed) return;
+    setIsUndoing(true);
+    await runAction(async () => onUndone(await undoImport()), options);
+    setIsUndoing(false);
   }
 
   return (
@@ -49,7 +54,7 @@ export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult)
           isCompact
           label="Undo import"
           icon="undo-2"
-          isDisabled={isLoading}
+          isDisabled={isUndoing}
           onPress={confirmUndo}
         />
       </Card>

@@ -7,7 +7,8 @@ import { CheckboxChips } from '../../component/form/ChipGroup';
 import { toItemOptions } from '../../component/form/options';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
-import { useSaveRowSelectionMutation } from '../../redux/insights/insightsEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { saveRowSelectionMutation } from '../../redux/insights/insightsEndpoints';
 import {
   DEFAULT_ROW_SELECTION,
   resolveChartedMedicationIds,
@@ -20,7 +21,7 @@ import { SymptomPicker } from './SymptomPicker';
 function RowsDialog({ insights, onClose }: { insights: Insights; onClose(): void }): ReactNode {
   const { symptoms, range, rowSelection } = insights;
   const runAction = useAction();
-  const [saveRowSelection] = useSaveRowSelectionMutation();
+  const saveRowSelection = useMutation(saveRowSelectionMutation);
   const [selection, setSelection] = useState(rowSelection);
   const medications = insights.medications.map(item => item.medication);
   const medicationIds = resolveChartedMedicationIds(medications, range, selection);
@@ -34,7 +35,7 @@ function RowsDialog({ insights, onClose }: { insights: Insights; onClose(): void
   function saveAndClose(): void {
     onClose();
     if (selection !== rowSelection) {
-      void runAction(() => saveRowSelection(selection).unwrap(), {
+      void runAction(() => saveRowSelection(selection), {
         failureMessage: 'Could not save your choice of rows.',
       });
     }

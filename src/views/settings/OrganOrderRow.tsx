@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { ListRow } from '../../component/layout/ListRow';
-import { useResetOrganOrderMutation } from '../../redux/logging/entryEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { resetOrganOrderMutation } from '../../redux/logging/entryEndpoints';
 import { useAction } from '../hooks/useAction';
 
 export function OrganOrderRow(): ReactNode {
   const { requestConfirmation } = useFeedback();
-  const [resetOrganOrder] = useResetOrganOrderMutation();
+  const resetOrganOrder = useMutation(resetOrganOrderMutation);
   const runAction = useAction();
 
   async function confirmAndReset(): Promise<void> {
@@ -16,7 +17,7 @@ export function OrganOrderRow(): ReactNode {
       message: 'Organs go back to alphabetical order until you use them again. Your entries do not change.',
       confirmLabel: 'Reset',
     });
-    if (isConfirmed) await runAction(() => resetOrganOrder().unwrap(), { successMessage: 'Organ order reset' });
+    if (isConfirmed) await runAction(resetOrganOrder, { successMessage: 'Organ order reset' });
   }
 
   return <ListRow title="Reset organ order" subtitle="The five you used last come first" onPress={confirmAndReset} />;

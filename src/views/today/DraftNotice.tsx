@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import type { DraftSummary } from '../../api/logging/draft/draftSummaries';
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
-import { useDiscardDraftMutation } from '../../redux/today/todayEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { discardDraftMutation } from '../../redux/today/todayEndpoints';
 import { joinDetails } from '../../utils/text/format';
 import { useDeletion } from '../hooks/useDeletion';
 import { useTimeLabel } from '../logging/fields/useTimeLabel';
@@ -12,7 +13,7 @@ import { useTodayValue } from './useTodayValue';
 
 function LatestDraftNotice({ draft, draftCount }: { draft: DraftSummary; draftCount: number }): ReactNode {
   const { navigate } = useNavigation();
-  const [discardDraft] = useDiscardDraftMutation();
+  const discardDraft = useMutation(discardDraftMutation);
   const confirmAndDelete = useDeletion();
   const heading =
     draftCount === 1 ? 'You have an unsaved draft.' : `You have ${draftCount} unsaved drafts. The latest:`;
@@ -25,7 +26,7 @@ function LatestDraftNotice({ draft, draftCount }: { draft: DraftSummary; draftCo
   const deletion = {
     recordName: 'draft',
     message: 'Only what you had not yet saved is deleted.',
-    deleteRecord: () => discardDraft(draft).unwrap(),
+    deleteRecord: () => discardDraft(draft),
   };
   return (
     <Notice icon="pencil-line" message={`${heading}\n${details}`}>

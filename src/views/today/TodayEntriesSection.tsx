@@ -8,7 +8,8 @@ import { HistoryRow } from '../../component/history/HistoryRow';
 import { ListCard } from '../../component/layout/Card';
 import { Section } from '../../component/layout/Section';
 import { usePlatform, useToday } from '../../component/platform/PlatformProvider';
-import { useGetTodayQuery, useSaveSymptomFreeDayMutation } from '../../redux/today/todayEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { saveSymptomFreeDayMutation, useGetTodayQuery } from '../../redux/today/todayEndpoints';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
 import type { HistoryPage } from '../../utils/history/types';
 import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
@@ -18,13 +19,13 @@ import { useRecordDeletion } from '../hooks/useRecordDeletion';
 
 function SymptomFreeButton(): ReactNode {
   const { clock } = usePlatform();
-  const [saveSymptomFreeDay] = useSaveSymptomFreeDayMutation();
+  const saveSymptomFreeDay = useMutation(saveSymptomFreeDayMutation);
   const getDeletion = useRecordDeletion();
   const runAction = useAction();
 
   function markSymptomFree(): void {
     const day = createSymptomFreeDay(getCurrentRecordTime(clock));
-    void runAction(() => saveSymptomFreeDay(day).unwrap(), {
+    void runAction(() => saveSymptomFreeDay(day), {
       successMessage: 'Logged a day without symptoms',
       undo: getDeletion('symptom-free-day', day.id).deleteRecord,
     });

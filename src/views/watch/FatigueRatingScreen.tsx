@@ -4,7 +4,8 @@ import { RecordTimeField } from '../../component/form/DateTimeFields';
 import { Field } from '../../component/form/Field';
 import { RatingScale } from '../../component/form/RatingScale';
 import { usePlatform } from '../../component/platform/PlatformProvider';
-import { useGetFatigueRatingQuery, useSaveFatigueRatingMutation } from '../../redux/watch/fatigueRatingEndpoints';
+import { useMutation } from '../../redux/hooks';
+import { saveFatigueRatingMutation, useGetFatigueRatingQuery } from '../../redux/watch/fatigueRatingEndpoints';
 import { validateRecordTime } from '../../utils/date/recordTime';
 import { toValidationResult } from '../../utils/form/validation';
 import type { FatigueRating } from '../../utils/logging/scales/types';
@@ -19,13 +20,13 @@ const TITLE = 'Fatigue rating';
 
 function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
   const { clock } = usePlatform();
-  const [saveRating] = useSaveFatigueRatingMutation();
+  const saveRating = useMutation(saveFatigueRatingMutation);
   const getDeletion = useRecordDeletion();
   const form = useRecordForm({
     getInitialValues: () => record,
     validateValues: values =>
       toValidationResult({ time: validateRecordTime(values.time, clock.getNow()) }, () => values),
-    saveRecord: values => saveRating(values).unwrap(),
+    saveRecord: saveRating,
     successMessage: 'Fatigue rating saved',
   });
   const { values, errors, updateValues } = form;

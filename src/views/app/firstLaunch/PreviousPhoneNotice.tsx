@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
 import {
-  useDismissPreviousPhoneNoticeMutation,
+  dismissPreviousPhoneNoticeMutation,
   useGetIsJournalOnPreviousPhoneQuery,
 } from '../../../redux/backup/backupEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import { useAction } from '../../hooks/useAction';
 
 const MESSAGE =
@@ -16,14 +17,14 @@ export function PreviousPhoneNotice({ hasActions = false }: { hasActions?: boole
   const { navigate } = useNavigation();
   const runAction = useAction();
   const { data: isOnPreviousPhone } = useGetIsJournalOnPreviousPhoneQuery();
-  const [dismissNotice] = useDismissPreviousPhoneNoticeMutation();
+  const dismissNotice = useMutation(dismissPreviousPhoneNoticeMutation);
   if (!isOnPreviousPhone) return null;
   return (
     <Notice icon="smartphone" message={MESSAGE}>
       {hasActions && (
         <>
           <Button variant="text" isCompact label="Restore a backup" onPress={() => navigate('Restore')} />
-          <Button variant="text" isCompact label="Dismiss" onPress={() => runAction(() => dismissNotice().unwrap())} />
+          <Button variant="text" isCompact label="Dismiss" onPress={() => runAction(dismissNotice)} />
         </>
       )}
     </Notice>

@@ -5,11 +5,11 @@ import { Card } from '../../../component/layout/Card';
 import { Section } from '../../../component/layout/Section';
 import { Text } from '../../../component/theme/Text';
 import {
+  removeDamagedCopiesMutation,
   runDamagedCopiesShare,
   useGetHasDamagedCopiesQuery,
-  useRemoveDamagedCopiesMutation,
 } from '../../../redux/backup/repairEndpoints';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useMutation } from '../../../redux/hooks';
 import { useAction } from '../../hooks/useAction';
 import { useDeletion } from '../../hooks/useDeletion';
 
@@ -17,7 +17,7 @@ export function DamagedCopySection(): ReactNode {
   const dispatch = useAppDispatch();
   const runAction = useAction();
   const confirmAndDelete = useDeletion();
-  const [removeCopies] = useRemoveDamagedCopiesMutation();
+  const removeCopies = useMutation(removeDamagedCopiesMutation);
   if (!useGetHasDamagedCopiesQuery().data) return null;
 
   const shareCopies = (): Promise<boolean> =>
@@ -30,7 +30,7 @@ export function DamagedCopySection(): ReactNode {
       recordName: 'damaged file',
       message:
         'Any photos that lost their entry are deleted with it. Your repaired journal stays. This cannot be undone.',
-      deleteRecord: () => removeCopies().unwrap(),
+      deleteRecord: removeCopies,
     });
 
   return (

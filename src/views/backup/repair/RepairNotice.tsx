@@ -4,18 +4,21 @@ import { type ReactNode, useEffect } from 'react';
 import type { RepairState } from '../../../api/backup/repair/repairStore';
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
-import { useSaveRepairStateMutation } from '../../../redux/backup/repairEndpoints';
+import { saveRepairStateMutation } from '../../../redux/backup/repairEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useTodayValue } from '../../today/useTodayValue';
 
 function RepairedNotice({ state }: { state: Extract<RepairState, { status: 'repaired' }> }): ReactNode {
   const { navigate } = useNavigation();
-  const [saveState] = useSaveRepairStateMutation();
+  const saveState = useMutation(saveRepairStateMutation);
+  const reportError = useErrorReporter();
 
   useEffect(() => {
     if (state.isReportShown) return;
     navigate('RepairResult');
-    void saveState({ ...state, isReportShown: true });
-  }, [navigate, saveState, state]);
+    saveState({ ...state, isReportShown: true }).catch(reportError);
+  }, [navigate, reportError, saveState, state]);
 
   return (
     <Notice icon="wrench" message="Your journal was repaired, and no backup has been restored since.">

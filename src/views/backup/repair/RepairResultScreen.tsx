@@ -7,7 +7,8 @@ import { Card } from '../../../component/layout/Card';
 import { Screen } from '../../../component/layout/Screen';
 import { Section } from '../../../component/layout/Section';
 import { Text } from '../../../component/theme/Text';
-import { useFinishRepairMutation, useGetRepairStateQuery } from '../../../redux/backup/repairEndpoints';
+import { finishRepairMutation, useGetRepairStateQuery } from '../../../redux/backup/repairEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import { listRepairLosses, type RepairReport } from '../../../utils/backup/repairReport';
 import { formatCount } from '../../../utils/text/format';
 import { useAction } from '../../hooks/useAction';
@@ -46,10 +47,10 @@ function ReportSections({ report }: { report: RepairReport }): ReactNode {
 export function RepairResultScreen({ navigation }: RootScreenProps<'RepairResult'>): ReactNode {
   const runAction = useAction();
   const query = useGetRepairStateQuery();
-  const [finishRepair] = useFinishRepairMutation();
+  const finishRepair = useMutation(finishRepairMutation);
 
   async function declineRestore(): Promise<void> {
-    if (await runAction(() => finishRepair().unwrap())) navigation.goBack();
+    if (await runAction(finishRepair)) navigation.goBack();
   }
 
   const openRestore = (): void => navigation.replace('Restore');

@@ -8,7 +8,8 @@ import { SwitchRow } from '../../../component/form/SwitchRow';
 import { TextField } from '../../../component/form/TextField';
 import { ListCard } from '../../../component/layout/Card';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useGetEventQuery, useSaveEventMutation } from '../../../redux/care/eventEndpoints';
+import { saveEventMutation, useGetEventQuery } from '../../../redux/care/eventEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import { EVENT_KIND_LABELS } from '../../../utils/care/event/describeEvent';
 import { createEventDraft, getMaxEventDate, isDraftOngoing, validateEvent } from '../../../utils/care/event/eventForm';
 import type { DatePrecision, HealthEvent } from '../../../utils/care/event/types';
@@ -24,14 +25,14 @@ const KIND_OPTIONS = createOptions(EVENT_KIND_LABELS);
 const PRECISION_OPTIONS = createOptions<DatePrecision>({ day: 'Day', month: 'Month', year: 'Year' });
 
 function EventForm({ title, event }: { title: string; event: HealthEvent | null | undefined }): ReactNode {
-  const [saveEvent] = useSaveEventMutation();
+  const saveEvent = useMutation(saveEventMutation);
   const getDeletion = useRecordDeletion();
   const maxDate = getMaxEventDate(event, useToday());
   const form = useRecordForm({
     getInitialValues: () => createEventDraft(event, maxDate),
     liveDateKey: event ? undefined : 'startDate',
     validateValues: draft => validateEvent(draft, maxDate),
-    saveRecord: record => saveEvent(record).unwrap(),
+    saveRecord: saveEvent,
     successMessage: 'Event saved',
   });
   const { values, errors, updateValues } = form;

@@ -6,7 +6,8 @@ import { createOptions } from '../../../component/form/options';
 import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useGetProfileQuery, useSaveProfileMutation } from '../../../redux/care/profileEndpoints';
+import { saveProfileMutation, useGetProfileQuery } from '../../../redux/care/profileEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import { toProfileDraft, validateProfile } from '../../../utils/care/profile/profileForm';
 import type { Profile, ProfileField } from '../../../utils/care/profile/types';
 import { ORGAN_NAMES } from '../../../utils/logging/entry/organs';
@@ -20,11 +21,11 @@ const ORGAN_OPTIONS = createOptions(ORGAN_NAMES).filter(option => option.value !
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const today = useToday();
-  const [saveProfile] = useSaveProfileMutation();
+  const saveProfile = useMutation(saveProfileMutation);
   const form = useRecordForm({
     getInitialValues: () => toProfileDraft(profile),
     validateValues: draft => validateProfile(draft, today),
-    saveRecord: record => saveProfile(record).unwrap(),
+    saveRecord: saveProfile,
     successMessage: 'Profile saved',
   });
   const { values, errors, updateValues } = form;

@@ -4,10 +4,11 @@ import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import {
+  saveTestResultsMutation,
   type TestResultFormData,
   useGetTestResultFormDataQuery,
-  useSaveTestResultsMutation,
 } from '../../../redux/care/testResultEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import {
   createResultDraft,
   isDraftBlank,
@@ -34,7 +35,7 @@ interface TestResultFormProps extends TestResultFormData {
 
 function TestResultForm({ title, measures, storedResult, presetMeasureId }: TestResultFormProps): ReactNode {
   const today = useToday();
-  const [saveTestResults] = useSaveTestResultsMutation();
+  const saveTestResults = useMutation(saveTestResultsMutation);
   const getDeletion = useRecordDeletion();
   // `form.invalidSubmitCount` when the user last moved to another result, which shows no error before the next one.
   const [acknowledgedSubmitCount, setAcknowledgedSubmitCount] = useState<number | null>(null);
@@ -51,7 +52,7 @@ function TestResultForm({ title, measures, storedResult, presetMeasureId }: Test
     },
     liveDateKey: storedResult ? undefined : 'localDate',
     validateValues: values => validateTestResults(values, maxDate),
-    saveRecord: results => saveTestResults(results).unwrap(),
+    saveRecord: saveTestResults,
     successMessage: acknowledgedSubmitCount === null ? 'Test result saved' : 'Test results saved',
   });
   const { values, errors, updateValues } = form;

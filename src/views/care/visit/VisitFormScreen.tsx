@@ -5,7 +5,8 @@ import { DateField, OptionalTimeField } from '../../../component/form/DateTimeFi
 import { Field } from '../../../component/form/Field';
 import { TextField } from '../../../component/form/TextField';
 import { useToday } from '../../../component/platform/PlatformProvider';
-import { useGetVisitQuery, useSaveVisitMutation } from '../../../redux/care/visitEndpoints';
+import { saveVisitMutation, useGetVisitQuery } from '../../../redux/care/visitEndpoints';
+import { useMutation } from '../../../redux/hooks';
 import { SPECIALTIES } from '../../../utils/care/visit/specialties';
 import type { Specialty, Visit } from '../../../utils/care/visit/types';
 import { validateVisit, type VisitDraft } from '../../../utils/care/visit/validateVisit';
@@ -26,7 +27,7 @@ const SPECIALTY_OPTIONS = Object.entries(SPECIALTIES).map(([value, { label }]) =
 
 function VisitForm({ title, visit }: { title: string; visit: Visit | null | undefined }): ReactNode {
   const today = useToday();
-  const [saveVisit] = useSaveVisitMutation();
+  const saveVisit = useMutation(saveVisitMutation);
   const getDeletion = useRecordDeletion();
   const form = useRecordForm({
     getInitialValues: (): VisitDraft =>
@@ -41,7 +42,7 @@ function VisitForm({ title, visit }: { title: string; visit: Visit | null | unde
       },
     liveDateKey: visit ? undefined : 'localDate',
     validateValues: validateVisit,
-    saveRecord: record => saveVisit(record).unwrap(),
+    saveRecord: saveVisit,
     successMessage: 'Visit saved',
   });
   const { values, errors, updateValues } = form;

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { NameDialog } from '../../../component/form/NameDialog';
 import { Screen } from '../../../component/layout/Screen';
 import { Text } from '../../../component/theme/Text';
+import { useMutation } from '../../../redux/hooks';
 import {
+  updateSymptomMutation,
+  updateTriggerMutation,
   useListSymptomsQuery,
   useListTriggersQuery,
-  useUpdateSymptomMutation,
-  useUpdateTriggerMutation,
 } from '../../../redux/logging/catalogEndpoints';
 import type { RootScreenProps } from '../../routes/routeParams';
 import { CustomItemSection } from './CustomItemSection';
@@ -16,8 +17,8 @@ import { SymptomDialog } from './SymptomDialog';
 export function CustomListsScreen({ navigation }: RootScreenProps<'CustomLists'>): ReactNode {
   const symptomsQuery = useListSymptomsQuery();
   const triggersQuery = useListTriggersQuery();
-  const [updateSymptom] = useUpdateSymptomMutation();
-  const [updateTrigger] = useUpdateTriggerMutation();
+  const updateSymptom = useMutation(updateSymptomMutation);
+  const updateTrigger = useMutation(updateTriggerMutation);
   return (
     <Screen title="Custom lists" onBack={navigation.goBack}>
       <Text variant="control" color="textSecondary">
@@ -27,14 +28,14 @@ export function CustomListsScreen({ navigation }: RootScreenProps<'CustomLists'>
         title="Custom symptoms"
         emptyMessage="None yet. To add one, tap “All symptoms” when you log a symptom."
         query={symptomsQuery}
-        updateItem={symptom => updateSymptom(symptom).unwrap()}
+        updateItem={updateSymptom}
         renderEditor={(symptom, props) => <SymptomDialog {...props} title="Rename symptom" symptom={symptom} />}
       />
       <CustomItemSection
         title="Custom triggers"
         emptyMessage="None yet. To add one, tap “New trigger” when you log a symptom."
         query={triggersQuery}
-        updateItem={trigger => updateTrigger(trigger).unwrap()}
+        updateItem={updateTrigger}
         renderEditor={(trigger, { onSave, ...props }) => (
           <NameDialog
             {...props}

@@ -4,7 +4,7 @@ import type { DayLogSnapshot } from '../../../api/logging/dayLog/saveDayLog';
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { useAppDispatch } from '../../../redux/hooks';
-import { dayLogApi } from '../../../redux/logging/dayLogEndpoints';
+import { revertDayLogMutation, saveDayLogMutation } from '../../../redux/logging/dayLogEndpoints';
 import type { FieldErrors } from '../../../utils/form/validation';
 import {
   type DayLogField,
@@ -45,15 +45,13 @@ export function useDayLogSubmit(): DayLogSubmit {
     return result?.isValid === false ? result.errors : {};
   });
 
-  // A mutation's hook would re-render the whole form when the save starts and again when it ends.
   async function saveSubmission(submission: DayLogSubmission): Promise<void> {
-    const saveThunk = dayLogApi.endpoints.saveDayLog.initiate(submission, { track: false });
-    snapshotRef.current = await finishDraft(() => dispatch(saveThunk).unwrap());
+    snapshotRef.current = await finishDraft(() => dispatch(saveDayLogMutation(submission)));
   }
 
   async function revertSave(): Promise<void> {
     const snapshot = snapshotRef.current;
-    if (snapshot) await dispatch(dayLogApi.endpoints.revertDayLog.initiate(snapshot, { track: false })).unwrap();
+    if (snapshot) await dispatch(revertDayLogMutation(snapshot));
   }
 
   async function submitDayLog(): Promise<void> {

@@ -5,7 +5,8 @@ import { CheckboxChips } from '../../../component/form/ChipGroup';
 import { Field } from '../../../component/form/Field';
 import { NameDialog } from '../../../component/form/NameDialog';
 import { toItemOptions } from '../../../component/form/options';
-import { useAddTriggerMutation } from '../../../redux/logging/catalogEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { addTriggerMutation } from '../../../redux/logging/catalogEndpoints';
 import { createCustomItem } from '../../../utils/record/catalogNames';
 import { useAction } from '../../hooks/useAction';
 import { OptionalLabel } from '../fields/OptionalChoiceField';
@@ -16,11 +17,11 @@ export function TriggersField(): ReactNode {
   const [triggers, offerTrigger] = useOfferedItems(useEntryForm().triggers);
   const [triggerIds, setTriggerIds] = useDraftField('triggerIds');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [addTrigger] = useAddTriggerMutation();
+  const addTrigger = useMutation(addTriggerMutation);
   const runAction = useAction();
 
   async function addAndSelectTrigger(name: string): Promise<void> {
-    const trigger = await addTrigger(createCustomItem(name)).unwrap();
+    const trigger = await addTrigger(createCustomItem(name));
     offerTrigger(trigger);
     if (!triggerIds.includes(trigger.id)) setTriggerIds([...triggerIds, trigger.id]);
     setIsDialogOpen(false);

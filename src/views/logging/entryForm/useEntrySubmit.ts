@@ -3,7 +3,7 @@ import { useDateFormatter, usePlatform } from '../../../component/platform/Platf
 import { useAppStore } from '../../../redux/hooks';
 import { selectIsAddingPhotos, selectOpenForm } from '../../../redux/logging/entryDraftSlice';
 import { advanceDraftTime, finishDraft } from '../../../redux/logging/entryDraftThunks';
-import { entryApi } from '../../../redux/logging/entryEndpoints';
+import { saveEntryMutation } from '../../../redux/logging/entryEndpoints';
 import { getToday } from '../../../utils/date/recordTime';
 import type { FieldErrors } from '../../../utils/form/validation';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
@@ -55,9 +55,7 @@ export function useEntrySubmit(): EntrySubmit {
     const today = getToday(clock);
     const successMessage =
       storedValues || localDate === today ? 'Entry saved' : `Entry saved for ${formatDate(localDate, today)}`;
-    // The mutation's hook would re-render the whole form when the save starts and again when it ends.
-    const saveEntry = entryApi.endpoints.saveEntry.initiate(result.value, { track: false });
-    const saveThunk = finishDraft(formId, () => store.dispatch(saveEntry).unwrap());
+    const saveThunk = finishDraft(formId, () => store.dispatch(saveEntryMutation(result.value)));
     if (!(await runAction(() => store.dispatch(saveThunk), { successMessage }))) return;
     const { time, triggerIds, sleepQuality } = result.value;
     onSaved({ triggerIds, sleepQuality, ...(!form.isTimeLive && { time }) });

@@ -6,7 +6,8 @@ import { QueryResult } from '../../../component/feedback/QueryResult';
 import { Button } from '../../../component/form/Button';
 import { SearchField } from '../../../component/form/TextField';
 import { Section } from '../../../component/layout/Section';
-import { useAddSymptomMutation, useListSymptomsQuery } from '../../../redux/logging/catalogEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { addSymptomMutation, useListSymptomsQuery } from '../../../redux/logging/catalogEndpoints';
 import { groupSymptoms } from '../../../utils/logging/entry/symptomChoices';
 import type { Symptom } from '../../../utils/logging/entry/types';
 import { createCustomItem } from '../../../utils/record/catalogNames';
@@ -49,13 +50,13 @@ export function SymptomListDialog({
   onCustomSymptomAdded,
   onClose,
 }: SymptomListDialogProps): ReactNode {
-  const [addSymptom] = useAddSymptomMutation();
+  const addSymptom = useMutation(addSymptomMutation);
   const runAction = useAction();
   const [searchText, setSearchText] = useState('');
   const [newSymptom, setNewSymptom] = useState<Symptom | null>(null);
 
   async function saveCustomSymptom(symptom: Symptom): Promise<void> {
-    await onCustomSymptomAdded(await addSymptom(symptom).unwrap());
+    await onCustomSymptomAdded(await addSymptom(symptom));
     setSearchText('');
     setNewSymptom(null);
   }

@@ -10,9 +10,9 @@ import { Fill, Row } from '../../../component/layout/Flex';
 import { Screen } from '../../../component/layout/Screen';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useMutation } from '../../../redux/hooks';
 import { storeFssDraft } from '../../../redux/logging/formDraftThunks';
-import { useSaveFssCheckInMutation } from '../../../redux/logging/fssEndpoints';
+import { saveFssCheckInMutation } from '../../../redux/logging/fssEndpoints';
 import { validateFssAnswers } from '../../../utils/logging/scales/fssAnswers';
 import { FSS_WORDING } from '../../../utils/logging/scales/scaleWording';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
@@ -29,7 +29,7 @@ interface FssFormProps extends FssFormData {
 export function FssForm({ title, initialAnswers, origin, onSaved }: FssFormProps): ReactNode {
   const { goBack } = useNavigation();
   const { clock } = usePlatform();
-  const [saveCheckIn] = useSaveFssCheckInMutation();
+  const saveCheckIn = useMutation(saveFssCheckInMutation);
   const dispatch = useAppDispatch();
   const { formatDate } = useDateFormatter();
   const startDate = formatDate(initialAnswers.time.localDate, useToday());
@@ -41,7 +41,7 @@ export function FssForm({ title, initialAnswers, origin, onSaved }: FssFormProps
     isResumed: origin === 'draft',
     storeDraft: origin === 'stored' ? undefined : answers => dispatch(storeFssDraft(initialAnswers.id, answers)),
     validateValues: answers => validateFssAnswers(answers, clock.getNow()),
-    saveRecord: checkIn => saveCheckIn(checkIn).unwrap(),
+    saveRecord: saveCheckIn,
     successMessage: 'Check-in saved',
     navigateAfterSave: onSaved,
   });

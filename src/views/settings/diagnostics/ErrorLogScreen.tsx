@@ -6,15 +6,15 @@ import { Button } from '../../../component/form/Button';
 import { Card } from '../../../component/layout/Card';
 import { Screen } from '../../../component/layout/Screen';
 import { Text } from '../../../component/theme/Text';
-import { useAppDispatch } from '../../../redux/hooks';
-import { runErrorLogShare, useClearErrorLogMutation, useListErrorLogQuery } from '../../../redux/settings/diagnostics';
+import { useAppDispatch, useMutation } from '../../../redux/hooks';
+import { clearErrorLogMutation, runErrorLogShare, useListErrorLogQuery } from '../../../redux/settings/diagnostics';
 import { useAction } from '../../hooks/useAction';
 import type { RootScreenProps } from '../../routes/routeParams';
 
 function LogActions(): ReactNode {
   const dispatch = useAppDispatch();
   const runAction = useAction();
-  const [clearErrorLog] = useClearErrorLogMutation();
+  const clearErrorLog = useMutation(clearErrorLogMutation);
   return (
     <>
       <Button
@@ -30,7 +30,7 @@ function LogActions(): ReactNode {
         variant="secondary"
         label="Clear log"
         onPress={() =>
-          runAction(() => clearErrorLog().unwrap(), {
+          runAction(clearErrorLog, {
             successMessage: 'Log cleared',
             failureMessage: 'Could not clear the log. Try again.',
             event: 'deleted',

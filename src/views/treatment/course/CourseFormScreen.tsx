@@ -5,7 +5,8 @@ import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { DateField, OptionalDateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
-import { useGetCourseDetailQuery, useSaveCourseMutation } from '../../../redux/treatment/courseEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { saveCourseMutation, useGetCourseDetailQuery } from '../../../redux/treatment/courseEndpoints';
 import { getLaterDate } from '../../../utils/date/localDate';
 import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { createId } from '../../../utils/record/createId';
@@ -26,7 +27,7 @@ function CourseForm({ title, detail, onCreated }: CourseFormProps): ReactNode {
   const today = useToday();
   const { formatDate } = useDateFormatter();
   const { requestConfirmation } = useFeedback();
-  const [saveCourse] = useSaveCourseMutation();
+  const saveCourse = useMutation(saveCourseMutation);
   const steps = detail?.steps ?? [];
 
   async function confirmPlanEnd({ endDate }: TreatmentCourse): Promise<boolean> {
@@ -44,7 +45,7 @@ function CourseForm({ title, detail, onCreated }: CourseFormProps): ReactNode {
       detail?.course ?? { id: createId(), name: '', startDate: today, endDate: null, taperNotes: '' },
     liveDateKey: detail ? undefined : 'startDate',
     validateValues: course => validateCourse(course, steps),
-    saveRecord: async course => (await confirmPlanEnd(course)) && saveCourse(course).unwrap(),
+    saveRecord: async course => (await confirmPlanEnd(course)) && saveCourse(course),
     successMessage: 'Course saved',
     navigateAfterSave: detail ? undefined : onCreated,
   });

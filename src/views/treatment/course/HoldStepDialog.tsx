@@ -6,7 +6,8 @@ import { Button } from '../../../component/form/Button';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useSaveTaperPlanMutation } from '../../../redux/treatment/courseEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { saveTaperPlanMutation } from '../../../redux/treatment/courseEndpoints';
 import { formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { TaperStep } from '../../../utils/treatment/dose/types';
 import { validateHold } from '../../../utils/treatment/taper/validatePlan';
@@ -23,7 +24,7 @@ export function HoldStepDialog({ detail, stepIndex, onClose }: HoldStepDialogPro
   const [{ course, steps, otherSteps }] = useState(detail);
   const { formatDate, formatRange } = useDateFormatter();
   const today = useToday();
-  const [saveTaperPlan] = useSaveTaperPlanMutation();
+  const saveTaperPlan = useMutation(saveTaperPlanMutation);
   const runAction = useAction();
   const [dayCountText, setDayCountText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -39,7 +40,7 @@ export function HoldStepDialog({ detail, stepIndex, onClose }: HoldStepDialogPro
   async function saveHold(): Promise<void> {
     setHasSubmitted(true);
     if (!result.isValid) return;
-    const savePlan = (): Promise<void> => saveTaperPlan({ course, steps: result.value }).unwrap();
+    const savePlan = (): Promise<void> => saveTaperPlan({ course, steps: result.value });
     if (await runAction(savePlan, { successMessage: 'Step held' })) onClose();
   }
 

@@ -6,7 +6,8 @@ import { Card } from '../../../component/layout/Card';
 import { Column } from '../../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useKeepCurrentPlanMutation } from '../../../redux/treatment/courseEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { keepCurrentPlanMutation } from '../../../redux/treatment/courseEndpoints';
 import { getLaterDate } from '../../../utils/date/localDate';
 import { formatRegimen } from '../../../utils/treatment/dose/formatDose';
 import type { PlanOverlap } from '../../../utils/treatment/taper/planOverlap';
@@ -17,7 +18,7 @@ import { useAction } from '../../hooks/useAction';
 export function PlanOverlapCard({ overlap }: { overlap: PlanOverlap<CourseTaperStep> }): ReactNode {
   const { formatDate, formatRange } = useDateFormatter();
   const { requestConfirmation } = useFeedback();
-  const [keepCurrentPlan] = useKeepCurrentPlanMutation();
+  const keepCurrentPlan = useMutation(keepCurrentPlanMutation);
   const runAction = useAction();
   const today = useToday();
   const [first, second] = overlap.steps;
@@ -30,9 +31,7 @@ export function PlanOverlapCard({ overlap }: { overlap: PlanOverlap<CourseTaperS
       confirmLabel: 'End that plan',
       isDestructive: true,
     });
-    return (
-      isConfirmed && keepCurrentPlan({ currentCourseId: current.courseId, otherCourseId: other.courseId }).unwrap()
-    );
+    return isConfirmed && keepCurrentPlan({ currentCourseId: current.courseId, otherCourseId: other.courseId });
   }
 
   const renderChoice = (step: CourseTaperStep, other: CourseTaperStep): ReactNode => (

@@ -6,7 +6,7 @@ import { SwitchRow } from '../../../component/form/SwitchRow';
 import { ListCard } from '../../../component/layout/Card';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { useAppDispatch } from '../../../redux/hooks';
-import { storeDoseChanges, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
+import { saveDoseChangesMutation, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
 import { addDays } from '../../../utils/date/localDate';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
 import type { LocalTime } from '../../../utils/date/types';
@@ -53,7 +53,7 @@ function DoseForm({ title, initialValues, isStored, isTimePreset, isDateUnknown,
     const isSlotDate = edit.time.localDate === initialValues.time.localDate;
     const request = { edit, editQuestions, slotTime: isSlotDate ? slotTime : undefined };
     preparedRef.current = await prepareCommand(edit, (records, context) => editDose(records, request, context));
-    return preparedRef.current !== null && dispatch(storeDoseChanges(preparedRef.current.changes));
+    return preparedRef.current !== null && dispatch(saveDoseChangesMutation(preparedRef.current.changes));
   }
 
   const form = useRecordForm({

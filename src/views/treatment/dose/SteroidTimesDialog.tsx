@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { Dialog } from '../../../component/feedback/Dialog';
 import { Button } from '../../../component/form/Button';
 import { Text } from '../../../component/theme/Text';
-import { useSaveSteroidTimesMutation } from '../../../redux/treatment/doseEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { saveSteroidTimesMutation } from '../../../redux/treatment/doseEndpoints';
 import type { LocalTime } from '../../../utils/date/types';
 import { getScheduleErrors, toScheduleValues } from '../../../utils/treatment/medication/scheduleForm';
 import { useAction } from '../../hooks/useAction';
@@ -17,12 +18,12 @@ export function SteroidTimesDialog({
   onClose(): void;
 }): ReactNode {
   const [times, setTimes] = useState(initialTimes);
-  const [saveSteroidTimes] = useSaveSteroidTimesMutation();
+  const saveSteroidTimes = useMutation(saveSteroidTimesMutation);
   const runAction = useAction();
   const error = getScheduleErrors(toScheduleValues({ kind: 'daily', times })).times;
 
   async function saveTimes(): Promise<void> {
-    if (await runAction(() => saveSteroidTimes(times).unwrap(), { successMessage: 'Times saved' })) onClose();
+    if (await runAction(() => saveSteroidTimes(times), { successMessage: 'Times saved' })) onClose();
   }
 
   return (

@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { useAppDispatch } from '../../../redux/hooks';
-import { type DoseCommandScope, requestSteroidRecords, storeDoseChanges } from '../../../redux/treatment/doseEndpoints';
+import {
+  type DoseCommandScope,
+  requestSteroidRecords,
+  saveDoseChangesMutation,
+} from '../../../redux/treatment/doseEndpoints';
 import { describeSavedDose } from '../../../utils/treatment/dose/describeDose';
 import { diffDoses } from '../../../utils/treatment/dose/doseChanges';
 import type { DoseCommand, DoseFollowUp } from '../../../utils/treatment/dose/doseQuestions';
@@ -62,7 +66,7 @@ export function useDoseCommands(): DoseCommands {
       successMessage?: string,
     ): Promise<void> {
       if (changes.savedDoses.length + changes.deletedIds.length === 0) return openFollowUp();
-      const storeChanges = (writes: DoseChanges): Promise<DoseChanges> => dispatch(storeDoseChanges(writes));
+      const storeChanges = (writes: DoseChanges): Promise<DoseChanges> => dispatch(saveDoseChangesMutation(writes));
       const isStored = await runWrite(() => storeChanges(changes), {
         successMessage: successMessage ?? (dose && describeSavedDose(dose)),
         undo: storeChanges,

@@ -4,7 +4,7 @@ import { Button } from '../../../component/form/Button';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
 import { useAppDispatch } from '../../../redux/hooks';
-import { storeDoseChanges, useGetSteroidSummaryQuery } from '../../../redux/treatment/doseEndpoints';
+import { saveDoseChangesMutation, useGetSteroidSummaryQuery } from '../../../redux/treatment/doseEndpoints';
 import { addDays, MAX_LOCAL_DATE } from '../../../utils/date/localDate';
 import type { DateRange } from '../../../utils/date/types';
 import { DEFAULT_STEROID_DRUG } from '../../../utils/treatment/dose/steroidDrugs';
@@ -37,7 +37,7 @@ function EarlierDosesForm({ range, drug }: { range: DateRange; drug: string }): 
     const prepared = await prepareCommand(scope, (records, { clock }) =>
       addEarlierDoses(records, periods, questions, clock),
     );
-    return prepared !== null && dispatch(storeDoseChanges(prepared.changes));
+    return prepared !== null && dispatch(saveDoseChangesMutation(prepared.changes));
   }
 
   const form = useRecordForm({

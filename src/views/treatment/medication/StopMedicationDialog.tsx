@@ -7,7 +7,8 @@ import { DateField } from '../../../component/form/DateTimeFields';
 import { SwitchRow } from '../../../component/form/SwitchRow';
 import { ListCard } from '../../../component/layout/Card';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
-import { useStopMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { stopMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
 import { getCurrentPeriod } from '../../../utils/treatment/medication/medicationStatus';
 import { findOverdueSlot, listOpenSlots } from '../../../utils/treatment/medication/slots';
 import { describeStopEffects, validateStopDate } from '../../../utils/treatment/medication/stopForm';
@@ -20,7 +21,7 @@ export function StopMedicationDialog({ log, onClose }: { log: MedicationLog; onC
   const { medication } = log;
   const { formatFullDate, formatTime } = useDateFormatter();
   const today = useToday();
-  const [stopMedication] = useStopMedicationMutation();
+  const stopMedication = useMutation(stopMedicationMutation);
   const runAction = useAction();
   const [stopDate, setStopDate] = useState(today);
   const period = getCurrentPeriod(log, today);
@@ -32,7 +33,7 @@ export function StopMedicationDialog({ log, onClose }: { log: MedicationLog; onC
 
   async function submitStop(): Promise<void> {
     const skippedSlots = shouldSkipDue ? dueSlots : [];
-    const isSaved = await runAction(() => stopMedication({ medication, stopDate, reason, skippedSlots }).unwrap(), {
+    const isSaved = await runAction(() => stopMedication({ medication, stopDate, reason, skippedSlots }), {
       successMessage: stopDate > today ? 'Stop date saved' : 'Medication stopped',
     });
     if (isSaved) onClose();

@@ -1,7 +1,8 @@
+import { useMutation } from '../../../redux/hooks';
 import {
-  useAddIntakeMutation,
+  addIntakeMutation,
+  updateIntakeMutation,
   useLazyGetLogForDateQuery,
-  useUpdateIntakeMutation,
 } from '../../../redux/treatment/medicationEndpoints';
 import { type IntakeValues, toIntake } from '../../../utils/treatment/medication/intakeForm';
 import type { Medication, MedicationIntake } from '../../../utils/treatment/medication/types';
@@ -18,8 +19,8 @@ type IntakeSaver = (
 export function useIntakeSaving(): IntakeSaver {
   const confirmRepeat = useRepeatConfirmation();
   const [loadLogForDate] = useLazyGetLogForDateQuery();
-  const [addIntake] = useAddIntakeMutation();
-  const [updateIntake] = useUpdateIntakeMutation();
+  const addIntake = useMutation(addIntakeMutation);
+  const updateIntake = useMutation(updateIntakeMutation);
 
   return async (medication, values, storedIntake) => {
     const date = values.time.localDate;
@@ -27,6 +28,6 @@ export function useIntakeSaving(): IntakeSaver {
     const intake = toIntake(values, log, storedIntake);
     const isSameDose = storedIntake?.status === values.status && storedIntake.time.localDate === date;
     if (!isSameDose && !(await confirmRepeat(log, intake))) return false;
-    return (storedIntake ? updateIntake : addIntake)(intake).unwrap();
+    return (storedIntake ? updateIntake : addIntake)(intake);
   };
 }

@@ -6,7 +6,8 @@ import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
 import { TextField } from '../../../component/form/TextField';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
-import { useDeletePeriodMutation, useSaveMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { deletePeriodMutation, saveMedicationMutation } from '../../../redux/treatment/medicationEndpoints';
 import { getEarlierDate } from '../../../utils/date/localDate';
 import { getDefaultDoseTime } from '../../../utils/treatment/dose/createDose';
 import { getPeriodDeletionText } from '../../../utils/treatment/medication/deletionTexts';
@@ -41,16 +42,15 @@ export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; othe
   const { formatFullDate } = useDateFormatter();
   const today = useToday();
   const { clock } = usePlatform();
-  const [saveMedication] = useSaveMedicationMutation();
-  const [deletePeriod] = useDeletePeriodMutation();
+  const saveMedication = useMutation(saveMedicationMutation);
+  const deletePeriod = useMutation(deletePeriodMutation);
   const confirmMedication = useMedicationQuestions({ edit, otherLogs, openDoseEditor, openMedication });
 
   const form = useRecordForm({
     getInitialValues: () => toMedicationValues(edit),
     liveDateKey: kind === 'add' ? 'startDate' : undefined,
     validateValues: values => validateMedication(values, edit, today, formatFullDate),
-    saveRecord: async (medication: Medication) =>
-      (await confirmMedication(medication)) && saveMedication(medication).unwrap(),
+    saveRecord: async (medication: Medication) => (await confirmMedication(medication)) && saveMedication(medication),
     successMessage: 'Medication saved',
   });
   const { values, errors, updateValues } = form;
@@ -79,7 +79,7 @@ export function MedicationForm({ edit, otherLogs }: { edit: MedicationEdit; othe
   );
   const deletion = {
     ...getPeriodDeletionText(storedMedication, period.id),
-    deleteRecord: () => deletePeriod({ medication: storedMedication, period }).unwrap(),
+    deleteRecord: () => deletePeriod({ medication: storedMedication, period }),
   };
 
   return (

@@ -1,7 +1,7 @@
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useMutation } from '../../../redux/hooks';
 import {
   requestNotificationPermission,
-  useUpdateReminderSettingsMutation,
+  updateReminderSettingsMutation,
 } from '../../../redux/treatment/reminderEndpoints';
 import { hasEnabledReminder, type ReminderSettings } from '../../../utils/treatment/reminders/reminderSettings';
 import { useAction } from '../../hooks/useAction';
@@ -9,13 +9,13 @@ import { useErrorReporter } from '../../hooks/useErrorReporter';
 
 /** Returns a function that stores `changes`, after requesting the permission if they enable a reminder. */
 export function useReminderSettingsUpdate(): (changes: Partial<ReminderSettings>) => Promise<void> {
-  const [updateSettings] = useUpdateReminderSettingsMutation();
+  const updateSettings = useMutation(updateReminderSettingsMutation);
   const dispatch = useAppDispatch();
   const reportError = useErrorReporter();
   const runAction = useAction();
   return async changes => {
     // After a failed request the permission is still missing, which BlockedRemindersNotice shows.
     if (hasEnabledReminder(changes)) await dispatch(requestNotificationPermission()).catch(reportError);
-    await runAction(() => updateSettings(changes).unwrap());
+    await runAction(() => updateSettings(changes));
   };
 }

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { RoutineChanges } from '../../../api/treatment/routine/saveRoutineChanges';
 import { useFeedback } from '../../../component/feedback/FeedbackProvider';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
-import { useSaveRoutineChangesMutation } from '../../../redux/treatment/routineEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { saveRoutineChangesMutation } from '../../../redux/treatment/routineEndpoints';
 import { getCurrentRecordTime, getToday } from '../../../utils/date/recordTime';
 import { createIntake } from '../../../utils/treatment/medication/intakes';
 import type { IntakeStatus, MedicationIntake } from '../../../utils/treatment/medication/types';
@@ -31,14 +32,14 @@ export function useRoutineActions(): RoutineActions {
   const steroidActions = useSteroidSlots();
   const confirmRepeat = useRepeatConfirmation();
   const requestIntakeTime = useIntakeTimeQuestion();
-  const [saveChanges] = useSaveRoutineChangesMutation({ selectFromResult: () => ({}) });
+  const saveChanges = useMutation(saveRoutineChangesMutation);
   const runPreparation = useAction();
   const runWrite = useAction();
 
   function saveWithUndo(changes: RoutineChanges, successMessage: string): Promise<boolean> {
-    return runWrite(() => saveChanges(changes).unwrap(), {
+    return runWrite(() => saveChanges(changes), {
       successMessage,
-      undo: inverseChanges => saveChanges(inverseChanges).unwrap(),
+      undo: saveChanges,
     });
   }
 

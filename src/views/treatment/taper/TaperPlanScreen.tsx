@@ -8,7 +8,8 @@ import { DateField } from '../../../component/form/DateTimeFields';
 import { Field } from '../../../component/form/Field';
 import { useDateFormatter } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useGetCourseDetailQuery, useSaveTaperPlanMutation } from '../../../redux/treatment/courseEndpoints';
+import { useMutation } from '../../../redux/hooks';
+import { saveTaperPlanMutation, useGetCourseDetailQuery } from '../../../redux/treatment/courseEndpoints';
 import type { LocalDate } from '../../../utils/date/types';
 import { getRowErrors } from '../../../utils/form/rowErrors';
 import { getChosenDrug } from '../../../utils/treatment/dose/regimenForm';
@@ -60,11 +61,11 @@ interface PlanFormProps {
 
 function PlanForm({ title, detail, replaceFromDate }: PlanFormProps): ReactNode {
   const navigation = useNavigation();
-  const [saveTaperPlan] = useSaveTaperPlanMutation();
+  const saveTaperPlan = useMutation(saveTaperPlanMutation);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { course, steps: storedSteps, otherSteps, defaultDrug } = detail;
   const constraints = { otherSteps, formatRange: useDateFormatter().formatRange };
-  const saveSteps = (steps: TaperStep[]): Promise<void> => saveTaperPlan({ course, steps }).unwrap();
+  const saveSteps = (steps: TaperStep[]): Promise<void> => saveTaperPlan({ course, steps });
 
   const form = useRecordForm({
     getInitialValues: () =>
