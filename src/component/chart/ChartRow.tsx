@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { fromDayNumber } from '../../utils/date/localDate';
 import { findAdjacentDay, hasValues } from '../../utils/insights/chartValues';
@@ -17,13 +17,16 @@ const UNIT_HEIGHT = 3.75;
 const TALL_UNIT_HEIGHT = 6.5;
 
 // The header never wraps, so that a longer value does not move the rows while the cursor is dragged.
-const Header = styled.View`
-  padding-top: 4px;
-  column-gap: 8px;
-  flex-direction: ${({ theme }) => (theme.isLargeText ? 'column' : 'row')};
-  align-items: ${({ theme }) => (theme.isLargeText ? 'flex-start' : 'flex-end')};
-  justify-content: space-between;
-`;
+const STYLES = StyleSheet.create({
+  header: {
+    paddingTop: 4,
+    columnGap: 8,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  largeTextHeader: { paddingTop: 4, alignItems: 'flex-start' },
+});
 
 /** The value on the cursor's day, or else the preceding one with its date. */
 function CursorValue({ chart }: { chart: ChartDefinition }): ReactNode {
@@ -72,15 +75,16 @@ interface ChartRowProps {
 
 /** Moving the cursor re-renders only the row's value. */
 export const ChartRow = memo(function ChartRow({ chart, canvas, rangeText, isTall }: ChartRowProps): ReactNode {
+  const { isLargeText } = useTheme();
   const unitHeight = Math.round(canvas.fontSize * (isTall ? TALL_UNIT_HEIGHT : UNIT_HEIGHT));
   return (
     <View role="group" aria-label={chart.title}>
-      <Header>
+      <View style={isLargeText ? STYLES.largeTextHeader : STYLES.header}>
         <Text role="heading" variant="secondary" weight="bold" color="text">
           {chart.title}
         </Text>
         <CursorValue chart={chart} />
-      </Header>
+      </View>
       {chart.plot.kind === 'steps' && <CursorDetail chart={chart} />}
       {hasValues(chart) && (
         <View accessible role="img" aria-label={`Chart: ${chart.fullTitle}, ${rangeText}`}>

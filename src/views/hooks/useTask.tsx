@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ProgressDialog } from '../../component/feedback/ProgressDialog';
+import { createObservable } from '../../utils/state/observable';
 import { isAbortError, type TaskOptions } from '../../utils/task/task';
 import { useErrorReporter } from './useErrorReporter';
 
@@ -22,7 +23,7 @@ interface TaskRunner {
 export function useTask(describeFailure: (error: unknown) => string): TaskRunner {
   const reportError = useErrorReporter();
   const [runningTitle, setRunningTitle] = useState<string | null>(null);
-  const [percent, setPercent] = useState(0);
+  const [progress] = useState(() => createObservable(0));
   const [failureMessage, setFailureMessage] = useState<string>();
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -30,13 +31,10 @@ export function useTask(describeFailure: (error: unknown) => string): TaskRunner
 
   const runWithProgress: ProgressRunner = async (title, operation) => {
     Keyboard.dismiss();
-    setPercent(0);
+    progress.set(0);
     setRunningTitle(title);
     try {
-      return await operation({
-        signal: controllerRef.current?.signal,
-        onProgress: fraction => setPercent(Math.floor(fraction * 100)),
-      });
+      return await operation({ signal: controllerRef.current?.signal, onProgress: progress.set });
     } finally {
       setRunningTitle(null);
     }
@@ -44,7 +42,7 @@ export function useTask(describeFailure: (error: unknown) => string): TaskRunner
 
   return {
     progressDialog: runningTitle !== null && (
-      <ProgressDialog title={runningTitle} fraction={percent / 100} onCancel={() => controllerRef.current?.abort()} />
+      <ProgressDialog title={runningTitle} progress={progress} onCancel={() => controllerRef.current?.abort()} />
     ),
     failureMessage,
     setFailureMessage,

@@ -52,11 +52,11 @@ export function ImportPreview({
   );
   const [mapping, setMapping] = useState(initialMapping);
   const [corrections, setCorrections] = useState<SymptomMatches>(new Map());
-  const { result, error, fraction } = useImportPreview(table, mapping, corrections);
+  const { result, error, progress } = useImportPreview(table, mapping, corrections);
   const questions = result ? listQuestions(result.analysis, mapping, corrections) : [];
   const openQuestionCount = questions.filter(question => question.isOpen).length;
   const answeredResult = openQuestionCount === 0 ? result : undefined;
-  const isReady = fraction === null && Boolean(answeredResult?.summary.range);
+  const isReady = progress === null && Boolean(answeredResult?.summary.range);
   const hasChanges = mapping !== initialMapping || corrections.size > 0;
   useCloseGuard(hasChanges);
 
@@ -87,7 +87,7 @@ export function ImportPreview({
       onCancel={confirmCancel}
       footer={
         <>
-          {fraction !== null && <ProgressBar label="Checking the rows" fraction={fraction} />}
+          {progress && <ProgressBar label="Checking the rows" progress={progress} />}
           {failureMessage && <Notice isError message={failureMessage} />}
           {openQuestionCount > 0 && (
             <Text

@@ -6,6 +6,7 @@ import { ImportRefusedError } from '../../utils/import/importLimits';
 import type { ImportMapping } from '../../utils/import/mapping/types';
 import type { ImportAnalysis, ImportSummary, SymptomMatches } from '../../utils/import/plan/types';
 import type { ImportTable } from '../../utils/import/table/types';
+import { createObservable, type Observable } from '../../utils/state/observable';
 import { createSubtask } from '../../utils/task/task';
 import { useErrorReporter } from '../hooks/useErrorReporter';
 
@@ -21,7 +22,7 @@ interface PreviewOutcome {
 
 interface ImportPreviewState extends PreviewOutcome {
   /** The progress of the running computation, during which the previous outcome remains. Null when up to date. */
-  fraction: number | null;
+  progress: Observable<number> | null;
 }
 
 /** Computes the preview again whenever a choice changes, and cancels the computation that it supersedes. */
@@ -35,13 +36,14 @@ export function useImportPreview(
   const [outcome, setOutcome] = useState<PreviewOutcome & { mapping?: ImportMapping; corrections?: SymptomMatches }>(
     {},
   );
-  const [percent, setPercent] = useState(0);
+  const [progress] = useState(() => createObservable(0));
   const analysisRef = useRef<ImportAnalysis>(undefined);
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const task = { signal, onProgress: (fraction: number) => setPercent(Math.floor(fraction * 20) * 5) };
+    const task = { signal, onProgress: progress.set };
+    progress.set(0);
 
     async function computeResult(): Promise<PreviewResult> {
       // A corrected match needs no second reading of the table.
@@ -62,8 +64,8 @@ export function useImportPreview(
       },
     );
     return () => controller.abort();
-  }, [dispatch, reportError, table, mapping, corrections]);
+  }, [dispatch, reportError, progress, table, mapping, corrections]);
 
   const isCurrent = outcome.mapping === mapping && outcome.corrections === corrections;
-  return { result: outcome.result, error: outcome.error, fraction: isCurrent ? null : percent / 100 };
+  return { result: outcome.result, error: outcome.error, progress: isCurrent ? null : progress };
 }

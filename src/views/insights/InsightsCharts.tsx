@@ -10,11 +10,12 @@ import { Button } from '../../component/form/Button';
 import { Card } from '../../component/layout/Card';
 import { Column } from '../../component/layout/Flex';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
+import { useObservable } from '../../component/platform/useObservable';
 import { Text } from '../../component/theme/Text';
 import { defineTimelineCharts } from '../../utils/insights/chartDefinitions';
 import { findLastDay } from '../../utils/insights/chartValues';
 import { describeCoverage } from '../../utils/insights/statistics';
-import { createObservable } from '../../utils/state/observable';
+import { createObservable, type Observable } from '../../utils/state/observable';
 import { joinDetails } from '../../utils/text/format';
 import { useSettings } from '../settings/useSettings';
 import { CumulativeDoseSection } from './CumulativeDoseSection';
@@ -26,17 +27,18 @@ function Sections({
   isScrolled,
   children,
   ...props
-}: PropsWithChildren<SecondarySectionsProps & { isScrolled: boolean }>): ReactNode {
+}: PropsWithChildren<SecondarySectionsProps & Pick<InsightsChartsProps, 'isScrolled'>>): ReactNode {
   const windowHeight = useSafeAreaFrame().height;
   // A new height renders nothing unless it changes `hasRoomBelow`.
   const [upperHeight] = useState(() => createObservable(Infinity));
   const hasRoomBelow = useSyncExternalStore(upperHeight.subscribe, () => upperHeight.get() < windowHeight);
+  const isOffScreen = !useObservable(isScrolled) && !hasRoomBelow;
   return (
     <Column $gap={20}>
       <Column $gap={20} onLayout={({ nativeEvent }) => upperHeight.set(nativeEvent.layout.height)}>
         {children}
       </Column>
-      <IsOffScreenContext value={!hasRoomBelow && !isScrolled}>
+      <IsOffScreenContext value={isOffScreen}>
         <SecondarySections {...props} />
       </IsOffScreenContext>
     </Column>
@@ -53,7 +55,7 @@ function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): Rea
 interface InsightsChartsProps {
   data: Insights;
   /** Whether the user has scrolled down since choosing the range. */
-  isScrolled: boolean;
+  isScrolled: Observable<boolean>;
 }
 
 export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }: InsightsChartsProps): ReactNode {

@@ -9,6 +9,7 @@ import { Screen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
 import { useGetInsightsQuery } from '../../redux/insights/insightsEndpoints';
 import type { RangeSelection } from '../../utils/export/rangeSelection';
+import { createObservable } from '../../utils/state/observable';
 import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { ChooseRowsButton } from './ChooseRowsButton';
 import { InsightsCharts } from './InsightsCharts';
@@ -21,17 +22,17 @@ export function InsightsScreen(): ReactNode {
   const navigation = useNavigation();
   const [rangeSelection, setRangeSelection] = useState<RangeSelection>('30-days');
   const query = useGetInsightsQuery({ rangeSelection, today: useToday() }, { skip: !useIsTabSelected() });
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isScrolled] = useState(() => createObservable(false));
 
   function chooseRange(selection: RangeSelection): void {
     setRangeSelection(selection);
-    setIsScrolled(false);
+    isScrolled.set(false);
   }
 
   return (
     <Screen
       title="Insights"
-      onScroll={offset => offset > MAX_TOP_OFFSET && setIsScrolled(true)}
+      onScroll={offset => offset > MAX_TOP_OFFSET && isScrolled.set(true)}
       accessory={query.data && <ChooseRowsButton insights={query.data} />}
     >
       <Column>

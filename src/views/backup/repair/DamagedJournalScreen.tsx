@@ -9,6 +9,7 @@ import { applyAppLock } from '../../../redux/app/journalRecovery';
 import { runRepair } from '../../../redux/backup/repairEndpoints';
 import { useAppDispatch } from '../../../redux/hooks';
 import { reportError } from '../../../redux/settings/diagnostics';
+import { createObservable } from '../../../utils/state/observable';
 import { useRestart } from '../../app/startup/RestartableStoreProvider';
 import { DeleteAllDataForm } from '../../settings/deletion/DeleteAllDataForm';
 
@@ -17,11 +18,11 @@ export function DamagedJournalScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const restartApp = useRestart();
   const [status, setStatus] = useState<'idle' | 'repairing' | 'failed' | 'deleting'>('idle');
-  const [fraction, setFraction] = useState(0);
+  const [progress] = useState(() => createObservable(0));
 
   function startRepair(): void {
     setStatus('repairing');
-    dispatch(runRepair({ onProgress: setFraction })).then(restartApp, (error: unknown) => {
+    dispatch(runRepair({ onProgress: progress.set })).then(restartApp, (error: unknown) => {
       dispatch(reportError(error));
       setStatus('failed');
     });
@@ -51,7 +52,7 @@ export function DamagedJournalScreen(): ReactNode {
         />
       )}
       {status === 'repairing' ? (
-        <ProgressBar label="Repairing" fraction={fraction} />
+        <ProgressBar label="Repairing" progress={progress} />
       ) : (
         <>
           <Button label="Repair journal" onPress={startRepair} />
