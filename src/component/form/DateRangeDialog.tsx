@@ -1,4 +1,4 @@
-import { lazy, type PropsWithChildren, type ReactNode, Suspense, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { validateDateRange } from '../../utils/date/dateRange';
 import type { DateRange } from '../../utils/date/types';
@@ -7,9 +7,7 @@ import { EqualColumns } from '../layout/EqualColumns';
 import { Button } from './Button';
 import { DateField } from './DateTimeFields';
 import { FieldError } from './Field';
-
-// The calendar library loads all of date-fns, which launch should not pay for.
-const RangeCalendar = lazy(async () => ({ default: (await import('./RangeCalendar')).RangeCalendar }));
+import { RangeCalendar } from './RangeCalendar';
 
 interface DateRangeDialogProps {
   initialRange: DateRange;
@@ -46,9 +44,7 @@ export function DateRangeDialog({
         <DateField label="To" value={range.endDate} onChange={endDate => setRange({ ...range, endDate })} />
       </EqualColumns>
       {error ? <FieldError message={error} /> : null}
-      <Suspense>
-        <RangeCalendar range={range} onChange={setRange} />
-      </Suspense>
+      <RangeCalendar range={range} onChange={setRange} />
     </Dialog>
   );
 }

@@ -30,7 +30,7 @@ const ArrowTarget = styled.View`
 `;
 
 /* eslint-disable no-restricted-syntax -- The library's days are local noons, and a stale offset cancels out. */
-const toCalendarDate = (date: LocalDate): Date => moment(date).hour(12).toDate();
+const toCalendarDate = (date: LocalDate): Date => new Date(`${date}T12:00:00`);
 const fromCalendarDate = (date: Date): LocalDate => moment(date).format('YYYY-MM-DD');
 /* eslint-enable no-restricted-syntax */
 

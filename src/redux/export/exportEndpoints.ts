@@ -1,8 +1,8 @@
 import { type ExportOverview, loadExportOverview } from '../../api/export/loadExportOverview';
 import { type ExportSetup, loadExportSetup } from '../../api/export/loadExportSetup';
 import { listCaptionedPhotos, type PhotoScope } from '../../api/export/photoSelection';
+import { type ResolvedPhoto, resolvePhotoUris } from '../../api/logging/photo/resolvePhotoUris';
 import type { LocalDate } from '../../utils/date/types';
-import type { TimelinePhoto } from '../../utils/logging/photo/timeline';
 import { defineQuery, journalApi } from '../journalApi';
 
 const exportApi = journalApi.injectEndpoints({
@@ -13,8 +13,10 @@ const exportApi = journalApi.injectEndpoints({
     getExportOverview: build.query<ExportOverview, PhotoScope>(
       defineQuery((context, { range, visit, photoIds }) => loadExportOverview(context, range, visit, photoIds)),
     ),
-    listCaptionedPhotos: build.query<TimelinePhoto[], string[]>(
-      defineQuery(({ database }, photoIds) => listCaptionedPhotos(database, photoIds)),
+    listCaptionedPhotos: build.query<ResolvedPhoto[], string[]>(
+      defineQuery(async (context, photoIds) =>
+        resolvePhotoUris(context, await listCaptionedPhotos(context.database, photoIds)),
+      ),
     ),
   }),
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Notice } from '../../component/feedback/Notice';
 import { Button } from '../../component/form/Button';
@@ -12,7 +12,7 @@ import { MissingPhotosNotice } from '../backup/MissingPhotosNotice';
 import { useAction } from '../hooks/useAction';
 import { useTask } from '../hooks/useTask';
 
-export function ExportEverythingSection(): ReactNode {
+export const ExportEverythingSection = memo(function ExportEverythingSection(): ReactNode {
   const dispatch = useAppDispatch();
   const runAction = useAction();
   const { progressDialog, failureMessage, runTask } = useTask(error => describeArchivingFailure(error, 'export'));
@@ -43,4 +43,4 @@ export function ExportEverythingSection(): ReactNode {
       {progressDialog}
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import type { ExportSetup } from '../../api/export/loadExportSetup';
 import { Notice } from '../../component/feedback/Notice';
@@ -55,10 +55,14 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     patientName: setup.patientName,
     paperSize: getDefaultPaperSize(locale),
   }));
+  const updatePdfOptions = useCallback(
+    (changes: Partial<PdfOptions>) => setPdfOptions(previous => ({ ...previous, ...changes })),
+    [],
+  );
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const saveProfile = useMutation(saveProfileMutation);
 
-  const range = resolveRangeSelection(selection, today, recordRange);
+  const range = useMemo(() => resolveRangeSelection(selection, today, recordRange), [selection, today, recordRange]);
   const overviewQuery = useGetExportOverviewQuery({ range, visit, photoIds: pdfOptions.photoIds });
   const overview = overviewQuery.currentData;
   const isPdf = reportType === 'pdf';
@@ -130,7 +134,7 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
               overview={latestOverview}
               options={pdfOptions}
               isForVisit={visit !== null}
-              onChange={changes => setPdfOptions(previous => ({ ...previous, ...changes }))}
+              onChange={updatePdfOptions}
             />
           )
         }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ExportOverview } from '../../api/export/loadExportOverview';
 import { createOptions } from '../../component/form/options';
@@ -23,19 +23,31 @@ interface PdfOptionFieldsProps {
   onChange(changes: Partial<PdfOptions>): void;
 }
 
+type SymptomSectionProps = Pick<ExportOverview, 'symptoms'> &
+  Pick<PdfOptions, 'chartedSymptomIds'> &
+  Pick<PdfOptionFieldsProps, 'onChange'>;
+
+const SymptomSection = memo(function SymptomSection({
+  symptoms,
+  chartedSymptomIds,
+  onChange,
+}: SymptomSectionProps): ReactNode {
+  if (symptoms.length === 0) return null;
+  return (
+    <Section title="Symptoms to chart">
+      <SymptomChips
+        symptoms={symptoms}
+        chosenIds={resolveChartedSymptomIds(symptoms, chartedSymptomIds)}
+        onChange={ids => onChange({ chartedSymptomIds: ids })}
+      />
+    </Section>
+  );
+});
+
 export function PdfOptionFields({ overview, options, isForVisit, onChange }: PdfOptionFieldsProps): ReactNode {
-  const { symptoms } = overview;
   return (
     <>
-      {symptoms.length > 0 && (
-        <Section title="Symptoms to chart">
-          <SymptomChips
-            symptoms={symptoms}
-            chosenIds={resolveChartedSymptomIds(symptoms, options.chartedSymptomIds)}
-            onChange={chartedSymptomIds => onChange({ chartedSymptomIds })}
-          />
-        </Section>
-      )}
+      <SymptomSection symptoms={overview.symptoms} chartedSymptomIds={options.chartedSymptomIds} onChange={onChange} />
       <SectionSwitches
         overview={overview}
         sectionIds={options.sectionIds}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { DateRangeDialog } from '../../component/form/DateRangeDialog';
 import { SegmentedControl } from '../../component/form/SegmentedControl';
@@ -19,7 +19,12 @@ interface RangeSectionProps {
   onChange(selection: RangeSelection): void;
 }
 
-export function RangeSection({ selection, range, loggedDayCount, onChange }: RangeSectionProps): ReactNode {
+export const RangeSection = memo(function RangeSection({
+  selection,
+  range,
+  loggedDayCount,
+  onChange,
+}: RangeSectionProps): ReactNode {
   const { formatRange } = useDateFormatter();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
@@ -48,4 +53,4 @@ export function RangeSection({ selection, range, loggedDayCount, onChange }: Ran
       )}
     </Section>
   );
-}
+});

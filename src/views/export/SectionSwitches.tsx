@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import type { ExportOverview } from '../../api/export/loadExportOverview';
 import { Button } from '../../component/form/Button';
@@ -21,15 +21,33 @@ interface SectionSwitchesProps {
   onChange(changes: Partial<Pick<ReportOptions, 'sectionIds' | 'photoIds'>>): void;
 }
 
+function PhotoChoiceRow({ overview, onChange }: Pick<SectionSwitchesProps, 'overview' | 'onChange'>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow title="Choose photos" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <PhotoChoiceDialog
+          photoIds={overview.photoIds}
+          initialChosenIds={overview.chosenPhotoIds}
+          onClose={photoIds => {
+            onChange({ photoIds });
+            setIsOpen(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
 /** Offers only the sections that have something to print. */
-export function SectionSwitches({
+export const SectionSwitches = memo(function SectionSwitches({
   overview,
   sectionIds,
   isInitiallyExpanded,
   onChange,
 }: SectionSwitchesProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
   const { appendixSizes, photoIds, chosenPhotoIds } = overview;
   // The diagnosis line has its own switch, which is never collapsed.
   const availableSectionIds = overview.availableSectionIds.filter(id => id !== 'diagnosis');
@@ -67,7 +85,7 @@ export function SectionSwitches({
         <ListCard>
           {ids.map(id => renderSwitch(id))}
           {ids.includes('photos') && sectionIds.includes('photos') && (
-            <ListRow title="Choose photos" onPress={() => setIsChoosingPhotos(true)} />
+            <PhotoChoiceRow overview={overview} onChange={onChange} />
           )}
         </ListCard>
       </Field>
@@ -98,16 +116,6 @@ export function SectionSwitches({
           <ListCard>{renderSwitch('diagnosis', overview.diagnosisLine)}</ListCard>
         </Section>
       )}
-      {isChoosingPhotos && (
-        <PhotoChoiceDialog
-          photoIds={photoIds}
-          initialChosenIds={chosenPhotoIds}
-          onClose={chosenIds => {
-            onChange({ photoIds: chosenIds });
-            setIsChoosingPhotos(false);
-          }}
-        />
-      )}
     </>
   );
-}
+});

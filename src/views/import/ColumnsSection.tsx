@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { createOptions } from '../../component/form/options';
@@ -8,20 +8,16 @@ import { PagedListCard } from '../../component/layout/PagedListCard';
 import { Section } from '../../component/layout/Section';
 import { Text } from '../../component/theme/Text';
 import { quoteCell } from '../../utils/import/cellText';
-import {
-  assignColumnRole,
-  COLUMN_ROLE_LABELS,
-  type ColumnRole,
-  getColumnTitle,
-} from '../../utils/import/mapping/columnRoles';
+import { assignColumnRole, COLUMN_ROLE_LABELS, getColumnTitle } from '../../utils/import/mapping/columnRoles';
+import type { ImportMapping } from '../../utils/import/mapping/types';
 import type { ImportTable } from '../../utils/import/table/types';
 
 const EXAMPLE_COUNT = 3;
 
 interface ColumnsSectionProps {
   table: ImportTable;
-  columnRoles: ColumnRole[];
-  onChange(columnRoles: ColumnRole[]): void;
+  mapping: ImportMapping;
+  onChange(mapping: ImportMapping): void;
 }
 
 function describeSamples(samples: readonly string[]): string {
@@ -29,11 +25,12 @@ function describeSamples(samples: readonly string[]): string {
   return examples.length > 0 ? `For example: ${examples.join(', ')}` : 'This column is empty.';
 }
 
-export function ColumnsSection({
+export const ColumnsSection = memo(function ColumnsSection({
   table: { headers, columnSamples },
-  columnRoles,
+  mapping,
   onChange,
 }: ColumnsSectionProps): ReactNode {
+  const { columnRoles } = mapping;
   const columns = columnRoles.map((role, index) => ({ role, index, title: getColumnTitle(headers[index], index) }));
   const [editedColumn, setEditedColumn] = useState<(typeof columns)[number] | null>(null);
   return (
@@ -58,7 +55,7 @@ export function ColumnsSection({
             options={createOptions(COLUMN_ROLE_LABELS)}
             value={editedColumn.role}
             onChange={role => {
-              onChange(assignColumnRole(columnRoles, editedColumn.index, role));
+              onChange({ ...mapping, columnRoles: assignColumnRole(columnRoles, editedColumn.index, role) });
               setEditedColumn(null);
             }}
           />
@@ -66,4 +63,4 @@ export function ColumnsSection({
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import type { ImportSheet } from '../../api/import/readImportFile';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
@@ -29,6 +29,26 @@ import { useImportPreview } from './useImportPreview';
 
 const SCALE_OPTIONS = RATING_SCALE_IDS.map(value => ({ value, label: formatScale(value) }));
 
+const ScaleField = memo(function ScaleField({
+  mapping,
+  onChange,
+}: {
+  mapping: ImportMapping;
+  onChange(mapping: ImportMapping): void;
+}): ReactNode {
+  if (!mapping.columnRoles.some(role => role === 'rating' || role === 'severity')) return null;
+  return (
+    <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
+      <RadioChips
+        label="Rating scale in the file"
+        options={SCALE_OPTIONS}
+        value={mapping.scale}
+        onChange={scale => onChange({ ...mapping, scale })}
+      />
+    </Field>
+  );
+});
+
 interface ImportPreviewProps {
   /** With the sheet's name, if the file has several. */
   fileName: string;
@@ -53,7 +73,10 @@ export function ImportPreview({
   const [mapping, setMapping] = useState(initialMapping);
   const [corrections, setCorrections] = useState<SymptomMatches>(new Map());
   const { result, error, progress } = useImportPreview(table, mapping, corrections);
-  const questions = result ? listQuestions(result.analysis, mapping, corrections) : [];
+  const questions = useMemo(
+    () => (result ? listQuestions(result.analysis, mapping, corrections) : []),
+    [result, mapping, corrections],
+  );
   const openQuestionCount = questions.filter(question => question.isOpen).length;
   const answeredResult = openQuestionCount === 0 ? result : undefined;
   const isReady = progress === null && Boolean(answeredResult?.summary.range);
@@ -117,24 +140,11 @@ export function ImportPreview({
           onCorrectionsChange={setCorrections}
         />
       ))}
-      {mapping.columnRoles.some(role => role === 'rating' || role === 'severity') && (
-        <Field label="Rating scale in the file" hint={describeScaleMapping(mapping.scale)}>
-          <RadioChips
-            label="Rating scale in the file"
-            options={SCALE_OPTIONS}
-            value={mapping.scale}
-            onChange={scale => setMapping({ ...mapping, scale })}
-          />
-        </Field>
-      )}
+      <ScaleField mapping={mapping} onChange={setMapping} />
       {answeredResult && (
         <SymptomMatchesSection {...answeredResult} corrections={corrections} onChange={setCorrections} />
       )}
-      <ColumnsSection
-        table={table}
-        columnRoles={mapping.columnRoles}
-        onChange={columnRoles => setMapping({ ...mapping, columnRoles })}
-      />
+      <ColumnsSection table={table} mapping={mapping} onChange={setMapping} />
       {answeredResult && <SkippedRowsSection groups={answeredResult.summary.skippedGroups} />}
       {progressDialog}
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { RadioChips } from '../../component/form/ChipGroup';
 import { type DescribedOption, RadioList } from '../../component/form/RadioList';
@@ -122,11 +122,11 @@ function Answers({ question, mapping, corrections, onMappingChange, onCorrection
   }
 }
 
-export function QuestionSection(props: QuestionProps): ReactNode {
+export const QuestionSection = memo(function QuestionSection(props: QuestionProps): ReactNode {
   return (
     <Section title={props.question.title}>
       <Text variant="secondary">{props.question.description}</Text>
       <Answers {...props} />
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { ListRow } from '../../component/layout/ListRow';
@@ -32,7 +32,7 @@ function AllLinesDialog({ reason, lineNumbers, onClose }: SkippedGroup & { onClo
 }
 
 /** Lists by reason, so that one misread date is not buried under thousands of rows of another category. */
-export function SkippedRowsSection({ groups }: { groups: SkippedGroup[] }): ReactNode {
+export const SkippedRowsSection = memo(function SkippedRowsSection({ groups }: { groups: SkippedGroup[] }): ReactNode {
   const [openGroup, setOpenGroup] = useState<SkippedGroup | null>(null);
   if (groups.length === 0) return null;
   return (
@@ -59,4 +59,4 @@ export function SkippedRowsSection({ groups }: { groups: SkippedGroup[] }): Reac
       {openGroup && <AllLinesDialog {...openGroup} onClose={() => setOpenGroup(null)} />}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Dialog } from '../../component/feedback/Dialog';
 import { Button } from '../../component/form/Button';
@@ -54,7 +54,7 @@ function MatchDialog({ name, match, symptoms, onChange, onClose }: MatchDialogPr
   );
 }
 
-export function SymptomMatchesSection({
+export const SymptomMatchesSection = memo(function SymptomMatchesSection({
   analysis: { fileSymptoms, symptoms },
   summary,
   corrections,
@@ -97,4 +97,4 @@ export function SymptomMatchesSection({
       )}
     </Section>
   );
-}
+});

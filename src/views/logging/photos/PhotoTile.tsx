@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
+import type { ResolvedPhoto } from '../../../api/logging/photo/resolvePhotoUris';
 import { Touchable } from '../../../component/form/Touchable';
+import { PhotoImage } from '../../../component/photo/PhotoImage';
 import { Icon } from '../../../component/theme/Icon';
-import type { TimelinePhoto } from '../../../utils/logging/photo/timeline';
 import { PhotoCaption, usePhotoLabel } from './PhotoCaption';
-import { PhotoThumbnail } from './StoredPhoto';
+import { ThumbnailFrame } from './StoredPhoto';
 
 export const TILE_PADDING = 6;
 
 interface PhotoTileProps {
-  item: TimelinePhoto;
+  item: ResolvedPhoto;
   /** Undefined unless the user is choosing photos to compare. */
   isSelected: boolean | undefined;
-  onPress(item: TimelinePhoto): void;
+  onPress(item: ResolvedPhoto): void;
 }
 
 const Frame = styled(Touchable)`
@@ -43,7 +44,9 @@ export function PhotoTile({ item, isSelected, onPress }: PhotoTileProps): ReactN
       aria-checked={isSelected}
       onPress={() => onPress(item)}
     >
-      <PhotoThumbnail photo={item.photo} />
+      <ThumbnailFrame>
+        <PhotoImage uri={item.uri} resizeMode="cover" />
+      </ThumbnailFrame>
       <PhotoCaption item={item} />
       {isSelectable && (
         <SelectionMark $isSelected={isSelected}>

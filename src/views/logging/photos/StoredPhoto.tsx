@@ -6,7 +6,7 @@ import { useGetPhotoUriQuery } from '../../../redux/logging/photoEndpoints';
 import type { Photo } from '../../../utils/logging/photo/types';
 import { CONTROL_RADIUS } from '../../../utils/tokens/metrics';
 
-const Square = styled.View`
+export const ThumbnailFrame = styled.View`
   width: 100%;
   aspect-ratio: 1;
   border-radius: ${CONTROL_RADIUS}px;
@@ -21,8 +21,8 @@ export function StoredPhoto({ photo, ...props }: Omit<PhotoImageProps, 'uri'> & 
 
 export function PhotoThumbnail({ photo }: { photo: Photo }): ReactNode {
   return (
-    <Square>
+    <ThumbnailFrame>
       <StoredPhoto photo={photo} resizeMode="cover" />
-    </Square>
+    </ThumbnailFrame>
   );
 }

@@ -15,10 +15,11 @@ const NO_DAILY_DOSES: DailyDose[] = [];
 export function PlanChart({ steps }: { steps: readonly TaperStep[] }): ReactNode {
   const { doseUnit } = useSettings();
   const elapsedRange = getPlanRange(truncatePlan(steps, useToday()));
-  const { currentData: dailyDoses = NO_DAILY_DOSES } = useListDailyDosesQuery(elapsedRange ?? skipToken);
+  const { currentData: dailyDoses = NO_DAILY_DOSES, isLoading } = useListDailyDosesQuery(elapsedRange ?? skipToken);
   const plan = useMemo(() => {
     const range = getPlanRange(steps);
     return range && { range, plannedDoses: listPlannedDoses(steps, range) };
   }, [steps]);
+  if (isLoading) return null;
   return plan && <DoseChartCard {...plan} dailyDoses={dailyDoses} doseUnit={doseUnit} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { IntakeFormData } from '../../../api/treatment/medication/loadIntakeForm';
 import { Notice } from '../../../component/feedback/Notice';
@@ -32,6 +32,45 @@ import { useIntakeSaving } from './useIntakeSaving';
 const TITLE = 'Medication record';
 const STATUS_OPTIONS = createOptions(INTAKE_STATUS_LABELS);
 
+interface SlotFieldsProps extends IntakeFormData {
+  values: IntakeValues;
+  onChange(changes: Partial<IntakeValues>): void;
+}
+
+/** Surrounds `children` with what depends on the day's slots, whose loading thus re-renders nothing else. */
+function SlotFields({
+  medication,
+  storedIntake,
+  values,
+  onChange,
+  children,
+}: PropsWithChildren<SlotFieldsProps>): ReactNode {
+  const { localDate } = values.time;
+  const log = useGetLogForDateQuery({ medication, date: localDate, excludedIntakeId: storedIntake?.id }).currentData;
+  const slot = log ? toIntake(values, log, storedIntake).slot : null;
+  const date = slot?.date ?? localDate;
+  return (
+    <>
+      <ListCard>
+        <ListRow icon="tablets" title={medication.name} subtitle={getPeriodForDate(medication, date).dose} />
+      </ListCard>
+      {children}
+      {log && (
+        <SlotField
+          slots={listSlotChoices(log, values.time, storedIntake)}
+          value={slot}
+          onChange={slotKey => onChange({ slotKey })}
+        />
+      )}
+      {!findActivePeriod(medication, date) && (
+        <Notice
+          message={`This day is before ${medication.name} starts, or after it was stopped. You can still save the record.`}
+        />
+      )}
+    </>
+  );
+}
+
 function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   const { clock } = usePlatform();
   const saveIntake = useIntakeSaving();
@@ -48,9 +87,6 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
   });
   const { values, errors, updateValues } = form;
   const { localDate } = values.time;
-  const log = useGetLogForDateQuery({ medication, date: localDate, excludedIntakeId: storedIntake?.id }).currentData;
-  const slot = log ? toIntake(values, log, storedIntake).slot : null;
-  const date = slot?.date ?? localDate;
 
   function changeTime(time: RecordTime): void {
     updateValues({ time, slotKey: time.localDate === localDate ? values.slotKey : null });
@@ -58,30 +94,17 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
 
   return (
     <RecordFormScreen title={TITLE} form={form} deletion={storedIntake && getDeletion('intake', storedIntake.id)}>
-      <ListCard>
-        <ListRow icon="tablets" title={medication.name} subtitle={getPeriodForDate(medication, date).dose} />
-      </ListCard>
-      <Field label="Status">
-        <RadioChips
-          label="Status"
-          options={STATUS_OPTIONS}
-          value={values.status}
-          onChange={status => updateValues({ status })}
-        />
-      </Field>
-      <RecordTimeField value={values.time} error={errors.time} onChange={changeTime} />
-      {log && (
-        <SlotField
-          slots={listSlotChoices(log, values.time, storedIntake)}
-          value={slot}
-          onChange={slotKey => updateValues({ slotKey })}
-        />
-      )}
-      {!findActivePeriod(medication, date) && (
-        <Notice
-          message={`This day is before ${medication.name} starts, or after it was stopped. You can still save the record.`}
-        />
-      )}
+      <SlotFields medication={medication} storedIntake={storedIntake} values={values} onChange={updateValues}>
+        <Field label="Status">
+          <RadioChips
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={values.status}
+            onChange={status => updateValues({ status })}
+          />
+        </Field>
+        <RecordTimeField value={values.time} error={errors.time} onChange={changeTime} />
+      </SlotFields>
     </RecordFormScreen>
   );
 }

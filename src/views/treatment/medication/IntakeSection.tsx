@@ -36,13 +36,26 @@ function TakenNowButton({ medication }: { medication: Medication }): ReactNode {
   return <Button variant="secondary" isCompact label="Taken now" onPress={recordIntake} />;
 }
 
+function LastTakenRow({ medicationId }: { medicationId: string }): ReactNode {
+  const { formatRelativeDate } = useDateFormatter();
+  const today = useToday();
+  const date = useGetLastTakenDateQuery(medicationId).data;
+  const subtitle = date === null ? 'Not recorded yet' : date && formatRelativeDate(date, today);
+  return <ListRow icon="check" title="Last taken" subtitle={subtitle} />;
+}
+
+function RemindersRow(): ReactNode {
+  const { navigate } = useNavigation();
+  const reminders = useGetReminderStateQuery().data;
+  const subtitle = reminders && (reminders.settings.isDueEnabled && !reminders.isBlocked ? 'On' : 'Off');
+  return <ListRow icon="bell" title="Reminders" subtitle={subtitle} onPress={() => navigate('Reminders')} />;
+}
+
 export function IntakeSection({ log }: { log: MedicationLog }): ReactNode {
   const { medication } = log;
   const { navigate } = useNavigation();
   const { formatRelativeDate, formatTime } = useDateFormatter();
   const today = useToday();
-  const reminders = useGetReminderStateQuery().data;
-  const lastTakenDate = useGetLastTakenDateQuery(medication.id).data;
   const { schedule } = getCurrentPeriod(log, today);
   const nextSlot = findNextSlot(log, today);
 
@@ -62,21 +75,8 @@ export function IntakeSection({ log }: { log: MedicationLog }): ReactNode {
             subtitle={nextSlot && describeNextSlot(nextSlot)}
           />
         )}
-        <ListRow
-          icon="check"
-          title="Last taken"
-          subtitle={
-            lastTakenDate === null ? 'Not recorded yet' : lastTakenDate && formatRelativeDate(lastTakenDate, today)
-          }
-        />
-        {nextSlot && reminders && (
-          <ListRow
-            icon="bell"
-            title="Reminders"
-            subtitle={reminders.settings.isDueEnabled && !reminders.isBlocked ? 'On' : 'Off'}
-            onPress={() => navigate('Reminders')}
-          />
-        )}
+        <LastTakenRow medicationId={medication.id} />
+        {nextSlot && <RemindersRow />}
       </ListCard>
       <EqualColumns>
         {findActivePeriod(medication, today) && <TakenNowButton medication={medication} />}
