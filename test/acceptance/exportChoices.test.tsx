@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { eventRepository } from '../../src/api/care/event/eventRepository';
 import { loadProfile } from '../../src/api/care/profile/profileRepository';
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
+import * as appendixLimits from '../../src/utils/export/appendixLimits';
 import { writePhoto } from '../backup/fillJournal';
 import { buildEntry, storeEntries, storeRecords } from '../builders';
 import { buildEvent, buildVisit, storePlan, storeProfile } from '../careBuilders';
@@ -45,6 +46,18 @@ test('Preview shows the body that the PDF prints, shares nothing itself, and rel
   expect(context.pdfRenderer.requests).toEqual([]);
   expect(listPhotoDates(html)).toEqual(['2 Jan 2027', '3 Jan 2027']);
   expect((await shareReportHtml(context)).split('<body>')[1]).toBe(html.split('<body>')[1]);
+});
+
+test('Export re-renders its section switches after a switch, but not after typing a name', async () => {
+  await storePhotoEntries();
+  await openExport(context);
+  await screen.findByLabelText('Name on the report');
+  const validateAppendixSizes = jest.spyOn(appendixLimits, 'validateAppendixSizes');
+  await enterText('Name on the report', 'A');
+  expect(validateAppendixSizes).not.toHaveBeenCalled();
+  await pressControl('switch', 'Photos');
+  expect(validateAppendixSizes).toHaveBeenCalled();
+  validateAppendixSizes.mockRestore();
 });
 
 test('Export for dermatology starts with the skin’s photos, and prints those that the user chooses', async () => {

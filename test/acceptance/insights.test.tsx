@@ -1,10 +1,11 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { visitRepository } from '../../src/api/care/visit/visitRepository';
 import { symptomRepository } from '../../src/api/logging/catalog/symptomRepository';
 import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import * as chartDrawing from '../../src/utils/insights/drawing/drawChart';
+import * as statistics from '../../src/utils/insights/statistics';
 import { buildCough, buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
 import { buildVisit } from '../careBuilders';
 import { createTestContext } from '../createTestContext';
@@ -99,6 +100,16 @@ test("Insights after Earlier day shows that day's value on every row and redraws
   expect(getRow('Cough').getByText('6')).toBeOnTheScreen();
   for (const text of ['Monday 4 January', '5.00', 'Grade 2', '15 mg']) expect(screen.getByText(text)).toBeOnTheScreen();
   expect(drawChart).toHaveBeenCalledTimes(4);
+});
+
+test('Insights at the first scroll draws the lower charts and re-renders nothing above them', async () => {
+  await openInsights(await createThreeDayJournal());
+  const describeCoverage = jest.spyOn(statistics, 'describeCoverage');
+  expect(screen.queryByTestId('unknown', { includeHiddenElements: true })).toBeNull();
+
+  fireEvent.scroll(screen.getByText('Whole-body timeline'), { nativeEvent: { contentOffset: { y: 200 } } });
+  expect(screen.getByTestId('unknown', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(describeCoverage).not.toHaveBeenCalled();
 });
 
 test('Insights on a day after an FSS check-in that precedes the range shows that value with its date', async () => {

@@ -4,6 +4,7 @@ import '../../src/views/treatment/course/CourseScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadCourseDetail } from '../../src/api/treatment/course/loadCourseDetail';
+import * as chartDrawing from '../../src/utils/insights/drawing/drawChart';
 import { buildDose } from '../builders';
 import { enterText, pressButton, pressControl, renderApp } from '../renderApp';
 import { buildPlan, createSteroidJournal } from '../steroidJournal';
@@ -96,6 +97,15 @@ test('TaperPlanScreen keeps a refused replacement, and a saved one extends the c
     ],
   });
   expect(await listStoredDoses(context)).toEqual(doses);
+});
+
+test('CourseScreen with recorded doses draws its chart once', async () => {
+  const drawChart = jest.spyOn(chartDrawing, 'drawChart');
+  await renderAppWithDoses(doses, { plan });
+  await pressButton('Winter taper');
+  expect(await screen.findByTestId('dose-line')).toBeOnTheScreen();
+  expect(drawChart).toHaveBeenCalledTimes(1);
+  drawChart.mockRestore();
 });
 
 test('CourseScreen refuses an end before the start, ends the plan with the course, and keeps doses on deletion', async () => {
