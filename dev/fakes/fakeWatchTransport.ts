@@ -32,6 +32,7 @@ export function createFakeWatchTransport(): FakeWatchTransport {
     acknowledgements,
     publishedContext,
     deliverMessages: messageEmitter.emit,
+    isSupported: true,
     subscribeToMessages: messageEmitter.subscribe,
     sendAcknowledgement: acknowledgementEmitter.emit,
     subscribeToAcknowledgements: acknowledgementEmitter.subscribe,

@@ -45,6 +45,15 @@ export function invalidateQueries(): UnknownAction {
   return journalApi.util.invalidateTags([...TAGS]);
 }
 
+/**
+ * Immer visits every object in a result, except below a frozen one. A reload copies the root and keeps the unchanged
+ * properties, so those are frozen too.
+ */
+function freezeResult<Result>(result: Result): Result {
+  Object.values(result ?? {}).forEach(Object.freeze);
+  return Object.freeze(result);
+}
+
 /** Defines a query that no write reloads. A rejection becomes a serialized error that keeps its `name` and `code`. */
 export function defineStaticQuery<Argument, Result>(
   operation: Operation<Argument, Result>,
@@ -53,8 +62,7 @@ export function defineStaticQuery<Argument, Result>(
     queryFn: async (argument, { extra }) => {
       const context = extra as JournalContext;
       try {
-        // RTK Query rejects `data: undefined`, so a void operation yields null.
-        return { data: ((await operation(context, argument)) ?? null) as Result };
+        return { data: freezeResult(await operation(context, argument)) };
       } catch (error) {
         const serializedError = miniSerializeError(error);
         context.errorReporter.reportError(serializedError);

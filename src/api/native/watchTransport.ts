@@ -4,6 +4,7 @@ import { createEmitter } from '../../utils/state/observable';
 import type { WatchContext, WatchTransport } from '../platform/WatchTransport';
 
 const unsupportedTransport: WatchTransport = {
+  isSupported: false,
   subscribeToMessages: () => () => undefined,
   sendAcknowledgement: () => undefined,
   publishContext: () => undefined,
@@ -33,6 +34,7 @@ function createWatchConnectivityTransport(): WatchTransport {
   statusEmitter.subscribe(sendLatestContext);
 
   return {
+    isSupported: true,
     subscribeToMessages: messageEmitter.subscribe,
     subscribeToStatus: statusEmitter.subscribe,
 

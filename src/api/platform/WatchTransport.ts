@@ -16,6 +16,8 @@ export interface WatchContext {
 }
 
 export interface WatchTransport {
+  /** False on a device that cannot pair with the watch. */
+  isSupported: boolean;
   /** Delivers unvalidated user-info messages. Delivery can drop, repeat and reorder them. */
   subscribeToMessages(listener: (messages: unknown[]) => void): Unsubscribe;
   sendAcknowledgement(acknowledgement: WatchAcknowledgement): void;

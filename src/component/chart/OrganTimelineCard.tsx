@@ -100,9 +100,9 @@ export const OrganTimelineCard = memo(function OrganTimelineCard({
   const ticks = listTimeTicks(canvas.time, canvas.fontSize, useDateFormatter());
   const note = describeOmittedOrgans(timeline);
   return (
-    <Card $gap={6}>
+    <Card gap={6}>
       <Text variant="secondary">{`Highest severity each ${unit}. Tap one to open it. A dotted line is unknown.`}</Text>
-      <WrappingRow aria-hidden $gap={4}>
+      <WrappingRow aria-hidden gap={4}>
         {SEVERITY_LEGEND.map(({ label, severity }) => {
           const { fill, text } = getCellColors(canvas.palette, severity);
           return (

@@ -40,7 +40,7 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   return (
-    <Frame $gap={16}>
+    <Frame gap={16}>
       <IconCircle>
         <Icon glyph={icon} color="primary" size={32} />
       </IconCircle>

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
 import { IconButton } from '../form/Button';
 import { FormScrollView } from '../form/FormScrollView';
-import { ContentColumn, Fill, Row } from '../layout/Flex';
+import { flexStyles } from '../layout/Flex';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { Text } from '../theme/Text';
 
@@ -48,19 +49,6 @@ const Panel = styled.View<{ $isTall: boolean }>`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
-const TitleRow = styled(Row)`
-  min-height: ${MIN_TARGET_SIZE}px;
-`;
-
-const Body = styled(ContentColumn)`
-  padding-bottom: 16px;
-  gap: 16px;
-`;
-
-const Footer = styled(ContentColumn)`
-  padding-top: 8px;
-`;
-
 /** The layout of a bottom sheet. Screens use it through `Dialog`. */
 export function Sheet({
   title,
@@ -75,19 +63,23 @@ export function Sheet({
     <Scrim>
       {dismissal !== 'none' && <Backdrop onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />}
       <Panel $isTall={isTall} style={{ marginTop: insets.top + 16, paddingBottom: Math.max(insets.bottom, 16) }}>
-        <ContentColumn>
-          <TitleRow>
-            <Fill>
-              <Text variant="heading">{title}</Text>
-            </Fill>
-            {dismissal === 'button' && <IconButton label="Close" icon="x" onPress={onClose} />}
-          </TitleRow>
-        </ContentColumn>
+        <View style={[flexStyles.contentColumn, flexStyles.row, styles.titleRow]}>
+          <Text variant="heading" style={flexStyles.fill}>
+            {title}
+          </Text>
+          {dismissal === 'button' && <IconButton label="Close" icon="x" onPress={onClose} />}
+        </View>
         <FormScrollView>
-          <Body>{children}</Body>
+          <View style={[flexStyles.contentColumn, styles.body]}>{children}</View>
         </FormScrollView>
-        {footer && <Footer>{footer}</Footer>}
+        {footer && <View style={[flexStyles.contentColumn, styles.footer]}>{footer}</View>}
       </Panel>
     </Scrim>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { minHeight: MIN_TARGET_SIZE },
+  body: { paddingBottom: 16, gap: 16 },
+  footer: { paddingTop: 8 },
+});

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { toggleItem } from '../../utils/collection/toggleItem';
 import { WrappingRow } from '../layout/Flex';
 import { Chip } from './Chip';
 import type { Option, SingleChoiceProps } from './options';
+import { useStableCallback } from './useStableCallback';
 
 interface CheckboxChipsProps<Value> {
   /** The accessible name of the group. */
@@ -13,6 +14,21 @@ interface CheckboxChipsProps<Value> {
   onChange(values: Value[]): void;
 }
 
+interface OptionChipProps<Value> extends Option<Value> {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onSelect(value: Value): void;
+}
+
+/** A choice re-renders only the chips that it changes. */
+const OptionChip = memo(function OptionChip({
+  value,
+  onSelect,
+  ...props
+}: OptionChipProps<string | number>): ReactNode {
+  return <Chip {...props} onPress={() => onSelect(value)} />;
+});
+
 /** `children` follow the options, for a chip such as "All symptoms". */
 export function RadioChips<Value extends string | number>({
   label,
@@ -21,15 +37,17 @@ export function RadioChips<Value extends string | number>({
   onChange,
   children,
 }: PropsWithChildren<SingleChoiceProps<Value>>): ReactNode {
+  const selectValue = useStableCallback(onChange);
   return (
     <WrappingRow role="radiogroup" aria-label={label}>
       {options.map(option => (
-        <Chip
+        <OptionChip
           key={option.value}
           role="radio"
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          value={option.value}
+          onSelect={selectValue}
         />
       ))}
       {children}
@@ -45,15 +63,17 @@ export function CheckboxChips<Value extends string | number>({
   onChange,
   children,
 }: PropsWithChildren<CheckboxChipsProps<Value>>): ReactNode {
+  const toggleValue = useStableCallback((value: Value) => onChange(toggleItem(values, value)));
   return (
     <WrappingRow role="group" aria-label={label}>
       {options.map(option => (
-        <Chip
+        <OptionChip
           key={option.value}
           role="checkbox"
           label={option.label}
           isSelected={values.includes(option.value)}
-          onPress={() => onChange(toggleItem(values, option.value))}
+          value={option.value}
+          onSelect={toggleValue}
         />
       ))}
       {children}

@@ -21,7 +21,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   const invalidSubmitCount = useContext(InvalidSubmitCountContext);
   useEffect(() => announceMessage(message), [message, invalidSubmitCount]);
   return (
-    <Row $gap={6}>
+    <Row gap={6}>
       <Icon glyph="circle-alert" color="error" size={18} />
       <Text variant="secondary" weight="semibold" color="error">
         {message}

@@ -19,7 +19,7 @@ function renderTitle({ label, tag }: DescribedOption<unknown>): ReactNode {
   const title = <Text variant="label">{label}</Text>;
   if (!tag) return title;
   return (
-    <WrappingRow $gap={6}>
+    <WrappingRow gap={6}>
       {title}
       <Tag label={tag} />
     </WrappingRow>

@@ -56,7 +56,7 @@ export function RatingScale({
   );
 
   return (
-    <Column $gap={2}>
+    <Column gap={2}>
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {renderHalf(ratings.slice(0, middleIndex))}
         {renderHalf(ratings.slice(middleIndex))}

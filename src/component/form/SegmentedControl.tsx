@@ -1,30 +1,11 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { CONTROL_RADIUS, MIN_TARGET_SIZE } from '../../utils/tokens/metrics';
-import { WrappingRow } from '../layout/Flex';
 import { Text } from '../theme/Text';
 import type { SingleChoiceProps } from './options';
 import { Touchable } from './Touchable';
-
-const Track = styled(WrappingRow)`
-  gap: 0;
-  border-radius: ${CONTROL_RADIUS}px;
-  background-color: ${({ theme }) => theme.colors.primaryContainer};
-`;
-
-const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-  flex-grow: 1;
-  flex-basis: ${({ theme }) => (theme.isLargeText ? '45%' : 'auto')};
-  min-width: ${MIN_TARGET_SIZE}px;
-  min-height: ${MIN_TARGET_SIZE}px;
-  padding: 0 2px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${CONTROL_RADIUS}px;
-  border: 3px solid ${({ theme }) => theme.colors.primaryContainer};
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surface : 'transparent')};
-`;
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -32,18 +13,23 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactNode {
+  const { colors, isLargeText } = useTheme();
   return (
-    <Track role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.primaryContainer }]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Segment
+          <Touchable
             key={option.value}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            $isSelected={isSelected}
+            style={[
+              styles.segment,
+              { flexBasis: isLargeText ? '45%' : 'auto', borderColor: colors.primaryContainer },
+              isSelected && { backgroundColor: colors.surface },
+            ]}
           >
             <Text
               variant="secondary"
@@ -53,9 +39,23 @@ export function SegmentedControl<Value extends string | number>({
             >
               {option.label}
             </Text>
-          </Segment>
+          </Touchable>
         );
       })}
-    </Track>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderRadius: CONTROL_RADIUS },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 3,
+  },
+});

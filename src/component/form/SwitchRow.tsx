@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { ListRow } from '../layout/ListRow';
 import { Touchable } from './Touchable';
@@ -11,24 +12,9 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-const Track = styled.View<{ $isOn: boolean }>`
-  width: 52px;
-  height: 32px;
-  padding: 3px;
-  border-radius: 16px;
-  align-items: ${({ $isOn }) => ($isOn ? 'flex-end' : 'flex-start')};
-  background-color: ${({ theme, $isOn }) => ($isOn ? theme.colors.primary : theme.colors.outline)};
-`;
-
-const Thumb = styled.View`
-  width: 26px;
-  height: 26px;
-  border-radius: 13px;
-  background-color: ${({ theme }) => theme.colors.surface};
-`;
-
 /** A row for a `ListCard`. The whole row is the switch, because the system switch is smaller than 48 dp. */
 export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -41,11 +27,23 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
         title={label}
         subtitle={description}
         trailing={
-          <Track $isOn={isOn}>
-            <Thumb />
-          </Track>
+          <View
+            style={[
+              styles.track,
+              isOn && styles.checkedTrack,
+              { backgroundColor: isOn ? colors.primary : colors.outline },
+            ]}
+          >
+            <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+          </View>
         }
       />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 52, height: 32, padding: 3, borderRadius: 16 },
+  checkedTrack: { alignItems: 'flex-end' },
+  thumb: { width: 26, height: 26, borderRadius: 13 },
+});

@@ -68,7 +68,7 @@ export function TextBox({
       $hasError={hasError}
       $isFocused={isFocused}
     >
-      <Row $gap={0}>
+      <Row gap={0}>
         {leading && <LeadingSlot>{leading}</LeadingSlot>}
         <Input
           aria-label={label}

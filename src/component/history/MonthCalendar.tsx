@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -56,13 +56,14 @@ function DayCell({ date, day, onPress }: DayCellProps): ReactNode {
 }
 
 interface MonthCalendarProps {
-  month: DateRange;
-  days: readonly CalendarDay[];
+  /** Without it, the grid keeps its space and is empty. */
+  month?: DateRange;
+  days?: readonly CalendarDay[];
   onSelect(date: LocalDate): void;
 }
 
 /** A month grid in which each day is shaded by its highest severity, and shows that number below its date. */
-export function MonthCalendar({ month, days, onSelect }: MonthCalendarProps): ReactNode {
+export const MonthCalendar = memo(function MonthCalendar({ month, days, onSelect }: MonthCalendarProps): ReactNode {
   const firstIsoWeekday = isMondayFirst(useDevicePreferences().locale) ? 1 : 7;
   const weekdays = [...WEEKDAY_OPTIONS.slice(firstIsoWeekday - 1), ...WEEKDAY_OPTIONS.slice(0, firstIsoWeekday - 1)];
   const weekHeight = 12 + 40 * Math.min(Math.max(useTheme().fontScale, 1), MAX_FONT_SCALE);
@@ -77,26 +78,27 @@ export function MonthCalendar({ month, days, onSelect }: MonthCalendarProps): Re
       </View>
       {/* The height is that of the longest month, so that the buttons above stay under the finger. */}
       <View style={{ height: weekHeight * MAX_WEEK_COUNT }}>
-        {listWeeks(month, firstIsoWeekday).map((week, weekIndex) => (
-          <View key={weekIndex} style={[styles.week, { height: weekHeight }]}>
-            {week.map((date, dayIndex) =>
-              date ? (
-                <DayCell
-                  key={dayIndex}
-                  date={date}
-                  day={days.find(day => day.localDate === date)}
-                  onPress={() => onSelect(date)}
-                />
-              ) : (
-                <View key={dayIndex} style={styles.column} />
-              ),
-            )}
-          </View>
-        ))}
+        {month &&
+          listWeeks(month, firstIsoWeekday).map((week, weekIndex) => (
+            <View key={weekIndex} style={[styles.week, { height: weekHeight }]}>
+              {week.map((date, dayIndex) =>
+                date ? (
+                  <DayCell
+                    key={dayIndex}
+                    date={date}
+                    day={days?.find(day => day.localDate === date)}
+                    onPress={() => onSelect(date)}
+                  />
+                ) : (
+                  <View key={dayIndex} style={styles.column} />
+                ),
+              )}
+            </View>
+          ))}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Seven targets of 48 dp need part of the margins on a 360 dp screen.

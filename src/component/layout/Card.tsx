@@ -1,31 +1,28 @@
 import { Children, isValidElement, memo, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { CARD_RADIUS } from '../../utils/tokens/metrics';
+import type { FlexProps } from './Flex';
 
-const Surface = styled(View)`
-  border-radius: ${CARD_RADIUS}px;
-  background-color: ${({ theme }) => theme.colors.surface};
-  overflow: hidden;
-`;
-
-export const Card = styled(Surface)<{ $gap?: number }>`
-  padding: 16px;
-  gap: ${({ $gap = 12 }) => $gap}px;
-`;
+export function Card({ gap = 12, style, ...props }: FlexProps): ReactNode {
+  const backgroundColor = useTheme().colors.surface;
+  return <View {...props} style={[styles.surface, { padding: 16, gap, backgroundColor }, style]} />;
+}
 
 export const Divider = memo(function Divider(): ReactNode {
   return <View style={{ height: 1, marginHorizontal: 16, backgroundColor: useTheme().colors.divider }} />;
 });
 
 /** A card of rows with a divider between each two. */
-export function ListCard({ children, ...props }: ViewProps): ReactNode {
+export function ListCard({ children, ...props }: Omit<ViewProps, 'style'>): ReactNode {
   return (
-    <Surface {...props}>
+    <View {...props} style={[styles.surface, { backgroundColor: useTheme().colors.surface }]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .flatMap((child, index) => (index > 0 ? [<Divider key={`divider${child.key}`} />, child] : child))}
-    </Surface>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ surface: { borderRadius: CARD_RADIUS, overflow: 'hidden' } });

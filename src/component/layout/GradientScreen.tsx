@@ -1,12 +1,12 @@
 import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
-import { ScrollView, type View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { HEADER_GRADIENT } from '../../utils/tokens/colors';
 import { usePlatform } from '../platform/PlatformProvider';
 import { ContentColumn, Fill } from './Flex';
-import { ScreenContent } from './Screen';
+import { SCREEN_CONTENT_STYLE } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 
 const SCROLL_MARGIN = 48;
@@ -68,7 +68,7 @@ export function GradientScreen({
           <ContentColumn>{header}</ContentColumn>
         </Header>
         <ScrollToViewContext value={scrollToView}>
-          <ScreenContent>{children}</ScreenContent>
+          <View style={SCREEN_CONTENT_STYLE}>{children}</View>
         </ScrollToViewContext>
       </ScrollView>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode, RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 
 import { FormScrollView } from '../form/FormScrollView';
 import { ErrorScrollContext, InvalidSubmitCountContext, useErrorScroll } from '../form/useErrorScroll';
-import { ContentColumn, Fill } from './Flex';
+import { flexStyles } from './Flex';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -22,29 +22,22 @@ export interface ScreenProps extends FixedScreenProps {
   onScroll?(offset: number): void;
 }
 
-const Background = styled(KeyboardAvoider)`
-  flex: 1;
-  background-color: ${({ theme }) => theme.colors.background};
-`;
-
 /** Spaces the sections of a screen. */
-export const ScreenContent = styled(ContentColumn)`
-  padding-top: 8px;
-  padding-bottom: 32px;
-  gap: 20px;
-`;
+export const SCREEN_CONTENT_STYLE = [flexStyles.contentColumn, { paddingTop: 8, paddingBottom: 32, gap: 20 }];
 
 /** A screen whose children fill the space between header and footer, for a virtualized list. */
 export function FixedScreen({ footer, children, ...headerProps }: PropsWithChildren<FixedScreenProps>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Background>
-      <Fill style={{ paddingTop: Math.max(insets.top, 4), paddingLeft: insets.left, paddingRight: insets.right }}>
+    <KeyboardAvoider style={{ flex: 1, backgroundColor: useTheme().colors.background }}>
+      <View
+        style={{ flex: 1, paddingTop: Math.max(insets.top, 4), paddingLeft: insets.left, paddingRight: insets.right }}
+      >
         <ScreenHeader {...headerProps} />
         {children}
-      </Fill>
+      </View>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
-    </Background>
+    </KeyboardAvoider>
   );
 }
 
@@ -62,9 +55,9 @@ export function Screen({
       <FormScrollView scrollRef={errorScroll.scrollRef} onScroll={onScroll}>
         <ErrorScrollContext value={errorScroll.invalidFields}>
           <InvalidSubmitCountContext value={invalidSubmitCount}>
-            <ScreenContent ref={errorScroll.contentRef} collapsable={false}>
+            <View style={SCREEN_CONTENT_STYLE} ref={errorScroll.contentRef} collapsable={false}>
               {children}
-            </ScreenContent>
+            </View>
           </InvalidSubmitCountContext>
         </ErrorScrollContext>
       </FormScrollView>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { Button } from '../form/Button';
 import { Text } from '../theme/Text';
-import { ContentColumn, Row, SplitRow } from './Flex';
+import { flexStyles } from './Flex';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -16,49 +16,43 @@ export interface ScreenHeaderProps {
   accessory?: ReactNode;
 }
 
-const LargeTitle = styled(ContentColumn)`
-  padding-top: 20px;
-  padding-bottom: 4px;
-`;
-
-const SideSlot = styled(View)`
-  flex: 1;
-  min-width: ${({ theme }) => 68 * theme.fontScale}px;
-  align-items: flex-start;
-`;
-
 export function ScreenHeader({ title, onBack, onCancel, accessory }: ScreenHeaderProps): ReactNode {
-  const { isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const onClose = onBack ?? onCancel;
   if (!onClose) {
     return (
-      <LargeTitle>
-        <SplitRow>
-          <Text variant="title">{title}</Text>
-          {accessory}
-        </SplitRow>
-      </LargeTitle>
+      <View style={[flexStyles.contentColumn, flexStyles.splitRow, styles.largeTitle]}>
+        <Text variant="title">{title}</Text>
+        {accessory}
+      </View>
     );
   }
+
   const closeButton = (
     <Button variant="text" label={onBack ? 'Back' : 'Cancel'} icon={onBack && 'chevron-left'} onPress={onClose} />
   );
+  if (isLargeText) {
+    return (
+      <View style={[flexStyles.contentColumn, flexStyles.splitRow]}>
+        {closeButton}
+        <Text variant="heading">{title}</Text>
+      </View>
+    );
+  }
+
+  const sideStyle = [styles.side, { minWidth: 68 * fontScale }];
   return (
-    <ContentColumn>
-      {isLargeText ? (
-        <SplitRow>
-          {closeButton}
-          <Text variant="heading">{title}</Text>
-        </SplitRow>
-      ) : (
-        <Row>
-          <SideSlot>{closeButton}</SideSlot>
-          <Text variant="heading" align="center">
-            {title}
-          </Text>
-          <SideSlot />
-        </Row>
-      )}
-    </ContentColumn>
+    <View style={[flexStyles.contentColumn, flexStyles.row]}>
+      <View style={sideStyle}>{closeButton}</View>
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      <View style={sideStyle} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  largeTitle: { paddingTop: 20, paddingBottom: 4 },
+  side: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import type { View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../theme/Text';
-import { Column, SplitRow } from './Flex';
+import { flexStyles } from './Flex';
 
 interface SectionProps {
   title: string;
@@ -14,16 +14,16 @@ interface SectionProps {
 export function Section({ title, accessory, ref, children }: PropsWithChildren<SectionProps>): ReactNode {
   const heading = <Text variant="heading">{title}</Text>;
   return (
-    <Column ref={ref} collapsable={!ref}>
+    <View ref={ref} collapsable={!ref} style={flexStyles.column}>
       {accessory === undefined ? (
         heading
       ) : (
-        <SplitRow>
+        <View style={flexStyles.splitRow}>
           {heading}
           {accessory}
-        </SplitRow>
+        </View>
       )}
       {children}
-    </Column>
+    </View>
   );
 }

@@ -32,11 +32,14 @@ const historyApi = journalApi.injectEndpoints({
         getPreviousPageParam: page => page.newerPage,
       },
     }),
-    listCalendarDays: build.query<CalendarDay[], HistoryFilter & { range: DateRange }>(
-      defineQuery(({ database }, filter) => listCalendarDays(database, filter)),
+    getCalendarMonth: build.query<{ month: DateRange; days: CalendarDay[] }, HistoryFilter & { range: DateRange }>(
+      defineQuery(async ({ database }, filter) => ({
+        month: filter.range,
+        days: await listCalendarDays(database, filter),
+      })),
     ),
     listFilterSymptoms: build.query<Symptom[], void>(defineQuery(({ database }) => listLoggedSymptoms(database))),
   }),
 });
 
-export const { useListHistoryInfiniteQuery, useListCalendarDaysQuery, useListFilterSymptomsQuery } = historyApi;
+export const { useListHistoryInfiniteQuery, useGetCalendarMonthQuery, useListFilterSymptomsQuery } = historyApi;

@@ -5,18 +5,13 @@ import type { DateRange } from '../../utils/date/types';
 import type { SecondaryChartData } from '../../utils/insights/types';
 import { defineQuery, defineTransaction, journalApi } from '../journalApi';
 
-// Immer skips a frozen result. Otherwise it visits every point, which takes half as long as the queries.
 const insightsApi = journalApi.injectEndpoints({
   endpoints: build => ({
     getInsights: build.query<Insights | null, InsightsRequest>(
-      defineQuery(({ database }, request) =>
-        database.runExclusive(async executor => Object.freeze(await loadInsights(executor, request))),
-      ),
+      defineQuery(({ database }, request) => database.runExclusive(executor => loadInsights(executor, request))),
     ),
     getSecondaryChartData: build.query<SecondaryChartData, DateRange>(
-      defineQuery(({ database }, range) =>
-        database.runExclusive(async executor => Object.freeze(await loadSecondaryChartData(executor, range))),
-      ),
+      defineQuery(({ database }, range) => database.runExclusive(executor => loadSecondaryChartData(executor, range))),
     ),
   }),
 });

@@ -26,8 +26,8 @@ export function startWatchSync(): AppThunk<Unsubscribe> {
     const unsubscribers = [
       startWatchReceiver(context, refreshQueries),
       context.watchTransport.subscribeToStatus(refreshQueries),
-      dispatch(startContextPublisher()),
     ];
+    if (context.watchTransport.isSupported) unsubscribers.push(dispatch(startContextPublisher()));
     // After a failure the messages stay stored, and the next launch tries again.
     recoverRejectedMessages(context).then(
       storedCount => storedCount > 0 && refreshQueries(),

@@ -4,11 +4,12 @@ import { Dialog } from '../../component/feedback/Dialog';
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { LoadError } from '../../component/feedback/QueryResult';
 import { IconButton } from '../../component/form/Button';
+import { useStableCallback } from '../../component/form/useStableCallback';
 import { MonthCalendar } from '../../component/history/MonthCalendar';
 import { Column, Fill, Row } from '../../component/layout/Flex';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
 import { Text } from '../../component/theme/Text';
-import { useListCalendarDaysQuery } from '../../redux/history/historyEndpoints';
+import { useGetCalendarMonthQuery } from '../../redux/history/historyEndpoints';
 import { getMonthRange } from '../../utils/date/calendarMonth';
 import type { LocalDate } from '../../utils/date/types';
 import type { HistoryFilter } from '../../utils/history/types';
@@ -27,22 +28,23 @@ export function CalendarDialog({ filter, listedDate, onSelect, onClose }: Calend
   const { showToast } = useFeedback();
   const today = useToday();
   const [month, setMonth] = useState(() => getMonthRange(listedDate && listedDate < today ? listedDate : today));
-  const { currentData: days, isError, refetch } = useListCalendarDaysQuery({ ...filter, range: month });
+  // While another month loads, `data` is still the previous one, so the grid renders once per month.
+  const { data, isError, refetch } = useGetCalendarMonthQuery({ ...filter, range: month });
   const isFiltered = Object.values({ ...filter, range: undefined }).some(Boolean);
   const moveMonth = (monthOffset: number): void => setMonth(({ startDate }) => getMonthRange(startDate, monthOffset));
 
-  function selectDate(date: LocalDate): void {
+  const selectDate = useStableCallback((date: LocalDate) => {
     onSelect(date);
     onClose();
-    if (!days || days.some(day => day.localDate === date)) return;
+    if (data?.days.some(day => day.localDate === date)) return;
     const dateText = formatDate(date, today);
     showToast({ message: isFiltered ? `Nothing matches on ${dateText}.` : `Nothing is logged for ${dateText}.` });
-  }
+  });
 
   return (
     <Dialog title="Calendar" onClose={onClose}>
       <Column>
-        <Row $gap={0}>
+        <Row gap={0}>
           <IconButton label="Previous year" icon="chevrons-left" isRepeatable onPress={() => moveMonth(-12)} />
           <IconButton label="Previous month" icon="chevron-left" isRepeatable onPress={() => moveMonth(-1)} />
           <Fill>
@@ -53,11 +55,7 @@ export function CalendarDialog({ filter, listedDate, onSelect, onClose }: Calend
           <IconButton label="Next month" icon="chevron-right" isRepeatable onPress={() => moveMonth(1)} />
           <IconButton label="Next year" icon="chevrons-right" isRepeatable onPress={() => moveMonth(12)} />
         </Row>
-        {isError ? (
-          <LoadError onRetry={refetch} />
-        ) : (
-          <MonthCalendar month={month} days={days ?? []} onSelect={selectDate} />
-        )}
+        {isError ? <LoadError onRetry={refetch} /> : <MonthCalendar {...data} onSelect={selectDate} />}
         <Text variant="secondary">
           {isFiltered
             ? 'Below each date is the highest severity that matches your filters. A dot marks other matches.'

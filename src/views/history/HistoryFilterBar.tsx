@@ -83,7 +83,7 @@ export const HistoryFilterBar = memo(function HistoryFilterBar({ filter, onChang
   }
 
   return (
-    <WrappingRow $gap={6}>
+    <WrappingRow gap={6}>
       {(Object.keys(valueLabels) as FilterName[]).map(name => (
         <FilterButton key={name} name={name} valueLabel={valueLabels[name]} onPress={() => setOpenName(name)} />
       ))}

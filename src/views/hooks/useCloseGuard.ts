@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
 import { useAppDispatch } from '../../redux/hooks';
@@ -9,6 +9,14 @@ import { useErrorReporter } from './useErrorReporter';
 const UNSAVED_MESSAGE = 'What you entered here has not been saved.';
 const KEEP_CHOICE = { value: 'keep', label: 'Keep for later' } as const;
 const DISCARD_CHOICE = { value: 'discard', label: 'Discard', isDestructive: true } as const;
+
+/** `usePreventRemove` keeps the same set in the navigator's state, which costs React passes at each change. */
+const guardedScreens = new Set<unknown>();
+
+/** Returns whether any open screen would ask before closing. */
+export function hasUnsavedChanges(): boolean {
+  return guardedScreens.size > 0;
+}
 
 /** The operations of a form whose unsaved values outlive it. */
 export interface DraftControls {
@@ -51,9 +59,23 @@ export function useCloseGuard(hasChanges: boolean, draftControls?: DraftControls
     return true;
   }
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isClosingRef.current || (await confirmClosing())) navigation.dispatch(data.action);
+  const askBeforeClosing = useEffectEvent(async (action: NavigationAction) => {
+    if (await confirmClosing()) navigation.dispatch(action);
   });
+
+  useLayoutEffect(() => {
+    if (!hasChanges) return undefined;
+    guardedScreens.add(navigation);
+    const removeListener = navigation.addListener('beforeRemove', event => {
+      if (isClosingRef.current) return;
+      event.preventDefault();
+      void askBeforeClosing(event.data.action);
+    });
+    return () => {
+      guardedScreens.delete(navigation);
+      removeListener();
+    };
+  }, [hasChanges, navigation]);
 
   return useCallback(
     (navigate = navigation.goBack) => {

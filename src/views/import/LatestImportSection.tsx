@@ -40,7 +40,7 @@ export function LatestImportSection({ onUndone }: { onUndone(result: UndoResult)
   return (
     <Section title="Latest import">
       <Card>
-        <Column $gap={0}>
+        <Column gap={0}>
           <Text variant="label">{latestImport.fileName}</Text>
           <Text variant="secondary">
             {joinDetails([

@@ -42,7 +42,7 @@ function RecordCounts({ entryCount, doseCount, existingRecordCount, range, skipp
 export function PlanSummary({ fileName, table, mapping, summary, hasStoredChoices }: PlanSummaryProps): ReactNode {
   const ignoredColumns = listIgnoredColumns(table.headers, mapping);
   return (
-    <Card $gap={4}>
+    <Card gap={4}>
       <Text variant="secondary">
         {joinDetails([fileName, IMPORT_LAYOUTS[mapping.layout].label, formatCount(table.rowCount, 'row')])}
       </Text>

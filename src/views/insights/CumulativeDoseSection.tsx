@@ -20,7 +20,7 @@ export function CumulativeDoseSection({ cumulativeDose, range, spans }: Cumulati
   const { total, notes } = describeCumulativeDose(cumulativeDose);
   return (
     <Section title="Cumulative dose">
-      <Card $gap={4}>
+      <Card gap={4}>
         <Text variant="secondary">{formatRange(range)}</Text>
         <Text>{total}</Text>
         {notes.length > 0 && <Text variant="secondary">{notes.join(' ')}</Text>}

@@ -59,7 +59,7 @@ export function DosePeriodCard({ summary }: { summary: DosePeriodSummary }): Rea
   const { title, loggedDayCount, symptoms, fss, mmrc, notes } = summary;
   const rangeText = useDateFormatter().formatRange(summary);
   return (
-    <Card role="group" aria-label={`${title}, ${rangeText}`} $gap={8}>
+    <Card role="group" aria-label={`${title}, ${rangeText}`} gap={8}>
       <SplitRow>
         <Text variant="heading">{title}</Text>
         <Text variant="secondary">{rangeText}</Text>

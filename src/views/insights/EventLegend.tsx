@@ -17,7 +17,7 @@ export function EventLegend({ events }: { events: readonly HealthEvent[] }): Rea
   const hiddenCount = isExpanded ? 0 : Math.max(0, events.length - INITIAL_EVENT_COUNT);
   if (events.length === 0) return null;
   return (
-    <Column $gap={4}>
+    <Column gap={4}>
       {hiddenCount > 0 && (
         <Button
           variant="text"

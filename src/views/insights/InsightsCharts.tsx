@@ -34,8 +34,8 @@ function Sections({
   const hasRoomBelow = useSyncExternalStore(upperHeight.subscribe, () => upperHeight.get() < windowHeight);
   const isOffScreen = !useObservable(isScrolled) && !hasRoomBelow;
   return (
-    <Column $gap={20}>
-      <Column $gap={20} onLayout={({ nativeEvent }) => upperHeight.set(nativeEvent.layout.height)}>
+    <Column gap={20}>
+      <Column gap={20} onLayout={({ nativeEvent }) => upperHeight.set(nativeEvent.layout.height)}>
         {children}
       </Column>
       <IsOffScreenContext value={isOffScreen}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { styled, useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { Touchable } from '../../component/form/Touchable';
 import { useDateFormatter, useToday } from '../../component/platform/PlatformProvider';
@@ -18,22 +19,6 @@ interface DayCellProps {
   severity: number | null | undefined;
 }
 
-const Target = styled(Touchable)`
-  width: 13.5%;
-  min-width: 40px;
-  gap: 2px;
-`;
-
-const Box = styled.View<{ $fill: string | null }>`
-  height: 40px;
-  margin: 0 3px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 12px;
-  border: ${({ theme, $fill }) => ($fill ? `1px solid ${$fill}` : `1px dashed ${theme.colors.outline}`)};
-  background-color: ${({ $fill }) => $fill ?? 'transparent'};
-`;
-
 function describeSeverity(severity: DayCellProps['severity']): string {
   if (severity === undefined) return 'not logged';
   return severity === null ? 'logged without ratings' : `highest severity ${severity}`;
@@ -47,17 +32,38 @@ export const DayCell = memo(function DayCell({ date, severity }: DayCellProps): 
   const { fill, text } = getSeverityColors(theme, severity ?? 0);
   const numberStyle = getFontStyle('heading', Math.min(theme.fontScale, MAX_NUMBER_SCALE));
   return (
-    <Target
+    <Touchable
+      style={styles.target}
       aria-label={`${formatWeekdayDate(date, today)}, ${describeSeverity(severity)}`}
       onPress={() => navigate('DayLog', { date })}
     >
       <Text variant="tab" align="center" {...(date === today ? { weight: 'bold' } : { color: 'textSecondary' })}>
         {formatShortWeekday(date)}
       </Text>
-      <Box $fill={severity === undefined ? null : fill}>
+      <View
+        style={[
+          styles.box,
+          severity === undefined
+            ? { borderStyle: 'dashed', borderColor: theme.colors.outline }
+            : { borderColor: fill, backgroundColor: fill },
+        ]}
+      >
         {severity === null && <Icon glyph="check" color="primary" size={18} />}
         {typeof severity === 'number' && <Text style={[numberStyle, { color: text }]}>{severity}</Text>}
-      </Box>
-    </Target>
+      </View>
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  target: { width: '13.5%', minWidth: 40, gap: 2 },
+  box: {
+    height: 40,
+    marginHorizontal: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 1,
+    borderStyle: 'solid',
+  },
 });

@@ -12,7 +12,7 @@ export function SteroidQuestions({ isBlocking }: { isBlocking: boolean }): React
   if (day?.isAwaitingAnswer !== isBlocking || !(day.planOverlap || day.isStale)) return null;
   return (
     <ScrollAnchor id="steroid-questions">
-      <Column $gap={20}>
+      <Column gap={20}>
         {day.planOverlap && <PlanOverlapCard overlap={day.planOverlap} />}
         {day.isStale && <StaleDosePrompt />}
       </Column>

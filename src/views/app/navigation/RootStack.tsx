@@ -64,7 +64,12 @@ export function RootStack(): ReactNode {
   const isFirstLaunch = firstLaunchCompletedAt === null;
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: isMotionReduced ? 'none' : undefined }}
+      screenOptions={{
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        cardOverlayEnabled: false,
+        animation: isMotionReduced ? 'none' : undefined,
+      }}
     >
       {isFirstLaunch ? (
         <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />

@@ -14,7 +14,7 @@ export function FileContentSection({ range, recordCounts, photoCount }: RestoreP
   if (photoCount > 0) countTexts.push(formatCount(photoCount, 'photo'));
   return (
     <Section title="In this file">
-      <Card $gap={4}>
+      <Card gap={4}>
         {range && <Text variant="label">{formatRange(range)}</Text>}
         <Text variant="control">{countTexts.join('\n') || 'No records'}</Text>
       </Card>

@@ -15,7 +15,7 @@ export function TreatmentChangesSection({ changes }: { changes: readonly Treatme
         </Card>
       )}
       {changes.map(({ id, title, before, after }) => (
-        <Card key={id} $gap={4}>
+        <Card key={id} gap={4}>
           <Text variant="label">{title}</Text>
           <Text variant="secondary" weight="semibold">
             Now

@@ -22,7 +22,7 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps):
     <Field label="Birth date" error={error}>
       <EqualColumns>
         {PARTS.map(({ value: part, label }) => (
-          <Column key={part} $gap={4}>
+          <Column key={part} gap={4}>
             <Text variant="secondary">{label}</Text>
             <TextBox
               label={ACCESSIBLE_NAMES[part]}

@@ -37,7 +37,7 @@ function RowSection({ title, rows }: { title: string; rows: readonly SummaryRow[
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Section title={title}>
-      <Card $gap={10}>{renderRows(visibleRows, 'control')}</Card>
+      <Card gap={10}>{renderRows(visibleRows, 'control')}</Card>
       {visibleRows.length < rows.length && (
         <Button
           variant="text"
@@ -54,7 +54,7 @@ export const SummarySections = memo(function SummarySections({ summary }: { summ
   const { identityRows, editedText, sections } = describeSummary(summary, useDateFormatter());
   return (
     <>
-      <Column $gap={2}>
+      <Column gap={2}>
         {renderRows(identityRows, 'control')}
         {editedText && <Text variant="secondary">{editedText}</Text>}
       </Column>

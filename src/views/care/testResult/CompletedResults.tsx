@@ -26,7 +26,7 @@ export function CompletedResults({ values, onEdit, onRemove }: CompletedResultsP
           const { name } = validation.value.measure;
           const valueText = formatTestValue(validation.value.result);
           return (
-            <Row key={draft.id} $gap={0}>
+            <Row key={draft.id} gap={0}>
               <Fill>
                 <ListRow title={name} subtitle={valueText} trailing={false} onPress={() => onEdit(draft)} />
               </Fill>

@@ -39,7 +39,7 @@ export function CustomItemSection<Item extends CatalogItem>({
   function renderRow(item: Item): ReactNode {
     const visibilityLabel = item.isHidden ? 'Show' : 'Hide';
     const actions = (
-      <WrappingRow $gap={16}>
+      <WrappingRow gap={16}>
         <Button
           variant="text"
           isCompact

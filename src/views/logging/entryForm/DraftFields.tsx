@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Field } from '../../../component/form/Field';
@@ -15,22 +14,31 @@ import { SeverityStepper } from '../fields/SeverityStepper';
 import { SleepQualityField } from '../fields/SleepQualityField';
 import { useDraftField, useDraftSelector, useEntryForm } from './EntryFormProvider';
 
+const SEVERITY_UNIT = <Text variant="control" style={{ lineHeight: undefined }}>{` of ${MAX_SEVERITY}`}</Text>;
+
 const StepperCard = styled(Card)`
   padding: 8px;
 `;
 
-export function SeverityField(): ReactNode {
-  const [severity, setSeverity] = useDraftField('severity');
-  const readout = (
+function SeverityReadout(): ReactNode {
+  return (
     <Text variant="figure" aria-live="polite">
-      {severity}
-      <Text variant="control" style={styles.unit}>{` of ${MAX_SEVERITY}`}</Text>
+      {useDraftSelector(draft => draft.severity)}
+      {SEVERITY_UNIT}
     </Text>
   );
+}
+
+function DraftSeverityStepper(): ReactNode {
+  const [severity, setSeverity] = useDraftField('severity');
+  return <SeverityStepper severity={severity} onChange={setSeverity} />;
+}
+
+export function SeverityField(): ReactNode {
   return (
-    <Field label="Severity" accessory={readout}>
+    <Field label="Severity" accessory={<SeverityReadout />}>
       <StepperCard>
-        <SeverityStepper severity={severity} onChange={setSeverity} />
+        <DraftSeverityStepper />
       </StepperCard>
     </Field>
   );
@@ -56,5 +64,3 @@ export function DraftSummary(): ReactNode {
   const { storedValues } = useEntryForm();
   return <SaveSummary summary={useDraftSelector(draft => summarizeDraft(draft, storedValues))} />;
 }
-
-const styles = StyleSheet.create({ unit: { lineHeight: undefined } });

@@ -1,15 +1,18 @@
 import Slider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { IconButton } from '../../../component/form/Button';
+import { useStableCallback } from '../../../component/form/useStableCallback';
 import { Fill, Row } from '../../../component/layout/Flex';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { MAX_SEVERITY } from '../../../utils/logging/entry/types';
 import { MIN_TARGET_SIZE } from '../../../utils/tokens/metrics';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const StepButton = memo(IconButton);
 
 interface SeverityStepperProps {
   /** Distinguishes the controls of several steppers on one screen. */
@@ -30,15 +33,18 @@ export function SeverityStepper({ symptomName, severity, onChange }: SeveritySte
     onChange(value);
   }
 
+  const decreaseSeverity = useStableCallback(() => changeSeverity(severity - 1));
+  const increaseSeverity = useStableCallback(() => changeSeverity(severity + 1));
+
   return (
     <Row>
-      <IconButton
+      <StepButton
         isRepeatable
         variant="secondary"
         label={qualifyLabel('Decrease severity')}
         icon="minus"
         isDisabled={severity === 0}
-        onPress={() => changeSeverity(severity - 1)}
+        onPress={decreaseSeverity}
       />
       {/* Screen readers use this wrapper, because they announce the native slider's value as a percentage. */}
       <Fill
@@ -68,13 +74,13 @@ export function SeverityStepper({ symptomName, severity, onChange }: SeveritySte
           />
         </View>
       </Fill>
-      <IconButton
+      <StepButton
         isRepeatable
         variant="secondary"
         label={qualifyLabel('Increase severity')}
         icon="plus"
         isDisabled={severity === MAX_SEVERITY}
-        onPress={() => changeSeverity(severity + 1)}
+        onPress={increaseSeverity}
       />
     </Row>
   );

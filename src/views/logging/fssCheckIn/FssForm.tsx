@@ -48,7 +48,7 @@ export function FssForm({ title, initialAnswers, origin, onSaved }: FssFormProps
 
   const progress = `${values.items.filter(item => item !== null).length} of ${values.items.length}`;
   const footer = (
-    <Row $gap={16}>
+    <Row gap={16}>
       <Text variant="secondary" weight="semibold">
         {`${progress} rated`}
       </Text>

@@ -1,8 +1,9 @@
-import { memo, type ReactNode, type RefObject, useCallback, useLayoutEffect, useRef } from 'react';
+import { memo, type ReactNode, type RefObject, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { RatingScale } from '../../../component/form/RatingScale';
+import { useStableCallback } from '../../../component/form/useStableCallback';
 import { Section } from '../../../component/layout/Section';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
@@ -64,11 +65,7 @@ export function FssStatements({ items, scrollRef, onChange }: FssStatementsProps
   }
 
   // A stable handler lets a tap re-render one statement instead of all 63 buttons.
-  const rateStatementRef = useRef(rateStatement);
-  useLayoutEffect(() => {
-    rateStatementRef.current = rateStatement;
-  });
-  const onRate = useCallback<StatementProps['onRate']>((index, rating) => rateStatementRef.current(index, rating), []);
+  const onRate = useStableCallback(rateStatement);
 
   return (
     <>

@@ -36,7 +36,7 @@ export function PlanOverlapCard({ overlap }: { overlap: PlanOverlap<CourseTaperS
 
   const renderChoice = (step: CourseTaperStep, other: CourseTaperStep): ReactNode => (
     <Column>
-      <Column $gap={0}>
+      <Column gap={0}>
         <Text variant="label">{step.courseName}</Text>
         <Text variant="secondary">{`${formatRegimen(step)}, ${formatRange(step)}`}</Text>
       </Column>
@@ -51,8 +51,8 @@ export function PlanOverlapCard({ overlap }: { overlap: PlanOverlap<CourseTaperS
   );
 
   return (
-    <Card $gap={16}>
-      <Column $gap={4}>
+    <Card gap={16}>
+      <Column gap={4}>
         <Text variant="heading">Which plan is current?</Text>
         <Text variant="secondary">
           {`Two plans cover ${formatDate(getLaterDate(overlap.startDate, today), today)}. Firn follows neither until you choose.`}

@@ -33,7 +33,7 @@ function StaleDoseCard({
 
   return (
     <Card>
-      <Column $gap={4}>
+      <Column gap={4}>
         <Text variant="heading">{`Still taking ${formatAmounts(dose)}?`}</Text>
         <Text variant="secondary">
           {endedStep && `Your taper plan ended on ${formatDate(endedStep.endDate, today)}. `}

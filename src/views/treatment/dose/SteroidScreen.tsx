@@ -42,7 +42,7 @@ function SummaryCard({ summary }: { summary: SteroidSummary }): ReactNode {
 
   return (
     <Card>
-      <Column $gap={2}>
+      <Column gap={2}>
         <Text variant="figure" role="heading">
           {title}
         </Text>

@@ -19,7 +19,7 @@ export function SpanCard({ span, onAnswer }: { span: DoseSpan; onAnswer(answer: 
   const planText = describeSpanPlan(span);
   return (
     <Card>
-      <Column $gap={4}>
+      <Column gap={4}>
         <Text variant="heading" aria-live="polite">
           {getSpanQuestion(span, useToday(), formatter)}
         </Text>

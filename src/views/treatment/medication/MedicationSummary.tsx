@@ -27,8 +27,8 @@ export function MedicationSummary({ log }: { log: MedicationLog }): ReactNode {
   const regimen = joinDetails([period.dose, capitalizeFirstLetter(describeFrequency(period))]);
 
   return (
-    <Card $gap={16}>
-      <Column $gap={4}>
+    <Card gap={16}>
+      <Column gap={4}>
         <Text variant="figure" role="heading">
           {log.medication.name}
         </Text>

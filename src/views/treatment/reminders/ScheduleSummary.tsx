@@ -19,7 +19,7 @@ export function ScheduleSummary({ schedule }: { schedule: readonly Reminder[] })
   const nextTime = toRecordTime(nextReminder.deliverAt, clock);
   const pausedNotice = schedule.find(reminder => parseReminderId(reminder.id)?.kind === 'paused');
   return (
-    <Column $gap={4}>
+    <Column gap={4}>
       <Text variant="label">
         Next: {formatRelativeDate(nextTime.localDate, today)}, {formatTime(getLocalTime(nextTime))}
       </Text>

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemoveContext } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
 import { useFeedback, useIsDialogOpen } from '../../../component/feedback/FeedbackProvider';
@@ -8,6 +8,7 @@ import {
   type ReminderKind,
   type ReminderOccurrence,
 } from '../../../utils/treatment/reminders/reminderKinds';
+import { hasUnsavedChanges } from '../../hooks/useCloseGuard';
 import type { RootParams } from '../../routes/routeParams';
 
 /** The form that each reminder opens above Today. */
@@ -34,16 +35,14 @@ function getAnchorId(reminder: ReminderOccurrence): string | undefined {
  */
 export function useReminderNavigation(): (reminder: ReminderOccurrence) => void {
   const navigation = useNavigation<StackNavigationProp<RootParams>>();
-  const { preventedRoutes } = usePreventRemoveContext();
   const isDialogOpen = useIsDialogOpen();
   const { showToast } = useFeedback();
 
   return reminder => {
     const { kind } = reminder;
     const formRoute = FORM_ROUTES_BY_KIND[kind];
-    const { routes } = navigation.getState();
-    if (routes.at(-1)?.name === formRoute) return;
-    if (isDialogOpen || routes.some(route => preventedRoutes[route.key]?.preventRemove)) {
+    if (navigation.getState().routes.at(-1)?.name === formRoute) return;
+    if (isDialogOpen || hasUnsavedChanges()) {
       showToast({ message: `${REMINDER_TEXTS[kind].title}. Go to Today when you have finished here.` });
     } else {
       navigation.popTo('Tabs', { screen: 'Today', params: { anchorId: getAnchorId(reminder) } });
