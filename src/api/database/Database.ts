@@ -31,14 +31,13 @@ export interface Database extends SqlExecutor {
 }
 
 export function createExecutor(connection: SqlConnection, clock: Clock): SqlExecutor {
-  const queryRows = async <Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> =>
-    (await connection.execute(sql, parameters)).rows as Row[];
   return {
     clock,
-    queryRows,
-    queryRow: async <Row>(sql: string, parameters?: readonly SqlValue[]) =>
-      (await queryRows<Row>(sql, parameters))[0] ?? null,
-    execute: async (sql, parameters = []) => (await connection.execute(sql, parameters)).changedRowCount,
+    queryRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
+      connection.execute(sql, parameters).then(({ rows }) => rows as Row[]),
+    queryRow: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
+      connection.execute(sql, parameters).then(({ rows }) => (rows[0] ?? null) as Row | null),
+    execute: (sql, parameters = []) => connection.execute(sql, parameters).then(result => result.changedRowCount),
   };
 }
 

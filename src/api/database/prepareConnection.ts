@@ -2,7 +2,7 @@ import type { Clock } from '../../utils/date/types';
 import type { SqlConnection } from '../platform/SqlDatabase';
 import { createExecutor } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
-import { getSchemaVersion } from './schemaInfo';
+import { getSchemaVersion, SCHEMA_VERSION } from './schemaInfo';
 import { syncBuiltInNames } from './syncBuiltInNames';
 
 const CONNECTION_PRAGMAS = [
@@ -29,9 +29,10 @@ export async function prepareConnection(
 ): Promise<SqlConnection> {
   const executor = createExecutor(connection, clock);
   try {
-    if ((await getSchemaVersion(executor)) === 0) await assertNewJournal();
+    const storedVersion = await getSchemaVersion(executor);
+    if (storedVersion === 0) await assertNewJournal();
     for (const pragma of CONNECTION_PRAGMAS) await executor.execute(`PRAGMA ${pragma}`);
-    await migrateDatabase(executor);
+    if (storedVersion !== SCHEMA_VERSION) await migrateDatabase(executor);
     await syncBuiltInNames(executor);
     await executor.execute('PRAGMA foreign_keys = ON');
     return connection;

@@ -72,8 +72,8 @@ export function createRecordRepository<Value, Row extends SqlRow & { id: string 
 ): RecordRepository<Value, Row> {
   const { table, toRow, fromRow } = mapping;
 
-  const selectRecords: RecordRepository<Value, Row>['selectRecords'] = async (executor, clauses, parameters) =>
-    (await executor.queryRows<Row>(`SELECT * FROM ${table} ${clauses}`, parameters)).map(fromRow);
+  const selectRecords: RecordRepository<Value, Row>['selectRecords'] = (executor, clauses, parameters) =>
+    executor.queryRows<Row>(`SELECT * FROM ${table} ${clauses}`, parameters).then(rows => rows.map(fromRow));
 
   return {
     ...mapping,

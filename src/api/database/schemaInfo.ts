@@ -1,5 +1,8 @@
 import type { SqlExecutor } from './Database';
 
+/** The number of migrations. It is declared apart from them, so that opening a current journal evaluates none. */
+export const SCHEMA_VERSION = 2;
+
 export async function getSchemaVersion(executor: SqlExecutor): Promise<number> {
   return (await executor.queryRow<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
 }

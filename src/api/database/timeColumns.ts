@@ -5,6 +5,9 @@ import type { SqlExecutor } from './Database';
 
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
+/** Wider than the dates that a form accepts, since a wrong clock can store any. */
+export const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
 export type TimeColumns = {
   occurred_at: number;
   utc_offset_minutes: number;

@@ -1,10 +1,10 @@
 import { addDays } from '../../utils/date/localDate';
 import { getToday } from '../../utils/date/recordTime';
-import type { DateRange } from '../../utils/date/types';
 import type { HistoryCursor, HistoryFilter, HistoryPageRequest } from '../../utils/history/types';
 import type { RecordKind } from '../../utils/record/recordKinds';
 import type { SqlExecutor } from '../database/Database';
 import { RECORD_TABLES } from '../database/tableRegistry';
+import { ALL_DATES } from '../database/timeColumns';
 import { listKeySources } from './listKeySources';
 import { bindValue, joinParts, joinWithAnd, sql } from './sqlFragments';
 
@@ -13,9 +13,6 @@ export interface HistoryKey extends HistoryCursor {
   /** The ids of the records of a grouped row, oldest first, as a JSON array. Null for any other row. */
   memberIds: string | null;
 }
-
-/** Wider than the dates that a form accepts, since a wrong clock can store any. */
-const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
 const PLANNABLE_KINDS = RECORD_TABLES.filter(table => table.isPlannable).map(table => table.kind);
 
@@ -28,7 +25,7 @@ export function isUpcomingGrouped(filter: HistoryFilter): boolean {
 
 /**
  * Returns up to `limit` keys from `request.cursor` on, nearest first; for `around`, those on the older side.
- * Each table is read in index order.
+ * SQLite merges the tables in index order, and stops at the limit.
  */
 export async function listHistoryKeys(
   executor: SqlExecutor,
@@ -56,9 +53,10 @@ export async function listHistoryKeys(
     }
     const columns = `${dateColumn} AS localDate, ${instantColumn} AS instant, ${idColumn} AS id, '${kind}' AS kind,
       ${isGroupedByDate ? 'json_group_array(record.id ORDER BY occurred_at, record.id)' : 'NULL'} AS memberIds`;
+    const select = sql`SELECT ${columns} FROM ${tables} WHERE ${joinWithAnd(conditions)}`;
+    if (!isGroupedByDate) return select;
     // Only an ORDER BY that equals the GROUP BY lets SQLite stop at the limit.
-    const clauses = isGroupedByDate ? `GROUP BY 1 ORDER BY 1 ${isNewer ? '' : 'DESC'} LIMIT ${limit}` : ordering;
-    return sql`SELECT * FROM (SELECT ${columns} FROM ${tables} WHERE ${joinWithAnd(conditions)} ${clauses})`;
+    return sql`SELECT * FROM (${select} GROUP BY 1 ORDER BY 1 ${isNewer ? '' : 'DESC'} LIMIT ${String(limit)})`;
   });
   if (selects.length === 0) return [];
   const { text, parameters } = joinParts(selects, ' UNION ALL ');

@@ -14,13 +14,21 @@ import { loadHistoryItems } from './loadHistoryItems';
 /** In rows, of which a phone shows about ten. */
 const HISTORY_PAGE_SIZE = 30;
 
+type Member = RecordReference & { cursor: HistoryCursor };
+
 function toCursor({ localDate, instant, id }: HistoryKey): HistoryCursor {
   return { localDate, instant, id };
 }
 
-function listMembers(key: HistoryKey, cursor: HistoryCursor): (RecordReference & { cursor: HistoryCursor })[] {
-  const ids = key.memberIds === null ? [key.id] : (JSON.parse(key.memberIds) as string[]);
-  return ids.map(id => ({ kind: key.kind, id, cursor }));
+/** Returns one member for each record of `keys`, with `sharedCursor` or else the cursor of its key. */
+function listMembers(keys: readonly HistoryKey[], sharedCursor?: HistoryCursor): Member[] {
+  const members: Member[] = [];
+  for (const key of keys) {
+    const cursor = sharedCursor ?? toCursor(key);
+    if (key.memberIds === null) members.push({ kind: key.kind, id: key.id, cursor });
+    else for (const id of JSON.parse(key.memberIds) as string[]) members.push({ kind: key.kind, id, cursor });
+  }
+  return members;
 }
 
 export async function loadHistoryPage(
@@ -37,10 +45,7 @@ export async function loadHistoryPage(
   const keys = [...newerKeys.reverse(), ...olderKeys];
   const upcomingKeys = !hasNewer && isUpcomingGrouped(filter) ? await listUpcomingKeys(executor) : [];
 
-  const members = [
-    ...upcomingKeys.flatMap(key => listMembers(key, UPCOMING_CURSOR)),
-    ...keys.flatMap(key => listMembers(key, toCursor(key))),
-  ];
+  const members = listMembers(upcomingKeys, UPCOMING_CURSOR).concat(listMembers(keys));
   const itemsById = await loadHistoryItems(executor, members);
   const futureLimit = getFutureLimit(executor.clock.getNow());
   const [firstKey, lastKey] = [keys[0], keys.at(-1)];
@@ -49,7 +54,7 @@ export async function loadHistoryPage(
       const item = itemsById.get(member.id);
       if (!item) return [];
       const isFutureDated = 'time' in item.record && item.record.time.instant > futureLimit;
-      return { ...item, cursor: member.cursor, isFutureDated };
+      return { cursor: member.cursor, isFutureDated, ...item };
     }),
     newerPage: hasNewer ? { direction: 'newer', cursor: firstKey ? toCursor(firstKey) : cursor } : null,
     // An empty page of newer rows has no key, and the next page then starts at the newest row.

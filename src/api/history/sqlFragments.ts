@@ -12,17 +12,22 @@ export function bindValue(value: SqlValue): SqlFragment {
   return { text: '?', parameters: [value] };
 }
 
-export function joinParts(parts: readonly SqlPart[], separator: string): SqlFragment {
-  return {
-    text: parts.map(part => (typeof part === 'string' ? part : part.text)).join(separator),
-    parameters: parts.flatMap(part => (typeof part === 'string' ? [] : part.parameters)),
-  };
+/** Concatenates `parts`, each preceded by the text at its index. `texts` can have one more item, which goes last. */
+export function sql(texts: readonly string[], ...parts: readonly SqlPart[]): SqlFragment {
+  let text = '';
+  const parameters: SqlValue[] = [];
+  for (let index = 0; index < texts.length; index++) {
+    const part = parts[index] ?? '';
+    text += `${texts[index]}${typeof part === 'string' ? part : part.text}`;
+    if (typeof part !== 'string') parameters.push(...part.parameters);
+  }
+  return { text, parameters };
 }
 
-export function sql(texts: TemplateStringsArray, ...parts: SqlPart[]): SqlFragment {
-  return joinParts(
-    texts.flatMap((text, index) => [text, parts[index] ?? '']),
-    '',
+export function joinParts(parts: readonly SqlPart[], separator: string): SqlFragment {
+  return sql(
+    parts.map((_part, index) => (index === 0 ? '' : separator)),
+    ...parts,
   );
 }
 

@@ -1,6 +1,5 @@
 import { NitroSQLite, type NitroSQLiteConnection, open } from 'react-native-nitro-sqlite';
 
-import { createSerialQueue } from '../../utils/task/createSerialQueue';
 import type { SqlConnection, SqlRow } from '../platform/SqlDatabase';
 
 function openNativeConnection(name: string, location: string): NitroSQLiteConnection {
@@ -20,26 +19,22 @@ function openNativeConnection(name: string, location: string): NitroSQLiteConnec
  */
 export function openSqlConnection(name: string, location: string): SqlConnection {
   const nativeConnection = openNativeConnection(name, location);
-  // The library's `close` throws while a statement is pending, so it shares a queue with the statements.
-  const enqueue = createSerialQueue();
-  let isOpen = true;
+  let lastStatement: Promise<unknown> | undefined;
+  let closePromise: Promise<void> | undefined;
 
-  const execute: SqlConnection['execute'] = (sql, parameters) =>
-    enqueue(async () => {
-      if (!isOpen) throw new Error(`The connection to ${name} is closed`);
-      const result = await nativeConnection.executeAsync<SqlRow>(sql, [...parameters]);
-      return { rows: result.rows._array, changedRowCount: result.rowsAffected };
-    });
+  const execute: SqlConnection['execute'] = (sql, parameters) => {
+    if (closePromise) return Promise.reject(new Error(`The connection to ${name} is closed`));
+    const statement = nativeConnection.executeAsync<SqlRow>(sql, [...parameters]);
+    lastStatement = statement;
+    return statement.then(result => ({ rows: result.rows._array, changedRowCount: result.rowsAffected }));
+  };
 
   return {
     execute,
     async exportSnapshot(targetPath) {
       await execute('VACUUM INTO ?', [targetPath]);
     },
-    close: () =>
-      enqueue(async () => {
-        if (isOpen) nativeConnection.close();
-        isOpen = false;
-      }),
+    // The library runs statements in order, and its `close` throws while one is pending.
+    close: () => (closePromise ??= Promise.allSettled([lastStatement]).then(() => nativeConnection.close())),
   };
 }

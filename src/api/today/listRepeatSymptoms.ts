@@ -7,25 +7,27 @@ import { preserveIndexes } from '../../utils/today/preserveIndexes';
 import type { SqlExecutor } from '../database/Database';
 import { getProperty, setProperty } from '../database/propertyRepository';
 import { excludeFutureDated } from '../database/timeColumns';
-import { listRecentSymptoms, symptomRepository } from '../logging/catalog/symptomRepository';
+import { getRecentSymptomClauses, symptomRepository } from '../logging/catalog/symptomRepository';
 import { getSymptomOrder } from '../logging/entry/symptomOrder';
 
 const SINGLE_ENTRY_PRIORITY_DAYS = 14;
 
 /** Symptoms with a recent single entry are selected first, so that a day log of many symptoms displaces none of them. */
-async function selectRepeatSymptoms(executor: SqlExecutor, today: LocalDate): Promise<Symptom[]> {
-  const singleEntrySymptoms = await executor.queryRows<{ id: string }>(
-    `SELECT symptom.id FROM symptom CROSS JOIN symptom_entry ON symptom_id = symptom.id
-     WHERE NOT is_hidden AND local_date >= ? AND day_log_id IS NULL AND ${excludeFutureDated(executor)}
-     GROUP BY symptom.id ORDER BY max(occurred_at) DESC, max(symptom_entry.id) DESC`,
-    [addDays(today, -SINGLE_ENTRY_PRIORITY_DAYS)],
-  );
-  const candidates = [...singleEntrySymptoms, ...(await listRecentSymptoms(executor, RECENT_SYMPTOM_COUNT))];
-  const ids = [...new Set(candidates.map(({ id }) => id))].slice(0, RECENT_SYMPTOM_COUNT);
+function selectRepeatSymptoms(executor: SqlExecutor, today: LocalDate): Promise<Symptom[]> {
+  // SQLite stops at each limit, so it reads few entries, and runs the second part only if the first leaves room.
   return symptomRepository.selectRecords(
     executor,
-    `WHERE id IN (SELECT value FROM json_each(?)) ORDER BY ${getSymptomOrder('symptom.id')}`,
-    [JSON.stringify(ids)],
+    `WHERE id IN (
+       SELECT DISTINCT id FROM (
+         SELECT * FROM (
+           SELECT DISTINCT symptom.id FROM symptom_entry AS entry INDEXED BY standalone_entry_by_time
+           CROSS JOIN symptom ON symptom.id = symptom_id
+           WHERE NOT is_hidden AND local_date >= ? AND day_log_id IS NULL AND ${excludeFutureDated(executor)}
+           ORDER BY local_date DESC, occurred_at DESC, entry.id DESC LIMIT ${RECENT_SYMPTOM_COUNT})
+         UNION ALL SELECT * FROM (SELECT symptom.id ${getRecentSymptomClauses(executor, RECENT_SYMPTOM_COUNT)})
+       ) LIMIT ${RECENT_SYMPTOM_COUNT}
+     ) ORDER BY ${getSymptomOrder('symptom.id')}`,
+    [addDays(today, -SINGLE_ENTRY_PRIORITY_DAYS)],
   );
 }
 

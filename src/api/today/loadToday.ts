@@ -3,13 +3,10 @@ import type { Visit } from '../../utils/care/visit/types';
 import { addDays } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
 import { type HistoryItem, type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
-import { getDayLogId } from '../../utils/logging/dayLog/dayLogIds';
-import { summarizeDayLog } from '../../utils/logging/dayLog/summarizeDayLog';
 import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
 import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
 import { getWeekRange } from '../../utils/today/getWeekRange';
-import { isCourseActive } from '../../utils/treatment/course/courseRules';
 import type { TreatmentCourse } from '../../utils/treatment/course/types';
 import type { Routine } from '../../utils/treatment/routine/describeSlot';
 import { type BackupStatus, loadBackupStatus } from '../backup/loadBackupStatus';
@@ -19,14 +16,14 @@ import type { SqlExecutor } from '../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
 import { loadHistoryPage } from '../history/loadHistoryPage';
 import type { JournalContext } from '../JournalContext';
-import { dayLogRepository, listDayLogEntries } from '../logging/dayLog/dayLogRepository';
 import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
 import { fssRepository } from '../logging/fss/fssRepository';
-import { listAllCourses } from '../treatment/course/courseRepository';
+import { listCourses } from '../treatment/course/courseRepository';
 import { loadRoutine } from '../treatment/routine/loadRoutine';
-import { listFutureDatedItems } from './listFutureDatedItems';
+import { hasFutureDatedRecords, listFutureDatedItems } from './listFutureDatedItems';
 import { listRepeatSymptoms } from './listRepeatSymptoms';
+import { loadDayLogSummaries } from './loadDayLogSummaries';
 
 /** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
 const IS_KIND_LISTED: Record<RecordKind, boolean> = {
@@ -65,21 +62,6 @@ interface TodayRecords {
 
 export type TodaySummary = TodayRecords & BackupStatus;
 
-async function loadDayLogSummaries(executor: SqlExecutor, today: LocalDate): Promise<Record<LocalDate, string>> {
-  const ids = [today, addDays(today, -1)].map(getDayLogId);
-  const dayLogs = await dayLogRepository.selectRecords(executor, 'WHERE id IN (?, ?)', ids);
-  const entries = dayLogs.length > 0 ? await listDayLogEntries(executor, ids) : [];
-  return Object.fromEntries(
-    dayLogs.map(dayLog => [
-      dayLog.time.localDate,
-      summarizeDayLog(
-        dayLog,
-        entries.filter(entry => entry.dayLogId === dayLog.id),
-      ),
-    ]),
-  );
-}
-
 async function loadRecords(executor: SqlExecutor, today: LocalDate): Promise<TodayRecords> {
   const [latestFss] = await fssRepository.selectRecords(
     executor,
@@ -88,18 +70,19 @@ async function loadRecords(executor: SqlExecutor, today: LocalDate): Promise<Tod
   // After westward travel, an entry can be dated later than today. Offsets differ by up to 26 hours.
   const range = { startDate: today, endDate: addDays(today, 2) };
   const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
+  const hasFutureDated = await hasFutureDatedRecords(executor);
   return {
     daySeverities: await listDaySeverities(executor, getWeekRange(today)),
     dayLogSummaries: await loadDayLogSummaries(executor, today),
     repeatSymptoms: await listRepeatSymptoms(executor, today),
     drafts: await listDraftSummaries(executor),
     entryPage: { ...entryPage, items: entryPage.items.filter(item => !item.isFutureDated) },
-    futureDatedItems: await listFutureDatedItems(executor),
+    futureDatedItems: hasFutureDated ? await listFutureDatedItems(executor) : [],
     latestFss,
-    routine: await loadRoutine(executor, today),
+    routine: await loadRoutine(executor, today, hasFutureDated),
     ongoingEvents: await listOngoingEvents(executor),
     nextVisit: await getNextVisit(executor, today),
-    activeCourses: (await listAllCourses(executor)).filter(course => isCourseActive(course, today)),
+    activeCourses: (await listCourses(executor, { startDate: today, endDate: today })).reverse(),
   };
 }
 

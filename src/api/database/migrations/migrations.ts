@@ -1,3 +1,4 @@
+import type { SCHEMA_VERSION } from '../schemaInfo';
 import { CATALOG_SCHEMA } from './version1/catalogSchema';
 import { DOSE_SCHEMA } from './version1/doseSchema';
 import { ENTRY_SCHEMA } from './version1/entrySchema';
@@ -42,7 +43,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...DOSE_CHANGES,
     ...HISTORY_SCHEMA,
   ],
-];
+] as const satisfies { length: typeof SCHEMA_VERSION };
 
 /** By version, the tables whose rows that migration moves, each with the table in which they must be counted after it. */
 export const MOVED_TABLES: Record<number, Record<string, string>> = { 2: { medication: 'medication_period' } };

@@ -31,17 +31,19 @@ async function listSymptoms(executor: SqlExecutor): Promise<Symptom[]> {
 
 export const symptomRepository: typeof catalogRepository = { ...catalogRepository, listItems: listSymptoms };
 
-/** Returns up to `limit` visible symptoms, most recently present first. It costs one index seek per symptom. */
+/** Returns the clauses that follow `SELECT symptom.*` in `listRecentSymptoms`. They cost one index seek per symptom. */
+export function getRecentSymptomClauses(executor: SqlExecutor, limit: number): string {
+  return `FROM symptom
+    CROSS JOIN symptom_entry AS latest ON latest.rowid =
+      (SELECT rowid FROM symptom_entry WHERE symptom_id = symptom.id AND severity > 0 AND ${excludeFutureDated(executor)}
+       ORDER BY ${NEWEST_FIRST} LIMIT 1)
+    WHERE NOT is_hidden
+    ORDER BY latest.local_date DESC, latest.occurred_at DESC, ${getSymptomOrder('symptom.id')} LIMIT ${limit}`;
+}
+
+/** Returns up to `limit` visible symptoms, most recently present first. */
 export async function listRecentSymptoms(executor: SqlExecutor, limit: number): Promise<Symptom[]> {
-  const rows = await executor.queryRows<SymptomRow>(
-    `SELECT symptom.* FROM symptom
-     CROSS JOIN symptom_entry AS latest ON latest.rowid =
-       (SELECT rowid FROM symptom_entry WHERE symptom_id = symptom.id AND severity > 0 AND ${excludeFutureDated(executor)}
-        ORDER BY ${NEWEST_FIRST} LIMIT 1)
-     WHERE NOT is_hidden
-     ORDER BY latest.local_date DESC, latest.occurred_at DESC, ${getSymptomOrder('symptom.id')} LIMIT ?`,
-    [limit],
-  );
+  const rows = await executor.queryRows<SymptomRow>(`SELECT symptom.* ${getRecentSymptomClauses(executor, limit)}`);
   return rows.map(symptomRepository.fromRow);
 }
 

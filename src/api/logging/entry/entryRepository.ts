@@ -32,9 +32,9 @@ const SELECT_NAMED_ENTRIES = `SELECT entry.*,
   (SELECT group_concat(organ_id) FROM entry_organ WHERE entry_id = entry.id) AS organ_ids,
   (SELECT json_group_object(trigger_id, name) FROM entry_trigger
     JOIN symptom_trigger ON symptom_trigger.id = trigger_id WHERE entry_id = entry.id) AS triggers,
-  (SELECT json_group_array(json_object(
+  (SELECT json_group_object(CAST(sort_index AS TEXT), json_object(
       'id', id, 'relativePath', relative_path, 'width', width, 'height', height, 'takenAt', taken_at
-    ) ORDER BY sort_index) FROM photo WHERE entry_id = entry.id) AS photos
+    )) FROM photo WHERE entry_id = entry.id) AS photos
   FROM symptom_entry AS entry`;
 
 function toEntryRow(entry: SymptomEntry, now: Instant): EntryRow {
@@ -71,7 +71,8 @@ function fromNamedEntryRow(row: NamedEntryRow): NamedSymptomEntry {
     sleepQuality: row.sleep_quality,
     triggerIds: Object.keys(triggerNamesById),
     triggerNames: Object.values(triggerNamesById),
-    photos: JSON.parse(row.photos) as Photo[],
+    // Integer keys enumerate in ascending order. An ORDER BY in the aggregate would cost a temporary table per entry.
+    photos: Object.values(JSON.parse(row.photos) as Record<number, Photo>),
     notes: row.notes,
     source: row.source,
     dayLogId: row.day_log_id,
@@ -111,14 +112,14 @@ async function insertChildRows(transaction: SqlExecutor, entries: readonly Sympt
 }
 
 /** Reads whole entries in one statement. `clauses` is the SQL after `FROM symptom_entry AS entry`. */
-export async function selectEntries(
+export function selectEntries(
   executor: SqlExecutor,
   clauses: string,
   parameters?: readonly SqlValue[],
 ): Promise<NamedSymptomEntry[]> {
-  return (await executor.queryRows<NamedEntryRow>(`${SELECT_NAMED_ENTRIES} ${clauses}`, parameters)).map(
-    fromNamedEntryRow,
-  );
+  return executor
+    .queryRows<NamedEntryRow>(`${SELECT_NAMED_ENTRIES} ${clauses}`, parameters)
+    .then(rows => rows.map(fromNamedEntryRow));
 }
 
 export async function getEntryById(executor: SqlExecutor, id: string): Promise<NamedSymptomEntry | null> {

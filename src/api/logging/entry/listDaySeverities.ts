@@ -14,7 +14,7 @@ export function listDaySeverities(executor: SqlExecutor, range: DateRange): Prom
   const condition = matchTimedRange(executor);
   const selects = LOGGED_DAY_TABLES.map(
     ({ name, severityExpression }) =>
-      `SELECT local_date, ${severityExpression} AS severity FROM ${name} WHERE ${condition}`,
+      `SELECT local_date, max(${severityExpression}) AS severity FROM ${name} WHERE ${condition} GROUP BY 1`,
   );
   return executor.queryRows<DaySeverity>(
     `SELECT local_date AS date, max(severity) AS severity FROM (${selects.join(' UNION ALL ')})

@@ -15,14 +15,21 @@ export async function loadTreatmentRecords(executor: SqlExecutor, today: LocalDa
   return { steroid, logs: await loadCurrentLogs(executor, today) };
 }
 
-export async function loadRoutine(executor: SqlExecutor, today: LocalDate): Promise<Routine> {
+/** A caller that has found no future-dated record passes `mayHaveFutureDated` false, which spares two statements. */
+export async function loadRoutine(
+  executor: SqlExecutor,
+  today: LocalDate,
+  mayHaveFutureDated = true,
+): Promise<Routine> {
+  const records = await loadTreatmentRecords(executor, today);
+  if (!mayHaveFutureDated) return { ...records, futureIntakes: [], futureDoseTime: undefined };
   const [futureDose] = await doseRepository.selectRecords(
     executor,
     `WHERE local_date >= ? AND NOT ${excludeFutureDated(executor)} ORDER BY ${OLDEST_FIRST} LIMIT 1`,
     [addDays(today, -1)],
   );
   return {
-    ...(await loadTreatmentRecords(executor, today)),
+    ...records,
     futureIntakes: await listFutureIntakes(executor, today),
     futureDoseTime: futureDose?.time,
   };
