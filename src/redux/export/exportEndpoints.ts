@@ -1,18 +1,11 @@
-import { type ExportOverview, loadExportOverview } from '../../api/export/loadExportOverview';
-import { type ExportSetup, loadExportSetup } from '../../api/export/loadExportSetup';
-import { listCaptionedPhotos, type PhotoScope } from '../../api/export/photoSelection';
+import { type ExportFormData, type ExportFormRequest, loadExportForm } from '../../api/export/loadExportForm';
+import { listCaptionedPhotos } from '../../api/export/photoSelection';
 import { type ResolvedPhoto, resolvePhotoUris } from '../../api/logging/photo/resolvePhotoUris';
-import type { LocalDate } from '../../utils/date/types';
 import { defineQuery, journalApi } from '../journalApi';
 
 const exportApi = journalApi.injectEndpoints({
   endpoints: build => ({
-    getExportSetup: build.query<ExportSetup, { today: LocalDate; visitId?: string }>(
-      defineQuery(({ database }, { today, visitId }) => loadExportSetup(database, today, visitId)),
-    ),
-    getExportOverview: build.query<ExportOverview, PhotoScope>(
-      defineQuery((context, { range, visit, photoIds }) => loadExportOverview(context, range, visit, photoIds)),
-    ),
+    getExportForm: build.query<ExportFormData, ExportFormRequest>(defineQuery(loadExportForm)),
     listCaptionedPhotos: build.query<ResolvedPhoto[], string[]>(
       defineQuery(async (context, photoIds) =>
         resolvePhotoUris(context, await listCaptionedPhotos(context.database, photoIds)),
@@ -21,4 +14,4 @@ const exportApi = journalApi.injectEndpoints({
   }),
 });
 
-export const { useGetExportSetupQuery, useGetExportOverviewQuery, useListCaptionedPhotosQuery } = exportApi;
+export const { useGetExportFormQuery, useListCaptionedPhotosQuery } = exportApi;

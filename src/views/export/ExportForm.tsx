@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
-import type { ExportSetup } from '../../api/export/loadExportSetup';
+import type { ExportFormData, ExportScope } from '../../api/export/loadExportForm';
 import { Notice } from '../../component/feedback/Notice';
-import { QueryResult } from '../../component/feedback/QueryResult';
+import { QueryResult, type QueryState } from '../../component/feedback/QueryResult';
 import { createOptions } from '../../component/form/options';
 import { SelectField } from '../../component/form/SelectField';
+import { useStableCallback } from '../../component/form/useStableCallback';
 import { Screen } from '../../component/layout/Screen';
 import { useDevicePreferences, useToday } from '../../component/platform/PlatformProvider';
 import { saveProfileMutation } from '../../redux/care/profileEndpoints';
-import { useGetExportOverviewQuery } from '../../redux/export/exportEndpoints';
 import { runExport } from '../../redux/export/exportTasks';
 import { useAppDispatch, useMutation } from '../../redux/hooks';
 import { validateAppendixSizes } from '../../utils/export/appendixLimits';
 import { getDefaultPaperSize } from '../../utils/export/paper';
-import { getDefaultRangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
+import { type RangeSelection, resolveRangeSelection } from '../../utils/export/rangeSelection';
 import { listDefaultSections } from '../../utils/export/sections';
 import type { ReportOptions } from '../../utils/export/types';
 import { normalizeName } from '../../utils/text/names';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
-import { DoseReviewLink } from '../treatment/doseReview/DoseReviewLink';
+import { DoseReviewCard } from '../treatment/doseReview/DoseReviewLink';
 import { ExportEverythingSection } from './ExportEverythingSection';
 import { PdfOptionFields, type PdfOptions } from './PdfOptionFields';
 import { RangeSection } from './RangeSection';
@@ -38,33 +38,37 @@ const REPORT_TYPE_HINTS: Record<ReportType, string> = {
 const WHOLE_JOURNAL_HINT =
   'A zip of spreadsheet files, one for each kind of record. It includes your notes, your profile, and visits and plans that are still to come.';
 
-export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
-  const { visit, previousVisitDate, recordRange } = setup;
+interface ExportFormProps {
+  /** While another scope loads, `data` is that of the previous one and `currentData` is undefined. */
+  query: Required<QueryState<ExportFormData>> & { currentData?: ExportFormData };
+  scope: ExportScope;
+  onScopeChange(scope: ExportScope): void;
+}
+
+export function ExportForm({ query, scope, onScopeChange }: ExportFormProps): ReactNode {
+  const { visit, previousVisitDate, recordRange, defaultSelection, patientName: storedName } = query.data;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const today = useToday();
   const { locale } = useDevicePreferences();
-  const [selection, setSelection] = useState(() =>
-    getDefaultRangeSelection(visit?.localDate ?? null, previousVisitDate, today),
-  );
   const [reportType, setReportType] = useState<ReportType>('pdf');
-  const [pdfOptions, setPdfOptions] = useState<PdfOptions>(() => ({
+  const [pdfOptions, setPdfOptions] = useState<Omit<PdfOptions, 'photoIds'>>(() => ({
     sectionIds: listDefaultSections(visit),
     chartedSymptomIds: null,
-    photoIds: null,
-    patientName: setup.patientName,
+    patientName: storedName,
     paperSize: getDefaultPaperSize(locale),
   }));
-  const updatePdfOptions = useCallback(
-    (changes: Partial<PdfOptions>) => setPdfOptions(previous => ({ ...previous, ...changes })),
-    [],
-  );
+  const updatePdfOptions = useStableCallback(({ photoIds, ...changes }: Partial<PdfOptions>) => {
+    if (photoIds) onScopeChange({ ...scope, photoIds });
+    setPdfOptions(previous => ({ ...previous, ...changes }));
+  });
+  const selectRange = useStableCallback((value: RangeSelection) => onScopeChange({ ...scope, selection: value }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const saveProfile = useMutation(saveProfileMutation);
 
+  const selection = scope.selection ?? defaultSelection;
   const range = useMemo(() => resolveRangeSelection(selection, today, recordRange), [selection, today, recordRange]);
-  const overviewQuery = useGetExportOverviewQuery({ range, visit, photoIds: pdfOptions.photoIds });
-  const overview = overviewQuery.currentData;
+  const { overview, doseSpans = [] } = query.currentData ?? {};
   const isPdf = reportType === 'pdf';
   const isWholeJournal = !isPdf && selection === 'all';
   const hasData = isWholeJournal ? recordRange !== null : overview?.[isPdf ? 'hasReportData' : 'hasCsvData'];
@@ -77,8 +81,8 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
     }
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
-    if (patientName && patientName !== setup.patientName) void saveProfile({ name: patientName });
-    return { ...pdfOptions, patientName, range, visit };
+    if (patientName && patientName !== storedName) void saveProfile({ name: patientName });
+    return { ...pdfOptions, patientName, range, visit, photoIds: scope.photoIds };
   }
 
   const { progressDialog, shareFile } = useShareTask(reportType, () => {
@@ -113,9 +117,9 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
         selection={selection}
         range={range}
         loggedDayCount={overview?.loggedDayCount}
-        onChange={setSelection}
+        onChange={selectRange}
       />
-      {isPdf && <DoseReviewLink range={range} />}
+      {isPdf && <DoseReviewCard range={range} spans={doseSpans} />}
       {hasData === false && (
         <Notice message="No data in this range, so there is nothing to export. Choose other dates, or log something first." />
       )}
@@ -126,8 +130,8 @@ export function ExportForm({ setup }: { setup: ExportSetup }): ReactNode {
         value={reportType}
         onChange={setReportType}
       />
-      <QueryResult query={overviewQuery}>
-        {latestOverview =>
+      <QueryResult query={query}>
+        {({ overview: latestOverview }) =>
           isPdf &&
           latestOverview.hasReportData && (
             <PdfOptionFields

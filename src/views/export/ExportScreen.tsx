@@ -1,13 +1,19 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import type { ExportScope } from '../../api/export/loadExportForm';
 import { LoadingScreen } from '../../component/layout/LoadingScreen';
 import { useToday } from '../../component/platform/PlatformProvider';
-import { useGetExportSetupQuery } from '../../redux/export/exportEndpoints';
+import { useGetExportFormQuery } from '../../redux/export/exportEndpoints';
 import type { RootScreenProps } from '../routes/routeParams';
 import { ExportForm } from './ExportForm';
 
-export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>): ReactNode {
-  const query = useGetExportSetupQuery({ today: useToday(), visitId: route.params?.visitId });
-  if (query.data) return <ExportForm key={query.data.visit?.id} setup={query.data} />;
-  return <LoadingScreen title="Export" query={query} onBack={navigation.goBack} />;
+function ExportLoader({ visitId, onBack }: { visitId?: string; onBack(): void }): ReactNode {
+  const [scope, setScope] = useState<ExportScope>({ selection: null, photoIds: null });
+  const query = useGetExportFormQuery({ ...scope, today: useToday(), visitId });
+  if (!query.data) return <LoadingScreen title="Export" query={query} onBack={onBack} />;
+  return <ExportForm query={{ ...query, data: query.data }} scope={scope} onScopeChange={setScope} />;
+}
+
+export function ExportScreen({ navigation, route: { params } }: RootScreenProps<'Export'>): ReactNode {
+  return <ExportLoader key={params?.visitId} visitId={params?.visitId} onBack={navigation.goBack} />;
 }

@@ -18,7 +18,7 @@ export type PdfOptions = Omit<ReportOptions, 'range' | 'visit'>;
 
 interface PdfOptionFieldsProps {
   overview: ExportOverview;
-  options: PdfOptions;
+  options: Omit<PdfOptions, 'photoIds'>;
   isForVisit: boolean;
   onChange(changes: Partial<PdfOptions>): void;
 }

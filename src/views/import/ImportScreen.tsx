@@ -45,10 +45,13 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
     return runTask(async runWithProgress => {
       const pickedDocument = await dispatch(pickDocument());
       if (!pickedDocument) return;
-      const file = await runWithProgress('Reading the file', task => dispatch(openImportFile(pickedDocument, task)));
-      setImportedSheetNames([]);
-      if (hasSeveralSheets(file)) setStep({ name: 'choose-sheet', file });
-      else await openPreview(file, file.sheets[0]);
+      // The dialog closes in the render that shows the next step.
+      await runWithProgress('Reading the file', async task => {
+        const file = await dispatch(openImportFile(pickedDocument, task));
+        if (hasSeveralSheets(file)) setStep({ name: 'choose-sheet', file });
+        else await openPreview(file, file.sheets[0]);
+        setImportedSheetNames([]);
+      });
     });
   }
 
