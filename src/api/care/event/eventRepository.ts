@@ -2,6 +2,7 @@ import type { DatePrecision, EventKind, HealthEvent } from '../../../utils/care/
 import type { DateRange } from '../../../utils/date/types';
 import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
+import { excludeFutureLocalDates } from '../../database/timeColumns';
 
 const OLDEST_FIRST = 'ORDER BY start_date, id';
 
@@ -42,6 +43,12 @@ export function listEvents(executor: SqlExecutor, range?: DateRange): Promise<He
   if (!range) return eventRepository.selectRecords(executor, OLDEST_FIRST);
   const clauses = `WHERE (end_date IS NULL OR end_date >= ?) AND start_date <= ? ${OLDEST_FIRST}`;
   return eventRepository.selectRecords(executor, clauses, [range.startDate, range.endDate]);
+}
+
+/** Returns every event but the future-dated ones, oldest first. */
+export function listStartedEvents(executor: SqlExecutor): Promise<HealthEvent[]> {
+  const condition = excludeFutureLocalDates(executor, 'start_date');
+  return eventRepository.selectRecords(executor, `WHERE ${condition} ${OLDEST_FIRST}`);
 }
 
 export function listOngoingEvents(executor: SqlExecutor): Promise<HealthEvent[]> {

@@ -4,11 +4,11 @@ import { getLocalDate, getToday } from '../../../utils/date/recordTime';
 import { listRecordedDays } from '../../../utils/treatment/dose/effectiveDoses';
 import type { SteroidDose } from '../../../utils/treatment/dose/types';
 import type { SqlExecutor } from '../../database/Database';
-import { OLDEST_FIRST } from '../../database/timeColumns';
+import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
 import type { JournalContext } from '../../JournalContext';
 import { doseRepository, listDoses } from '../../treatment/dose/doseRepository';
 import { listMedications } from '../../treatment/medication/medicationRepository';
-import { listEvents } from '../event/eventRepository';
+import { listStartedEvents } from '../event/eventRepository';
 import { getProfileEditedAt, loadProfile } from '../profile/profileRepository';
 import { listRecentResults } from '../testResult/testResultRepository';
 import { loadTakingNow } from './loadTakingNow';
@@ -34,7 +34,7 @@ export async function loadMedicalSummary({ database, clock, settingsStore }: Jou
     const takingNow = await loadTakingNow(executor, today);
     const [firstDose] = await doseRepository.selectRecords(
       executor,
-      `WHERE dose_mg > 0 OR alternate_dose_mg > 0 ORDER BY ${OLDEST_FIRST} LIMIT 1`,
+      `WHERE (dose_mg > 0 OR alternate_dose_mg > 0) AND ${excludeFutureDated(executor)} ORDER BY ${OLDEST_FIRST} LIMIT 1`,
     );
     return {
       today,
@@ -45,7 +45,7 @@ export async function loadMedicalSummary({ database, clock, settingsStore }: Jou
       singleDayDose: await getSingleDayDose(executor, takingNow.steroid?.lastConfirmedDate),
       firstSteroidDate: firstDose?.time.localDate ?? null,
       medications: await listMedications(executor),
-      events: await listEvents(executor),
+      events: await listStartedEvents(executor),
       testResults: await listRecentResults(executor, MAX_RESULTS_PER_DAY),
     };
   });
