@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import * as textModule from '../../src/component/theme/Text';
 import { buildEntry, buildTime } from '../builders';
 import { listStoredEntries, renderWithEntries, startEntry } from '../entrySteps';
 import { enterText, flushUpdates, pressButton, pressControl, renderApp } from '../renderApp';
@@ -142,4 +143,19 @@ test.each(['watch', 'import'])('the entry form for an entry from source %s keeps
   expect(await listStoredEntries(context)).toMatchObject([
     { ...entry, organIds: ['nervous-system'], sleepQuality: null },
   ]);
+});
+
+test('the entry form re-renders only the tapped chip and its heading, or only the severity, and saves both', async () => {
+  // Every field and chip renders a Text, so its calls show what re-rendered.
+  const renderText = jest.spyOn(textModule, 'Text');
+  const context = await renderApp();
+  await startEntry('Fatigue', 'Eyes');
+  renderText.mockClear();
+  await pressControl('checkbox', 'Heart');
+  await pressButton('Increase severity');
+  await pressButton('Increase severity');
+  expect(renderText.mock.calls.map(([props]) => [props.children].flat()[0])).toEqual(['Organs', 'Heart', 6, 7]);
+
+  await pressButton('Save');
+  expect(await listStoredEntries(context)).toMatchObject([{ severity: 7, organIds: ['eyes', 'heart'] }]);
 });
