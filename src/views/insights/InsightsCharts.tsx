@@ -12,6 +12,7 @@ import { Column } from '../../component/layout/Flex';
 import { useDateFormatter } from '../../component/platform/PlatformProvider';
 import { useObservable } from '../../component/platform/useObservable';
 import { Text } from '../../component/theme/Text';
+import type { InsightsWithSections } from '../../redux/insights/insightsEndpoints';
 import { defineTimelineCharts } from '../../utils/insights/chartDefinitions';
 import { findLastDay } from '../../utils/insights/chartValues';
 import { describeCoverage } from '../../utils/insights/statistics';
@@ -53,7 +54,7 @@ function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): Rea
 }
 
 interface InsightsChartsProps {
-  data: Insights;
+  data: InsightsWithSections;
   /** Whether the user has scrolled down since choosing the range. */
   isScrolled: Observable<boolean>;
 }
@@ -67,7 +68,7 @@ export const InsightsCharts = memo(function InsightsCharts({ data, isScrolled }:
   const doseChart = charts.find(chart => chart.plot.kind === 'steps');
   return (
     <DayCursorProvider range={range} defaultDay={findLastDay(charts)}>
-      <Sections range={range} doseChart={doseChart} isScrolled={isScrolled}>
+      <Sections data={data.secondaryData} doseChart={doseChart} isScrolled={isScrolled}>
         <Column>
           <Text variant="secondary">
             {joinDetails([formatRange(range), describeCoverage(loggedDays.length, range)])}

@@ -1,10 +1,7 @@
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { ChartCard } from '../../component/chart/ChartCard';
-import { QueryResult } from '../../component/feedback/QueryResult';
 import { Section } from '../../component/layout/Section';
-import { useGetSecondaryChartDataQuery } from '../../redux/insights/insightsEndpoints';
-import type { DateRange } from '../../utils/date/types';
 import {
   defineFatigueRatingChart,
   defineSleepChart,
@@ -12,18 +9,13 @@ import {
 } from '../../utils/insights/chartDefinitions';
 import { hasValues } from '../../utils/insights/chartValues';
 import type { ChartDefinition, SecondaryChartData } from '../../utils/insights/types';
-import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { OrganTimelineSection } from './OrganTimelineSection';
 import { TriggerSection } from './TriggerSection';
 
 export interface SecondarySectionsProps {
-  range: DateRange;
+  data: SecondaryChartData;
   /** Repeated under the test results. */
   doseChart: ChartDefinition | undefined;
-}
-
-interface LoadedSectionsProps extends Pick<SecondarySectionsProps, 'doseChart'> {
-  data: SecondaryChartData;
 }
 
 function ChartSection({ title, charts }: { title: string; charts: ChartDefinition[] }): ReactNode {
@@ -36,7 +28,7 @@ function ChartSection({ title, charts }: { title: string; charts: ChartDefinitio
   );
 }
 
-const LoadedSections = memo(function LoadedSections({ data, doseChart }: LoadedSectionsProps): ReactNode {
+const SectionList = memo(function SectionList({ data, doseChart }: SecondarySectionsProps): ReactNode {
   const testCharts = defineTestResultCharts(data);
   return (
     <>
@@ -49,18 +41,8 @@ const LoadedSections = memo(function LoadedSections({ data, doseChart }: LoadedS
   );
 });
 
-/** The sections below the timeline that have data in `range`. */
-export const SecondarySections = memo(function SecondarySections({
-  range,
-  doseChart,
-}: SecondarySectionsProps): ReactNode {
-  const query = useGetSecondaryChartDataQuery(range, { skip: !useIsTabSelected() });
-  const { currentData } = query;
-  // While another range loads, the previous data stays paired with the dose chart of its own range.
-  const [loadedProps, setLoadedProps] = useState<LoadedSectionsProps>();
-  if (currentData && (currentData !== loadedProps?.data || doseChart !== loadedProps.doseChart)) {
-    setLoadedProps({ data: currentData, doseChart });
-  }
-  const deferredProps = useDeferredValue(loadedProps);
-  return <QueryResult query={{ ...query, data: deferredProps }}>{props => <LoadedSections {...props} />}</QueryResult>;
+/** The sections below the timeline that have data. They render after it, and that render can be interrupted. */
+export const SecondarySections = memo(function SecondarySections(props: SecondarySectionsProps): ReactNode {
+  const deferredProps = useDeferredValue<SecondarySectionsProps | null>(props, null);
+  return deferredProps && <SectionList {...deferredProps} />;
 });
