@@ -18,9 +18,11 @@ const FOLDABLE_RANGES = [
 ] as const;
 
 function listCharacters(ranges: typeof ACCENT_RANGES): string[] {
-  return ranges.flatMap(([first, last]) =>
-    Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
-  );
+  const characters: string[] = [];
+  for (const [first, last] of ranges) {
+    for (let codePoint = first; codePoint <= last; codePoint++) characters.push(String.fromCodePoint(codePoint));
+  }
+  return characters;
 }
 
 /** Inverts `foldText`. It folds all characters in one call, because each `normalize` is a native call on Hermes. */

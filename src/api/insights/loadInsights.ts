@@ -6,7 +6,8 @@ import type { SymptomFrequency } from '../../utils/insights/types';
 import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
 import type { SqlExecutor } from '../database/Database';
 import { getJournalRange } from '../database/getJournalRange';
-import { loadDoseSpans } from '../treatment/doseReview/loadDoseSpans';
+import { loadSteroidRecords } from '../treatment/dose/loadSteroidRecords';
+import { listReviewSpans } from '../treatment/doseReview/loadDoseSpans';
 import { type LoadedTimelineData, loadTimelineData } from './loadTimelineData';
 import { loadRowSelection } from './rowSelectionRepository';
 import { listSymptomFrequencies } from './severitySeries';
@@ -35,6 +36,7 @@ export async function loadInsights(
   const symptoms = await listSymptomFrequencies(executor, range);
   const rowSelection = await loadRowSelection(executor);
   const symptomIds = resolveChosenSymptomIds(symptoms, rowSelection);
-  const data = await loadTimelineData(executor, range, { ...rowSelection, symptomIds });
-  return { ...data, symptoms, rangeSelection, rowSelection, doseSpans: await loadDoseSpans(executor, range) };
+  const steroid = await loadSteroidRecords(executor, range);
+  const data = await loadTimelineData(executor, range, { ...rowSelection, symptomIds }, steroid);
+  return { ...data, symptoms, rangeSelection, rowSelection, doseSpans: listReviewSpans(steroid, range, today) };
 }

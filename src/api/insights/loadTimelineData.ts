@@ -1,10 +1,14 @@
 import { addDays } from '../../utils/date/localDate';
+import { getToday } from '../../utils/date/recordTime';
 import type { DateRange, LocalDate } from '../../utils/date/types';
 import { resolveChartedMedicationIds, type RowSelection } from '../../utils/insights/rowSelection';
 import type { TimelineData } from '../../utils/insights/types';
+import { findRegularDose } from '../../utils/treatment/dose/effectiveDoses';
+import type { SteroidRecords } from '../../utils/treatment/dose/types';
 import { listEvents } from '../care/event/eventRepository';
 import type { SqlExecutor } from '../database/Database';
-import { type DoseTimeline, loadDoseTimeline } from '../treatment/dose/loadDoseTimeline';
+import { createDoseTimeline, type DoseTimeline } from '../treatment/dose/loadDoseTimeline';
+import { loadSteroidRecords } from '../treatment/dose/loadSteroidRecords';
 import { loadMedicationOverviews } from '../treatment/medication/loadMedicationSummaries';
 import { listLoggedDays, listMmrcPoints, loadFssSeries } from './dailySeries';
 import { listSeveritySeries } from './severitySeries';
@@ -13,13 +17,15 @@ export interface LoadedTimelineData extends TimelineData {
   doseTimeline: DoseTimeline;
 }
 
+/** A caller that has the steroid records of `range` passes them as `loadedSteroid`. */
 export async function loadTimelineData(
   executor: SqlExecutor,
   range: DateRange,
   selection: RowSelection & { symptomIds: string[] },
+  loadedSteroid?: SteroidRecords,
 ): Promise<LoadedTimelineData> {
+  const steroid = loadedSteroid ?? (await loadSteroidRecords(executor, range));
   const medications = await loadMedicationOverviews(executor, range);
-  const previousDate = addDays(range.startDate, -1);
   const firstEntry = await executor.queryRow<{ date: LocalDate | null }>(
     'SELECT min(local_date) AS date FROM symptom_entry',
   );
@@ -30,8 +36,8 @@ export async function loadTimelineData(
     severitySeries: await listSeveritySeries(executor, range, selection.symptomIds),
     fssSeries: await loadFssSeries(executor, range),
     mmrcPoints: await listMmrcPoints(executor, range),
-    doseTimeline: await loadDoseTimeline(executor, range),
-    previousRegimen: (await loadDoseTimeline(executor, { startDate: previousDate, endDate: previousDate })).lastDose,
+    doseTimeline: createDoseTimeline(steroid, range, getToday(executor.clock)),
+    previousRegimen: findRegularDose(steroid.doses, addDays(range.startDate, -1)),
     medications,
     chartedMedicationIds: resolveChartedMedicationIds(
       medications.map(item => item.medication),

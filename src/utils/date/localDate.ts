@@ -29,7 +29,7 @@ export function getDayDifference(startDate: LocalDate, endDate: LocalDate): numb
 
 /** Returns the ISO weekday of `date`: 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
-  return moment.utc(Date.parse(date)).isoWeekday();
+  return new Date(date).getUTCDay() || 7;
 }
 
 /** Returns whether `text` is an existing calendar day in [MIN_LOCAL_DATE, MAX_LOCAL_DATE]. */

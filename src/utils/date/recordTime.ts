@@ -1,9 +1,7 @@
-import moment from 'moment';
-
 import { fromDayNumber, MS_PER_DAY, MS_PER_MINUTE } from './localDate';
 import type { Clock, Instant, LocalDate, LocalTime, RecordTime } from './types';
 
-const FUTURE_LIMIT_MS = moment.duration(5, 'minutes').asMilliseconds();
+const FUTURE_LIMIT_MS = 5 * MS_PER_MINUTE;
 
 export function createRecordTime(instant: Instant, utcOffsetMinutes: number): RecordTime {
   const dayNumber = Math.floor((instant + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY);

@@ -18,8 +18,9 @@ interface NamedItem {
 }
 
 const STOP_WORDS = 'a am an and at feel feeling have i im in is my of on or the to very when with'.split(' ');
+const MIN_STEM_LENGTH = 3;
+/** Each precedes the shorter ones that it ends with. */
 const SUFFIXES = ['iness', 'edness', 'ness', 'ing', 'ies', 'ish', 'ed', 'es', 's', 'y', 'e'];
-const SUFFIX_PATTERN = new RegExp(`^(.{3,}?)(?:${SUFFIXES.join('|')})$`);
 
 /** Returns the folded words of `text`, without its stop words unless it has no other. */
 function listWords(text: string): string[] {
@@ -30,31 +31,31 @@ function listWords(text: string): string[] {
 
 /** Returns `cough` for `coughing`, `coughs` and `cough`. */
 function getStem(word: string): string {
-  return word.replace(SUFFIX_PATTERN, '$1');
+  for (const suffix of SUFFIXES) {
+    if (word.endsWith(suffix) && word.length - suffix.length >= MIN_STEM_LENGTH) return word.slice(0, -suffix.length);
+  }
+  return word;
 }
 
 function getPhraseKey(text: string): string {
   return listWords(text).map(getStem).join('');
 }
 
-interface ItemIndex {
-  foldedName: string;
-  phraseKeys: string[];
-  stems: string[];
-}
-
-const indexesByItem = new WeakMap<BuiltInItem, ItemIndex>();
-
-function getItemIndex(item: BuiltInItem): ItemIndex {
-  const { name, synonyms = [], keywords } = item;
-  const index = indexesByItem.get(item) ?? {
-    foldedName: foldText(name),
-    phraseKeys: [name, ...synonyms].map(getPhraseKey),
-    stems: listWords([name, synonyms, keywords].join()).map(getStem),
+function cacheByItem<Value>(computeValue: (item: BuiltInItem) => Value): (item: BuiltInItem) => Value {
+  const valuesByItem = new WeakMap<BuiltInItem, Value>();
+  return item => {
+    const value = valuesByItem.get(item) ?? computeValue(item);
+    valuesByItem.set(item, value);
+    return value;
   };
-  indexesByItem.set(item, index);
-  return index;
 }
+
+const getPhraseKeys = cacheByItem(({ name, synonyms = [] }) => [name, ...synonyms].map(getPhraseKey));
+
+const getSearchIndex = cacheByItem(({ name, synonyms, keywords }) => ({
+  foldedName: foldText(name),
+  stems: listWords([name, synonyms, keywords].join()).map(getStem),
+}));
 
 /**
  * Returns the one of `items` that `text` names: by its name, or else by a word form or a synonym that fits no other.
@@ -68,7 +69,7 @@ export function findItemBySynonym<Item extends NamedItem>(
   const namedItem = findItemByName(items, text);
   if (namedItem) return namedItem;
   const key = getPhraseKey(text);
-  const matches = items.filter(item => getItemIndex(builtInItems[item.id] ?? item).phraseKeys.includes(key));
+  const matches = items.filter(item => getPhraseKeys(builtInItems[item.id] ?? item).includes(key));
   return matches.length === 1 ? matches[0] : undefined;
 }
 
@@ -89,7 +90,7 @@ export function searchItems<Item extends NamedItem>(
   );
   if (words.length === 0) return [...items];
   return items.filter(item => {
-    const { foldedName, stems } = getItemIndex(builtInItems[item.id] ?? item);
+    const { foldedName, stems } = getSearchIndex(builtInItems[item.id] ?? item);
     return words.every(word => foldedName.includes(word) || stems.some(stem => isPrefixOfForm(word, stem)));
   });
 }

@@ -40,8 +40,10 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Returns the form in which search compares `text`: lower case, ASCII width, and without accents or apostrophes. */
 export function foldText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  // Each `normalize` is a native call on Hermes, and most text is ASCII without an apostrophe.
+  if (!/[^ -~]|['`]/.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(FOLDED_PATTERN, character => FOLDS[character] ?? '')
     .replace(/[！-～]/g, character => String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET))

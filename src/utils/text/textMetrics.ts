@@ -15,16 +15,15 @@ export const BOLD_WIDTH_FACTOR = 1.1;
 
 const widthCache = new Map<string, number>();
 
+function cacheCharacterWidth(character: string): number {
+  const widthEm = CHARACTER_CLASSES.find(([pattern]) => pattern.test(character))?.[1] ?? OTHER_WIDTH_EM;
+  widthCache.set(character, widthEm);
+  return widthEm;
+}
+
 export function estimateTextWidth(text: string, fontSize: number): number {
   let widthEm = 0;
-  for (const character of text) {
-    let characterWidth = widthCache.get(character);
-    if (characterWidth === undefined) {
-      characterWidth = CHARACTER_CLASSES.find(([pattern]) => pattern.test(character))?.[1] ?? OTHER_WIDTH_EM;
-      widthCache.set(character, characterWidth);
-    }
-    widthEm += characterWidth;
-  }
+  for (const character of text) widthEm += widthCache.get(character) ?? cacheCharacterWidth(character);
   return widthEm * fontSize;
 }
 

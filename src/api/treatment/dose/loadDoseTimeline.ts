@@ -1,11 +1,11 @@
 import { countDays } from '../../../utils/date/dateRange';
 import { getToday } from '../../../utils/date/recordTime';
-import type { DateRange } from '../../../utils/date/types';
+import type { DateRange, LocalDate } from '../../../utils/date/types';
 import { carryOverDoses } from '../../../utils/treatment/dose/carryOver';
 import { type CumulativeDose, sumDailyDoses } from '../../../utils/treatment/dose/cumulativeDose';
 import { findRegularDose } from '../../../utils/treatment/dose/effectiveDoses';
 import { getElapsedRange } from '../../../utils/treatment/dose/steroidDay';
-import type { DailyAmount, DailyDose, DoseRun, SteroidDose } from '../../../utils/treatment/dose/types';
+import type { DailyAmount, DailyDose, DoseRun, SteroidDose, SteroidRecords } from '../../../utils/treatment/dose/types';
 import { listPlannedDoses } from '../../../utils/treatment/taper/plannedDoses';
 import type { SqlExecutor } from '../../database/Database';
 import { loadSteroidRecords } from './loadSteroidRecords';
@@ -22,9 +22,9 @@ export interface DoseTimeline {
   lastDose: SteroidDose | null;
 }
 
-export async function loadDoseTimeline(executor: SqlExecutor, range: DateRange): Promise<DoseTimeline> {
-  const records = await loadSteroidRecords(executor, range);
-  const elapsedRange = getElapsedRange(records, range, getToday(executor.clock));
+/** `records` must be loaded for `range`. */
+export function createDoseTimeline(records: SteroidRecords, range: DateRange, today: LocalDate): DoseTimeline {
+  const elapsedRange = getElapsedRange(records, range, today);
   const { dailyDoses, runs } = carryOverDoses(records, elapsedRange);
   return {
     dailyDoses,
@@ -33,4 +33,8 @@ export async function loadDoseTimeline(executor: SqlExecutor, range: DateRange):
     cumulativeDose: dailyDoses.length > 0 ? sumDailyDoses(dailyDoses, countDays(elapsedRange)) : null,
     lastDose: findRegularDose(records.doses, range.endDate),
   };
+}
+
+export async function loadDoseTimeline(executor: SqlExecutor, range: DateRange): Promise<DoseTimeline> {
+  return createDoseTimeline(await loadSteroidRecords(executor, range), range, getToday(executor.clock));
 }

@@ -9,7 +9,8 @@ export type Content = Markup | string | number | false | null | undefined | Cont
 
 function serializeContent(content: Content): string {
   if (content === false || content === null || content === undefined) return '';
-  if (Array.isArray(content)) return content.map(serializeContent).join('');
+  // Unlike `join`, concatenation does not copy each photo's data at every level of nesting.
+  if (Array.isArray(content)) return content.reduce<string>((html, part) => html + serializeContent(part), '');
   return typeof content === 'object' ? content.html : escapeHtml(String(content));
 }
 

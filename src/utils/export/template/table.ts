@@ -3,7 +3,8 @@ import { type Content, type Markup, markup } from './markup';
 export const DATE_COLUMN_WIDTH = 78;
 
 const NO_VALUE = '–';
-const MAX_SINGLE_PAGE_ROW_COUNT = 14;
+const MAX_SINGLE_PAGE_ROW_COUNT = 13;
+const ROW_TAGS = ['<tr>', '<div class="item">', '<g '];
 
 export interface TableColumn<Row> {
   header: string;
@@ -43,6 +44,7 @@ export function buildTable<Row>(
 
 /** Keeps `content` on one page if it has few table, list and chart rows. Moving a long table to the next page would leave most of this one blank. */
 export function avoidPageBreakIfShort(content: Markup): Markup {
-  const isShort = content.html.split(/<tr>|<div class="item">|<g /).length <= MAX_SINGLE_PAGE_ROW_COUNT;
-  return isShort ? markup`<div class="unbroken">${content}</div>` : content;
+  // One search per tag, because an interpreted regular expression is slow on a chart's long paths.
+  const rowCount = ROW_TAGS.reduce((count, tag) => count + content.html.split(tag).length - 1, 0);
+  return rowCount <= MAX_SINGLE_PAGE_ROW_COUNT ? markup`<div class="unbroken">${content}</div>` : content;
 }

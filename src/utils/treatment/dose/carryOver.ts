@@ -76,8 +76,17 @@ function appendToRuns(
     run.isSingleDay !== isSingleDay ||
     !isSameRegimen(shiftRegimen(run, run.dayCount), regimen)
   ) {
-    const dates = { startDate: localDate, endDate: localDate, lastRecordDate: localDate };
-    runs.push((run = { ...regimen, ...dates, dayCount: 0, carriedDayCount: 0, isUnconfirmed, isSingleDay }));
+    run = {
+      startDate: localDate,
+      endDate: localDate,
+      lastRecordDate: localDate,
+      dayCount: 0,
+      carriedDayCount: 0,
+      isUnconfirmed,
+      isSingleDay,
+      ...regimen,
+    };
+    runs.push(run);
   }
   run.endDate = localDate;
   run.lastRecordDate = dose.time.localDate;

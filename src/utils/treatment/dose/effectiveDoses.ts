@@ -25,17 +25,19 @@ export function listRecordedDays(doses: readonly SteroidDose[]): RecordedDay[] {
 
 /** Returns the regular doses that no later record of their day replaces. */
 export function listRegularDoses(doses: readonly SteroidDose[]): SteroidDose[] {
-  return listRecordedDays(doses).flatMap(day => day.regularDose ?? []);
+  return listRecordedDays(doses)
+    .map(day => day.regularDose)
+    .filter(dose => dose !== null);
 }
 
 /** Returns the record that gives the amount of `date`, or null if that day has none. */
 export function findDayRecord(doses: readonly SteroidDose[], date: LocalDate): SteroidDose | null {
-  return listRecordedDays(doses).find(day => day.localDate === date)?.lastDose ?? null;
+  return doses.findLast(dose => dose.time.localDate === date) ?? null;
 }
 
 /** Returns the latest regular dose on or before `date`. */
 export function findRegularDose(doses: readonly SteroidDose[], date: LocalDate): SteroidDose | null {
-  return listRegularDoses(doses.filter(dose => dose.time.localDate <= date)).at(-1) ?? null;
+  return doses.findLast(dose => !dose.isSingleDay && dose.time.localDate <= date) ?? null;
 }
 
 export function getLastConfirmedDate({ time, confirmedUntilDate }: SteroidDose): LocalDate {

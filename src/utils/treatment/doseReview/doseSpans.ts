@@ -1,9 +1,10 @@
-import { addDays, toDayNumber } from '../../date/localDate';
+import { listDates } from '../../date/listDates';
+import { fromDayNumber, toDayNumber } from '../../date/localDate';
 import type { DateRange, LocalDate } from '../../date/types';
-import { carryOverDoses } from '../dose/carryOver';
+import { createStatusResolver } from '../dose/carryOver';
 import { getLastConfirmedDate, listRegularDoses } from '../dose/effectiveDoses';
 import { getCarriedRegimen, isStopped } from '../dose/regimen';
-import type { DailyDose, SteroidDose, SteroidRecords, StoredTaperStep, TaperStep } from '../dose/types';
+import type { SteroidDose, SteroidRecords, StoredTaperStep, TaperStep } from '../dose/types';
 import { clipSteps, listPlannedDoses } from '../taper/plannedDoses';
 import { findPlanOverlap } from '../taper/planOverlap';
 
@@ -24,61 +25,60 @@ export interface DoseSpan extends DateRange {
   isDoseFreeDay: boolean;
 }
 
-/** `days` are the daily doses of `gap`, the days between `dose` and `nextDose`. */
+/** `gap` holds the days between the last confirmed day of `dose` and `nextDose`. */
 function createSpan(
   dose: SteroidDose | null,
   nextDose: SteroidDose | undefined,
   gap: DateRange,
-  days: readonly DailyDose[],
+  recordedDates: ReadonlySet<LocalDate>,
   allSteps: readonly StoredTaperStep[],
 ): DoseSpan | null {
-  const openDays = days.filter(({ status }) => status === 'carried-over' || status === 'unconfirmed');
-  const recordedDates = new Set(days.filter(day => day.status === 'recorded').map(day => day.localDate));
-  const unacknowledgedSteps = allSteps.filter(step => step.key !== dose?.acknowledgedStepKey);
-  const plannedDays =
-    openDays.length === 0
-      ? listPlannedDoses(unacknowledgedSteps, gap).filter(day => !recordedDates.has(day.localDate))
-      : [];
-  const counts = {
-    carriedDayCount: openDays.filter(day => day.status === 'carried-over').length,
-    unconfirmedDayCount: openDays.filter(day => day.status === 'unconfirmed').length,
-    plannedDayCount: plannedDays.filter(day => day.doseMg > 0).length,
-  };
-  const firstDay = openDays[0] ?? plannedDays[0];
-  const lastDay = openDays.at(-1) ?? plannedDays.at(-1);
-  if (!firstDay || !lastDay || Object.values(counts).every(count => count === 0)) return null;
+  const resolveStatus = dose && createStatusResolver(dose, allSteps);
+  const isOpen = resolveStatus !== null && resolveStatus(gap.startDate) !== 'stopped';
+  const openDates = isOpen ? listDates(gap).filter(date => !recordedDates.has(date)) : [];
+  const unacknowledgedSteps = isOpen ? [] : allSteps.filter(step => step.key !== dose?.acknowledgedStepKey);
+  const plannedDays = listPlannedDoses(unacknowledgedSteps, gap).filter(day => !recordedDates.has(day.localDate));
+  const plannedDayCount = plannedDays.filter(day => day.doseMg > 0).length;
+  const startDate = openDates[0] ?? plannedDays[0]?.localDate;
+  const endDate = openDates.at(-1) ?? plannedDays.at(-1)?.localDate;
+  const firstAmount = dose && openDates[0] ? getCarriedRegimen(dose, openDates[0]) : plannedDays[0];
+  if (!startDate || !endDate || !firstAmount || openDates.length + plannedDayCount === 0) return null;
 
-  const range = { startDate: firstDay.localDate, endDate: lastDay.localDate };
-  const steps = clipSteps(allSteps, range);
-  const isDoseFreeDay =
-    firstDay === lastDay &&
-    firstDay.doseMg === 0 &&
-    counts.carriedDayCount === 1 &&
-    (!nextDose || getCarriedRegimen(nextDose, firstDay.localDate).doseMg === 0);
-  return { ...range, ...counts, dose, isDoseFreeDay, drug: firstDay.drug, steps: findPlanOverlap(steps) ? [] : steps };
+  const carriedDayCount = openDates.filter(date => resolveStatus?.(date) === 'carried-over').length;
+  const steps = clipSteps(allSteps, { startDate, endDate });
+  return {
+    startDate,
+    endDate,
+    dose,
+    drug: firstAmount.drug,
+    carriedDayCount,
+    unconfirmedDayCount: openDates.length - carriedDayCount,
+    plannedDayCount,
+    steps: findPlanOverlap(steps) ? [] : steps,
+    isDoseFreeDay:
+      startDate === endDate &&
+      firstAmount.doseMg === 0 &&
+      carriedDayCount === 1 &&
+      (!nextDose || getCarriedRegimen(nextDose, startDate).doseMg === 0),
+  };
 }
 
 /** Returns the spans that reach into `range`, oldest first. The first can start before it, and none ends after it. */
 export function listDoseSpans(records: SteroidRecords, range: DateRange): DoseSpan[] {
   const doses = listRegularDoses(records.doses).filter(dose => dose.time.localDate <= range.endDate);
-  const firstIndex = doses.filter(dose => dose.time.localDate <= range.startDate).length - 1;
-  const startDate: LocalDate = doses[firstIndex]?.time.localDate ?? range.startDate;
-  const { dailyDoses } = carryOverDoses(records, { startDate, endDate: range.endDate });
+  const firstIndex = doses.findLastIndex(dose => dose.time.localDate <= range.startDate);
+  const recordedDates = new Set(records.doses.filter(dose => dose.isSingleDay).map(dose => dose.time.localDate));
 
   const spans: DoseSpan[] = [];
-  let dayIndex = 0;
   for (let index = firstIndex; index < doses.length; index++) {
     const dose = doses[index] ?? null;
-    const nextDate = doses[index + 1]?.time.localDate ?? addDays(range.endDate, 1);
-    const firstDayIndex = dayIndex;
-    while ((dailyDoses[dayIndex]?.localDate ?? nextDate) < nextDate) dayIndex++;
-    if (dose && toDayNumber(nextDate) - toDayNumber(getLastConfirmedDate(dose)) <= 1) continue;
+    const nextDose = doses[index + 1];
+    const firstDayNumber = dose ? toDayNumber(getLastConfirmedDate(dose)) + 1 : toDayNumber(range.startDate);
+    const lastDayNumber = nextDose ? toDayNumber(nextDose.time.localDate) - 1 : toDayNumber(range.endDate);
+    if (lastDayNumber < firstDayNumber) continue;
 
-    const gap = {
-      startDate: dose ? addDays(getLastConfirmedDate(dose), 1) : startDate,
-      endDate: addDays(nextDate, -1),
-    };
-    const span = createSpan(dose, doses[index + 1], gap, dailyDoses.slice(firstDayIndex, dayIndex), records.steps);
+    const gap = { startDate: fromDayNumber(firstDayNumber), endDate: fromDayNumber(lastDayNumber) };
+    const span = createSpan(dose, nextDose, gap, recordedDates, records.steps);
     if (span && span.endDate >= range.startDate) spans.push(span);
   }
   return spans;

@@ -13,21 +13,23 @@ export function getPlannedRegimen(step: TaperStep, date: LocalDate): DoseRegimen
 
 /** Returns the parts of `steps` that lie in `range`. */
 export function clipSteps<Step extends TaperStep>(steps: readonly Step[], range: DateRange): Step[] {
-  return steps.flatMap(step => {
-    const clipped = clipInterval(step, range);
-    return clipped ? { ...step, ...getPlannedRegimen(step, clipped.startDate), ...clipped } : [];
-  });
+  return steps
+    .filter(step => step.endDate >= range.startDate && step.startDate <= range.endDate)
+    .flatMap(step => {
+      const clipped = clipInterval(step, range);
+      return clipped ? { ...step, ...getPlannedRegimen(step, clipped.startDate), ...clipped } : [];
+    });
 }
 
 /** Returns one amount for each day of `range` that has exactly one step. `steps` are ordered by start date. */
 export function listPlannedDoses(steps: readonly TaperStep[], range: DateRange): DailyAmount[] {
   const amountsByDate = new Map<LocalDate, DailyAmount | null>();
   for (const step of clipSteps(steps, range)) {
-    for (const [index, localDate] of listDates(step).entries()) {
+    listDates(step).forEach((localDate, index) => {
       const { drug, doseMg } = shiftRegimen(step, index);
       const amount = { localDate, drug, doseMg, prednisoneEquivalentMg: toPrednisoneEquivalent(drug, doseMg) };
       amountsByDate.set(localDate, amountsByDate.has(localDate) ? null : amount);
-    }
+    });
   }
   return [...amountsByDate.values()].filter(amount => amount !== null);
 }
