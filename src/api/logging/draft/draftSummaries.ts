@@ -25,7 +25,10 @@ function summarizeTimedDraft(kind: DraftSummary['kind'], { id, time }: TimedReco
 /** Returns the drafts of every form, latest day first. */
 export async function listDraftSummaries(executor: SqlExecutor): Promise<DraftSummary[]> {
   // Usually there is none, and launch then evaluates no form's schema.
-  if (!(await executor.queryRow('SELECT 1 FROM form_draft UNION ALL SELECT 1 FROM entry_draft LIMIT 1'))) return [];
+  const firstRow = await executor.queryRow(
+    'SELECT content FROM form_draft UNION ALL SELECT content FROM entry_draft LIMIT 1',
+  );
+  if (!firstRow) return [];
   const dayLogDrafts = await dayLogDraftStore.listDrafts(executor);
   return [
     ...dayLogDrafts.map(({ date }): DraftSummary => ({
