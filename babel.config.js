@@ -9,7 +9,7 @@ const PRESET_OPTIONS = {
 };
 
 module.exports = {
-  assumptions: { objectRestNoSymbols: true },
+  assumptions: { ignoreFunctionLength: true, objectRestNoSymbols: true },
   // Metro converts the ES modules, except under Jest.
   presets: [[PRESET_NAME, { ...PRESET_OPTIONS, disableImportExportTransform: true }]],
   env: {

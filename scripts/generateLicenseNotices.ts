@@ -4,10 +4,14 @@ import { dependencies } from '../package.json';
 
 const OUTPUT_PATH = 'src/views/settings/credits/licenseNotices.json';
 
+/** JSZip's file ends with the GPL as an alternative. Firn uses JSZip under the MIT licence. */
+const GPL_ALTERNATIVE_PATTERN = /^GPL version 3\n=+$.*/ms;
+
 /** Joins hard-wrapped lines, so that the text wraps at the width of a phone. */
 function readParagraphs(path: string): string[] {
   return fs
     .readFileSync(path, 'utf8')
+    .replace(GPL_ALTERNATIVE_PATTERN, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '));

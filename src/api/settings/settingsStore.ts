@@ -1,6 +1,5 @@
-import { v4 as createRandomUuid } from 'uuid';
-
 import type { Unsubscribe } from '../../utils/device/types';
+import { v4 as createRandomUuid } from '../../utils/libraries/uuid';
 import * as v from '../../utils/libraries/valibot';
 import { type Settings, settingsSchema } from '../../utils/settings/settings';
 import { createEmitter } from '../../utils/state/observable';

@@ -1,4 +1,4 @@
-import { v4 as createRandomUuid } from 'uuid';
+import { v4 as createRandomUuid } from '../libraries/uuid';
 
 /** The base32 alphabet of RFC 4648. */
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';

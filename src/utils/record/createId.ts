@@ -1,4 +1,4 @@
-import { v7 } from 'uuid';
+import { v7 } from '../libraries/uuid';
 
 /** Returns a time-ordered UUID, so that new rows append to the end of their primary key index. */
 export function createId(): string {

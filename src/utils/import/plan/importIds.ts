@@ -1,6 +1,5 @@
-import { v5 as createNameUuid } from 'uuid';
-
 import type { LocalDate } from '../../date/types';
+import { v5 as createNameUuid } from '../../libraries/uuid';
 import { getNameKey } from '../../text/names';
 
 const NAME_NAMESPACE = '6f1c7c0e-52b5-4a0d-9d55-0b8f3f6f1e21';

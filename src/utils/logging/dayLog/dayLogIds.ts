@@ -1,6 +1,5 @@
-import { v5 } from 'uuid';
-
 import type { LocalDate } from '../../date/types';
+import { v5 } from '../../libraries/uuid';
 import { getNameKey } from '../../text/names';
 import type { Symptom } from '../entry/types';
 

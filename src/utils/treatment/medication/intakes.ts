@@ -1,7 +1,6 @@
-import { v5 } from 'uuid';
-
 import { getDayDifference } from '../../date/localDate';
 import type { LocalDate, RecordTime } from '../../date/types';
+import { v5 } from '../../libraries/uuid';
 import { createId } from '../../record/createId';
 import { getPeriodForDate } from './periods';
 import { getIntervalDays } from './schedule';
