@@ -1,18 +1,18 @@
 import { createSideOptions } from '../../../utils/backup/describeTreatment';
 import type { DeletedRecord } from '../../../utils/backup/types';
 import { joinDetails } from '../../../utils/text/format';
-import { listColumnNames } from '../../database/schemaInfo';
 import type { RecordTable } from '../../database/tableRegistry';
-import { selectArchiveValues } from './copyArchiveRows';
+import { listArchiveColumns } from './copyArchiveRows';
 import { describeRecords } from './describeRecords';
 import { askQuestion, matchUnorderedVersions, type Merge, setStatus } from './Merge';
 import { applyLocalDeletions } from './mergeDeletions';
 
 /** Returns the condition that the journal lacks `source`, a row of `archive.<table>`, in any version. */
 async function matchAbsentRow({ transaction }: Merge, table: string, source: string): Promise<string> {
-  const columns = (await listColumnNames(transaction, table)).filter(column => column !== 'updated_at');
-  const values = await selectArchiveValues(transaction, table, columns, source);
-  return `NOT EXISTS (SELECT 1 FROM main.${table} WHERE ${columns.map((column, index) => `${column} IS ${values[index]}`).join(' AND ')})`;
+  const conditions = (await listArchiveColumns(transaction, table, source))
+    .filter(({ name }) => name !== 'updated_at')
+    .map(({ name, value }) => `${name} IS ${value}`);
+  return `NOT EXISTS (SELECT 1 FROM main.${table} WHERE ${conditions.join(' AND ')})`;
 }
 
 /** Returns the condition that the archive's record `incoming` has a child row that the journal lacks. */

@@ -1,22 +1,29 @@
 import type { SqlExecutor } from '../../database/Database';
-import { listColumnNames, listReferences } from '../../database/schemaInfo';
 import type { SqlValue } from '../../platform/SqlDatabase';
 
-/** Returns an expression for each of `columns` of the archive's row `source`, with references mapped by `work.alias`. */
-export async function selectArchiveValues(
+interface ArchiveColumn {
+  name: string;
+  /** The SQL expression of the archive's value, with a reference mapped by `work.alias`. */
+  value: string;
+}
+
+/** Returns the journal's columns of `table`, each with its value in the archive's row `source`. */
+export async function listArchiveColumns(
   executor: SqlExecutor,
   table: string,
-  columns: readonly string[],
   source: string,
-): Promise<string[]> {
-  const references = await listReferences(executor, table);
-  const aliasedTables = await executor.queryRows<{ table_name: string }>('SELECT DISTINCT table_name FROM work.alias');
-  return columns.map(column => {
-    const value = `${source}.${column}`;
-    const referencedTable = references.get(column);
-    return aliasedTables.some(row => row.table_name === referencedTable)
-      ? `ifnull((SELECT local_id FROM work.alias WHERE table_name = '${referencedTable}' AND id = ${value}), ${value})`
-      : value;
+): Promise<ArchiveColumn[]> {
+  const rows = await executor.queryRows<{ name: string; aliasedTable: string | null }>(
+    `SELECT name, (SELECT "table" FROM pragma_foreign_key_list(?, 'main')
+       WHERE "from" = name AND "to" = 'id' AND "table" IN (SELECT table_name FROM work.alias)) AS aliasedTable
+     FROM pragma_table_info(?, 'main')`,
+    [table, table],
+  );
+  return rows.map(({ name, aliasedTable }) => {
+    const value = `${source}.${name}`;
+    if (aliasedTable === null) return { name, value };
+    const localId = `(SELECT local_id FROM work.alias WHERE table_name = '${aliasedTable}' AND id = ${value})`;
+    return { name, value: `ifnull(${localId}, ${value})` };
   });
 }
 
@@ -30,8 +37,9 @@ export async function copyArchiveRows(
   condition: string,
   parameters?: readonly SqlValue[],
 ): Promise<void> {
-  const columns = await listColumnNames(transaction, table);
-  const values = await selectArchiveValues(transaction, table, columns, table);
+  const archiveColumns = await listArchiveColumns(transaction, table, table);
+  const columns = archiveColumns.map(({ name }) => name);
+  const values = archiveColumns.map(({ value }) => value);
   const assignments = columns.filter(column => column !== 'id').map(column => `${column} = excluded.${column}`);
   const isUpserted = columns.includes('updated_at');
   // Two triggers of one entry can have the same alias.

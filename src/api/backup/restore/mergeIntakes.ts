@@ -4,7 +4,7 @@ import { formatCount } from '../../../utils/text/format';
 import { matchToTimes } from '../../../utils/treatment/matchToTimes';
 import { excludeFutureDated } from '../../database/timeColumns';
 import { intakeRepository, selectFromIntakePeriod } from '../../treatment/medication/intakeRepository';
-import { selectArchiveValues } from './copyArchiveRows';
+import { listArchiveColumns } from './copyArchiveRows';
 import { type Merge, selectChangedIds, setStatus } from './Merge';
 
 const TABLE = 'medication_intake';
@@ -29,7 +29,8 @@ function isSameSlot({ time, local_time: localTime, times }: IntakePair): boolean
 
 /** Returns the pairs that answer one slot, nearest times first. No intake is in two of them. */
 async function listDuplicatePairs({ transaction }: Merge): Promise<IntakePair[]> {
-  const [medicationId] = await selectArchiveValues(transaction, TABLE, ['medication_id'], 'incoming');
+  const columns = await listArchiveColumns(transaction, TABLE, 'incoming');
+  const medicationId = columns.find(({ name }) => name === 'medication_id')?.value;
   const pairs = await transaction.queryRows<IntakePair>(
     `SELECT incoming.id, local.id AS local_id, incoming.scheduled_time AS time, local.scheduled_time AS local_time,
        (SELECT name FROM main.medication WHERE id = local.medication_id) AS name,
