@@ -1,11 +1,9 @@
 import type { HealthEvent } from '../../utils/care/event/types';
 import type { Visit } from '../../utils/care/visit/types';
-import { addDays } from '../../utils/date/localDate';
 import type { LocalDate } from '../../utils/date/types';
-import { type HistoryItem, type HistoryPage, NEWEST_PAGE } from '../../utils/history/types';
+import type { HistoryItem } from '../../utils/history/types';
 import type { Symptom } from '../../utils/logging/entry/types';
 import type { FssCheckIn } from '../../utils/logging/scales/types';
-import { RECORD_KINDS, type RecordKind } from '../../utils/record/recordKinds';
 import { getWeekRange } from '../../utils/today/getWeekRange';
 import type { TreatmentCourse } from '../../utils/treatment/course/types';
 import type { Routine } from '../../utils/treatment/routine/describeSlot';
@@ -14,7 +12,6 @@ import { listOngoingEvents } from '../care/event/eventRepository';
 import { getNextVisit } from '../care/visit/visitRepository';
 import type { SqlExecutor } from '../database/Database';
 import { excludeFutureDated, NEWEST_FIRST } from '../database/timeColumns';
-import { loadHistoryPage } from '../history/loadHistoryPage';
 import type { JournalContext } from '../JournalContext';
 import { type DraftSummary, listDraftSummaries } from '../logging/draft/draftSummaries';
 import { type DaySeverity, listDaySeverities } from '../logging/entry/listDaySeverities';
@@ -24,24 +21,7 @@ import { loadRoutine } from '../treatment/routine/loadRoutine';
 import { hasFutureDatedRecords, listFutureDatedItems } from './listFutureDatedItems';
 import { listRepeatSymptoms } from './listRepeatSymptoms';
 import { loadDayLogSummaries } from './loadDayLogSummaries';
-
-/** Whether "Today's entries" lists each kind. The others have their own section, or appear in History only. */
-const IS_KIND_LISTED: Record<RecordKind, boolean> = {
-  'day-log': false,
-  entry: true,
-  'symptom-free-day': true,
-  fss: false,
-  'fatigue-rating': true,
-  dose: false,
-  course: false,
-  medication: false,
-  intake: false,
-  visit: false,
-  'test-result': false,
-  event: false,
-};
-
-const LISTED_KINDS = RECORD_KINDS.filter(kind => IS_KIND_LISTED[kind]);
+import { loadTodayEntries, type TodayEntries } from './loadTodayEntries';
 
 interface TodayRecords {
   /** The logged days among the last seven. */
@@ -51,7 +31,7 @@ interface TodayRecords {
   /** The latest symptoms, in an order that logging one of them again does not change. */
   repeatSymptoms: Symptom[];
   drafts: DraftSummary[];
-  entryPage: HistoryPage;
+  entries: TodayEntries;
   futureDatedItems: HistoryItem[];
   latestFss: FssCheckIn | undefined;
   routine: Routine;
@@ -67,16 +47,13 @@ async function loadRecords(executor: SqlExecutor, today: LocalDate): Promise<Tod
     executor,
     `WHERE ${excludeFutureDated(executor)} ORDER BY ${NEWEST_FIRST} LIMIT 1`,
   );
-  // After westward travel, an entry can be dated later than today. Offsets differ by up to 26 hours.
-  const range = { startDate: today, endDate: addDays(today, 2) };
-  const entryPage = await loadHistoryPage(executor, { range, kinds: LISTED_KINDS }, NEWEST_PAGE);
   const hasFutureDated = await hasFutureDatedRecords(executor);
   return {
     daySeverities: await listDaySeverities(executor, getWeekRange(today)),
     dayLogSummaries: await loadDayLogSummaries(executor, today),
     repeatSymptoms: await listRepeatSymptoms(executor, today),
     drafts: await listDraftSummaries(executor),
-    entryPage: { ...entryPage, items: entryPage.items.filter(item => !item.isFutureDated) },
+    entries: await loadTodayEntries(executor, today),
     futureDatedItems: hasFutureDated ? await listFutureDatedItems(executor) : [],
     latestFss,
     routine: await loadRoutine(executor, today, hasFutureDated),

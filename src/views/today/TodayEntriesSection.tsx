@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { TodaySummary } from '../../api/today/loadToday';
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Button } from '../../component/form/Button';
@@ -11,7 +12,7 @@ import { usePlatform, useToday } from '../../component/platform/PlatformProvider
 import { useMutation } from '../../redux/hooks';
 import { saveSymptomFreeDayMutation, useGetTodayQuery } from '../../redux/today/todayEndpoints';
 import { getCurrentRecordTime } from '../../utils/date/recordTime';
-import type { HistoryPage } from '../../utils/history/types';
+import type { LocalDate } from '../../utils/date/types';
 import { createSymptomFreeDay } from '../../utils/logging/entry/createSymptomFreeDay';
 import { useHistoryActions } from '../history/useHistoryActions';
 import { useAction } from '../hooks/useAction';
@@ -34,17 +35,15 @@ function SymptomFreeButton(): ReactNode {
   return <Button variant="secondary" label="No symptoms today" icon="sun" onPress={markSymptomFree} />;
 }
 
-function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boolean }): ReactNode {
+function TodayEntries({ summary, today }: { summary: TodaySummary; today: LocalDate }): ReactNode {
   const { navigate } = useNavigation();
   const { openItem } = useHistoryActions();
-  // The week card shows the ratings of the day log.
-  const items = page.items.filter(
-    item =>
-      !(item.kind === 'symptom-free-day' && item.isOverridden) && !(item.kind === 'entry' && item.record.dayLogId),
-  );
-  const isDayUnrated = page.items.every(item => item.kind === 'fatigue-rating');
+  const { items, isTruncated } = summary.entries;
+  const isDayUnrated =
+    items.every(item => item.kind === 'fatigue-rating') &&
+    !summary.daySeverities.some(({ date, severity }) => date === today && severity !== null);
   if (items.length === 0) {
-    if (hasDayLog) return isDayUnrated && <SymptomFreeButton />;
+    if (today in summary.dayLogSummaries) return isDayUnrated && <SymptomFreeButton />;
     return (
       <EmptyState icon="notebook-pen" title="No entries yet — log how you feel today.">
         <SymptomFreeButton />
@@ -58,7 +57,7 @@ function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boole
           <HistoryRow key={item.record.id} item={item} onPress={openItem} />
         ))}
       </ListCard>
-      {page.olderPage && (
+      {isTruncated && (
         <Button
           variant="text"
           label="More in History"
@@ -73,9 +72,5 @@ function TodayEntries({ page, hasDayLog }: { page: HistoryPage; hasDayLog: boole
 export function TodayEntriesSection(): ReactNode {
   const today = useToday();
   const query = useGetTodayQuery(today, { selectFromResult: ({ data, isError }) => ({ data, isError }) });
-  return (
-    <QueryResult query={query}>
-      {({ entryPage, dayLogSummaries }) => <TodayEntries page={entryPage} hasDayLog={today in dayLogSummaries} />}
-    </QueryResult>
-  );
+  return <QueryResult query={query}>{summary => <TodayEntries summary={summary} today={today} />}</QueryResult>;
 }

@@ -1,18 +1,14 @@
 import { isInRange } from '../../date/dateRange';
 import { MS_PER_MINUTE } from '../../date/localDate';
 import type { LocalDate, RecordTime } from '../../date/types';
+import { compareRecords } from '../../record/compareRecords';
 import { findDayRecord, getLastConfirmedDate } from './effectiveDoses';
 import type { DoseChanges, SteroidDose, SteroidRecords, StoredTaperStep } from './types';
-
-export function compareDoses(left: SteroidDose, right: SteroidDose): number {
-  if (left.time.localDate !== right.time.localDate) return left.time.localDate < right.time.localDate ? -1 : 1;
-  return left.time.instant - right.time.instant || (left.id < right.id ? -1 : 1);
-}
 
 /** Returns `records` with `doses` inserted, each replacing any record that has its id. */
 export function upsertDoses(records: SteroidRecords, doses: readonly SteroidDose[]): SteroidRecords {
   const dosesById = new Map([...records.doses, ...doses].map(dose => [dose.id, dose]));
-  return { ...records, doses: [...dosesById.values()].sort(compareDoses) };
+  return { ...records, doses: [...dosesById.values()].sort(compareRecords) };
 }
 
 export function removeDose(records: SteroidRecords, id: string | null): SteroidRecords {

@@ -1,8 +1,9 @@
 import { addDays } from '../../date/localDate';
 import type { LocalTime } from '../../date/types';
+import { compareRecords } from '../../record/compareRecords';
 import { createId } from '../../record/createId';
 import { DOSE_DEFAULTS } from './createDose';
-import { acknowledgePlan, compareDoses, orderAfterDayRecord, removeDose, upsertDoses } from './doseChanges';
+import { acknowledgePlan, orderAfterDayRecord, removeDose, upsertDoses } from './doseChanges';
 import type { DoseEdit } from './doseForm';
 import type { DoseCommandContext, DoseUpdate } from './doseQuestions';
 import { findRegularDose } from './effectiveDoses';
@@ -55,7 +56,7 @@ function listCorrectedCopies(
   { doses, steps }: SteroidRecords,
 ): SteroidDose[] {
   const correctedCopies: SteroidDose[] = [];
-  for (const later of doses.filter(other => compareDoses(other, dose) > 0)) {
+  for (const later of doses.filter(other => compareRecords(other, dose) > 0)) {
     const isSameDay = later.time.localDate === dose.time.localDate;
     if (!isSameDay && dose.isSingleDay) break;
     if (!isSameDay && later.isSingleDay) continue;
@@ -95,7 +96,7 @@ export async function editDose(
   }
 
   const previousDose = findRegularDose(
-    records.doses.filter(other => compareDoses(other, entered) < 0),
+    records.doses.filter(other => compareRecords(other, entered) < 0),
     time.localDate,
   );
   const sources = [previousDose ?? [], original ?? []].flat();
