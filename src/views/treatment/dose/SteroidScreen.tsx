@@ -12,12 +12,12 @@ import { ListRow } from '../../../component/layout/ListRow';
 import { Screen } from '../../../component/layout/Screen';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
-import { useGetSteroidSummaryQuery } from '../../../redux/treatment/doseEndpoints';
+import { useGetSteroidSummaryQuery, useListDoseSpansQuery } from '../../../redux/treatment/doseEndpoints';
 import { MIN_LOCAL_DATE } from '../../../utils/date/localDate';
 import { stopDose } from '../../../utils/treatment/dose/recordDose';
 import { describeSteroidSummary, type SteroidSummary } from '../../../utils/treatment/dose/steroidSummary';
 import type { RootScreenProps } from '../../routes/routeParams';
-import { DoseReviewLink } from '../doseReview/DoseReviewLink';
+import { DoseReviewCard } from '../doseReview/DoseReviewLink';
 import { SteroidTimesDialog } from './SteroidTimesDialog';
 import { useDoseCommands } from './useDoseCommands';
 
@@ -65,9 +65,12 @@ export function SteroidScreen({ navigation }: RootScreenProps<'Steroid'>): React
   const today = useToday();
   const { formatTime } = useDateFormatter();
   const [isEditingTimes, setIsEditingTimes] = useState(false);
+  const summaryQuery = useGetSteroidSummaryQuery(today);
+  const range = { startDate: MIN_LOCAL_DATE, endDate: today };
+  const spans = useListDoseSpansQuery(range).currentData ?? [];
   return (
     <Screen title="Steroid tablets" onBack={navigation.goBack}>
-      <QueryResult query={useGetSteroidSummaryQuery(today)}>
+      <QueryResult query={summaryQuery}>
         {summary => (
           <>
             {summary ? (
@@ -81,7 +84,7 @@ export function SteroidScreen({ navigation }: RootScreenProps<'Steroid'>): React
                 <Button label="Add steroid dose" icon="plus" onPress={() => navigation.navigate('DoseEditor')} />
               </EmptyState>
             )}
-            <DoseReviewLink range={{ startDate: MIN_LOCAL_DATE, endDate: today }} />
+            <DoseReviewCard range={range} spans={spans} />
             <ListCard>
               {summary && (
                 <ListRow
