@@ -158,3 +158,18 @@ for (const textScale of [1, 2]) {
     }
   });
 }
+
+test('History shows a search from its newest match, whether or not the list was scrolled', async ({ page }) => {
+  await openHistory(page, 1500);
+  const searchField = page.getByRole('textbox', { name: 'Search notes and names' });
+  const upcomingRow = page.getByRole('button', { name: /^Coming up/ });
+  await searchField.fill('cough');
+  await expect.poll(async () => (await listVisibleRows(page))[1]?.name).toMatch(/^Cough/);
+  const expectedRows = await listVisibleRows(page);
+
+  await searchField.fill('');
+  await expect(upcomingRow).toBeInViewport();
+  await scrollHistory(page, 900);
+  await searchField.fill('cough');
+  await expect.poll(() => listVisibleRows(page)).toEqual(expectedRows);
+});

@@ -4,11 +4,13 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '../../component/feedback/EmptyState';
 import { QueryResult } from '../../component/feedback/QueryResult';
 import { Button } from '../../component/form/Button';
+import { useStableCallback } from '../../component/form/useStableCallback';
 import { SearchTermsContext } from '../../component/history/HighlightedText';
 import { useListHistoryInfiniteQuery } from '../../redux/history/historyEndpoints';
 import { listSearchAlternatives } from '../../utils/history/listSearchAlternatives';
 import {
   type HistoryFilter,
+  type HistoryPage,
   type HistoryPageRequest,
   type HistoryPosition,
   NEWEST_PAGE,
@@ -21,7 +23,7 @@ interface HistoryResultsProps extends Pick<HistoryListProps, 'expandedKeys' | 'o
   onClearFilter(): void;
 }
 
-/** Loads and lists the rows of one `filter`, starting at the position that `getPosition` returns when it mounts. */
+/** Loads and lists the rows of `filter`, starting at the position that `getPosition` returns when it mounts. */
 export const HistoryResults = memo(function HistoryResults({
   filter,
   getPosition,
@@ -34,11 +36,19 @@ export const HistoryResults = memo(function HistoryResults({
   );
   const query = useListHistoryInfiniteQuery(
     { filter, listId: useId() },
-    { initialPageParam, selectFromResult: ({ data, isError }) => ({ data, isError }) },
+    { initialPageParam, selectFromResult: ({ currentData, isError }) => ({ currentData, isError }) },
   );
-  const searchTerms = useMemo(() => listSearchAlternatives(filter.searchText).flat(), [filter.searchText]);
+  const loadNewerPage = useStableCallback(query.fetchPreviousPage);
+  const loadOlderPage = useStableCallback(query.fetchNextPage);
 
-  const emptyState = Object.values(filter).some(Boolean) ? (
+  // While another filter loads, the previous pages stay paired with their own filter.
+  const [loaded, setLoaded] = useState<{ filter: HistoryFilter; pages?: HistoryPage[] }>({ filter });
+  if (query.currentData && query.currentData.pages !== loaded.pages)
+    setLoaded({ filter, pages: query.currentData.pages });
+  const { searchText } = loaded.filter;
+  const searchTerms = useMemo(() => listSearchAlternatives(searchText).flat(), [searchText]);
+
+  const emptyState = Object.values(loaded.filter).some(Boolean) ? (
     <EmptyState icon="search-x" title="Nothing matches these filters.">
       <Button variant="secondary" label="Clear filters" onPress={onClearFilter} />
     </EmptyState>
@@ -47,8 +57,8 @@ export const HistoryResults = memo(function HistoryResults({
   );
 
   return (
-    <QueryResult query={query}>
-      {({ pages }) =>
+    <QueryResult query={{ ...query, data: loaded.pages }}>
+      {pages =>
         pages.every(page => page.items.length === 0) ? (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
             {emptyState}
@@ -59,8 +69,8 @@ export const HistoryResults = memo(function HistoryResults({
               {...listProps}
               pages={pages}
               initialPosition={initialPosition}
-              onStartReached={query.fetchPreviousPage}
-              onEndReached={query.fetchNextPage}
+              onStartReached={loadNewerPage}
+              onEndReached={loadOlderPage}
             />
           </SearchTermsContext>
         )

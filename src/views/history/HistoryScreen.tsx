@@ -1,11 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import { Button } from '../../component/form/Button';
 import { SearchField } from '../../component/form/TextField';
+import { useStableCallback } from '../../component/form/useStableCallback';
 import { ContentColumn, Fill } from '../../component/layout/Flex';
 import { FixedScreen } from '../../component/layout/Screen';
 import { useToday } from '../../component/platform/PlatformProvider';
@@ -48,9 +49,8 @@ export function HistoryScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [{ isLargeText }, isKeyboardVisible] = [useTheme(), useIsKeyboardVisible()];
 
-  const savePosition = useCallback(
+  const savePosition = useStableCallback(
     (position: HistoryPosition | null) => navigation.isFocused() && listing.setPosition(position),
-    [navigation, listing],
   );
 
   // Pressing the selected tab returns to the top.

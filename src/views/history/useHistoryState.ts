@@ -9,9 +9,11 @@ import type { TabParams } from '../routes/routeParams';
 
 const SEARCH_DELAY_MS = 200;
 
-/** What is listed, and from where. Each new one mounts a new list. */
+/** What is listed, and from where. */
 interface Listing {
+  /** A new id mounts a new list. A list that has never left the top is reused, which recycles its rows. */
   id: number;
+  hasLeftTop(): boolean;
   filter: HistoryFilter;
   /** The position changes with every scroll event, so it is kept outside React's state. */
   getPosition(): HistoryPosition | null;
@@ -30,21 +32,31 @@ interface HistoryState {
   toggleRow(rowKey: string): void;
 }
 
-function createListing(id: number, filter: HistoryFilter = {}, date?: LocalDate): Listing {
+function createListing(previous: Listing | null, filter: HistoryFilter = {}, date?: LocalDate): Listing {
   let position = date ? getDayPosition(date) : null;
-  return { id, filter, getPosition: () => position, setPosition: newPosition => (position = newPosition) };
+  let hasLeftTop = position !== null;
+  return {
+    id: (previous?.id ?? 0) + Number(hasLeftTop || previous?.hasLeftTop() === true),
+    filter,
+    hasLeftTop: () => hasLeftTop,
+    getPosition: () => position,
+    setPosition(newPosition) {
+      position = newPosition;
+      hasLeftTop ||= newPosition !== null;
+    },
+  };
 }
 
 /** Holds everything about History that outlives its list. New route `params` replace the filter and the position. */
 export function useHistoryState(params: TabParams['History'], today: LocalDate): HistoryState {
   const [appliedParams, setAppliedParams] = useState(params);
-  const [listing, setListing] = useState(() => createListing(0, params?.filter, params?.date));
+  const [listing, setListing] = useState(() => createListing(null, params?.filter, params?.date));
   const [searchText, setSearchText] = useState(listing.filter.searchText ?? '');
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
 
   const replaceListing = useCallback((filter?: HistoryFilter, date?: LocalDate) => {
     setSearchText(filter?.searchText ?? '');
-    setListing(({ id }) => createListing(id + 1, filter, date));
+    setListing(previous => createListing(previous, filter, date));
   }, []);
   if (params && params !== appliedParams) {
     setAppliedParams(params);
@@ -54,7 +66,7 @@ export function useHistoryState(params: TabParams['History'], today: LocalDate):
   const actions = useMemo(
     () => ({
       updateFilter: (changes: HistoryFilter) =>
-        setListing(({ id, filter }) => createListing(id + 1, { ...filter, ...changes })),
+        setListing(previous => createListing(previous, { ...previous.filter, ...changes })),
       clearFilter: () => replaceListing(),
       toggleRow: (rowKey: string) => setExpandedKeys(keys => toggleItem(keys, rowKey)),
     }),
