@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listVisits, visitRepository } from '../../src/api/care/visit/visitRepository';
 import { CSV_DEFINITIONS } from '../../src/api/export/csv/csvDefinitions';
+import * as overviewModule from '../../src/api/export/loadExportOverview';
 import { fssRepository } from '../../src/api/logging/fss/fssRepository';
 import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { buildDose, buildEntry, buildFssCheckIn, storeEntries, storeRecords } from '../builders';
@@ -102,6 +103,22 @@ test('Export after a failed PDF retries with the same choices, and stores the na
   screen.unmount();
   await openExport(context);
   expect(screen.getByDisplayValue('A. Löfgren')).toBeOnTheScreen();
+});
+
+test('Export shares the report when storing its name fails, and logs that failure', async () => {
+  await storeEntries(context, [buildEntry('2027-01-05')]);
+  await openExport(context);
+  await enterText('Name on the report', 'A. Löfgren');
+  context.sqlDatabase.shouldFailNextWrite.set(true);
+  expect(await shareFile(context)).toMatchObject({ mimeType: 'application/pdf' });
+  expect(await context.errorReporter.listEntries()).toHaveLength(1);
+});
+
+test('Export offers "Export everything" when its options fail to load', async () => {
+  jest.spyOn(overviewModule, 'loadExportOverview').mockRejectedValueOnce(new Error('The read failed'));
+  await openExport(context);
+  expect(await screen.findByText('This could not be loaded.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Export everything/ })).toBeEnabled();
 });
 
 test('Export of an appendix over its limit is refused beside its switch', async () => {

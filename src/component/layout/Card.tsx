@@ -7,7 +7,7 @@ import type { FlexProps } from './Flex';
 
 export function Card({ gap = 12, style, ...props }: FlexProps): ReactNode {
   const backgroundColor = useTheme().colors.surface;
-  return <View {...props} style={[styles.surface, { padding: 16, gap, backgroundColor }, style]} />;
+  return <View {...props} style={[styles.surface, styles.padding, { gap, backgroundColor }, style]} />;
 }
 
 export const Divider = memo(function Divider(): ReactNode {
@@ -25,4 +25,7 @@ export function ListCard({ children, ...props }: Omit<ViewProps, 'style'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ surface: { borderRadius: CARD_RADIUS, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  surface: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  padding: { padding: 16 },
+});

@@ -1,16 +1,28 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { LoadError, LoadingDelay, type QueryState, Spinner } from '../feedback/QueryResult';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
-/** Replaces a screen until `query` has loaded. It is empty at first, so that a fast query mounts one screen and not two. */
+/**
+ * Replaces a screen until `query` has loaded. It is empty at first, so that a fast query mounts one screen and not two.
+ * `children` follow the message of a failure.
+ */
 export function LoadingScreen({
   query,
+  children,
   ...headerProps
-}: ScreenHeaderProps & { query: QueryState<unknown> }): ReactNode {
-  const screen = (
-    <Screen {...headerProps}>{query.isError ? <LoadError onRetry={query.refetch} /> : <Spinner isImmediate />}</Screen>
+}: PropsWithChildren<ScreenHeaderProps & { query: QueryState<unknown> }>): ReactNode {
+  return query.isError ? (
+    <Screen {...headerProps}>
+      <LoadError onRetry={query.refetch} />
+      {children}
+    </Screen>
+  ) : (
+    <LoadingDelay>
+      <Screen {...headerProps}>
+        <Spinner isImmediate />
+      </Screen>
+    </LoadingDelay>
   );
-  return query.isError ? screen : <LoadingDelay>{screen}</LoadingDelay>;
 }

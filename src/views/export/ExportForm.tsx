@@ -18,6 +18,7 @@ import { type RangeSelection, resolveRangeSelection } from '../../utils/export/r
 import { listDefaultSections } from '../../utils/export/sections';
 import type { ReportOptions } from '../../utils/export/types';
 import { normalizeName } from '../../utils/text/names';
+import { useErrorReporter } from '../hooks/useErrorReporter';
 import { useInvalidSubmit } from '../recordForm/useInvalidSubmit';
 import { StaleDosePrompt } from '../treatment/dose/StaleDosePrompt';
 import { DoseReviewCard } from '../treatment/doseReview/DoseReviewLink';
@@ -65,6 +66,7 @@ export function ExportForm({ query, scope, onScopeChange }: ExportFormProps): Re
   const selectRange = useStableCallback((value: RangeSelection) => onScopeChange({ ...scope, selection: value }));
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const saveProfile = useMutation(saveProfileMutation);
+  const reportError = useErrorReporter();
 
   const selection = scope.selection ?? defaultSelection;
   const range = useMemo(() => resolveRangeSelection(selection, today, recordRange), [selection, today, recordRange]);
@@ -81,7 +83,7 @@ export function ExportForm({ query, scope, onScopeChange }: ExportFormProps): Re
     }
     const patientName = normalizeName(pdfOptions.patientName);
     // The report does not depend on this write, so it does not wait for it or fail with it.
-    if (patientName && patientName !== storedName) void saveProfile({ name: patientName });
+    if (patientName && patientName !== storedName) saveProfile({ name: patientName }).catch(reportError);
     return { ...pdfOptions, patientName, range, visit, photoIds: scope.photoIds };
   }
 
