@@ -116,7 +116,9 @@ test('Export shares the report when storing its name fails, and logs that failur
 
 test('Export offers "Export everything" when its options fail to load', async () => {
   jest.spyOn(overviewModule, 'loadExportOverview').mockRejectedValueOnce(new Error('The read failed'));
-  await openExport(context);
+  await renderApp({ context });
+  await pressControl('tab', 'More');
+  await pressButton('Export');
   expect(await screen.findByText('This could not be loaded.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Export everything/ })).toBeEnabled();
 });
