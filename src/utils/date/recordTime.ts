@@ -1,7 +1,9 @@
+import moment from 'moment';
+
 import { fromDayNumber, MS_PER_DAY, MS_PER_MINUTE } from './localDate';
 import type { Clock, Instant, LocalDate, LocalTime, RecordTime } from './types';
 
-const FUTURE_LIMIT_MS = 5 * MS_PER_MINUTE;
+const FUTURE_LIMIT_MS = moment.duration(5, 'minutes').asMilliseconds();
 
 export function createRecordTime(instant: Instant, utcOffsetMinutes: number): RecordTime {
   const dayNumber = Math.floor((instant + utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY);
