@@ -55,7 +55,7 @@ function ByDoseButton({ rangeSelection }: Pick<Insights, 'rangeSelection'>): Rea
 
 interface InsightsChartsProps {
   data: InsightsWithSections;
-  /** Whether the user has scrolled down since choosing the range. */
+  /** Whether the user has ever scrolled down. */
   isScrolled: Observable<boolean>;
 }
 

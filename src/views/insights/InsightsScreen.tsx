@@ -24,11 +24,6 @@ export function InsightsScreen(): ReactNode {
   const query = useGetInsightsQuery({ rangeSelection, today: useToday() }, { skip: !useIsTabSelected() });
   const [isScrolled] = useState(() => createObservable(false));
 
-  function chooseRange(selection: RangeSelection): void {
-    setRangeSelection(selection);
-    isScrolled.set(false);
-  }
-
   return (
     <Screen
       title="Insights"
@@ -36,7 +31,7 @@ export function InsightsScreen(): ReactNode {
       accessory={query.data && <ChooseRowsButton insights={query.data} />}
     >
       <Column>
-        <RangeControl selection={rangeSelection} range={query.data?.range} onChange={chooseRange} />
+        <RangeControl selection={rangeSelection} range={query.data?.range} onChange={setRangeSelection} />
         <QueryResult query={query}>
           {insights =>
             insights ? (

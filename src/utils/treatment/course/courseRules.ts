@@ -1,5 +1,5 @@
 import type { DateFormatter } from '../../date/dateFormatter';
-import { countDays, isInRange } from '../../date/dateRange';
+import { countDays } from '../../date/dateRange';
 import type { LocalDate } from '../../date/types';
 import { toValidationResult, type ValidationResult } from '../../form/validation';
 import { formatCount, joinDetails } from '../../text/format';
@@ -7,10 +7,6 @@ import { normalizeName } from '../../text/names';
 import type { TaperStep } from '../dose/types';
 import { getPlanRange } from '../taper/planEdits';
 import type { TreatmentCourse } from './types';
-
-export function isCourseActive({ startDate, endDate }: TreatmentCourse, today: LocalDate): boolean {
-  return isInRange(today, { startDate, endDate: endDate ?? today });
-}
 
 /** Returns `Since 10 October · day 90` for an active course, `Starts 1 March`, or the dates of an ended one. */
 export function describeCourseProgress(
