@@ -35,6 +35,17 @@ test('"No symptoms today" takes one tap, can be undone, and is in History', asyn
   expect(await screen.findByText('Your history is empty.')).toBeOnTheScreen();
 });
 
+test('Undo whose write fails offers Undo again, which then removes the record', async () => {
+  const context = await renderApp();
+  await pressButton('No symptoms today');
+  await screen.findByText('Logged a day without symptoms');
+  context.sqlDatabase.shouldFailNextWrite.set(true);
+  await pressButton('Undo');
+  expect(await screen.findByText('Could not undo that. Try again.')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
+});
+
 test('App after a render error shows a recovery screen that leads back to Today', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
   let shouldThrow = true;

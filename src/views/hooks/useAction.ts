@@ -3,6 +3,7 @@ import { useCallback, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useFeedback } from '../../component/feedback/FeedbackProvider';
+import type { ToastContent } from '../../component/feedback/Toast';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { useAppDispatch } from '../../redux/hooks';
 import { trackEvent } from '../../redux/settings/analytics';
@@ -11,10 +12,13 @@ import { getAnalyticsScreen } from '../routes/analyticsScreens';
 import { useErrorReporter } from './useErrorReporter';
 
 const SAVE_FAILURE_MESSAGE = 'Could not save. Nothing was changed, so you can try again.';
+const UNDO_FAILURE_MESSAGE = 'Could not undo that. Try again.';
 
 interface ActionOptions<Result> {
   successMessage?: string;
   failureMessage?: string;
+  /** The button of the failure toast, for an action that has no button on the screen. */
+  failureAction?: ToastContent['action'];
   /** Defaults to `saved`. */
   event?: AnalyticsEvent;
   /** Adds "Undo" to the success toast. It receives the result of the action. */
@@ -39,7 +43,13 @@ export function useAction(): ActionRunner {
   return useCallback(
     async function runAction<Result>(
       action: () => Promise<Result | false>,
-      { successMessage, failureMessage = SAVE_FAILURE_MESSAGE, event = 'saved', undo }: ActionOptions<Result> = {},
+      {
+        successMessage,
+        failureMessage = SAVE_FAILURE_MESSAGE,
+        failureAction,
+        event = 'saved',
+        undo,
+      }: ActionOptions<Result> = {},
     ): Promise<boolean> {
       if (isRunningRef.current) return false;
       isRunningRef.current = true;
@@ -51,16 +61,21 @@ export function useAction(): ActionRunner {
         dispatch(trackEvent(screen, event));
         if (successMessage) {
           device.triggerHaptic('success');
-          const undoAction = undo && {
+          const undoAction: ToastContent['action'] = undo && {
             label: 'Undo',
-            onPress: () => void runAction(() => undo(result), { successMessage: 'Undone' }),
+            onPress: () =>
+              void runAction(() => undo(result), {
+                successMessage: 'Undone',
+                failureMessage: UNDO_FAILURE_MESSAGE,
+                failureAction: undoAction,
+              }),
           };
           showToast({ message: successMessage, action: undoAction });
         }
         return true;
       } catch (error) {
         reportError(error);
-        showToast({ message: failureMessage, isError: true });
+        showToast({ message: failureMessage, isError: true, action: failureAction });
         return false;
       } finally {
         isRunningRef.current = false;
