@@ -126,7 +126,7 @@ async function createPreview(context: JournalContext, path: string, options: Opt
     skippedRows: plan.summary.skippedGroups
       .flatMap(({ reason, lineNumbers }) => lineNumbers.map(lineNumber => ({ lineNumber, reason })))
       .sort((left, right) => left.lineNumber - right.lineNumber),
-    ignoredColumns: listIgnoredColumns(sheet.table.headers, analysis.diary.mapping),
+    ignoredColumns: listIgnoredColumns(sheet.table, analysis.diary.mapping),
     ignoredSheets: [...file.sheets, ...file.refusedSheets].filter(other => other !== sheet).map(({ name }) => name),
   };
 }

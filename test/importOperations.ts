@@ -58,6 +58,6 @@ export async function previewContent(content, { context = createTestContext(), .
       .flatMap(({ reason, lineNumbers }) => lineNumbers.map(lineNumber => `${lineNumber} ${reason}`))
       .sort((left, right) => parseInt(left) - parseInt(right)),
     questions: listQuestions(analysis, mapping, corrections).flatMap(({ title, isOpen }) => (isOpen ? title : [])),
-    ignoredColumns: listIgnoredColumns(table.headers, mapping),
+    ignoredColumns: listIgnoredColumns(table, mapping),
   };
 }

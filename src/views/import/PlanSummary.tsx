@@ -40,7 +40,7 @@ function RecordCounts({ entryCount, doseCount, existingRecordCount, range, skipp
 }
 
 export function PlanSummary({ fileName, table, mapping, summary, hasStoredChoices }: PlanSummaryProps): ReactNode {
-  const ignoredColumns = listIgnoredColumns(table.headers, mapping);
+  const ignoredColumns = listIgnoredColumns(table, mapping);
   return (
     <Card gap={4}>
       <Text variant="secondary">

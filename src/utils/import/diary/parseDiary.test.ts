@@ -76,6 +76,13 @@ test('parseDiary keeps the note of a row per day on one entry', async () => {
   });
 });
 
+test('listIgnoredColumns omits an empty first column and names an unnamed one with values', async () => {
+  expect(await previewContent(',Date,Symptom,,Severity\n,2026-10-19,Cough,250,3\n')).toMatchObject({
+    entries: ['2026-10-19 12:00 Cough 3'],
+    ignoredColumns: ['Column 4'],
+  });
+});
+
 test('parseDiary reads a text column called Symptoms beside rating columns as notes', async () => {
   const { entries } = await previewContent(AMBIGUOUS_CSV, { mapping: { dateOrder: 'day-first' } });
   expect(entries).toEqual([

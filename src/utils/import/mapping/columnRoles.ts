@@ -1,4 +1,5 @@
 import { toKeyword } from '../cellText';
+import type { ImportTable } from '../table/types';
 import { HEADER_SCALE_PATTERN } from './headerScales';
 import { type ImportMapping, NO_STEROID } from './types';
 
@@ -35,12 +36,16 @@ export function getColumnSymptomName(header: string): string {
   );
 }
 
-export function listIgnoredColumns(headers: readonly string[], { columnRoles, steroidDrugs }: ImportMapping): string[] {
+/** Omits a column that has neither a header nor a value, such as the margin of a sheet. */
+export function listIgnoredColumns(
+  { headers, columnSamples }: ImportTable,
+  { columnRoles, steroidDrugs }: ImportMapping,
+): string[] {
   return headers
     .map(getColumnTitle)
     .filter(
       (title, index) =>
-        columnRoles[index] === 'ignored' ||
+        (columnRoles[index] === 'ignored' && (headers[index] || columnSamples[index]?.length)) ||
         (columnRoles[index] === 'dose' && steroidDrugs.get(toKeyword(title)) === NO_STEROID),
     );
 }
