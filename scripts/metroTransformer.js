@@ -15,7 +15,7 @@ async function bundleExports(entryPath, isDevelopment) {
     bundle: true,
     write: false,
     format: 'esm',
-    minifySyntax: true,
+    minify: true,
     define: { 'process.env.NODE_ENV': JSON.stringify(isDevelopment ? 'development' : 'production') },
     // The rest of the app shares these instances.
     external: ['react', 'react-redux', 'react-native*'],

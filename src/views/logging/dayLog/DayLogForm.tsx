@@ -3,7 +3,6 @@ import { Fragment, type ReactNode, useState } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
-import { DeferredMount } from '../../../component/layout/DeferredMount';
 import { Screen } from '../../../component/layout/Screen';
 import { hasDayLogChanges } from '../../../utils/logging/dayLog/dayLogDraft';
 import { summarizeDayLogDraft } from '../../../utils/logging/dayLog/dayLogSubmission';
@@ -58,12 +57,10 @@ export function DayLogForm({ daySelector }: { daySelector: ReactNode }): ReactNo
         <SymptomRows error={errors.rows} />
         <DayMmrcField error={errors.mmrc} />
       </Fragment>
-      <DeferredMount>
-        <ActivityField />
-        <DaySleepField />
-        <DayNotesField />
-        {storedLog && <DeleteDayLogButton dayLogId={storedLog.id} />}
-      </DeferredMount>
+      <ActivityField />
+      <DaySleepField />
+      <DayNotesField />
+      {storedLog && <DeleteDayLogButton dayLogId={storedLog.id} />}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../../component/feedback/Notice';
 import { Button } from '../../../component/form/Button';
-import { DeferredMount } from '../../../component/layout/DeferredMount';
 import { Screen } from '../../../component/layout/Screen';
 import { useAppDispatch } from '../../../redux/hooks';
 import { finishDraft } from '../../../redux/logging/entryDraftThunks';
@@ -56,22 +55,20 @@ export function EntryForm({ title, isPrefilled, onAddAnother }: EntryFormProps):
       <OrgansField error={errors.organIds} />
       <ConditionalFields mmrcError={errors.mmrc} />
       <SteroidRow time={time} />
-      <DeferredMount>
-        <TriggersField />
-        <SleepField />
-        <PhotosField countError={errors.photos} />
-        <NotesField />
-        {storedValues ? (
-          <DeleteEntryButton />
-        ) : (
-          <Button
-            variant="secondary"
-            label="Save and add another"
-            icon="list-plus"
-            onPress={() => submitEntry(onAddAnother)}
-          />
-        )}
-      </DeferredMount>
+      <TriggersField />
+      <SleepField />
+      <PhotosField countError={errors.photos} />
+      <NotesField />
+      {storedValues ? (
+        <DeleteEntryButton />
+      ) : (
+        <Button
+          variant="secondary"
+          label="Save and add another"
+          icon="list-plus"
+          onPress={() => submitEntry(onAddAnother)}
+        />
+      )}
     </Screen>
   );
 }
