@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -23,15 +23,6 @@ interface AppProps {
 export function App({ services, components }: AppProps): ReactNode {
   const [context] = useState(() => createJournalContext(services));
   const { clock, device, errorReporter } = context;
-
-  useEffect(
-    () =>
-      device.subscribeToUncaughtErrors(error => {
-        errorReporter.reportError(error);
-        return errorReporter.listEntries();
-      }),
-    [device, errorReporter],
-  );
 
   function handleRenderError(error: unknown): void {
     errorReporter.reportError(error);

@@ -23,7 +23,6 @@ export function createFakeDevice(initialPreferences: DevicePreferences): FakeDev
     getLifecycleState: lifecycleState.get,
     setLifecycleState: lifecycleState.set,
     subscribeToLifecycle: lifecycleState.subscribe,
-    subscribeToUncaughtErrors: () => () => undefined,
     triggerHaptic: kind => void device.haptics.push(kind),
     async openSettings() {
       device.openSettingsCount += 1;

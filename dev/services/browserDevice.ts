@@ -12,11 +12,5 @@ export function createBrowserDevice(): FakeDevice {
   document.addEventListener('visibilitychange', () =>
     device.setLifecycleState(document.hidden ? 'background' : 'active'),
   );
-  device.subscribeToUncaughtErrors = listener => {
-    const controller = new AbortController();
-    window.addEventListener('error', event => void listener(event.error), controller);
-    window.addEventListener('unhandledrejection', event => void listener(event.reason), controller);
-    return () => controller.abort();
-  };
   return device;
 }

@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../src/api/platform/PlatformServices';
+import { createErrorReporter } from '../../src/api/settings/diagnostics/createErrorReporter';
 import { createInMemoryServices, type InMemoryServices } from '../fakes/createInMemoryServices';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { type FailableSqlDatabase, injectWriteFailure } from '../fakes/injectWriteFailure';
@@ -26,6 +27,9 @@ export interface BrowserServices extends Omit<PlatformServices, keyof InMemorySe
 export async function createBrowserServices(): Promise<BrowserServices> {
   const sqlDatabase = injectWriteFailure(createWasmSqlDatabase());
   const fileStore = await createOpfsFileStore();
+  const errorReporter = createErrorReporter({ clock: systemClock, fileStore });
+  window.addEventListener('error', event => errorReporter.reportError(event.error));
+  window.addEventListener('unhandledrejection', event => errorReporter.reportError(event.reason));
   const inMemoryServices = createInMemoryServices(systemClock);
   const services: BrowserServices = {
     ...inMemoryServices,
@@ -33,6 +37,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     clock: systemClock,
     device: createBrowserDevice(),
     documentPicker: browserDocumentPicker,
+    errorReporter,
     fileStore,
     keyValueStore: localKeyValueStore,
     pdfRenderer: createServerPdfRenderer(),

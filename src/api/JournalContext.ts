@@ -4,20 +4,17 @@ import { createDatabase, type Database } from './database/Database';
 import { prepareConnection } from './database/prepareConnection';
 import type { PlatformServices } from './platform/PlatformServices';
 import { type SystemDialogTracker, trackSystemDialogs } from './settings/appLock/trackSystemDialogs';
-import { createErrorReporter, type ErrorReporter } from './settings/diagnostics/createErrorReporter';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 
 /** The platform services plus the stores built on them. It is the Redux thunk extra argument. */
 export interface JournalContext extends PlatformServices, SystemDialogTracker {
   database: Database;
-  errorReporter: ErrorReporter;
   repairStore: RepairStore;
   settingsStore: SettingsStore;
 }
 
 export function createJournalContext<Services extends PlatformServices>(services: Services): Services & JournalContext {
-  const { clock, fileStore, sqlDatabase } = services;
-  const errorReporter = createErrorReporter(services);
+  const { clock, errorReporter, fileStore, sqlDatabase } = services;
   const repairStore = createRepairStore(fileStore);
   return {
     ...services,
@@ -27,7 +24,6 @@ export function createJournalContext<Services extends PlatformServices>(services
       clock,
       () => repairStore.markDamaged().catch(errorReporter.reportError),
     ),
-    errorReporter,
     repairStore,
     settingsStore: createSettingsStore(services.keyValueStore),
   };

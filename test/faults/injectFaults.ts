@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import type { SqlConnection } from '../../src/api/platform/SqlDatabase';
+import { createErrorReporter } from '../../src/api/settings/diagnostics/createErrorReporter';
 import type { TestServices } from '../platform/createTestServices';
 
 /** `error` fails one operation. `crash` also fails every later one, so that no cleanup takes effect. */
@@ -51,12 +52,14 @@ export function injectFaults(services: TestServices): FaultInjector {
     return wrapMethods(connection);
   }
 
-  const { archiver, fileStore, keyValueStore, sqlDatabase } = services;
+  const { archiver, clock, keyValueStore, sqlDatabase } = services;
+  const fileStore = wrapMethods(services.fileStore);
   return {
     services: {
       ...services,
       archiver: wrapMethods(archiver),
-      fileStore: wrapMethods(fileStore),
+      errorReporter: createErrorReporter({ clock, fileStore }),
+      fileStore,
       keyValueStore: wrapMethods(keyValueStore),
       sqlDatabase: wrapMethods({
         ...sqlDatabase,

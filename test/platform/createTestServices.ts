@@ -7,6 +7,7 @@ import { createFakeDevice, type FakeDevice } from '../../dev/fakes/fakeDevice';
 import { type FailableSqlDatabase, injectWriteFailure } from '../../dev/fakes/injectWriteFailure';
 import { createZipArchiver } from '../../dev/fakes/zipArchiver';
 import type { PlatformServices } from '../../src/api/platform/PlatformServices';
+import { createErrorReporter } from '../../src/api/settings/diagnostics/createErrorReporter';
 import type { Instant } from '../../src/utils/date/types';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import {
@@ -57,6 +58,7 @@ export function createTestServices({
     clock,
     device: createFakeDevice({ locale: 'en-GB', uses24HourClock: true, fontScale: 1 }),
     documentPicker: createFakeDocumentPicker(),
+    errorReporter: createErrorReporter({ clock, fileStore }),
     fileStore,
     keyValueStore: createFakeKeyValueStore(),
     pdfRenderer: createFakePdfRenderer(),

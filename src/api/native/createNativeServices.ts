@@ -5,6 +5,7 @@ import { authenticator } from './authenticator';
 import { device } from './device';
 import { deviceClock } from './deviceClock';
 import { documentPicker } from './documentPicker';
+import { errorReporter } from './errorReporter';
 import { fileStore } from './fileStore';
 import { keyValueStore } from './keyValueStore';
 import { createNotificationScheduler } from './notificationScheduler';
@@ -23,6 +24,7 @@ export function createNativeServices(analyticsEndpointUrl: string | null): Platf
     clock: deviceClock,
     device,
     documentPicker,
+    errorReporter,
     fileStore,
     keyValueStore,
     notificationScheduler: createNotificationScheduler(),

@@ -4,7 +4,6 @@ import { trigger } from 'react-native-haptic-feedback';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 
 import type { Device, LifecycleState } from '../../utils/device/types';
-import { subscribeToUncaughtErrors } from './uncaughtErrors';
 
 const HAPTIC_TYPES = { selection: 'selection', success: 'notificationSuccess' } as const;
 
@@ -39,7 +38,6 @@ export const device: Device = {
     return () => subscription.remove();
   },
 
-  subscribeToUncaughtErrors,
   triggerHaptic: kind => trigger(HAPTIC_TYPES[kind]),
   openSettings: () => Linking.openSettings(),
   hideSplashScreen: () => BootSplash.hide({ fade: true }),

@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { discardPaths } from '../files/discardPaths';
+import { errorReporter } from './errorReporter';
 import { fileStore } from './fileStore';
 
 /** These libraries write to the system's temporary directory, and cannot be directed to `getTemporaryRoot`. */
@@ -17,9 +19,12 @@ function getSystemTemporaryDirectory(): string {
 
 async function removeMatchingFiles(patterns: readonly RegExp[]): Promise<void> {
   const directory = getSystemTemporaryDirectory();
-  const entries = await fileStore.listDirectory(directory).catch(() => []);
+  const entries = (await fileStore.listDirectory(directory).catch(errorReporter.reportError)) ?? [];
   const matchingEntries = entries.filter(({ name }) => patterns.some(pattern => pattern.test(name)));
-  await Promise.allSettled(matchingEntries.map(({ name }) => fileStore.removePath(`${directory}/${name}`)));
+  await discardPaths(
+    { errorReporter, fileStore },
+    matchingEntries.map(({ name }) => `${directory}/${name}`),
+  );
 }
 
 /** Removes the files that `libraryName` has written. It never rejects, because the next launch retries. */

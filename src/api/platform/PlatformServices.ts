@@ -4,6 +4,7 @@ import type { Analytics } from './Analytics';
 import type { Archiver } from './Archiver';
 import type { Authenticator } from './Authenticator';
 import type { DocumentPicker } from './DocumentPicker';
+import type { ErrorReporter } from './ErrorReporter';
 import type { FileStore } from './FileStore';
 import type { KeyValueStore } from './KeyValueStore';
 import type { NotificationScheduler } from './NotificationScheduler';
@@ -21,6 +22,7 @@ export interface PlatformServices {
   clock: Clock;
   device: Device;
   documentPicker: DocumentPicker;
+  errorReporter: ErrorReporter;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   notificationScheduler: NotificationScheduler;

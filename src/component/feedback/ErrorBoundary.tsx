@@ -4,12 +4,18 @@ import { redactError } from '../../utils/settings/diagnostics/redactError';
 import { Button } from '../form/Button';
 import { MessageScreen } from '../layout/MessageScreen';
 
+interface ErrorBoundaryProps {
+  /** Renders nothing after an error, because the providers that the recovery screen needs are among `children`. */
+  isFatal?: boolean;
+  onError(error: unknown): void;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
 /** Shows a recovery screen after a render error. Retrying mounts `children` afresh. */
-export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: unknown): void }>, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<PropsWithChildren<ErrorBoundaryProps>, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
@@ -24,6 +30,7 @@ export class ErrorBoundary extends Component<PropsWithChildren<{ onError(error: 
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.isFatal) return null;
     return (
       <MessageScreen
         icon="circle-alert"

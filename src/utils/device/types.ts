@@ -16,8 +16,6 @@ export interface Device {
   subscribeToPreferences(listener: () => void): Unsubscribe;
   getLifecycleState(): LifecycleState;
   subscribeToLifecycle(listener: (state: LifecycleState) => void): Unsubscribe;
-  /** Passes uncaught errors and unhandled rejections to `listener`. A fatal error ends the app once its result settles. */
-  subscribeToUncaughtErrors(listener: (error: unknown) => Promise<unknown>): Unsubscribe;
   triggerHaptic(kind: 'selection' | 'success'): void;
   /** Opens Firn's page in the system settings. */
   openSettings(): Promise<void>;

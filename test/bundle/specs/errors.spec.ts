@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import vm from 'node:vm';
 
 import { type AppDriver, launchApp, takeFailures } from '../AppDriver';
 import { launchAppWithModuleHook } from '../bundledModules';
+import type { Phone } from '../createPhone';
 import { testOnPhones } from '../testOnPhones';
 import { openFromMore } from '../userActions';
 import { listNodes } from '../views/viewNode';
@@ -15,6 +17,15 @@ async function evaluateCode(app: AppDriver, code: string): Promise<void> {
   const { runtime } = app.process;
   runtime.scheduleTask(() => vm.runInContext(code, runtime.realm));
   await app.advanceTime(3000);
+}
+
+/** Launches the app with the exported function `functionName` replaced by one that throws. */
+function launchAppWithFailingFunction(phone: Phone, functionName: string): Promise<AppDriver> {
+  return launchAppWithModuleHook(phone, (modulePath, exports) => {
+    const { runtime } = phone.system;
+    if (!runtime || !modulePath.startsWith('src/') || !(functionName in exports)) return;
+    Reflect.set(exports, functionName, vm.runInContext(`() => { throw ${ERROR_EXPRESSION} }`, runtime.realm));
+  });
 }
 
 function assertNoValueInSystemLogs({ phone }: AppDriver): void {
@@ -45,19 +56,47 @@ testOnPhones(
   'ErrorBoundary shows the recovery screen for a render error, whose message is in no log',
   {},
   async phone => {
-    const app: AppDriver = await launchAppWithModuleHook(phone, (modulePath, exports) => {
-      if (!modulePath.endsWith('/DisclaimerCard.tsx')) return;
-      Reflect.set(
-        exports,
-        'DisclaimerCard',
-        vm.runInContext(`() => { throw ${ERROR_EXPRESSION} }`, app.process.runtime.realm),
-      );
-    });
+    const app = await launchAppWithFailingFunction(phone, 'DisclaimerCard');
     await openFromMore(app, 'Settings', 'Disclaimer');
     await app.pressButton('Back to Today');
     app.getControl('button', 'Log symptom');
     assertNoValueInSystemLogs(app);
     assert.match(takeFailures(phone).join(), /Error log: .*\nRangeError/);
+  },
+);
+
+const STARTUP_FUNCTION_NAMES = ['createWatchTransport', 'createJournalContext', 'AppThemeProvider'];
+
+for (const functionName of STARTUP_FUNCTION_NAMES) {
+  testOnPhones(`an error in ${functionName} is in the error log, and its message is in no log`, {}, async phone => {
+    const app = await launchAppWithFailingFunction(phone, functionName);
+    await app.advanceTime(3000);
+    assert.equal(phone.system.runtime, null);
+    assertNoValueInSystemLogs(app);
+    const failureText = takeFailures(phone).join();
+    assert.match(failureText, /Firn [\d.]+\nRangeError/);
+    assert.ok(!failureText.includes(HEALTH_VALUE), failureText);
+  });
+}
+
+testOnPhones(
+  'a failed removal of a library’s temporary file is in the error log, without its name',
+  {},
+  async phone => {
+    const { sandbox } = phone.system;
+    fs.writeFileSync(`${sandbox.temporaryDirectory}/${HEALTH_VALUE}.pdf`, '');
+    const { ReactNativeBlobUtil } = phone.blobUtil.modules;
+    const { unlink } = ReactNativeBlobUtil;
+    ReactNativeBlobUtil.unlink = (filePath, callback) =>
+      String(filePath).endsWith('.pdf')
+        ? (callback as (error: string) => void)(`Cannot remove ${filePath}`)
+        : unlink(filePath, callback);
+
+    const app = await launchApp(phone);
+    app.getControl('button', 'Log symptom');
+    const failureText = takeFailures(phone).join();
+    assert.match(failureText, /^Error log: .*\nError EUNSPECIFIED/);
+    assert.ok(!failureText.includes(HEALTH_VALUE), failureText);
   },
 );
 

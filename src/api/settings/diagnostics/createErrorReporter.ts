@@ -3,22 +3,17 @@ import { formatLogEntry } from '../../../utils/settings/diagnostics/errorLog';
 import { createSerialQueue } from '../../../utils/task/createSerialQueue';
 import { readJournalText, writeJournalText } from '../../files/journalTextFiles';
 import { getJournalPath } from '../../files/paths';
+import type { ErrorReporter } from '../../platform/ErrorReporter';
 import type { PlatformServices } from '../../platform/PlatformServices';
 
 export const ERROR_LOG_FILE_NAME = 'firn-error-log.txt';
 export const ENTRY_SEPARATOR = '\n\n';
 export const MAX_ENTRY_COUNT = 50;
 
-/** Keeps a small local log of caught and uncaught errors. It holds no message, and so no health value. */
-export interface ErrorReporter {
-  /** Never throws. An error object that several layers catch is logged once. */
-  reportError(error: unknown): void;
-  /** Waits for pending writes, and returns the entries, newest first. */
-  listEntries(): Promise<string[]>;
-  clearEntries(): Promise<void>;
-}
-
-export function createErrorReporter({ clock, fileStore }: PlatformServices): ErrorReporter {
+export function createErrorReporter({
+  clock,
+  fileStore,
+}: Pick<PlatformServices, 'clock' | 'fileStore'>): ErrorReporter {
   const enqueue = createSerialQueue();
   const reportedErrors = new WeakSet<object>();
 
