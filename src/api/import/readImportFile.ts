@@ -5,7 +5,6 @@ import {
   ImportRefusedError,
   MAX_IMPORT_MEGABYTES,
   MAX_WORKBOOK_MEGABYTES,
-  MAX_WORKBOOK_SHEETS,
 } from '../../utils/import/importLimits';
 import { proposeMapping } from '../../utils/import/mapping/proposeMapping';
 import type { ImportMapping } from '../../utils/import/mapping/types';
@@ -84,10 +83,7 @@ async function openWorkbook(
   const { readWorkbook } = await import('../../utils/import/table/readWorkbook');
   await reportProgress(task, 0);
   const sheets = await readWorkbook(bytes, task);
-  assertCountWithinLimit(sheets.length, MAX_WORKBOOK_SHEETS, 'sheets');
-  return sheets
-    .filter(({ data }) => data.length > 0)
-    .map(({ sheet, data }) => ({ name: sheet, parseTable: sheetTask => parseSheet(data, sheetTask) }));
+  return sheets.map(({ sheet, data }) => ({ name: sheet, parseTable: sheetTask => parseSheet(data, sheetTask) }));
 }
 
 /** Reads a CSV file or an .xlsx workbook. Throws ImportRefusedError if it holds no diary or exceeds a limit. */

@@ -1,7 +1,7 @@
 import { formatCount } from '../text/format';
 
 export const MAX_IMPORT_MEGABYTES = 50;
-/** The size of a workbook's unpacked XML, which the library parses in one blocking call. */
+/** The size of a workbook's unpacked XML. It can all be one sheet, which the library parses in one blocking call. */
 export const MAX_WORKBOOK_MEGABYTES = 5;
 /** Rows times columns, summed over the sheets. The library pads each sheet to a rectangle. */
 export const MAX_WORKBOOK_CELLS = 2_000_000;
