@@ -7,6 +7,11 @@ interface ArchiveColumn {
   value: string;
 }
 
+/** Returns the SQL expression of the journal's id for `archiveId`, an expression that refers to `table`. */
+export function selectLocalId(table: string, archiveId: string): string {
+  return `ifnull((SELECT local_id FROM work.alias WHERE table_name = '${table}' AND id = ${archiveId}), ${archiveId})`;
+}
+
 /** Returns the journal's columns of `table`, each with its value in the archive's row `source`. */
 export async function listArchiveColumns(
   executor: SqlExecutor,
@@ -21,9 +26,7 @@ export async function listArchiveColumns(
   );
   return rows.map(({ name, aliasedTable }) => {
     const value = `${source}.${name}`;
-    if (aliasedTable === null) return { name, value };
-    const localId = `(SELECT local_id FROM work.alias WHERE table_name = '${aliasedTable}' AND id = ${value})`;
-    return { name, value: `ifnull(${localId}, ${value})` };
+    return { name, value: aliasedTable === null ? value : selectLocalId(aliasedTable, value) };
   });
 }
 

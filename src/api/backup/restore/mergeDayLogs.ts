@@ -1,12 +1,42 @@
 import { combineDayLogs } from '../../../utils/backup/combineDayLogs';
 import { isSameJson } from '../../../utils/form/isSameJson';
+import { TABLES_BY_KIND } from '../../database/tableRegistry';
 import { dayLogRepository } from '../../logging/dayLog/dayLogRepository';
+import { selectLocalId } from './copyArchiveRows';
 import { describeRecords } from './describeRecords';
 import { type Merge, selectChangedIds, setStatus } from './Merge';
 
-/** The ratings that each side created by itself, under the id that their date and symptom derive. */
+/** The ratings that each side created by itself, for the same date and symptom. */
 const SEPARATE_RATINGS = `archive.symptom_entry AS incoming_entry JOIN main.symptom_entry AS local_entry USING (id)
   WHERE incoming_entry.day_log_id IS NOT NULL AND incoming_entry.source = 'phone' AND incoming_entry.created_at <> local_entry.created_at`;
+
+/**
+ * Gives each local rating the id that the archive has for its date and symptom, so that the two merge as one record.
+ * The former id gets a tombstone, for the backups that still have it. Call it after the catalogs are merged.
+ */
+export async function alignRatingIds({ transaction, now }: Merge): Promise<void> {
+  const pairs = await transaction.queryRows<{ id: string; local_id: string }>(
+    `SELECT min(incoming.id) AS id, min(local.id) AS local_id
+     FROM main.symptom_entry AS local CROSS JOIN archive.symptom_entry AS incoming USING (day_log_id)
+     WHERE local.day_log_id IS NOT NULL AND local.id NOT IN (SELECT id FROM archive.symptom_entry)
+       AND incoming.id NOT IN (SELECT id FROM main.symptom_entry)
+       AND local.symptom_id = ${selectLocalId('symptom', 'incoming.symptom_id')}
+     GROUP BY day_log_id, local.symptom_id`,
+  );
+  await transaction.execute('PRAGMA defer_foreign_keys = ON');
+  for (const { id, local_id: localId } of pairs) {
+    await transaction.execute('UPDATE main.symptom_entry SET id = ? WHERE id = ?', [id, localId]);
+    for (const { name, parentColumn } of TABLES_BY_KIND.entry.children ?? []) {
+      await transaction.execute(`UPDATE main.${name} SET ${parentColumn} = ? WHERE ${parentColumn} = ?`, [id, localId]);
+    }
+    await transaction.execute(
+      'UPDATE main.entry_draft SET entry_id = ?, content = replace(content, json_quote(entry_id), json_quote(?)) WHERE entry_id = ?',
+      [id, id, localId],
+    );
+    await transaction.execute('INSERT OR REPLACE INTO main.tombstone (id, deleted_at) VALUES (?, ?)', [localId, now]);
+  }
+  await transaction.execute('PRAGMA defer_foreign_keys = OFF');
+}
 
 /** Combines the logs that each side made of one day. Of two versions of one log, it names a note that is replaced. */
 export async function mergeDayLogs({

@@ -20,7 +20,7 @@ import { copyArchiveRows } from './copyArchiveRows';
 import { loadSteroidState } from './loadSteroidState';
 import { type Merge, selectChangedIds } from './Merge';
 import { mergeCatalog } from './mergeCatalog';
-import { alignRatingSleep, listReplacedRatings, mergeDayLogs } from './mergeDayLogs';
+import { alignRatingIds, alignRatingSleep, listReplacedRatings, mergeDayLogs } from './mergeDayLogs';
 import { applyArchiveDeletions } from './mergeDeletions';
 import { mergeImportChoices } from './mergeImportChoices';
 import { removeDuplicateIntakes } from './mergeIntakes';
@@ -111,6 +111,7 @@ export async function runMerge(
   const previousStates = await loadTreatmentStates(merge);
   for (const table of CATALOG_TABLES) await mergeCatalog(transaction, table);
   await syncBuiltInNames(transaction);
+  await alignRatingIds(merge);
   await applyArchiveDeletions(merge);
   const phoneSteroid = await loadSteroidState(transaction, merge);
   await forEachWithProgress(RECORD_TABLES, task, async table => {

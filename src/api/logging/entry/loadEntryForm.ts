@@ -76,8 +76,8 @@ export async function loadEntryForm(
   const latestMmrc = await getLatestMmrc(executor, draft.time, draft.id);
   const symptoms = await symptomRepository.listItems(executor);
   const triggers = await triggerRepository.listItems(executor);
-  // No foreign key protects a draft's triggers, and a deleted one would make every save fail.
-  const triggerIds = draft.triggerIds.filter(id => triggers.some(trigger => trigger.id === id));
+  // No constraint protects a draft's triggers. A deleted one, or two that a restore merged, would make every save fail.
+  const triggerIds = [...new Set(draft.triggerIds)].filter(id => triggers.some(trigger => trigger.id === id));
   const isRepeat = request.repeatSymptomId !== undefined;
   return {
     initialDraft: { ...draft, triggerIds, ...(isRepeat && copyMmrc(latestMmrc, draft.time.localDate)) },

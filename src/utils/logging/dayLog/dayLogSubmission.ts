@@ -90,7 +90,7 @@ export function validateDayLog(
     dayLog,
     entries: ratings.map(({ values: { symptom, ...values }, stored }) => ({
       ...values,
-      id: stored?.id ?? getDayLogEntryId(date, symptom),
+      id: stored?.id ?? getDayLogEntryId(date, symptom.id),
       time: stored?.time ?? time,
       symptomId: symptom.id,
       sleepQuality: dayLog.sleepQuality,
