@@ -2,7 +2,7 @@ import { getOverdueRange } from '../../utils/backup/backupReminder';
 import type { LocalDate } from '../../utils/date/types';
 import type { JournalContext } from '../JournalContext';
 import { isJournalOnPreviousPhone } from './journalMarker';
-import { hasRecordsAfter } from './recordQueries';
+import { hasRecordsAfter, hasUntimedEditsAfter } from './recordQueries';
 import type { RepairState } from './repair/repairStore';
 
 /** What decides Today's notices about backing up and restoring. */
@@ -20,6 +20,10 @@ export async function loadBackupStatus(context: JournalContext, today: LocalDate
     repairStore.loadState(),
   ]);
   const range = getOverdueRange(settings, today, clock);
-  const isBackupOverdue = range !== null && (await hasRecordsAfter(database, settings.lastBackupAt ?? 0, range));
+  const lastBackupAt = settings.lastBackupAt ?? 0;
+  const isBackupOverdue =
+    range !== null &&
+    ((await hasRecordsAfter(database, lastBackupAt, range)) ||
+      (await hasUntimedEditsAfter(database, lastBackupAt, range.endDate)));
   return { isBackupOverdue, isOnPreviousPhone, repairState };
 }

@@ -1,9 +1,11 @@
-import type { DateRange, Instant } from '../../utils/date/types';
+import type { DateRange, Instant, LocalDate } from '../../utils/date/types';
 import type { SqlExecutor } from '../database/Database';
 import { RECORD_TABLES, TIMED_TABLES } from '../database/tableRegistry';
 
+const EDITABLE_TABLES = [...RECORD_TABLES, { name: 'profile_item', timing: null }];
+
 export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
-  const selects = [...RECORD_TABLES, { name: 'profile_item' }].map(({ name }) => `SELECT 1 FROM ${name}`);
+  const selects = EDITABLE_TABLES.map(({ name }) => `SELECT 1 FROM ${name}`);
   return (await executor.queryRow(`${selects.join(' UNION ALL ')} LIMIT 1`)) !== null;
 }
 
@@ -14,4 +16,23 @@ export async function hasRecordsAfter(executor: SqlExecutor, instant: Instant, r
   );
   const parameters = selects.flatMap(() => [range.startDate, range.endDate, instant]);
   return (await executor.queryRow(`${selects.join(' UNION ALL ')} LIMIT 1`, parameters)) !== null;
+}
+
+/**
+ * Returns whether a record without a time was last saved after `instant` and by the UTC date `endDate`.
+ * Its own date can be years before or after that. These tables are small, so it scans them.
+ */
+export async function hasUntimedEditsAfter(
+  executor: SqlExecutor,
+  instant: Instant,
+  endDate: LocalDate,
+): Promise<boolean> {
+  const selects = EDITABLE_TABLES.filter(({ timing }) => timing !== 'timed').map(
+    ({ name }) => `SELECT updated_at FROM ${name}`,
+  );
+  const row = await executor.queryRow(
+    `SELECT 1 FROM (${selects.join(' UNION ALL ')}) WHERE updated_at > ? AND updated_at < unixepoch(?, '+1 day') * 1000 LIMIT 1`,
+    [instant, endDate],
+  );
+  return row !== null;
 }
