@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../form/Button';
 import { Column } from '../layout/Flex';
 import { Text } from '../theme/Text';
-import { Overlay } from './Overlay';
-import { Sheet } from './Sheet';
+import { Dialog } from './Dialog';
 
 export interface ChoiceRequest<Value> {
   title: string;
@@ -27,24 +26,22 @@ export function ChoiceDialog<Value>({
 }: ChoiceRequest<Value> & { onChoose(value: Value | null): void }): ReactNode {
   const cancelChoice = (): void => onChoose(null);
   return (
-    <Overlay label={title} onClose={cancelChoice}>
-      <Sheet title={title} dismissal="backdrop" onClose={cancelChoice}>
-        {message ? <Text>{message}</Text> : null}
-        <Column>
-          {choices.map(({ value, label, isDestructive }, index) => {
-            const safeVariant = index === 0 && !isNeutral ? 'primary' : 'secondary';
-            return (
-              <Button
-                key={label}
-                label={label}
-                variant={isDestructive ? 'destructive' : safeVariant}
-                onPress={() => onChoose(value)}
-              />
-            );
-          })}
-          <Button variant="text" label={cancelLabel} onPress={cancelChoice} />
-        </Column>
-      </Sheet>
-    </Overlay>
+    <Dialog title={title} dismissal="backdrop" onClose={cancelChoice}>
+      {message ? <Text>{message}</Text> : null}
+      <Column>
+        {choices.map(({ value, label, isDestructive }, index) => {
+          const safeVariant = index === 0 && !isNeutral ? 'primary' : 'secondary';
+          return (
+            <Button
+              key={label}
+              label={label}
+              variant={isDestructive ? 'destructive' : safeVariant}
+              onPress={() => onChoose(value)}
+            />
+          );
+        })}
+        <Button variant="text" label={cancelLabel} onPress={cancelChoice} />
+      </Column>
+    </Dialog>
   );
 }

@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { FeedbackOutlet } from './FeedbackProvider';
 import { Overlay } from './Overlay';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -9,7 +8,6 @@ export function Dialog(props: PropsWithChildren<SheetProps>): ReactNode {
   return (
     <Overlay label={props.title} onClose={props.onClose}>
       <Sheet {...props} />
-      <FeedbackOutlet isInOverlay />
     </Overlay>
   );
 }

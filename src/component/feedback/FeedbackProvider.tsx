@@ -8,51 +8,25 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { type LayoutChangeEvent, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LayoutChangeEvent } from 'react-native';
 
-import { createObservable, type Observable } from '../../utils/state/observable';
-import { ContentColumn } from '../layout/Flex';
-import { createRequiredContext } from '../platform/createRequiredContext';
+import { createObservable } from '../../utils/state/observable';
 import { useObservable } from '../platform/useObservable';
 import { announceMessage } from './announceMessage';
-import { ChoiceDialog, type ChoiceRequest } from './ChoiceDialog';
-import { Toast, type ToastContent } from './Toast';
+import { ChoiceDialog } from './ChoiceDialog';
+import {
+  type Feedback,
+  type FeedbackStore,
+  type Registry,
+  StoreContext,
+  updateRegistry,
+  useFeedbackStore,
+} from './feedbackStore';
+import type { ToastContent } from './Toast';
+import { ToastOutlet } from './ToastOutlet';
 
 const BRIEF_TOAST_MS = 3500;
 const EXTENDED_TOAST_MS = 10_000;
-const TAB_BAR_CLEARANCE = 68;
-
-interface ConfirmationRequest extends Omit<ChoiceRequest<true>, 'choices'> {
-  confirmLabel: string;
-  isDestructive?: boolean;
-}
-
-interface Feedback {
-  showToast(toast: ToastContent): void;
-  dismissToast(): void;
-  /**
-   * Shows the result of `renderDialog` until it calls `closeDialog`, and resolves to that value.
-   * Build the content from `Overlay` and `Sheet`: a `Dialog` has an outlet, which would render it again.
-   */
-  requestDialog<Value>(renderDialog: (closeDialog: (value: Value | null) => void) => ReactNode): Promise<Value | null>;
-  /** Resolves to the chosen value, or null if the user cancels. */
-  requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null>;
-  requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
-}
-
-/** Values by the id of the mounted component that registered them, in order of registration. */
-type Registry<Value> = ReadonlyMap<string, Value>;
-
-/** Each part is an observable, because a new context value would make React visit every mounted screen. */
-interface FeedbackStore extends Feedback {
-  toast: Observable<ToastContent | null>;
-  dialog: Observable<ReactNode>;
-  outlets: Observable<Registry<true>>;
-  insets: Observable<Registry<number>>;
-}
-
-const [StoreContext, useFeedbackStore] = createRequiredContext<FeedbackStore>('FeedbackProvider');
 
 export const useFeedback: () => Feedback = useFeedbackStore;
 
@@ -85,14 +59,6 @@ function createFeedbackStore(): FeedbackStore {
   };
 }
 
-/** Sets the value of `id`, or removes it if `value` is null. */
-function updateRegistry<Value>(registry: Observable<Registry<Value>>, id: string, value: Value | null): void {
-  const values = new Map(registry.get());
-  if (value === null) values.delete(id);
-  else values.set(id, value);
-  registry.set(values);
-}
-
 export function useIsDialogOpen(): boolean {
   const { dialog, outlets } = useFeedbackStore();
   const hasOutlet = useSyncExternalStore(outlets.subscribe, () => outlets.get().size > 0);
@@ -113,42 +79,8 @@ export function useToastInset(): (event: LayoutChangeEvent) => void {
   };
 }
 
-function ToastLayer({ toast, isInOverlay }: { toast: ToastContent; isInOverlay: boolean }): ReactNode {
-  const { insets, dismissToast } = useFeedbackStore();
-  const { top, bottom } = useSafeAreaInsets();
-  const clearance = useSyncExternalStore(insets.subscribe, () =>
-    Math.max(bottom + TAB_BAR_CLEARANCE, ...insets.get().values()),
-  );
-  return (
-    <ContentColumn style={[styles.toastLayer, isInOverlay ? { top: top + 8 } : { bottom: clearance + 8 }]}>
-      <Toast {...toast} onDismiss={dismissToast} />
-    </ContentColumn>
-  );
-}
-
-/** Renders the current toast and choice dialog if it is the topmost outlet. A dialog covers the root's, so it has its own. */
-export function FeedbackOutlet({ isInOverlay = false }: { isInOverlay?: boolean }): ReactNode {
-  const { outlets, ...store } = useFeedbackStore();
-  const toast = useObservable(store.toast);
-  const dialog = useObservable(store.dialog);
-  const id = useId();
-  useEffect(() => {
-    if (!isInOverlay) return undefined;
-    updateRegistry(outlets, id, true);
-    return () => updateRegistry(outlets, id, null);
-  }, [outlets, id, isInOverlay]);
-  const isActive = useSyncExternalStore(
-    outlets.subscribe,
-    () => (toast ?? dialog) !== null && [...outlets.get().keys()].at(-1) === (isInOverlay ? id : undefined),
-  );
-  return (
-    isActive && (
-      <>
-        {toast && <ToastLayer toast={toast} isInOverlay={isInOverlay} />}
-        {dialog}
-      </>
-    )
-  );
+function RequestedDialog(): ReactNode {
+  return useObservable(useFeedbackStore().dialog);
 }
 
 export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
@@ -165,9 +97,8 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <StoreContext value={store}>
       {children}
-      <FeedbackOutlet />
+      <ToastOutlet />
+      <RequestedDialog />
     </StoreContext>
   );
 }
-
-const styles = StyleSheet.create({ toastLayer: { position: 'absolute', pointerEvents: 'box-none' } });

@@ -7,6 +7,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { Fill } from '../layout/Flex';
 import { Concealable, CoverContext } from './Concealable';
 import { DoubleTapBlocker } from './DoubleTapGuard';
+import { ToastOutlet } from './ToastOutlet';
 
 interface OverlayProps {
   label: string;
@@ -49,6 +50,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<OverlayP
       <GestureHandlerRootView>
         <Concealable>
           {children}
+          <ToastOutlet isInOverlay />
           <DoubleTapBlocker />
         </Concealable>
       </GestureHandlerRootView>

@@ -17,18 +17,19 @@ export function useDeletion(): (deletion: Deletion) => Promise<boolean> {
   const { requestConfirmation } = useFeedback();
   const runAction = useAction();
   return useCallback(
-    async ({ recordName, message = 'This cannot be undone.', deleteRecord }) =>
-      (await requestConfirmation({
-        title: `Delete this ${recordName}?`,
-        message,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })) &&
-      runAction(deleteRecord, {
-        successMessage: `${capitalizeFirstLetter(recordName)} deleted`,
-        failureMessage: `Could not delete the ${recordName}. Try again.`,
-        event: 'deleted',
-      }),
+    async ({ recordName, message = 'This cannot be undone.', deleteRecord }) => {
+      const question = { title: `Delete this ${recordName}?`, message, confirmLabel: 'Delete', isDestructive: true };
+      // The question returns after a failure, because the toast can cover the screen's own Delete button.
+      while (await requestConfirmation(question)) {
+        const isDeleted = await runAction(deleteRecord, {
+          successMessage: `${capitalizeFirstLetter(recordName)} deleted`,
+          failureMessage: `Could not delete the ${recordName}. Try again.`,
+          event: 'deleted',
+        });
+        if (isDeleted) return true;
+      }
+      return false;
+    },
     [requestConfirmation, runAction],
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Overlay } from '../../../component/feedback/Overlay';
-import { Sheet } from '../../../component/feedback/Sheet';
+import { Dialog } from '../../../component/feedback/Dialog';
 import { Button } from '../../../component/form/Button';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import { Text } from '../../../component/theme/Text';
@@ -10,8 +9,6 @@ import { formatDoseMg } from '../../../utils/treatment/dose/formatDose';
 import { parseDose } from '../../../utils/treatment/dose/parseDose';
 import type { DoseRegimen } from '../../../utils/treatment/dose/types';
 import { AmountField } from './RegimenFields';
-
-const TITLE = 'How much does that leave?';
 
 interface DayTotalDialogProps {
   regularRegimen: DoseRegimen;
@@ -29,18 +26,20 @@ export function DayTotalDialog({ regularRegimen, date, onClose }: DayTotalDialog
   const cancelSkip = (): void => onClose(null);
   const submitTotal = (): void => (value === undefined ? setHasSubmitted(true) : onClose(value));
   return (
-    <Overlay label={TITLE} onClose={cancelSkip}>
-      <Sheet title={TITLE} onClose={cancelSkip} footer={<Button label="Save" onPress={submitTotal} />}>
-        <Text>{`Firn does not know how you divide ${formatDoseMg(regularRegimen.doseMg)} mg. Enter the total without what you skip.`}</Text>
-        <AmountField
-          label="Dose, total for the day"
-          hint={`It counts for ${dateText} only.`}
-          drug={regularRegimen.drug}
-          value={text}
-          error={hasSubmitted ? error : undefined}
-          onChange={setText}
-        />
-      </Sheet>
-    </Overlay>
+    <Dialog
+      title="How much does that leave?"
+      onClose={cancelSkip}
+      footer={<Button label="Save" onPress={submitTotal} />}
+    >
+      <Text>{`Firn does not know how you divide ${formatDoseMg(regularRegimen.doseMg)} mg. Enter the total without what you skip.`}</Text>
+      <AmountField
+        label="Dose, total for the day"
+        hint={`It counts for ${dateText} only.`}
+        drug={regularRegimen.drug}
+        value={text}
+        error={hasSubmitted ? error : undefined}
+        onChange={setText}
+      />
+    </Dialog>
   );
 }

@@ -1,14 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { Overlay } from '../../../component/feedback/Overlay';
-import { Sheet } from '../../../component/feedback/Sheet';
+import { Dialog } from '../../../component/feedback/Dialog';
 import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
 import { useDateFormatter, useToday } from '../../../component/platform/PlatformProvider';
 import type { LocalDate } from '../../../utils/date/types';
 import { type StopQuestion, validateStopDate } from '../../../utils/treatment/dose/doseQuestions';
-
-const TITLE = 'When did you stop?';
 
 /** `onClose` receives the first day without the drug, or null on cancellation. */
 export function StopDoseDialog({
@@ -22,20 +19,18 @@ export function StopDoseDialog({
   const error = validateStopDate(stopDate, question, useToday(), useDateFormatter());
   const cancelStop = (): void => onClose(null);
   return (
-    <Overlay label={TITLE} onClose={cancelStop}>
-      <Sheet
-        title={TITLE}
-        onClose={cancelStop}
-        footer={<Button label="Save" isDisabled={Boolean(error)} onPress={() => onClose(stopDate)} />}
-      >
-        <DateField
-          label={`First day without ${question.drug}`}
-          hint="Firn records 0 mg from this day."
-          value={stopDate}
-          error={error}
-          onChange={setStopDate}
-        />
-      </Sheet>
-    </Overlay>
+    <Dialog
+      title="When did you stop?"
+      onClose={cancelStop}
+      footer={<Button label="Save" isDisabled={Boolean(error)} onPress={() => onClose(stopDate)} />}
+    >
+      <DateField
+        label={`First day without ${question.drug}`}
+        hint="Firn records 0 mg from this day."
+        value={stopDate}
+        error={error}
+        onChange={setStopDate}
+      />
+    </Dialog>
   );
 }
