@@ -11,4 +11,5 @@ export const testComponents: PlatformComponents = {
   DateTimeInput: ({ label, value, onChange }) => <TextInput aria-label={label} value={value} onChangeText={onChange} />,
   DocumentView: ({ title, ...props }) => <View aria-label={title} {...props} />,
   GradientFill: () => null,
+  setViewOpacity: () => undefined,
 };

@@ -12,4 +12,5 @@ export const browserComponents: PlatformComponents = {
   GradientFill: ({ colors }) => (
     <div className="absolute-fill" style={{ background: `linear-gradient(to bottom right, ${colors.join()})` }} />
   ),
+  setViewOpacity: (view, opacity) => (view as unknown as HTMLElement).style.setProperty('opacity', String(opacity)),
 };

@@ -106,3 +106,19 @@ test('a long note and Save both fit in the height that a keyboard leaves', async
   await expect(notes).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
 });
+
+test('Increase severity dims while pressed, and further once the maximum disables it', async ({ page }) => {
+  await openApp(page, { sample: 500 });
+  await page.getByRole('button', { name: 'Log symptom' }).click();
+  const button = page.getByRole('button', { name: 'Increase severity' });
+  await button.hover();
+  await page.mouse.down();
+  await expect(button).toHaveCSS('opacity', '0.65');
+  await page.mouse.up();
+  await expect(button).toHaveCSS('opacity', '1');
+
+  for (let severity = 6; severity < 10; severity++) await button.click();
+  await expect(button).toHaveCSS('opacity', '0.45');
+  await page.getByRole('button', { name: 'Decrease severity' }).click();
+  await expect(button).toHaveCSS('opacity', '1');
+});

@@ -24,5 +24,6 @@ export function createNativeComponents(saveImage: SaveImage): PlatformComponents
       </Suspense>
     ),
     GradientFill: NativeGradientFill,
+    setViewOpacity: (view, opacity) => view.setNativeProps({ style: { opacity } }),
   };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { View } from 'react-native';
 
 import type { PreviewDocument } from '../../utils/export/previewDocument';
 import type { TemporaryImage } from '../../utils/logging/photo/types';
@@ -42,10 +43,12 @@ export interface DocumentViewProps extends PreviewDocument {
   onError(error: Error): void;
 }
 
-/** The views that exist only natively. The entry point passes an implementation to `App`. */
+/** The views and view methods that exist only natively. The entry point passes an implementation to `App`. */
 export interface PlatformComponents {
   Camera: ComponentType<CameraProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   DocumentView: ComponentType<DocumentViewProps>;
   GradientFill: ComponentType<GradientFillProps>;
+  /** Bypasses React. The value holds until the next call, or until a render changes the `opacity` style. */
+  setViewOpacity(view: View, opacity: number): void;
 }

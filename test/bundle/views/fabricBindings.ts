@@ -31,8 +31,8 @@ export function createFabricBindings(tree: ViewTree, dispatchCommand: CommandHan
       const { x, y, width, height } = tree.getWindowFrame(tag);
       return [x, y, width, height];
     },
-    // Only animations that run in JavaScript call it, and they end with a commit.
-    ...createNoOpMethods('setNativeProps'),
+    // Fabric commits a clone and redirects React's reference to it. No caller changes a layout this way.
+    setNativeProps: (node: ViewNode, props: Props) => void Object.assign(node.props, props),
   };
 
   const uiManager = {
