@@ -61,7 +61,8 @@ export async function undoLatestImport(transaction: SqlExecutor, now: Instant): 
   const removedCounts: Record<string, number> = {};
   for (const [table, isUnreferenced] of Object.entries(UNREFERENCED_CONDITIONS)) {
     const condition = `${createLoggedCondition(table)} AND updated_at = ${NEVER_EDITED} AND ${isUnreferenced}
-      AND NOT EXISTS (SELECT 1 FROM entry_draft WHERE instr(content, ${table}.id))`;
+      AND NOT EXISTS (SELECT 1 FROM (SELECT content FROM entry_draft UNION ALL SELECT content FROM form_draft)
+        WHERE instr(content, ${table}.id))`;
     await transaction.execute(
       `INSERT OR REPLACE INTO tombstone (id, deleted_at, is_undone_import) SELECT id, ?, 1 FROM ${table} WHERE ${condition}`,
       [now],

@@ -3,6 +3,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { FLAREDOWN_CSV, LONG_CSV, WIDE_CSV } from '../../../test/fixtures/importFiles';
 import { importContent, listStoredEntries } from '../../../test/importOperations';
 import { getTemporaryRoot } from '../files/paths';
+import { dayLogDraftStore } from '../logging/dayLog/dayLogDraftStore';
 import { deleteEntry } from '../logging/entry/deleteEntry';
 import { upsertEntry } from '../logging/entry/entryRepository';
 import { getLatestImport, undoLatestImport } from './importLog';
@@ -116,6 +117,15 @@ test('undoLatestImport removes a symptom that the import created, and the file c
   await undoImport(context);
   expect(await listCustomSymptoms(context)).toEqual([]);
   expect(await importContent(context, WIDE_CSV)).toMatchObject({ entryCount: 3 });
+});
+
+test('undoLatestImport keeps a symptom that a day log draft rates', async () => {
+  const context = createTestContext();
+  await importContent(context, WIDE_CSV);
+  const { id } = await context.database.queryRow(`SELECT id FROM symptom WHERE name = 'Jaw ache'`);
+  const draft = { date: '2027-01-07', changesBySymptomId: { [id]: { version: '', isChecked: true } } };
+  await dayLogDraftStore.setDraft(context.database, draft.date, draft);
+  expect(await undoImport(context)).toMatchObject({ keptEntryCount: 0, keptNames: ['Jaw ache'] });
 });
 
 test('storeImport stores nothing when cancelled after the rows are written', async () => {
