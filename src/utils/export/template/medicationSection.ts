@@ -1,5 +1,6 @@
+import { isInRange } from '../../date/dateRange';
 import type { LocalDate } from '../../date/types';
-import { hasEqualAmounts, listSteroidPeriods } from '../../insights/steroidPeriods';
+import { hasEqualAmounts, listSteroidPeriods, type SteroidPeriod } from '../../insights/steroidPeriods';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../../text/format';
 import { formatAmounts } from '../../treatment/dose/formatDose';
 import { isStopped } from '../../treatment/dose/regimen';
@@ -10,18 +11,44 @@ import { type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH, type TableColumn } from './table';
 
+type DoseCounts = Omit<PeriodCounts, 'periodId' | 'unscheduledCount'>;
+
 interface MedicationRow {
   name: string;
   dose: string;
   frequency: string;
   startText: string;
   endText: string;
-  counts: PeriodCounts | null;
+  counts: DoseCounts;
   note: string;
 }
 
+/**
+ * Counts days and not slots, because a confirmed dose answers no slot and the times of day have no history.
+ * Today counts once it has a record.
+ */
+function countSteroidDays(
+  { timeline, today }: ReportContext,
+  period: SteroidPeriod,
+): DoseCounts & { otherDoseCount: number } {
+  const { dailyDoses, runs } = timeline.doseTimeline;
+  const dosingDays = dailyDoses.filter(day => day.doseMg > 0 && isInRange(day.localDate, period));
+  const takenCount = dosingDays.filter(day => day.status !== 'carried-over').length;
+  const unansweredCount = dosingDays.filter(day => day.status === 'carried-over' && day.localDate < today).length;
+  const skippedCount = runs
+    .filter(run => run.isSingleDay && isStopped(run) && isInRange(run.startDate, period))
+    .reduce((sum, run) => sum + run.dayCount, 0);
+  const otherDoseCount = dosingDays.filter(
+    ({ drug, doseMg }) => drug !== period.drug || ![period.doseMg, period.alternateDoseMg].includes(doseMg),
+  ).length;
+  const scheduledCount = takenCount + skippedCount + unansweredCount;
+  return { scheduledCount, takenCount, skippedCount, unansweredCount, otherDoseCount };
+}
+
 /** Returns the last period on which a steroid was taken, if there is one. */
-function listSteroidRows({ timeline, range, dateFormatter: { formatMediumDate } }: ReportContext): MedicationRow[] {
+function listSteroidRows(context: ReportContext): MedicationRow[] {
+  const { timeline, range } = context;
+  const { formatMediumDate } = context.dateFormatter;
   const periods = listSteroidPeriods(timeline.doseTimeline.runs);
   const takenPeriods = periods.filter(period => !isStopped(period) && !period.isUnconfirmed);
   const period = takenPeriods.at(-1);
@@ -31,6 +58,7 @@ function listSteroidRows({ timeline, range, dateFormatter: { formatMediumDate } 
     period.startDate === range.startDate &&
     timeline.previousRegimen &&
     hasEqualAmounts(timeline.previousRegimen, period);
+  const counts = countSteroidDays(context, period);
   return [
     {
       name: capitalizeFirstLetter(period.drug),
@@ -38,8 +66,10 @@ function listSteroidRows({ timeline, range, dateFormatter: { formatMediumDate } 
       frequency: period.alternateDoseMg === null ? 'Every day' : '',
       startText: hasEarlierStart ? 'Earlier' : formatMediumDate(period.startDate),
       endText: next ? formatMediumDate(period.endDate) : 'Ongoing',
-      counts: null,
+      counts,
       note: joinDetails([
+        counts.scheduledCount > 0 && 'Counted in days',
+        counts.otherDoseCount > 0 && `${formatCount(counts.otherDoseCount, 'day')} taken at another dose`,
         takenPeriods.length > 1 && `After ${formatCount(takenPeriods.length - 1, 'other steroid dose')} in this range`,
         next && (next.isUnconfirmed ? 'Later days are unconfirmed' : 'Stopped'),
       ]),
@@ -61,6 +91,8 @@ function listPeriodRows({ dateFormatter, today }: ReportContext, summary: Medica
         endText: formatDate(endDate),
         counts,
         note: joinDetails([
+          counts.unscheduledCount > 0 &&
+            `${formatCount(counts.unscheduledCount, counts.scheduledCount > 0 ? 'unscheduled dose' : 'dose')} taken in this range`,
           describePeriodEnd({ endDate, endKind, endReason }, today),
           index === periodCounts.length - 1 &&
             outsideCount > 0 &&
@@ -70,16 +102,12 @@ function listPeriodRows({ dateFormatter, today }: ReportContext, summary: Medica
   );
 }
 
-function defineSlotColumn(
-  header: string,
-  width: number,
-  key: Exclude<keyof PeriodCounts, 'periodId'>,
-): TableColumn<MedicationRow> {
+function defineSlotColumn(header: string, width: number, key: keyof DoseCounts): TableColumn<MedicationRow> {
   return {
     header,
     width,
     isRightAligned: true,
-    getCell: ({ counts }) => Boolean(counts?.scheduledCount) && counts?.[key],
+    getCell: ({ counts }) => counts.scheduledCount > 0 && counts[key],
   };
 }
 
@@ -89,10 +117,6 @@ export function buildMedicationTable(context: ReportContext): Markup | null {
     ...listSteroidRows(context),
     ...context.medications.flatMap(summary => listPeriodRows(context, summary)),
   ];
-  const describeUnscheduled = ({ counts }: MedicationRow): string | false =>
-    counts !== null &&
-    counts.unscheduledCount > 0 &&
-    `${formatCount(counts.unscheduledCount, counts.scheduledCount > 0 ? 'unscheduled dose' : 'dose')} taken in this range`;
   const table = buildTable<MedicationRow>(
     [
       { header: 'Medication', getCell: row => markup`<b>${row.name}</b> ${row.dose}` },
@@ -104,10 +128,10 @@ export function buildMedicationTable(context: ReportContext): Markup | null {
       defineSlotColumn('Unanswered', 76, 'unansweredCount'),
     ],
     rows,
-    row => joinDetails([row.frequency, describeUnscheduled(row), row.note]),
+    row => joinDetails([row.frequency, row.note]),
   );
   const note =
-    rows.some(row => row.counts?.scheduledCount) &&
+    rows.some(row => row.counts.scheduledCount > 0) &&
     markup`<small class="table-note">The counts are of doses due in this range. An unanswered dose may have been taken or missed.</small>`;
   return table && markup`${table}${note}`;
 }
