@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { confirmRecoveryCode } from '../../src/api/backup/recoveryCodeStore';
 import { getJournalPath } from '../../src/api/files/paths';
@@ -153,7 +153,9 @@ test('Restore requires a choice of dose, then offers the lock and reminders and 
 
   await pressButton('Restore');
   expect(screen.getByText('Choose one.')).toBeOnTheScreen();
-  await pressControl('radio', 'In the backup');
+  fireEvent.press(screen.getByLabelText(/^In the backup/));
+  // The preview of that answer has not loaded yet.
+  expect(screen.queryByText('Nothing changes.')).toBeNull();
   expect(await screen.findByText('After restoring')).toBeOnTheScreen();
   await pressButton('Restore');
   expect(await screen.findByText(/^You now have two recovery codes/)).toBeOnTheScreen();

@@ -1,9 +1,11 @@
+import { eventRepository } from '../../src/api/care/event/eventRepository';
 import { loadProfile } from '../../src/api/care/profile/profileRepository';
+import { visitRepository } from '../../src/api/care/visit/visitRepository';
 import { getEntryById, upsertEntry } from '../../src/api/logging/entry/entryRepository';
-import { listAllCourses } from '../../src/api/treatment/course/courseRepository';
+import { courseRepository, listAllCourses } from '../../src/api/treatment/course/courseRepository';
 import { stopPeriods, updatePeriod } from '../../src/utils/treatment/medication/periods';
 import { buildEntry, storeEntries } from '../builders';
-import { storeProfile } from '../careBuilders';
+import { buildEvent, buildVisit, storeProfile } from '../careBuilders';
 import { logDay } from '../dayLogSteps';
 import { appendPeriod, buildMedication } from '../medicationBuilders';
 import { buildPlan } from '../steroidJournal';
@@ -118,6 +120,53 @@ test('restore names a day log’s note that a later edit replaced, and does not 
   const { preview, tables } = await restoreOldPhone();
   expect(tables.day_log).toMatchObject([{ notes: 'Ankles' }]);
   expect(preview.omissions).toEqual(['Day log, 7 Jan 2027: a later version replaces the note “Knees”.']);
+});
+
+test.each([
+  ['Joint pain', upsertEntry, buildEntry('2027-01-03'), 'notes'],
+  ['Pulmonology visit', visitRepository.saveRecord, buildVisit('2027-01-03', 'pulmonology'), 'questions'],
+  ['Pulmonology visit', visitRepository.saveRecord, buildVisit('2027-01-03', 'pulmonology'), 'notes'],
+  ['Flare', eventRepository.saveRecord, buildEvent('2027-01-03', { kind: 'flare', title: '' }), 'note'],
+  ['Taper', courseRepository.saveRecord, buildPlan('2027-01-03', [], 'Taper').course, 'taperNotes'],
+])(
+  'restore names the text of %s that a later edit replaces, but not one that it extends',
+  async (title, saveRecord, record, key) => {
+    async function restoreText(text, time) {
+      setClocks(time);
+      await oldPhone.runWrite(saveRecord, { ...record, [key]: text });
+      return (await restoreOldPhone()).preview.omissions;
+    }
+    await newPhone.runWrite(saveRecord, { ...record, [key]: 'Knees' });
+    expect(await restoreText('Ankles', '10:00')).toEqual([
+      `${title}, 3 Jan 2027: the backup’s version replaces “Knees”.`,
+    ]);
+    expect(await restoreText('Ankles and wrists', '11:00')).toEqual([]);
+  },
+);
+
+test('the restore preview ends two overlapping plans on the last day of either', async () => {
+  await oldPhone.savePlan(
+    buildPlan(
+      TODAY,
+      [
+        [3, 20],
+        [21, 10],
+      ],
+      'long',
+    ),
+  );
+  await oldPhone.savePlan(
+    buildPlan(
+      TODAY,
+      [
+        [6, 40],
+        [7, 30],
+      ],
+      'short',
+    ),
+  );
+  const { preview } = await restoreOldPhone();
+  expect(preview.treatmentChanges.flatMap(change => change.summaryLines)).toContain('3 more steps, until 30 Jan');
 });
 
 test('restore asks before a profile item stamped a year ahead replaces a real edit, and keeps a deleted one out', async () => {

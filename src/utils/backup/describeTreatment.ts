@@ -1,3 +1,4 @@
+import { getLaterDate } from '../date/localDate';
 import type { DescriptionContext } from '../history/describeHistoryItem';
 import { joinDetails } from '../text/format';
 import { formatAmounts, formatDayRegimen, formatRegimen } from '../treatment/dose/formatDose';
@@ -65,11 +66,11 @@ export function describeSteps(steps: readonly TaperStep[], context: DescriptionC
 
 /** Returns the first of the remaining `steps`, and one line for all the others. */
 export function summarizeSteps(steps: readonly TaperStep[], context: DescriptionContext): string[] {
-  const lastStep = steps.slice(2).at(-1);
-  if (!lastStep) return describeSteps(steps, context);
+  if (steps.length <= 2) return describeSteps(steps, context);
+  const endDate = steps.map(step => step.endDate).reduce(getLaterDate);
   return [
     ...describeSteps(steps.slice(0, 1), context),
-    `${steps.length - 1} more steps, until ${context.dateFormatter.formatBriefDate(lastStep.endDate, context.today)}`,
+    `${steps.length - 1} more steps, until ${context.dateFormatter.formatBriefDate(endDate, context.today)}`,
   ];
 }
 

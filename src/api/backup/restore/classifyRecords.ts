@@ -4,7 +4,7 @@ import { joinDetails } from '../../../utils/text/format';
 import type { RecordTable } from '../../database/tableRegistry';
 import { listArchiveColumns } from './copyArchiveRows';
 import { describeRecords } from './describeRecords';
-import { askQuestion, matchUnorderedVersions, type Merge, setStatus } from './Merge';
+import { askQuestion, matchUnorderedVersions, type Merge, selectChangedIds, setStatus } from './Merge';
 import { applyLocalDeletions } from './mergeDeletions';
 
 /** Returns the condition that the journal lacks `source`, a row of `archive.<table>`, in any version. */
@@ -62,5 +62,19 @@ export async function askAboutFutureVersions(merge: Merge, table: RecordTable): 
       }),
     });
     await setStatus(transaction, name, record.id, answer === 'backup' ? 'updated' : null);
+  }
+}
+
+/** Names each text of `column` that this phone loses to the archive's version of its record. */
+export async function listReplacedTexts(merge: Merge, { kind, name }: RecordTable, column: string): Promise<void> {
+  const rows = await merge.transaction.queryRows<{ id: string; text: string }>(
+    `SELECT id, local.${column} AS text FROM archive.${name} AS incoming JOIN main.${name} AS local USING (id)
+     WHERE id IN ${selectChangedIds(name, 'updated')} AND NOT instr(incoming.${column}, local.${column})`,
+  );
+  const textsById = new Map(rows.map(row => [row.id, row.text]));
+  for (const { id, title, date } of await describeRecords(merge, 'phone', kind, [...textsById.keys()])) {
+    merge.omissions.push(
+      `${title}, ${merge.dateFormatter.formatMediumDate(date)}: the backup’s version replaces “${textsById.get(id)}”.`,
+    );
   }
 }

@@ -245,6 +245,16 @@ test('restore that fails or is cancelled half-way leaves the journal unchanged',
   expect(await restoreBytes(target, bytes)).toMatchObject({ photoCount: 2 });
 });
 
+test('restore without photos that is cancelled after its last table leaves the journal unchanged', async () => {
+  await storeEntries(source, [buildEntry('2027-01-02')]);
+  const stateBefore = await readJournalState(target);
+  const controller = new AbortController();
+  const onProgress = fraction => fraction === 0.5 && queueMicrotask(() => controller.abort());
+  const mergeTask = { signal: controller.signal, onProgress };
+  await expect(restoreBytes(target, await createExportBytes(source), { mergeTask })).rejects.toThrow(AbortError);
+  expect(await readJournalState(target)).toEqual(stateBefore);
+});
+
 test('restore names the custom symptom of a watch tap that arrived before it', async () => {
   const symptom = buildCatalogItem('Ear ache');
   await storeRecords(source, symptomRepository, [symptom]);

@@ -3,7 +3,7 @@ import { listOpenQuestions } from '../../../utils/backup/describeRestore';
 import type { MergeCounts, RestorePreview } from '../../../utils/backup/types';
 import { isSameJson } from '../../../utils/form/isSameJson';
 import { forEachWithProgress } from '../../../utils/task/forEachWithProgress';
-import { createSubtask, type TaskOptions } from '../../../utils/task/task';
+import { createSubtask, type TaskOptions, throwIfAborted } from '../../../utils/task/task';
 import { runInTransaction } from '../../database/Database';
 import { getJournalPath, PHOTO_DIRECTORY_NAME } from '../../files/paths';
 import type { JournalContext } from '../../JournalContext';
@@ -63,6 +63,7 @@ export async function mergeArchive(
         const mergedPaths = await listReferencedPhotoPaths(transaction);
         addedPaths = mergedPaths.filter(path => archive.manifest.files[path] && !localPaths.has(path));
         await forEachWithProgress(addedPaths, createSubtask(task, 0.5, 1), path => copyPhoto(fileStore, archive, path));
+        throwIfAborted(task.signal);
         return { ...outcome.counts, photoCount: addedPaths.length };
       }),
     );

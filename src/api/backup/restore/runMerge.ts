@@ -15,7 +15,7 @@ import { deduplicateSlotAnswers } from '../../treatment/medication/intakeReposit
 import { loadCurrentLogs } from '../../treatment/medication/loadMedicationLogs';
 import type { UnpackedArchive } from '../archive/unpackArchive';
 import { createArchiveReader } from './attachArchive';
-import { askAboutFutureVersions, classifyRecords } from './classifyRecords';
+import { askAboutFutureVersions, classifyRecords, listReplacedTexts } from './classifyRecords';
 import { copyArchiveRows } from './copyArchiveRows';
 import { loadSteroidState } from './loadSteroidState';
 import { type Merge, selectChangedIds } from './Merge';
@@ -35,6 +35,8 @@ interface MergeRule {
   isTreatment: boolean;
   /** They run after the records are classified, and before they are copied. */
   steps: ((merge: Merge, table: RecordTable) => Promise<void>)[];
+  /** The free-text columns whose replaced values the preview quotes. */
+  textColumns?: string[];
 }
 
 const DEFAULT_RULE: MergeRule = { isTreatment: false, steps: [askAboutFutureVersions] };
@@ -44,17 +46,18 @@ const RULES_BY_KIND: Record<RecordKind, MergeRule> = {
   entry: {
     isTreatment: false,
     steps: [askAboutFutureVersions, listReplacedRatings, reattachOrphanedPhotos, listOmittedPhotos],
+    textColumns: ['notes'],
   },
   'symptom-free-day': DEFAULT_RULE,
   fss: DEFAULT_RULE,
   'fatigue-rating': DEFAULT_RULE,
   dose: { ...DEFAULT_RULE, isTreatment: true },
-  course: { ...DEFAULT_RULE, isTreatment: true },
+  course: { ...DEFAULT_RULE, isTreatment: true, textColumns: ['taper_notes'] },
   medication: { isTreatment: true, steps: [mergeMedications] },
   intake: { isTreatment: true, steps: [askAboutFutureVersions, removeDuplicateIntakes] },
-  visit: DEFAULT_RULE,
+  visit: { ...DEFAULT_RULE, textColumns: ['questions', 'notes'] },
   'test-result': DEFAULT_RULE,
-  event: DEFAULT_RULE,
+  event: { ...DEFAULT_RULE, textColumns: ['note'] },
 };
 
 export interface MergeRequest {
@@ -115,8 +118,9 @@ export async function runMerge(
   await applyArchiveDeletions(merge);
   const phoneSteroid = await loadSteroidState(transaction, merge);
   await forEachWithProgress(RECORD_TABLES, task, async table => {
-    const { isTreatment, steps } = RULES_BY_KIND[table.kind];
+    const { isTreatment, steps, textColumns = [] } = RULES_BY_KIND[table.kind];
     for (const runStep of [classifyRecords, ...steps]) await runStep(merge, table);
+    for (const column of textColumns) await listReplacedTexts(merge, table, column);
     if (isTreatment || !isPreview) await copyRecords(transaction, table);
   });
   if (!isPreview) await alignRatingSleep(merge);

@@ -41,8 +41,9 @@ export function PreviewStep({
   const { invalidSubmitCount, reportInvalidSubmit } = useInvalidSubmit();
   const openQuestions = listOpenQuestions({ questions, choices });
   const isFirstRestore = preview.isNewJournal && deletedRecords.phone.totalCount === 0;
+  const isOutcomeKnown = openQuestions.length === 0 && preview.choices.answers === choices.answers;
   const summary =
-    openQuestions.length > 0
+    listOpenQuestions(preview).length > 0
       ? 'This phone and the backup differ. Choose what is right before you restore.'
       : describePlannedChanges(preview);
 
@@ -92,8 +93,8 @@ export function PreviewStep({
           onChange={selection => updateChoices({ selections: { ...choices.selections, [side]: selection } })}
         />
       ))}
-      {openQuestions.length === 0 && !isFirstRestore && <TreatmentChangesSection changes={treatmentChanges} />}
-      {openQuestions.length === 0 && omissions.length > 0 && (
+      {isOutcomeKnown && !isFirstRestore && <TreatmentChangesSection changes={treatmentChanges} />}
+      {isOutcomeKnown && omissions.length > 0 && (
         <Section title="Combined or left out">
           <PagedListCard
             items={omissions}
