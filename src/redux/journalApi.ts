@@ -32,7 +32,7 @@ export const journalApi = createApi({
   endpoints: () => ({}),
 });
 
-type Operation<Argument, Result> = (context: JournalContext, argument: Argument) => Promise<Result>;
+export type Operation<Argument, Result> = (context: JournalContext, argument: Argument) => Promise<Result>;
 
 interface Endpoint<Argument, Result> {
   queryFn(argument: Argument, api: BaseQueryApi): Promise<{ data: Result } | { error: SerializedError }>;

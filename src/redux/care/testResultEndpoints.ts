@@ -11,7 +11,7 @@ import {
   testResultRepository,
 } from '../../api/care/testResult/testResultRepository';
 import type { MeasureWithUnits, RecentResults, TestMeasure, TestResult } from '../../utils/care/testResult/types';
-import { defineQuery, defineTransaction, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi, type Operation } from '../journalApi';
 
 const SPARKLINE_RESULT_COUNT = 12;
 
@@ -33,21 +33,15 @@ const testResultApi = journalApi.injectEndpoints({
     getMeasureHistory: build.query<MeasureHistory, MeasureHistoryRequest>(
       defineQuery(({ database }, request) => database.runExclusive(executor => loadMeasureHistory(executor, request))),
     ),
-    getTestResultFormData: build.query<TestResultFormData, string | null>(
-      defineQuery(async ({ database }, resultId) => ({
-        measures: await listMeasuresWithUnits(database),
-        storedResult: resultId === null ? null : await testResultRepository.getById(database, resultId),
-      })),
-    ),
   }),
 });
 
-export const {
-  useListRecentTestResultsQuery,
-  useListTestMeasuresQuery,
-  useGetMeasureHistoryQuery,
-  useGetTestResultFormDataQuery,
-} = testResultApi;
+export const { useListRecentTestResultsQuery, useListTestMeasuresQuery, useGetMeasureHistoryQuery } = testResultApi;
+
+export const loadTestResultFormData: Operation<string | null, TestResultFormData> = async ({ database }, resultId) => ({
+  measures: await listMeasuresWithUnits(database),
+  storedResult: resultId === null ? null : await testResultRepository.getById(database, resultId),
+});
 
 export const saveTestResultsMutation = defineTransaction(saveMeasuredResults);
 export const saveTestMeasureMutation = defineTransaction(testMeasureRepository.saveRecord);

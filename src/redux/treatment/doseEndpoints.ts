@@ -11,7 +11,7 @@ import type { DoseFormValues } from '../../utils/treatment/dose/doseForm';
 import type { SteroidSummary } from '../../utils/treatment/dose/steroidSummary';
 import type { DailyDose, SteroidRecords } from '../../utils/treatment/dose/types';
 import type { DoseSpan } from '../../utils/treatment/doseReview/doseSpans';
-import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi, type Operation } from '../journalApi';
 import type { AppThunk } from '../store';
 
 const doseApi = journalApi.injectEndpoints({
@@ -22,10 +22,6 @@ const doseApi = journalApi.injectEndpoints({
     getSteroidSummary: build.query<SteroidSummary | null, LocalDate>(
       defineQuery(({ database }, date) => database.runExclusive(executor => loadSteroidSummary(executor, date))),
     ),
-    getDoseFormValues: build.query<DoseFormValues, DoseFormRequest>({
-      ...defineStaticQuery(({ database }, request) => loadDoseFormValues(database, request)),
-      keepUnusedDataFor: 0,
-    }),
     listDailyDoses: build.query<DailyDose[], DateRange>(
       defineQuery(async ({ database }, range) => (await loadDoseTimeline(database, range)).dailyDoses),
     ),
@@ -35,13 +31,11 @@ const doseApi = journalApi.injectEndpoints({
   }),
 });
 
-export const {
-  useGetSteroidRecordsQuery,
-  useGetSteroidSummaryQuery,
-  useGetDoseFormValuesQuery,
-  useListDailyDosesQuery,
-  useListDoseSpansQuery,
-} = doseApi;
+export const { useGetSteroidRecordsQuery, useGetSteroidSummaryQuery, useListDailyDosesQuery, useListDoseSpansQuery } =
+  doseApi;
+
+export const loadDoseFormData: Operation<DoseFormRequest, DoseFormValues> = ({ database }, request) =>
+  loadDoseFormValues(database, request);
 
 /** Resolves to the changes that undo the stored ones. */
 export const saveDoseChangesMutation = defineTransaction(saveDoseChanges);

@@ -19,7 +19,7 @@ import { type DrugLists, loadDrugLists } from '../../api/treatment/overview/load
 import { MAX_LOCAL_DATE } from '../../utils/date/localDate';
 import type { DateRange, LocalDate } from '../../utils/date/types';
 import type { MedicationLog } from '../../utils/treatment/medication/types';
-import { defineQuery, defineStaticQuery, defineTransaction, journalApi } from '../journalApi';
+import { defineQuery, defineTransaction, journalApi, type Operation } from '../journalApi';
 
 const medicationApi = journalApi.injectEndpoints({
   endpoints: build => ({
@@ -38,12 +38,6 @@ const medicationApi = journalApi.injectEndpoints({
     countTakenDoses: build.query<number, { medicationId: string; range: DateRange }>(
       defineQuery(({ database }, { medicationId, range }) => countTakenDoses(database, medicationId, range)),
     ),
-    getIntakeForm: build.query<IntakeFormData, IntakeFormRequest>({
-      ...defineStaticQuery(({ database }, request: IntakeFormRequest) =>
-        database.runExclusive(executor => loadIntakeForm(executor, request)),
-      ),
-      keepUnusedDataFor: 0,
-    }),
     getLogForDate: build.query<MedicationLog, LogForDateRequest>(
       defineQuery(({ database }, request) => loadLogForDate(database, request)),
     ),
@@ -56,10 +50,12 @@ export const {
   useGetLastTakenDateQuery,
   useCountRecordsByPeriodQuery,
   useCountTakenDosesQuery,
-  useGetIntakeFormQuery,
   useGetLogForDateQuery,
   useLazyGetLogForDateQuery,
 } = medicationApi;
+
+export const loadIntakeFormData: Operation<IntakeFormRequest, IntakeFormData> = ({ database }, request) =>
+  database.runExclusive(executor => loadIntakeForm(executor, request));
 
 export const saveMedicationMutation = defineTransaction(saveMedication);
 export const stopMedicationMutation = defineTransaction(stopMedication);

@@ -6,7 +6,7 @@ import { LoadingScreen } from '../../component/layout/LoadingScreen';
 
 interface FormLoaderProps<Data> {
   title: string;
-  query: QueryState<Data> & { isFetching: boolean; isUninitialized: boolean };
+  query: QueryState<Data> & { isFetching: boolean; isUninitialized?: boolean };
   /** `data` is undefined if the query is skipped, as for a new record. */
   children(data: Data | undefined): ReactNode;
 }

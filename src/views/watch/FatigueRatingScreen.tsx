@@ -5,7 +5,8 @@ import { Field } from '../../component/form/Field';
 import { RatingScale } from '../../component/form/RatingScale';
 import { usePlatform } from '../../component/platform/PlatformProvider';
 import { useMutation } from '../../redux/hooks';
-import { saveFatigueRatingMutation, useGetFatigueRatingQuery } from '../../redux/watch/fatigueRatingEndpoints';
+import { useFormData } from '../../redux/useFormData';
+import { loadFatigueRating, saveFatigueRatingMutation } from '../../redux/watch/fatigueRatingEndpoints';
 import { validateRecordTime } from '../../utils/date/recordTime';
 import { toValidationResult } from '../../utils/form/validation';
 import type { FatigueRating } from '../../utils/logging/scales/types';
@@ -50,7 +51,7 @@ function FatigueRatingForm({ record }: { record: FatigueRating }): ReactNode {
 
 export function FatigueRatingScreen({ route }: RootScreenProps<'FatigueRating'>): ReactNode {
   return (
-    <FormLoader title={TITLE} query={useGetFatigueRatingQuery(route.params.ratingId)}>
+    <FormLoader title={TITLE} query={useFormData(loadFatigueRating, route.params.ratingId)}>
       {record => record && <FatigueRatingForm record={record} />}
     </FormLoader>
   );

@@ -4,11 +4,12 @@ import { Button } from '../../../component/form/Button';
 import { DateField } from '../../../component/form/DateTimeFields';
 import { useToday } from '../../../component/platform/PlatformProvider';
 import {
+  loadTestResultFormData,
   saveTestResultsMutation,
   type TestResultFormData,
-  useGetTestResultFormDataQuery,
 } from '../../../redux/care/testResultEndpoints';
 import { useMutation } from '../../../redux/hooks';
+import { useFormData } from '../../../redux/useFormData';
 import {
   createResultDraft,
   isDraftBlank,
@@ -106,7 +107,7 @@ export function TestResultFormScreen({ route }: RootScreenProps<'TestResultForm'
   const { resultId = null, measureId } = route.params ?? {};
   const title = resultId ? 'Edit test result' : 'Add test result';
   return (
-    <FormLoader title={title} query={useGetTestResultFormDataQuery(resultId)}>
+    <FormLoader title={title} query={useFormData(loadTestResultFormData, resultId)}>
       {data => data && <TestResultForm {...data} title={title} presetMeasureId={measureId} />}
     </FormLoader>
   );

@@ -16,7 +16,7 @@ export function AddSymptomsDialog({ onClose }: { onClose(): void }): ReactNode {
   const [selectedIds, setSelectedIds] = useState(listCheckedIds);
 
   async function selectCustomSymptom({ id }: Symptom): Promise<void> {
-    await reloadData().unwrap();
+    await reloadData();
     setSelectedIds(ids => [...ids, id]);
   }
 

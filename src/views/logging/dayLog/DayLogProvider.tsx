@@ -13,7 +13,7 @@ import { useErrorReporter } from '../../hooks/useErrorReporter';
 
 interface DayLogProviderProps {
   data: OpenDayLog;
-  reloadData(): { unwrap(): Promise<OpenDayLog> };
+  reloadData(): Promise<void>;
 }
 
 interface DayLogContext extends DayLogProviderProps {

@@ -5,7 +5,8 @@ import { usePlatform } from '../../../component/platform/PlatformProvider';
 import { useAppStore } from '../../../redux/hooks';
 import { invalidateQueries } from '../../../redux/journalApi';
 import { selectDayLogDraft } from '../../../redux/logging/dayLogDraftSlice';
-import { useLoadDayLogFormQuery } from '../../../redux/logging/dayLogEndpoints';
+import { loadDayLogFormData } from '../../../redux/logging/dayLogEndpoints';
+import { useFormData } from '../../../redux/useFormData';
 import type { LocalDate } from '../../../utils/date/types';
 import { getDefaultLogDate } from '../../../utils/logging/dayLog/dayLogTime';
 import { createId } from '../../../utils/record/createId';
@@ -24,7 +25,7 @@ export function DayLogScreen({ navigation, route }: RootScreenProps<'DayLog'>): 
   }));
   const [isDateLive, setIsDateLive] = useState(!route.params?.date);
   // While another day loads, `data` is still that of the previous one, so the screen stays in place.
-  const query = useLoadDayLogFormQuery(request);
+  const query = useFormData(loadDayLogFormData, request);
   const { data, isError, refetch } = query;
   const isFormTouched = (): boolean => selectDayLogDraft(store.getState(), request.formId) !== undefined;
 

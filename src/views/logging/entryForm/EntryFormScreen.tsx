@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { EntryFormRequest } from '../../../api/logging/entry/loadEntryForm';
-import { useLoadEntryFormQuery } from '../../../redux/logging/entryEndpoints';
+import { loadEntryFormData } from '../../../redux/logging/entryEndpoints';
+import { useFormData } from '../../../redux/useFormData';
 import { createId } from '../../../utils/record/createId';
 import { FormLoader } from '../../recordForm/FormLoader';
 import type { RootScreenProps } from '../../routes/routeParams';
@@ -13,7 +14,7 @@ export function EntryFormScreen({ route }: RootScreenProps<'EntryForm'>): ReactN
     ...route.params,
     formId: createId(),
   }));
-  const query = useLoadEntryFormQuery(request);
+  const query = useFormData(loadEntryFormData, request);
   const title = (query.data ? query.data.storedValues : request.entryId) ? 'Edit entry' : 'Log symptom';
   return (
     <FormLoader key={request.formId} title={title} query={query}>

@@ -14,7 +14,6 @@ import { useGetSteroidRecordsQuery } from '../../../redux/treatment/doseEndpoint
 import { MS_PER_MINUTE } from '../../../utils/date/localDate';
 import { validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
-import { skipToken } from '../../../utils/libraries/reduxToolkit';
 import { joinDetails } from '../../../utils/text/format';
 import { createDose } from '../../../utils/treatment/dose/createDose';
 import { describeRecordTime } from '../../../utils/treatment/dose/describeDose';
@@ -89,19 +88,21 @@ function DoseChoices({ day, time }: { day: SteroidDay; time: RecordTime }): Reac
   );
 }
 
+function OtherDayChoices({ time }: { time: RecordTime }): ReactNode {
+  return (
+    <QueryResult query={useGetSteroidRecordsQuery({ startDate: time.localDate, endDate: time.localDate })}>
+      {records => <DoseChoices day={getSteroidDay(records, time.localDate)} time={time} />}
+    </QueryResult>
+  );
+}
+
 /** Offers the dose of the day of `time`. A dose is its own record, so it is stored whether or not the entry is saved. */
 export function SteroidRow({ time }: { time: RecordTime }): ReactNode {
   // Today's records are already loaded, so the row usually appears together with the form.
-  const steroidToday = useSteroidToday();
-  const todayRecords = steroidToday?.day.localDate === time.localDate ? steroidToday.records : undefined;
-  const query = useGetSteroidRecordsQuery(
-    todayRecords ? skipToken : { startDate: time.localDate, endDate: time.localDate },
-  );
+  const day = useSteroidToday()?.day;
   return (
     <Section title="Steroid dose">
-      <QueryResult query={{ ...query, data: todayRecords ?? query.data }}>
-        {records => <DoseChoices day={getSteroidDay(records, time.localDate)} time={time} />}
-      </QueryResult>
+      {day?.localDate === time.localDate ? <DoseChoices day={day} time={time} /> : <OtherDayChoices time={time} />}
     </Section>
   );
 }

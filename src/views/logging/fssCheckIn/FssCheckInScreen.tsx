@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { useLoadFssFormQuery } from '../../../redux/logging/fssEndpoints';
+import { loadFssFormData } from '../../../redux/logging/fssEndpoints';
+import { useFormData } from '../../../redux/useFormData';
 import type { FssCheckIn } from '../../../utils/logging/scales/types';
 import { FormLoader } from '../../recordForm/FormLoader';
 import type { RootScreenProps } from '../../routes/routeParams';
@@ -8,7 +9,7 @@ import { FssForm } from './FssForm';
 import { FssResult } from './FssResult';
 
 export function FssCheckInScreen({ navigation, route }: RootScreenProps<'FssCheckIn'>): ReactNode {
-  const query = useLoadFssFormQuery(route.params?.checkInId ?? null, { refetchOnMountOrArgChange: true });
+  const query = useFormData(loadFssFormData, route.params?.checkInId ?? null);
   const [savedCheckIn, setSavedCheckIn] = useState<FssCheckIn | null>(null);
   if (savedCheckIn) return <FssResult checkIn={savedCheckIn} onDone={navigation.goBack} />;
 

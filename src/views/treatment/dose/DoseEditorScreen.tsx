@@ -6,7 +6,8 @@ import { SwitchRow } from '../../../component/form/SwitchRow';
 import { ListCard } from '../../../component/layout/Card';
 import { useDateFormatter, usePlatform, useToday } from '../../../component/platform/PlatformProvider';
 import { useAppDispatch } from '../../../redux/hooks';
-import { saveDoseChangesMutation, useGetDoseFormValuesQuery } from '../../../redux/treatment/doseEndpoints';
+import { loadDoseFormData, saveDoseChangesMutation } from '../../../redux/treatment/doseEndpoints';
+import { useFormData } from '../../../redux/useFormData';
 import { addDays } from '../../../utils/date/localDate';
 import { getCurrentRecordTime } from '../../../utils/date/recordTime';
 import type { LocalTime } from '../../../utils/date/types';
@@ -136,7 +137,7 @@ function DoseForm({ title, initialValues, isStored, isTimePreset, isDateUnknown,
 export function DoseEditorScreen({ route: { params } }: RootScreenProps<'DoseEditor'>): ReactNode {
   const { clock } = usePlatform();
   const [request] = useState(() => ({ ...params, time: params?.time ?? getCurrentRecordTime(clock) }));
-  const query = useGetDoseFormValuesQuery(request, { refetchOnMountOrArgChange: true });
+  const query = useFormData(loadDoseFormData, request);
   const isStored = request.doseId !== undefined;
   const title = isStored ? 'Edit dose' : 'Steroid dose';
   return (

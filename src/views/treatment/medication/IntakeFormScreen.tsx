@@ -9,7 +9,8 @@ import { createOptions } from '../../../component/form/options';
 import { ListCard } from '../../../component/layout/Card';
 import { ListRow } from '../../../component/layout/ListRow';
 import { usePlatform } from '../../../component/platform/PlatformProvider';
-import { useGetIntakeFormQuery, useGetLogForDateQuery } from '../../../redux/treatment/medicationEndpoints';
+import { loadIntakeFormData, useGetLogForDateQuery } from '../../../redux/treatment/medicationEndpoints';
+import { useFormData } from '../../../redux/useFormData';
 import { getCurrentRecordTime, validateRecordTime } from '../../../utils/date/recordTime';
 import type { RecordTime } from '../../../utils/date/types';
 import { toValidationResult } from '../../../utils/form/validation';
@@ -110,7 +111,7 @@ function IntakeForm({ medication, storedIntake }: IntakeFormData): ReactNode {
 }
 
 export function IntakeFormScreen({ route }: RootScreenProps<'IntakeForm'>): ReactNode {
-  const query = useGetIntakeFormQuery(route.params);
+  const query = useFormData(loadIntakeFormData, route.params);
   return (
     <FormLoader title={TITLE} query={query}>
       {data => data && <IntakeForm {...data} />}
