@@ -307,4 +307,36 @@ describe('the steroid’s row of the medication table', () => {
     });
     expect(laterPages).toContain('1 Jan 2027 Ongoing 4 2 1 1 Counted in days');
   });
+
+  test('counts the skipped days with which the range starts', async () => {
+    const journal = createSteroidJournal('2026-12-31');
+    await journal.storeDoses([buildDose('2026-12-31T08:00', 20)]);
+    const skipDose = () => journal.answerSlot('08:00', 'skipped');
+    expect(await readLaterPages(journal, { 1: skipDose, 2: skipDose })).toContain('20 mg Earlier Ongoing 8 0 2 6');
+  });
+
+  test.each([
+    [0, '4 1 1 2 Counted in days · 1 unscheduled dose taken'],
+    [5, '8 2 1 5 Counted in days · 1 day taken at another dose'],
+  ])('with 10 and %i mg on alternate days, names 10 mg taken a day late', async (alternateDoseMg, expectedText) => {
+    const journal = createSteroidJournal('2027-01-01');
+    const laterPages = await readLaterPages(journal, {
+      1: () => journal.storeDoses([buildDose('2027-01-01T08:00', 10, { alternateDoseMg })]),
+      3: () => journal.answerSlot('08:00', 'skipped'),
+      4: () => journal.storeDoses([buildDose('2027-01-04T08:00', 10, { isSingleDay: true })]),
+    });
+    expect(laterPages).toContain(`Ongoing ${expectedText}`);
+  });
+
+  test('counts a split dose with one part skipped as taken only if another part is ticked', async () => {
+    const journal = createSteroidJournal('2027-01-01');
+    await journal.runWrite(saveSteroidTimes, ['08:00', '20:00']);
+    const skipPart = () => journal.answerSlot('08:00', 'skipped', [['askDayTotal', 10]]);
+    const laterPages = await readLaterPages(journal, {
+      6: () => journal.storeDoses([buildDose('2027-01-06T08:00', 20)]),
+      7: () => skipPart().then(() => journal.answerSlot('20:00', 'taken')),
+      8: skipPart,
+    });
+    expect(laterPages).toContain('Ongoing 3 2 0 1 Every day · Counted in days · 1 day taken at another dose');
+  });
 });

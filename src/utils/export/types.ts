@@ -87,6 +87,8 @@ export interface ReportData {
   characteristics: Record<Characteristic, CharacteristicCount[]>;
   /** The last regular steroid record up to the end of the range. */
   lastDose: SteroidDose | null;
+  /** The steroid records that decide the days of the range, oldest first. */
+  doses: SteroidDose[];
   doseRuns: DoseRun[];
   cumulativeDose: CumulativeDose | null;
   timeline: TimelineData;

@@ -96,9 +96,9 @@ function describeSteroidChange(previous: DoseRegimen | null, next: DoseRegimen):
     : `${formatRegimen(previous)} changed to ${next.drug} ${formatAmounts(next)}`;
 }
 
-function listSteroidItems({ doseTimeline: { runs }, previousRegimen }: TimelineData): JournalChange[] {
-  return listSteroidPeriods(runs).flatMap((period, index, periods): JournalChange | [] => {
-    const previous = periods[index - 1] ?? previousRegimen;
+function listSteroidItems(data: TimelineData): JournalChange[] {
+  return listSteroidPeriods(data).flatMap((period, index, periods): JournalChange | [] => {
+    const previous = periods[index - 1] ?? data.previousRegimen;
     const isUnchanged = previous ? hasEqualAmounts(previous, period) : isStopped(period);
     if (period.isUnconfirmed || isUnchanged) return [];
     const isDoseChange = previous?.drug === period.drug && !isStopped(previous) && !isStopped(period);

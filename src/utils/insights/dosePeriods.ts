@@ -47,8 +47,8 @@ export interface DosePeriodSummary extends DosePeriod {
   notes: string[];
 }
 
-function listSteroidDrugs({ doseTimeline }: TimelineData): Drug[] {
-  const periods = listSteroidPeriods(doseTimeline.runs);
+function listSteroidDrugs(data: TimelineData): Drug[] {
+  const periods = listSteroidPeriods(data);
   const [drug, otherDrug] = new Set(periods.filter(period => !isStopped(period)).map(period => period.drug));
   if (drug === undefined) return [];
   const getTitle = (period: SteroidPeriod): string => {

@@ -17,6 +17,7 @@ import type { JournalContext } from '../../JournalContext';
 import { countActivityByMonth } from '../../logging/dayLog/dayLogRepository';
 import { listCourses } from '../../treatment/course/courseRepository';
 import { listTaperSteps } from '../../treatment/course/taperStepRepository';
+import { loadSteroidRecords } from '../../treatment/dose/loadSteroidRecords';
 import { loadMedicationSummaries } from '../../treatment/medication/loadMedicationSummaries';
 import { countCharacteristics, countSymptomFreeDays, listOrganSummaries, listSymptomSummaries } from './entrySummaries';
 import { loadAppendices } from './loadAppendices';
@@ -49,7 +50,9 @@ export async function loadReportData(
   const symptoms = await listSymptomSummaries(database, range, visit?.specialty);
   await reportProgress(task, 0.3);
   const symptomIds = resolveChartedSymptomIds(symptoms, chartedSymptomIds);
-  const timeline = await loadTimelineData(database, range, { ...(await loadRowSelection(database)), symptomIds });
+  const steroid = await loadSteroidRecords(database, range);
+  const selection = { ...(await loadRowSelection(database)), symptomIds };
+  const timeline = await loadTimelineData(database, range, selection, steroid);
   const { runs, lastDose, cumulativeDose } = timeline.doseTimeline;
   await reportProgress(task, 0.5);
   const chartRange = await getChartRange(database, range);
@@ -67,6 +70,7 @@ export async function loadReportData(
     organs: await listOrganSummaries(database, range),
     characteristics: await countCharacteristics(database, range),
     lastDose,
+    doses: steroid.doses,
     doseRuns: runs,
     cumulativeDose,
     timeline,

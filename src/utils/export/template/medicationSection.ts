@@ -1,9 +1,11 @@
+import { groupBy } from '../../collection/groupBy';
 import { isInRange } from '../../date/dateRange';
 import type { LocalDate } from '../../date/types';
 import { hasEqualAmounts, listSteroidPeriods, type SteroidPeriod } from '../../insights/steroidPeriods';
 import { capitalizeFirstLetter, formatCount, joinDetails } from '../../text/format';
+import { findRegularDose } from '../../treatment/dose/effectiveDoses';
 import { formatAmounts } from '../../treatment/dose/formatDose';
-import { isStopped } from '../../treatment/dose/regimen';
+import { getCarriedRegimen, isStopped } from '../../treatment/dose/regimen';
 import { describeSchedule } from '../../treatment/medication/describeSchedule';
 import { describePeriodEnd } from '../../treatment/medication/medicationStatus';
 import type { MedicationSummary, PeriodCounts } from '../../treatment/medication/types';
@@ -11,7 +13,7 @@ import { type Markup, markup } from './markup';
 import type { ReportContext } from './reportContext';
 import { buildTable, DATE_COLUMN_WIDTH, type TableColumn } from './table';
 
-type DoseCounts = Omit<PeriodCounts, 'periodId' | 'unscheduledCount'>;
+type DoseCounts = Omit<PeriodCounts, 'periodId'>;
 
 interface MedicationRow {
   name: string;
@@ -25,31 +27,34 @@ interface MedicationRow {
 
 /**
  * Counts days and not slots, because a confirmed dose answers no slot and the times of day have no history.
- * Today counts once it has a record.
+ * A day is scheduled if its regular dose is above 0. Today counts once it is answered.
  */
 function countSteroidDays(
-  { timeline, today }: ReportContext,
+  { timeline, doses, today }: ReportContext,
   period: SteroidPeriod,
 ): DoseCounts & { otherDoseCount: number } {
-  const { dailyDoses, runs } = timeline.doseTimeline;
-  const dosingDays = dailyDoses.filter(day => day.doseMg > 0 && isInRange(day.localDate, period));
-  const takenCount = dosingDays.filter(day => day.status !== 'carried-over').length;
-  const unansweredCount = dosingDays.filter(day => day.status === 'carried-over' && day.localDate < today).length;
-  const skippedCount = runs
-    .filter(run => run.isSingleDay && isStopped(run) && isInRange(run.startDate, period))
-    .reduce((sum, run) => sum + run.dayCount, 0);
-  const otherDoseCount = dosingDays.filter(
-    ({ drug, doseMg }) => drug !== period.drug || ![period.doseMg, period.alternateDoseMg].includes(doseMg),
-  ).length;
-  const scheduledCount = takenCount + skippedCount + unansweredCount;
-  return { scheduledCount, takenCount, skippedCount, unansweredCount, otherDoseCount };
+  const dosesByDate = groupBy(doses, dose => dose.time.localDate);
+  const counts = { takenCount: 0, skippedCount: 0, unansweredCount: 0, unscheduledCount: 0, otherDoseCount: 0 };
+  for (const day of timeline.doseTimeline.dailyDoses.filter(({ localDate }) => isInRange(localDate, period))) {
+    const { localDate, drug, doseMg, status } = day;
+    const dayDoses = dosesByDate.get(localDate) ?? [];
+    const replacedDose = dayDoses.at(-1)?.isSingleDay && findRegularDose(doses, localDate);
+    const regular = replacedDose ? getCarriedRegimen(replacedDose, localDate) : day;
+    if (regular.doseMg === 0) counts.unscheduledCount += Number(doseMg > 0);
+    else if (doseMg === 0) counts.skippedCount++;
+    else if (status === 'confirmed' || dayDoses.some(dose => dose.slot?.status !== 'skipped')) {
+      counts.takenCount++;
+      if (drug !== regular.drug || doseMg !== regular.doseMg) counts.otherDoseCount++;
+    } else if (localDate < today) counts.unansweredCount++;
+  }
+  return { ...counts, scheduledCount: counts.takenCount + counts.skippedCount + counts.unansweredCount };
 }
 
 /** Returns the last period on which a steroid was taken, if there is one. */
 function listSteroidRows(context: ReportContext): MedicationRow[] {
   const { timeline, range } = context;
   const { formatMediumDate } = context.dateFormatter;
-  const periods = listSteroidPeriods(timeline.doseTimeline.runs);
+  const periods = listSteroidPeriods(timeline);
   const takenPeriods = periods.filter(period => !isStopped(period) && !period.isUnconfirmed);
   const period = takenPeriods.at(-1);
   if (!period) return [];
@@ -70,6 +75,7 @@ function listSteroidRows(context: ReportContext): MedicationRow[] {
       note: joinDetails([
         counts.scheduledCount > 0 && 'Counted in days',
         counts.otherDoseCount > 0 && `${formatCount(counts.otherDoseCount, 'day')} taken at another dose`,
+        counts.unscheduledCount > 0 && `${formatCount(counts.unscheduledCount, 'unscheduled dose')} taken`,
         takenPeriods.length > 1 && `After ${formatCount(takenPeriods.length - 1, 'other steroid dose')} in this range`,
         next && (next.isUnconfirmed ? 'Later days are unconfirmed' : 'Stopped'),
       ]),
