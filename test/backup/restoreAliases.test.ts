@@ -7,7 +7,7 @@ import { loadEntryForm } from '../../src/api/logging/entry/loadEntryForm';
 import { saveEntry } from '../../src/api/logging/entry/saveEntry';
 import { getCurrentRecordTime } from '../../src/utils/date/recordTime';
 import { logDay } from '../dayLogSteps';
-import { createExportBytes } from './archiveFiles';
+import { ALL_RECORDS, createExportBytes } from './archiveFiles';
 import { buildCatalogItem, writePhoto } from './fillJournal';
 import { createPhone } from './twoPhones';
 
@@ -79,6 +79,20 @@ test('an entry draft saves one trigger after a restore merged its two triggers',
   expect(await listEntries(phone)).toMatchObject([{ triggerIds: [steam.id] }]);
 });
 
+test('a day log keeps the higher rating, and the other as an entry, after a restore merged its two symptoms', async () => {
+  const ache = await saveItem(phone, symptomRepository, buildCatalogItem('Ear ache'));
+  const { bytes } = await createAliasBackup(symptomRepository, 'Ear ache', 'Ear pain');
+  const pain = await saveItem(phone, symptomRepository, buildCatalogItem('Ear pain'));
+  await logDay(phone, TODAY, { [ache.id]: 3, [pain.id]: 7 });
+  for (const backup of [bytes, await createExportBytes(phone)]) {
+    await phone.restoreTwice(backup);
+    expect(await listEntries(phone)).toMatchObject([
+      { symptomId: pain.id, severity: 3, dayLogId: null },
+      { symptomId: pain.id, severity: 7, dayLogId: `day-log-${TODAY}` },
+    ]);
+  }
+});
+
 describe('restore of a day that both phones rated for one custom symptom', () => {
   /** `otherPhone` rates it 4, and `phone` rates it 6 a minute later. */
   async function rateOnBothPhones(getOtherSymptom) {
@@ -90,11 +104,17 @@ describe('restore of a day that both phones rated for one custom symptom', () =>
     return [await createExportBytes(phone), await createExportBytes(otherPhone)];
   }
 
+  async function deleteRating() {
+    const [{ symptomId }] = await listEntries(phone);
+    await logDay(phone, TODAY, { [symptomId]: null }, { notes: 'Rated by mistake' });
+  }
+
   const renameSymptom = symptom => ({ ...symptom, name: 'Ear pain' });
+  const recreateSymptom = ({ name }) => buildCatalogItem(name);
 
   test.each([
     ['name', renameSymptom],
-    ['id', ({ name }) => buildCatalogItem(name)],
+    ['id', recreateSymptom],
   ])('keeps the later rating on both, and names the other, if the symptom’s %s differs', async (_key, getSymptom) => {
     const [bytes, otherBytes] = await rateOnBothPhones(getSymptom);
     for (const { preview, tables } of [await phone.restoreTwice(otherBytes), await otherPhone.restoreTwice(bytes)]) {
@@ -118,9 +138,23 @@ describe('restore of a day that both phones rated for one custom symptom', () =>
   test('brings the rating back from neither backup once it is deleted', async () => {
     const backups = await rateOnBothPhones(renameSymptom);
     await phone.restoreTwice(backups[1]);
-    const [{ symptomId }] = await listEntries(phone);
-    await logDay(phone, TODAY, { [symptomId]: null }, { notes: 'Rated by mistake' });
+    await deleteRating();
     for (const bytes of backups) await phone.restoreTwice(bytes);
     expect(await listEntries(phone)).toEqual([]);
+  });
+
+  test('treats a deletion before the first restore as one of both ratings, if the symptom’s id differs', async () => {
+    const [, otherBytes] = await rateOnBothPhones(recreateSymptom);
+    await deleteRating();
+    const bytes = await createExportBytes(phone);
+    const { preview, tables } = await phone.restoreTwice(otherBytes);
+    expect(tables.symptom_entry).toEqual([]);
+    expect(preview.deletedRecords.phone.totalCount).toBe(1);
+
+    otherPhone.clock.advanceTime(120_000);
+    await otherPhone.restoreTwice(bytes);
+    expect(await listEntries(otherPhone)).toMatchObject([{ severity: 4 }]);
+    await otherPhone.restoreTwice(bytes, { selections: { backup: ALL_RECORDS } });
+    expect(await listEntries(otherPhone)).toEqual([]);
   });
 });

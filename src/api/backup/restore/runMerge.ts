@@ -20,7 +20,7 @@ import { copyArchiveRows } from './copyArchiveRows';
 import { loadSteroidState } from './loadSteroidState';
 import { type Merge, selectChangedIds } from './Merge';
 import { mergeCatalog } from './mergeCatalog';
-import { alignRatingIds, alignRatingSleep, listReplacedRatings, mergeDayLogs } from './mergeDayLogs';
+import { alignRatingIds, listReplacedRatings, mergeDayLogs, normalizeRatings } from './mergeDayLogs';
 import { applyArchiveDeletions } from './mergeDeletions';
 import { mergeImportChoices } from './mergeImportChoices';
 import { removeDuplicateIntakes } from './mergeIntakes';
@@ -123,7 +123,7 @@ export async function runMerge(
     for (const column of textColumns) await listReplacedTexts(merge, table, column);
     if (isTreatment || !isPreview) await copyRecords(transaction, table);
   });
-  if (!isPreview) await alignRatingSleep(merge);
+  if (!isPreview) await normalizeRatings(merge);
   await deduplicateSlotAnswers(transaction);
   await mergeSteroid(merge, phoneSteroid);
   await mergeImportChoices(transaction);
