@@ -2,7 +2,7 @@ import { getOverdueRange } from '../../utils/backup/backupReminder';
 import type { LocalDate } from '../../utils/date/types';
 import type { JournalContext } from '../JournalContext';
 import { isJournalOnPreviousPhone } from './journalMarker';
-import { hasRecordsAfter, hasUntimedEditsAfter } from './recordQueries';
+import { hasEditsAfter, hasRecordsAfter } from './recordQueries';
 import type { RepairState } from './repair/repairStore';
 
 /** What decides Today's notices about backing up and restoring. */
@@ -20,10 +20,9 @@ export async function loadBackupStatus(context: JournalContext, today: LocalDate
     repairStore.loadState(),
   ]);
   const range = getOverdueRange(settings, today, clock);
-  const lastBackupAt = settings.lastBackupAt ?? 0;
   const isBackupOverdue =
     range !== null &&
-    ((await hasRecordsAfter(database, lastBackupAt, range)) ||
-      (await hasUntimedEditsAfter(database, lastBackupAt, range.endDate)));
+    ((await hasRecordsAfter(database, range.lastBackupAt, range)) ||
+      (await hasEditsAfter(database, range.lastBackupAt, range.endDate)));
   return { isBackupOverdue, isOnPreviousPhone, repairState };
 }

@@ -2,7 +2,7 @@ import type { DateRange, Instant, LocalDate } from '../../utils/date/types';
 import type { SqlExecutor } from '../database/Database';
 import { RECORD_TABLES, TIMED_TABLES } from '../database/tableRegistry';
 
-const EDITABLE_TABLES = [...RECORD_TABLES, { name: 'profile_item', timing: null }];
+const EDITABLE_TABLES = [...RECORD_TABLES, { name: 'profile_item' }];
 
 export async function hasRecords(executor: SqlExecutor): Promise<boolean> {
   const selects = EDITABLE_TABLES.map(({ name }) => `SELECT 1 FROM ${name}`);
@@ -19,17 +19,11 @@ export async function hasRecordsAfter(executor: SqlExecutor, instant: Instant, r
 }
 
 /**
- * Returns whether a record without a time was last saved after `instant` and by the UTC date `endDate`.
- * Its own date can be years before or after that. These tables are small, so it scans them.
+ * Returns whether a record was last saved after `instant` and by the UTC date `endDate`. Its own date can be years
+ * before or after that. This scans every table, so call it only if `hasRecordsAfter` finds nothing.
  */
-export async function hasUntimedEditsAfter(
-  executor: SqlExecutor,
-  instant: Instant,
-  endDate: LocalDate,
-): Promise<boolean> {
-  const selects = EDITABLE_TABLES.filter(({ timing }) => timing !== 'timed').map(
-    ({ name }) => `SELECT updated_at FROM ${name}`,
-  );
+export async function hasEditsAfter(executor: SqlExecutor, instant: Instant, endDate: LocalDate): Promise<boolean> {
+  const selects = EDITABLE_TABLES.map(({ name }) => `SELECT updated_at FROM ${name}`);
   const row = await executor.queryRow(
     `SELECT 1 FROM (${selects.join(' UNION ALL ')}) WHERE updated_at > ? AND updated_at < unixepoch(?, '+1 day') * 1000 LIMIT 1`,
     [instant, endDate],
