@@ -12,6 +12,7 @@ import { doseRepository } from '../../src/api/treatment/dose/doseRepository';
 import { saveSteroidTimes } from '../../src/api/treatment/dose/steroidTimes';
 import { intakeRepository } from '../../src/api/treatment/medication/intakeRepository';
 import { SPECIALTIES } from '../../src/utils/care/visit/specialties';
+import { listDates } from '../../src/utils/date/listDates';
 import { REPORT_SECTIONS, SECTION_IDS } from '../../src/utils/export/sections';
 import { createSymptomFreeDay } from '../../src/utils/logging/entry/createSymptomFreeDay';
 import { buildDose, buildEntry, buildTime, storeEntries, storeRecords } from '../builders';
@@ -172,6 +173,17 @@ describe('the report of steroid doses', () => {
     expect(firstPage).toContain('No confirmed dose in this range.');
     expect(firstPage).toContain('Last recorded: Prednisone 20 mg, 5 Jan 2026.');
     expect(laterPages).toContain('30 Prednisone 20 mg Unconfirmed');
+  });
+
+  test('dates a dose by its last confirmed day under both Taking now and Last recorded', async () => {
+    await storeRecords(context, doseRepository, [buildDose('2026-01-05', 20, { confirmedUntilDate: '2026-06-28' })]);
+    expect((await createReportText()).firstPage).toMatch(/recorded 28 Jun.*Last recorded: Prednisone 20 mg, 28 Jun/);
+  });
+
+  test('lists a range in which every day was skipped', async () => {
+    const skips = listDates(JUNE).map(date => buildDose(date, 0, { isSingleDay: true }));
+    await storeRecords(context, doseRepository, [buildDose('2026-05-31', 20), ...skips]);
+    expect((await createReportText()).laterPages).toContain('30 Prednisone 0 mg Skipped');
   });
 });
 

@@ -1,4 +1,5 @@
 import { describeCumulativeDose } from '../../treatment/dose/cumulativeDose';
+import { getLastConfirmedDate } from '../../treatment/dose/effectiveDoses';
 import { formatRegimen } from '../../treatment/dose/formatDose';
 import { isStopped } from '../../treatment/dose/regimen';
 import { summarizeDoseSeries } from '../doseSeriesSummary';
@@ -22,7 +23,7 @@ export function buildDoseSummary({
     ...notes,
     incomparableDrugs.length > 0 && `The highest dose leaves out ${incomparableDrugs.join(', ')}.`,
     lastDose &&
-      `Last recorded: ${formatRegimen(lastDose)}, ${dateFormatter.formatMediumDate(lastDose.time.localDate)}.`,
+      `Last recorded: ${formatRegimen(lastDose)}, ${dateFormatter.formatMediumDate(getLastConfirmedDate(lastDose))}.`,
   ];
   return buildParagraph('Cumulative dose:', sentences.filter(Boolean).join(' '), page.width);
 }

@@ -51,7 +51,7 @@ function describeRun(run: DoseRun): string | false {
 
 export function buildSteroidHistory(context: ReportContext): Markup | null {
   const runs = context.doseRuns;
-  if (runs.every(isStopped)) return null;
+  if (runs.every(run => isStopped(run) && !run.isSingleDay)) return null;
   const table = buildTable<DoseRun>(
     [...defineRegimenColumns(context, 'Daily dose', runs), { header: 'Note', getCell: describeRun }],
     runs,
