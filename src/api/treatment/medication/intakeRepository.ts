@@ -6,7 +6,7 @@ import type { SqlExecutor } from '../../database/Database';
 import { createRecordRepository } from '../../database/recordRepository';
 import { excludeFutureDated, fromTimeColumns, type TimeColumns, toTimeColumns } from '../../database/timeColumns';
 
-type IntakeRow = TimeColumns & {
+export type IntakeRow = TimeColumns & {
   id: string;
   medication_id: string;
   status: IntakeStatus;

@@ -7,22 +7,17 @@ import { getIntervalDays } from '../../../utils/treatment/medication/schedule';
 import type { Medication, MedicationLog } from '../../../utils/treatment/medication/types';
 import type { SqlExecutor } from '../../database/Database';
 import { excludeFutureDated, OLDEST_FIRST } from '../../database/timeColumns';
-import { intakeRepository } from './intakeRepository';
+import { intakeRepository, type IntakeRow } from './intakeRepository';
 import { listMedications } from './medicationRepository';
 
-/** The dates of the intakes that can answer the slots of a range. */
-interface IntakeWindow extends DateRange {
-  medicationId: string;
-}
-
-function getIntakeWindow({ id, periods }: Medication, range: DateRange): IntakeWindow {
+/** Returns the dates of the intakes that can answer the slots of `range`. */
+function getIntakeWindow({ periods }: Medication, range: DateRange): DateRange {
   // Later periods count too, because the upcoming slots of a log follow from the same intakes.
   const schedules = periods
     .filter(period => period.startDate > range.endDate || clipInterval(period, range))
     .map(period => period.schedule);
   const marginDays = Math.max(1, ...schedules.map(schedule => getIntervalDays(schedule) ?? 0));
   return {
-    medicationId: id,
     startDate: addDays(range.startDate, -Math.min(marginDays, DAYS_PER_WEEK)),
     endDate: addDays(range.endDate, marginDays),
   };
@@ -39,21 +34,21 @@ export async function loadMedicationLogs(
 ): Promise<MedicationLog[]> {
   if (medications.length === 0) return [];
   const isCounted = excludeFutureDated(executor);
-  const intakes = await intakeRepository.selectRecords(
-    executor,
-    `WHERE rowid IN (
-       SELECT intake.rowid FROM json_each(?) CROSS JOIN medication_intake AS intake
-       WHERE medication_id = value ->> 'medicationId' AND status IN ('taken', 'skipped')
-         AND local_date <= value ->> 'endDate'
-         AND local_date >= (
-           SELECT ifnull(max(local_date), '') FROM medication_intake
-           WHERE medication_id = value ->> 'medicationId' AND status = 'taken' AND local_date <= value ->> 'startDate'
-             AND NOT is_extra AND ${isCounted}
-         )
-     ) AND ${isCounted} ORDER BY ${OLDEST_FIRST}`,
-    [JSON.stringify(medications.map(medication => getIntakeWindow(medication, range)))],
+  const rows = await executor.queryRows<IntakeRow>(
+    `WITH intake_window (window_id, start_date, end_date) AS (VALUES ${medications.map(() => '(?, ?, ?)').join(', ')})
+     SELECT intake.* FROM intake_window CROSS JOIN medication_intake AS intake
+     WHERE medication_id = window_id AND status IN ('taken', 'skipped') AND local_date <= end_date
+       AND local_date >= (
+         SELECT ifnull(max(local_date), '') FROM medication_intake
+         WHERE medication_id = window_id AND status = 'taken' AND local_date <= start_date
+           AND NOT is_extra AND ${isCounted}
+       ) AND ${isCounted} ORDER BY ${OLDEST_FIRST}`,
+    medications.flatMap(medication => {
+      const { startDate, endDate } = getIntakeWindow(medication, range);
+      return [medication.id, startDate, endDate];
+    }),
   );
-  const intakesById = groupBy(intakes, intake => intake.medicationId);
+  const intakesById = groupBy(rows.map(intakeRepository.fromRow), intake => intake.medicationId);
   return medications.map(medication => ({ medication, intakes: intakesById.get(medication.id) ?? [] }));
 }
 
