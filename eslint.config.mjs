@@ -28,7 +28,15 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-zip-archive',
 ];
 
-const TREE_SHAKEN_LIBRARIES = ['@reduxjs/toolkit', 'fflate', 'read-excel-file', 'uuid', 'valibot', 'victory-native'];
+const TREE_SHAKEN_LIBRARIES = [
+  '@reduxjs/toolkit',
+  'axios',
+  'fflate',
+  'read-excel-file',
+  'uuid',
+  'valibot',
+  'victory-native',
+];
 
 const LOCAL_TIME_SELECTORS = [
   'CallExpression > MemberExpression.callee[property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|set(FullYear|Month|Date|Hours|Minutes)|to(Locale)?(Date|Time)String)$/]',

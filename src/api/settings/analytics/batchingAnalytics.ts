@@ -43,7 +43,7 @@ export function createBatchingAnalytics({
     if (batch.events.length === 0) return false;
     const body = { installId, events: batch.events };
     // A default import would be evaluated at launch.
-    const { default: axios } = await import('axios');
+    const { axios } = await import('../../../utils/libraries/axios');
     await axios.post(url, body, { signal, timeout: requestTimeoutMs, withCredentials: false });
     if (!signal.aborted) await queue.removeBatch(batch);
     return true;
