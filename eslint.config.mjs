@@ -32,6 +32,7 @@ const TREE_SHAKEN_LIBRARIES = [
   '@reduxjs/toolkit',
   'axios',
   'fflate',
+  'react-redux',
   'read-excel-file',
   'uuid',
   'valibot',

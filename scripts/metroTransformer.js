@@ -18,7 +18,7 @@ async function bundleExports(entryPath, isDevelopment) {
     minify: true,
     define: { 'process.env.NODE_ENV': JSON.stringify(isDevelopment ? 'development' : 'production') },
     // The rest of the app shares these instances.
-    external: ['react', 'react-redux', 'react-native*'],
+    external: ['react', 'react-native*'],
     // Its build is CommonJS, which cannot be tree-shaken, so its published source is compiled.
     alias: { 'victory-native': 'victory-native/src' },
   });

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { useDispatch, useSelector, useStore } from '../utils/libraries/reduxToolkit';
 import type { Mutation } from './journalApi';
 import type { AppDispatch, AppStore, RootState } from './store';
 

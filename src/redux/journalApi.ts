@@ -1,5 +1,3 @@
-import { useDispatch, type UseSelector, useStore } from 'react-redux';
-
 import type { SqlExecutor } from '../api/database/Database';
 import type { JournalContext } from '../api/JournalContext';
 import type { Instant } from '../utils/date/types';
@@ -12,6 +10,9 @@ import {
   reactHooksModule,
   type SerializedError,
   type UnknownAction,
+  useDispatch,
+  type UseSelector,
+  useStore,
 } from '../utils/libraries/reduxToolkit';
 import type { AppThunk } from './store';
 import { useResultSelector } from './useResultSelector';

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { useSelector } from '../utils/libraries/reduxToolkit';
 
 const REQUEST_METADATA_KEYS = new Set([
   'endpointName',

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { useTheme } from 'styled-components/native';
 
 import { describeRow, formatSectionHeading } from '../../utils/history/describeRow';
 import { isDeletable, type ListRow } from '../../utils/history/listRows';
+import { shallowEqual } from '../../utils/libraries/reduxToolkit';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../utils/tokens/metrics';
 import { useDateFormatter, useToday } from '../platform/PlatformProvider';
 import { Icon } from '../theme/Icon';

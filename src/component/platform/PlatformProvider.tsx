@@ -1,10 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import { createDateFormatter, type DateFormatter } from '../../utils/date/dateFormatter';
 import { getToday } from '../../utils/date/recordTime';
 import type { Clock, LocalDate } from '../../utils/date/types';
 import type { Device, DevicePreferences } from '../../utils/device/types';
+import { shallowEqual } from '../../utils/libraries/reduxToolkit';
 import { createRequiredContext } from './createRequiredContext';
 import type { PlatformComponents } from './PlatformComponents';
 import { subscribeToClock } from './subscribeToClock';

@@ -22,3 +22,4 @@ export {
   reactHooksModule,
   skipToken,
 } from '@reduxjs/toolkit/query/react';
+export { Provider, shallowEqual, useDispatch, type UseSelector, useSelector, useStore } from 'react-redux';

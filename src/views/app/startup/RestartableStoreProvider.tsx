@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
-import { Provider as StoreProvider } from 'react-redux';
 
 import type { JournalContext } from '../../../api/JournalContext';
 import { createRequiredContext } from '../../../component/platform/createRequiredContext';
 import { createStore } from '../../../redux/store';
+import { Provider as StoreProvider } from '../../../utils/libraries/reduxToolkit';
 
 const [RestartContext, useRestart] = createRequiredContext<() => void>('RestartableStoreProvider');
 

@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import { createRequiredContext } from '../../../component/platform/createRequiredContext';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
@@ -7,6 +6,7 @@ import { dayLogChanged, dayLogClosed, selectDayLogDraft } from '../../../redux/l
 import type { OpenDayLog } from '../../../redux/logging/dayLogEndpoints';
 import { storeDayLogDraft } from '../../../redux/logging/formDraftThunks';
 import type { RootState } from '../../../redux/store';
+import { shallowEqual } from '../../../utils/libraries/reduxToolkit';
 import { type DayLogDraft, hasDayLogChanges } from '../../../utils/logging/dayLog/dayLogDraft';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
 import { useErrorReporter } from '../../hooks/useErrorReporter';

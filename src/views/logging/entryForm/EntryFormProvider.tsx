@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import type { EntryFormData } from '../../../api/logging/entry/loadEntryForm';
 import { createRequiredContext } from '../../../component/platform/createRequiredContext';
@@ -18,6 +17,7 @@ import {
   discardOpenDraft,
   storeDraft,
 } from '../../../redux/logging/entryDraftThunks';
+import { shallowEqual } from '../../../utils/libraries/reduxToolkit';
 import type { EntryDraft } from '../../../utils/logging/entry/entryDraft';
 import { useClockTick } from '../../hooks/useClockTick';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
