@@ -1,3 +1,4 @@
+import { axios } from '../../../utils/libraries/axios';
 import type { Analytics } from '../../platform/Analytics';
 import type { KeyValueStore } from '../../platform/KeyValueStore';
 import { createEventQueue } from './eventQueue';
@@ -42,8 +43,6 @@ export function createBatchingAnalytics({
     const batch = await queue.readBatch(installId);
     if (batch.events.length === 0) return false;
     const body = { installId, events: batch.events };
-    // A default import would be evaluated at launch.
-    const { axios } = await import('../../../utils/libraries/axios');
     await axios.post(url, body, { signal, timeout: requestTimeoutMs, withCredentials: false });
     if (!signal.aborted) await queue.removeBatch(batch);
     return true;
